@@ -1,0 +1,143 @@
+import js from '@eslint/js';
+import jest from 'eslint-plugin-jest';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const APP_FILES = ['App.tsx', 'src/**'];
+const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
+
+const IMPORT_RESTRICTIONS = {
+  tooling: {
+    regex: '(^|/)(dev|e2e|benchmarks|__tests__)(/|$)',
+    message: 'Production code must not import dev tooling or tests.',
+  },
+  server: {regex: '(^|/)server(/|$)', message: 'Share code with the server through contract/.'},
+  app: {
+    regex: '\\.\\./src/|^react(-native)?$',
+    message: 'Share code with the app through contract/.',
+  },
+  nativeAdapters: {regex: '^\\..*/native(/|$)', message: 'Only index.js imports platform/native.'},
+  nativeLibraries: {
+    regex:
+      '^(react-native-(maps|geolocation-service|image-picker|keychain|config|localize|blob-util)|' +
+      '@(notifee|bugsnag|bam\\.tech|react-native-(community|async-storage|clipboard))/)',
+    message: 'Reach the device through PlatformServices.',
+  },
+  deviceApis: {
+    regex: '^react-native$',
+    importNames: ['Alert', 'AppState', 'Linking', 'PermissionsAndroid', 'RefreshControl', 'Share'],
+    message: 'Reach the device through PlatformServices.',
+  },
+  components: {
+    regex: '/(components|navigation|hooks)/(?!slice|sagas|selectors)',
+    message: 'Imports point from components to the store.',
+  },
+  store: {regex: '/store/', message: 'Imports point from the store to services.'},
+  services: {
+    regex: '/services/|^(axios|socket\\.io-client)$',
+    message: 'Components dispatch and select; sagas call services.',
+  },
+};
+
+function restrictImports(files, restrictionNames) {
+  const patterns = restrictionNames.map(name => IMPORT_RESTRICTIONS[name]);
+  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
+}
+
+const APP_RESTRICTIONS = ['tooling', 'server', 'nativeAdapters', 'nativeLibraries', 'deviceApis'];
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+export default defineConfig(
+  globalIgnores([
+    'android',
+    'ios',
+    '**/dist',
+    '**/build',
+    'dev/.data',
+    '**/test-results',
+    '**/playwright-report',
+  ]),
+  js.configs.recommended,
+  {
+    rules: {eqeqeq: 'error'},
+    linterOptions: {reportUnusedDisableDirectives: 'error'},
+  },
+  {files: ['**/*.{js,cjs,mjs}'], languageOptions: {globals: globals.node}},
+  {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: {parserOptions: {projectService: true}},
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true}]},
+  },
+  {
+    files: ['**/*.tsx', 'src/**/use*.ts'],
+    extends: [react.configs.flat.recommended, react.configs.flat['jsx-runtime']],
+    plugins: {'react-hooks': reactHooks},
+    settings: {react: {version: 'detect'}},
+    rules: {
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['**/__tests__/**'],
+    extends: [jest.configs['flat/recommended']],
+    rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect*']}]},
+  },
+
+  restrictImports(APP_FILES, APP_RESTRICTIONS),
+  restrictImports(['src/{components,hooks,navigation}/**'], [...APP_RESTRICTIONS, 'services']),
+  restrictImports(['src/store/**'], [...APP_RESTRICTIONS, 'components']),
+  restrictImports(['src/services/**'], [...APP_RESTRICTIONS, 'components', 'store']),
+  restrictImports(['src/platform/**'], [...APP_RESTRICTIONS, 'components', 'store', 'services']),
+  restrictImports(
+    ['src/platform/native/**'],
+    ['tooling', 'server', 'components', 'store', 'services'],
+  ),
+  restrictImports(['contract/src/**'], ['tooling', 'server', 'app']),
+  restrictImports(['server/src/**'], ['tooling', 'app']),
+  restrictImports(['index.js'], ['tooling', 'server']),
+
+  {
+    // A browser implements all of these, so the preview cannot reveal their use.
+    files: [...APP_FILES, 'contract/src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'structuredClone', 'TextDecoder', 'URL'].map(name => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          {property: 'toSorted'},
+          {object: 'Object', property: 'groupBy'},
+          {object: 'Map', property: 'groupBy'},
+          ...[
+            'DisplayNames',
+            'DurationFormat',
+            'ListFormat',
+            'Locale',
+            'RelativeTimeFormat',
+            'Segmenter',
+          ].map(property => ({object: 'Intl', property})),
+        ].map(restriction => ({...restriction, message: HERMES_MESSAGE})),
+      ],
+    },
+  },
+);
