@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import {
+  displayNameSchema,
+  emailSchema,
+  foldSearchText,
+  getTextLength,
+  messageTextSchema,
+  normalizeText,
+  pitchSchema,
+  signInCodeSchema,
+} from '../src';
+
+const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
+
+function getIssueMessage(schema, value) {
+  return schema.safeParse(value).error?.issues[0].message;
+}
+
+describe('text schemas', () => {
+  it('accepts a pitch of 140 family emoji and rejects one of 141', () => {
+    expect(getTextLength(FAMILY_EMOJI.repeat(140))).toBe(140);
+    expect(pitchSchema.parse(FAMILY_EMOJI.repeat(140))).toBe(FAMILY_EMOJI.repeat(140));
+    expect(getIssueMessage(pitchSchema, FAMILY_EMOJI.repeat(141))).toBe('validation.pitchLength');
+  });
+
+  it('trims, composes accents and replaces line breaks in single-line text', () => {
+    expect(pitchSchema.parse('  Cafe\u0301 con\r\nleche?\n')).toBe('Café con leche?');
+  });
+
+  it('retains line feeds and tabs in multiline text', () => {
+    expect(messageTextSchema.parse('a\r\n\tb')).toBe('a\n\tb');
+  });
+
+  it.each(['\u200b\u200b\u200b', '\u3164\u3164', ' \u2800\u2800 '])('treats %j as empty', text => {
+    expect(getIssueMessage(displayNameSchema, text)).toBe('validation.displayNameLength');
+  });
+
+  it.each(['Ava\u0000', 'Ava\ud83d', 'Ava\u001b[0m', `Ava${'\u0301'.repeat(60)}`])(
+    'rejects the characters of %j',
+    text => {
+      expect(getIssueMessage(displayNameSchema, text)).toBe('validation.unsupportedCharacters');
+    },
+  );
+
+  it('accepts a pitch exactly when the counter is within 10 to 140', () => {
+    fc.assert(
+      fc.property(fc.string({unit: 'grapheme', maxLength: 160, size: 'max'}), text => {
+        const length = getTextLength(text);
+        expect(pitchSchema.safeParse(text).success).toBe(length >= 10 && length <= 140);
+      }),
+      {seed: 1},
+    );
+  });
+
+  it('normalises idempotently', () => {
+    fc.assert(
+      fc.property(fc.string({unit: 'binary'}), text => {
+        expect(normalizeText(normalizeText(text))).toBe(normalizeText(text));
+      }),
+      {seed: 2},
+    );
+  });
+});
+
+describe('sign-in schemas', () => {
+  it('trims and lower-cases an email address', () => {
+    expect(emailSchema.parse(' Name@Example.com ')).toBe('name@example.com');
+  });
+
+  it.each(['123 456', '123-456', ' 123–456\n', '１２３４５６'])('parses the code %j', code => {
+    expect(signInCodeSchema.parse(code)).toBe('123456');
+  });
+});
+
+describe('foldSearchText', () => {
+  it.each([
+    ['  São   Paulo ', 'sao paulo'],
+    ['MÜNCHEN', 'munchen'],
+    ['Łódź', 'lodz'],
+    ['İlker', 'ilker'],
+    ['ИВАН', 'иван'],
+    ['Gießen', 'giessen'],
+    ['Joe’s', 'joes'],
+    ['Saint-Étienne', 'saint etienne'],
+    ['東京', '東京'],
+    ['%_\\', '%_\\'],
+  ])('folds %j to %j', (text, expectedText) => {
+    expect(foldSearchText(text)).toBe(expectedText);
+  });
+});

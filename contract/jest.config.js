@@ -1,0 +1,5 @@
+export default {
+  displayName: 'contract',
+  testMatch: ['**/*.test.ts'],
+  transform: {'\\.ts$': '@swc/jest'},
+};

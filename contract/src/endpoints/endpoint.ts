@@ -1,0 +1,42 @@
+import type {z} from 'zod';
+
+/** `account` admits a session before Profile setup is complete; `member` requires the profile. */
+export type AccessLevel = 'public' | 'account' | 'member' | 'moderator';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: AccessLevel;
+  /** Defaults to 200. */
+  status?: 201 | 202 | 204;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response?: z.ZodType;
+}
+
+export type EndpointGroup = Record<string, Endpoint>;
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** The request as a client writes it. */
+export type EndpointRequest<E extends Endpoint> = {
+  [Part in RequestPart & keyof E]: z.input<E[Part]>;
+};
+
+/** The request after validation, normalisation and defaults. */
+export type ParsedEndpointRequest<E extends Endpoint> = {
+  [Part in RequestPart & keyof E]: z.output<E[Part]>;
+};
+
+export type EndpointResponse<E extends Endpoint> = E extends {response: z.ZodType}
+  ? z.output<E['response']>
+  : void;
+
+/** Substitutes `params` for the `:name` segments of the endpoint's path. */
+export function buildEndpointPath(endpoint: Endpoint, params: Record<string, string> = {}): string {
+  return endpoint.path.replace(/:(\w+)/g, (_segment, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+}

@@ -1,0 +1,26 @@
+import {accountEndpoints} from './accountEndpoints';
+import {attendanceEndpoints} from './attendanceEndpoints';
+import {authEndpoints} from './authEndpoints';
+import {chatEndpoints} from './chatEndpoints';
+import {legalEndpoints} from './legalEndpoints';
+import {mediaEndpoints} from './mediaEndpoints';
+import {moderationEndpoints} from './moderationEndpoints';
+import {notificationEndpoints} from './notificationEndpoints';
+import {peopleEndpoints} from './peopleEndpoints';
+import {placeEndpoints} from './placeEndpoints';
+import {planEndpoints} from './planEndpoints';
+
+/** The JSON API. The server registers its routes from this table and the app builds its requests from it. */
+export const endpoints = {
+  ...authEndpoints,
+  ...accountEndpoints,
+  ...planEndpoints,
+  ...attendanceEndpoints,
+  ...chatEndpoints,
+  ...mediaEndpoints,
+  ...notificationEndpoints,
+  ...peopleEndpoints,
+  ...moderationEndpoints,
+  ...placeEndpoints,
+  ...legalEndpoints,
+};

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {createPageSchema, pageQuerySchema, userParamsSchema} from '../schemas/common';
+import {
+  nearbyPeopleQuerySchema,
+  nearbyPersonSchema,
+  peopleSearchQuerySchema,
+  profileSchema,
+  userNameSchema,
+} from '../schemas/people';
+import {planSchema} from '../schemas/plans';
+import {userSummarySchema} from '../schemas/users';
+import type {EndpointGroup} from './endpoint';
+
+export const peopleEndpoints = {
+  searchPeople: {
+    method: 'GET',
+    path: '/people',
+    summary: 'Search display names',
+    access: 'member',
+    query: peopleSearchQuerySchema,
+    response: createPageSchema(userSummarySchema),
+  },
+  listNearbyPeople: {
+    method: 'GET',
+    path: '/people/nearby',
+    summary: 'List the attendees of nearby plans',
+    access: 'member',
+    query: nearbyPeopleQuerySchema,
+    response: createPageSchema(nearbyPersonSchema),
+  },
+  getProfile: {
+    method: 'GET',
+    path: '/people/:userId',
+    summary: 'Read a profile',
+    access: 'member',
+    params: userParamsSchema,
+    response: profileSchema,
+  },
+  listSharedPlans: {
+    method: 'GET',
+    path: '/people/:userId/shared-plans',
+    summary: 'List the live plans that both this user and the caller are going to',
+    access: 'member',
+    params: userParamsSchema,
+    response: z.object({items: z.array(planSchema)}),
+  },
+  listRecentPeople: {
+    method: 'GET',
+    path: '/me/recent-people',
+    summary: 'List people from the recent plans of the caller',
+    access: 'member',
+    query: pageQuerySchema,
+    response: createPageSchema(userNameSchema),
+  },
+} as const satisfies EndpointGroup;

@@ -1,0 +1,91 @@
+import {z} from 'zod';
+import {createPageSchema, planParamsSchema} from '../schemas/common';
+import {
+  nearbyPlansQuerySchema,
+  ownPlansQuerySchema,
+  planBatchQuerySchema,
+  planCreationSchema,
+  planDetailSchema,
+  planFilterQuerySchema,
+  planPinSchema,
+  planSchema,
+  planUpdateSchema,
+} from '../schemas/plans';
+import type {EndpointGroup} from './endpoint';
+
+export const planEndpoints = {
+  listNearbyPlans: {
+    method: 'GET',
+    path: '/plans',
+    summary: 'Search plans around a point',
+    access: 'member',
+    query: nearbyPlansQuerySchema,
+    response: createPageSchema(planSchema),
+  },
+  listPlanPins: {
+    method: 'GET',
+    path: '/plans/pins',
+    summary: 'List the map pins of a search',
+    access: 'member',
+    query: planFilterQuerySchema,
+    response: z.object({items: z.array(planPinSchema)}),
+  },
+  listPlansByIds: {
+    method: 'GET',
+    path: '/plans/batch',
+    summary: 'Read several plans; missing and hidden ones are omitted',
+    access: 'member',
+    query: planBatchQuerySchema,
+    response: z.object({items: z.array(planSchema)}),
+  },
+  listOwnPlans: {
+    method: 'GET',
+    path: '/me/plans',
+    summary: 'List the plans that the caller hosts or is going to',
+    access: 'member',
+    query: ownPlansQuerySchema,
+    response: createPageSchema(planSchema),
+  },
+  createPlan: {
+    method: 'POST',
+    path: '/plans',
+    summary: 'Post a plan; a repeated clientId returns 200 and the same plan',
+    access: 'member',
+    status: 201,
+    body: planCreationSchema,
+    response: planDetailSchema,
+  },
+  getPlan: {
+    method: 'GET',
+    path: '/plans/:planId',
+    summary: 'Read a plan',
+    access: 'member',
+    params: planParamsSchema,
+    response: planDetailSchema,
+  },
+  updatePlan: {
+    method: 'PATCH',
+    path: '/plans/:planId',
+    summary: 'Edit a plan',
+    access: 'member',
+    params: planParamsSchema,
+    body: planUpdateSchema,
+    response: planDetailSchema,
+  },
+  cancelPlan: {
+    method: 'POST',
+    path: '/plans/:planId/cancel',
+    summary: 'Cancel a plan',
+    access: 'member',
+    params: planParamsSchema,
+    response: planDetailSchema,
+  },
+  getPlanCalendar: {
+    method: 'GET',
+    path: '/plans/:planId/calendar.ics',
+    summary: 'Read a plan as text/calendar',
+    access: 'member',
+    params: planParamsSchema,
+    response: z.string(),
+  },
+} as const satisfies EndpointGroup;

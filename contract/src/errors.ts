@@ -1,0 +1,42 @@
+import {z} from 'zod';
+
+/** The HTTP status of each error code. Its user-facing message is the translation `errors.<code>`. */
+export const ERROR_STATUSES = {
+  VALIDATION_FAILED: 400,
+  CODE_INVALID: 400,
+  PHOTO_UNDECODABLE: 400,
+  UNAUTHENTICATED: 401,
+  ACCOUNT_SUSPENDED: 403,
+  PROFILE_INCOMPLETE: 403,
+  HOST_LIMIT_REACHED: 403,
+  HOST_CANNOT_LEAVE: 403,
+  NOT_HOST: 403,
+  NOT_ATTENDEE: 403,
+  NOT_MODERATOR: 403,
+  REMOVED_FROM_PLAN: 403,
+  CHAT_READ_ONLY: 403,
+  ARRIVAL_WINDOW_NOT_OPEN: 403,
+  NOT_FOUND: 404,
+  ACCOUNT_NOT_FOUND: 404,
+  PLAN_FULL: 409,
+  PLAN_CLOSED: 410,
+  PAYLOAD_TOO_LARGE: 413,
+  PHOTO_TOO_LARGE: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  PHOTO_TYPE_UNSUPPORTED: 415,
+  RATE_LIMITED: 429,
+  INTERNAL_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorDetailSchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorDetail = z.infer<typeof errorDetailSchema>;
+
+export const errorResponseSchema = z.object({error: errorDetailSchema});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

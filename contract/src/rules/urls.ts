@@ -1,0 +1,22 @@
+import type {PhotoVariant} from '../schemas/media';
+
+export const APPLICATION_ID = 'app.nowish';
+export const DEEP_LINK_PREFIX = 'nowish://';
+
+export function getPlanDeepLink(planId: string): string {
+  return `${DEEP_LINK_PREFIX}plans/${planId}`;
+}
+
+export function getChatDeepLink(planId: string): string {
+  return `${getPlanDeepLink(planId)}/chat`;
+}
+
+/** `publicUrl` has no trailing slash. */
+export function getPlanShareUrl(publicUrl: string, planId: string): string {
+  return `${publicUrl}/p/${planId}`;
+}
+
+/** Returns the URL of a downscaled rendition of any photo URL that the API returned. */
+export function getPhotoVariantUrl(photoUrl: string, variant: PhotoVariant): string {
+  return `${photoUrl}${photoUrl.includes('?') ? '&' : '?'}variant=${variant}`;
+}

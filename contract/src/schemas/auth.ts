@@ -1,0 +1,43 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {withMessage} from '../validationMessages';
+import {idSchema} from './common';
+import {currentUserSchema} from './users';
+
+const emailIssue = {...withMessage('validation.email'), abort: true};
+export const emailSchema = z
+  .string(emailIssue)
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailMaxLength, emailIssue)
+  .check(z.email(emailIssue));
+
+/** Converts full-width digits and removes the spaces, dashes and invisible marks of a pasted code. */
+export function normalizeSignInCode(code: string): string {
+  return code.normalize('NFKC').replace(/[\s\p{Dash}\p{Cf}]/gu, '');
+}
+
+const codeIssue = withMessage('validation.signInCode');
+export const signInCodeSchema = z
+  .string(codeIssue)
+  .overwrite(normalizeSignInCode)
+  .regex(new RegExp(`^\\d{${LIMITS.signInCode.length}}$`), codeIssue);
+
+export const authIntentSchema = z.enum(['signUp', 'signIn']);
+export type AuthIntent = z.infer<typeof authIntentSchema>;
+
+export const authStartSchema = z.object({email: emailSchema, intent: authIntentSchema});
+export type AuthStart = z.infer<typeof authStartSchema>;
+
+export const authVerificationSchema = z.object({
+  challengeId: idSchema,
+  code: signInCodeSchema,
+  intent: authIntentSchema.nullish(),
+});
+export type AuthVerification = z.infer<typeof authVerificationSchema>;
+
+export const sessionTokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
+export type SessionTokens = z.infer<typeof sessionTokensSchema>;
+
+export const authResultSchema = sessionTokensSchema.extend({user: currentUserSchema});
+export type AuthResult = z.infer<typeof authResultSchema>;

@@ -1,0 +1,72 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {withMessage} from '../validationMessages';
+
+const MAX_TOKEN_LENGTH = 512;
+
+export const idSchema = z.guid().toLowerCase();
+export const timestampSchema = z.iso
+  .datetime({offset: true})
+  .refine(timestamp => Date.parse(timestamp) >= 0);
+/** Printable ASCII: session tokens, push tokens, cursors and photo URLs. */
+export const opaqueStringSchema = z
+  .string()
+  .max(MAX_TOKEN_LENGTH)
+  .regex(/^[!-~]+$/);
+
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
+export const coordinatesSchema = z.object({lat: latitudeSchema, lng: longitudeSchema});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+const radiusIssue = withMessage('validation.radiusRange');
+const radiusSchema = z
+  .number(radiusIssue)
+  .positive(radiusIssue)
+  .max(LIMITS.radiusKm.max, radiusIssue);
+export const searchAreaSchema = coordinatesSchema.extend({
+  radius: radiusSchema.default(LIMITS.radiusKm.default),
+});
+export type SearchArea = z.infer<typeof searchAreaSchema>;
+
+/** Parses a query-string number. Unlike `z.coerce.number`, it rejects an empty string. */
+export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number, number | string> {
+  return z.preprocess(
+    (value: number | string) =>
+      typeof value === 'string' && value.trim() !== '' ? Number(value) : value,
+    schema,
+  );
+}
+
+export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
+
+export const coordinatesQuerySchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
+});
+
+export const searchAreaQuerySchema = coordinatesQuerySchema.extend({
+  radius: createQueryNumberSchema(radiusSchema).default(LIMITS.radiusKm.default),
+});
+
+export const pageQuerySchema = z.object({
+  cursor: opaqueStringSchema.optional(),
+  limit: createQueryNumberSchema(z.int().min(1).max(LIMITS.pageSize.max)).default(
+    LIMITS.pageSize.default,
+  ),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString>}> {
+  return z.object({items: z.array(itemSchema), nextCursor: z.string().nullable()});
+}
+
+export const planParamsSchema = z.object({planId: idSchema});
+export const userParamsSchema = z.object({userId: idSchema});

@@ -1,0 +1,67 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {withMessage} from '../validationMessages';
+import {coordinatesQuerySchema, coordinatesSchema, pageQuerySchema} from './common';
+import {createTextSchema} from './text';
+
+const countryCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/);
+const placeQuerySchema = createTextSchema(LIMITS.placeQuery, 'validation.placeQueryLength');
+
+export const countrySchema = z.object({code: z.string(), name: z.string()});
+export type Country = z.infer<typeof countrySchema>;
+
+/** A GeoNames id. */
+export const cityIdSchema = z.string().regex(/^\d{1,9}$/, withMessage('validation.cityId'));
+
+export const citySchema = coordinatesSchema.extend({
+  id: cityIdSchema,
+  name: z.string(),
+  regionName: z.string().nullable(),
+  countryCode: z.string(),
+  timeZone: z.string(),
+});
+export type City = z.infer<typeof citySchema>;
+
+export const placeTypeSchema = z.enum([
+  'cafe',
+  'bar',
+  'pub',
+  'nightclub',
+  'restaurant',
+  'park',
+  'square',
+  'sports',
+  'neighbourhood',
+]);
+export type PlaceType = z.infer<typeof placeTypeSchema>;
+
+export const placeSchema = coordinatesSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  placeType: placeTypeSchema,
+  distanceKm: z.number(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const reverseGeocodeResultSchema = z.object({
+  nearestName: z.string().nullable().describe('The closest place, else the closest city'),
+  city: citySchema.nullable(),
+  timeZone: z.string(),
+});
+export type ReverseGeocodeResult = z.infer<typeof reverseGeocodeResultSchema>;
+
+export const citySearchQuerySchema = pageQuerySchema.extend({
+  q: placeQuerySchema.optional(),
+  countryCode: countryCodeSchema.optional(),
+});
+export type CitySearchQuery = z.infer<typeof citySearchQuerySchema>;
+
+export const placeSearchQuerySchema = pageQuerySchema.extend({
+  ...coordinatesQuerySchema.shape,
+  q: placeQuerySchema.optional(),
+});
+export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
