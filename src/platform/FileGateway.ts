@@ -1,0 +1,18 @@
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+/** Stored files are addressed by name, because the storage directory can move between launches. */
+export interface FileGateway {
+  /** Copies the file at `uri` into durable app storage. */
+  storeFile: (uri: string, fileName: string) => Promise<void>;
+  getStoredFileUri: (fileName: string) => Promise<string | null>;
+  listStoredFiles: () => Promise<string[]>;
+  deleteStoredFile: (fileName: string) => Promise<void>;
+  /** Builds a multipart body whose field `fieldName` holds the JPEG at `uri`. */
+  createUploadForm: (fieldName: string, uri: string) => Promise<FormData>;
+  /** Hands a file to the system, which offers the apps that can open or save it. */
+  openTextFile: (file: TextFile) => Promise<void>;
+}
