@@ -1,0 +1,81 @@
+import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
+import {getGraphemes, getPhotoVariantUrl, PHOTO_VARIANT_EDGES_PX} from '@nowish/contract';
+import {memo} from 'react';
+import {Image, PixelRatio, StyleSheet, Text, View} from 'react-native';
+import {AVATAR_COLORS, useTheme} from '../../theme';
+import Icon from './Icon';
+
+export interface AvatarUser {
+  id: string;
+  displayName: string | null;
+  photoUrl: string | null;
+}
+
+interface AvatarProps {
+  /** Null for a deleted user. */
+  user: AvatarUser | null;
+  size?: number;
+  /** Greys the avatar out, for cached content. */
+  isMuted?: boolean;
+}
+
+const MIN_SIZE_FOR_TWO_INITIALS = 32;
+
+function getInitials(displayName: string, maxCount: number): string {
+  const words = displayName.trim().split(/\s+/, maxCount);
+  return words
+    .map(word => getGraphemes(word)[0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+function getAvatarColor(userId: string): string | undefined {
+  const checksum = Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+}
+
+/** Decorative. The initials stay behind the photo, so they show while it loads or if it fails. */
+export default memo(function Avatar({
+  user,
+  size = 40,
+  isMuted = false,
+}: AvatarProps): React.JSX.Element {
+  const {colors} = useTheme();
+  const isColored = user !== null && !isMuted;
+  const foreground = isColored ? 'white' : 'secondary';
+  const backgroundColor = isColored ? getAvatarColor(user.id) : colors.input;
+  const initials = getInitials(user?.displayName ?? '', size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2);
+  const variant =
+    PixelRatio.getPixelSizeForLayoutSize(size) > PHOTO_VARIANT_EDGES_PX.small ? 'medium' : 'small';
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        {width: size, height: size, borderRadius: size / 2, backgroundColor},
+        isMuted && styles.muted,
+      ]}>
+      {initials === '' ? (
+        <Icon icon={faUser} size={size * 0.42} color={foreground} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, {fontSize: size * 0.37, color: colors[foreground]}]}>
+          {initials}
+        </Text>
+      )}
+      {user?.photoUrl ? (
+        <Image
+          source={{uri: getPhotoVariantUrl(user.photoUrl, variant)}}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  circle: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  initials: {fontWeight: '700'},
+  muted: {filter: 'grayscale(1)'},
+});

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import AppText from './AppText';
+import Button from './Button';
+import ErrorNotice from './ErrorNotice';
+import Sheet, {type SheetProps} from './Sheet';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'tone' | 'isPadded'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Does not close the sheet, so that it can show `isBusy` and `error`. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  isConfirmDisabled?: boolean;
+  error?: string | null;
+}
+
+export default function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive = false,
+  isBusy,
+  isConfirmDisabled,
+  error,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      {...sheetProps}
+      tone={isDestructive ? 'danger' : 'accent'}
+      footer={
+        <>
+          {error ? (
+            <ErrorNotice message={error} onRetry={isConfirmDisabled ? undefined : onConfirm} />
+          ) : null}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            isBusy={isBusy}
+            isDisabled={isConfirmDisabled}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="outlined"
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }>
+      {message !== undefined && <AppText>{message}</AppText>}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,122 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {getToneBackground, SPACING, useThemedStyles, type ColorName, type Theme} from '../../theme';
+import AppText from './AppText';
+import Icon, {type IconDefinition} from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  /** A string, or nested text elements. */
+  title: React.ReactNode;
+  subtitle?: React.ReactNode;
+  titleColor?: ColorName;
+  subtitleLineCount?: number;
+  /** An icon or an emoji, drawn in a tinted tile. */
+  icon?: IconDefinition | string;
+  leading?: React.ReactNode;
+  value?: string;
+  /** Non-interactive content inside the row's press target. */
+  trailing?: React.ReactNode;
+  /** A separate control beside the row's press target. */
+  action?: React.ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount,
+  icon,
+  leading,
+  value,
+  trailing,
+  action,
+  onPress,
+  isSelected,
+  isDestructive = false,
+  isDisabled = false,
+  titleColor = isDestructive ? 'error' : 'text',
+  hasChevron = onPress !== undefined && isSelected === undefined && !action,
+  style,
+  ...accessibilityProps
+}: ListRowProps): React.JSX.Element {
+  const styles = useThemedStyles(createStyles);
+  const tone = isDestructive ? 'danger' : 'accent';
+  const contentStyle = [styles.content, isSelected && styles.selectedContent];
+  const content = (
+    <>
+      {icon !== undefined && <IconTile icon={icon} tone={isDisabled ? 'muted' : tone} />}
+      {leading}
+      <View style={styles.titles}>
+        <AppText variant="row" color={isDisabled ? 'secondary' : titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <AppText variant="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {isSelected && <Icon icon={faCheck} color="accentText" />}
+      {hasChevron && <Icon icon={faChevronRight} size={12} color="secondary" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, style]}>
+      {onPress ? (
+        <Touchable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={isSelected}
+          {...accessibilityProps}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View {...accessibilityProps} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card},
+    content: {
+      flex: 1,
+      minHeight: 50,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: 10,
+    },
+    selectedContent: {backgroundColor: getToneBackground(colors, 'accent')},
+    titles: {flex: 1, gap: 1},
+    value: {maxWidth: '40%', textAlign: 'right'},
+    action: {maxWidth: '45%', marginLeft: -SPACING.xs, paddingRight: SPACING.md},
+  });

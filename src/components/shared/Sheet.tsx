@@ -1,0 +1,125 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import SheetHeader, {type SheetHeaderProps} from './SheetHeader';
+
+export interface SheetProps extends SheetHeaderProps {
+  isVisible: boolean;
+  /** Requests closing: a backdrop press, Android's back button or the accessibility escape gesture. */
+  onClose: () => void;
+  /** Called once the sheet is off screen. iOS cannot present a picker or another modal earlier. */
+  onDismissed?: () => void;
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: React.ReactNode;
+  /** False removes the content's gutter and gap, for `ListRow` children. */
+  isPadded?: boolean;
+  children?: React.ReactNode;
+}
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 220;
+
+export default function Sheet({
+  isVisible,
+  onClose,
+  onDismissed,
+  footer,
+  isPadded = true,
+  children,
+  ...headerProps
+}: SheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const wasVisible = useRef(false);
+
+  const handleVisibilityChange = useEffectEvent(() => {
+    Animated.timing(translateY, {
+      toValue: isVisible || isMotionReduced ? 0 : SLIDE_DISTANCE,
+      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+    // Modal never calls onDismiss on Android, where the dialog is removed in the same commit.
+    if (!isVisible && Platform.OS === 'android') onDismissed?.();
+  });
+
+  useEffect(() => {
+    if (wasVisible.current !== isVisible) handleVisibilityChange();
+    wasVisible.current = isVisible;
+  }, [isVisible]);
+
+  return (
+    <Modal
+      aria-label={headerProps.title}
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={onDismissed}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
+        style={styles.backdrop}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={[styles.closeTarget, {minHeight: insets.top + SIZES.touchTarget}]}
+        />
+        <Animated.View
+          style={[
+            styles.panel,
+            {paddingBottom: insets.bottom + SPACING.md, transform: [{translateY}]},
+          ]}>
+          <View style={styles.handle} />
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <SheetHeader {...headerProps} />
+            <View style={isPadded && styles.paddedContent}>{children}</View>
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    backdrop: {flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop},
+    closeTarget: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
+    panel: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+      backgroundColor: colors.card,
+    },
+    handle: {
+      width: 36,
+      height: 4,
+      alignSelf: 'center',
+      marginVertical: SPACING.sm,
+      borderRadius: 2,
+      backgroundColor: colors.border,
+    },
+    paddedContent: {gap: SPACING.md, paddingHorizontal: SPACING.gutter},
+    footer: {gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter},
+  });

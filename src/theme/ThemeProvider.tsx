@@ -1,0 +1,21 @@
+import {StatusBar, useColorScheme} from 'react-native';
+import {DARK_THEME, LIGHT_THEME, ThemeContext, type ThemePreference} from './ThemeContext';
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: React.ReactNode;
+}
+
+export default function ThemeProvider({
+  preference,
+  children,
+}: ThemeProviderProps): React.JSX.Element {
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,28 @@
+import {Platform, type TextStyle} from 'react-native';
+
+const SERIF_FONT_FAMILY = Platform.select({android: 'serif', default: 'Georgia'});
+
+export const TYPOGRAPHY = {
+  headline: {fontFamily: SERIF_FONT_FAMILY, fontSize: 32, lineHeight: 38, fontWeight: '700'},
+  wordmark: {fontFamily: SERIF_FONT_FAMILY, fontSize: 28, lineHeight: 34, fontWeight: '700'},
+  screenTitle: {fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6},
+  heading: {fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.4},
+  cardTitle: {fontSize: 18, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2},
+  sheetTitle: {fontSize: 17, lineHeight: 22, fontWeight: '700', letterSpacing: -0.2},
+  button: {fontSize: 15, lineHeight: 20, fontWeight: '700'},
+  row: {fontSize: 15, lineHeight: 20, fontWeight: '600'},
+  body: {fontSize: 15, lineHeight: 21, fontWeight: '400'},
+  chip: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
+  secondary: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
+  caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
+  sectionLabel: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+  pill: {fontSize: 11, lineHeight: 14, fontWeight: '700'},
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -1,0 +1,14 @@
+import {useTheme, type Theme} from './ThemeContext';
+
+type StyleFactory<Styles> = (theme: Theme) => Styles;
+
+const lightStyleCache = new WeakMap<StyleFactory<unknown>, unknown>();
+const darkStyleCache = new WeakMap<StyleFactory<unknown>, unknown>();
+
+/** Calls the module-level `createStyles` once per theme; all component instances share the result. */
+export function useThemedStyles<Styles>(createStyles: StyleFactory<Styles>): Styles {
+  const theme = useTheme();
+  const cache = theme.isDark ? darkStyleCache : lightStyleCache;
+  if (!cache.has(createStyles)) cache.set(createStyles, createStyles(theme));
+  return cache.get(createStyles) as Styles;
+}
