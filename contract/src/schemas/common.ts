@@ -57,6 +57,11 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
+/** A list query as a client writes it: `limit` is optional. */
+export type PageRequest<Query extends {limit: number} = PageQuery> = Omit<Query, 'limit'> & {
+  limit?: number;
+};
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

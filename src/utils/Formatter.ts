@@ -1,0 +1,140 @@
+import {DAY_MS, getPlanEndMs, getPlanStartMs, type Plan} from '@nowish/contract';
+import type {TFunction} from 'i18next';
+import {DateTime} from 'luxon';
+import type {DeviceLocale} from '../platform/LocaleProvider';
+
+type PlanSchedule = Pick<Plan, 'startAt' | 'durationMin' | 'timeZone'>;
+
+const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM'];
+export const KM_PER_MILE = 1.609344;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+function getDayNumber({year, month, day}: DateTime): number {
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
+/** Formats times and distances in the app's language, with the device's clock and units. */
+export default class Formatter {
+  readonly languageTag: string;
+  readonly usesMiles: boolean;
+
+  constructor(
+    private readonly t: TFunction,
+    language: string,
+    private readonly device: DeviceLocale,
+  ) {
+    this.languageTag = device.languageTags.find(tag => tag.split('-')[0] === language) ?? language;
+    this.usesMiles = MILE_COUNTRY_CODES.includes(device.countryCode);
+  }
+
+  /** "1.5 km" */
+  formatDistance(distanceKm: number, fractionDigits = 1): string {
+    const distance = (this.usesMiles ? distanceKm / KM_PER_MILE : distanceKm).toLocaleString(
+      this.languageTag,
+      {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      },
+    );
+    return this.t(this.usesMiles ? 'format.miles' : 'format.kilometres', {distance});
+  }
+
+  /** "1 h 30 min" */
+  formatDuration(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    if (hours === 0) return this.t('format.minutes', {minutes});
+    return minutes === 0
+      ? this.t('format.hours', {hours})
+      : this.t('format.hoursAndMinutes', {hours, minutes});
+  }
+
+  /** One unit: "25 min", "3 h" or "2 days". */
+  formatApproximateDuration(minutes: number): string {
+    if (minutes === MINUTES_PER_HOUR) return this.formatDuration(minutes);
+    if (minutes < 100) return this.t('format.minutes', {minutes});
+    if (minutes < 2 * MINUTES_PER_DAY)
+      return this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
+    return this.t('format.days', {count: Math.round(minutes / MINUTES_PER_DAY)});
+  }
+
+  /** "18:05" or "6:05 PM" */
+  formatTime(instantMs: number, timeZone?: string): string {
+    return this.toDateTime(instantMs, timeZone).toFormat(
+      this.device.uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a',
+    );
+  }
+
+  /** "Today", "Tomorrow", "Yesterday", "Sat" within a week, else "27 Dec", by calendar days in `timeZone`. */
+  formatDay(instantMs: number, nowMs: number, timeZone?: string): string {
+    const dayOffset = this.getDayOffset(instantMs, nowMs, timeZone);
+    if (dayOffset === 0) return this.t('format.today');
+    if (dayOffset === 1) return this.t('format.tomorrow');
+    if (dayOffset === -1) return this.t('format.yesterday');
+    return this.formatDate(
+      instantMs,
+      Math.abs(dayOffset) < 7 ? {weekday: 'short'} : {day: 'numeric', month: 'short'},
+      timeZone,
+    );
+  }
+
+  /** The time for an instant of today, else its day. */
+  formatTimestamp(instantMs: number, nowMs: number): string {
+    return this.getDayOffset(instantMs, nowMs) === 0
+      ? this.formatTime(instantMs)
+      : this.formatDay(instantMs, nowMs);
+  }
+
+  formatDate(instantMs: number, options: Intl.DateTimeFormatOptions, timeZone?: string): string {
+    return this.toDateTime(instantMs, timeZone).toLocaleString(options);
+  }
+
+  /** "Today, 19:00", in the plan's time zone. */
+  formatPlanStart(plan: Omit<PlanSchedule, 'durationMin'>, nowMs: number): string {
+    return this.prependDay(
+      this.appendZone(this.formatTime(getPlanStartMs(plan), plan.timeZone), plan),
+      plan,
+      nowMs,
+    );
+  }
+
+  /** "19:00–21:00", or "19:00–21:00 Lisbon time" on a device whose clock differs from the plan's. */
+  formatPlanTimeRange(plan: PlanSchedule): string {
+    const start = this.formatTime(getPlanStartMs(plan), plan.timeZone);
+    const end = this.formatTime(getPlanEndMs(plan), plan.timeZone);
+    return this.appendZone(this.t('format.timeRange', {start, end}), plan);
+  }
+
+  /** "Today, 19:00–21:00" */
+  formatPlanSchedule(plan: PlanSchedule, nowMs: number): string {
+    return this.prependDay(this.formatPlanTimeRange(plan), plan, nowMs);
+  }
+
+  private prependDay(time: string, plan: Omit<PlanSchedule, 'durationMin'>, nowMs: number): string {
+    return this.t('format.dayAndTime', {
+      day: this.formatDay(getPlanStartMs(plan), nowMs, plan.timeZone),
+      time,
+    });
+  }
+
+  private appendZone(time: string, plan: Omit<PlanSchedule, 'durationMin'>): string {
+    const start = this.toDateTime(getPlanStartMs(plan), plan.timeZone);
+    if (start.offset === start.setZone(this.device.timeZone).offset) return time;
+    const city = /^(?!Etc\/).+\/([^/]+)$/.exec(plan.timeZone)?.[1];
+    return city
+      ? this.t('format.timeInCity', {time, city: city.replaceAll('_', ' ')})
+      : this.t('format.timeWithOffset', {time, offset: start.toFormat('Z')});
+  }
+
+  private getDayOffset(instantMs: number, nowMs: number, timeZone?: string): number {
+    return (
+      getDayNumber(this.toDateTime(instantMs, timeZone)) -
+      getDayNumber(this.toDateTime(nowMs, timeZone))
+    );
+  }
+
+  private toDateTime(instantMs: number, timeZone = this.device.timeZone): DateTime {
+    return DateTime.fromMillis(instantMs, {zone: timeZone, locale: this.languageTag});
+  }
+}
