@@ -1,0 +1,7 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import type {AppStore} from '../store/createStore';
+import type {RootState} from '../store/rootReducer';
+
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -1,0 +1,4 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {declareTransientSlice} from '../persistence/sliceDeclaration';
+
+export default declareTransientSlice(createSlice({name: 'chat', initialState: {}, reducers: {}}));

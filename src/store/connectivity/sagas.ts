@@ -1,0 +1,47 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {all, call, delay, put, race, take} from 'typed-redux-saga';
+import {getBackoffDelayMs} from '../../utils/retry';
+import {foregroundChanged} from '../device/slice';
+import {forwardActions, forwardEvents, getServices, type Saga} from '../sagaEffects';
+import {socketConnected, socketDisconnected} from '../socket/slice';
+import {probeFailed, probeRequested, requestUnanswered, serverResponded} from './slice';
+
+/** Sends probes until it is cancelled by a response to any request. */
+function* probeServer(): Saga {
+  const {httpTransport} = yield* getServices();
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      yield* call(() => httpTransport.send({url: '/health/live'}));
+    } catch {
+      yield* put(probeFailed());
+    }
+    yield* delay(getBackoffDelayMs(retryCount));
+  }
+}
+
+/** The app is offline from a failed probe until the next response, whatever the system reports. */
+function* watchReachability(): Saga {
+  while (true) {
+    yield* take(isAnyOf(probeRequested, requestUnanswered, socketDisconnected));
+    let hasResponse = false;
+    while (!hasResponse) {
+      const {response} = yield* race({
+        response: take(serverResponded.match),
+        restart: take(isAnyOf(probeRequested, foregroundChanged, socketConnected)),
+        probe: call(probeServer),
+      });
+      hasResponse = response !== undefined;
+    }
+  }
+}
+
+export function* connectivitySaga(): Saga {
+  const {httpTransport, clock, platform} = yield* getServices();
+  yield* all([
+    call(watchReachability),
+    forwardEvents(httpTransport.events, 'requestSettled', ({hasResponse}) =>
+      hasResponse ? serverResponded(clock.getNowMs()) : requestUnanswered(),
+    ),
+    forwardActions(emit => platform.networkMonitor.subscribe(() => emit(probeRequested()))),
+  ]);
+}

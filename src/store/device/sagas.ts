@@ -1,0 +1,25 @@
+import {SECOND_MS} from '@nowish/contract';
+import {all, call, delay, put} from 'typed-redux-saga';
+import {forwardActions, getServices, watchSelector, type Saga} from '../sagaEffects';
+import {selectIsForeground} from './selectors';
+import {clockTicked, foregroundChanged, localeRead} from './slice';
+
+/** Runs the one timer behind every countdown. System settings can change while the app is in the background. */
+function* trackTimeAndLocale(isForeground: boolean): Saga {
+  const {clock, platform} = yield* getServices();
+  yield* put(localeRead(platform.localeProvider.getLocale()));
+  do {
+    yield* put(clockTicked(clock.getNowMs()));
+  } while (isForeground && (yield* delay(SECOND_MS)));
+}
+
+export function* deviceSaga(): Saga {
+  const {appStateMonitor} = (yield* getServices()).platform;
+  yield* put(foregroundChanged(appStateMonitor.isForeground()));
+  yield* all([
+    forwardActions(emit =>
+      appStateMonitor.subscribe(isForeground => emit(foregroundChanged(isForeground))),
+    ),
+    watchSelector(selectIsForeground, trackTimeAndLocale),
+  ]);
+}

@@ -1,0 +1,10 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** Merges validated stored state, keyed by slice name, into the store. */
+export const stateRestored = createAction<Record<string, object>>('lifecycle/stateRestored');
+
+/** Resets every slice that is not per-device. */
+export const accountCleared = createAction('lifecycle/accountCleared');
+
+/** Server events may have been missed, so every feature refetches what it holds. */
+export const resyncRequested = createAction('lifecycle/resyncRequested');

@@ -1,0 +1,6 @@
+import {all} from 'typed-redux-saga';
+import type {Saga} from '../sagaEffects';
+
+export function* locationSaga(): Saga {
+  yield* all([]);
+}

@@ -1,0 +1,131 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {all, call, cancelled, put, race, select, take, takeEvery} from 'typed-redux-saga';
+import ApiError from '../../services/ApiError';
+import type {RequestFailure} from '../../types/RequestFailure';
+import {isRetryableFailure} from '../../utils/retry';
+import {accountCleared} from '../lifecycleActions';
+import {showActionNotice} from '../notices/sagas';
+import {noticeShown} from '../notices/slice';
+import {plansReceived} from '../plans/slice';
+import {getServices, type Saga} from '../sagaEffects';
+import {usersReceived} from '../users/slice';
+import type {Request, RequestOutcome} from './createRequest';
+import {selectRequestEntry} from './selectors';
+import {
+  commandRequested,
+  queryInvalidated,
+  queryRequested,
+  requestSettled,
+  requestStarted,
+  type CommandInvocation,
+  type QueryInvocation,
+  type RequestEntry,
+  type RequestInvocation,
+} from './slice';
+
+/** Maps a thrown value to a failure. Anything but an `ApiError` is a defect, and is reported. */
+export function* toRequestFailure(error: unknown): Saga<RequestFailure> {
+  if (error instanceof ApiError) return error.failure;
+  const {platform, i18n} = yield* getServices();
+  platform.crashReporter.reportError(error);
+  return {code: 'UNEXPECTED_ERROR', message: i18n.t('request.unexpectedError')};
+}
+
+function* executeRequest<Args, Result>(
+  request: Request<Args, Result>,
+  args: Args,
+): Saga<RequestOutcome<Result>> {
+  const services = yield* getServices();
+  try {
+    const {response} = yield* race({
+      response: call(async () => ({result: await request.execute(services, args)})),
+      cleared: take(accountCleared.match),
+    });
+    return response ? {status: 'succeeded', ...response} : {status: 'superseded'};
+  } catch (error) {
+    return {status: 'failed', failure: yield* toRequestFailure(error)};
+  }
+}
+
+function* publishOutcome<Args, Result>(
+  request: Request<Args, Result>,
+  args: Args,
+  outcome: RequestOutcome<Result>,
+): Saga {
+  if (outcome.status === 'failed') yield* put(request.failed({args, failure: outcome.failure}));
+  if (outcome.status !== 'succeeded') return;
+  const {result} = outcome;
+  if (request.getPlans) yield* put(plansReceived(request.getPlans(result)));
+  if (request.getUsers) yield* put(usersReceived(request.getUsers(result)));
+  yield* put(request.succeeded({args, result}));
+  for (const {name} of request.invalidates ?? []) yield* put(queryInvalidated(name));
+}
+
+/** Runs a request whose status no component observes. Never throws. */
+export function* runRequest<Args, Result>(
+  request: Request<Args, Result>,
+  args: Args,
+): Saga<RequestOutcome<Result>> {
+  const outcome = yield* executeRequest(request, args);
+  yield* publishOutcome(request, args, outcome);
+  return outcome;
+}
+
+/** Runs a request and records its status under `key`. Only the latest request of a key is published. */
+function* runTrackedRequest<Args, Result>(
+  {request, args, key}: RequestInvocation<Args, Result>,
+  getEntry: (outcome: RequestOutcome<Result>) => RequestEntry,
+): Saga<RequestOutcome<Result>> {
+  const pendingId = nanoid();
+  function* isLatestRequest(): Saga<boolean> {
+    return (yield* select(selectRequestEntry, key))?.pendingId === pendingId;
+  }
+  yield* put(requestStarted({key, pendingId}));
+  try {
+    const outcome = yield* executeRequest(request, args);
+    if (!(yield* isLatestRequest())) return {status: 'superseded'};
+    yield* publishOutcome(request, args, outcome);
+    yield* put(requestSettled({key, ...getEntry(outcome)}));
+    return outcome;
+  } finally {
+    if ((yield* cancelled()) && (yield* isLatestRequest())) yield* put(requestSettled({key}));
+  }
+}
+
+function* runQuery(query: QueryInvocation): Saga {
+  yield* runTrackedRequest(query, outcome => {
+    if (outcome.status === 'superseded') return {};
+    if (outcome.status === 'succeeded')
+      return {result: query.mapResult?.(outcome.result) ?? outcome.result};
+    const {failure} = outcome;
+    // A permanent failure, such as NOT_FOUND after a block, also withdraws the cached result.
+    return isRetryableFailure(failure) ? {failure} : {failure, result: undefined};
+  });
+}
+
+/** Runs a user's command, unless one with the same key is in flight, and offers Retry on a failure. */
+export function* runCommand<Args, Result>(command: CommandInvocation<Args, Result>): Saga {
+  const {i18n} = yield* getServices();
+  if ((yield* select(selectRequestEntry, command.key))?.pendingId) return;
+  const outcome = yield* runTrackedRequest(command, settled =>
+    settled.status === 'failed' ? {failure: settled.failure} : {},
+  );
+  if (outcome.status === 'succeeded') command.onSuccess?.(outcome.result);
+  if (outcome.status !== 'failed') return;
+
+  const {failure} = outcome;
+  command.onFailure?.(failure);
+  // After UNAUTHENTICATED, the sign-in screen explains the expired session.
+  if (command.failureDisplay === 'inline' || failure.code === 'UNAUTHENTICATED') return;
+  const notice = {message: Object.values(failure.fields ?? {})[0] ?? failure.message};
+  if (!isRetryableFailure(failure)) yield* put(noticeShown(notice));
+  else if (yield* showActionNotice({...notice, actionLabel: i18n.t('common.retry')}))
+    yield* runCommand(command);
+}
+
+export function* requestsSaga(): Saga {
+  yield* all([
+    takeEvery(queryRequested.match, ({payload}) => runQuery(payload)),
+    takeEvery(commandRequested.match, ({payload}) => runCommand(payload)),
+  ]);
+}

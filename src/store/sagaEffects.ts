@@ -1,0 +1,72 @@
+import type {Action} from '@reduxjs/toolkit';
+import type {Emitter} from 'mitt';
+import {buffers, eventChannel} from 'redux-saga';
+import {
+  call,
+  cancel,
+  fork,
+  getContext,
+  put,
+  select,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import type {Unsubscribe} from '../platform/Unsubscribe';
+import type {Services} from '../services/createServices';
+import {resyncRequested} from './lifecycleActions';
+import type {RootState} from './rootReducer';
+
+export type Saga<Result = void> = SagaGenerator<Result>;
+
+export function* getServices(): Saga<Services> {
+  return yield* getContext<Services>('services');
+}
+
+/** Dispatches every action that a subscription emits, until the calling saga is cancelled. */
+export function* forwardActions(subscribe: (emit: (action: Action) => void) => Unsubscribe): Saga {
+  const channel = eventChannel<Action>(subscribe, buffers.expanding());
+  try {
+    while (true) yield* put(yield* take(channel));
+  } finally {
+    channel.close();
+  }
+}
+
+/** Dispatches an action for every `eventName` of a service, until the calling saga is cancelled. */
+export function forwardEvents<Events extends Record<string, unknown>, Name extends keyof Events>(
+  emitter: Emitter<Events>,
+  eventName: Name,
+  createEventAction: (event: Events[Name]) => Action,
+): Saga {
+  return forwardActions(emit => {
+    const listener = (event: Events[Name]): void => emit(createEventAction(event));
+    emitter.on(eventName, listener);
+    return () => emitter.off(eventName, listener);
+  });
+}
+
+export function* waitUntil(predicate: (state: RootState) => boolean): Saga {
+  while (!(yield* select(predicate))) yield* take('*');
+}
+
+/** Runs `saga` with the selected value, and restarts it whenever that value changes. */
+export function* watchSelector<Value>(
+  selector: (state: RootState) => Value,
+  saga: (value: Value) => Saga<unknown>,
+): Saga {
+  while (true) {
+    const value = yield* select(selector);
+    const task = yield* fork(saga, value);
+    yield* waitUntil(state => selector(state) !== value);
+    yield* cancel(task);
+  }
+}
+
+/** Runs `saga` now, and restarts it on every resynchronisation. */
+export function* watchResync(saga: () => Saga<unknown>): Saga {
+  while (true) {
+    const task = yield* fork(saga);
+    yield* take(resyncRequested.match);
+    yield* cancel(task);
+  }
+}

@@ -1,0 +1,107 @@
+import {SECOND_MS, type AuthResult} from '@nowish/contract';
+import {
+  all,
+  call,
+  delay,
+  put,
+  race,
+  select,
+  takeEvery,
+  takeLatest,
+  takeLeading,
+} from 'typed-redux-saga';
+import {accountCleared} from '../lifecycleActions';
+import {persistState} from '../persistence/sagas';
+import {selectLanguage} from '../preferences/selectors';
+import {runRequest} from '../requests/sagas';
+import {
+  forwardEvents,
+  getServices,
+  waitUntil,
+  watchResync,
+  watchSelector,
+  type Saga,
+} from '../sagaEffects';
+import {selectIsSocketConnected} from '../socket/selectors';
+import {getServerEventAction} from '../socket/slice';
+import {
+  deleteAccount,
+  fetchCurrentUser,
+  revokeSession,
+  updateCurrentUser,
+  verifyAuth,
+} from './requests';
+import {selectCurrentUser, selectCurrentUserId} from './selectors';
+import {sessionEnded, sessionStarted, signOutRequested} from './slice';
+
+const REVOCATION_TIMEOUT_MS = 2 * SECOND_MS;
+
+export function* restoreSession(): Saga {
+  const {apiClient, platform} = yield* getServices();
+  const user = yield* select(selectCurrentUser);
+  let hasTokens = false;
+  try {
+    // Tokens without a stored user are what the iOS keychain retains from an earlier installation.
+    if (user) hasTokens = yield* call(() => apiClient.restoreSession());
+    else yield* call(() => apiClient.endSession());
+  } catch (error) {
+    platform.crashReporter.reportError(error);
+  }
+  yield* put(user && hasTokens ? sessionStarted(user) : sessionEnded());
+}
+
+function* clearAccount(): Saga {
+  const {apiClient, platform} = yield* getServices();
+  const {fileGateway, pushGateway} = platform;
+  yield* put(accountCleared());
+  yield* all([
+    call(() => apiClient.endSession()),
+    call(persistState),
+    call(() => pushGateway.cancelAll()),
+    call(async () => {
+      const fileNames = await fileGateway.listStoredFiles();
+      await Promise.all(fileNames.map(fileName => fileGateway.deleteStoredFile(fileName)));
+    }),
+  ]);
+}
+
+function* startSession({user, ...tokens}: AuthResult): Saga {
+  const {apiClient} = yield* getServices();
+  const previousUserId = yield* select(selectCurrentUserId);
+  if (previousUserId && previousUserId !== user.id) yield* clearAccount();
+  yield* all([call(() => apiClient.startSession(tokens)), put(sessionStarted(user))]);
+  yield* persistState();
+}
+
+/** Signs out on this device even when the server is unreachable. */
+function* signOut(): Saga {
+  yield* race([runRequest(revokeSession, undefined), delay(REVOCATION_TIMEOUT_MS)]);
+  yield* clearAccount();
+}
+
+export function* sessionSaga(): Saga {
+  const {apiClient} = yield* getServices();
+  yield* all([
+    takeEvery(verifyAuth.succeeded.match, ({payload}) => startSession(payload.result)),
+    takeLeading(signOutRequested.match, signOut),
+    takeEvery(deleteAccount.succeeded.match, clearAccount),
+    forwardEvents(apiClient.events, 'sessionExpired', () => sessionEnded()),
+  ]);
+}
+
+function* refreshCurrentUser(): Saga {
+  yield* runRequest(fetchCurrentUser, undefined);
+}
+
+/** Keeps the stored account current, and the language of its notifications equal to the app's. */
+export function* currentUserSaga(): Saga {
+  yield* all([
+    watchResync(refreshCurrentUser),
+    takeLatest(getServerEventAction('current_user_changed').match, refreshCurrentUser),
+    watchSelector(selectLanguage, function* saveLanguage(language): Saga {
+      yield* waitUntil(selectIsSocketConnected);
+      if ((yield* select(selectCurrentUser))?.language !== language)
+        yield* runRequest(updateCurrentUser, {language});
+    }),
+  ]);
+}

@@ -1,0 +1,104 @@
+import type {ClientEventName, ClientEventPayload, ClientEventResult} from '@nowish/contract';
+import {isAnyOf} from '@reduxjs/toolkit';
+import {all, call, delay, put, select, take, takeEvery} from 'typed-redux-saga';
+import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
+import {selectIsOffline} from '../connectivity/selectors';
+import {selectIsForeground} from '../device/selectors';
+import {resyncRequested} from '../lifecycleActions';
+import type {RequestOutcome} from '../requests/createRequest';
+import {runRequest, toRequestFailure} from '../requests/sagas';
+import type {RootState} from '../rootReducer';
+import {forwardEvents, getServices, waitUntil, watchSelector, type Saga} from '../sagaEffects';
+import {fetchCurrentUser} from '../session/requests';
+import {selectIsSocketConnected} from './selectors';
+import {
+  getServerEventAction,
+  reconnectRequested,
+  socketConnected,
+  socketDisconnected,
+} from './slice';
+
+/** Emits an event and returns its acknowledgement. Never throws. */
+export function* emitSocketEvent<Name extends ClientEventName>(
+  name: Name,
+  payload: ClientEventPayload<Name>,
+): Saga<Exclude<RequestOutcome<ClientEventResult<Name>>, {status: 'superseded'}>> {
+  const {socketClient} = yield* getServices();
+  try {
+    return yield* call(async () => ({
+      status: 'succeeded' as const,
+      result: await socketClient.emit(name, payload),
+    }));
+  } catch (error) {
+    const failure = yield* toRequestFailure(error);
+    if (failure.code === 'TIMEOUT') yield* put(reconnectRequested());
+    return {status: 'failed', failure};
+  }
+}
+
+/** Keeps a server-side subscription equal to the selected payload, across reconnections. */
+export function* maintainSubscription<Name extends 'subscribe_area' | 'subscribe_plans'>(
+  name: Name,
+  selectPayload: (state: RootState) => ClientEventPayload<Name> | null,
+): Saga {
+  yield* watchSelector(
+    state => (selectIsSocketConnected(state) ? selectPayload(state) : null),
+    function* subscribe(payload): Saga {
+      for (let retryCount = 0; payload; retryCount += 1) {
+        const outcome = yield* emitSocketEvent(name, payload);
+        if (outcome.status === 'succeeded' || !isRetryableFailure(outcome.failure)) return;
+        yield* delay(getBackoffDelayMs(retryCount));
+      }
+    },
+  );
+}
+
+/** The server rejects an expired token. An HTTP call then refreshes the token or ends the session. */
+function* reconnectAfterRejection(): Saga {
+  let retryCount = 0;
+  while (true) {
+    const action = yield* take(isAnyOf(socketConnected, socketDisconnected));
+    if (!socketDisconnected.match(action)) retryCount = 0;
+    else if (action.payload.isRejected) {
+      if (retryCount > 0) yield* delay(getBackoffDelayMs(retryCount));
+      retryCount += 1;
+      yield* runRequest(fetchCurrentUser, undefined);
+      if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
+    }
+  }
+}
+
+/** Resynchronises whenever `isActive` becomes true again. */
+function* resyncOnReturn(isActive: (state: RootState) => boolean): Saga {
+  while (true) {
+    yield* waitUntil(state => !isActive(state));
+    yield* waitUntil(isActive);
+    if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
+    yield* put(resyncRequested());
+  }
+}
+
+export function* socketSaga(): Saga {
+  const {socketClient} = yield* getServices();
+  try {
+    yield* all([
+      forwardEvents(socketClient.events, 'connected', () => socketConnected()),
+      forwardEvents(socketClient.events, 'disconnected', socketDisconnected),
+      forwardEvents(socketClient.events, 'received', ({name, payload}) => ({
+        type: getServerEventAction(name).type,
+        payload,
+      })),
+      takeEvery(reconnectRequested.match, () => socketClient.reconnect()),
+      takeEvery(isAnyOf(socketConnected, getServerEventAction('resync')), () =>
+        put(resyncRequested()),
+      ),
+      call(reconnectAfterRejection),
+      resyncOnReturn(selectIsForeground),
+      resyncOnReturn(state => !selectIsOffline(state)),
+      call(() => socketClient.reconnect()),
+    ]);
+  } finally {
+    socketClient.disconnect();
+    yield* put(socketDisconnected({isRejected: false}));
+  }
+}

@@ -1,0 +1,5 @@
+import type {RootState} from '../rootReducer';
+
+export function selectIsSocketConnected(state: RootState): boolean {
+  return state.socket.isConnected;
+}
