@@ -73,7 +73,10 @@ export default defineConfig(
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: {parserOptions: {projectService: true}},
     rules: {
-      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        {allowExpressions: true, allowedNames: ['createStyles']},
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },

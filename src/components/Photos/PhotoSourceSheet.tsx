@@ -1,0 +1,56 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
+import {selectPhoto} from '../../store/photos/requests';
+import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';
+
+interface PhotoSourceSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Receives the compressed photo. A denied permission or an unsupported file shows a notice instead. */
+  onSelect: (photo: LocalPhoto) => void;
+  /** Adds the option to remove the current photo. */
+  onRemove?: () => void;
+}
+
+export default function PhotoSourceSheet({
+  isVisible,
+  onClose,
+  onSelect,
+  onRemove,
+}: PhotoSourceSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const selection = useCommand(selectPhoto);
+
+  function openPicker(source: PhotoSource): void {
+    selection.run(source, {
+      onSuccess(result) {
+        if (result.status === 'compressed') onSelect(result.photo);
+      },
+    });
+  }
+
+  const options: SheetOption[] = [
+    {label: t('photo.camera'), icon: faCamera, onSelect: () => openPicker('camera')},
+    {label: t('photo.gallery'), icon: faImage, onSelect: () => openPicker('gallery')},
+  ];
+  if (onRemove)
+    options.push({
+      label: t('photo.remove'),
+      icon: faTrash,
+      isDestructive: true,
+      onSelect: onRemove,
+    });
+
+  return (
+    <OptionsSheet
+      title={t('photo.sourceTitle')}
+      isVisible={isVisible}
+      onClose={onClose}
+      options={options}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type {AuthIntent, LegalDocumentId} from '@nowish/contract';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type React from 'react';
+
+export type ExploreTabParamList = {
+  Map: undefined;
+  Feed: undefined;
+};
+
+/** Parameters are saved to device storage, so they hold only JSON values. */
+export type RootStackParamList = {
+  Welcome: undefined;
+  EmailEntry: {intent: AuthIntent};
+  CodeEntry: {intent: AuthIntent; email: string; challengeId: string};
+  ProfileSetup: undefined;
+  LegalDocument: {documentId: LegalDocumentId};
+
+  Explore: NavigatorScreenParams<ExploreTabParamList> | undefined;
+  CityPicker: undefined;
+
+  /** `planId` edits a plan; `repostPlanId` prefills a new plan from a past one. */
+  PlanForm: {planId?: string; repostPlanId?: string} | undefined;
+  PlacePicker: {planId?: string} | undefined;
+  PlanDetail: {planId: string; action?: 'leave'};
+  Attendees: {planId: string};
+
+  Chats: undefined;
+  Chat: {planId: string};
+  Notifications: undefined;
+  PhotoViewer: {uri: string};
+
+  People: undefined;
+  Profile: {userId: string};
+  EditProfile: undefined;
+  Settings: undefined;
+  NearbyAlerts: undefined;
+  BlockedPeople: undefined;
+  RecentPeople: undefined;
+  About: undefined;
+  ModerationQueue: undefined;
+  ModerationLog: undefined;
+};
+
+export type RouteName = keyof RootStackParamList;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+/** The first entry of a navigator's registry is its initial screen. */
+export type ScreenRegistry = {
+  [Name in RouteName]?: {
+    component: React.ComponentType<ScreenProps<Name>>;
+    options?: NativeStackNavigationOptions;
+  };
+};

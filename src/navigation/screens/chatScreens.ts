@@ -1,0 +1,3 @@
+import type {ScreenRegistry} from '../routes';
+
+export const chatScreens: ScreenRegistry = {};
