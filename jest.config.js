@@ -35,5 +35,6 @@ module.exports = {
       '<rootDir>/__tests__/platform/**/*.test.ts',
     ]),
     '<rootDir>/contract',
+    '<rootDir>/server',
   ],
 };

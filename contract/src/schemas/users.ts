@@ -46,6 +46,9 @@ export const currentUserSchema = userSummarySchema.extend({
   language: languageSchema.describe('The language of notifications and mail'),
   isHiddenFromPeople: z.boolean(),
   isModerator: z.boolean(),
+  version: z
+    .int()
+    .describe('Increases with every change, so that a client can discard a stale copy'),
   createdAt: timestampSchema,
 });
 export type CurrentUser = z.infer<typeof currentUserSchema>;

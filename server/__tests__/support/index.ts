@@ -1,0 +1,7 @@
+export * from './runJob';
+export * from './TestClient';
+export * from './testDatabase';
+export * from './testPlan';
+export * from './testServer';
+export * from './testUser';
+export * from './utils';

@@ -1,0 +1,97 @@
+import {randomUUID} from 'node:crypto';
+import {
+  endpoints,
+  HOUR_MS,
+  type ClientToServerEvents,
+  type CurrentUserUpdate,
+  type ServerToClientEvents,
+} from '@nowish/contract';
+import {io, type Socket} from 'socket.io-client';
+import {runTransaction} from '../../src/db/transaction';
+import {createSession} from '../../src/modules/auth/sessions';
+import {TestClient} from './TestClient';
+import type {TestServer} from './testServer';
+
+export type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+
+/** One device of a user. It opens a new session when the test clock passes its token's expiry. */
+export class TestUser extends TestClient {
+  private session?: {accessToken: Promise<string>; expiryMs: number};
+
+  constructor(
+    server: TestServer,
+    readonly id: string,
+    readonly email: string,
+  ) {
+    super(server);
+  }
+
+  override getAccessToken() {
+    const now = this.server.clock.now();
+    if (!this.session || now.getTime() >= this.session.expiryMs) {
+      const tokens = runTransaction(this.server.database, transaction =>
+        createSession(transaction, this.id, now),
+      );
+      this.session = {
+        accessToken: tokens.then(({accessToken}) => accessToken),
+        expiryMs: now.getTime() + HOUR_MS,
+      };
+    }
+    return this.session.accessToken;
+  }
+
+  /** Returns the same user with a separate session, optionally on another instance. */
+  createDevice(server = this.server) {
+    return new TestUser(server, this.id, this.email);
+  }
+
+  /** Connects over WSS. Rejects with the `connect_error`. */
+  async connectSocket(): Promise<TestSocket> {
+    const socket: TestSocket = io(this.server.url, {
+      transports: ['websocket'],
+      auth: {token: await this.getAccessToken()},
+      ca: this.server.certificate.ca,
+      forceNew: true,
+      reconnection: false,
+    });
+    await new Promise<void>((resolve, reject) => {
+      socket.once('connect', resolve).once('connect_error', reject);
+    });
+    return socket;
+  }
+}
+
+export interface TestUserOptions extends Omit<CurrentUserUpdate, 'displayName'> {
+  /** Null leaves Profile setup incomplete. */
+  displayName?: string | null;
+  email?: string;
+  isModerator?: boolean;
+}
+
+let userCount = 0;
+
+/** Inserts an account, skipping the mailed code, and sets up its profile through `PATCH /me`. */
+export async function createTestUser(server: TestServer, options: TestUserOptions = {}) {
+  const {
+    displayName = `User ${++userCount}`,
+    email = `${randomUUID()}@example.com`,
+    isModerator,
+    ...update
+  } = options;
+  const {id} = await server.database
+    .insertInto('users')
+    .values({email, isModerator, createdAt: server.clock.now()})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const user = new TestUser(server, id, email);
+  await user.fetchBody(endpoints.updateCurrentUser, {
+    body: {...update, displayName: displayName ?? undefined},
+  });
+  return user;
+}
+
+export async function createTestUsers(server: TestServer, count: number) {
+  const users: TestUser[] = [];
+  while (users.length < count) users.push(await createTestUser(server));
+  return users;
+}

@@ -1,0 +1,134 @@
+import {createPrivateKey, X509Certificate} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import addressparser from 'nodemailer/lib/addressparser';
+import {z} from 'zod';
+
+const SECRET_KEY_MIN_LENGTH = 32;
+const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+
+type Environment = Record<string, string | undefined>;
+
+function createUrlSchema(...protocols: string[]): z.ZodURL {
+  return z.url({
+    protocol: new RegExp(`^(${protocols.join('|')})$`),
+    error: `must be a URL that starts with ${protocols.map(name => `${name}://`).join(' or ')}`,
+  });
+}
+
+/** Creates a schema that maps a path to the file's content, which `parsePem` must accept. */
+function createPemFileSchema(parsePem: (pem: string) => unknown): z.ZodType<string, string> {
+  return z.string().transform((filePath, context) => {
+    try {
+      const pem = readFileSync(filePath, 'utf8');
+      parsePem(pem);
+      return pem;
+    } catch (error) {
+      context.addIssue(`must be the path of a readable PEM file (${(error as Error).message})`);
+      return z.NEVER;
+    }
+  });
+}
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform(list => list.split(',').map(item => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
+function getMailboxAddress(mailbox: string): string {
+  return addressparser(mailbox, {flatten: true})[0]?.address ?? '';
+}
+
+const databaseVariablesSchema = z.object({
+  // A URL for a Unix socket may have a user and no host, which the WHATWG parser rejects.
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://'),
+});
+
+const configSchema = databaseVariablesSchema
+  .extend({
+    PUBLIC_URL: createUrlSchema('https'),
+    TLS_CERT_FILE: createPemFileSchema(pem => new X509Certificate(pem)),
+    TLS_KEY_FILE: createPemFileSchema(createPrivateKey),
+    SMTP_URL: createUrlSchema('smtp', 'smtps'),
+    MAIL_FROM: z
+      .string()
+      .refine(mailbox => /.@./.test(getMailboxAddress(mailbox)), 'must contain an email address'),
+    SECRET_KEY: z
+      .string()
+      .min(SECRET_KEY_MIN_LENGTH, `must have at least ${SECRET_KEY_MIN_LENGTH} characters`),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
+    MEDIA_DIRECTORY: z.string().default('media'),
+    LOG_LEVEL: z
+      .enum(['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'])
+      .default('info'),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+    OPERATOR_NAME: z.string().default('Nowish'),
+    SUPPORT_EMAIL: z.email().optional(),
+    APP_STORE_URL: createUrlSchema('https').optional(),
+    PLAY_STORE_URL: createUrlSchema('https').optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/)
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: createListSchema(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'must list colon-separated SHA-256 fingerprints'),
+    ),
+  })
+  .transform(variables => ({
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    /** Has no trailing slash. */
+    publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    tls: {cert: variables.TLS_CERT_FILE, key: variables.TLS_KEY_FILE},
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    secretKey: variables.SECRET_KEY,
+    host: variables.HOST,
+    port: variables.PORT,
+    mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
+    logLevel: variables.LOG_LEVEL,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    operatorName: variables.OPERATOR_NAME,
+    supportEmail: variables.SUPPORT_EMAIL ?? getMailboxAddress(variables.MAIL_FROM),
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS,
+  }));
+
+export type Config = z.output<typeof configSchema>;
+
+/** Throws one error that names every missing or invalid variable. An empty variable is unset. */
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(issue => {
+    const name = String(issue.path[0]);
+    return `  ${name}: ${name in variables ? issue.message : 'is required'}`;
+  });
+  throw new Error(['Invalid environment variables:', ...lines].join('\n'));
+}
+
+export function loadConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** Reads the only variable that `migrate` and the operator commands require. */
+export function loadDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(databaseVariablesSchema, environment).DATABASE_URL;
+}
+
+export function isLoopbackUrl(url: string): boolean {
+  return LOOPBACK_HOSTNAME_PATTERN.test(new URL(url).hostname);
+}

@@ -1,0 +1,101 @@
+import {EARTH_RADIUS_KM, toRadians, type Coordinates, type SearchArea} from '@nowish/contract';
+import {sql, type Expression, type RawBuilder} from 'kysely';
+import ngeohash from 'ngeohash';
+
+const GEOHASH_LENGTH = 9;
+const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
+const BITS_PER_CHARACTER = 5;
+const MAX_CELL_COUNT = 48;
+// Covers rounding error for a point that lies exactly on the circle and on a cell boundary.
+const MARGIN_DEGREES = 1e-7;
+
+/** Parallel arrays: range `i` holds each geohash in [`rangeStarts[i]`, `rangeEnds[i]`). */
+export interface GeohashRanges {
+  rangeStarts: string[];
+  rangeEnds: string[];
+}
+
+/** `west` and `east` exceed ±180 when the box crosses the antimeridian. */
+interface BoundingBox {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+type CoordinateOperands = Record<keyof Coordinates, number | Expression<number | null>>;
+
+export function encodeGeohash({lat, lng}: Coordinates): string {
+  return ngeohash.encode(lat, lng, GEOHASH_LENGTH);
+}
+
+function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+function getBoundingBox({lat, lng, radius}: SearchArea): BoundingBox {
+  const latDelta = toDegrees(radius / EARTH_RADIUS_KM) + MARGIN_DEGREES;
+  const containsPole = Math.abs(lat) + latDelta >= 90;
+  const lngDelta = containsPole
+    ? 180
+    : toDegrees(Math.asin(Math.min(1, Math.sin(toRadians(latDelta)) / Math.cos(toRadians(lat)))));
+  return {
+    south: Math.max(-90, lat - latDelta),
+    north: Math.min(90, lat + latDelta),
+    west: lng - lngDelta,
+    east: lng + lngDelta,
+  };
+}
+
+/** Returns the smallest cells, of at most `length` characters, of which 48 or fewer cover `box`. */
+function getCoveringCells(box: BoundingBox, length: number): string[] {
+  const gridRowCount = 2 ** Math.floor((length * BITS_PER_CHARACTER) / 2);
+  const gridColumnCount = 2 ** Math.ceil((length * BITS_PER_CHARACTER) / 2);
+  const cellHeight = 180 / gridRowCount;
+  const cellWidth = 360 / gridColumnCount;
+  const firstRow = Math.floor((box.south + 90) / cellHeight);
+  const lastRow = Math.min(gridRowCount - 1, Math.floor((box.north + 90) / cellHeight));
+  const firstColumn = Math.floor((box.west + 180) / cellWidth);
+  const lastColumn = Math.floor((box.east + 180) / cellWidth);
+  const columnCount = Math.min(gridColumnCount, lastColumn - firstColumn + 1);
+  const cellCount = (lastRow - firstRow + 1) * columnCount;
+  if (cellCount > MAX_CELL_COUNT) return getCoveringCells(box, length - 1);
+
+  return Array.from({length: cellCount}, (_value, index) => {
+    const row = firstRow + Math.floor(index / columnCount);
+    const column = (firstColumn + (index % columnCount) + gridColumnCount) % gridColumnCount;
+    return ngeohash.encode((row + 0.5) * cellHeight - 90, (column + 0.5) * cellWidth - 180, length);
+  });
+}
+
+/** Returns the exclusive upper bound of the geohashes that start with `cell`. */
+function getRangeEnd(cell: string): string {
+  return (
+    cell.slice(0, -1) + (GEOHASH_ALPHABET[GEOHASH_ALPHABET.indexOf(cell.slice(-1)) + 1] ?? '~')
+  );
+}
+
+/** Returns disjoint ranges, for a `COLLATE "C"` index, that contain every point of `area`. */
+export function getCoveringRanges(area: SearchArea): GeohashRanges {
+  const rangeStarts: string[] = [];
+  const rangeEnds: string[] = [];
+  for (const cell of getCoveringCells(getBoundingBox(area), GEOHASH_LENGTH).sort()) {
+    // Consecutive cells share one index scan.
+    if (rangeEnds.at(-1) === cell) rangeEnds.pop();
+    else rangeStarts.push(cell);
+    rangeEnds.push(getRangeEnd(cell));
+  }
+  return {rangeStarts, rangeEnds};
+}
+
+/** The haversine distance, as `getDistanceKm` computes it outside the database. */
+export function selectDistanceKm(
+  origin: CoordinateOperands,
+  destination: CoordinateOperands,
+): RawBuilder<number> {
+  return sql`(${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
+    sin(radians(${destination.lat}::float8 - ${origin.lat}::float8) / 2) ^ 2
+    + cos(radians(${origin.lat})) * cos(radians(${destination.lat}))
+      * sin(radians(${destination.lng}::float8 - ${origin.lng}::float8) / 2) ^ 2
+  ))))`;
+}

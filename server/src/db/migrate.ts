@@ -1,0 +1,43 @@
+import type pg from 'pg';
+import {jobs} from '../jobs';
+import {installJobQueues} from '../jobs/jobQueue';
+import {loadPlaceIndex} from '../modules/places/loadPlaceIndex';
+import {createDatabase, createDatabaseUnavailableError} from './database';
+import {createMigrator} from './migrator';
+import {createPool} from './pool';
+
+async function assertUtf8Encoding(pool: pg.Pool): Promise<void> {
+  const {rows} = await pool.query<{server_encoding: string}>('show server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  if (encoding !== 'UTF8') {
+    throw new Error(
+      `The database encoding must be UTF8, found ${encoding}. ` +
+        'Create the database with: createdb --encoding=UTF8 --template=template0 <name>',
+    );
+  }
+}
+
+/** Creates or upgrades the tables and the job queues. */
+export async function migrateSchema(pool: pg.Pool): Promise<void> {
+  await assertUtf8Encoding(pool);
+  const {error} = await createMigrator(createDatabase(pool)).migrateToLatest();
+  if (error) throw error as Error;
+  await installJobQueues(pool, jobs);
+}
+
+/** Migrates the schema and loads the bundled index. Idempotent; concurrent calls run serially. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const pool = createPool(databaseUrl);
+  const lockClient = await pool.connect().catch((error: unknown) => {
+    throw createDatabaseUnavailableError(error);
+  });
+  try {
+    // Closing the connection releases this session-level lock.
+    await lockClient.query(`select pg_advisory_lock(hashtext('nowish'), hashtext('migrate'))`);
+    await migrateSchema(pool);
+    await loadPlaceIndex(pool);
+  } finally {
+    lockClient.release();
+    await pool.end();
+  }
+}

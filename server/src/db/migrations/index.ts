@@ -1,0 +1,19 @@
+import type {Migration} from 'kysely';
+import * as places from './001_places';
+import * as accounts from './002_accounts';
+import * as media from './003_media';
+import * as plans from './004_plans';
+import * as chat from './005_chat';
+import * as notifications from './006_notifications';
+import * as moderation from './007_moderation';
+
+/** Applied in name order. Static imports keep them inside a bundled build. */
+export const migrations: Record<string, Migration> = {
+  '001_places': places,
+  '002_accounts': accounts,
+  '003_media': media,
+  '004_plans': plans,
+  '005_chat': chat,
+  '006_notifications': notifications,
+  '007_moderation': moderation,
+};

@@ -1,0 +1,75 @@
+import {sql, type Expression, type RawBuilder} from 'kysely';
+
+/** A user id as a value, a column (`sql.ref('messages.senderId')`) or a statement parameter. */
+export type UserIdOperand = string | Expression<string | null>;
+
+/** The ids of users who blocked the viewer or whom the viewer blocked, evaluated once per viewer. */
+export function selectBlockedUserIds(viewerId: UserIdOperand): RawBuilder<string[]> {
+  return sql`array(
+    select block.blocked_id from blocks block where block.blocker_id = ${viewerId}
+    union all
+    select block.blocker_id from blocks block where block.blocked_id = ${viewerId}
+  )`;
+}
+
+/** True when either user has blocked the other. False when `userId` is null. */
+export function isBlocked(viewerId: UserIdOperand, userId: UserIdOperand): RawBuilder<boolean> {
+  return sql`((${userId} = any(${selectBlockedUserIds(viewerId)})) is true)`;
+}
+
+/** True when the `users` row is neither deleted nor suspended. */
+export function isUserActive(userAlias = 'users'): RawBuilder<boolean> {
+  const user = sql.table(userAlias);
+  return sql`(${user}.deletion_requested_at is null and ${user}.suspended_at is null)`;
+}
+
+/** True when the viewer may see the name, photo and profile of the `users` row. */
+export function isUserVisible(viewerId: UserIdOperand, userAlias = 'users'): RawBuilder<boolean> {
+  const user = sql.table(userAlias);
+  return sql`(
+    ${isUserActive(userAlias)}
+    and ${user}.display_name is not null
+    and not ${isBlocked(viewerId, sql<string>`${user}.id`)}
+  )`;
+}
+
+/** True when the user's RSVP to the `plans` row is `going`. */
+export function isGoing(userId: UserIdOperand, planAlias = 'plans'): RawBuilder<boolean> {
+  // A scalar subquery is always a primary key lookup. EXISTS may hash the user's whole history.
+  return sql`((
+    select own_rsvp.state = 'going' from rsvps own_rsvp
+    where own_rsvp.plan_id = ${sql.table(planAlias)}.id and own_rsvp.user_id = ${userId}
+  ) is true)`;
+}
+
+/**
+ * True when the viewer may see the `plans` row. A block with its host hides it. So does a block
+ * with any attendee, unless the viewer is already going.
+ */
+export function isPlanVisible(viewerId: UserIdOperand, planAlias = 'plans'): RawBuilder<boolean> {
+  const plan = sql.table(planAlias);
+  return sql`(
+    not ${isBlocked(viewerId, sql<string>`${plan}.host_id`)}
+    and (
+      not exists (
+        select from rsvps blocked_rsvp
+        where blocked_rsvp.plan_id = ${plan}.id
+          and blocked_rsvp.user_id = any(${selectBlockedUserIds(viewerId)})
+          and blocked_rsvp.state = 'going'
+        offset 0
+      )
+      or ${isGoing(viewerId, planAlias)}
+    )
+  )`;
+}
+
+/**
+ * True when the `users` row, an attendee of the `plans` row, is listed to the viewer. An attendee
+ * who is hidden from People is listed only to other attendees. The host is always public.
+ */
+export function isAttendeeListed(viewerId: UserIdOperand): RawBuilder<boolean> {
+  return sql`(
+    ${isUserVisible(viewerId)}
+    and (not users.is_hidden_from_people or users.id = plans.host_id or ${isGoing(viewerId)})
+  )`;
+}

@@ -1,0 +1,61 @@
+import {
+  getFieldErrors,
+  type ErrorCode,
+  type ErrorDetail,
+  type Language,
+  type ValidationMessageKey,
+} from '@nowish/contract';
+import type {BaseLogger} from 'pino';
+import type {z} from 'zod';
+import {getTranslator} from './i18n';
+
+interface ApiErrorDetails {
+  issues?: readonly z.core.$ZodIssue[];
+  retryAfterSeconds?: number;
+}
+
+/** An expected failure. `errorCode` selects its HTTP status and its translated message. */
+export class ApiError extends Error {
+  constructor(
+    readonly errorCode: ErrorCode,
+    readonly details: ApiErrorDetails = {},
+  ) {
+    super(errorCode);
+  }
+}
+
+/** A dependency is unreachable, timed out or is out of resources. Clients receive 503. */
+export class DependencyUnavailableError extends Error {
+  constructor(
+    readonly dependency: string,
+    cause: unknown,
+  ) {
+    // The AggregateError of a refused dual-stack connection has a code and an empty message.
+    const {message, code} = cause as NodeJS.ErrnoException;
+    super(`${dependency} is unavailable: ${message || code}`, {cause});
+  }
+}
+
+/** Creates a 400 VALIDATION_FAILED error for a rule that a schema cannot check. */
+export function createFieldError(fieldPath: string, messageKey: ValidationMessageKey): ApiError {
+  return new ApiError('VALIDATION_FAILED', {
+    issues: [{code: 'custom', path: [fieldPath], message: messageKey}],
+  });
+}
+
+/** Maps any thrown value to the error that the client receives, and logs unexpected ones. */
+export function toApiError(error: unknown, logger: Pick<BaseLogger, 'error'>): ApiError {
+  if (error instanceof ApiError) return error;
+  const isUnavailable = error instanceof DependencyUnavailableError;
+  logger.error({err: error}, isUnavailable ? 'Dependency unavailable' : 'Unhandled error');
+  return new ApiError(isUnavailable ? 'SERVICE_UNAVAILABLE' : 'INTERNAL_ERROR');
+}
+
+export function toErrorDetail({errorCode, details}: ApiError, language: Language): ErrorDetail {
+  const t = getTranslator(language);
+  return {
+    code: errorCode,
+    message: t(`errors.${errorCode}`),
+    ...(details.issues && {fields: getFieldErrors(details.issues, t)}),
+  };
+}

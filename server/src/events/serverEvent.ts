@@ -1,0 +1,14 @@
+/** A change that every instance hears of. It carries ids only: recipients are resolved at delivery. */
+export type ServerEvent =
+  /** `previousGeohash` is set when an edit moved the plan. */
+  | {type: 'plan_changed'; planId: string; previousGeohash?: string}
+  /** Implies `plan_changed`. */
+  | {type: 'plan_cancelled'; planId: string}
+  /** A join (the host's too, when posting), a leave or a removal. Implies `plan_changed`. */
+  | {type: 'rsvp_changed'; planId: string; userId: string}
+  /** The result of `GET /me` changed. */
+  | {type: 'user_changed'; userId: string}
+  /** A block between these users was created or deleted. */
+  | {type: 'blocks_changed'; userIds: string[]}
+  /** Without `sessionId`, all of the user's sessions. */
+  | {type: 'sessions_revoked'; userId: string; sessionId?: string};

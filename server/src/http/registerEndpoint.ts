@@ -1,0 +1,104 @@
+import {
+  errorResponseSchema,
+  type AccessLevel,
+  type Endpoint,
+  type EndpointResponse,
+  type ParsedEndpointRequest,
+} from '@nowish/contract';
+import type {} from '@fastify/swagger';
+import type {FastifyInstance, FastifyReply, FastifyRequest, FastifySchema} from 'fastify';
+import {z} from 'zod';
+import type {PublicRequestContext, RequestContext, ServerContext} from '../context';
+import {ApiError} from '../errors';
+import {parseAcceptLanguage} from '../i18n';
+import {authenticateAccessToken, type AuthenticatedSession} from '../modules/auth/authentication';
+import type {RateLimitName} from './rateLimiter';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    serverContext: ServerContext;
+  }
+  interface FastifyRequest {
+    /** Null on a public route. */
+    session: AuthenticatedSession | null;
+  }
+}
+
+export type EndpointInput<E extends Endpoint> = ParsedEndpointRequest<E> & {
+  context: E['access'] extends 'public' ? PublicRequestContext : RequestContext;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+interface EndpointOptions {
+  /** Replaces the default limit, which follows from the method and the access level. */
+  rateLimit?: RateLimitName;
+}
+
+const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
+
+/** On an authenticated route, the result is a `RequestContext`. */
+export function createRequestContext(request: FastifyRequest): PublicRequestContext {
+  const {serverContext} = request.server;
+  const context = {
+    now: serverContext.clock.now(),
+    language: parseAcceptLanguage(request.headers['accept-language']),
+    userId: request.session?.userId,
+    sessionId: request.session?.sessionId,
+    ...serverContext,
+  };
+  return context;
+}
+
+/** Creates an `onRequest` hook, so that a request is refused before its body is read. */
+export function createAccessHook(
+  access: AccessLevel,
+  {rateLimit}: EndpointOptions = {},
+): (request: FastifyRequest) => Promise<void> {
+  return async request => {
+    const {serverContext} = request.server;
+    const {rateLimiter} = serverContext;
+    const isRead = request.method === 'GET' || request.method === 'HEAD';
+    if (access === 'public') {
+      return rateLimiter.consume(rateLimit ?? (isRead ? 'publicRead' : 'publicWrite'), request.ip);
+    }
+    const accessToken = BEARER_TOKEN_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    if (!accessToken) throw new ApiError('UNAUTHENTICATED');
+    request.session = await authenticateAccessToken(serverContext, accessToken, access);
+    return rateLimiter.consume(rateLimit ?? (isRead ? 'read' : 'write'), request.session.userId);
+  };
+}
+
+function buildRouteSchema(endpoint: Endpoint, status: number): FastifySchema {
+  return {
+    summary: endpoint.summary,
+    security: endpoint.access === 'public' ? [] : [{bearerAuth: []}],
+    ...(endpoint.params && {params: endpoint.params}),
+    ...(endpoint.query && {querystring: endpoint.query}),
+    ...(endpoint.body && {body: endpoint.body}),
+    response: {[status]: endpoint.response ?? z.undefined(), default: errorResponseSchema},
+  };
+}
+
+/** Registers a route with the access level, rate limit, validation and status of `endpoint`. */
+export function registerEndpoint<E extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: E,
+  handler: (input: EndpointInput<E>) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
+  options?: EndpointOptions,
+): void {
+  const status = endpoint.status ?? 200;
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    schema: buildRouteSchema(endpoint, status),
+    exposeHeadRoute: false,
+    onRequest: createAccessHook(endpoint.access, options),
+    async handler(request, reply) {
+      const {params, query, body} = request;
+      const input = {context: createRequestContext(request), params, query, body, request, reply};
+      reply.code(status).header('cache-control', 'no-store');
+      return reply.send(await handler(input as unknown as EndpointInput<E>));
+    },
+  });
+}

@@ -1,0 +1,14 @@
+import {accountJobs} from '../modules/account/jobs';
+import {authJobs} from '../modules/auth/jobs';
+import {mediaJobs} from '../modules/media/jobs';
+import {notificationJobs} from '../modules/notifications/jobs';
+import {planJobs} from '../modules/plans/jobs';
+import type {Job} from './jobQueue';
+
+export const jobs: readonly Job[] = [
+  ...authJobs,
+  ...planJobs,
+  ...mediaJobs,
+  ...notificationJobs,
+  ...accountJobs,
+];

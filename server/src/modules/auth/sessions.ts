@@ -1,0 +1,89 @@
+import {DAY_MS, HOUR_MS, type SessionTokens} from '@nowish/contract';
+import type {OperationContext} from '../../context';
+import type {Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
+import {ApiError} from '../../errors';
+import {publishEvent} from '../../events/publishEvent';
+import {createKeyedHash} from '../../keyedHash';
+import {
+  deleteSessions,
+  insertAccessToken,
+  insertSession,
+  lockSessionByRefreshToken,
+  saveRefreshToken,
+} from './sessionQueries';
+import {generateToken, hashToken} from './tokens';
+
+const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
+const REFRESH_TOKEN_LIFETIME_MS = 60 * DAY_MS;
+
+interface RefreshGrant {
+  sessionId: string;
+  refreshToken: string;
+  generation: number;
+}
+
+async function issueTokens(
+  transaction: Transaction,
+  {sessionId, refreshToken, generation}: RefreshGrant,
+  now: Date,
+): Promise<SessionTokens> {
+  const accessToken = generateToken();
+  await insertAccessToken(transaction, {
+    sessionId,
+    tokenHash: hashToken(accessToken),
+    expiresAt: new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS),
+  });
+  await saveRefreshToken(transaction, {
+    sessionId,
+    generation,
+    tokenHash: hashToken(refreshToken),
+    expiresAt: new Date(now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
+  });
+  return {accessToken, refreshToken};
+}
+
+export async function createSession(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<SessionTokens> {
+  const sessionId = await insertSession(transaction, userId, now);
+  return issueTokens(transaction, {sessionId, refreshToken: generateToken(), generation: 0}, now);
+}
+
+/** Revokes one session, or all of the user's, with their tokens, push tokens and sockets. */
+export async function revokeSessions(
+  transaction: Transaction,
+  userId: string,
+  sessionId?: string,
+): Promise<void> {
+  await deleteSessions(transaction, userId, sessionId);
+  await publishEvent(transaction, {type: 'sessions_revoked', userId, sessionId});
+}
+
+export async function refreshSession(
+  {database, config, now}: OperationContext,
+  refreshToken: string,
+): Promise<SessionTokens> {
+  const tokens = await runTransaction(database, async transaction => {
+    const session = await lockSessionByRefreshToken(transaction, hashToken(refreshToken), now);
+    if (!session) return null;
+    const generation = session.tokenGeneration + 1;
+    if (generation < session.refreshGeneration) {
+      // The successor was already used, so two parties hold tokens of this session.
+      await revokeSessions(transaction, session.userId, session.id);
+      return null;
+    }
+    // The successor is derived, so that a retry after a lost response receives the same one.
+    const successor = createKeyedHash(config.secretKey, 'refresh-token', refreshToken);
+    return issueTokens(
+      transaction,
+      {sessionId: session.id, refreshToken: successor, generation},
+      now,
+    );
+  });
+  // Thrown after the commit, because a rollback would undo the revocation.
+  if (!tokens) throw new ApiError('UNAUTHENTICATED');
+  return tokens;
+}

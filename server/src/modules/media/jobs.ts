@@ -1,0 +1,3 @@
+import type {Job} from '../../jobs/jobQueue';
+
+export const mediaJobs: Job[] = [];

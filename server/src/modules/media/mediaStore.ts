@@ -1,0 +1,7 @@
+export interface MediaStore {
+  directory: string;
+}
+
+export function createMediaStore(directory: string): MediaStore {
+  return {directory};
+}

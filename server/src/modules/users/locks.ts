@@ -1,0 +1,30 @@
+import {sql} from 'kysely';
+import type {Transaction} from '../../db/database';
+import {defineStatement} from '../../db/statement';
+import {isUserActive} from '../../db/visibility';
+import {ApiError} from '../../errors';
+
+const acquireUserLock = defineStatement<{userId: string}>(
+  'acquire_user_lock',
+  bind => sql`select pg_advisory_xact_lock(uuid_hash_extended(${bind('userId')}, 0))`,
+);
+
+/** Takes the users' advisory locks in id order. A transaction takes them before any row lock. */
+export async function lockUsers(
+  transaction: Transaction,
+  userIds: readonly string[],
+): Promise<void> {
+  for (const userId of userIds.toSorted()) await acquireUserLock(transaction, {userId});
+}
+
+/** Locks the acting user, and rejects if a deletion or a suspension committed since authentication. */
+export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
+  await lockUsers(transaction, [userId]);
+  const user = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(isUserActive())
+    .executeTakeFirst();
+  if (!user) throw new ApiError('UNAUTHENTICATED');
+}

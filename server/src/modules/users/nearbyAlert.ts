@@ -1,0 +1,44 @@
+import type {Coordinates, NearbyAlert} from '@nowish/contract';
+import type {Transaction} from '../../db/database';
+import {encodeGeohash} from '../../db/geography';
+import {getTimeZone} from '../places/timeZone';
+import type {AccountRow} from './queries';
+
+function getAlertCentre({city, lastLat, lastLng}: AccountRow): Coordinates | null {
+  return city ?? (lastLat === null || lastLng === null ? null : {lat: lastLat, lng: lastLng});
+}
+
+export async function replaceNearbyAlert(
+  transaction: Transaction,
+  userId: string,
+  alert: NearbyAlert | null,
+): Promise<void> {
+  if (alert === null) {
+    await transaction.deleteFrom('nearbyAlerts').where('userId', '=', userId).execute();
+    return;
+  }
+  const columns = {categories: [...new Set(alert.categories)], radiusKm: alert.radiusKm};
+  await transaction
+    .insertInto('nearbyAlerts')
+    .values({userId, ...columns})
+    .onConflict(conflict => conflict.column('userId').doUpdateSet(columns))
+    .execute();
+}
+
+/** Stores the centre with the alert, so that the fan-out for a new plan is one index scan. */
+export async function updateNearbyAlertCentre(
+  transaction: Transaction,
+  account: AccountRow,
+): Promise<void> {
+  const centre = getAlertCentre(account);
+  await transaction
+    .updateTable('nearbyAlerts')
+    .set({
+      lat: centre?.lat ?? null,
+      lng: centre?.lng ?? null,
+      geohash: centre && encodeGeohash(centre),
+      timeZone: centre && (account.city?.timeZone ?? getTimeZone(centre)),
+    })
+    .where('userId', '=', account.id)
+    .execute();
+}

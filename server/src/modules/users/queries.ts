@@ -1,0 +1,65 @@
+import type {City, NearbyAlert} from '@nowish/contract';
+import {sql, type Insertable, type NotNull, type Selectable} from 'kysely';
+import {jsonObjectFrom} from 'kysely/helpers/postgres';
+import type {Database} from '../../db/database';
+import type {UsersTable} from '../../db/tables/accounts';
+
+type UserRow = Selectable<UsersTable>;
+
+export interface AccountRow extends UserRow {
+  email: string;
+  city: City | null;
+  nearbyAlert: NearbyAlert | null;
+  blockedIds: string[];
+}
+
+export async function insertUserIfAbsent(
+  database: Database,
+  user: Insertable<UsersTable>,
+): Promise<void> {
+  await database
+    .insertInto('users')
+    .values(user)
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .execute();
+}
+
+export function findUserByEmail(
+  database: Database,
+  email: string,
+): Promise<Pick<UserRow, 'id' | 'suspendedAt'> | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'suspendedAt'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+/** Returns undefined for a deleted account. */
+export function findAccount(database: Database, userId: string): Promise<AccountRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .select(eb => [
+      jsonObjectFrom(
+        eb
+          .selectFrom('cities')
+          .select(sql<string>`cities.id::text`.as('id'))
+          .select(['name', 'regionName', 'countryCode', 'lat', 'lng', 'timeZone'])
+          .whereRef('cities.id', '=', 'users.cityId'),
+      ).as('city'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('nearbyAlerts')
+          .select(['categories', 'radiusKm'])
+          .whereRef('userId', '=', 'users.id'),
+      ).as('nearbyAlert'),
+      sql<string[]>`array(
+        select blocked_id from blocks where blocker_id = users.id order by blocked_id
+      )`.as('blockedIds'),
+    ])
+    .where('id', '=', userId)
+    .where('email', 'is not', null)
+    .$narrowType<{email: NotNull}>()
+    .executeTakeFirst();
+}
