@@ -1,0 +1,35 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import {setCapacityAlert} from '../../store/plans/requests';
+import type {StoredPlan} from '../../types/StoredPlan';
+import Button from '../shared/Button';
+
+interface CapacityAlertButtonProps {
+  plan: StoredPlan;
+  size: 'regular' | 'small';
+}
+
+export default function CapacityAlertButton({
+  plan,
+  size,
+}: CapacityAlertButtonProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const update = useCommand(setCapacityAlert, {scope: plan.id});
+  const action = plan.hasCapacityAlert ? 'disable' : 'enable';
+  return (
+    <Button
+      label={size === 'small' ? t(`capacityAlert.${action}Short`) : t(`capacityAlert.${action}`)}
+      icon={plan.hasCapacityAlert ? faBellSlash : faBell}
+      variant={plan.hasCapacityAlert || size === 'small' ? 'outlined' : 'filled'}
+      size={size}
+      isBusy={update.isPending}
+      isDisabled={isOffline}
+      onPress={() => update.run({planId: plan.id, isEnabled: !plan.hasCapacityAlert})}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import {faDiamondTurnRight} from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import type {Coordinates} from '@nowish/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {findDirectionsLinks, openDirections} from '../../store/planDetail/requests';
+import type {DirectionsLink} from '../../utils/directions';
+import Button from '../shared/Button';
+import IconButton from '../shared/IconButton';
+import OptionsSheet from '../shared/OptionsSheet';
+
+interface DirectionsButtonProps {
+  place: Coordinates;
+  isIconOnly?: boolean;
+}
+
+/** Opens the maps app, or offers a choice when several are installed. */
+export default function DirectionsButton({
+  place,
+  isIconOnly = false,
+}: DirectionsButtonProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const lookup = useCommand(findDirectionsLinks);
+  const handoff = useCommand(openDirections);
+  const [links, setLinks] = useState<DirectionsLink[]>([]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function handleLinks(availableLinks: DirectionsLink[]): void {
+    const [firstLink, ...otherLinks] = availableLinks;
+    if (firstLink && otherLinks.length === 0) return handoff.run(firstLink.url);
+    setLinks(availableLinks);
+    setIsSheetVisible(true);
+  }
+
+  const buttonProps = {
+    label: t('directions.title'),
+    icon: faDiamondTurnRight,
+    onPress: () => lookup.run(place, {onSuccess: handleLinks}),
+  };
+  return (
+    <>
+      {isIconOnly ? (
+        <IconButton {...buttonProps} color="accentText" />
+      ) : (
+        <Button {...buttonProps} variant="outlined" size="small" />
+      )}
+      <OptionsSheet
+        title={t('directions.chooseApp')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        options={links.map(({appId, url}) => ({
+          label: t(`directions.${appId}`),
+          icon: faDiamondTurnRight,
+          onSelect: () => handoff.run(url),
+        }))}
+      />
+    </>
+  );
+}
