@@ -1,0 +1,28 @@
+import type {SearchArea} from '@nowish/contract';
+import {sql, type RawBuilder} from 'kysely';
+import {getCoveringRanges, selectDistanceKm} from '../../db/geography';
+import type {Tables} from '../../db/tables';
+
+/**
+ * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.
+ * The cells extend beyond the circle, so the caller filters on `distance_km`.
+ */
+export function selectRowsInArea<TableName extends 'cities' | 'places' | 'placeSearchTerms'>(
+  tableName: TableName,
+  columnNames: (keyof Tables[TableName] & string)[],
+  area: SearchArea,
+  condition: RawBuilder<unknown> = sql`true`,
+): RawBuilder<unknown> {
+  const {rangeStarts, rangeEnds} = getCoveringRanges(area);
+  const distanceKm = selectDistanceKm(area, {lat: sql.ref('lat'), lng: sql.ref('lng')});
+  // OFFSET 0 keeps the subquery as one index scan per range.
+  return sql`
+    select cell_row.*
+    from unnest(${rangeStarts}::text[], ${rangeEnds}::text[]) as cell (range_start, range_end),
+    lateral (
+      select ${sql.join(columnNames.map(name => sql.ref(name)))}, ${distanceKm} as distance_km
+      from ${sql.table(tableName)}
+      where geohash >= range_start and geohash < range_end and ${condition}
+      offset 0
+    ) cell_row`;
+}

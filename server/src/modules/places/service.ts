@@ -1,0 +1,95 @@
+import {
+  LIMITS,
+  opaqueStringSchema,
+  type City,
+  type CitySearchQuery,
+  type Coordinates,
+  type Country,
+  type Language,
+  type Page,
+  type Place,
+  type PlaceSearchQuery,
+  type ReverseGeocodeResult,
+} from '@nowish/contract';
+import {z} from 'zod';
+import type {Database} from '../../db/database';
+import {createPage, decodeCursor} from '../../http/pagination';
+import {toSearchText} from '../../search/searchTerms';
+import {findCities, findCountryCodes, findNearestCity, serializeCity} from './cityQueries';
+import {findPlaces, type PlaceSearch, type RankedPlace} from './placeQueries';
+import {getTimeZone} from './timeZone';
+
+// The search widens until the page is full, so that a dense city centre reads few rows.
+const SEARCH_RADII_KM = [1, 4, 12, LIMITS.radiusKm.max];
+// A more distant place would be misleading in "Near <place>".
+const NEAREST_PLACE_RADII_KM = [0.3, 2];
+
+const cityCursorSchema = z.tuple([z.int32(), z.int32()]);
+const placeCursorSchema = z.tuple([z.number(), opaqueStringSchema]);
+
+export async function listCountries(database: Database, language: Language): Promise<Country[]> {
+  const countryNames = new Intl.DisplayNames(language, {type: 'region'});
+  const collator = new Intl.Collator(language);
+  return (await findCountryCodes(database))
+    .map(code => ({code, name: countryNames.of(code) ?? code}))
+    .sort((first, second) => collator.compare(first.name, second.name));
+}
+
+export async function searchCities(
+  database: Database,
+  {q = '', countryCode, cursor, limit}: CitySearchQuery,
+): Promise<Page<City>> {
+  const rows = await findCities(database, {
+    searchText: toSearchText(q),
+    countryCode,
+    after: decodeCursor(cursor, cityCursorSchema),
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, ({score, id}) => [score, id], serializeCity);
+}
+
+async function findPlacesInRadii(
+  database: Database,
+  center: Coordinates,
+  radiiKm: number[],
+  search: PlaceSearch,
+): Promise<RankedPlace[]> {
+  let places: RankedPlace[] = [];
+  for (const radius of radiiKm) {
+    places = await findPlaces(database, {...center, radius}, search);
+    if (places.length === search.limit) break;
+  }
+  return places;
+}
+
+export async function searchPlaces(
+  database: Database,
+  {lat, lng, q = '', cursor, limit}: PlaceSearchQuery,
+): Promise<Page<Place>> {
+  const places = await findPlacesInRadii(database, {lat, lng}, SEARCH_RADII_KM, {
+    searchText: toSearchText(q),
+    after: decodeCursor(cursor, placeCursorSchema),
+    limit: limit + 1,
+  });
+  return createPage(
+    places,
+    limit,
+    ({rankKm, id}) => [rankKm, id],
+    ({rankKm, ...place}) => place,
+  );
+}
+
+export async function reverseGeocode(
+  database: Database,
+  point: Coordinates,
+): Promise<ReverseGeocodeResult> {
+  const [[place], city] = await Promise.all([
+    findPlacesInRadii(database, point, NEAREST_PLACE_RADII_KM, {searchText: '', limit: 1}),
+    findNearestCity(database, point),
+  ]);
+  return {
+    nearestName: place?.name ?? city?.name ?? null,
+    city: city ? serializeCity(city) : null,
+    timeZone: getTimeZone(point),
+  };
+}

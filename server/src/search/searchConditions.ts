@@ -1,0 +1,35 @@
+import {sql, type RawBuilder} from 'kysely';
+import {hasUnspacedScript} from './searchTerms';
+
+const MAX_CODE_POINT = '\u{10FFFF}';
+
+// These conditions apply to a table of `NameSearchTerm` rows. They take text from `toSearchText`
+// and use no LIKE pattern, so `%`, `_` and `\` are ordinary characters.
+
+/** An index range condition that is true for the best term of each entity that matches `prefix`. */
+export function isTermMatch(prefix: string): RawBuilder<boolean> {
+  return sql`(
+    term >= ${prefix} and term < ${prefix + MAX_CODE_POINT} and min_query_length <= ${prefix.length}
+  )`;
+}
+
+/** Returns the word of `searchText` to look up in the index: the longest is the most selective. */
+export function getLookupWord(searchText: string): string {
+  return searchText
+    .split(' ')
+    .reduce((longest, word) => (word.length > longest.length ? word : longest));
+}
+
+/** True for one term of each name in which every word of `searchText` starts a word, in any order. */
+export function isWordMatch(searchText: string): RawBuilder<boolean> {
+  const lookupWord = getLookupWord(searchText);
+  const otherWordConditions = searchText
+    .split(' ')
+    .filter(word => word !== lookupWord)
+    .map(word =>
+      hasUnspacedScript(word)
+        ? sql`strpos(search_name, ${word}) > 0`
+        : sql`(starts_with(search_name, ${word}) or strpos(search_name, ${` ${word}`}) > 0)`,
+    );
+  return sql`(${sql.join([isTermMatch(lookupWord), ...otherWordConditions], sql` and `)})`;
+}
