@@ -2,6 +2,7 @@ import {foldSearchText} from '@nowish/contract';
 
 // Keeps a term within a B-tree entry and a page cursor, however far NFKD expands a name.
 const MAX_SEARCH_TEXT_BYTES = 280;
+const ASCII_WORDS_PATTERN = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 const UNSPACED_SCRIPTS = ['Han', 'Hira', 'Kana', 'Hang', 'Thai', 'Laoo', 'Khmr', 'Mymr', 'Tibt'];
 const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS.map(script => `\\p{sc=${script}}`).join('')}]`;
 // A word starts after a space, at a letter or digit that follows a symbol ("🌸ava", "dj_ava"), and
@@ -18,7 +19,8 @@ export function hasUnspacedScript(text: string): boolean {
 
 /** Returns the form in which names are indexed and queries are compared. */
 export function toSearchText(text: string): string {
-  const foldedText = foldSearchText(text);
+  // Most of the million names in the city index need only the case fold.
+  const foldedText = ASCII_WORDS_PATTERN.test(text) ? text.toLowerCase() : foldSearchText(text);
   if (Buffer.byteLength(foldedText) <= MAX_SEARCH_TEXT_BYTES) return foldedText;
   const {read} = new TextEncoder().encodeInto(foldedText, new Uint8Array(MAX_SEARCH_TEXT_BYTES));
   return foldedText.slice(0, read).trimEnd();
@@ -26,9 +28,13 @@ export function toSearchText(text: string): string {
 
 /** Returns the suffix of `searchName` at each word start but the first: "a b c" gives "b c", "c". */
 export function getWordSuffixes(searchName: string): string[] {
-  return Array.from(searchName.matchAll(WORD_START_PATTERN))
-    .filter(({index}) => index > 0)
-    .map(({index}) => searchName.slice(index));
+  const suffixes: string[] = [];
+  let match: RegExpExecArray | null;
+  // matchAll would clone the pattern for every name.
+  while ((match = WORD_START_PATTERN.exec(searchName))) {
+    if (match.index > 0) suffixes.push(searchName.slice(match.index));
+  }
+  return suffixes;
 }
 
 function getCommonPrefixLength(first: string, second: string): number {
@@ -53,7 +59,7 @@ export function assignMinQueryLengths<Candidate extends {term: string}>(
       sharedLength = Math.max(sharedLength, getCommonPrefixLength(candidate.term, term));
     }
     if (sharedLength < candidate.term.length) {
-      terms.push({minQueryLength: sharedLength + 1, ...candidate});
+      terms.push(Object.assign(candidate, {minQueryLength: sharedLength + 1}));
     }
   }
   return terms;

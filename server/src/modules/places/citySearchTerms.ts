@@ -1,8 +1,8 @@
 import {assignMinQueryLengths, getWordSuffixes, toSearchText} from '../../search/searchTerms';
 import type {GeoNamesRecord} from './geoNames';
 
-// A term's score is the population times the weight of the match.
-const MATCH_WEIGHTS = {primaryName: 1, laterWord: 0.1, alternateName: 0.02};
+// The score of a primary name is the population. Other terms score these fractions of it.
+const MATCH_WEIGHTS = {laterWord: 0.1, alternateName: 0.02};
 /** Multiplies the score of a term that equals the query, so "München" outranks Münchenstein. */
 export const EXACT_MATCH_WEIGHT = 50;
 // GeoNames gives some administrative seats a population of 0.
@@ -14,14 +14,16 @@ interface CitySearchTerm {
   score: number;
 }
 
+function scoreTerms(terms: string[], score: number): {term: string; score: number}[] {
+  return terms.sort().map(term => ({term, score: Math.round(score)}));
+}
+
 export function buildCitySearchTerms(city: GeoNamesRecord): CitySearchTerm[] {
   const population = Math.max(city.population, MIN_POPULATION);
-  const scoreTerms = (terms: string[], weight: number): {term: string; score: number}[] =>
-    terms.sort().map(term => ({term, score: Math.round(population * weight)}));
   const searchName = toSearchText(city.name);
   return assignMinQueryLengths([
-    ...scoreTerms([searchName], MATCH_WEIGHTS.primaryName),
-    ...scoreTerms(getWordSuffixes(searchName), MATCH_WEIGHTS.laterWord),
-    ...scoreTerms(city.alternateNames.map(toSearchText), MATCH_WEIGHTS.alternateName),
+    {term: searchName, score: population},
+    ...scoreTerms(getWordSuffixes(searchName), population * MATCH_WEIGHTS.laterWord),
+    ...scoreTerms(city.alternateNames.map(toSearchText), population * MATCH_WEIGHTS.alternateName),
   ]);
 }

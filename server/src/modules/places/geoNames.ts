@@ -33,20 +33,19 @@ export interface GeoNamesRecord extends Coordinates {
 
 function parseRecord(line: string, regionNames: Map<string, string>): GeoNamesRecord {
   const values = line.split('\t');
-  const getValue = (column: keyof typeof COLUMN_INDEXES): string =>
-    values[COLUMN_INDEXES[column]] ?? '';
-  const countryCode = getValue('countryCode');
+  const countryCode = values[COLUMN_INDEXES.countryCode] ?? '';
+  const alternateNames = values[COLUMN_INDEXES.alternateNames];
   return {
-    id: Number(getValue('id')),
-    name: getValue('name'),
-    alternateNames: getValue('alternateNames').split(',').filter(Boolean),
-    lat: Number(getValue('lat')),
-    lng: Number(getValue('lng')),
-    isNeighbourhood: getValue('featureCode') === NEIGHBOURHOOD_FEATURE_CODE,
+    id: Number(values[COLUMN_INDEXES.id]),
+    name: values[COLUMN_INDEXES.name] ?? '',
+    alternateNames: alternateNames ? alternateNames.split(',') : [],
+    lat: Number(values[COLUMN_INDEXES.lat]),
+    lng: Number(values[COLUMN_INDEXES.lng]),
+    isNeighbourhood: values[COLUMN_INDEXES.featureCode] === NEIGHBOURHOOD_FEATURE_CODE,
     countryCode,
-    regionName: regionNames.get(`${countryCode}.${getValue('regionCode')}`) ?? null,
-    population: Number(getValue('population')),
-    timeZone: getValue('timeZone'),
+    regionName: regionNames.get(`${countryCode}.${values[COLUMN_INDEXES.regionCode]}`) ?? null,
+    population: Number(values[COLUMN_INDEXES.population]),
+    timeZone: values[COLUMN_INDEXES.timeZone] ?? '',
   };
 }
 
