@@ -6,6 +6,7 @@ import * as plans from './004_plans';
 import * as chat from './005_chat';
 import * as notifications from './006_notifications';
 import * as moderation from './007_moderation';
+import * as people from './008_people';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005_chat': chat,
   '006_notifications': notifications,
   '007_moderation': moderation,
+  '008_people': people,
 };

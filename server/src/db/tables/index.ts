@@ -3,6 +3,7 @@ import type {ChatTables} from './chat';
 import type {MediaTables} from './media';
 import type {ModerationTables} from './moderation';
 import type {NotificationTables} from './notifications';
+import type {PeopleTables} from './people';
 import type {PlaceTables} from './places';
 import type {PlanTables} from './plans';
 
@@ -15,4 +16,5 @@ export interface Tables
     PlanTables,
     ChatTables,
     NotificationTables,
+    PeopleTables,
     ModerationTables {}

@@ -1,10 +1,14 @@
 import type {ModerationLogEntry, ReportTargetType, SnapshotEntry} from '@nowish/contract';
-import type {Generated, JSONColumnType} from 'kysely';
+import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
 
 interface BlocksTable {
   blockerId: string;
   blockedId: string;
   createdAt: Date;
+}
+
+export interface StoredSnapshotEntry extends Omit<SnapshotEntry, 'photoUrl'> {
+  photoMediaId: string | null;
 }
 
 interface ReportsTable {
@@ -14,13 +18,16 @@ interface ReportsTable {
   targetId: string;
   targetUserId: string | null;
   reason: string;
-  snapshot: JSONColumnType<SnapshotEntry[]>;
+  snapshot: JSONColumnType<StoredSnapshotEntry[]>;
+  /** The photos of `snapshot`. They are retained, and served to moderators. */
+  mediaIds: Generated<string[]>;
   createdAt: Date;
   resolvedAt: Date | null;
 }
 
 interface ModerationLogTable {
   id: Generated<string>;
+  sequenceNumber: GeneratedAlways<number>;
   action: ModerationLogEntry['action'];
   moderatorId: string | null;
   targetType: ReportTargetType;
