@@ -1,6 +1,65 @@
-import {all} from 'typed-redux-saga';
-import type {Saga} from '../sagaEffects';
+import {MINUTE_MS, type City, type Coordinates} from '@nowish/contract';
+import {all, call, delay, put, race, select, take} from 'typed-redux-saga';
+import {selectIsForeground} from '../device/selectors';
+import {resyncRequested} from '../lifecycleActions';
+import type {Request} from '../requests/createRequest';
+import {runRequest} from '../requests/sagas';
+import type {RootState} from '../rootReducer';
+import {waitUntil, watchSelector, type Saga} from '../sagaEffects';
+import {updateCurrentUser} from '../session/requests';
+import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
+import {
+  selectChosenCity,
+  selectDevicePosition,
+  selectLocationPermission,
+  selectRoundedPosition,
+} from './selectors';
+import {recentCityAdded} from './slice';
+
+export const POSITION_INTERVAL_MS = MINUTE_MS;
+
+/** A returning user skips Profile setup, so a new installation prompts here if it has no city. */
+function* promptForMissingPermission(): Saga {
+  const isPromptNeeded = yield* select(
+    (state: RootState) => !selectLocationPermission(state) && !selectChosenCity(state),
+  );
+  if (isPromptNeeded) yield* runRequest(requestLocationPermission, undefined);
+}
+
+function* pollPosition(isForeground: boolean): Saga {
+  while (isForeground) {
+    yield* runRequest(fetchDevicePosition, undefined);
+    yield* race([delay(POSITION_INTERVAL_MS), take(requestLocationPermission.succeeded.match)]);
+  }
+}
+
+function* trackPosition(): Saga {
+  yield* promptForMissingPermission();
+  yield* watchSelector(selectIsForeground, pollPosition);
+}
+
+function* retryOnResync<Args, Result>(request: Request<Args, Result>, args: Args): Saga {
+  while ((yield* runRequest(request, args)).status === 'failed') yield* take(resyncRequested.match);
+}
+
+function* reportPosition(lastLocation: Coordinates | null): Saga {
+  if (!lastLocation) return;
+  // A restored position may be days old, so a fix has to confirm it first.
+  yield* waitUntil(state => selectDevicePosition(state) !== null);
+  yield* all([
+    retryOnResync(fetchNearestCity, lastLocation),
+    retryOnResync(updateCurrentUser, {lastLocation}),
+  ]);
+}
+
+function* recordRecentCity(city: City | null): Saga {
+  if (city) yield* put(recentCityAdded(city));
+}
 
 export function* locationSaga(): Saga {
-  yield* all([]);
+  yield* all([
+    call(trackPosition),
+    watchSelector(selectRoundedPosition, reportPosition),
+    watchSelector(selectChosenCity, recordRecentCity),
+  ]);
 }

@@ -1,6 +1,78 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {declareTransientSlice} from '../persistence/sliceDeclaration';
+import {citySchema, coordinatesSchema, getDistanceKm, type City} from '@nowish/contract';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {z} from 'zod';
+import type {DevicePosition, PositionResult} from '../../platform/LocationGateway';
+import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
 
-export default declareTransientSlice(
-  createSlice({name: 'location', initialState: {}, reducers: {}}),
-);
+const MIN_MOVEMENT_KM = 0.1;
+const MAX_RECENT_CITY_COUNT = 4;
+
+const storedLocationSchema = z.object({
+  /** The result of the last request, or null before the first. */
+  permission: z.enum(['granted', 'denied', 'blocked', 'servicesDisabled']).nullable(),
+  /** Ignores movements below `MIN_MOVEMENT_KM`, so that GPS noise starts no search. */
+  lastKnownPosition: coordinatesSchema.nullable(),
+  nearestCity: citySchema.nullable(),
+  /** Most recently chosen first. */
+  recentCities: z.array(citySchema),
+});
+
+export type PositionStatus = PositionResult['status'] | 'pending';
+
+interface LocationState extends z.infer<typeof storedLocationSchema> {
+  status: PositionStatus;
+  position: DevicePosition | null;
+}
+
+const initialState: LocationState = {
+  permission: null,
+  lastKnownPosition: null,
+  nearestCity: null,
+  recentCities: [],
+  status: 'pending',
+  position: null,
+};
+
+function setPosition(state: LocationState, position: DevicePosition): void {
+  const {lastKnownPosition} = state;
+  if (!shallowEqual(state.position, position)) state.position = position;
+  if (!lastKnownPosition || getDistanceKm(lastKnownPosition, position) >= MIN_MOVEMENT_KM)
+    state.lastKnownPosition = {lat: position.lat, lng: position.lng};
+}
+
+const slice = createSlice({
+  name: 'location',
+  initialState,
+  reducers: {
+    recentCityAdded(state, {payload: city}: PayloadAction<City>) {
+      const otherCities = state.recentCities.filter(({id}) => id !== city.id);
+      state.recentCities = [city, ...otherCities].slice(0, MAX_RECENT_CITY_COUNT);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(requestLocationPermission.succeeded, (state, {payload}) => {
+        state.permission = payload.result;
+      })
+      .addCase(fetchDevicePosition.succeeded, (state, {payload: {result}}) => {
+        state.status = result.status;
+        if (result.status === 'located') return setPosition(state, result.position);
+        state.position = null;
+        // A missed fix, as in a tunnel, retains the search centre. Withdrawn access erases it.
+        if (result.status === 'unavailable') return;
+        state.lastKnownPosition = null;
+        state.nearestCity = null;
+      })
+      .addCase(fetchDevicePosition.failed, state => {
+        state.status = 'unavailable';
+        state.position = null;
+      })
+      .addCase(fetchNearestCity.succeeded, (state, {payload}) => {
+        state.nearestCity = payload.result;
+      }),
+});
+
+export const {recentCityAdded} = slice.actions;
+export default declareAccountSlice(slice, {version: 1, schema: storedLocationSchema});

@@ -1,0 +1,23 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {SPACING} from '../../theme';
+import IconButton from '../shared/IconButton';
+
+/** Floats at the bottom right of its parent. */
+export default function CreatePlanButton(): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon={faPlus}
+      variant="floating"
+      label={t('explore.createPlan')}
+      onPress={() => navigation.navigate('PlanForm')}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({button: {position: 'absolute', right: 20, bottom: SPACING.lg}});

@@ -1,0 +1,72 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import {useCurrentUser} from '../../hooks/useUsers';
+import {selectIsCityRequired, selectLastCity} from '../../store/location/selectors';
+import {SIZES, SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import Icon from '../shared/Icon';
+import IconButton from '../shared/IconButton';
+import Touchable from '../shared/Touchable';
+
+/** The width of the four buttons, the chevron and the padding. */
+const CONTROLS_WIDTH = 222;
+const HEADING_CHARACTER_WIDTH = 12.5;
+
+export default function ExploreHeader(): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const user = useCurrentUser();
+  const city = useAppSelector(selectLastCity);
+  const isCityRequired = useAppSelector(selectIsCityRequired);
+  const title = city?.name ?? t(isCityRequired ? 'explore.chooseCity' : 'explore.nearYou');
+  const isTitleLong = title.length * HEADING_CHARACTER_WIDTH * fontScale > width - CONTROLS_WIDTH;
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-label={t('explore.changeCity', {city: title})}
+        onPress={() => navigation.navigate('CityPicker')}
+        style={styles.city}>
+        <AppText
+          variant={isTitleLong ? 'sheetTitle' : 'heading'}
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}>
+          {title}
+        </AppText>
+        <Icon icon={faChevronDown} size={13} color="accentText" />
+      </Touchable>
+      <IconButton
+        icon={faUserGroup}
+        label={t('explore.people')}
+        onPress={() => navigation.navigate('People')}
+      />
+      <Touchable
+        aria-label={t('explore.ownProfile')}
+        onPress={() => navigation.navigate('Profile', {userId: user.id})}
+        style={styles.profile}>
+        <Avatar user={user} size={32} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+  },
+  city: {flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6},
+  title: {flexShrink: 1},
+  profile: {alignItems: 'center'},
+});

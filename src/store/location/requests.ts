@@ -1,0 +1,39 @@
+import {
+  SECOND_MS,
+  type CitySearchQuery,
+  type Coordinates,
+  type PageRequest,
+} from '@nowish/contract';
+import type {PositionResult} from '../../platform/LocationGateway';
+import {createRequest} from '../requests/createRequest';
+
+export const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
+
+export const requestLocationPermission = createRequest('location/requestPermission', ({platform}) =>
+  platform.locationGateway.requestPermission(),
+);
+
+/** Never prompts. Resolves with `unavailable` after `POSITION_TIMEOUT_MS`. */
+export const fetchDevicePosition = createRequest('location/fetchPosition', ({platform}) => {
+  let timer: ReturnType<typeof setTimeout>;
+  return Promise.race([
+    platform.locationGateway.getCurrentPosition(POSITION_TIMEOUT_MS),
+    new Promise<PositionResult>(resolve => {
+      timer = setTimeout(() => resolve({status: 'unavailable'}), POSITION_TIMEOUT_MS);
+    }),
+  ]).finally(() => clearTimeout(timer));
+});
+
+export const fetchNearestCity = createRequest(
+  'location/fetchNearestCity',
+  async ({geoService}, position: Coordinates) => (await geoService.reverseGeocode(position)).city,
+);
+
+export const fetchCountries = createRequest('location/fetchCountries', ({geoService}) =>
+  geoService.listCountries(),
+);
+
+export const searchCities = createRequest(
+  'location/searchCities',
+  ({geoService}, query: PageRequest<CitySearchQuery>) => geoService.searchCities(query),
+);

@@ -1,0 +1,68 @@
+import {getDistanceKm, roundLastLocation, type City, type Coordinates} from '@nowish/contract';
+import {createSelector} from '@reduxjs/toolkit';
+import type {DevicePosition, LocationPermission} from '../../platform/LocationGateway';
+import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import type {RootState} from '../rootReducer';
+import {selectCurrentUser} from '../session/selectors';
+import type {PositionStatus} from './slice';
+
+const CITY_SUGGESTION_DISTANCE_KM = 50;
+
+export function selectLocationPermission(state: RootState): LocationPermission | null {
+  return state.location.permission;
+}
+
+export function selectPositionStatus(state: RootState): PositionStatus {
+  return state.location.status;
+}
+
+/** The latest fix. Null without permission or after a failed fix. */
+export function selectDevicePosition(state: RootState): DevicePosition | null {
+  return state.location.position;
+}
+
+/** Outlasts a failed fix and a restart. */
+export function selectLastKnownPosition(state: RootState): Coordinates | null {
+  return state.location.lastKnownPosition;
+}
+
+/** The value that is saved as the profile's `lastLocation`. */
+export const selectRoundedPosition = createSelector(
+  [selectLastKnownPosition],
+  position => position && roundLastLocation(position),
+  STABLE_ARRAY_OPTIONS,
+);
+
+export function selectChosenCity(state: RootState): City | null {
+  return selectCurrentUser(state)?.city ?? null;
+}
+
+/** The chosen city, else the nearest one. Both are stored, so a cold start needs no request. */
+export function selectLastCity(state: RootState): City | null {
+  return selectChosenCity(state) ?? state.location.nearestCity;
+}
+
+export function selectRecentCities(state: RootState): City[] {
+  return state.location.recentCities;
+}
+
+/** The city that the device is near, while it is far from the chosen one. */
+export function selectSuggestedCity(state: RootState): City | null {
+  const chosenCity = selectChosenCity(state);
+  const {position, nearestCity} = state.location;
+  if (!chosenCity || !position || !nearestCity) return null;
+  const isFarFrom = (city: City): boolean =>
+    getDistanceKm(position, city) > CITY_SUGGESTION_DISTANCE_KM;
+  return isFarFrom(chosenCity) && !isFarFrom(nearestCity) ? nearestCity : null;
+}
+
+/** The search centre before any panning: the chosen city, else the device. */
+export const selectHomeCenter = createSelector(
+  [(state: RootState) => selectChosenCity(state) ?? selectLastKnownPosition(state)],
+  (center): Coordinates | null => center && {lat: center.lat, lng: center.lng},
+  STABLE_ARRAY_OPTIONS,
+);
+
+export function selectIsCityRequired(state: RootState): boolean {
+  return selectHomeCenter(state) === null && selectPositionStatus(state) !== 'pending';
+}

@@ -1,0 +1,45 @@
+import {EARTH_RADIUS_KM, toRadians, type Coordinates, type SearchArea} from '@nowish/contract';
+import type {MapRegion} from '../platform/MapView';
+
+const KM_PER_LATITUDE_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
+
+function getKmPerLongitudeDegree(lat: number): number {
+  return KM_PER_LATITUDE_DEGREE * Math.cos(toRadians(lat));
+}
+
+/** Maps a longitude, or a difference of longitudes, to [-180, 180]. */
+function wrapLongitude(lng: number): number {
+  return lng - 360 * Math.round(lng / 360);
+}
+
+/** Returns the square region that extends `radiusKm` from `center` on each side. */
+export function getRegionAround({lat, lng}: Coordinates, radiusKm: number): MapRegion {
+  return {
+    lat,
+    lng,
+    latDelta: (2 * radiusKm) / KM_PER_LATITUDE_DEGREE,
+    lngDelta: Math.min(360, (2 * radiusKm) / getKmPerLongitudeDegree(lat)),
+  };
+}
+
+/** Returns the circle through the corners of a region. */
+export function getEnclosingArea({lat, lng, latDelta, lngDelta}: MapRegion): SearchArea {
+  const heightKm = latDelta * KM_PER_LATITUDE_DEGREE;
+  const widthKm = lngDelta * getKmPerLongitudeDegree(lat);
+  return {lat, lng, radius: Math.hypot(widthKm, heightKm) / 2};
+}
+
+/** `points` must span less than 180° of longitude, and may cross the antimeridian. */
+export function getBoundingRegion(points: readonly [Coordinates, ...Coordinates[]]): MapRegion {
+  const originLng = points[0].lng;
+  const latitudes = points.map(({lat}) => lat);
+  const lngOffsets = points.map(({lng}) => wrapLongitude(lng - originLng));
+  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
+  const [west, east] = [Math.min(...lngOffsets), Math.max(...lngOffsets)];
+  return {
+    lat: (south + north) / 2,
+    lng: wrapLongitude(originLng + (west + east) / 2),
+    latDelta: north - south,
+    lngDelta: east - west,
+  };
+}
