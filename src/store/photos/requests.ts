@@ -1,7 +1,6 @@
-import {ACCEPTED_PHOTO_MIME_TYPES} from '@nowish/contract';
+import {ACCEPTED_PHOTO_MIME_TYPES, encodeWithinByteLimit, LIMITS} from '@nowish/contract';
 import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
 import {createRequest} from '../requests/createRequest';
-import {compressPhoto} from './compressPhoto';
 
 export type PhotoSelection =
   | {status: 'compressed'; photo: LocalPhoto}
@@ -17,7 +16,10 @@ export const selectPhoto = createRequest(
     if (pick.status !== 'picked') return pick;
     if (!ACCEPTED_PHOTO_MIME_TYPES.includes(pick.mimeType)) return {status: 'unsupportedType'};
     try {
-      return {status: 'compressed', photo: await compressPhoto(photoGateway, pick.uri)};
+      const photo = await encodeWithinByteLimit(quality =>
+        photoGateway.resizePhoto(pick.uri, {maxEdgePx: LIMITS.photo.maxEdgePx, quality}),
+      );
+      return {status: 'compressed', photo};
     } catch {
       return {status: 'undecodable'};
     }
