@@ -1,0 +1,73 @@
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import type {Report, ReportAction} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import Button from '../shared/Button';
+import ButtonRow from '../shared/ButtonRow';
+import Card from '../shared/Card';
+import StatusPill from '../shared/StatusPill';
+import ReportSnapshot from './ReportSnapshot';
+
+interface ReportCardProps {
+  report: Report;
+  onAction: (action: ReportAction) => void;
+}
+
+export default function ReportCard({report, onAction}: ReportCardProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const {targetUser, reporter} = report;
+  const renderAction = (action: ReportAction): React.JSX.Element => (
+    <Button
+      label={t(`moderation.actions.${action}.label`)}
+      variant={action === 'dismiss' ? 'outlined' : 'dangerOutlined'}
+      size="small"
+      onPress={() => onAction(action)}
+    />
+  );
+  return (
+    <Card role="article" style={styles.card}>
+      <View style={styles.header}>
+        <Avatar user={targetUser && {...targetUser, photoUrl: null}} />
+        <View style={styles.titles}>
+          <AppText variant="row">{targetUser?.displayName ?? t('common.deletedUser')}</AppText>
+          <AppText variant="secondary">
+            {formatter.formatTimestamp(Date.parse(report.createdAt), nowMs)}
+          </AppText>
+        </View>
+        <StatusPill label={t(`moderation.targetType.${report.targetType}`)} icon={faFlag} />
+      </View>
+      <ReportSnapshot entries={report.snapshot} />
+      <View>
+        <AppText variant="secondary">
+          {t('moderation.reportedBy', {name: reporter?.displayName ?? t('common.deletedUser')})}
+        </AppText>
+        <AppText variant="row" selectable>
+          {report.reason}
+        </AppText>
+      </View>
+      <View>
+        {targetUser && (
+          <ButtonRow>
+            {renderAction('remove_content')}
+            {renderAction('suspend')}
+          </ButtonRow>
+        )}
+        {renderAction('dismiss')}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.md, marginHorizontal: SPACING.md, marginVertical: 6},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  titles: {flex: 1},
+});

@@ -1,0 +1,119 @@
+import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {reportCreationSchema, type ReportTargetType, type UserName} from '@nowish/contract';
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useCommand} from '../../hooks/useCommand';
+import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
+import {useCurrentUser} from '../../hooks/useUsers';
+import {createReport} from '../../store/moderation/requests';
+import AppText from '../shared/AppText';
+import Button from '../shared/Button';
+import FailureNotice from '../shared/FailureNotice';
+import Sheet, {type SheetProps} from '../shared/Sheet';
+import BlockSheet from './BlockSheet';
+import ReportReasonFields from './ReportReasonFields';
+
+interface ReportSheetProps extends SheetVisibility {
+  targetType: ReportTargetType;
+  targetId: string;
+  /** The reported user or the content's author, whom the sheet offers to block afterwards. */
+  user: UserName | null;
+  onBlocked?: () => void;
+}
+
+type StepProps = Omit<SheetProps, keyof SheetVisibility>;
+
+const resolver = zodResolver(reportCreationSchema.pick({reason: true}));
+
+export default function ReportSheet({
+  targetType,
+  targetId,
+  user,
+  onBlocked,
+  ...visibility
+}: ReportSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {blockedIds} = useCurrentUser();
+  const report = useCommand(createReport, {scope: targetId, failureDisplay: 'inline'});
+  const form = useForm({resolver, defaultValues: {reason: ''}});
+  const [step, setStep] = useState<'editing' | 'sent' | 'blockRequested'>('editing');
+  const blockSheet = useSheet();
+  const canBlock = user !== null && !blockedIds.includes(user.id);
+  useAnnouncement(step === 'sent' ? t('report.sentTitle') : undefined);
+
+  // Closing the sheet keeps the typed reason; only another target discards it.
+  const {reset: resetForm} = form;
+  useEffect(() => resetForm(), [resetForm, targetId]);
+
+  function submitReport(): void {
+    void form.handleSubmit(({reason}) =>
+      report.run({targetType, targetId, reason}, {onSuccess: () => setStep('sent')}),
+    )();
+  }
+
+  function requestBlock(): void {
+    setStep('blockRequested');
+    visibility.onClose();
+  }
+
+  function closeUnlessPending(): void {
+    if (!report.isPending) visibility.onClose();
+  }
+
+  function handleDismissed(): void {
+    if (step === 'editing') return;
+    if (step === 'blockRequested') blockSheet.open();
+    setStep('editing');
+    resetForm();
+  }
+
+  const editingStep: StepProps = {
+    icon: faFlag,
+    tone: 'danger',
+    title: t(`report.title.${targetType}`),
+    subtitle: t('report.subtitle'),
+    children: <ReportReasonFields form={form} />,
+    footer: (
+      <>
+        <FailureNotice failure={report.failure} onRetry={submitReport} />
+        <Button label={t('report.submit')} isBusy={report.isPending} onPress={submitReport} />
+      </>
+    ),
+  };
+  const sentStep: StepProps = {
+    icon: faCheck,
+    title: t('report.sentTitle'),
+    subtitle: t('report.sentSubtitle'),
+    children: canBlock && <AppText>{t('report.blockOffer', {name: user.displayName})}</AppText>,
+    footer: (
+      <>
+        {canBlock && (
+          <Button
+            label={t('block.actionWithName', {name: user.displayName})}
+            icon={faBan}
+            variant="dangerOutlined"
+            onPress={requestBlock}
+          />
+        )}
+        <Button label={t('common.done')} onPress={visibility.onClose} />
+      </>
+    ),
+  };
+
+  return (
+    <>
+      <Sheet
+        {...(step === 'editing' ? editingStep : sentStep)}
+        isVisible={visibility.isVisible}
+        onClose={closeUnlessPending}
+        onDismissed={handleDismissed}
+      />
+      {user && <BlockSheet {...blockSheet.props} user={user} onBlocked={onBlocked} />}
+    </>
+  );
+}

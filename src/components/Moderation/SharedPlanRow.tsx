@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {leavePlan} from '../../store/plans/requests';
+import {CATEGORY_EMOJI} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
+import Button from '../shared/Button';
+import FailureNotice from '../shared/FailureNotice';
+import ListRow from '../shared/ListRow';
+
+interface SharedPlanRowProps {
+  plan: StoredPlan;
+}
+
+export default function SharedPlanRow({plan}: SharedPlanRowProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const leave = useCommand(leavePlan, {scope: plan.id, failureDisplay: 'inline'});
+  const leaveSharedPlan = (): void => leave.run(plan.id);
+  return (
+    <>
+      <ListRow
+        icon={CATEGORY_EMOJI[plan.category]}
+        title={plan.pitch}
+        subtitle={formatter.formatPlanStart(plan, nowMs)}
+        action={
+          <Button
+            label={t('block.leave')}
+            variant="outlined"
+            size="small"
+            isBusy={leave.isPending}
+            onPress={leaveSharedPlan}
+          />
+        }
+      />
+      <FailureNotice failure={leave.failure} onRetry={leaveSharedPlan} />
+    </>
+  );
+}

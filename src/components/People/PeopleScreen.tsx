@@ -1,0 +1,73 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import {LIMITS, peopleSearchQuerySchema} from '@nowish/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {ScreenProps} from '../../navigation/routes';
+import {CATEGORY_EMOJI, SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import EmptyState from '../shared/EmptyState';
+import PagedList from '../shared/PagedList';
+import Screen from '../shared/Screen';
+import SearchField from '../shared/SearchField';
+import SectionLabel from '../shared/SectionLabel';
+import StackHeader from '../shared/StackHeader';
+import PeopleSearchResults from './PeopleSearchResults';
+import PersonRow from './PersonRow';
+import {useNearbyPeople} from './useNearbyPeople';
+
+export default function PeopleScreen({navigation}: ScreenProps<'People'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const [inputText, setInputText] = useState('');
+  const searchText = peopleSearchQuerySchema.shape.q.safeParse(inputText).data;
+  const nearbyQuery = useNearbyPeople();
+  return (
+    <Screen header={<StackHeader title={t('people.title')} />}>
+      <SearchField
+        label={t('people.searchLabel')}
+        value={inputText}
+        hint={inputText !== '' && searchText === undefined ? t('people.queryHint') : undefined}
+        maxLength={LIMITS.peopleQuery.max}
+        onChangeText={setInputText}
+        style={styles.search}
+      />
+      <PagedList
+        query={nearbyQuery}
+        header={
+          <>
+            {searchText !== undefined && <PeopleSearchResults searchText={searchText} />}
+            <SectionLabel
+              label={t('people.nearby')}
+              trailing={<AppText variant="caption">{t('people.nearbyHint')}</AppText>}
+            />
+          </>
+        }
+        // Results are in the header, so a search remounts the list at its top.
+        key={searchText === undefined ? 'nearby' : 'search'}
+        emptyState={
+          <EmptyState
+            icon={faUserGroup}
+            title={t('people.nearbyEmptyTitle')}
+            message={t('people.nearbyEmptyMessage')}
+            action={{
+              label: t('profile.postPlan'),
+              icon: faPlus,
+              onPress: () => navigation.navigate('PlanForm'),
+            }}
+          />
+        }
+        renderItem={person => (
+          <PersonRow
+            person={person}
+            subtitle={`${CATEGORY_EMOJI[person.planCategory]} ${person.planPitch}`}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs},
+});

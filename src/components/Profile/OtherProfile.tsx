@@ -1,0 +1,112 @@
+import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import {faUserSlash} from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import type {Profile} from '@nowish/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {Query} from '../../hooks/useQuery';
+import {useSheet} from '../../hooks/useSheet';
+import {useUser} from '../../hooks/useUsers';
+import {SPACING} from '../../theme';
+import BlockSheet from '../Moderation/BlockSheet';
+import ReportSheet from '../Moderation/ReportSheet';
+import AppText from '../shared/AppText';
+import Button from '../shared/Button';
+import ButtonRow from '../shared/ButtonRow';
+import Card from '../shared/Card';
+import EmptyState from '../shared/EmptyState';
+import Screen from '../shared/Screen';
+import SectionLabel from '../shared/SectionLabel';
+import StackHeader from '../shared/StackHeader';
+import ProfileIdentity from './ProfileIdentity';
+import ProfilePlanList from './ProfilePlanList';
+import ProfileStats from './ProfileStats';
+
+interface OtherProfileProps {
+  userId: string;
+  query: Query<Profile>;
+}
+
+export default function OtherProfile({userId, query}: OtherProfileProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useUser(userId);
+  const blockSheet = useSheet();
+  const reportSheet = useSheet();
+  const profile = query.result;
+  // A refetch clears the failure, which must not reveal the stored name and photo again.
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  if (!isUnavailable && query.failure?.code === 'NOT_FOUND') setIsUnavailable(true);
+  if (isUnavailable && profile) setIsUnavailable(false);
+  const closeProfile = (): void => navigation.goBack();
+
+  return (
+    <Screen isScrollable isPadded header={<StackHeader />}>
+      {isUnavailable ? (
+        <EmptyState
+          icon={faUserSlash}
+          tone="muted"
+          title={t('profile.unavailableTitle')}
+          message={t('profile.unavailableMessage')}
+          action={{label: t('profile.findPlan'), onPress: () => navigation.popToTop()}}
+        />
+      ) : (
+        <>
+          <ProfileIdentity
+            user={user}
+            bio={profile?.bio}
+            sharedPlanCount={profile?.sharedPlanCount}
+          />
+          <ProfileStats query={query} />
+          <View style={styles.plans}>
+            {profile && (
+              <>
+                <SectionLabel label={t('profile.upcomingPlans')} isPadded={false} />
+                <ProfilePlanList planIds={profile.upcomingPlans.map(({id}) => id)} />
+              </>
+            )}
+            {profile?.upcomingPlans.length === 0 && (
+              <Card>
+                <AppText color="secondary" isCentered>
+                  {t('profile.noUpcomingPlans', {name: profile.displayName})}
+                </AppText>
+              </Card>
+            )}
+          </View>
+          {user && (
+            <ButtonRow>
+              <Button
+                label={t('block.action')}
+                icon={faBan}
+                variant="dangerOutlined"
+                onPress={blockSheet.open}
+              />
+              <Button
+                label={t('report.action')}
+                icon={faFlag}
+                variant="dangerOutlined"
+                onPress={reportSheet.open}
+              />
+            </ButtonRow>
+          )}
+        </>
+      )}
+      {user && (
+        <>
+          <BlockSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />
+          <ReportSheet
+            {...reportSheet.props}
+            targetType="user"
+            targetId={userId}
+            user={user}
+            onBlocked={closeProfile}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({plans: {flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.xs}});

@@ -1,0 +1,45 @@
+import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import type {Profile} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {Query} from '../../hooks/useQuery';
+import {useCurrentUser} from '../../hooks/useUsers';
+import Button from '../shared/Button';
+import ButtonRow from '../shared/ButtonRow';
+import Screen from '../shared/Screen';
+import StackHeader from '../shared/StackHeader';
+import MyPlans from './MyPlans';
+import ProfileIdentity from './ProfileIdentity';
+import ProfileStats from './ProfileStats';
+
+interface OwnProfileProps {
+  query: Query<Profile>;
+}
+
+export default function OwnProfile({query}: OwnProfileProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  return (
+    <Screen isScrollable isPadded header={<StackHeader />}>
+      <ProfileIdentity user={user} bio={user.bio} />
+      <ButtonRow>
+        <Button
+          label={t('common.edit')}
+          icon={faPen}
+          variant="outlined"
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Button
+          label={t('settings.title')}
+          icon={faGear}
+          variant="outlined"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ButtonRow>
+      <ProfileStats query={query} />
+      <MyPlans />
+    </Screen>
+  );
+}

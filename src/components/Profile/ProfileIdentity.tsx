@@ -1,0 +1,69 @@
+import {faHandshake} from '@fortawesome/free-solid-svg-icons/faHandshake';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import type {AvatarUser} from '../shared/Avatar';
+import StatusPill from '../shared/StatusPill';
+import Touchable from '../shared/Touchable';
+import RingedAvatar from './RingedAvatar';
+
+interface ProfileIdentityProps {
+  /** Null while a user who is not in the store loads. */
+  user: AvatarUser | null;
+  bio?: string | null;
+  sharedPlanCount?: number;
+}
+
+export default function ProfileIdentity({
+  user,
+  bio,
+  sharedPlanCount = 0,
+}: ProfileIdentityProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const uri = user?.photoUrl;
+  const avatar = <RingedAvatar user={user} />;
+  return (
+    <View style={styles.identity}>
+      <View style={styles.centered}>
+        {uri ? (
+          <Touchable
+            aria-label={t('profile.viewPhoto')}
+            onPress={() => navigation.navigate('PhotoViewer', {uri})}>
+            {avatar}
+          </Touchable>
+        ) : (
+          avatar
+        )}
+      </View>
+      <View style={styles.text}>
+        {user && (
+          <AppText role="heading" variant="heading" isCentered>
+            {user.displayName}
+          </AppText>
+        )}
+        {bio ? (
+          <AppText color="secondary" isCentered>
+            {bio}
+          </AppText>
+        ) : null}
+      </View>
+      {sharedPlanCount > 0 && (
+        <StatusPill
+          label={t('profile.sharedPlans', {count: sharedPlanCount})}
+          icon={faHandshake}
+          tone="accent"
+          style={styles.centered}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {gap: SPACING.md, paddingHorizontal: SPACING.gutter},
+  centered: {alignSelf: 'center'},
+  text: {gap: SPACING.xs},
+});

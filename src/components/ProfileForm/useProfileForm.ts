@@ -1,0 +1,35 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {bioSchema, displayNameSchema} from '@nowish/contract';
+import {useForm, type UseFormReturn} from 'react-hook-form';
+import {z} from 'zod';
+import {usePhotoUpload} from '../../hooks/usePhotoUpload';
+import {useCurrentUser} from '../../hooks/useUsers';
+
+const profileFormSchema = z.object({
+  displayName: displayNameSchema,
+  bio: bioSchema,
+  photoUrl: z.string().nullable(),
+});
+type ProfileValues = z.infer<typeof profileFormSchema>;
+
+export interface ProfileForm extends ReturnType<typeof usePhotoUpload> {
+  form: UseFormReturn<ProfileValues>;
+  removePhoto: () => void;
+  submitForm: () => void;
+}
+
+export function useProfileForm(onValid: (values: ProfileValues) => void): ProfileForm {
+  const {displayName, bio, photoUrl} = useCurrentUser();
+  const form = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: {displayName: displayName ?? '', bio: bio ?? '', photoUrl},
+  });
+  const setPhotoUrl = (url: string | null): void =>
+    form.setValue('photoUrl', url, {shouldDirty: true});
+  return {
+    ...usePhotoUpload(setPhotoUrl),
+    form,
+    removePhoto: () => setPhotoUrl(null),
+    submitForm: () => void form.handleSubmit(values => onValid(values))(),
+  };
+}

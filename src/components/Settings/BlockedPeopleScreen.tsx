@@ -1,0 +1,71 @@
+import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import type {UserName} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useSheet} from '../../hooks/useSheet';
+import {useAppDispatch} from '../../hooks/useStore';
+import {resyncRequested} from '../../store/lifecycleActions';
+import {fetchBlockedUsers, unblockUser} from '../../store/moderation/requests';
+import Avatar from '../shared/Avatar';
+import Button from '../shared/Button';
+import ConfirmSheet from '../shared/ConfirmSheet';
+import EmptyState from '../shared/EmptyState';
+import ListRow from '../shared/ListRow';
+import PagedList from '../shared/PagedList';
+import Screen from '../shared/Screen';
+import StackHeader from '../shared/StackHeader';
+
+export default function BlockedPeopleScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const query = usePagedQuery(fetchBlockedUsers, {});
+  const {target: selectedUser, ...sheet} = useSheet<UserName>();
+  const unblock = useCommand(unblockUser, {scope: selectedUser?.id, failureDisplay: 'inline'});
+
+  function handleUnblocked(): void {
+    sheet.props.onClose();
+    dispatch(resyncRequested());
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('settings.blockedPeople')} />}>
+      <PagedList
+        query={query}
+        emptyState={
+          <EmptyState
+            icon={faBan}
+            title={t('block.emptyTitle')}
+            message={t('block.emptyMessage')}
+          />
+        }
+        renderItem={user => (
+          <ListRow
+            title={user.displayName}
+            leading={<Avatar user={{...user, photoUrl: null}} isMuted />}
+            action={
+              <Button
+                label={t('block.unblock')}
+                aria-label={t('block.unblockWithName', {name: user.displayName})}
+                variant="outlined"
+                size="small"
+                onPress={() => sheet.open(user)}
+              />
+            }
+          />
+        )}
+      />
+      {selectedUser && (
+        <ConfirmSheet
+          {...sheet.props}
+          title={t('block.unblockTitle', {name: selectedUser.displayName})}
+          message={t('block.unblockMessage')}
+          confirmLabel={t('block.unblock')}
+          isBusy={unblock.isPending}
+          error={unblock.failure?.message}
+          onConfirm={() => unblock.run(selectedUser.id, {onSuccess: handleUnblocked})}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
+import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
+import {faEraser} from '@fortawesome/free-solid-svg-icons/faEraser';
+import {faKeyboard} from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
+import {useAppDispatch} from '../../hooks/useStore';
+import {deleteAccount} from '../../store/session/requests';
+import {noticeShown} from '../../store/notices/slice';
+import AppText from '../shared/AppText';
+import ConfirmSheet from '../shared/ConfirmSheet';
+import IconLine from '../shared/IconLine';
+import TextField from '../shared/TextField';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export default function DeleteAccountSheet(visibility: SheetVisibility): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const deletion = useCommand(deleteAccount, {failureDisplay: 'inline'});
+  const [confirmation, setConfirmation] = useState('');
+  const label = t('deleteAccount.confirmationLabel', {word: CONFIRMATION_WORD});
+  return (
+    <ConfirmSheet
+      {...visibility}
+      icon={faTrash}
+      title={t('deleteAccount.title')}
+      subtitle={t('deleteAccount.subtitle')}
+      confirmLabel={t('deleteAccount.action')}
+      cancelLabel={t('deleteAccount.cancel')}
+      isDestructive
+      isBusy={deletion.isPending}
+      isConfirmDisabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
+      error={deletion.failure?.message}
+      onConfirm={() =>
+        deletion.run(undefined, {
+          onSuccess: () => dispatch(noticeShown({message: t('deleteAccount.done')})),
+        })
+      }
+      onDismissed={() => setConfirmation('')}>
+      <IconLine icon={faCalendarXmark} text={t('deleteAccount.effectHosted')} />
+      <IconLine icon={faUserMinus} text={t('deleteAccount.effectJoined')} />
+      <IconLine icon={faComment} text={t('deleteAccount.effectMessages')} />
+      <IconLine icon={faEraser} text={t('deleteAccount.effectErasure')} />
+      <AppText aria-hidden variant="chip">
+        {label}
+      </AppText>
+      <TextField
+        label={label}
+        isLabelHidden
+        icon={faKeyboard}
+        value={confirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={setConfirmation}
+      />
+    </ConfirmSheet>
+  );
+}

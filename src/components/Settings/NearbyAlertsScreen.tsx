@@ -1,0 +1,127 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {CATEGORIES, HOUR_MS, LIMITS, type Category, type NearbyAlert} from '@nowish/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useSaveAndClose} from '../../hooks/useSaveAndClose';
+import {useCurrentUser} from '../../hooks/useUsers';
+import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
+import Button from '../shared/Button';
+import DiscardGuard from '../shared/DiscardGuard';
+import ErrorNotice from '../shared/ErrorNotice';
+import FailureNotice from '../shared/FailureNotice';
+import ListGroup from '../shared/ListGroup';
+import Screen from '../shared/Screen';
+import SectionLabel from '../shared/SectionLabel';
+import SegmentedControl from '../shared/SegmentedControl';
+import StackHeader from '../shared/StackHeader';
+import SwitchRow from '../shared/SwitchRow';
+import Footnote from './Footnote';
+
+const DEFAULT_ALERT: NearbyAlert = {categories: [...CATEGORIES], radiusKm: LIMITS.radiusKm.default};
+const RADIUS_OPTIONS_KM = [2, 5, 10, 25, 50];
+
+export default function NearbyAlertsScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const formatter = useFormatter();
+  const {nearbyAlert: savedAlert, city} = useCurrentUser();
+  const {saveUpdate, isSaved, isPending, failure} = useSaveAndClose();
+  const [alert, setAlert] = useState(savedAlert);
+  const hasChanges = JSON.stringify(alert) !== JSON.stringify(savedAlert);
+  const hasNoCategory = alert?.categories.length === 0;
+  const saveAlert = (): void => saveUpdate({nearbyAlert: alert});
+  const formatHour = (hour: number): string => formatter.formatTime(hour * HOUR_MS, 'UTC');
+
+  function setCategory(category: Category, isOn: boolean): void {
+    if (!alert) return;
+    const categories = CATEGORIES.filter(candidate =>
+      candidate === category ? isOn : alert.categories.includes(candidate),
+    );
+    setAlert({...alert, categories});
+  }
+
+  return (
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      header={<StackHeader title={t('nearbyAlerts.title')} />}
+      footer={
+        <>
+          {hasNoCategory ? (
+            <ErrorNotice message={t('nearbyAlerts.noCategory')} />
+          ) : (
+            <FailureNotice failure={failure} onRetry={saveAlert} />
+          )}
+          <Button
+            label={t('common.save')}
+            isBusy={isPending}
+            isDisabled={!hasChanges || hasNoCategory}
+            onPress={saveAlert}
+          />
+        </>
+      }>
+      <ListGroup>
+        <SwitchRow
+          icon={faBell}
+          title={t('nearbyAlerts.toggle')}
+          subtitle={
+            city
+              ? t('nearbyAlerts.aroundCity', {city: city.name})
+              : t('nearbyAlerts.aroundLocation')
+          }
+          isOn={alert !== null}
+          onChange={isOn => setAlert(isOn ? (savedAlert ?? DEFAULT_ALERT) : null)}
+        />
+      </ListGroup>
+      <Footnote
+        text={t('nearbyAlerts.limits', {
+          start: formatHour(LIMITS.nearbyAlert.quietStartHour),
+          end: formatHour(LIMITS.nearbyAlert.quietEndHour),
+        })}
+      />
+      {alert && (
+        <>
+          <SectionLabel label={t('nearbyAlerts.categories')} />
+          <ListGroup>
+            {CATEGORIES.map(category => (
+              <SwitchRow
+                key={category}
+                icon={CATEGORY_EMOJI[category]}
+                title={t(`category.${category}`)}
+                isOn={alert.categories.includes(category)}
+                onChange={isOn => setCategory(category, isOn)}
+              />
+            ))}
+          </ListGroup>
+          <SectionLabel label={t('nearbyAlerts.radius')} />
+          <ListGroup>
+            <View style={styles.radius}>
+              <SegmentedControl
+                label={t('nearbyAlerts.radius')}
+                options={RADIUS_OPTIONS_KM.map(value => ({
+                  value,
+                  label: formatter.formatDistance(value, 0),
+                }))}
+                value={alert.radiusKm}
+                onChange={radiusKm => setAlert({...alert, radiusKm})}
+              />
+            </View>
+          </ListGroup>
+        </>
+      )}
+      <DiscardGuard hasUnsavedChanges={hasChanges && !isSaved} />
+    </Screen>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    content: {paddingVertical: SPACING.md},
+    radius: {
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: SPACING.sm,
+      backgroundColor: colors.card,
+    },
+  });

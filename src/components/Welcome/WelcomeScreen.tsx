@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ScreenProps} from '../../navigation/routes';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Button from '../shared/Button';
+import Screen from '../shared/Screen';
+import LegalNotice from './LegalNotice';
+import WelcomeIllustration from './WelcomeIllustration';
+import Wordmark from './Wordmark';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
+
+export default function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const {height, fontScale} = useWindowDimensions();
+  return (
+    <Screen surface="card" isScrollable isPadded contentStyle={styles.content}>
+      <Wordmark />
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="headline" isCentered>
+          {t('welcome.headline')}
+        </AppText>
+        <AppText color="secondary" isCentered>
+          {t('welcome.purpose')}
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('welcome.signUp')}
+          onPress={() => navigation.navigate('EmailEntry', {intent: 'signUp'})}
+        />
+        <Button
+          label={t('welcome.signIn')}
+          variant="outlined"
+          onPress={() => navigation.navigate('EmailEntry', {intent: 'signIn'})}
+        />
+        <LegalNotice />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {justifyContent: 'space-between', paddingTop: SPACING.gutter, paddingBottom: SPACING.md},
+  introduction: {maxWidth: 320, alignSelf: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm},
+  actions: {gap: SPACING.md},
+});

@@ -1,0 +1,22 @@
+import type {RequestFailure} from '../../types/RequestFailure';
+import {isRetryableFailure} from '../../utils/retry';
+import ErrorNotice from './ErrorNotice';
+
+interface FailureNoticeProps {
+  failure: RequestFailure | undefined;
+  onRetry: () => void;
+}
+
+/** Shows a command's failure, with Retry when repeating the command can succeed. */
+export default function FailureNotice({
+  failure,
+  onRetry,
+}: FailureNoticeProps): React.JSX.Element | null {
+  if (!failure) return null;
+  return (
+    <ErrorNotice
+      message={Object.values(failure.fields ?? {})[0] ?? failure.message}
+      onRetry={isRetryableFailure(failure) ? onRetry : undefined}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useTheme} from '../../theme';
+
+export default function Spinner(): React.JSX.Element {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />;
+}

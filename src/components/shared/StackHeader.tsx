@@ -1,0 +1,18 @@
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import OfflineBanner from '../AppShell/OfflineBanner';
+import ScreenHeader from './ScreenHeader';
+
+interface StackHeaderProps {
+  title?: string;
+}
+
+/** The header of a pushed screen: Back, the title and the offline banner. */
+export default function StackHeader({title}: StackHeaderProps): React.JSX.Element {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <ScreenHeader title={title} onBack={() => navigation.goBack()} />
+      <OfflineBanner />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+
+/** Calls `refetch` whenever the user returns to the calling screen. */
+export function useRefetchOnFocus(refetch: () => void): void {
+  const isFocused = useIsFocused();
+  const wasFocused = useRef(isFocused);
+  useEffect(() => {
+    if (isFocused && !wasFocused.current) refetch();
+    wasFocused.current = isFocused;
+  }, [isFocused, refetch]);
+}
