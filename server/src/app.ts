@@ -17,6 +17,7 @@ import {registerModerationRoutes} from './modules/moderation/routes';
 import {registerNotificationRoutes} from './modules/notifications/routes';
 import {registerPeopleRoutes} from './modules/people/routes';
 import {registerPlaceRoutes} from './modules/places/routes';
+import {registerPlanRoutes} from './modules/plans/routes';
 import {registerUserRoutes} from './modules/users/routes';
 import {registerRealtime} from './realtime';
 
@@ -24,6 +25,7 @@ const MODULES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   registerAuthRoutes,
   registerUserRoutes,
   registerAccountRoutes,
+  registerPlanRoutes,
   registerChatRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,

@@ -73,7 +73,11 @@ export const planDetailSchema = planSchema.extend({
 });
 export type PlanDetail = z.infer<typeof planDetailSchema>;
 
-export const planPinSchema = coordinatesSchema.extend({id: idSchema, category: categorySchema});
+export const planPinSchema = coordinatesSchema.extend({
+  id: idSchema,
+  category: categorySchema,
+  endAt: timestampSchema,
+});
 export type PlanPin = z.infer<typeof planPinSchema>;
 
 export const planPlaceInputSchema = coordinatesSchema.extend({

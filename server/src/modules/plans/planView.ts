@@ -14,7 +14,6 @@ export type ViewerContext = Pick<RequestContext, 'config' | 'userId' | 'now'>;
 export interface PlanViewRow extends PlanRow {
   attendees: [id: string, displayName: string, photoMediaId: string | null][];
   rsvpState: RsvpState | null;
-  distanceKm?: number;
 }
 
 /** The select list of a `PlanViewRow`, for a query over `plans`. */
@@ -34,7 +33,11 @@ export function selectPlanView(
     )) as attendees`;
 }
 
-export function serializePlan({config, now}: ViewerContext, row: PlanViewRow): Plan {
+export function serializePlan(
+  {config, now}: ViewerContext,
+  row: PlanViewRow,
+  distanceKm: number | null = null,
+): Plan {
   const attendees = row.attendees.map(([id, displayName, photoMediaId]) =>
     serializeUserSummary(config, {id, displayName, photoMediaId}),
   );
@@ -62,7 +65,7 @@ export function serializePlan({config, now}: ViewerContext, row: PlanViewRow): P
     goingCount: row.goingCount,
     attendees,
     rsvpState: row.rsvpState,
-    distanceKm: row.distanceKm ?? null,
+    distanceKm,
     version: row.version,
     cancelledAt: row.cancelledAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

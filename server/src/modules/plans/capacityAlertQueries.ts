@@ -1,0 +1,41 @@
+import {sql} from 'kysely';
+import type {Database, Transaction} from '../../db/database';
+import type {Tables} from '../../db/tables';
+import {isPlanVisible} from '../../db/visibility';
+
+export async function insertCapacityAlert(
+  transaction: Transaction,
+  alert: Tables['capacityAlerts'],
+): Promise<void> {
+  await transaction
+    .insertInto('capacityAlerts')
+    .values(alert)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Without `planId`, deletes all of the user's alerts. */
+export async function deleteCapacityAlerts(
+  database: Database,
+  userId: string,
+  planId?: string,
+): Promise<void> {
+  const query = database.deleteFrom('capacityAlerts').where('userId', '=', userId);
+  await (planId ? query.where('planId', '=', planId) : query).execute();
+}
+
+/** Deletes the alerts of the subscribers who can see the plan, and returns their ids. */
+export async function consumeCapacityAlerts(
+  transaction: Transaction,
+  planId: string,
+): Promise<string[]> {
+  const alerts = await transaction
+    .deleteFrom('capacityAlerts')
+    .using('plans')
+    .whereRef('plans.id', '=', 'planId')
+    .where('planId', '=', planId)
+    .where(isPlanVisible(sql.ref('capacityAlerts.userId')))
+    .returning('userId')
+    .execute();
+  return alerts.map(alert => alert.userId);
+}
