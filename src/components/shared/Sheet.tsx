@@ -11,9 +11,11 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import SheetHandle from './SheetHandle';
 import SheetHeader, {type SheetHeaderProps} from './SheetHeader';
 
 export interface SheetProps extends SheetHeaderProps {
@@ -29,7 +31,7 @@ export interface SheetProps extends SheetHeaderProps {
   children?: React.ReactNode;
 }
 
-const SLIDE_DISTANCE = 160;
+const SLIDE_DISTANCE = 320;
 const SLIDE_DURATION_MS = 220;
 
 export default function Sheet({
@@ -74,30 +76,33 @@ export default function Sheet({
       animationType="fade"
       onRequestClose={onClose}
       onDismiss={onDismissed}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        onAccessibilityEscape={onClose}
-        style={styles.backdrop}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={() => onClose()}
-          style={[styles.closeTarget, {minHeight: insets.top + SIZES.touchTarget}]}
-        />
-        <Animated.View
-          style={[
-            styles.panel,
-            {paddingBottom: insets.bottom + SPACING.md, transform: [{translateY}]},
-          ]}>
-          <View style={styles.handle} />
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <SheetHeader {...headerProps} />
-            <View style={isPadded && styles.paddedContent}>{children}</View>
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          onAccessibilityEscape={onClose}
+          style={styles.backdrop}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            style={[styles.closeTarget, {minHeight: insets.top + SIZES.touchTarget}]}
+          />
+          <Animated.View
+            style={[
+              styles.panel,
+              {paddingBottom: insets.bottom + SPACING.md, transform: [{translateY}]},
+            ]}>
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <SheetHeader {...headerProps} />
+              <View style={isPadded && styles.paddedContent}>{children}</View>
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <SheetHandle translateY={translateY} onClose={onClose} />
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -108,17 +113,10 @@ const createStyles = ({colors}: Theme) =>
     closeTarget: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
     panel: {
       flexShrink: 1,
+      paddingTop: 20,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.card,
-    },
-    handle: {
-      width: 36,
-      height: 4,
-      alignSelf: 'center',
-      marginVertical: SPACING.sm,
-      borderRadius: 2,
-      backgroundColor: colors.border,
     },
     paddedContent: {gap: SPACING.md, paddingHorizontal: SPACING.gutter},
     footer: {gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter},

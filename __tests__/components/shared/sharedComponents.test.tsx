@@ -1,0 +1,129 @@
+import 'react-native-gesture-handler/jestSetup';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {AccessibilityInfo, Image, Modal, Platform} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import Avatar from '../../../src/components/shared/Avatar';
+import AvatarStack from '../../../src/components/shared/AvatarStack';
+import Button from '../../../src/components/shared/Button';
+import ErrorNotice from '../../../src/components/shared/ErrorNotice';
+import OptionsSheet from '../../../src/components/shared/OptionsSheet';
+import TextField from '../../../src/components/shared/TextField';
+import {createI18n} from '../../../src/i18n';
+
+const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
+const HIDDEN = {includeHiddenElements: true};
+
+beforeEach(() => jest.useFakeTimers());
+
+function renderWithProviders(element) {
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <SafeAreaInsetsContext value={{top: 47, bottom: 34, left: 0, right: 0}}>
+        {element}
+      </SafeAreaInsetsContext>
+    </I18nextProvider>,
+  );
+}
+
+describe('Button', () => {
+  it.each([
+    [{}, 1],
+    [{isBusy: true}, 0],
+    [{isDisabled: true}, 0],
+  ])('with props %j calls onPress %i times for a press', (props, expectedCallCount) => {
+    const onPress = jest.fn();
+    renderWithProviders(<Button label="Post" onPress={onPress} {...props} />);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Post'}));
+
+    expect(onPress).toHaveBeenCalledTimes(expectedCallCount);
+  });
+});
+
+describe('TextField', () => {
+  it.each([140, 141])('counts and retains %i family emoji', count => {
+    const value = FAMILY_EMOJI.repeat(count);
+    renderWithProviders(<TextField label="Pitch" value={value} counterMax={140} />);
+
+    expect(screen.getByText(`${count}/140`)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pitch')).toHaveDisplayValue(value);
+  });
+});
+
+describe('ErrorNotice', () => {
+  it('announces its message to screen readers', () => {
+    renderWithProviders(<ErrorNotice message="Save failed" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Save failed');
+  });
+});
+
+describe('Avatar', () => {
+  it.each([
+    ['ava t smith', 'AT'],
+    ['Иван', 'И'],
+    [`${FAMILY_EMOJI} Lee`, `${FAMILY_EMOJI}L`],
+  ])('abbreviates %j to %j', (displayName, expectedInitials) => {
+    render(<Avatar user={{id: 'a', displayName, photoUrl: null}} />);
+
+    expect(screen.getByText(expectedInitials, HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('loads the small rendition of a photo', () => {
+    render(<Avatar user={{id: 'a', displayName: 'Ava', photoUrl: 'https://api.test/media/1'}} />);
+
+    expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(
+      'https://api.test/media/1?variant=small',
+    );
+  });
+
+  it('counts unlisted users in the overflow of a stack', () => {
+    const users = [...'abcdef'].map(id => ({id, displayName: id, photoUrl: null}));
+    render(<AvatarStack users={users} totalCount={9} />);
+
+    expect(screen.getByText('+4', HIDDEN)).toBeOnTheScreen();
+  });
+});
+
+describe('OptionsSheet', () => {
+  function OpenMenu({onSelect}) {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <OptionsSheet
+        title="Photo"
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        options={[{label: 'Camera', onSelect}]}
+      />
+    );
+  }
+
+  // Only iOS emits onDismiss.
+  function finishDismissal() {
+    if (Platform.OS === 'ios') act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
+  }
+
+  it('calls onSelect once, and on iOS only after the modal is dismissed', () => {
+    const onSelect = jest.fn();
+    renderWithProviders(<OpenMenu onSelect={onSelect} />);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Camera'}));
+    expect(onSelect).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+    finishDismissal();
+
+    expect(onSelect).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes without a selection on a system close request', () => {
+    const onSelect = jest.fn();
+    renderWithProviders(<OpenMenu onSelect={onSelect} />);
+
+    act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+    finishDismissal();
+
+    expect(screen.queryByText('Camera')).toBeNull();
+    expect(onSelect).not.toHaveBeenCalled();
+  });
+});
