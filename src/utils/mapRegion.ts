@@ -43,3 +43,10 @@ export function getBoundingRegion(points: readonly [Coordinates, ...Coordinates[
     lngDelta: east - west,
   };
 }
+
+export function isInRegion({lat, lng}: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(wrapLongitude(lng - region.lng)) <= region.lngDelta / 2
+  );
+}

@@ -1,6 +1,169 @@
-import {all} from 'typed-redux-saga';
-import type {Saga} from '../sagaEffects';
+import {
+  LIMITS,
+  SECOND_MS,
+  type Page,
+  type Plan,
+  type PlanFilterQuery,
+  type SearchArea,
+} from '@nowish/contract';
+import {isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {all, call, put, race, select, take, takeEvery, throttle} from 'typed-redux-saga';
+import {resyncRequested} from '../lifecycleActions';
+import {fetchDevicePosition} from '../location/requests';
+import {selectChosenCity} from '../location/selectors';
+import {createPlan, fetchPlansByIds} from '../plans/requests';
+import {selectPlansById} from '../plans/selectors';
+import type {RequestOutcome} from '../requests/createRequest';
+import {runRequest} from '../requests/sagas';
+import type {RootState} from '../rootReducer';
+import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
+import {maintainSubscription} from '../socket/sagas';
+import {getServerEventAction} from '../socket/slice';
+import {isInStartRange} from './filters';
+import {fetchNearbyPlans, fetchPlanPins} from './requests';
+import {selectIsResultCurrent, selectIsResultEmpty, selectNextCursor} from './resultSelectors';
+import {selectPlanQuery, selectSearch, selectSearchArea, type Search} from './selectors';
+import {
+  filtersChanged,
+  mapMoved,
+  pageFailed,
+  pageReceived,
+  plansChanged,
+  refreshRequested,
+  searchFailed,
+  searchRequested,
+  searchStarted,
+  searchSucceeded,
+  viewportChanged,
+  viewportReset,
+  widerPinsReceived,
+} from './slice';
+
+export const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
+
+function* fetchPages(
+  query: PlanFilterQuery,
+  pageCount: number,
+): Saga<RequestOutcome<Page<Plan>[]>> {
+  const pages: Page<Plan>[] = [];
+  let cursor: string | undefined;
+  do {
+    const outcome: RequestOutcome<Page<Plan>> = yield* runRequest(fetchNearbyPlans, {
+      ...query,
+      cursor,
+    });
+    if (outcome.status !== 'succeeded') return outcome;
+    pages.push(outcome.result);
+    cursor = outcome.result.nextCursor ?? undefined;
+  } while (cursor && pages.length < pageCount);
+  return {status: 'succeeded', result: pages};
+}
+
+/** A repeated search reloads as many pages as the feed holds, so that its scroll position survives. */
+function* searchPlans({key, query}: Search): Saga {
+  const pageCount = yield* select((state: RootState) =>
+    selectIsResultCurrent(state) ? state.explore.pageCount : 1,
+  );
+  yield* put(searchStarted());
+  const {pins, pages} = yield* all({
+    pins: call(() => runRequest(fetchPlanPins, query)),
+    pages: call(fetchPages, query, pageCount),
+  });
+  if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
+  else if (pages.status === 'failed') yield* put(searchFailed(pages.failure));
+  else if (pins.status === 'succeeded' && pages.status === 'succeeded')
+    yield* put(searchSucceeded({key, pins: pins.result.items, pages: pages.result}));
+}
+
+function* fetchRequestedPages(query: PlanFilterQuery): Saga {
+  while (true) {
+    yield* waitUntil(state => state.explore.isPageRequested && Boolean(selectNextCursor(state)));
+    const cursor = yield* select(selectNextCursor);
+    const outcome = yield* runRequest(fetchNearbyPlans, {...query, cursor});
+    if (outcome.status === 'succeeded') yield* put(pageReceived(outcome.result));
+    if (outcome.status === 'failed') yield* put(pageFailed(outcome.failure));
+  }
+}
+
+/** A new search cancels this saga, so a late response to an earlier one is never applied. */
+function* maintainResult(search: Search | null): Saga {
+  while (search) {
+    yield* race([
+      take(isAnyOf(searchRequested, refreshRequested, resyncRequested)),
+      call(function* loadResult(): Saga {
+        yield* searchPlans(search);
+        yield* fetchRequestedPages(search.query);
+      }),
+    ]);
+  }
+}
+
+function* fetchWiderPins(query: PlanFilterQuery | null): Saga {
+  const radius = LIMITS.filterRadiusKm.max;
+  if (!query || query.radius >= radius) return;
+  const outcome = yield* runRequest(fetchPlanPins, {...query, radius});
+  if (outcome.status === 'succeeded') yield* put(widerPinsReceived(outcome.result.items));
+}
+
+/** `plansSaga` refetches the plans that are already stored. */
+function* trackChangedPlans(planIds: string[]): Saga {
+  const plansById = yield* select(selectPlansById);
+  const missingIds = planIds.filter(planId => !(planId in plansById));
+  while (missingIds.length > 0) {
+    const batchIds = missingIds.splice(0, LIMITS.planIdBatchSize);
+    const outcome = yield* runRequest(fetchPlansByIds, batchIds);
+    if (outcome.status !== 'succeeded') return void (yield* put(searchRequested()));
+  }
+  yield* put(plansChanged(planIds));
+}
+
+/** `throttle` retains the last movement of each interval. A reset discards that movement. */
+function* throttleMapMovements(): Saga {
+  while (true) {
+    yield* race([
+      take(viewportReset.match),
+      call(function* applyMovements(): Saga {
+        yield* throttle(
+          MAP_REFRESH_INTERVAL_MS,
+          mapMoved.match,
+          ({payload}: PayloadAction<SearchArea>) => put(viewportChanged(payload)),
+        );
+      }),
+    ]);
+  }
+}
+
+function* resetViewportOnCityChange(): Saga {
+  while (true) {
+    const cityId = (yield* select(selectChosenCity))?.id;
+    yield* waitUntil(state => selectChosenCity(state)?.id !== cityId);
+    yield* put(viewportReset());
+  }
+}
+
+function* clearFiltersHidingPlan(plan: Plan): Saga {
+  const query = yield* select(selectPlanQuery);
+  if (query?.category && query.category !== plan.category)
+    yield* put(filtersChanged({category: null}));
+  if (query && !isInStartRange(plan, query)) yield* put(filtersChanged({time: 'any'}));
+}
 
 export function* exploreSaga(): Saga {
-  yield* all([]);
+  yield* all([
+    maintainSubscription('subscribe_area', selectSearchArea),
+    watchSelector(selectSearch, maintainResult),
+    watchSelector(
+      state => (selectIsResultEmpty(state) ? selectPlanQuery(state) : null),
+      query => watchResync(() => fetchWiderPins(query)),
+    ),
+    call(throttleMapMovements),
+    call(resetViewportOnCityChange),
+    takeEvery(getServerEventAction('plans_changed').match, ({payload}) =>
+      trackChangedPlans(payload.planIds),
+    ),
+    takeEvery(createPlan.succeeded.match, ({payload}) => clearFiltersHidingPlan(payload.result)),
+    takeEvery(isAnyOf(refreshRequested, viewportReset), () =>
+      runRequest(fetchDevicePosition, undefined),
+    ),
+  ]);
 }

@@ -7,6 +7,12 @@ import type {RootState} from '../rootReducer';
 import {getStartRange, type Filters} from './filters';
 import {CACHED_PLAN_COUNT} from './slice';
 
+export interface Search {
+  /** Identifies the area and the filters. Unlike `query`, it does not change as time passes. */
+  key: string;
+  query: PlanFilterQuery;
+}
+
 export function selectFilters(state: RootState): Filters {
   return state.explore.filters;
 }
@@ -51,9 +57,14 @@ export const selectPlanQuery = createSelector(
   STABLE_ARRAY_OPTIONS,
 );
 
-/** Identifies a search. Unlike its query, it does not change as time passes. */
-export const selectSearchKey = createSelector([selectSearchArea, selectFilters], (area, filters) =>
+const selectSearchKey = createSelector([selectSearchArea, selectFilters], (area, filters) =>
   JSON.stringify([area, filters.category, filters.time, filters.includeFull]),
+);
+
+export const selectSearch = createSelector(
+  [selectSearchKey, selectPlanQuery],
+  (key, query): Search | null => query && {key, query},
+  STABLE_ARRAY_OPTIONS,
 );
 
 export function selectLoadedPlanIds(state: RootState): string[] {

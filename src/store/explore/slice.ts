@@ -17,8 +17,6 @@ export const CACHED_PLAN_COUNT = 2 * LIMITS.pageSize.default;
 
 const storedExploreSchema = z.object({
   filters: filtersSchema,
-  /** The `selectSearchKey` value of the last successful search. */
-  resultKey: z.string().nullable(),
   /** The plans from pages and live updates. Their stored copies take precedence over `pins`. */
   loadedPlanIds: z.array(z.string()),
 });
@@ -27,6 +25,8 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
   /** The area that the user moved the map to. */
   viewport: SearchArea | null;
   viewportResetCount: number;
+  /** The key of the last successful search. */
+  resultKey: string | null;
   pins: PlanPin[];
   /** The pins within the maximum filter radius, fetched only for an empty result. */
   widerPins: PlanPin[];
@@ -34,6 +34,7 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
   changedPlanIds: string[];
   pageCount: number;
   nextPage: {cursor: string; minStartMs: number} | null;
+  isPageRequested: boolean;
   isRefreshing: boolean;
   searchFailure: RequestFailure | null;
   pageFailure: RequestFailure | null;
@@ -59,6 +60,7 @@ const initialState: ExploreState = {
   changedPlanIds: [],
   pageCount: 0,
   nextPage: null,
+  isPageRequested: false,
   isRefreshing: false,
   searchFailure: null,
   pageFailure: null,
@@ -102,7 +104,10 @@ const slice = createSlice({
       state.pageFailure = null;
     },
     searchSucceeded(state, {payload: {key, pins, pages}}: PayloadAction<SearchResult>) {
-      if (key !== state.resultKey) state.widerPins = [];
+      if (key !== state.resultKey) {
+        state.widerPins = [];
+        state.isPageRequested = false;
+      }
       state.resultKey = key;
       state.pins = pins;
       state.loadedPlanIds = state.changedPlanIds;
@@ -118,10 +123,15 @@ const slice = createSlice({
       state.widerPins = payload;
     },
     pageRequested(state) {
+      state.isPageRequested = state.nextPage !== null;
       state.pageFailure = null;
     },
-    pageReceived: (state, {payload}: PayloadAction<Page<Plan>>) => appendPage(state, payload),
+    pageReceived(state, {payload}: PayloadAction<Page<Plan>>) {
+      state.isPageRequested = false;
+      appendPage(state, payload);
+    },
     pageFailed(state, {payload}: PayloadAction<RequestFailure>) {
+      state.isPageRequested = false;
       state.pageFailure = payload;
     },
     plansChanged(state, {payload: planIds}: PayloadAction<string[]>) {

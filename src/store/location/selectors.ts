@@ -1,12 +1,16 @@
 import {getDistanceKm, roundLastLocation, type City, type Coordinates} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import type {DevicePosition, LocationPermission} from '../../platform/LocationGateway';
+import {selectDeviceLocale} from '../device/selectors';
 import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {selectCurrentUser} from '../session/selectors';
 import type {PositionStatus} from './slice';
 
+type LocationProblem = Exclude<LocationPermission, 'granted'> | 'unavailable';
+
 const CITY_SUGGESTION_DISTANCE_KM = 50;
+const SUGGESTED_COUNTRY_COUNT = 3;
 
 export function selectLocationPermission(state: RootState): LocationPermission | null {
   return state.location.permission;
@@ -66,3 +70,22 @@ export const selectHomeCenter = createSelector(
 export function selectIsCityRequired(state: RootState): boolean {
   return selectHomeCenter(state) === null && selectPositionStatus(state) !== 'pending';
 }
+
+/** The reason that the last attempt produced no position. */
+export function selectLocationProblem({location}: RootState): LocationProblem | null {
+  const {status, permission} = location;
+  if (status === 'pending' || status === 'located') return null;
+  if (status !== 'permissionDenied') return status;
+  return permission === 'blocked' || permission === 'servicesDisabled' ? permission : 'denied';
+}
+
+/** The device's region first, then the countries of its position and of the recent cities. */
+export const selectSuggestedCountryCodes = createSelector(
+  [selectDeviceLocale, (state: RootState) => state.location.nearestCity, selectRecentCities],
+  (locale, nearestCity, recentCities) => {
+    const codes = [locale, nearestCity, ...recentCities].flatMap(
+      source => source?.countryCode || [],
+    );
+    return [...new Set(codes)].slice(0, SUGGESTED_COUNTRY_COUNT);
+  },
+);

@@ -7,7 +7,7 @@ import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
 
 const MIN_MOVEMENT_KM = 0.1;
-const MAX_RECENT_CITY_COUNT = 4;
+const MAX_RECENT_CITY_COUNT = 3;
 
 const storedLocationSchema = z.object({
   /** The result of the last request, or null before the first. */

@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../shared/AppText';
+
+interface CountryFlagProps {
+  countryCode: string;
+}
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export default function CountryFlag({countryCode}: CountryFlagProps): React.JSX.Element {
+  const codePoints = Array.from(
+    countryCode,
+    letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+  );
+  return (
+    <AppText aria-hidden variant="heading" allowFontScaling={false} isCentered style={styles.flag}>
+      {String.fromCodePoint(...codePoints)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({flag: {minWidth: 32, letterSpacing: 0}});

@@ -1,0 +1,90 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../hooks/useFormatter';
+import type {SheetVisibility} from '../../hooks/useSheet';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {DEFAULT_SHEET_FILTERS, TIME_FILTERS} from '../../store/explore/filters';
+import {selectResultCount} from '../../store/explore/resultSelectors';
+import {selectFilters} from '../../store/explore/selectors';
+import {filtersChanged} from '../../store/explore/slice';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Button from '../shared/Button';
+import ButtonRow from '../shared/ButtonRow';
+import Chip from '../shared/Chip';
+import ListGroup from '../shared/ListGroup';
+import SectionLabel from '../shared/SectionLabel';
+import SegmentedControl from '../shared/SegmentedControl';
+import Sheet from '../shared/Sheet';
+import SwitchRow from '../shared/SwitchRow';
+import {getRadiusOptionsKm} from './radiusOptions';
+
+/** Each choice applies at once, so the closing button can show the number of matches. */
+export default function FilterSheet({isVisible, onClose}: SheetVisibility): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const filters = useAppSelector(selectFilters);
+  const count = useAppSelector(selectResultCount);
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('filters.title')}
+      isPadded={false}
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('filters.reset')}
+            variant="outlined"
+            onPress={() => dispatch(filtersChanged(DEFAULT_SHEET_FILTERS))}
+          />
+          <Button
+            label={count > 0 ? t('filters.showPlans', {count}) : t('common.done')}
+            onPress={onClose}
+          />
+        </ButtonRow>
+      }>
+      <ListGroup>
+        <View style={styles.section}>
+          <SectionLabel label={t('filters.when')} isPadded={false} />
+          <View role="radiogroup" aria-label={t('filters.when')} style={styles.chips}>
+            {TIME_FILTERS.map(time => (
+              <Chip
+                key={time}
+                label={t(`filters.time.${time}`)}
+                isSelected={time === filters.time}
+                onPress={() => dispatch(filtersChanged({time}))}
+              />
+            ))}
+          </View>
+          <AppText variant="secondary">{t(`filters.timeHint.${filters.time}`)}</AppText>
+        </View>
+        <View style={styles.section}>
+          <SectionLabel label={t('filters.distance')} isPadded={false} />
+          <SegmentedControl
+            label={t('filters.distance')}
+            options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
+              value,
+              label: formatter.formatDistance(value, 0),
+            }))}
+            value={filters.radiusKm}
+            onChange={radiusKm => dispatch(filtersChanged({radiusKm}))}
+          />
+        </View>
+        <SwitchRow
+          title={t('filters.includeFull')}
+          subtitle={t('filters.includeFullHint')}
+          isOn={filters.includeFull}
+          onChange={includeFull => dispatch(filtersChanged({includeFull}))}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: 14},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+});

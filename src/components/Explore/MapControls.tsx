@@ -1,0 +1,49 @@
+import {faLocationCrosshairs} from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, StyleSheet} from 'react-native';
+import {useAppDispatch} from '../../hooks/useStore';
+import {viewportReset} from '../../store/explore/slice';
+import {SIZES, SPACING} from '../../theme';
+import IconButton from '../shared/IconButton';
+import CreatePlanButton from './CreatePlanButton';
+import {useSlideConfig} from './useSlideConfig';
+
+interface MapControlsProps {
+  /** The height of the card that the buttons rise above. */
+  bottomInset: number;
+}
+
+export default function MapControls({bottomInset}: MapControlsProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const slideConfig = useSlideConfig();
+  const [translateY] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    Animated.timing(translateY, {...slideConfig, toValue: -bottomInset}).start();
+  }, [bottomInset, slideConfig, translateY]);
+
+  return (
+    <Animated.View
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, {transform: [{translateY}]}]}>
+      <IconButton
+        icon={faLocationCrosshairs}
+        variant="overlay"
+        label={t('map.recenter')}
+        onPress={() => dispatch(viewportReset())}
+        style={styles.recenterButton}
+      />
+      <CreatePlanButton />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  recenterButton: {
+    position: 'absolute',
+    right: 26,
+    bottom: SPACING.lg + SIZES.floatingButton + SPACING.md,
+  },
+});

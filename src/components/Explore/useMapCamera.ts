@@ -1,0 +1,109 @@
+import {getDistanceKm, type Coordinates, type SearchArea} from '@nowish/contract';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {MapRegion, MapViewHandle, MapViewProps} from '../../platform/MapView';
+import {selectMapPins, selectSearchStatus} from '../../store/explore/resultSelectors';
+import {selectFilters, selectIsMapMoved} from '../../store/explore/selectors';
+import {mapMoved} from '../../store/explore/slice';
+import {selectHomeCenter} from '../../store/location/selectors';
+import {getEnclosingArea, getRegionAround, isInRegion} from '../../utils/mapRegion';
+
+interface MapCamera {
+  mapProps: Pick<MapViewProps, 'ref' | 'initialRegion' | 'onRegionChange'>;
+  region: MapRegion;
+  /** Moves the map and, as a gesture does, the search area. */
+  moveToRegion: (region: MapRegion) => void;
+}
+
+const ANIMATION_DURATION_MS = 350;
+const HOME_RADIUS_KM = 2;
+const FITTED_PIN_COUNT = 5;
+const FIT_PADDING_RATIO = 1.3;
+
+/** The corners of the map stay inside the search radius, so that a first pan does not widen it. */
+function getHomeRegion(area: SearchArea): MapRegion {
+  return getRegionAround(area, Math.min(HOME_RADIUS_KM, area.radius / 2));
+}
+
+function getRegionWithNearestPins(center: Coordinates, pins: readonly Coordinates[]): MapRegion {
+  const distancesKm = pins
+    .map(pin => getDistanceKm(center, pin))
+    .sort((first, second) => first - second)
+    .slice(0, FITTED_PIN_COUNT);
+  return getRegionAround(center, FIT_PADDING_RATIO * Math.max(...distancesKm));
+}
+
+/** Keeps the map on the search area, and reports the user's movements to the store. */
+export function useMapCamera(area: SearchArea): MapCamera {
+  const dispatch = useAppDispatch();
+  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const homeCenter = useAppSelector(selectHomeCenter);
+  const isMapMoved = useAppSelector(selectIsMapMoved);
+  const resetCount = useAppSelector(state => state.explore.viewportResetCount);
+  const filters = useAppSelector(selectFilters);
+  const pins = useAppSelector(selectMapPins);
+  const isLoading = useAppSelector(state => selectSearchStatus(state) === 'loading');
+  const mapRef = useRef<MapViewHandle>(null);
+  const [initialRegion] = useState(() => getHomeRegion(area));
+  const [region, setRegion] = useState(initialRegion);
+  // Unlike `region`, this holds the destination of an animation that is still running.
+  const targetRegion = useRef(initialRegion);
+  const isFitPending = useRef(true);
+
+  const animateToRegion = useCallback(
+    (nextRegion: MapRegion) => {
+      targetRegion.current = nextRegion;
+      mapRef.current?.animateToRegion(nextRegion, durationMs);
+    },
+    [durationMs],
+  );
+
+  const reportMovement = useCallback(
+    (nextRegion: MapRegion) => {
+      targetRegion.current = nextRegion;
+      isFitPending.current = false;
+      dispatch(mapMoved(getEnclosingArea(nextRegion)));
+    },
+    [dispatch],
+  );
+
+  const moveToRegion = useCallback(
+    (nextRegion: MapRegion) => {
+      animateToRegion(nextRegion);
+      reportMovement(nextRegion);
+    },
+    [animateToRegion, reportMovement],
+  );
+
+  const showHomeRegion = useEffectEvent(() => {
+    if (isMapMoved) return;
+    isFitPending.current = true;
+    animateToRegion(getHomeRegion(area));
+  });
+  useEffect(() => showHomeRegion(), [homeCenter, resetCount]);
+
+  useEffect(() => {
+    isFitPending.current = true;
+  }, [filters]);
+
+  // A map that has matches but shows none would look empty, so it zooms out once per search.
+  const fitNearestPins = useEffectEvent(() => {
+    if (!isFitPending.current || isLoading || pins.length === 0) return;
+    isFitPending.current = false;
+    if (!pins.some(pin => isInRegion(pin, targetRegion.current)))
+      animateToRegion(getRegionWithNearestPins(area, pins));
+  });
+  useEffect(() => fitNearestPins(), [pins, isLoading, resetCount]);
+
+  function handleRegionChange(nextRegion: MapRegion, {isGesture}: {isGesture: boolean}): void {
+    setRegion(nextRegion);
+    if (isGesture) reportMovement(nextRegion);
+  }
+
+  return {
+    mapProps: {ref: mapRef, initialRegion, onRegionChange: handleRegionChange},
+    region,
+    moveToRegion,
+  };
+}
