@@ -55,7 +55,7 @@ export const attendanceEndpoints = {
   createCapacityAlert: {
     method: 'PUT',
     path: '/plans/:planId/capacity-alert',
-    summary: 'Subscribe to the next freed seat',
+    summary: 'Subscribe to freed seats until the caller joins',
     access: 'member',
     status: 204,
     params: planParamsSchema,

@@ -11,7 +11,7 @@ const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
 };
 
 /** Maps the 4xx errors of Fastify and its plugins, such as malformed JSON or an oversized body. */
-function mapFrameworkError(error: unknown): unknown {
+export function mapFrameworkError(error: unknown): unknown {
   const {statusCode = 500} = error as FastifyError;
   if (error instanceof ApiError || statusCode >= 500) return error;
   const errorCode = ERROR_CODES_BY_STATUS[statusCode];

@@ -1,4 +1,4 @@
-import type {AccessLevel} from '@nowish/contract';
+import type {AccessLevel, Language} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {defineStatement} from '../../db/statement';
@@ -11,6 +11,8 @@ export interface AuthenticatedSession {
   sessionId: string;
   /** When the access token expires. */
   expiresAt: Date;
+  /** The stored language, for a socket, which has no Accept-Language header. */
+  language: Language;
   hasProfile: boolean;
   isModerator: boolean;
 }
@@ -19,7 +21,7 @@ const selectSession = defineStatement<{tokenHash: string}, AuthenticatedSession>
   'select_session',
   bind => sql`
     select sessions.user_id, access_tokens.session_id, access_tokens.expires_at,
-      users.display_name is not null as has_profile, users.is_moderator
+      users.language, users.display_name is not null as has_profile, users.is_moderator
     from access_tokens
     join sessions on sessions.id = access_tokens.session_id
     join users on users.id = sessions.user_id

@@ -24,18 +24,17 @@ export async function deleteCapacityAlerts(
   await (planId ? query.where('planId', '=', planId) : query).execute();
 }
 
-/** Deletes the alerts of the subscribers who can see the plan, and returns their ids. */
-export async function consumeCapacityAlerts(
-  transaction: Transaction,
+/** Omits the subscribers from whom a block now hides the plan. */
+export async function findCapacityAlertUserIds(
+  database: Database,
   planId: string,
 ): Promise<string[]> {
-  const alerts = await transaction
-    .deleteFrom('capacityAlerts')
-    .using('plans')
-    .whereRef('plans.id', '=', 'planId')
+  const alerts = await database
+    .selectFrom('capacityAlerts')
+    .innerJoin('plans', 'plans.id', 'planId')
+    .select('userId')
     .where('planId', '=', planId)
     .where(isPlanVisible(sql.ref('capacityAlerts.userId')))
-    .returning('userId')
     .execute();
   return alerts.map(alert => alert.userId);
 }

@@ -5,7 +5,7 @@ import {publishEvent} from '../../events/publishEvent';
 import {insertSystemMessage} from '../chat/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
 import {findAttendeeIds, lockAttendedPlans, upsertRsvp, type RsvpChange} from './attendanceQueries';
-import {consumeCapacityAlerts, deleteCapacityAlerts} from './capacityAlertQueries';
+import {deleteCapacityAlerts, findCapacityAlertUserIds} from './capacityAlertQueries';
 import type {PlanRow} from './planRow';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
 
@@ -46,7 +46,7 @@ export async function notifySeatFreed(
   now: Date,
 ): Promise<void> {
   if (hasRemainingCapacity(plan) || !isPlanLive(plan, now.getTime())) return;
-  const recipientIds = await consumeCapacityAlerts(transaction, plan.id);
+  const recipientIds = await findCapacityAlertUserIds(transaction, plan.id);
   await createNotifications(transaction, {
     type: 'capacity_available',
     planId: plan.id,
