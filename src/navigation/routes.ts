@@ -5,6 +5,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type React from 'react';
+import type {PlanFormSource} from '../types/PlanFormValues';
 
 export type ExploreTabParamList = {
   Map: undefined;
@@ -22,9 +23,9 @@ export type RootStackParamList = {
   Explore: NavigatorScreenParams<ExploreTabParamList> | undefined;
   CityPicker: undefined;
 
-  /** `planId` edits a plan; `repostPlanId` prefills a new plan from a past one. */
-  PlanForm: {planId?: string; repostPlanId?: string} | undefined;
-  PlacePicker: {planId?: string} | undefined;
+  PlanForm: PlanFormSource | undefined;
+  /** `isMeetingPoint` saves the place to `planId` at once, instead of to the form's draft. */
+  PlacePicker: PlanFormSource & {isMeetingPoint?: boolean};
   PlanDetail: {planId: string; action?: 'leave'};
   Attendees: {planId: string};
 

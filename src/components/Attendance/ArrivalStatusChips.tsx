@@ -1,9 +1,10 @@
 import {ARRIVAL_STATUSES, type ArrivalStatus} from '@nowish/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useCommand} from '../../hooks/useCommand';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
@@ -18,15 +19,13 @@ interface ArrivalStatusChipsProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const MIN_WINDOW_WIDTH_FOR_ICONS = 375;
-
 /** Empty unless the viewer is going and the arrival window is open. Pressing the selected chip clears it. */
 export default function ArrivalStatusChips({
   plan,
   style,
 }: ArrivalStatusChipsProps): React.JSX.Element | null {
   const {t} = useTranslation();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const currentUser = useCurrentUser();
   const isOffline = useAppSelector(selectIsOffline);
   const arrivalStatuses = useArrivalStatuses(plan);
@@ -49,7 +48,7 @@ export default function ArrivalStatusChips({
         <Chip
           key={status}
           label={t(ARRIVAL_APPEARANCE[status].labelKey)}
-          icon={width < MIN_WINDOW_WIDTH_FOR_ICONS ? undefined : ARRIVAL_APPEARANCE[status].icon}
+          icon={isNarrow ? undefined : ARRIVAL_APPEARANCE[status].icon}
           isCompact
           isSelected={status === selectedStatus}
           isDisabled={isOffline}

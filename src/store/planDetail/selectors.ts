@@ -11,3 +11,11 @@ export function selectNextPlan(state: RootState): StoredPlan | undefined {
   const [plan] = selectOwnLivePlans(state);
   return plan && getPlanStartMs(plan) - selectNowMs(state) <= NEXT_PLAN_LEAD_MS ? plan : undefined;
 }
+
+export function selectHasJoinedPlan(state: RootState): boolean {
+  return state.planDetail.hasJoinedPlan;
+}
+
+export function selectSafetyTipsPlanId(state: RootState): string | null {
+  return state.planDetail.safetyTipsPlanId;
+}

@@ -1,6 +1,61 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {declareTransientSlice} from '../persistence/sliceDeclaration';
+import {createAction, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {v4 as generateUuid} from 'uuid';
+import {z} from 'zod';
+import {planFormValuesSchema} from '../../types/PlanFormValues';
+import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {postPlan, savePlanEdit} from './requests';
 
-export default declareTransientSlice(
-  createSlice({name: 'planForm', initialState: {}, reducers: {}}),
-);
+const draftSchema = z.object({
+  clientId: z.string(),
+  /** The fields that the host has set. The others follow their defaults. */
+  changes: planFormValuesSchema.partial(),
+  /** The server's time when the current `changes` were first submitted. */
+  submittedAtMs: z.number().nullable(),
+});
+export type PlanDraft = z.infer<typeof draftSchema>;
+
+const stateSchema = z.object({drafts: z.record(z.string(), draftSchema)});
+const initialState: z.infer<typeof stateSchema> = {drafts: {}};
+
+export const planFormOpened = createAction<string>('planForm/opened');
+
+const slice = createSlice({
+  name: 'planForm',
+  initialState,
+  reducers: {
+    draftReset: {
+      prepare: (draftKey: string) => ({payload: {draftKey, clientId: generateUuid()}}),
+      reducer({drafts}, {payload}: PayloadAction<{draftKey: string; clientId: string}>) {
+        drafts[payload.draftKey] = {clientId: payload.clientId, changes: {}, submittedAtMs: null};
+      },
+    },
+    draftChanged(
+      {drafts},
+      {payload}: PayloadAction<{draftKey: string} & Pick<PlanDraft, 'changes'>>,
+    ) {
+      const draft = drafts[payload.draftKey];
+      if (!draft) return;
+      Object.assign(draft.changes, payload.changes);
+      draft.submittedAtMs = null;
+    },
+    draftSubmitted(
+      {drafts},
+      {payload}: PayloadAction<{draftKey: string; pitch: string; nowMs: number}>,
+    ) {
+      const draft = drafts[payload.draftKey];
+      if (!draft) return;
+      draft.changes.pitch = payload.pitch;
+      draft.submittedAtMs ??= payload.nowMs;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(postPlan.succeeded, savePlanEdit.succeeded),
+      ({drafts}, {payload}) => {
+        if (payload.args.draftKey) delete drafts[payload.args.draftKey];
+      },
+    ),
+});
+
+export const {draftReset, draftChanged, draftSubmitted} = slice.actions;
+export default declareAccountSlice(slice, {version: 1, schema: stateSchema});

@@ -1,11 +1,4 @@
-import type {
-  ArrivalStatus,
-  OwnPlansQuery,
-  PageRequest,
-  Plan,
-  PlanCreation,
-  PlanUpdate,
-} from '@nowish/contract';
+import type {ArrivalStatus, OwnPlansQuery, PageRequest, Plan, PlanCreation} from '@nowish/contract';
 import {createRequest} from '../requests/createRequest';
 
 export const PLAN_LIST_OPTIONS = {getPlans: ({items}: {items: Plan[]}): Plan[] => items};
@@ -36,18 +29,11 @@ export const fetchAttendees = createRequest(
   {getUsers: ({items}) => items},
 );
 
-const PLAN_CHANGE_OPTIONS = {...PLAN_OPTIONS, invalidates: [fetchOwnPlans, fetchAttendees]};
+export const PLAN_CHANGE_OPTIONS = {...PLAN_OPTIONS, invalidates: [fetchOwnPlans, fetchAttendees]};
 
 export const createPlan = createRequest(
   'plans/create',
   ({planService}, body: PlanCreation) => planService.createPlan(body),
-  PLAN_CHANGE_OPTIONS,
-);
-
-export const updatePlan = createRequest(
-  'plans/update',
-  ({planService}, {planId, update}: {planId: string; update: PlanUpdate}) =>
-    planService.updatePlan(planId, update),
   PLAN_CHANGE_OPTIONS,
 );
 

@@ -1,0 +1,82 @@
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import {getFieldErrors, placeNameSchema} from '@nowish/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {SPACING} from '../../theme';
+import Button from '../shared/Button';
+import Divider from '../shared/Divider';
+import SwitchRow from '../shared/SwitchRow';
+import TextField from '../shared/TextField';
+
+interface PlacePanelProps {
+  name: string;
+  isApproximate: boolean;
+  isMeetingPoint: boolean;
+  isSaving: boolean;
+  isConfirmDisabled: boolean;
+  onRename: (name: string) => void;
+  onApproximateChange: (isApproximate: boolean) => void;
+  onConfirm: () => void;
+}
+
+export default function PlacePanel({
+  name,
+  isApproximate,
+  isMeetingPoint,
+  isSaving,
+  isConfirmDisabled,
+  onRename,
+  onApproximateChange,
+  onConfirm,
+}: PlacePanelProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const [nameError] = Object.values(
+    getFieldErrors(placeNameSchema.safeParse(name).error?.issues ?? [], t),
+  );
+  return (
+    <View style={styles.panel}>
+      <Divider />
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <TextField
+          label={t('placePicker.name')}
+          icon={faPen}
+          hint={t(isApproximate ? 'placePicker.approximateHint' : 'placePicker.exactHint')}
+          error={isErrorVisible ? nameError : undefined}
+          enterKeyHint="done"
+          selectTextOnFocus
+          value={name}
+          onChangeText={onRename}
+          style={styles.control}
+        />
+        {!isMeetingPoint && (
+          <>
+            <Divider />
+            <SwitchRow
+              icon={faShieldHalved}
+              title={t('placePicker.approximateTitle')}
+              subtitle={t('placePicker.approximateDescription')}
+              isOn={isApproximate}
+              onChange={onApproximateChange}
+            />
+          </>
+        )}
+      </ScrollView>
+      <Divider />
+      <Button
+        label={t(isMeetingPoint ? 'placePicker.confirmMeetingPoint' : 'placePicker.confirm')}
+        isBusy={isSaving}
+        isDisabled={isConfirmDisabled}
+        onPress={() => (nameError ? setIsErrorVisible(true) : onConfirm())}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flexShrink: 1},
+  control: {marginHorizontal: SPACING.gutter, marginVertical: SPACING.md},
+});

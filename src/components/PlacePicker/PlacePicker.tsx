@@ -1,0 +1,140 @@
+import {getApproximatePin, normalizeText, type Coordinates, type Place} from '@nowish/contract';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useNearbyVenues} from '../../hooks/useNearbyVenues';
+import {usePlaceDescription} from '../../hooks/usePlaceDescription';
+import {createVenuePlace, isSamePoint} from '../../store/planForm/placeRules';
+import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import type {PlaceChoice} from '../../types/PlanFormValues';
+import OfflineBanner from '../AppShell/OfflineBanner';
+import VenueChips from '../PlanForm/VenueChips';
+import Screen from '../shared/Screen';
+import ScreenHeader from '../shared/ScreenHeader';
+import SearchField from '../shared/SearchField';
+import PickerMap, {type PickerMapHandle} from './PickerMap';
+import PlacePanel from './PlacePanel';
+import PlaceResults from './PlaceResults';
+import {usePinSelection} from './usePinSelection';
+
+interface PlacePickerProps {
+  /** Null starts from a view of the world. */
+  initialPlace: PlaceChoice | null;
+  /** A meeting point must be exact. */
+  isMeetingPoint: boolean;
+  isSaving: boolean;
+  onConfirm: (place: PlaceChoice) => void;
+  onBack: () => void;
+}
+
+const WORLD_CENTER: PlaceChoice = {lat: 0, lng: 0, name: null, isApproximate: true};
+
+export default function PlacePicker({
+  initialPlace,
+  isMeetingPoint,
+  isSaving,
+  onConfirm,
+  onBack,
+}: PlacePickerProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const mapRef = useRef<PickerMapHandle>(null);
+  const [searchText, setSearchText] = useState('');
+  const {place, selectPlace, movePin, renamePlace} = usePinSelection(initialPlace ?? WORLD_CENTER);
+  const {placeName} = usePlaceDescription(place);
+  const {venues} = useNearbyVenues(place);
+  const query = normalizeText(searchText);
+  const isSearching = query !== '';
+
+  function closeSearch(): void {
+    setSearchText('');
+    Keyboard.dismiss();
+  }
+
+  function selectVenue(venue: Place): void {
+    closeSearch();
+    selectPlace(createVenuePlace(venue));
+    mapRef.current?.showPoint(venue);
+  }
+
+  function selectPoint(point: Coordinates, isApproximate: boolean): void {
+    const pin = isApproximate ? getApproximatePin(point) : point;
+    movePin(pin, isApproximate);
+    mapRef.current?.showPoint(pin);
+  }
+
+  return (
+    <Screen
+      surface="card"
+      header={
+        <ScreenHeader
+          variant="compact"
+          title={t(isMeetingPoint ? 'placePicker.meetingPointTitle' : 'placePicker.title')}
+          onBack={onBack}
+        />
+      }>
+      <OfflineBanner />
+      <View style={styles.mapArea}>
+        <PickerMap
+          ref={mapRef}
+          initialCenter={initialPlace}
+          place={place}
+          pinLabel={place.isApproximate ? t('placePicker.dragHint') : placeName}
+          venues={venues}
+          isCovered={isSearching}
+          onDrag={center => movePin(center, false)}
+          onPressPoint={point => selectPoint(point, false)}
+          onPressVenue={selectVenue}
+          onRecenter={position => selectPoint(position, !isMeetingPoint)}
+        />
+        <View style={[styles.overlay, isSearching && styles.searchingOverlay]}>
+          <View style={styles.searchControls}>
+            <SearchField
+              isOverlay
+              label={t('placePicker.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {!isSearching && venues.length > 0 && (
+              <VenueChips venues={venues} selectedPoint={place} onSelect={selectVenue} />
+            )}
+          </View>
+          {isSearching && (
+            <PlaceResults
+              query={query}
+              center={place}
+              onSelect={selectVenue}
+              onUseName={() => {
+                closeSearch();
+                renamePlace(query);
+              }}
+            />
+          )}
+        </View>
+      </View>
+      {!isSearching && (
+        <PlacePanel
+          name={placeName}
+          isApproximate={place.isApproximate}
+          isMeetingPoint={isMeetingPoint}
+          isSaving={isSaving}
+          isConfirmDisabled={
+            isSamePoint(place, WORLD_CENTER) || (isMeetingPoint && place.isApproximate)
+          }
+          onRename={renamePlace}
+          onApproximateChange={isApproximate => selectPoint(place, isApproximate)}
+          onConfirm={() => onConfirm(place)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    // The search field stays visible while the keyboard takes the rest of the map's height.
+    mapArea: {flex: 1, minHeight: SIZES.control + 2 * SPACING.md, overflow: 'hidden'},
+    overlay: {flex: 1, pointerEvents: 'box-none'},
+    searchingOverlay: {backgroundColor: colors.card, pointerEvents: 'auto'},
+    searchControls: {gap: 2, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md},
+  });

@@ -1,0 +1,133 @@
+import {LIMITS, type UserSummary} from '@nowish/contract';
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
+import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useAppSelector} from '../../hooks/useStore';
+import {useCurrentUser, useUsers} from '../../hooks/useUsers';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import {fetchAttendees} from '../../store/plans/requests';
+import {SPACING} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
+import OfflineBanner from '../AppShell/OfflineBanner';
+import GoingCount from '../Attendance/GoingCount';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import Button from '../shared/Button';
+import Divider from '../shared/Divider';
+import ErrorNotice from '../shared/ErrorNotice';
+import ListRow from '../shared/ListRow';
+import PlaceholderRows from '../shared/PlaceholderRows';
+import Screen from '../shared/Screen';
+import ScreenHeader from '../shared/ScreenHeader';
+import AttendeeStatus from './AttendeeStatus';
+import RemoveAttendeeSheet from './RemoveAttendeeSheet';
+
+interface AttendeeListProps {
+  plan: StoredPlan;
+}
+
+export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const currentUser = useCurrentUser();
+  const isLive = useIsPlanLive(plan);
+  const isOffline = useAppSelector(selectIsOffline);
+  const arrivalStatuses = useArrivalStatuses(plan);
+  const storedAttendees = useUsers(plan.attendeeIds);
+  // The stored plan is live and available offline, but lists only its first attendees.
+  const pages = usePagedQuery(
+    fetchAttendees,
+    plan.goingCount > LIMITS.attendeeCount.detail ? {planId: plan.id} : null,
+  );
+  const [removal, setRemoval] = useState<{user: UserSummary; isSheetVisible: boolean}>();
+  const attendees = pages.result ? pages.items : storedAttendees;
+  const canRemove = isLive && plan.hostId === currentUser.id;
+
+  function renderAttendee({item: user}: {item: UserSummary}): React.JSX.Element {
+    const isCurrentUser = user.id === currentUser.id;
+    return (
+      <ListRow
+        title={isCurrentUser ? t('common.you') : user.displayName}
+        subtitle={
+          <AttendeeStatus
+            isHost={user.id === plan.hostId}
+            arrivalStatus={arrivalStatuses?.[user.id]}
+          />
+        }
+        leading={<Avatar user={user} />}
+        onPress={() => navigation.push('Profile', {userId: user.id})}
+        action={
+          canRemove &&
+          !isCurrentUser && (
+            <Button
+              aria-label={t('attendees.removeNamed', {name: user.displayName})}
+              label={t('attendees.remove')}
+              variant="dangerOutlined"
+              size="small"
+              isDisabled={isOffline}
+              onPress={() => setRemoval({user, isSheetVisible: true})}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  function renderListStatus(): React.JSX.Element | null {
+    if (pages.failure)
+      return (
+        <ErrorNotice message={pages.failure.message} onRetry={pages.refetch} style={styles.note} />
+      );
+    if (pages.isLoading || pages.hasNextPage) return <PlaceholderRows rowCount={2} />;
+    const unlistedCount = plan.goingCount - attendees.length;
+    if (unlistedCount <= 0) return null;
+    return (
+      <AppText variant="secondary" style={styles.note}>
+        {t('attendees.unlistedCount', {count: unlistedCount})}
+      </AppText>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('attendees.title')} onBack={() => navigation.goBack()} />}>
+      <OfflineBanner />
+      <FlashList
+        data={attendees}
+        keyExtractor={({id}) => id}
+        renderItem={renderAttendee}
+        ItemSeparatorComponent={Divider}
+        onEndReached={pages.fetchNextPage}
+        ListHeaderComponent={
+          <>
+            <GoingCount plan={plan} variant="detail" style={styles.note} />
+            <Divider />
+          </>
+        }
+        ListFooterComponent={
+          <>
+            <Divider />
+            {renderListStatus()}
+          </>
+        }
+      />
+      {removal && (
+        <RemoveAttendeeSheet
+          planId={plan.id}
+          user={removal.user}
+          isVisible={removal.isSheetVisible}
+          onClose={() => setRemoval({...removal, isSheetVisible: false})}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {marginHorizontal: SPACING.gutter, marginVertical: SPACING.md},
+});

@@ -1,0 +1,39 @@
+import {getPhotoVariantUrl} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {RADII, useThemedStyles, type Theme} from '../../theme';
+import UploadProgress from '../Photos/UploadProgress';
+import Touchable from '../shared/Touchable';
+
+interface CoverPhotoProps {
+  uri: string;
+  /** Defined while `uri` is a local file that is being uploaded. */
+  uploadFraction?: number;
+}
+
+export default function CoverPhoto({uri, uploadFraction}: CoverPhotoProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useAppNavigation();
+  const isUploading = uploadFraction !== undefined;
+  return (
+    <View style={styles.frame}>
+      <Touchable
+        aria-label={t('planDetail.viewCover')}
+        onPress={() => navigation.navigate('PhotoViewer', {uri})}>
+        <Image
+          source={{uri: isUploading ? uri : getPhotoVariantUrl(uri, 'medium')}}
+          style={styles.photo}
+        />
+      </Touchable>
+      {isUploading && <UploadProgress fraction={uploadFraction} />}
+    </View>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    frame: {overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.input},
+    photo: {width: '100%', aspectRatio: 5 / 2},
+  });

@@ -1,0 +1,53 @@
+import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import type {Profile} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useQuery} from '../../hooks/useQuery';
+import {useUser} from '../../hooks/useUsers';
+import {fetchProfile} from '../../store/people/requests';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import Icon from '../shared/Icon';
+import Touchable from '../shared/Touchable';
+
+interface HostRowProps {
+  /** Null for a deleted account. */
+  hostId: string | null;
+}
+
+export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const host = useUser(hostId);
+  const profile = useQuery(fetchProfile, hostId).result;
+
+  function formatTrustSignal({sharedPlanCount, hostedCount}: Profile): string {
+    if (sharedPlanCount > 0) return t('planDetail.sharedPlanCount', {count: sharedPlanCount});
+    return hostedCount > 0
+      ? t('planDetail.hostedCount', {count: hostedCount})
+      : t('planDetail.newHost');
+  }
+
+  return (
+    <Touchable
+      disabled={!hostId}
+      onPress={() => hostId && navigation.push('Profile', {userId: hostId})}
+      style={styles.row}>
+      <Avatar user={host} />
+      <View style={styles.text}>
+        <AppText variant="row">
+          {t('planDetail.hostedBy', {name: host?.displayName ?? t('common.deletedUser')})}
+        </AppText>
+        {profile && <AppText variant="secondary">{formatTrustSignal(profile)}</AppText>}
+      </View>
+      {hostId !== null && <Icon icon={faChevronRight} size={12} color="secondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  text: {flex: 1},
+});

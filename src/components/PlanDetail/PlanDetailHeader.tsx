@@ -1,0 +1,83 @@
+import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {usePlanRole} from '../../hooks/usePlanRole';
+import {useUser} from '../../hooks/useUsers';
+import type {StoredPlan} from '../../types/StoredPlan';
+import OfflineBanner from '../AppShell/OfflineBanner';
+import ReportSheet from '../Moderation/ReportSheet';
+import IconButton from '../shared/IconButton';
+import OptionsSheet from '../shared/OptionsSheet';
+import ScreenHeader from '../shared/ScreenHeader';
+import {usePlanSharing} from './usePlanSharing';
+
+interface PlanDetailHeaderProps {
+  plan: StoredPlan;
+}
+
+export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const role = usePlanRole(plan);
+  const isLive = useIsPlanLive(plan);
+  const host = useUser(plan.hostId);
+  const {shareLink} = usePlanSharing(plan);
+  const [openSheet, setOpenSheet] = useState<'options' | 'report' | null>(null);
+
+  return (
+    <>
+      <ScreenHeader
+        onBack={() => navigation.goBack()}
+        actions={
+          <>
+            {isLive && (
+              <IconButton
+                icon={faArrowUpFromBracket}
+                label={t('planShare.share')}
+                onPress={shareLink}
+              />
+            )}
+            {role !== 'host' && (
+              <IconButton
+                icon={faEllipsis}
+                label={t('common.moreOptions')}
+                onPress={() => setOpenSheet('options')}
+              />
+            )}
+          </>
+        }
+      />
+      <OfflineBanner />
+      <OptionsSheet
+        title={t('common.moreOptions')}
+        isVisible={openSheet === 'options'}
+        onClose={() => setOpenSheet(null)}
+        options={[
+          {
+            label: t('safetyTips.guidelines'),
+            icon: faShieldHalved,
+            onSelect: () => navigation.push('LegalDocument', {documentId: 'safety'}),
+          },
+          {
+            label: t('planDetail.report'),
+            icon: faFlag,
+            isDestructive: true,
+            onSelect: () => setOpenSheet('report'),
+          },
+        ]}
+      />
+      <ReportSheet
+        isVisible={openSheet === 'report'}
+        onClose={() => setOpenSheet(null)}
+        targetType="plan"
+        targetId={plan.id}
+        user={host}
+      />
+    </>
+  );
+}

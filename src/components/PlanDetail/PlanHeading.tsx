@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {usePlanRole} from '../../hooks/usePlanRole';
+import {CATEGORY_EMOJI, SPACING} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
+import CountdownPill from '../PlanCard/CountdownPill';
+import AppText from '../shared/AppText';
+import StatusPill from '../shared/StatusPill';
+
+interface PlanHeadingProps {
+  plan: StoredPlan;
+}
+
+export default function PlanHeading({plan}: PlanHeadingProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const role = usePlanRole(plan);
+  const isLive = useIsPlanLive(plan);
+  return (
+    <View style={styles.container}>
+      <View style={styles.pills}>
+        <StatusPill label={t(`category.${plan.category}`)} emoji={CATEGORY_EMOJI[plan.category]} />
+        <CountdownPill plan={plan} />
+        {isLive && plan.rsvpState === 'going' && (
+          <StatusPill
+            tone="accent"
+            label={t(role === 'host' ? 'planDetail.youAreHosting' : 'planDetail.youAreGoing')}
+          />
+        )}
+      </View>
+      <AppText role="heading" variant="heading" color={isLive ? 'text' : 'secondary'} selectable>
+        {plan.pitch || t('planDetail.removedPitch')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.sm},
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+});

@@ -1,0 +1,37 @@
+import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
+import type {UserSummary} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {removeAttendee} from '../../store/plans/requests';
+import ConfirmSheet from '../shared/ConfirmSheet';
+
+interface RemoveAttendeeSheetProps {
+  planId: string;
+  user: UserSummary;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export default function RemoveAttendeeSheet({
+  planId,
+  user,
+  isVisible,
+  onClose,
+}: RemoveAttendeeSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const removal = useCommand(removeAttendee, {scope: user.id, failureDisplay: 'inline'});
+  return (
+    <ConfirmSheet
+      isDestructive
+      icon={faUserMinus}
+      title={t('attendees.removeTitle', {name: user.displayName})}
+      message={t('attendees.removeMessage')}
+      confirmLabel={t('attendees.remove')}
+      isVisible={isVisible}
+      isBusy={removal.isPending}
+      error={removal.failure?.message}
+      onClose={onClose}
+      onConfirm={() => removal.run({planId, userId: user.id}, {onSuccess: onClose})}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import {getDistanceKm, getPlanStartMs, MINUTE_MS} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {selectDevicePosition} from '../../store/location/selectors';
+import type {StoredPlan} from '../../types/StoredPlan';
+import DirectionsButton from '../Attendance/DirectionsButton';
+import ListGroup from '../shared/ListGroup';
+import CalendarButton from './CalendarButton';
+import DetailRow from './DetailRow';
+import PlaceMap from './PlaceMap';
+
+interface TimeAndPlaceCardProps {
+  plan: StoredPlan;
+}
+
+export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const position = useAppSelector(selectDevicePosition);
+  const isLive = useIsPlanLive(plan);
+  const {place} = plan;
+  const startMs = getPlanStartMs(plan);
+  const elapsedMinutes = Math.floor((nowMs - startMs) / MINUTE_MS);
+
+  return (
+    <ListGroup isInset>
+      <DetailRow
+        icon={faClock}
+        title={formatter.formatPlanTimeRange(plan)}
+        details={[
+          formatter.formatDay(startMs, nowMs, plan.timeZone),
+          isLive && elapsedMinutes > 0
+            ? t('planDetail.startedAgo', {duration: formatter.formatDuration(elapsedMinutes)})
+            : formatter.formatDuration(plan.durationMin),
+        ]}
+        action={isLive && plan.rsvpState === 'going' && <CalendarButton planId={plan.id} />}
+      />
+      <PlaceMap key={`${place.lat},${place.lng}`} place={place} category={plan.category} />
+      <DetailRow
+        icon={faLocationDot}
+        title={place.name || t('planForm.unnamedPlace')}
+        details={[
+          place.isApproximate && t('planDetail.approximatePin'),
+          position &&
+            t('planDetail.distance', {
+              distance: formatter.formatDistance(getDistanceKm(position, place)),
+            }),
+        ]}
+        action={isLive && <DirectionsButton place={place} />}
+      />
+    </ListGroup>
+  );
+}

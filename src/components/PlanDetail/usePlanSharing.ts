@@ -1,0 +1,50 @@
+import {getPlanShareUrl, getPlanStartMs} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import {useFormatter} from '../../hooks/useFormatter';
+import {usePlanRole} from '../../hooks/usePlanRole';
+import {useUser} from '../../hooks/useUsers';
+import {usePlatform} from '../../platform/PlatformContext';
+import {shareText} from '../../store/planDetail/requests';
+import type {StoredPlan} from '../../types/StoredPlan';
+import {getWebMapUrl} from '../../utils/directions';
+
+interface PlanSharing {
+  shareLink: () => void;
+  /** Shares plain text that needs neither the app nor an account. */
+  shareTimeAndPlace: () => void;
+}
+
+// The recipient may read the text on another day, so it has a date instead of "Today".
+const DATE_FORMAT = {weekday: 'short', day: 'numeric', month: 'short'} as const;
+
+export function usePlanSharing(plan: StoredPlan): PlanSharing {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const {apiUrl} = usePlatform().config;
+  const role = usePlanRole(plan);
+  const host = useUser(plan.hostId);
+  const share = useCommand(shareText);
+
+  function shareMessage(
+    messageKey: 'invitation' | 'hostDetails' | 'attendeeDetails',
+    url: string,
+  ): void {
+    share.run(
+      t(`planShare.${messageKey}`, {
+        pitch: plan.pitch,
+        place: plan.place.name,
+        date: formatter.formatDate(getPlanStartMs(plan), DATE_FORMAT, plan.timeZone),
+        time: formatter.formatPlanTimeRange(plan),
+        host: host?.displayName ?? t('common.deletedUser'),
+        url,
+      }),
+    );
+  }
+
+  return {
+    shareLink: () => shareMessage('invitation', getPlanShareUrl(apiUrl, plan.id)),
+    shareTimeAndPlace: () =>
+      shareMessage(role === 'host' ? 'hostDetails' : 'attendeeDetails', getWebMapUrl(plan.place)),
+  };
+}

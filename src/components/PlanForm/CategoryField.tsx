@@ -1,0 +1,36 @@
+import {CATEGORIES, type Category} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
+import {CATEGORY_EMOJI} from '../../theme';
+import Chip from '../shared/Chip';
+
+interface CategoryFieldProps {
+  value: Category;
+  onChange: (category: Category) => void;
+}
+
+export default function CategoryField({value, onChange}: CategoryFieldProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <View role="radiogroup" aria-label={t('planForm.category')} style={styles.row}>
+      {CATEGORIES.map(category => (
+        <Chip
+          key={category}
+          label={t(`category.${category}`)}
+          emoji={isNarrow ? undefined : CATEGORY_EMOJI[category]}
+          isCompact
+          isSelected={category === value}
+          onPress={() => onChange(category)}
+          style={styles.chip}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  chip: {flexGrow: 1},
+});

@@ -1,0 +1,40 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {LocalPhoto} from '../../platform/PhotoGateway';
+import PhotoSourceSheet from '../Photos/PhotoSourceSheet';
+import OptionButton from './OptionButton';
+
+interface CoverFieldProps {
+  hasCover: boolean;
+  isUploading: boolean;
+  onSelect: (photo: LocalPhoto) => void;
+  onRemove: () => void;
+}
+
+export default function CoverField({
+  hasCover,
+  isUploading,
+  onSelect,
+  onRemove,
+}: CoverFieldProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <OptionButton
+        label={t('planForm.cover')}
+        value={t(hasCover ? 'planForm.change' : 'planForm.addCover')}
+        actionIcon={faCamera}
+        isDisabled={isUploading}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <PhotoSourceSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onSelect={onSelect}
+        onRemove={hasCover ? onRemove : undefined}
+      />
+    </>
+  );
+}

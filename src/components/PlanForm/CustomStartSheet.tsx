@@ -1,0 +1,95 @@
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import type {DateTime} from 'luxon';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useAppSelector} from '../../hooks/useStore';
+import {usePlatform} from '../../platform/PlatformContext';
+import {selectDeviceLocale} from '../../store/device/selectors';
+import type {TimeContext} from '../../store/planForm/draftRules';
+import {getSelectableDays, getWallClock, setWallClock} from '../../store/planForm/startRules';
+import {useTheme} from '../../theme';
+import type {CustomStart} from '../../types/PlanFormValues';
+import Button from '../shared/Button';
+import FieldError from '../shared/FieldError';
+import Sheet from '../shared/Sheet';
+import ChoiceGrid, {type Choice} from './ChoiceGrid';
+
+interface CustomStartSheetProps extends TimeContext {
+  value: CustomStart;
+  valueLabel: string;
+  error: string | undefined;
+  isVisible: boolean;
+  onChange: (start: CustomStart) => void;
+  onClose: () => void;
+}
+
+/** Today and tomorrow. Later days show their date, because the last one repeats today's weekday. */
+const NAMED_DAY_COUNT = 2;
+
+export default function CustomStartSheet({
+  value,
+  valueLabel,
+  timeZone,
+  nowMs,
+  error,
+  isVisible,
+  onChange,
+  onClose,
+}: CustomStartSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {isDark} = useTheme();
+  const {DateTimePicker} = usePlatform();
+  const formatter = useFormatter();
+  const {uses24HourClock} = useAppSelector(selectDeviceLocale);
+  const wallClock = getWallClock(value);
+
+  function createDayChoice(date: DateTime, index: number): Choice {
+    const {year, month, day} = date;
+    return {
+      label:
+        index < NAMED_DAY_COUNT
+          ? formatter.formatDay(date.toMillis(), nowMs, timeZone)
+          : formatter.formatDate(date.toMillis(), {weekday: 'short', day: 'numeric'}, timeZone),
+      isSelected: date.toISODate() === wallClock.toISODate(),
+      onSelect: () => onChange(setWallClock(value, {year, month, day})),
+    };
+  }
+
+  return (
+    <Sheet
+      title={t('planForm.customStartTitle')}
+      subtitle={valueLabel}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}>
+      <ChoiceGrid
+        label={t('planForm.day')}
+        choices={getSelectableDays(timeZone, nowMs).map(createDayChoice)}
+      />
+      <View style={styles.time}>
+        <DateTimePicker
+          accessibilityLabel={t('planForm.time')}
+          value={{hour: wallClock.hour, minute: wallClock.minute}}
+          languageTag={formatter.languageTag}
+          uses24HourClock={uses24HourClock}
+          colorScheme={isDark ? 'dark' : 'light'}
+          onChange={time => onChange(setWallClock(value, time))}
+          renderTrigger={openDialog => (
+            <Button
+              label={formatter.formatTime(wallClock.toMillis(), 'utc')}
+              icon={faClock}
+              variant="outlined"
+              onPress={openDialog}
+            />
+          )}
+        />
+      </View>
+      {error !== undefined && <FieldError message={error} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {alignItems: 'center'},
+});

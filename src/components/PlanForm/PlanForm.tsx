@@ -1,0 +1,160 @@
+import {LIMITS} from '@nowish/contract';
+import {useLayoutEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {usePhotoUpload} from '../../hooks/usePhotoUpload';
+import {usePlaceDescription} from '../../hooks/usePlaceDescription';
+import {usePlanDraft} from '../../hooks/usePlanDraft';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
+import {validatePlanForm, type PlanFormErrorKeys} from '../../store/planForm/draftRules';
+import {planFormOpened} from '../../store/planForm/slice';
+import {SIZES, SPACING} from '../../theme';
+import type {PlanFormSource} from '../../types/PlanFormValues';
+import OfflineBanner from '../AppShell/OfflineBanner';
+import CoverPhoto from '../PlanDetail/CoverPhoto';
+import ListGroup from '../shared/ListGroup';
+import Screen from '../shared/Screen';
+import ScreenHeader from '../shared/ScreenHeader';
+import CapacityField from './CapacityField';
+import CategoryField from './CategoryField';
+import CoverField from './CoverField';
+import DurationField from './DurationField';
+import PitchField from './PitchField';
+import PlaceField from './PlaceField';
+import RestoredDraftNotice from './RestoredDraftNotice';
+import StartField from './StartField';
+import SubmitFooter from './SubmitFooter';
+import {usePlanSubmission} from './usePlanSubmission';
+
+interface PlanFormProps {
+  source: PlanFormSource;
+}
+
+export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const editor = usePlanDraft(source);
+  const {draftKey, sourcePlan, editedPlan, values, changeValues} = editor;
+  const {submitValues, isPending, failure} = usePlanSubmission(editor);
+  const {placeName, geocode} = usePlaceDescription(values.place);
+  const {startUpload, pendingUpload} = usePhotoUpload(coverUrl => changeValues({coverUrl}));
+  const deviceLocale = useAppSelector(selectDeviceLocale);
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const scrollRef = useRef<ScrollView>(null);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const {timeZone} = geocode ?? sourcePlan ?? deviceLocale;
+  const coverUri = pendingUpload?.uri ?? values.coverUrl;
+  const errorKeys = validatePlanForm(values, {timeZone, nowMs}, editedPlan);
+
+  useLayoutEffect(() => void dispatch(planFormOpened(draftKey)), [dispatch, draftKey]);
+
+  function getError(field: keyof PlanFormErrorKeys): string | undefined {
+    const errorKey = errorKeys[field];
+    return areErrorsVisible && errorKey ? t(errorKey) : undefined;
+  }
+
+  function handleSubmit(): void {
+    const {place} = values;
+    const isValid = place !== null && Object.keys(errorKeys).length === 0;
+    setAreErrorsVisible(!isValid);
+    if (errorKeys.pitch) scrollRef.current?.scrollTo({y: 0});
+    else Keyboard.dismiss();
+    if (isValid) submitValues({...values, place}, geocode);
+  }
+
+  return (
+    <Screen
+      isScrollable
+      surface="card"
+      scrollRef={scrollRef}
+      header={
+        <>
+          <ScreenHeader
+            variant="compact"
+            title={t(editedPlan ? 'planForm.editTitle' : 'planForm.createTitle')}
+            onClose={() => navigation.goBack()}
+          />
+          <OfflineBanner />
+        </>
+      }
+      footer={
+        <SubmitFooter
+          isEdit={editedPlan !== undefined}
+          isPending={isPending}
+          isUploading={pendingUpload !== undefined}
+          failure={failure}
+          onSubmit={handleSubmit}
+        />
+      }>
+      {/* A success deletes the draft, so an edit during the request would be lost. */}
+      <View style={isPending && styles.locked}>
+        <View style={styles.pitchSection}>
+          <RestoredDraftNotice draftKey={draftKey} draft={editor.draft} />
+          <CategoryField value={values.category} onChange={category => changeValues({category})} />
+          <PitchField
+            value={values.pitch}
+            suggestionCategory={sourcePlan ? null : values.category}
+            isEditable={!isPending}
+            error={getError('pitch')}
+            onChange={pitch => changeValues({pitch})}
+          />
+        </View>
+        <ListGroup>
+          <PlaceField
+            value={values.place}
+            placeName={placeName}
+            error={getError('place')}
+            onChange={place => changeValues({place})}
+            onOpenPicker={() => navigation.navigate('PlacePicker', source)}
+          />
+          <StartField
+            value={values.start}
+            timeZone={timeZone}
+            nowMs={nowMs}
+            error={errorKeys.startAt && t(errorKeys.startAt)}
+            onChange={start => changeValues({start})}
+          />
+          <View style={styles.options}>
+            <DurationField
+              value={values.durationMin}
+              onChange={durationMin => changeValues({durationMin})}
+            />
+            <CapacityField
+              value={values.capacity}
+              minValue={Math.max(LIMITS.capacity.min, editedPlan?.goingCount ?? 0)}
+              error={getError('capacity')}
+              onChange={capacity => changeValues({capacity})}
+            />
+            <CoverField
+              hasCover={values.coverUrl !== null}
+              isUploading={pendingUpload !== undefined}
+              onSelect={startUpload}
+              onRemove={() => changeValues({coverUrl: null})}
+            />
+          </View>
+        </ListGroup>
+        {coverUri !== null && (
+          <View style={styles.cover}>
+            <CoverPhoto uri={coverUri} uploadFraction={pendingUpload?.fraction} />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {padding: SPACING.gutter},
+  locked: {pointerEvents: 'none'},
+  pitchSection: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
+  // Each option draws its top and left hairlines, and the outermost ones overlap the section's edges.
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: -SIZES.hairline,
+    marginLeft: -SIZES.hairline,
+  },
+});

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import type {RequestFailure} from '../../types/RequestFailure';
+import {isRetryableFailure} from '../../utils/retry';
+import AppText from '../shared/AppText';
+import Button from '../shared/Button';
+import ErrorNotice from '../shared/ErrorNotice';
+
+interface SubmitFooterProps {
+  isEdit: boolean;
+  isPending: boolean;
+  isUploading: boolean;
+  failure: RequestFailure | undefined;
+  onSubmit: () => void;
+}
+
+export default function SubmitFooter({
+  isEdit,
+  isPending,
+  isUploading,
+  failure,
+  onSubmit,
+}: SubmitFooterProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isDisabled = isOffline || isUploading;
+  return (
+    <>
+      {isDisabled && (
+        <AppText variant="secondary" isCentered>
+          {t(isOffline ? 'planForm.offlineHint' : 'photo.uploadProgress')}
+        </AppText>
+      )}
+      {failure && !isDisabled && (
+        <ErrorNotice
+          message={Object.values(failure.fields ?? {})[0] ?? failure.message}
+          onRetry={isRetryableFailure(failure) ? onSubmit : undefined}
+        />
+      )}
+      <Button
+        label={t(isEdit ? 'common.save' : 'planForm.post')}
+        isBusy={isPending}
+        isDisabled={isDisabled}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}

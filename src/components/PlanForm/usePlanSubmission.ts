@@ -1,0 +1,47 @@
+import type {ReverseGeocodeResult} from '@nowish/contract';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCommand} from '../../hooks/useCommand';
+import type {PlanDraftEditor} from '../../hooks/usePlanDraft';
+import {useAppStore} from '../../hooks/useStore';
+import {selectNowMs} from '../../store/device/selectors';
+import {postPlan, savePlanEdit} from '../../store/planForm/requests';
+import {draftSubmitted} from '../../store/planForm/slice';
+import type {CompletePlanFormValues} from '../../types/PlanFormValues';
+import type {RequestFailure} from '../../types/RequestFailure';
+
+interface PlanSubmission {
+  submitValues: (values: CompletePlanFormValues, geocode: ReverseGeocodeResult | undefined) => void;
+  isPending: boolean;
+  failure: RequestFailure | undefined;
+}
+
+/** Posts or saves the form, then shows Plan detail unless the host has closed the form meanwhile. */
+export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor): PlanSubmission {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+  const post = useCommand(postPlan, {scope: draftKey, failureDisplay: 'inline'});
+  const save = useCommand(savePlanEdit, {scope: draftKey, failureDisplay: 'inline'});
+
+  function showPlan({id: planId}: {id: string}): void {
+    if (!navigation.isFocused()) return;
+    if (editedPlan) navigation.goBack();
+    else navigation.replace('PlanDetail', {planId});
+  }
+
+  function submitValues(
+    values: CompletePlanFormValues,
+    geocode: ReverseGeocodeResult | undefined,
+  ): void {
+    const submission = {draftKey, values, geocode};
+    if (editedPlan) save.run({...submission, plan: editedPlan}, {onSuccess: showPlan});
+    else if (draft) {
+      store.dispatch(
+        draftSubmitted({draftKey, pitch: values.pitch, nowMs: selectNowMs(store.getState())}),
+      );
+      post.run({...submission, clientId: draft.clientId}, {onSuccess: showPlan});
+    }
+  }
+
+  const {isPending, failure} = editedPlan ? save : post;
+  return {submitValues, isPending, failure};
+}

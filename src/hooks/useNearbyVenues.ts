@@ -1,0 +1,16 @@
+import type {Coordinates, Place} from '@nowish/contract';
+import {isNearbyVenue} from '../store/planForm/placeRules';
+import {searchPlaces} from '../store/planForm/requests';
+import {useQuery} from './useQuery';
+
+const PLACE_COUNT = 20;
+
+/** Returns the venues around `center`, nearest first. */
+export function useNearbyVenues({lat, lng}: Coordinates): {venues: Place[]; isLoading: boolean} {
+  const {result, isLoading} = useQuery(
+    searchPlaces,
+    {lat, lng, limit: PLACE_COUNT},
+    {isSearch: true},
+  );
+  return {venues: result?.items.filter(isNearbyVenue) ?? [], isLoading};
+}

@@ -1,0 +1,51 @@
+import {selectCurrentMinuteMs} from '../store/device/selectors';
+import {selectActiveCategory} from '../store/explore/selectors';
+import {getEditValues, getNewPlanValues, getRepostValues} from '../store/planForm/draftRules';
+import {getDraftKey, selectDefaultPlace, selectDraft} from '../store/planForm/selectors';
+import {draftChanged, type PlanDraft} from '../store/planForm/slice';
+import {selectPlan} from '../store/plans/selectors';
+import type {PlanFormSource, PlanFormValues} from '../types/PlanFormValues';
+import type {StoredPlan} from '../types/StoredPlan';
+import {useAppDispatch, useAppSelector} from './useStore';
+
+export interface PlanDraftEditor {
+  draftKey: string;
+  draft: PlanDraft | undefined;
+  /** The plan that prefills the form. */
+  sourcePlan: StoredPlan | undefined;
+  /** The plan that the form edits. Undefined when it creates one. */
+  editedPlan: StoredPlan | undefined;
+  /** The defaults, overridden by the draft. */
+  values: PlanFormValues;
+  changeValues: (changes: Partial<PlanFormValues>) => void;
+}
+
+export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
+  const dispatch = useAppDispatch();
+  const draftKey = getDraftKey(source);
+  const draft = useAppSelector(state => selectDraft(state, draftKey));
+  const sourcePlanId = source.planId ?? source.repostPlanId;
+  const sourcePlan = useAppSelector(state =>
+    sourcePlanId ? selectPlan(state, sourcePlanId) : undefined,
+  );
+  const activeCategory = useAppSelector(selectActiveCategory);
+  const defaultPlace = useAppSelector(selectDefaultPlace);
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const editedPlan = source.planId ? sourcePlan : undefined;
+
+  function getDefaultValues(): PlanFormValues {
+    if (editedPlan) return getEditValues(editedPlan);
+    return sourcePlan
+      ? getRepostValues(sourcePlan, nowMs)
+      : getNewPlanValues(activeCategory, defaultPlace);
+  }
+
+  return {
+    draftKey,
+    draft,
+    sourcePlan,
+    editedPlan,
+    values: {...getDefaultValues(), ...draft?.changes},
+    changeValues: changes => dispatch(draftChanged({draftKey, changes})),
+  };
+}

@@ -1,0 +1,49 @@
+import {MINUTE_MS, normalizeText} from '@nowish/contract';
+import {createSelector} from '@reduxjs/toolkit';
+import type {PlanFormSource} from '../../types/PlanFormValues';
+import {selectSearchArea} from '../explore/selectors';
+import {selectDevicePosition} from '../location/selectors';
+import {selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import type {RootState} from '../rootReducer';
+import {selectCurrentUserId} from '../session/selectors';
+import {getDefaultPlace, getDevicePlace} from './placeRules';
+import type {PlanDraft} from './slice';
+
+/** Bounds the error of the app's estimate of the server's time. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+/** Editing or reposting a plan has its own draft, so it never replaces the draft of a new plan. */
+export function getDraftKey({planId, repostPlanId}: PlanFormSource): string {
+  if (planId) return `edit:${planId}`;
+  return repostPlanId ? `repost:${repostPlanId}` : 'new';
+}
+
+export function selectDraft(state: RootState, draftKey: string): PlanDraft | undefined {
+  return state.planForm.drafts[draftKey];
+}
+
+/** Returns whether the server saved `draft` as it stands, although the response never arrived. */
+export function selectIsDraftPosted(
+  state: RootState,
+  {changes, submittedAtMs}: PlanDraft,
+): boolean {
+  if (submittedAtMs === null) return false;
+  const pitch = normalizeText(changes.pitch ?? '');
+  return Object.values(selectPlansById(state)).some(
+    plan =>
+      plan.hostId === selectCurrentUserId(state) &&
+      plan.pitch === pitch &&
+      Date.parse(plan.createdAt) >= submittedAtMs - CLOCK_TOLERANCE_MS,
+  );
+}
+
+export const selectDevicePlace = createSelector(
+  [selectDevicePosition],
+  getDevicePlace,
+  STABLE_ARRAY_OPTIONS,
+);
+
+export const selectDefaultPlace = createSelector(
+  [selectDevicePlace, selectSearchArea],
+  getDefaultPlace,
+);
