@@ -1,8 +1,8 @@
 import {faDiamondTurnRight} from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import type {Coordinates} from '@nowish/contract';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import {useSheet} from '../../hooks/useSheet';
 import {findDirectionsLinks, openDirections} from '../../store/planDetail/requests';
 import type {DirectionsLink} from '../../utils/directions';
 import Button from '../shared/Button';
@@ -22,14 +22,12 @@ export default function DirectionsButton({
   const {t} = useTranslation();
   const lookup = useCommand(findDirectionsLinks);
   const handoff = useCommand(openDirections);
-  const [links, setLinks] = useState<DirectionsLink[]>([]);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useSheet<DirectionsLink[]>();
 
   function handleLinks(availableLinks: DirectionsLink[]): void {
     const [firstLink, ...otherLinks] = availableLinks;
-    if (firstLink && otherLinks.length === 0) return handoff.run(firstLink.url);
-    setLinks(availableLinks);
-    setIsSheetVisible(true);
+    if (firstLink && otherLinks.length === 0) handoff.run(firstLink.url);
+    else sheet.open(availableLinks);
   }
 
   const buttonProps = {
@@ -46,9 +44,8 @@ export default function DirectionsButton({
       )}
       <OptionsSheet
         title={t('directions.chooseApp')}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        options={links.map(({appId, url}) => ({
+        {...sheet.props}
+        options={(sheet.target ?? []).map(({appId, url}) => ({
           label: t(`directions.${appId}`),
           icon: faDiamondTurnRight,
           onSelect: () => handoff.run(url),

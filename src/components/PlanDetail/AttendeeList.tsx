@@ -1,29 +1,27 @@
 import {LIMITS, type UserSummary} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser, useUsers} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {fetchAttendees} from '../../store/plans/requests';
 import {SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
-import OfflineBanner from '../AppShell/OfflineBanner';
 import GoingCount from '../Attendance/GoingCount';
 import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import Button from '../shared/Button';
 import Divider from '../shared/Divider';
-import ErrorNotice from '../shared/ErrorNotice';
 import ListRow from '../shared/ListRow';
-import PlaceholderRows from '../shared/PlaceholderRows';
+import QueryStatus from '../shared/QueryStatus';
 import Screen from '../shared/Screen';
-import ScreenHeader from '../shared/ScreenHeader';
+import StackHeader from '../shared/StackHeader';
 import AttendeeStatus from './AttendeeStatus';
 import RemoveAttendeeSheet from './RemoveAttendeeSheet';
 
@@ -44,8 +42,10 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
     fetchAttendees,
     plan.goingCount > LIMITS.attendeeCount.detail ? {planId: plan.id} : null,
   );
-  const [removal, setRemoval] = useState<{user: UserSummary; isSheetVisible: boolean}>();
+  const removalSheet = useSheet<UserSummary>();
   const attendees = pages.result ? pages.items : storedAttendees;
+  const isListComplete = !pages.isLoading && !pages.hasNextPage && !pages.failure;
+  const unlistedCount = isListComplete ? plan.goingCount - attendees.length : 0;
   const canRemove = isLive && plan.hostId === currentUser.id;
 
   function renderAttendee({item: user}: {item: UserSummary}): React.JSX.Element {
@@ -70,7 +70,7 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
               variant="dangerOutlined"
               size="small"
               isDisabled={isOffline}
-              onPress={() => setRemoval({user, isSheetVisible: true})}
+              onPress={() => removalSheet.open(user)}
             />
           )
         }
@@ -78,25 +78,8 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
     );
   }
 
-  function renderListStatus(): React.JSX.Element | null {
-    if (pages.failure)
-      return (
-        <ErrorNotice message={pages.failure.message} onRetry={pages.refetch} style={styles.note} />
-      );
-    if (pages.isLoading || pages.hasNextPage) return <PlaceholderRows rowCount={2} />;
-    const unlistedCount = plan.goingCount - attendees.length;
-    if (unlistedCount <= 0) return null;
-    return (
-      <AppText variant="secondary" style={styles.note}>
-        {t('attendees.unlistedCount', {count: unlistedCount})}
-      </AppText>
-    );
-  }
-
   return (
-    <Screen
-      header={<ScreenHeader title={t('attendees.title')} onBack={() => navigation.goBack()} />}>
-      <OfflineBanner />
+    <Screen header={<StackHeader title={t('attendees.title')} />}>
       <FlashList
         data={attendees}
         keyExtractor={({id}) => id}
@@ -112,17 +95,17 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
         ListFooterComponent={
           <>
             <Divider />
-            {renderListStatus()}
+            <QueryStatus query={pages} rowCount={2} />
+            {unlistedCount > 0 && (
+              <AppText variant="secondary" style={styles.note}>
+                {t('attendees.unlistedCount', {count: unlistedCount})}
+              </AppText>
+            )}
           </>
         }
       />
-      {removal && (
-        <RemoveAttendeeSheet
-          planId={plan.id}
-          user={removal.user}
-          isVisible={removal.isSheetVisible}
-          onClose={() => setRemoval({...removal, isSheetVisible: false})}
-        />
+      {removalSheet.target && (
+        <RemoveAttendeeSheet planId={plan.id} user={removalSheet.target} {...removalSheet.props} />
       )}
     </Screen>
   );

@@ -1,14 +1,13 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import {cancelPlan} from '../../store/plans/requests';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
-interface CancelPlanSheetProps {
+interface CancelPlanSheetProps extends SheetVisibility {
   plan: StoredPlan;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export default function CancelPlanSheet({

@@ -24,7 +24,7 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
   const profile = useQuery(fetchProfile, hostId).result;
 
   function formatTrustSignal({sharedPlanCount, hostedCount}: Profile): string {
-    if (sharedPlanCount > 0) return t('planDetail.sharedPlanCount', {count: sharedPlanCount});
+    if (sharedPlanCount > 0) return t('profile.sharedPlans', {count: sharedPlanCount});
     return hostedCount > 0
       ? t('planDetail.hostedCount', {count: hostedCount})
       : t('planDetail.newHost');

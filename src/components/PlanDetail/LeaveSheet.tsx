@@ -1,14 +1,13 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import {leavePlan} from '../../store/plans/requests';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
-interface LeaveSheetProps {
+interface LeaveSheetProps extends SheetVisibility {
   plan: StoredPlan;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export default function LeaveSheet({plan, isVisible, onClose}: LeaveSheetProps): React.JSX.Element {

@@ -2,11 +2,11 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useSheet} from '../../hooks/useSheet';
 import {useUser} from '../../hooks/useUsers';
 import type {StoredPlan} from '../../types/StoredPlan';
 import OfflineBanner from '../AppShell/OfflineBanner';
@@ -27,7 +27,8 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
   const isLive = useIsPlanLive(plan);
   const host = useUser(plan.hostId);
   const {shareLink} = usePlanSharing(plan);
-  const [openSheet, setOpenSheet] = useState<'options' | 'report' | null>(null);
+  const optionsSheet = useSheet();
+  const reportSheet = useSheet();
 
   return (
     <>
@@ -46,7 +47,7 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
               <IconButton
                 icon={faEllipsis}
                 label={t('common.moreOptions')}
-                onPress={() => setOpenSheet('options')}
+                onPress={optionsSheet.open}
               />
             )}
           </>
@@ -55,8 +56,7 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
       <OfflineBanner />
       <OptionsSheet
         title={t('common.moreOptions')}
-        isVisible={openSheet === 'options'}
-        onClose={() => setOpenSheet(null)}
+        {...optionsSheet.props}
         options={[
           {
             label: t('safetyTips.guidelines'),
@@ -67,17 +67,11 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
             label: t('planDetail.report'),
             icon: faFlag,
             isDestructive: true,
-            onSelect: () => setOpenSheet('report'),
+            onSelect: reportSheet.open,
           },
         ]}
       />
-      <ReportSheet
-        isVisible={openSheet === 'report'}
-        onClose={() => setOpenSheet(null)}
-        targetType="plan"
-        targetId={plan.id}
-        user={host}
-      />
+      <ReportSheet {...reportSheet.props} targetType="plan" targetId={plan.id} user={host} />
     </>
   );
 }

@@ -7,12 +7,11 @@ import {useWatchedPlan} from '../../hooks/usePlan';
 import {RADII, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {isRetryableFailure} from '../../utils/retry';
-import OfflineBanner from '../AppShell/OfflineBanner';
 import EmptyState from '../shared/EmptyState';
 import Placeholder from '../shared/Placeholder';
 import PlaceholderGroup from '../shared/PlaceholderGroup';
 import Screen from '../shared/Screen';
-import ScreenHeader from '../shared/ScreenHeader';
+import StackHeader from '../shared/StackHeader';
 
 interface PlanLoaderProps {
   planId: string;
@@ -58,8 +57,7 @@ export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): Rea
   }
 
   return (
-    <Screen isScrollable header={<ScreenHeader onBack={() => navigation.goBack()} />}>
-      <OfflineBanner />
+    <Screen isScrollable header={<StackHeader />}>
       {renderStatus()}
     </Screen>
   );

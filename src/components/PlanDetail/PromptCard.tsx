@@ -22,7 +22,7 @@ export default function PromptCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={icon} />
+        <IconTile icon={icon} size={36} />
         <View style={styles.text}>
           <AppText role="heading" variant="row">
             {title}

@@ -2,14 +2,13 @@ import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserSummary} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import {removeAttendee} from '../../store/plans/requests';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
-interface RemoveAttendeeSheetProps {
+interface RemoveAttendeeSheetProps extends SheetVisibility {
   planId: string;
   user: UserSummary;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export default function RemoveAttendeeSheet({

@@ -1,17 +1,14 @@
-import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppDispatch} from '../../hooks/useStore';
 import {safetyTipsDismissed} from '../../store/planDetail/slice';
-import {SPACING} from '../../theme';
-import AppText from '../shared/AppText';
 import Button from '../shared/Button';
-import Icon from '../shared/Icon';
+import IconLine from '../shared/IconLine';
 import PromptCard from './PromptCard';
-
-const TIP_KEYS = ['meetInPublic', 'tellFriend', 'leaveAnyTime'] as const;
 
 export default function SafetyTips(): React.JSX.Element {
   const {t} = useTranslation();
@@ -22,16 +19,9 @@ export default function SafetyTips(): React.JSX.Element {
       icon={faShieldHalved}
       title={t('safetyTips.title')}
       message={t('safetyTips.message')}>
-      {TIP_KEYS.map(tipKey => (
-        <View key={tipKey} style={styles.tip}>
-          <View style={styles.bullet}>
-            <Icon icon={faCheck} size={12} color="accentText" />
-          </View>
-          <AppText variant="secondary" color="text" style={styles.text}>
-            {t(`safetyTips.${tipKey}`)}
-          </AppText>
-        </View>
-      ))}
+      <IconLine icon={faUsers} text={t('safetyTips.meetInPublic')} />
+      <IconLine icon={faLocationDot} text={t('safetyTips.tellFriend')} />
+      <IconLine icon={faFlag} text={t('safetyTips.leaveAnyTime')} />
       <Button
         label={t('safetyTips.dismiss')}
         variant="outlined"
@@ -41,9 +31,3 @@ export default function SafetyTips(): React.JSX.Element {
     </PromptCard>
   );
 }
-
-const styles = StyleSheet.create({
-  tip: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  bullet: {width: 32, alignItems: 'center'},
-  text: {flex: 1},
-});

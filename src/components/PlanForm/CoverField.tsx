@@ -1,6 +1,6 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSheet} from '../../hooks/useSheet';
 import type {LocalPhoto} from '../../platform/PhotoGateway';
 import PhotoSourceSheet from '../Photos/PhotoSourceSheet';
 import OptionButton from './OptionButton';
@@ -19,7 +19,7 @@ export default function CoverField({
   onRemove,
 }: CoverFieldProps): React.JSX.Element {
   const {t} = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useSheet();
   return (
     <>
       <OptionButton
@@ -27,11 +27,10 @@ export default function CoverField({
         value={t(hasCover ? 'planForm.change' : 'planForm.addCover')}
         actionIcon={faCamera}
         isDisabled={isUploading}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       <PhotoSourceSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        {...sheet.props}
         onSelect={onSelect}
         onRemove={hasCover ? onRemove : undefined}
       />

@@ -3,6 +3,7 @@ import type {DateTime} from 'luxon';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectDeviceLocale} from '../../store/device/selectors';
@@ -15,13 +16,11 @@ import FieldError from '../shared/FieldError';
 import Sheet from '../shared/Sheet';
 import ChoiceGrid, {type Choice} from './ChoiceGrid';
 
-interface CustomStartSheetProps extends TimeContext {
+interface CustomStartSheetProps extends TimeContext, SheetVisibility {
   value: CustomStart;
   valueLabel: string;
   error: string | undefined;
-  isVisible: boolean;
   onChange: (start: CustomStart) => void;
-  onClose: () => void;
 }
 
 /** Today and tomorrow. Later days show their date, because the last one repeats today's weekday. */

@@ -1,9 +1,9 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
@@ -40,23 +40,16 @@ export default function NumberField<Value>({
   onChange,
 }: NumberFieldProps<Value>): React.JSX.Element {
   const {t} = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
-  useAnnouncement(isSheetVisible ? formatValue(value) : null);
+  const sheet = useSheet();
+  useAnnouncement(sheet.props.isVisible ? formatValue(value) : null);
   return (
     <>
-      <OptionButton
-        label={label}
-        value={formatValue(value)}
-        error={error}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      <OptionButton label={label} value={formatValue(value)} error={error} onPress={sheet.open} />
       <Sheet
         title={label}
         subtitle={description}
-        isVisible={isSheetVisible}
-        onClose={closeSheet}
-        footer={<Button label={t('common.done')} onPress={closeSheet} />}>
+        {...sheet.props}
+        footer={<Button label={t('common.done')} onPress={sheet.props.onClose} />}>
         <View style={styles.stepper}>
           <IconButton
             icon={faMinus}

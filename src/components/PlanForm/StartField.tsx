@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useSheet} from '../../hooks/useSheet';
 import type {TimeContext} from '../../store/planForm/draftRules';
 import {
   getInitialCustomStart,
@@ -30,7 +30,7 @@ export default function StartField({
 }: StartFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useSheet();
   const startAt = new Date(resolveStartMs(value, timeZone, nowMs)).toISOString();
   const startLabel = formatter.formatPlanStart({startAt, timeZone}, nowMs);
   const quickOptions = QUICK_START_OFFSETS_MIN.map(offsetMin => ({
@@ -44,11 +44,11 @@ export default function StartField({
   function openSheet(): void {
     Keyboard.dismiss();
     if (value.type !== 'custom') onChange(getInitialCustomStart(timeZone, nowMs));
-    setIsSheetVisible(true);
+    sheet.open();
   }
 
   return (
-    <FormSection error={isSheetVisible ? undefined : error}>
+    <FormSection error={sheet.props.isVisible ? undefined : error}>
       <FormRow label={t('planForm.start')}>
         <SegmentedControl<number | 'custom'>
           label={t('planForm.start')}
@@ -68,9 +68,8 @@ export default function StartField({
             timeZone={timeZone}
             nowMs={nowMs}
             error={error}
-            isVisible={isSheetVisible}
             onChange={onChange}
-            onClose={() => setIsSheetVisible(false)}
+            {...sheet.props}
           />
         </FormRow>
       )}

@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import type {RequestFailure} from '../../types/RequestFailure';
-import {isRetryableFailure} from '../../utils/retry';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
-import ErrorNotice from '../shared/ErrorNotice';
+import FailureNotice from '../shared/FailureNotice';
 
 interface SubmitFooterProps {
   isEdit: boolean;
@@ -32,12 +31,7 @@ export default function SubmitFooter({
           {t(isOffline ? 'planForm.offlineHint' : 'photo.uploadProgress')}
         </AppText>
       )}
-      {failure && !isDisabled && (
-        <ErrorNotice
-          message={Object.values(failure.fields ?? {})[0] ?? failure.message}
-          onRetry={isRetryableFailure(failure) ? onSubmit : undefined}
-        />
-      )}
+      {!isDisabled && <FailureNotice failure={failure} onRetry={onSubmit} />}
       <Button
         label={t(isEdit ? 'common.save' : 'planForm.post')}
         isBusy={isPending}
