@@ -55,7 +55,7 @@ export async function generateCertificate(extraHosts: string[] = []): Promise<De
   return {ca: authority.cert, cert: leaf.cert, key: leaf.private};
 }
 
-async function readCertificate(directory: string): Promise<DevCertificate | null> {
+export async function readCertificate(directory: string): Promise<DevCertificate | null> {
   const fileNames = Object.values(CERTIFICATE_FILE_NAMES);
   if (!fileNames.every(fileName => existsSync(path.join(directory, fileName)))) return null;
   const readPem = (part: keyof DevCertificate): Promise<string> =>

@@ -1,0 +1,47 @@
+import fastifyStatic from '@fastify/static';
+import type {FastifyInstance} from 'fastify';
+import path from 'node:path';
+import {build, createServer, type InlineConfig} from 'vite';
+import {PREVIEW_PATH} from '../preview/urls';
+import {DEV_DIRECTORY} from './paths';
+
+const VITE_CONFIG: InlineConfig = {
+  configFile: path.join(DEV_DIRECTORY, 'vite.config.ts'),
+  base: PREVIEW_PATH,
+  logLevel: 'warn',
+  clearScreen: false,
+};
+
+/** Serves the preview from its sources, with hot reloading. */
+export async function registerLivePreview(
+  app: FastifyInstance,
+  cacheDirectory: string,
+): Promise<void> {
+  const vite = await createServer({
+    ...VITE_CONFIG,
+    appType: 'mpa',
+    cacheDir: cacheDirectory,
+    server: {
+      middlewareMode: true,
+      ws: {server: app.server},
+      allowedHosts: [new URL(app.serverContext.config.publicUrl).hostname],
+    },
+  });
+  app.addHook('preClose', () => vite.close());
+  app.get(PREVIEW_PATH.slice(0, -1), (_request, reply) => reply.redirect(PREVIEW_PATH));
+  app.get(`${PREVIEW_PATH}*`, (request, reply) => {
+    reply.hijack();
+    vite.middlewares(request.raw, reply.raw);
+  });
+}
+
+export async function buildPreview(outputDirectory: string): Promise<void> {
+  await build({...VITE_CONFIG, build: {outDir: outputDirectory}});
+}
+
+export async function registerBuiltPreview(
+  app: FastifyInstance,
+  outputDirectory: string,
+): Promise<void> {
+  await app.register(fastifyStatic, {root: outputDirectory, prefix: PREVIEW_PATH});
+}

@@ -1,0 +1,35 @@
+import {toRadians, type Coordinates} from '@nowish/contract';
+
+/** A Web Mercator position. The world spans [0, 1] on both axes, from the north-west corner. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+export function projectCoordinates({lat, lng}: Coordinates): WorldPoint {
+  return {x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI)};
+}
+
+export function unprojectPoint({x, y}: WorldPoint): Coordinates {
+  return {lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI, lng: x * 360 - 180};
+}
+
+export function getPointDistance(start: WorldPoint, end: WorldPoint): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+export function interpolatePoint(start: WorldPoint, end: WorldPoint, fraction: number): WorldPoint {
+  return {x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction};
+}
+
+export function getBounds(points: WorldPoint[]): [northWest: WorldPoint, southEast: WorldPoint] {
+  const northWest = {x: Infinity, y: Infinity};
+  const southEast = {x: -Infinity, y: -Infinity};
+  for (const {x, y} of points) {
+    northWest.x = Math.min(northWest.x, x);
+    northWest.y = Math.min(northWest.y, y);
+    southEast.x = Math.max(southEast.x, x);
+    southEast.y = Math.max(southEast.y, y);
+  }
+  return [northWest, southEast];
+}

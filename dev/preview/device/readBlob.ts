@@ -1,0 +1,4 @@
+export async function readBlob(objectUrl: string): Promise<Blob> {
+  const response = await fetch(objectUrl);
+  return response.blob();
+}

@@ -1,0 +1,66 @@
+import 'leaflet/dist/leaflet.css';
+import type React from 'react';
+import {useEffect, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import type {MapViewProps} from '../../../src/platform/MapView';
+import {CanvasTileLayer} from './CanvasTileLayer';
+import LeafletMarker from './LeafletMarker';
+import './map.css';
+import {MapController} from './MapController';
+import {MAP_PALETTES} from './palettes';
+
+export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
+  const {ref, accessibilityLabel, markers, colorScheme, isStatic, bottomInset = 0, style} = props;
+  const palette = MAP_PALETTES[colorScheme];
+  const containerRef = useRef<HTMLDivElement>(null);
+  const controllerRef = useRef<MapController>(null);
+  const propsRef = useRef(props);
+  const [map, setMap] = useState<MapController['map'] | null>(null);
+
+  useLayoutEffect(() => {
+    propsRef.current = props;
+  });
+
+  useLayoutEffect(() => {
+    if (!containerRef.current) return;
+    const {initialRegion} = propsRef.current;
+    const controller = new MapController(
+      containerRef.current,
+      initialRegion,
+      () => propsRef.current,
+    );
+    controllerRef.current = controller;
+    setMap(controller.map);
+    return () => controller.destroy();
+  }, []);
+
+  useImperativeHandle(
+    ref,
+    () => ({animateToRegion: (...args) => controllerRef.current?.animateToRegion(...args)}),
+    [],
+  );
+
+  useEffect(() => {
+    if (!map) return;
+    const layer = new CanvasTileLayer(palette).addTo(map);
+    return () => void map.removeLayer(layer);
+  }, [map, palette]);
+
+  return (
+    <View style={style}>
+      <div
+        ref={containerRef}
+        role="group"
+        aria-label={accessibilityLabel}
+        data-static={isStatic}
+        style={{position: 'absolute', inset: 0, zIndex: 0, background: palette.layers.land}}
+      />
+      <div
+        className="map-credit"
+        style={{bottom: bottomInset, color: palette.labels.town, background: palette.halo}}>
+        © OpenStreetMap
+      </div>
+      {map && markers.map(marker => <LeafletMarker key={marker.id} map={map} marker={marker} />)}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import {divIcon, marker as createMarker, type Map as LeafletMap} from 'leaflet';
+import type React from 'react';
+import {useEffect, useState} from 'react';
+import {createPortal} from 'react-dom';
+import type {MapMarker} from '../../../src/platform/MapView';
+
+// Leaflet adds a marker's vertical pixel position to its offset.
+const Z_INDEX_STEP = 10_000;
+
+interface LeafletMarkerProps {
+  map: LeafletMap;
+  marker: MapMarker;
+}
+
+export default function LeafletMarker({map, marker}: LeafletMarkerProps): React.JSX.Element {
+  const {lat, lng, zIndex = 0, accessibilityLabel, content, onPress} = marker;
+  const [element] = useState(() => document.createElement('div'));
+  const [layer] = useState(() =>
+    createMarker([lat, lng], {
+      icon: divIcon({html: element, className: '', iconSize: [0, 0]}),
+      keyboard: false,
+    }),
+  );
+
+  useEffect(() => {
+    layer.addTo(map);
+    return () => void layer.remove();
+  }, [layer, map]);
+
+  useEffect(() => {
+    // Uses the copy of the world that is nearest the viewport, for markers across the antimeridian.
+    const positionMarker = (): void => {
+      layer.setLatLng([lat, lng + 360 * Math.round((map.getCenter().lng - lng) / 360)]);
+    };
+    layer.setZIndexOffset(zIndex * Z_INDEX_STEP);
+    map.whenReady(positionMarker).on('moveend', positionMarker);
+    return () => void map.off('load moveend', positionMarker);
+  }, [layer, map, lat, lng, zIndex]);
+
+  useEffect(() => {
+    if (!onPress) return;
+    // Unlike the DOM's click event, Leaflet's does not fire at the end of a drag.
+    const handleClick = (): void => onPress();
+    layer.on('click', handleClick);
+    return () => void layer.off('click', handleClick);
+  }, [layer, onPress]);
+
+  return createPortal(
+    onPress ? (
+      <button type="button" className="map-marker" aria-label={accessibilityLabel}>
+        {content}
+      </button>
+    ) : (
+      <div role="img" className="map-marker" aria-label={accessibilityLabel}>
+        {content}
+      </div>
+    ),
+    element,
+  );
+}

@@ -1,0 +1,95 @@
+import {latLngBounds, map as createMap, type Map as LeafletMap} from 'leaflet';
+import type {MapRegion, MapViewProps} from '../../../src/platform/MapView';
+import {MAX_ZOOM} from '../../map/tile';
+
+type MapCallbacks = Pick<MapViewProps, 'onRegionChange' | 'onPress'>;
+
+const MIN_ZOOM = 2;
+const ZOOM_GESTURE_EVENTS = ['wheel', 'dblclick', 'keydown', 'touchmove'];
+
+/** Translates between Leaflet's viewport and the regions of the `MapView` interface. */
+export class MapController {
+  readonly map: LeafletMap;
+  private readonly resizeObserver = new ResizeObserver(() => this.handleResize());
+  /** The region to show once the container has a size. An inactive screen has none. */
+  private pendingRegion: MapRegion | null;
+  private isGesture = false;
+
+  constructor(
+    private readonly container: HTMLElement,
+    initialRegion: MapRegion,
+    getCallbacks: () => MapCallbacks,
+  ) {
+    this.pendingRegion = initialRegion;
+    this.map = createMap(container, {
+      attributionControl: false,
+      zoomControl: false,
+      trackResize: false,
+      fadeAnimation: false,
+      worldCopyJump: true,
+      zoomSnap: 0,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+    });
+    const markGesture = (): void => {
+      this.isGesture = true;
+    };
+    this.map.on('drag', markGesture);
+    for (const eventName of ZOOM_GESTURE_EVENTS) {
+      container.addEventListener(eventName, markGesture, {capture: true, passive: true});
+    }
+    this.map.on('moveend', () => {
+      getCallbacks().onRegionChange?.(this.getRegion(), {isGesture: this.isGesture});
+    });
+    this.map.on('click', event => {
+      const {lat, lng} = event.latlng.wrap();
+      getCallbacks().onPress?.({lat, lng});
+    });
+    this.resizeObserver.observe(container);
+  }
+
+  animateToRegion(region: MapRegion, durationMs: number): void {
+    if (this.pendingRegion || !this.hasSize()) this.pendingRegion = region;
+    else this.moveToRegion(region, durationMs);
+  }
+
+  destroy(): void {
+    this.resizeObserver.disconnect();
+    this.map.off('moveend').remove();
+  }
+
+  private hasSize(): boolean {
+    return this.container.clientWidth > 0 && this.container.clientHeight > 0;
+  }
+
+  private getRegion(): MapRegion {
+    const {lat, lng} = this.map.getCenter().wrap();
+    const bounds = this.map.getBounds();
+    return {
+      lat,
+      lng,
+      latDelta: bounds.getNorth() - bounds.getSouth(),
+      lngDelta: bounds.getEast() - bounds.getWest(),
+    };
+  }
+
+  private moveToRegion({lat, lng, latDelta, lngDelta}: MapRegion, durationMs: number): void {
+    this.isGesture = false;
+    const zoom = this.map.getBoundsZoom(
+      latLngBounds(
+        [lat - latDelta / 2, lng - lngDelta / 2],
+        [lat + latDelta / 2, lng + lngDelta / 2],
+      ),
+    );
+    this.map.flyTo([lat, lng], zoom, {animate: durationMs > 0, duration: durationMs / 1000});
+  }
+
+  private handleResize(): void {
+    if (!this.hasSize()) return;
+    const {pendingRegion} = this;
+    this.pendingRegion = null;
+    this.isGesture = false;
+    this.map.invalidateSize();
+    if (pendingRegion) this.moveToRegion(pendingRegion, 0);
+  }
+}

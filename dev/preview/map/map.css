@@ -1,0 +1,33 @@
+.leaflet-container[data-static='true'],
+.leaflet-container[data-static='true'] *,
+div.map-marker {
+  pointer-events: none;
+}
+
+/* Adds the anti-aliased edges of adjacent tiles together, which hides the seam at a fractional zoom. */
+.leaflet-container canvas.leaflet-tile {
+  mix-blend-mode: plus-lighter;
+}
+
+.map-marker {
+  position: absolute;
+  display: flex;
+  width: max-content;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+  translate: -50% -50%;
+}
+
+.map-credit {
+  position: absolute;
+  left: 0;
+  margin: 6px 8px;
+  padding: 2px 5px;
+  border-radius: 4px;
+  font:
+    10px Inter,
+    sans-serif;
+  pointer-events: none;
+}

@@ -1,0 +1,3 @@
+import {ApiConnection} from '../../api/ApiConnection';
+
+export const connection = new ApiConnection();

@@ -1,0 +1,34 @@
+import react from '@vitejs/plugin-react';
+import path from 'node:path';
+import {defineConfig} from 'vite';
+import packageJson from '../package.json' with {type: 'json'};
+
+// Libraries publish their browser builds as `.web.js` files.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const PREVIEW_DIRECTORY = path.join(import.meta.dirname, 'preview');
+
+export default defineConfig(({mode}) => ({
+  root: PREVIEW_DIRECTORY,
+  plugins: [react()],
+  define: {
+    __DEV__: JSON.stringify(mode === 'development'),
+    __APP_VERSION__: JSON.stringify(packageJson.version),
+    global: 'globalThis',
+  },
+  resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
+  optimizeDeps: {
+    // Scanning both pages finds every dependency at start-up, so none causes a reload later.
+    entries: ['*.html'],
+    rolldownOptions: {resolve: {extensions: EXTENSIONS}},
+  },
+  server: {warmup: {clientFiles: ['./device/main.tsx', './panel/main.tsx']}},
+  build: {
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      input: ['index.html', 'device.html'].map(page => path.join(PREVIEW_DIRECTORY, page)),
+    },
+  },
+}));
