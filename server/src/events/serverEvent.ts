@@ -11,4 +11,19 @@ export type ServerEvent =
   /** A block between these users was created or deleted. */
   | {type: 'blocks_changed'; userIds: string[]}
   /** Without `sessionId`, all of the user's sessions. */
-  | {type: 'sessions_revoked'; userId: string; sessionId?: string};
+  | {type: 'sessions_revoked'; userId: string; sessionId?: string}
+  /** The sequence numbers are an inclusive range. */
+  | {
+      type: 'messages_created';
+      planId: string;
+      firstSequenceNumber: number;
+      lastSequenceNumber: number;
+    }
+  /** A deletion or a moderator altered stored messages. */
+  | {type: 'chat_history_changed'; planId: string}
+  /** The user's read position or mute state changed. */
+  | {type: 'chat_state_changed'; planId: string; userId: string}
+  /** Parallel arrays: `userIds[i]` is the recipient of `notificationIds[i]`. */
+  | {type: 'notifications_created'; notificationIds: string[]; userIds: string[]};
+
+export type ServerEventOf<Type extends ServerEvent['type']> = Extract<ServerEvent, {type: Type}>;

@@ -19,12 +19,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index messages_photo_index on messages (photo_media_id) where photo_media_id is not null;
 
     create table chat_states (
-      user_id uuid not null references users on delete cascade,
       plan_id uuid not null references plans on delete cascade,
+      user_id uuid not null references users on delete cascade,
       last_read_sequence_number integer not null default 0,
       is_muted boolean not null default false,
-      last_mailed_at timestamptz,
-      primary key (user_id, plan_id)
+      primary key (plan_id, user_id)
+    );
+    create index chat_states_user_index on chat_states (user_id);
+
+    create table chat_history_versions (
+      plan_id uuid primary key references plans on delete cascade,
+      version integer not null default 1
     );
   `.execute(database);
 }

@@ -1,7 +1,7 @@
 import type {Message, SystemEvent} from '@nowish/contract';
 import type {Generated} from 'kysely';
 
-interface MessagesTable {
+export interface MessagesTable {
   id: Generated<string>;
   planId: string;
   sequenceNumber: number;
@@ -19,10 +19,16 @@ interface ChatStatesTable {
   planId: string;
   lastReadSequenceNumber: Generated<number>;
   isMuted: Generated<boolean>;
-  lastMailedAt: Date | null;
+}
+
+/** A plan has a row from the first time that one of its stored messages is altered. */
+interface ChatHistoryVersionsTable {
+  planId: string;
+  version: Generated<number>;
 }
 
 export interface ChatTables {
   messages: MessagesTable;
   chatStates: ChatStatesTable;
+  chatHistoryVersions: ChatHistoryVersionsTable;
 }

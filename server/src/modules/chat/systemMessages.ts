@@ -1,9 +1,12 @@
 import type {SystemEvent} from '@nowish/contract';
 import type {Transaction} from '../../db/database';
+import {appendMessages} from './appendMessages';
 
 export async function insertSystemMessage(
-  _transaction: Transaction,
-  _planId: string,
-  _systemEvent: SystemEvent,
-  _now: Date,
-): Promise<void> {}
+  transaction: Transaction,
+  planId: string,
+  systemEvent: SystemEvent,
+  now: Date,
+): Promise<void> {
+  await appendMessages(transaction, planId, [{messageType: 'system', systemEvent}], now);
+}

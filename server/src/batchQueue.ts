@@ -1,0 +1,45 @@
+import {asyncify, cargo} from 'async';
+
+interface BatchQueueOptions<Item> {
+  processBatch: (items: Item[]) => void | Promise<void>;
+  /** Receives the failure of a batch, which is not retried. */
+  onError: (error: unknown, items: Item[]) => void;
+  maxBatchSize?: number;
+  /** The minimum time from the end of one batch to the start of the next. */
+  intervalMs?: number;
+}
+
+export interface BatchQueue<Item> {
+  push(item: Item): void;
+  /** Discards the waiting items, and resolves when the batch in progress has finished. */
+  close(): Promise<void>;
+}
+
+/** Processes one batch at a time, in order. Items that arrive meanwhile form the next batch. */
+export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQueue<Item> {
+  const {processBatch, onError, maxBatchSize, intervalMs} = options;
+  let isClosed = false;
+
+  async function runBatch(items: Item[]): Promise<void> {
+    try {
+      await processBatch(items);
+    } catch (error) {
+      onError(error, items);
+    }
+    if (intervalMs === undefined) return;
+    queue.pause();
+    setTimeout(() => queue.resume(), intervalMs).unref();
+  }
+  const queue = cargo<Item>(asyncify(runBatch), maxBatchSize);
+
+  return {
+    push(item) {
+      if (!isClosed) void queue.push(item);
+    },
+    async close() {
+      isClosed = true;
+      queue.kill();
+      if (!queue.idle()) await queue.drain();
+    },
+  };
+}

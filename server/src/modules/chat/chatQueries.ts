@@ -1,0 +1,95 @@
+import type {ChatUpdate} from '@nowish/contract';
+import {sql} from 'kysely';
+import type {Database} from '../../db/database';
+import {defineStatement} from '../../db/statement';
+import {isGoing, isPlanVisible} from '../../db/visibility';
+import {selectPlanView, type PlanViewRow} from '../plans/planView';
+import {selectHistoryVersion} from './historyVersion';
+import {isMessageVisible} from './messageView';
+
+// Bounds the rows that one chat of the list reads.
+const MAX_UNREAD_COUNT = 1000;
+
+export interface ChatAccess {
+  isGoing: boolean;
+  latestSequenceNumber: number;
+  historyVersion: string;
+}
+
+interface ChatRow extends PlanViewRow {
+  lastVisibleSequenceNumber: number | null;
+  unreadCount: number;
+  isMuted: boolean;
+  historyVersion: string;
+}
+
+/** Returns no row if the plan is missing or hidden. */
+export const selectChatAccess = defineStatement<{planId: string; userId: string}, ChatAccess>(
+  'select_chat_access',
+  bind => sql`
+    select ${isGoing(bind('userId'))} as is_going,
+      plans.last_sequence_number as latest_sequence_number,
+      ${selectHistoryVersion(bind('userId'))} as history_version
+    from plans where plans.id = ${bind('planId')} and ${isPlanVisible(bind('userId'))}`,
+);
+
+/** Returns up to `limit + 1` of the user's chats, latest plan start first. */
+export async function findChats(
+  database: Database,
+  userId: string,
+  limit: number,
+  cursor?: [startAt: Date, planId: string],
+): Promise<ChatRow[]> {
+  const {rows} = await sql<ChatRow>`
+    select ${selectPlanView(userId)},
+      chat_states.is_muted is true as is_muted,
+      ${selectHistoryVersion(userId)} as history_version,
+      (
+        select sequence_number from messages
+        where plan_id = plans.id and ${isMessageVisible(userId)}
+        order by sequence_number desc limit 1
+      ) as last_visible_sequence_number,
+      (
+        select count(*)::integer from (
+          select from messages
+          where plan_id = plans.id
+            and sequence_number > coalesce(chat_states.last_read_sequence_number, 0)
+            and ${isMessageVisible(userId)}
+            and case message_type
+              when 'user' then sender_id is distinct from ${userId}
+              -- A system message reports the host's own action.
+              when 'system' then plans.host_id is distinct from ${userId}
+            end
+          limit ${MAX_UNREAD_COUNT}
+        ) unread_messages
+      ) as unread_count
+    from (
+      select plans.* from rsvps join plans on plans.id = rsvps.plan_id
+      where rsvps.user_id = ${userId} and rsvps.state = 'going' and ${isPlanVisible(userId)}
+        and ${cursor ? sql`(plans.start_at, plans.id) < (${sql.join(cursor)})` : true}
+      order by plans.start_at desc, plans.id desc
+      limit ${limit + 1}
+    ) plans
+    left join chat_states on chat_states.plan_id = plans.id and chat_states.user_id = ${userId}
+    order by plans.start_at desc, plans.id desc`.execute(database);
+  return rows;
+}
+
+/** Leaves an undefined field unchanged, and never decreases the read position. */
+export async function saveChatState(
+  database: Database,
+  state: ChatUpdate & {planId: string; userId: string},
+): Promise<void> {
+  await database
+    .insertInto('chatStates')
+    .values(state)
+    .onConflict(conflict =>
+      conflict.columns(['planId', 'userId']).doUpdateSet({
+        isMuted: state.isMuted,
+        lastReadSequenceNumber: sql`greatest(
+          chat_states.last_read_sequence_number, excluded.last_read_sequence_number
+        )`,
+      }),
+    )
+    .execute();
+}

@@ -1,0 +1,56 @@
+import {sql, type RawBuilder} from 'kysely';
+import type {Transaction} from '../../db/database';
+import {selectBlockedUserIds, type UserIdOperand} from '../../db/visibility';
+import {publishEvent} from '../../events/publishEvent';
+
+/**
+ * The viewer's `historyVersion` of the `plans` row: the plan's alteration count, then the first
+ * sequence number of each sender whom a block hides. A block that hides nothing leaves it unchanged.
+ */
+export function selectHistoryVersion(viewerId: UserIdOperand): RawBuilder<string> {
+  return sql`md5(concat(
+    (select version from chat_history_versions where plan_id = plans.id),
+    array(
+      select min(messages.sequence_number) from messages
+      where messages.sender_id = any(${selectBlockedUserIds(viewerId)})
+        and messages.plan_id = plans.id
+      group by messages.sender_id order by messages.sender_id
+    )
+  ))`;
+}
+
+/** Makes clients discard their cached messages of these plans, whose stored ones were altered. */
+export async function invalidateChatHistories(
+  transaction: Transaction,
+  planIds: readonly string[],
+): Promise<void> {
+  for (const planId of new Set(planIds.toSorted())) {
+    await transaction
+      .insertInto('chatHistoryVersions')
+      .values({planId})
+      .onConflict(conflict =>
+        conflict
+          .column('planId')
+          .doUpdateSet(eb => ({version: eb('chatHistoryVersions.version', '+', 1)})),
+      )
+      .execute();
+    await publishEvent(transaction, {type: 'chat_history_changed', planId});
+  }
+}
+
+/** Invalidates every chat that has a message whose `senderId` is still `senderId`. */
+export async function invalidateSenderChatHistories(
+  transaction: Transaction,
+  senderId: string,
+): Promise<void> {
+  const rows = await transaction
+    .selectFrom('messages')
+    .select('planId')
+    .distinct()
+    .where('senderId', '=', senderId)
+    .execute();
+  await invalidateChatHistories(
+    transaction,
+    rows.map(row => row.planId),
+  );
+}

@@ -1,0 +1,99 @@
+import type {MessagePageQuery} from '@nowish/contract';
+import {sql} from 'kysely';
+import type {Database} from '../../db/database';
+import {defineStatement} from '../../db/statement';
+import {isGoing, isPlanVisible, isUserActive, selectBlockedUserIds} from '../../db/visibility';
+import {isMessageVisible, MESSAGE_COLUMNS, type MessageRow} from './messageView';
+
+/** An inclusive range of one plan's messages. */
+export interface MessageRange {
+  planId: string;
+  firstSequenceNumber: number;
+  lastSequenceNumber: number;
+}
+
+export interface DeliverableMessageRow extends MessageRow {
+  /** The users from whom a block hides the message. */
+  blockedUserIds: string[];
+}
+
+export interface SenderAccess {
+  isUserActive: boolean;
+  isPlanVisible: boolean;
+  isGoing: boolean;
+  /** Of the stored message with the same plan, sender and `clientId`. */
+  storedSequenceNumber: number | null;
+}
+
+/** Returns one row per element of the parallel arrays `senderIds` and `clientIds`, in order. */
+export const selectSenderAccess = defineStatement<
+  {planId: string; senderIds: string[]; clientIds: string[]},
+  SenderAccess
+>('select_sender_access', bind => {
+  const senderId = sql.ref<string>('request.senderId');
+  return sql`
+    select
+      (select ${isUserActive()} from users where users.id = ${senderId}) is true as is_user_active,
+      ${isPlanVisible(senderId)} as is_plan_visible,
+      ${isGoing(senderId)} as is_going,
+      (
+        select sequence_number from messages
+        where sender_id = ${senderId} and plan_id = plans.id and client_id = request.client_id
+      ) as stored_sequence_number
+    from plans, unnest(${bind('senderIds')}::uuid[], ${bind('clientIds')}::uuid[])
+      with ordinality request(sender_id, client_id)
+    where plans.id = ${bind('planId')}
+    order by request.ordinality`;
+});
+
+const selectMessagesInRanges = defineStatement<{rangesJson: string}, DeliverableMessageRow>(
+  'select_messages_in_ranges',
+  bind => sql`
+    select ${MESSAGE_COLUMNS},
+      to_json(${selectBlockedUserIds(sql.ref('messages.senderId'))}) as blocked_user_ids
+    from json_to_recordset(${bind('rangesJson')})
+      as range("planId" uuid, "firstSequenceNumber" integer, "lastSequenceNumber" integer)
+    cross join lateral (
+      select * from messages
+      where plan_id = "planId"
+        and sequence_number between "firstSequenceNumber" and "lastSequenceNumber"
+      offset 0
+    ) messages
+    order by messages.sequence_number`,
+);
+
+export function createSingleMessageRange(planId: string, sequenceNumber: number): MessageRange {
+  return {planId, firstSequenceNumber: sequenceNumber, lastSequenceNumber: sequenceNumber};
+}
+
+/** Returns the messages in ascending `sequenceNumber` order, with no access check. */
+export async function findMessagesInRanges(
+  database: Database,
+  ranges: readonly MessageRange[],
+): Promise<DeliverableMessageRow[]> {
+  if (ranges.length === 0) return [];
+  return selectMessagesInRanges(database, {rangesJson: JSON.stringify(ranges)});
+}
+
+interface MessagePageFilter extends MessagePageQuery {
+  planId: string;
+  viewerId: string;
+  latestSequenceNumber: number;
+}
+
+/** Returns up to `limit + 1` visible messages, the nearest to the cursor (or the newest) first. */
+export async function findMessagePage(
+  database: Database,
+  filter: MessagePageFilter,
+): Promise<MessageRow[]> {
+  const {afterSequenceNumber, beforeSequenceNumber = Infinity, latestSequenceNumber} = filter;
+  const {rows} = await sql<MessageRow>`
+    select ${MESSAGE_COLUMNS} from messages
+    where plan_id = ${filter.planId}
+      and sequence_number > ${afterSequenceNumber ?? 0}
+      and sequence_number <= ${Math.min(latestSequenceNumber, beforeSequenceNumber - 1)}
+      and ${isMessageVisible(filter.viewerId)}
+    order by sequence_number ${afterSequenceNumber === undefined ? sql`desc` : sql`asc`}
+    limit ${filter.limit + 1}`.execute(database);
+  return rows;
+}

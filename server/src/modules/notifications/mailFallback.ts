@@ -1,0 +1,66 @@
+import {getPlanShareUrl} from '@nowish/contract';
+import type {Config} from '../../config';
+import type {ServerContext} from '../../context';
+import {getTranslator} from '../../i18n';
+import {RecipientRejectedError, type Mail} from '../../mail/mailer';
+import {cancelMail, findMailRows, leaseDueMail, recordSentMail, type MailRow} from './mailQueries';
+import {serializeNotification} from './notificationView';
+import {getUnsubscribeUrl} from './unsubscribe';
+
+// Also the number of concurrent SMTP connections.
+const MAIL_BATCH_SIZE = 10;
+
+function buildMail(config: Config, row: MailRow): Mail {
+  const t = getTranslator(row.language);
+  const {title, body} = serializeNotification(row);
+  return {
+    to: row.email,
+    language: row.language,
+    subject:
+      row.type === 'chat_message' ? t('notificationMail.chatSubject', {pitch: title}) : title,
+    heading: title,
+    paragraphs: [body],
+    action:
+      row.type === 'removed_from_plan'
+        ? undefined
+        : {label: t('notificationMail.open'), url: getPlanShareUrl(config.publicUrl, row.planId)},
+    footnote: t('notificationMail.footnote'),
+    unsubscribe: {
+      label: t('notificationMail.unsubscribe'),
+      url: getUnsubscribeUrl(config, row.userId),
+    },
+  };
+}
+
+async function sendNotificationMail(context: ServerContext, row: MailRow): Promise<void> {
+  const {config, clock, database, mailer} = context;
+  try {
+    await mailer.sendMail(buildMail(config, row));
+  } catch (error) {
+    if (error instanceof RecipientRejectedError) return cancelMail(database, row.id);
+    throw error;
+  }
+  await recordSentMail(database, row, clock.now());
+}
+
+/** Mails the time-critical notifications that no device acknowledged in time. */
+export async function sendDueMail(context: ServerContext): Promise<void> {
+  const {clock, database, logger} = context;
+  for (;;) {
+    // Read per batch, because a run with a backlog can last longer than a lease.
+    const now = clock.now();
+    const notificationIds = await leaseDueMail(database, MAIL_BATCH_SIZE, now);
+    if (notificationIds.length === 0) return;
+    const rows = await findMailRows(database, notificationIds, now);
+    const results = await Promise.allSettled(
+      notificationIds.map(notificationId => {
+        const row = rows.find(({id}) => id === notificationId);
+        return row ? sendNotificationMail(context, row) : cancelMail(database, notificationId);
+      }),
+    );
+    const failures = results.filter(result => result.status === 'rejected');
+    for (const {reason} of failures) logger.error({err: reason}, 'Notification mail failed');
+    // A whole batch fails when SMTP is down. The next run tries again.
+    if (failures.length === results.length) return;
+  }
+}

@@ -1,0 +1,47 @@
+import {clientEventSchemas, opaqueStringSchema, type ClientEventName} from '@nowish/contract';
+import {z} from 'zod';
+import type {ServerContext} from '../context';
+import {ApiError, toApiError, toErrorDetail} from '../errors';
+import type {ClientEventHandlers} from './clientEventHandlers';
+import type {ClientSocket} from './sockets';
+import {disconnectIfExpired} from './socketSessions';
+
+type Acknowledgement = (result: object) => void;
+
+/** Extracts the `clientId` of a `message` payload that may be invalid in any other way. */
+const rejectedMessageSchema = z.object({clientId: opaqueStringSchema}).catch({clientId: ''});
+
+function isClientEventName(name: unknown): name is ClientEventName {
+  return typeof name === 'string' && Object.hasOwn(clientEventSchemas, name);
+}
+
+function isAcknowledgement(argument: unknown): argument is Acknowledgement {
+  return typeof argument === 'function';
+}
+
+/** Applies the rate limit and the schema, runs the handler and acknowledges. Never rejects. */
+export async function dispatchClientEvent(
+  {clock, logger, rateLimiter}: ServerContext,
+  handlers: ClientEventHandlers,
+  socket: ClientSocket,
+  [name, ...eventArguments]: unknown[],
+): Promise<void> {
+  disconnectIfExpired(socket, clock.now());
+  if (socket.disconnected) return;
+  const [input] = eventArguments;
+  const acknowledge = eventArguments.find(isAcknowledgement);
+  try {
+    await rateLimiter.consume(name === 'message' ? 'message' : 'socketEvent', socket.data.userId);
+    if (!isClientEventName(name)) throw new ApiError('NOT_FOUND');
+    const {data: payload, error} = clientEventSchemas[name].safeParse(input);
+    if (error) throw new ApiError('VALIDATION_FAILED', {issues: error.issues});
+    // TypeScript cannot correlate the schema and the handler that the same `name` selects.
+    const result = await handlers[name](socket, payload as never);
+    acknowledge?.(result ?? {});
+  } catch (cause) {
+    const error = toErrorDetail(toApiError(cause, logger), socket.data.language);
+    if (name === 'message')
+      socket.emit('message_ack', {...rejectedMessageSchema.parse(input), error});
+    acknowledge?.({error});
+  }
+}

@@ -1,0 +1,123 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {
+  EARTH_RADIUS_KM,
+  getDistanceKm,
+  LIMITS,
+  toRadians,
+  type Coordinates,
+  type SearchArea,
+} from '@nowish/contract';
+import ngeohash from 'ngeohash';
+import {addToMultimap, splitIntoChunks} from '../collections';
+import type {ServerContext} from '../context';
+import {selectChangedPlans} from './queries';
+import {
+  getLatitudeRoom,
+  getPlanRoom,
+  getRoomSockets,
+  type ClientSocket,
+  type Room,
+  type SocketServer,
+} from './sockets';
+
+const MAX_RADIUS_DEGREES = Math.ceil(LIMITS.radiusKm.max / (EARTH_RADIUS_KM * toRadians(1)));
+// A position that is decoded from a 9-character geohash is up to 4 m from the original.
+const GEOHASH_ERROR_KM = 0.004;
+// Bounds the time for which one delivery blocks the event loop.
+const SOCKET_BATCH_SIZE = 200;
+
+export interface PlanChange {
+  planId: string;
+  previousGeohash?: string;
+}
+
+interface ChangedPlan {
+  id: string;
+  /** The current position, and each one that the plan was moved from. */
+  positions: Coordinates[];
+  excludedUserIds: Set<string>;
+}
+
+export function subscribeToArea(socket: ClientSocket, area: SearchArea): void {
+  if (socket.data.area) void socket.leave(getLatitudeRoom(socket.data.area.lat));
+  void socket.join(getLatitudeRoom(area.lat));
+  socket.data.area = area;
+}
+
+export function subscribeToPlans(socket: ClientSocket, planIds: string[]): void {
+  for (const planId of socket.data.subscribedPlanIds ?? []) void socket.leave(getPlanRoom(planId));
+  void socket.join(planIds.map(getPlanRoom));
+  socket.data.subscribedPlanIds = planIds;
+}
+
+async function loadChangedPlans(
+  {database}: ServerContext,
+  changes: PlanChange[],
+): Promise<ChangedPlan[]> {
+  const previousPositions = new Map<string, Set<Coordinates>>();
+  for (const {planId, previousGeohash} of changes) {
+    if (previousGeohash === undefined) continue;
+    const {latitude, longitude} = ngeohash.decode(previousGeohash);
+    addToMultimap(previousPositions, planId, {lat: latitude, lng: longitude});
+  }
+  const planIds = [...new Set(changes.map(change => change.planId))];
+  const rows = await selectChangedPlans(database, {planIds});
+  return rows.map(({id, lat, lng, excludedUserIds}) => ({
+    id,
+    positions: [{lat, lng}, ...(previousPositions.get(id) ?? [])],
+    excludedUserIds: new Set(excludedUserIds),
+  }));
+}
+
+/** Bands of latitude need no special case at the antimeridian or the poles. */
+function indexPlansByRoom(plans: ChangedPlan[]): Map<Room, Set<ChangedPlan>> {
+  const plansByRoom = new Map<Room, Set<ChangedPlan>>();
+  for (const plan of plans) {
+    addToMultimap(plansByRoom, getPlanRoom(plan.id), plan);
+    for (const {lat} of plan.positions) {
+      for (let offset = -MAX_RADIUS_DEGREES; offset <= MAX_RADIUS_DEGREES; offset++) {
+        addToMultimap(plansByRoom, getLatitudeRoom(lat + offset), plan);
+      }
+    }
+  }
+  return plansByRoom;
+}
+
+function isPlanInArea({positions}: ChangedPlan, area: SearchArea): boolean {
+  return positions.some(
+    position => getDistanceKm(area, position) <= area.radius + GEOHASH_ERROR_KM,
+  );
+}
+
+function getMatchingPlanIds(
+  socket: ClientSocket,
+  plansByRoom: Map<Room, Set<ChangedPlan>>,
+): string[] {
+  const {userId, area, subscribedPlanIds = []} = socket.data;
+  const plans = new Set(
+    subscribedPlanIds.flatMap(planId => [...(plansByRoom.get(getPlanRoom(planId)) ?? [])]),
+  );
+  if (area) {
+    for (const plan of plansByRoom.get(getLatitudeRoom(area.lat)) ?? []) {
+      if (isPlanInArea(plan, area)) plans.add(plan);
+    }
+  }
+  return [...plans].filter(plan => !plan.excludedUserIds.has(userId)).map(plan => plan.id);
+}
+
+/** Emits at most one `plans_changed` per socket, with one query whatever the number of sockets. */
+export async function deliverPlanChanges(
+  context: ServerContext,
+  io: SocketServer,
+  changes: PlanChange[],
+): Promise<void> {
+  const plansByRoom = indexPlansByRoom(await loadChangedPlans(context, changes));
+  const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
+  for (const sockets of splitIntoChunks([...candidates], SOCKET_BATCH_SIZE)) {
+    for (const socket of sockets) {
+      const planIds = getMatchingPlanIds(socket, plansByRoom);
+      if (planIds.length > 0) socket.emit('plans_changed', {planIds});
+    }
+    await yieldToEventLoop();
+  }
+}

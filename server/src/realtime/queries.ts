@@ -1,0 +1,48 @@
+import type {Coordinates, Language} from '@nowish/contract';
+import {sql} from 'kysely';
+import {defineStatement} from '../db/statement';
+import {isPlanVisible, isUserActive, selectBlockedUserIds} from '../db/visibility';
+
+export interface ChangedPlanRow extends Coordinates {
+  id: string;
+  /** The users from whom a block hides the plan. */
+  excludedUserIds: string[];
+}
+
+export const selectActiveSessions = defineStatement<
+  {sessionIds: string[]},
+  {id: string; language: Language}
+>(
+  'select_active_sessions',
+  bind => sql`
+    select sessions.id, users.language from sessions join users on users.id = sessions.user_id
+    where sessions.id = any(${bind('sessionIds')}) and ${isUserActive()}`,
+);
+
+export const selectAttendeeIdsByPlan = defineStatement<
+  {planIds: string[]},
+  {planId: string; userIds: string[]}
+>(
+  'select_attendee_ids_by_plan',
+  bind => sql`
+    select plan_id, json_agg(user_id) as user_ids from rsvps
+    where plan_id = any(${bind('planIds')}) and state = 'going'
+    group by plan_id`,
+);
+
+// Only a user who has a block with the host or an attendee can be excluded. Evaluating the rule
+// for those users keeps the cost independent of the number of subscribers.
+export const selectChangedPlans = defineStatement<{planIds: string[]}, ChangedPlanRow>(
+  'select_changed_plans',
+  bind => sql`
+    select plans.id, plans.lat, plans.lng, to_json(array(
+      select viewer_id
+      from (
+        select plans.host_id as user_id
+        union select user_id from rsvps where plan_id = plans.id and state = 'going'
+      ) participant
+      cross join lateral unnest(${selectBlockedUserIds(sql.ref('participant.userId'))}) viewer_id
+      where not ${isPlanVisible(sql.ref('viewerId'))}
+    )) as excluded_user_ids
+    from plans where plans.id = any(${bind('planIds')})`,
+);
