@@ -4,7 +4,7 @@ import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {isTermMatch} from '../../search/searchConditions';
 import {EXACT_MATCH_WEIGHT} from './citySearchTerms';
-import {selectRowsInArea} from './selectRowsInArea';
+import {selectRowsInArea} from '../../db/selectRowsInArea';
 
 // Models a city as a disc, so that its outer districts are not attributed to a neighbouring village.
 const INHABITANTS_PER_SQUARE_KM = 10_000;

@@ -2,7 +2,7 @@ import type {Place, SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
 import {getLookupWord, isWordMatch} from '../../search/searchConditions';
-import {selectRowsInArea} from './selectRowsInArea';
+import {selectRowsInArea} from '../../db/selectRowsInArea';
 
 // A place's rank is its distance plus the penalty of its match. An exact name has no penalty.
 const MATCH_PENALTIES_KM = {wholeWords: 1, namePrefix: 2, wordPrefixes: 2.5};

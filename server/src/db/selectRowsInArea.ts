@@ -1,13 +1,15 @@
 import type {SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
-import {getCoveringRanges, selectDistanceKm} from '../../db/geography';
-import type {Tables} from '../../db/tables';
+import {getCoveringRanges, selectDistanceKm} from './geography';
+import type {Tables} from './tables';
 
 /**
  * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.
  * The cells extend beyond the circle, so the caller filters on `distance_km`.
  */
-export function selectRowsInArea<TableName extends 'cities' | 'places' | 'placeSearchTerms'>(
+export function selectRowsInArea<
+  TableName extends 'plans' | 'cities' | 'places' | 'placeSearchTerms',
+>(
   tableName: TableName,
   columnNames: (keyof Tables[TableName] & string)[],
   area: SearchArea,

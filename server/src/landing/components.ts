@@ -1,0 +1,40 @@
+import html from 'html-template-tag';
+import type {Config} from '../config';
+import type {Translator} from '../i18n';
+
+// The `html` tag escapes `${value}`. It inserts `$${value}` and arrays unchanged, so both are used
+// only for rendered HTML. In a URL attribute it accepts only `$${escapeHtml(url)}`.
+
+export function escapeHtml(text: string): string {
+  return html`${text}`;
+}
+
+export function renderLink(url: string, label: string, className = ''): string {
+  return html`<a class="${className}" href="$${escapeHtml(url)}">${label}</a>`;
+}
+
+export function renderSubmitButton(label: string, className = 'button'): string {
+  return html`<button class="${className}" type="submit">${label}</button>`;
+}
+
+/** `title` and `body` are plain text. `children` are HTML. */
+export function renderCard(title: string, body: string, ...children: string[]): string {
+  return html`<div class="card">
+    <h1>${title}</h1>
+    <p class="secondary">${body}</p>
+    ${children}
+  </div>`;
+}
+
+/** Returns an empty string when no store URL is configured. */
+export function renderStoreLinks(
+  {appStoreUrl, playStoreUrl}: Config,
+  t: Translator,
+  className: string,
+): string {
+  const links = [
+    ...(appStoreUrl ? [renderLink(appStoreUrl, t('landing.appStore'), className)] : []),
+    ...(playStoreUrl ? [renderLink(playStoreUrl, t('landing.playStore'), className)] : []),
+  ];
+  return links.length > 0 ? html`<div class="actions">${links}</div>` : '';
+}
