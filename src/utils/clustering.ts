@@ -107,17 +107,21 @@ export function getVisibleClusters(
   const worldWidthPt = (width * 360) / region.lngDelta;
   const center = projectPoint(region);
 
-  function isClusterVisible([firstPin]: Cluster): boolean {
-    const point = projectPoint(firstPin);
+  function isNearRegion(pin: MapPin, marginPt: number): boolean {
+    const point = projectPoint(pin);
     return (
-      getHorizontalDistance(point, center) * worldWidthPt <= width / 2 + OVERSCAN_PT &&
-      Math.abs(point.y - center.y) * worldWidthPt <= height / 2 + OVERSCAN_PT
+      getHorizontalDistance(point, center) * worldWidthPt <= width / 2 + marginPt &&
+      Math.abs(point.y - center.y) * worldWidthPt <= height / 2 + marginPt
     );
   }
 
+  // The wider margin completes the clusters at the edge of the overscan.
+  const nearPins = pins.filter(pin => isNearRegion(pin, OVERSCAN_PT + 2 * MARKER_SPACING_PT));
   // Rounding to half zoom levels makes the clusters independent of the noise in `lngDelta`.
   for (let zoom = Math.round(2 * Math.log2(worldWidthPt)) / 2; ; zoom -= 0.5) {
-    const clusters = clusterPins(pins, MARKER_SPACING_PT / 2 ** zoom).filter(isClusterVisible);
+    const clusters = clusterPins(nearPins, MARKER_SPACING_PT / 2 ** zoom).filter(([firstPin]) =>
+      isNearRegion(firstPin, OVERSCAN_PT),
+    );
     if (clusters.length <= MAX_CLUSTER_COUNT) return clusters;
   }
 }

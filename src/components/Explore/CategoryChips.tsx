@@ -1,21 +1,19 @@
 import {CATEGORIES} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectActiveCategory} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';
 import Chip from '../shared/Chip';
 
-const MIN_WIDTH_FOR_EMOJI = 385;
-
 /** A narrow window drops the emoji, and the row then wraps, so that no label is ever hidden. */
 export default function CategoryChips(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {width, fontScale} = useWindowDimensions();
   const activeCategory = useAppSelector(selectActiveCategory);
-  const hasEmoji = width / fontScale >= MIN_WIDTH_FOR_EMOJI;
+  const hasEmoji = !useIsNarrowWindow();
 
   return (
     <View role="radiogroup" aria-label={t('explore.categories')} style={styles.row}>

@@ -11,7 +11,8 @@ import {all, call, put, race, select, take, takeEvery, throttle} from 'typed-red
 import {resyncRequested} from '../lifecycleActions';
 import {fetchDevicePosition} from '../location/requests';
 import {selectChosenCity} from '../location/selectors';
-import {createPlan, fetchPlansByIds} from '../plans/requests';
+import {postPlan} from '../planForm/requests';
+import {fetchPlansByIds} from '../plans/requests';
 import {selectPlansById} from '../plans/selectors';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest} from '../requests/sagas';
@@ -161,7 +162,7 @@ export function* exploreSaga(): Saga {
     takeEvery(getServerEventAction('plans_changed').match, ({payload}) =>
       trackChangedPlans(payload.planIds),
     ),
-    takeEvery(createPlan.succeeded.match, ({payload}) => clearFiltersHidingPlan(payload.result)),
+    takeEvery(postPlan.succeeded.match, ({payload}) => clearFiltersHidingPlan(payload.result)),
     takeEvery(isAnyOf(refreshRequested, viewportReset), () =>
       runRequest(fetchDevicePosition, undefined),
     ),
