@@ -48,19 +48,20 @@ export function isGoing(userId: UserIdOperand, planAlias = 'plans'): RawBuilder<
  */
 export function isPlanVisible(viewerId: UserIdOperand, planAlias = 'plans'): RawBuilder<boolean> {
   const plan = sql.table(planAlias);
-  return sql`(
-    not ${isBlocked(viewerId, sql<string>`${plan}.host_id`)}
-    and (
-      not exists (
+  // Most viewers have no blocks, and the cardinality check then skips the RSVP lookup.
+  return sql`(not exists (
+    select from (select ${selectBlockedUserIds(viewerId)} as ids offset 0) blocked
+    where cardinality(blocked.ids) > 0 and (
+      ${plan}.host_id = any(blocked.ids)
+      or exists (
         select from rsvps blocked_rsvp
         where blocked_rsvp.plan_id = ${plan}.id
-          and blocked_rsvp.user_id = any(${selectBlockedUserIds(viewerId)})
+          and blocked_rsvp.user_id = any(blocked.ids)
           and blocked_rsvp.state = 'going'
-        offset 0
-      )
-      or ${isGoing(viewerId, planAlias)}
+      ) and not ${isGoing(viewerId, planAlias)}
     )
-  )`;
+    offset 0
+  ))`;
 }
 
 /**

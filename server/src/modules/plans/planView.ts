@@ -6,12 +6,12 @@ import {defineStatement} from '../../db/statement';
 import {isAttendeeListed, isPlanVisible, type UserIdOperand} from '../../db/visibility';
 import {getPublicMediaUrl} from '../media/urls';
 import {serializeUserSummary} from '../users/userSummary';
-import {PLAN_COLUMNS, type PlanRow} from './planRow';
+import {PLAN_JSON_COLUMNS, type PlanJsonRow} from './planRow';
 
 export type ViewerContext = Pick<RequestContext, 'config' | 'userId' | 'now'>;
 
 /** A plan as one viewer sees it. */
-export interface PlanViewRow extends PlanRow {
+export interface PlanViewRow extends PlanJsonRow {
   attendees: [id: string, displayName: string, photoMediaId: string | null][];
   rsvpState: RsvpState | null;
 }
@@ -22,8 +22,8 @@ export function selectPlanView(
   attendeeLimit: number = LIMITS.attendeeCount.list,
 ): RawBuilder<unknown> {
   return sql`
-    ${PLAN_COLUMNS},
-    (select state from rsvps where plan_id = plans.id and user_id = ${viewerId}) as rsvp_state,
+    ${PLAN_JSON_COLUMNS},
+    (select state from rsvps where plan_id = plans.id and user_id = ${viewerId}) as "rsvpState",
     to_json(array(
       select array[users.id::text, users.display_name, users.photo_media_id::text]
       from rsvps join users on users.id = rsvps.user_id
@@ -56,7 +56,7 @@ export function serializePlan(
       geohash: row.geohash,
       isApproximate: row.isApproximate,
     },
-    startAt: row.startAt.toISOString(),
+    startAt: row.startAt,
     timeZone: row.timeZone,
     durationMin: row.durationMin,
     capacity: row.capacity,
@@ -67,9 +67,9 @@ export function serializePlan(
     rsvpState: row.rsvpState,
     distanceKm,
     version: row.version,
-    cancelledAt: row.cancelledAt?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
+    cancelledAt: row.cancelledAt,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   };
 }
 

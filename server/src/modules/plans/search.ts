@@ -42,13 +42,13 @@ export async function listNearbyPlans(
   query: NearbyPlansQuery,
 ): Promise<Page<Plan>> {
   const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
-  const rows = await selectNearbyPlans(context.database, {
+  const [result] = await selectNearbyPlans(context.database, {
     ...getSearchParameters(context, query),
     afterStartAt,
     afterId,
     limit: query.limit,
   });
-  return createPage(rows, query.limit, getSortKey, row =>
+  return createPage(result?.rows ?? [], query.limit, getSortKey, row =>
     serializePlan(context, row, getDistanceKm(query, row)),
   );
 }

@@ -21,41 +21,41 @@ export interface SearchParameters
  * The FROM and ORDER BY clauses of a search, shared by the feed and the map.
  *
  * Candidates are filtered and sorted on the columns of the geohash index. Their rows are then read
- * in that order, so the capacity and block checks stop as soon as the LIMIT is reached.
+ * in that order, so the distance, capacity and block checks stop when the LIMIT is reached.
  *
  * OFFSET 0 keeps the planner from merging those steps. A parameter inside `(select …)` is opaque
  * to its estimates, so PostgreSQL keeps one generic plan instead of planning every execution.
  */
-function fromMatchingPlans(
+function buildSearchClauses(
   bind: ParameterBinder<SearchParameters>,
   sortColumn: 'startAt' | 'distanceKm',
 ): RawBuilder<unknown> {
   const distanceKm = selectDistanceKm(
     {lat: bind('lat'), lng: bind('lng')},
-    {lat: sql.ref('plans.lat'), lng: sql.ref('plans.lng')},
+    {lat: sql.ref('candidate.lat'), lng: sql.ref('candidate.lng')},
   );
   return sql`
     from (
-      select cell_plan.*
+      select candidate.*, ${sortColumn === 'startAt' ? sql`start_at` : distanceKm} as sort_value
       from unnest((select ${bind('rangeStarts')}::text[]), (select ${bind('rangeEnds')}::text[]))
         as cell (range_start, range_end),
       lateral (
-        select id, ${sortColumn === 'startAt' ? sql`start_at` : distanceKm} as sort_value from plans
+        select id, lat, lng, start_at from plans
         where geohash >= cell.range_start and geohash < cell.range_end
           and ${isLiveAt(bind('now'))}
           and (category = ${bind('category')}) is not false
           and (start_at >= ${bind('startsFrom')}) is not false
           and (start_at < ${bind('startsBefore')}) is not false
           and ((start_at, id) > (${bind('afterStartAt')}, ${bind('afterId')})) is not false
-          and ${distanceKm} <= ${bind('radius')}
         offset 0
-      ) cell_plan
+      ) candidate
       order by sort_value, id
       offset 0
     ) candidate,
     lateral (
       select * from plans
-      where plans.id = candidate.id
+      where ${distanceKm} <= ${bind('radius')}
+        and plans.id = candidate.id
         and (
           ${bind('includeFull')} or (going_count < capacity) is not false
           or ${isGoing(bind('userId'))}
@@ -66,11 +66,17 @@ function fromMatchingPlans(
     order by candidate.sort_value, candidate.id`;
 }
 
-export const selectNearbyPlans = defineStatement<SearchParameters & {limit: number}, PlanViewRow>(
+/** Returns the page as one JSON value, which Node.js parses faster than a thousand fields. */
+export const selectNearbyPlans = defineStatement<
+  SearchParameters & {limit: number},
+  {rows: PlanViewRow[] | null}
+>(
   'select_nearby_plans',
   bind => sql`
-    select ${selectPlanView(bind('userId'))} ${fromMatchingPlans(bind, 'startAt')}
-    limit (select ${bind('limit')}::integer + 1)`,
+    select json_agg(page) as rows from (
+      select ${selectPlanView(bind('userId'))} ${buildSearchClauses(bind, 'startAt')}
+      limit (select ${bind('limit')}::integer + 1)
+    ) page`,
 );
 
 export const selectPlanPins = defineStatement<
@@ -80,6 +86,6 @@ export const selectPlanPins = defineStatement<
   'select_plan_pins',
   bind => sql`
     select plans.id, plans.lat, plans.lng, plans.category, plans.end_at
-    ${fromMatchingPlans(bind, 'distanceKm')}
+    ${buildSearchClauses(bind, 'distanceKm')}
     limit ${sql.lit(LIMITS.pinCount)}`,
 );
