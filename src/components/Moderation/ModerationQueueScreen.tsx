@@ -42,7 +42,11 @@ export default function ModerationQueueScreen(): React.JSX.Element {
           title={t(`moderation.actions.${target.action}.title`, {
             name: target.report.targetUser?.displayName,
           })}
-          message={t(`moderation.actions.${target.action}.message`)}
+          message={
+            target.action === 'dismiss'
+              ? t('moderation.actions.dismiss.message')
+              : t(`moderation.actions.${target.action}.message.${target.report.targetType}`)
+          }
           confirmLabel={t(`moderation.actions.${target.action}.label`)}
           isDestructive={target.action !== 'dismiss'}
           isBusy={resolution.isPending}

@@ -51,7 +51,7 @@ export default function PeopleScreen({navigation}: ScreenProps<'People'>): React
             title={t('people.nearbyEmptyTitle')}
             message={t('people.nearbyEmptyMessage')}
             action={{
-              label: t('profile.postPlan'),
+              label: t('explore.postPlan'),
               icon: faPlus,
               onPress: () => navigation.navigate('PlanForm'),
             }}

@@ -46,7 +46,7 @@ export default function MyPlans(): React.JSX.Element {
           {ROLES.map(option => (
             <Chip
               key={option}
-              label={t(`profile.role.${option}`)}
+              label={t(`attendance.${option}`)}
               isSelected={option === role}
               onPress={() => setRole(option)}
             />
@@ -65,7 +65,7 @@ export default function MyPlans(): React.JSX.Element {
           action={
             isHosting
               ? {
-                  label: t('profile.postPlan'),
+                  label: t('explore.postPlan'),
                   icon: faPlus,
                   onPress: () => navigation.navigate('PlanForm'),
                 }

@@ -33,7 +33,7 @@ export default memo(function ProfilePlanRow({plan}: ProfilePlanRowProps): React.
     if (status === 'cancelled') return `${statusLabel} · ${day}`;
     if (status === 'ended')
       return `${statusLabel} · ${day} · ${t('profile.wentCount', {count: plan.goingCount})}`;
-    const goingLabel = t('profile.goingCount', {count: plan.goingCount});
+    const goingLabel = t('attendance.goingCount', {count: plan.goingCount});
     if (getPlanStartMs(plan) - nowMs > HOUR_MS)
       return `${formatter.formatPlanStart(plan, nowMs)} · ${goingLabel}`;
     return (
@@ -55,14 +55,14 @@ export default memo(function ProfilePlanRow({plan}: ProfilePlanRowProps): React.
           tone={isPast ? 'muted' : 'accent'}
         />
       }
-      title={plan.pitch || t('profile.removedPitch')}
+      title={plan.pitch || t('planDetail.removedPitch')}
       subtitle={renderSubtitle()}
       action={
         isPast &&
         isHost &&
         plan.pitch !== '' && (
           <Button
-            label={t('profile.postAgain')}
+            label={t('planDetail.postAgain')}
             variant="outlined"
             size="small"
             onPress={() => navigation.navigate('PlanForm', {repostPlanId: plan.id})}

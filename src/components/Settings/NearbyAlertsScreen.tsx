@@ -7,6 +7,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useSaveAndClose} from '../../hooks/useSaveAndClose';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
+import {getRadiusOptionsKm} from '../Explore/radiusOptions';
 import Button from '../shared/Button';
 import DiscardGuard from '../shared/DiscardGuard';
 import ErrorNotice from '../shared/ErrorNotice';
@@ -20,7 +21,6 @@ import SwitchRow from '../shared/SwitchRow';
 import Footnote from './Footnote';
 
 const DEFAULT_ALERT: NearbyAlert = {categories: [...CATEGORIES], radiusKm: LIMITS.radiusKm.default};
-const RADIUS_OPTIONS_KM = [2, 5, 10, 25, 50];
 
 export default function NearbyAlertsScreen(): React.JSX.Element {
   const {t} = useTranslation();
@@ -100,7 +100,7 @@ export default function NearbyAlertsScreen(): React.JSX.Element {
             <View style={styles.radius}>
               <SegmentedControl
                 label={t('nearbyAlerts.radius')}
-                options={RADIUS_OPTIONS_KM.map(value => ({
+                options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
                   value,
                   label: formatter.formatDistance(value, 0),
                 }))}
