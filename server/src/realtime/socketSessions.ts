@@ -18,13 +18,13 @@ export interface SocketSessions {
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
   const {auth, headers} = socket.handshake;
-  const language = parseAcceptLanguage(headers['accept-language']);
   try {
     const accessToken = opaqueStringSchema.safeParse(auth.token).data;
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
-    socket.data = {...(await authenticateAccessToken(context, accessToken, 'member')), language};
+    socket.data = await authenticateAccessToken(context, accessToken, 'member');
     await context.rateLimiter.consume('socketEvent', socket.data.userId);
   } catch (error) {
+    const language = parseAcceptLanguage(headers['accept-language']);
     const detail = toErrorDetail(toApiError(error, context.logger), language);
     // Socket.IO sends `message` and `data` to the client's `connect_error` listener.
     throw Object.assign(new Error(detail.code), {data: detail});

@@ -1,9 +1,8 @@
-import type {Language, SearchArea, ServerToClientEvents} from '@nowish/contract';
+import type {SearchArea, ServerToClientEvents} from '@nowish/contract';
 import type {DefaultEventsMap, Server, Socket} from 'socket.io';
 import type {AuthenticatedSession} from '../modules/auth/authentication';
 
 export interface SocketData extends AuthenticatedSession {
-  language: Language;
   area?: SearchArea;
   subscribedPlanIds?: string[];
 }
