@@ -36,5 +36,6 @@ module.exports = {
     ]),
     '<rootDir>/contract',
     '<rootDir>/server',
+    '<rootDir>/__tests__/jest.integration.config.mjs',
   ],
 };

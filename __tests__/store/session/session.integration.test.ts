@@ -1,0 +1,141 @@
+import {DAY_MS, endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
+import {
+  createTestPlan,
+  createTestUser,
+  setUpTestServer,
+  waitUntil,
+} from '../../../server/__tests__/support';
+import {selectNowMs} from '../../../src/store/device/selectors';
+import {selectPlan} from '../../../src/store/plans/selectors';
+import {fetchCurrentUser} from '../../../src/store/session/requests';
+import {
+  selectCurrentUser,
+  selectIsSessionExpired,
+  selectSessionPhase,
+} from '../../../src/store/session/selectors';
+import {signOutRequested} from '../../../src/store/session/slice';
+import {selectIsSocketConnected} from '../../../src/store/socket/selectors';
+import {setUpTestApps} from '../../support/testApp';
+
+const server = setUpTestServer();
+const startTestApp = setUpTestApps(server);
+let user, plan, app;
+
+beforeEach(async () => {
+  user = await createTestUser(server);
+  plan = await createTestPlan(user, {place: {name: 'Pier', lat: 10, lng: 10}});
+  app = await startTestApp({user});
+  await waitUntil(() => getStoredText().includes(plan.id));
+});
+
+function getStoredText() {
+  return [...app.platform.keyValueStore.items.values()].join();
+}
+
+function getRefreshRequests() {
+  return app.proxy.requestLog.filter(line => line.includes('/auth/refresh'));
+}
+
+async function expireSession() {
+  server.clock.advance(61 * DAY_MS);
+  await app.runRequest(fetchCurrentUser);
+  await app.waitForState(selectIsSessionExpired);
+}
+
+it('refreshes once when five requests receive 401 together', async () => {
+  server.clock.advance(HOUR_MS);
+
+  const outcomes = await Promise.all(
+    Array.from({length: 5}, () => app.runRequest(fetchCurrentUser)),
+  );
+
+  expect(outcomes.map(({result}) => result?.id)).toEqual(Array(5).fill(user.id));
+  expect(getRefreshRequests()).toEqual(['POST /auth/refresh 200']);
+});
+
+it('stays signed in when the refresh response is lost and the request is retried', async () => {
+  app.proxy.interceptResponse = requestLine => requestLine === 'POST /auth/refresh' && 'drop';
+  server.clock.advance(HOUR_MS);
+  expect((await app.runRequest(fetchCurrentUser)).failure.code).toBe('NETWORK_ERROR');
+
+  app.proxy.interceptResponse = undefined;
+
+  await waitUntil(async () => (await app.runRequest(fetchCurrentUser)).result);
+  expect(app.select(selectSessionPhase)).toBe('member');
+  expect(new Set(getRefreshRequests())).toEqual(new Set(['POST /auth/refresh 200']));
+});
+
+it('refreshes an expired token to reconnect the socket', async () => {
+  server.clock.advance(HOUR_MS);
+  app.proxy.resetConnections();
+
+  await waitUntil(() => getRefreshRequests().length > 0);
+  await app.waitForState(selectIsSocketConnected);
+
+  expect(app.select(selectSessionPhase)).toBe('member');
+});
+
+it('restores the session and the cached plans after a restart without a network', async () => {
+  app.setOnline(false);
+
+  await app.start();
+
+  expect(app.select(selectSessionPhase)).toBe('member');
+  expect(app.select(selectPlan, plan.id).place.name).toBe('Pier');
+});
+
+it('starts as a guest when app storage is empty but the keychain holds tokens', async () => {
+  app.stop();
+  app.platform.keyValueStore.items.clear();
+
+  await app.start();
+
+  expect(app.select(selectSessionPhase)).toBe('guest');
+  expect(app.select(selectIsSessionExpired)).toBe(false);
+  expect(app.platform.tokenStore.tokens).toBeNull();
+});
+
+it('revokes the session and clears the account from the device at sign-out', async () => {
+  const {refreshToken} = app.platform.tokenStore.tokens;
+
+  app.store.dispatch(signOutRequested());
+  await waitUntil(() => !getStoredText().includes(user.id));
+
+  expect(getStoredText()).not.toContain(plan.id);
+  expect(app.platform.tokenStore.tokens).toBeNull();
+  expect(app.platform.device.state.scheduledNotifications).toEqual([]);
+  expect((await server.guest.call(endpoints.refreshSession, {body: {refreshToken}})).status).toBe(
+    401,
+  );
+});
+
+it('retains the account state when the same user signs in after an expiry', async () => {
+  await expireSession();
+
+  await app.signIn(user);
+
+  expect(app.select(selectPlan, plan.id)).toBeDefined();
+});
+
+it('clears the account state when another user signs in after an expiry', async () => {
+  await expireSession();
+
+  await app.signIn(await createTestUser(server));
+
+  for (const id of [user.id, plan.id])
+    expect(JSON.stringify(app.store.getState()) + getStoredText()).not.toContain(id);
+});
+
+it('applies a profile change made on another device', async () => {
+  await user.fetchBody(endpoints.updateCurrentUser, {body: {bio: 'New in town'}});
+
+  expect(await app.waitForState(state => selectCurrentUser(state).bio)).toBe('New in town');
+});
+
+it('follows the server clock when the device clock is years off', async () => {
+  const serverNowMs = server.clock.now().getTime();
+
+  await app.waitForState(state => Math.abs(selectNowMs(state) - serverNowMs) < MINUTE_MS);
+
+  expect(Math.abs(Date.now() - serverNowMs)).toBeGreaterThan(DAY_MS);
+});
