@@ -5,3 +5,4 @@ export * from './testPlan';
 export * from './testServer';
 export * from './testUser';
 export * from './utils';
+export * from './tcpProxy';

@@ -8,6 +8,7 @@ import {sendError} from './errorHandler';
 
 // Fits the longest valid text field even when every code unit is written as a JSON escape.
 export const BODY_LIMIT_BYTES = 256 * 1024;
+const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
 const REQUEST_TIMEOUT_MS = 120 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 50;
@@ -44,7 +45,7 @@ export function createHttpServer(context: ServerContext): FastifyInstance {
   const {tls, trustedProxies} = context.config;
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app: FastifyInstance = Fastify({
-    https: tls,
+    https: {...tls, handshakeTimeout: HANDSHAKE_TIMEOUT_MS},
     loggerInstance,
     logController: new LogController({disableRequestLogging: true}),
     genReqId: () => randomUUID(),

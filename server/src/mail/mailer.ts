@@ -21,9 +21,12 @@ export interface Mailer {
 export class RecipientRejectedError extends Error {}
 
 /** Nodemailer reads its transport options from the query of the URL. */
-function buildTransportUrl(smtpUrl: string): string {
+export function buildTransportUrl(smtpUrl: string): string {
   const url = new URL(smtpUrl);
-  url.searchParams.set(isLoopbackUrl(smtpUrl) ? 'ignoreTLS' : 'requireTLS', 'true');
+  const isLoopback = isLoopbackUrl(smtpUrl);
+  url.searchParams.set('requireTLS', String(!isLoopback));
+  // A local relay commonly offers STARTTLS with a certificate that cannot be verified.
+  url.searchParams.set('ignoreTLS', String(isLoopback));
   for (const option of TIMEOUT_OPTIONS) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }

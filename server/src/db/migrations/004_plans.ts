@@ -6,7 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       lat double precision not null,
       lng double precision not null,
-      start_at timestamptz not null,
+      start_at timestamptz(3) not null,
       end_at timestamptz not null generated always as (
         (start_at at time zone 'UTC' + duration_min * interval '1 minute') at time zone 'UTC'
       ) stored,

@@ -1,6 +1,5 @@
 import type {City, NearbyAlert} from '@nowish/contract';
 import {sql, type Insertable, type NotNull, type Selectable} from 'kysely';
-import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../../db/database';
 import type {UsersTable} from '../../db/tables/accounts';
 
@@ -40,20 +39,18 @@ export function findAccount(database: Database, userId: string): Promise<Account
   return database
     .selectFrom('users')
     .selectAll()
-    .select(eb => [
-      jsonObjectFrom(
-        eb
-          .selectFrom('cities')
-          .select(sql<string>`cities.id::text`.as('id'))
-          .select(['name', 'regionName', 'countryCode', 'lat', 'lng', 'timeZone'])
-          .whereRef('cities.id', '=', 'users.cityId'),
-      ).as('city'),
-      jsonObjectFrom(
-        eb
-          .selectFrom('nearbyAlerts')
-          .select(['categories', 'radiusKm'])
-          .whereRef('userId', '=', 'users.id'),
-      ).as('nearbyAlert'),
+    .select([
+      sql<City | null>`(
+        select json_build_object(
+          'id', cities.id::text, 'name', name, 'regionName', region_name,
+          'countryCode', country_code, 'lat', lat, 'lng', lng, 'timeZone', time_zone
+        )
+        from cities where cities.id = users.city_id
+      )`.as('city'),
+      sql<NearbyAlert | null>`(
+        select json_build_object('categories', categories, 'radiusKm', radius_km)
+        from nearby_alerts where user_id = users.id
+      )`.as('nearbyAlert'),
       sql<string[]>`array(
         select blocked_id from blocks where blocker_id = users.id order by blocked_id
       )`.as('blockedIds'),

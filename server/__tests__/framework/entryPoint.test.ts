@@ -1,0 +1,43 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import {request} from 'undici';
+import {setUpTestServer, waitUntil} from '../support';
+
+const server = setUpTestServer();
+
+function spawnServer(environment: Record<string, string> = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: path.join(__dirname, '../..'),
+    env: {...process.env, ...server.environment, ...environment},
+  });
+  const output = {stdout: '', stderr: ''};
+  child.stdout.on('data', chunk => (output.stdout += chunk));
+  child.stderr.on('data', chunk => (output.stderr += chunk));
+  return {child, output, exitCode: once(child, 'close').then(([code]) => code)};
+}
+
+it('serves HTTPS only, and exits with status 0 on SIGTERM', async () => {
+  const {child, output, exitCode} = spawnServer();
+  try {
+    const [url] = await waitUntil(() => /https:\/\/127\.0\.0\.1:\d+/.exec(output.stdout), 50_000);
+
+    const {body} = await request(`${url}/health/ready`, {dispatcher: server.dispatcher});
+
+    expect(await body.json()).toEqual({status: 'ok'});
+    await expect(request(`${url.replace('https', 'http')}/health/live`)).rejects.toBeDefined();
+  } finally {
+    child.kill('SIGTERM');
+  }
+  expect(await exitCode).toBe(0);
+});
+
+it('exits with status 1 and one message that names the invalid variables, without their values', async () => {
+  const {output, exitCode} = spawnServer({SMTP_URL: '', SECRET_KEY: 'too-short'});
+
+  expect(await exitCode).toBe(1);
+  expect(output.stderr).toContain(
+    '  SMTP_URL: is required\n  SECRET_KEY: must have at least 32 characters\n',
+  );
+  expect(output.stderr).not.toContain('too-short');
+});

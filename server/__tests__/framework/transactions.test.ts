@@ -1,0 +1,64 @@
+import {sql} from 'kysely';
+import {runTransaction} from '../../src/db/transaction';
+import {createJobQueue, installJobQueues, type Job} from '../../src/jobs/jobQueue';
+import {processInBatches} from '../../src/jobs/processInBatches';
+import {setUpTestServer, waitUntil} from '../support';
+
+const server = setUpTestServer();
+
+it('repeats the transaction that PostgreSQL aborts to resolve a deadlock', async () => {
+  let attemptCount = 0;
+  const acquireLocks = (firstKey: number, secondKey: number) =>
+    runTransaction(server.database, async transaction => {
+      await sql`select pg_advisory_xact_lock(${firstKey})`.execute(transaction);
+      attemptCount++;
+      await waitUntil(() => attemptCount >= 2);
+      await sql`select pg_advisory_xact_lock(${secondKey})`.execute(transaction);
+    });
+
+  await Promise.all([acquireLocks(1, 2), acquireLocks(2, 1)]);
+
+  expect(attemptCount).toBe(3);
+});
+
+it('processes a backlog of several batches', async () => {
+  await sql`create table backlog as select generate_series(1, 2500) as id`.execute(server.database);
+
+  await processInBatches(
+    server.database,
+    batchSize => sql`delete from backlog where id in (select id from backlog limit ${batchSize})`,
+  );
+
+  expect((await sql`select id from backlog`.execute(server.database)).rows).toEqual([]);
+});
+
+it('runs a committed task once on two workers, retries a failed one and drops a rolled-back one', async () => {
+  const {context, database} = server;
+  const attemptedIds: string[] = [];
+  const job: Job<{id: string}> = {
+    name: 'record-attempt',
+    async run(_context, {id}) {
+      const isFirstAttempt = !attemptedIds.includes(id);
+      attemptedIds.push(id);
+      if (id === 'failing' && isFirstAttempt) throw new Error('Rejected ava@example.com');
+    },
+  };
+  await installJobQueues(context.pool, [job]);
+  await Promise.allSettled(
+    ['committed', 'failing', 'rolledBack'].map(id =>
+      runTransaction(database, async transaction => {
+        await context.jobQueue.enqueue(transaction, job, {id});
+        if (id === 'rolledBack') throw new Error('Rollback');
+      }),
+    ),
+  );
+  const queues = [createJobQueue(context), createJobQueue(context)];
+
+  await Promise.all(queues.map(queue => queue.startWorkers(context, [job])));
+  await waitUntil(() => attemptedIds.length >= 3).finally(() =>
+    Promise.all(queues.map(queue => queue.stopWorkers())),
+  );
+
+  expect(attemptedIds.sort()).toEqual(['committed', 'failing', 'failing']);
+  expect(server.logLines.join()).not.toContain('ava@example.com');
+});

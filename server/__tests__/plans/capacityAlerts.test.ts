@@ -1,0 +1,88 @@
+import {endpoints, type Plan} from '@nowish/contract';
+import {createTestPlan, createTestUsers, setUpTestServer, type TestUser} from '../support';
+import {getParams} from './planRequests';
+
+const server = setUpTestServer();
+let host: TestUser;
+let attendee: TestUser;
+let subscribers: TestUser[];
+let plan: Plan;
+
+beforeEach(async () => {
+  [host, attendee, ...subscribers] = await createTestUsers(server, 4);
+  plan = await createTestPlan(host, {capacity: 2, attendees: [attendee]});
+  for (const user of subscribers)
+    await user.fetchBody(endpoints.createCapacityAlert, getParams(plan));
+});
+
+function countAlerts() {
+  return Promise.all(
+    subscribers.map(async user => {
+      const {items} = await user.fetchBody(endpoints.listNotifications);
+      return items.filter(item => item.type === 'capacity_available').length;
+    }),
+  );
+}
+
+function updatePlan(body: object) {
+  return host.fetchBody(endpoints.updatePlan, {...getParams(plan), body});
+}
+
+it.each([
+  ['a leave', () => attendee.fetchBody(endpoints.leavePlan, getParams(plan))],
+  [
+    'a removal',
+    () =>
+      host.fetchBody(endpoints.removeAttendee, {params: {planId: plan.id, userId: attendee.id}}),
+  ],
+  ['a block', () => host.fetchBody(endpoints.blockUser, {params: {userId: attendee.id}})],
+  ['a deletion', () => attendee.fetchBody(endpoints.deleteAccount)],
+  ['a raised capacity', () => updatePlan({capacity: 3})],
+  ['an unlimited capacity', () => updatePlan({capacity: null})],
+])('notifies every subscriber and joins none when %s frees a seat', async (_name, freeSeat) => {
+  await freeSeat();
+
+  expect(await countAlerts()).toEqual([1, 1]);
+  expect(await subscribers[0].fetchBody(endpoints.getPlan, getParams(plan))).toMatchObject({
+    status: 'open',
+    rsvpState: null,
+  });
+});
+
+it('ends the subscription of the user who takes the seat and keeps the others', async () => {
+  await attendee.fetchBody(endpoints.leavePlan, getParams(plan));
+
+  expect(
+    (await subscribers[0].fetchBody(endpoints.joinPlan, getParams(plan))).hasCapacityAlert,
+  ).toBe(false);
+  expect(
+    (await subscribers[1].fetchBody(endpoints.getPlan, getParams(plan))).hasCapacityAlert,
+  ).toBe(true);
+});
+
+it('skips a user who unsubscribed and one from whom a block now hides the plan', async () => {
+  await subscribers[0].fetchBody(endpoints.deleteCapacityAlert, getParams(plan));
+  await attendee.fetchBody(endpoints.blockUser, {params: {userId: subscribers[1].id}});
+
+  await updatePlan({capacity: 3});
+
+  expect(await countAlerts()).toEqual([0, 0]);
+});
+
+it('sends nothing for an edit that frees no seat or for a leave after cancellation', async () => {
+  await updatePlan({category: 'sports'});
+  await host.fetchBody(endpoints.cancelPlan, getParams(plan));
+  await attendee.fetchBody(endpoints.leavePlan, getParams(plan));
+
+  expect(await countAlerts()).toEqual([0, 0]);
+});
+
+it('refuses a subscription by a removed user or to a cancelled plan', async () => {
+  await host.fetchBody(endpoints.removeAttendee, {params: {planId: plan.id, userId: attendee.id}});
+  expect((await attendee.call(endpoints.createCapacityAlert, getParams(plan))).status).toBe(403);
+
+  await host.fetchBody(endpoints.cancelPlan, getParams(plan));
+  expect((await subscribers[0].call(endpoints.createCapacityAlert, getParams(plan))).status).toBe(
+    410,
+  );
+});
