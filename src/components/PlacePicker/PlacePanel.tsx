@@ -14,6 +14,7 @@ interface PlacePanelProps {
   name: string;
   isApproximate: boolean;
   isMeetingPoint: boolean;
+  isCompact: boolean;
   isSaving: boolean;
   isConfirmDisabled: boolean;
   onRename: (name: string) => void;
@@ -25,6 +26,7 @@ export default function PlacePanel({
   name,
   isApproximate,
   isMeetingPoint,
+  isCompact,
   isSaving,
   isConfirmDisabled,
   onRename,
@@ -42,6 +44,7 @@ export default function PlacePanel({
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         <TextField
           label={t('placePicker.name')}
+          isLabelHidden={isCompact}
           icon={faPen}
           hint={t(isApproximate ? 'placePicker.approximateHint' : 'placePicker.exactHint')}
           error={isErrorVisible ? nameError : undefined}
@@ -57,7 +60,7 @@ export default function PlacePanel({
             <SwitchRow
               icon={faShieldHalved}
               title={t('placePicker.approximateTitle')}
-              subtitle={t('placePicker.approximateDescription')}
+              subtitle={isCompact ? undefined : t('placePicker.approximateDescription')}
               isOn={isApproximate}
               onChange={onApproximateChange}
             />

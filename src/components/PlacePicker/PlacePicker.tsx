@@ -1,7 +1,7 @@
 import {getApproximatePin, normalizeText, type Coordinates, type Place} from '@nowish/contract';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNearbyVenues} from '../../hooks/useNearbyVenues';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {createVenuePlace, isSamePoint} from '../../store/planForm/placeRules';
@@ -27,6 +27,8 @@ interface PlacePickerProps {
   onBack: () => void;
 }
 
+/** In a shorter window, the venue chips and the full panel would cover the pin. */
+const MIN_REGULAR_HEIGHT = 720;
 const WORLD_CENTER: PlaceChoice = {lat: 0, lng: 0, name: null, isApproximate: true};
 
 export default function PlacePicker({
@@ -38,6 +40,8 @@ export default function PlacePicker({
 }: PlacePickerProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const mapRef = useRef<PickerMapHandle>(null);
   const [searchText, setSearchText] = useState('');
   const {place, selectPlace, movePin, renamePlace} = usePinSelection(initialPlace ?? WORLD_CENTER);
@@ -95,7 +99,7 @@ export default function PlacePicker({
               value={searchText}
               onChangeText={setSearchText}
             />
-            {!isSearching && venues.length > 0 && (
+            {!isSearching && !isCompact && venues.length > 0 && (
               <VenueChips venues={venues} selectedPoint={place} onSelect={selectVenue} />
             )}
           </View>
@@ -117,6 +121,7 @@ export default function PlacePicker({
           name={placeName}
           isApproximate={place.isApproximate}
           isMeetingPoint={isMeetingPoint}
+          isCompact={isCompact}
           isSaving={isSaving}
           isConfirmDisabled={
             isSamePoint(place, WORLD_CENTER) || (isMeetingPoint && place.isApproximate)

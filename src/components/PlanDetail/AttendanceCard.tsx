@@ -23,7 +23,7 @@ interface AttendanceCardProps {
   plan: StoredPlan;
 }
 
-const MAX_TILE_COUNT = 8;
+const MAX_TILE_COUNT = 12;
 
 export default function AttendanceCard({plan}: AttendanceCardProps): React.JSX.Element {
   const {t} = useTranslation();

@@ -15,7 +15,7 @@ interface AttendeeTileProps extends AttendeeStatusProps {
   user: UserSummary;
 }
 
-const MIN_WIDTH = 74;
+const WINDOW_WIDTH_PER_COLUMN = 96;
 const BADGE_SIZE = 22;
 
 export default function AttendeeTile({
@@ -25,14 +25,15 @@ export default function AttendeeTile({
 }: AttendeeTileProps): React.JSX.Element {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const columnCount = Math.max(2, Math.floor(width / (WINDOW_WIDTH_PER_COLUMN * fontScale)));
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
   const badge = arrivalStatus && ARRIVAL_APPEARANCE[arrivalStatus];
   return (
     <Touchable
       onPress={() => navigation.push('Profile', {userId: user.id})}
-      style={[styles.tile, {minWidth: MIN_WIDTH * fontScale}]}>
+      style={[styles.tile, {width: `${100 / columnCount}%`}]}>
       <View style={styles.avatar}>
         <Avatar user={user} size={44} />
         {badge && (
@@ -56,7 +57,7 @@ export default function AttendeeTile({
 }
 
 const styles = StyleSheet.create({
-  tile: {width: '25%', justifyContent: 'flex-start', paddingHorizontal: 2},
+  tile: {justifyContent: 'flex-start', paddingHorizontal: 2},
   avatar: {alignSelf: 'center', marginBottom: SPACING.xs},
   badge: {
     position: 'absolute',

@@ -44,13 +44,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+
     columnGap: SPACING.sm,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
   summary: {
-    flexGrow: 1,
+    // Takes all spare width while the action is on the same line.
+    flexGrow: 1000,
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   text: {flex: 1},
-  action: {maxWidth: '100%'},
+  action: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -18,6 +18,9 @@ interface TimeAndPlaceCardProps {
   plan: StoredPlan;
 }
 
+/** A shorter distance would be formatted as 0.0. */
+const MIN_SHOWN_DISTANCE_KM = 0.1;
+
 export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -25,6 +28,7 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
   const position = useAppSelector(selectDevicePosition);
   const isLive = useIsPlanLive(plan);
   const {place} = plan;
+  const distanceKm = position ? getDistanceKm(position, place) : 0;
   const startMs = getPlanStartMs(plan);
   const elapsedMinutes = Math.floor((nowMs - startMs) / MINUTE_MS);
 
@@ -47,10 +51,8 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
         title={place.name || t('planForm.unnamedPlace')}
         details={[
           place.isApproximate && t('planDetail.approximatePin'),
-          position &&
-            t('planDetail.distance', {
-              distance: formatter.formatDistance(getDistanceKm(position, place)),
-            }),
+          distanceKm >= MIN_SHOWN_DISTANCE_KM &&
+            t('planDetail.distance', {distance: formatter.formatDistance(distanceKm)}),
         ]}
         action={isLive && <DirectionsButton place={place} />}
       />

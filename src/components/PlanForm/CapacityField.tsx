@@ -11,7 +11,7 @@ interface CapacityFieldProps {
 }
 
 const {max} = LIMITS.capacity;
-const PRESETS = [2, 4, 6, 10, 20, 30, max, null];
+const PRESETS = [2, 3, 4, 6, 8, 10, 20, null];
 
 export default function CapacityField({
   value,
