@@ -1,0 +1,3 @@
+<network-security-config>
+    <base-config cleartextTrafficPermitted="false" />
+</network-security-config>
