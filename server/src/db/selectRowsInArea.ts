@@ -1,7 +1,9 @@
-import type {SearchArea} from '@nowish/contract';
+import {EARTH_RADIUS_KM, toRadians, type SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {getCoveringRanges, selectDistanceKm} from './geography';
 import type {Tables} from './tables';
+
+const KM_PER_DEGREE = Math.floor(toRadians(1) * EARTH_RADIUS_KM);
 
 /**
  * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.
@@ -17,6 +19,8 @@ export function selectRowsInArea<
 ): RawBuilder<unknown> {
   const {rangeStarts, rangeEnds} = getCoveringRanges(area);
   const distanceKm = selectDistanceKm(area, {lat: sql.ref('lat'), lng: sql.ref('lng')});
+  const latDelta = area.radius / KM_PER_DEGREE;
+  // The latitude band spares most rows of large cells the distance calculation.
   // OFFSET 0 keeps the subquery as one index scan per range.
   return sql`
     select cell_row.*
@@ -25,6 +29,7 @@ export function selectRowsInArea<
       select ${sql.join(columnNames.map(name => sql.ref(name)))}, ${distanceKm} as distance_km
       from ${sql.table(tableName)}
       where geohash >= range_start and geohash < range_end and ${condition}
+        and lat between ${area.lat - latDelta} and ${area.lat + latDelta}
       offset 0
     ) cell_row`;
 }

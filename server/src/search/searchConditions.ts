@@ -13,16 +13,11 @@ export function isTermMatch(prefix: string): RawBuilder<boolean> {
   )`;
 }
 
-/** Returns the word of `searchText` to look up in the index: the longest is the most selective. */
-export function getLookupWord(searchText: string): string {
-  return searchText
-    .split(' ')
-    .reduce((longest, word) => (word.length > longest.length ? word : longest));
-}
-
-/** True for one term of each name in which every word of `searchText` starts a word, in any order. */
-export function isWordMatch(searchText: string): RawBuilder<boolean> {
-  const lookupWord = getLookupWord(searchText);
+/**
+ * True for one term of each name in which every word of `searchText` starts a word, in any order.
+ * `lookupWord` is the one of those words that selects the index range.
+ */
+export function isWordMatch(searchText: string, lookupWord: string): RawBuilder<boolean> {
   const otherWordConditions = searchText
     .split(' ')
     .filter(word => word !== lookupWord)

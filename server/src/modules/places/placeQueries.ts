@@ -1,7 +1,7 @@
 import type {Place, SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {getLookupWord, isWordMatch} from '../../search/searchConditions';
+import {isWordMatch} from '../../search/searchConditions';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
 
 // A place's rank is its distance plus the penalty of its match. An exact name has no penalty.
@@ -16,13 +16,20 @@ export interface PlaceSearch {
   limit: number;
 }
 
+function getLongestWord(searchText: string): string {
+  return searchText
+    .split(' ')
+    .reduce((longest, word) => (word.length >= longest.length ? word : longest));
+}
+
 function selectPlaceRanks(area: SearchArea, searchText: string): RawBuilder<unknown> {
   if (searchText === '') {
     return sql`
       select id, distance_km, distance_km as rank_km
       from (${selectRowsInArea('places', ['id'], area)}) nearby`;
   }
-  const isMatch = sql`ascii(term) = ascii(${getLookupWord(searchText)}) and ${isWordMatch(searchText)}`;
+  const lookupWord = getLongestWord(searchText);
+  const isMatch = sql`ascii(term) = ascii(${lookupWord}) and ${isWordMatch(searchText, lookupWord)}`;
   return sql`
     select place_id as id, distance_km, distance_km + case
       when search_name = ${searchText} then 0

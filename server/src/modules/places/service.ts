@@ -20,7 +20,9 @@ import {findPlaces, type PlaceSearch, type RankedPlace} from './placeQueries';
 import {getTimeZone} from './timeZone';
 
 // The search widens until the page is full, so that a dense city centre reads few rows.
-const SEARCH_RADII_KM = [1, 4, 12, LIMITS.radiusKm.max];
+const SEARCH_RADII_KM = [4, 12, 30, LIMITS.radiusKm.max];
+// Without a query no rank has a penalty, so a smaller radius can fill the page.
+const NEAREST_FIRST_RADII_KM = [1, ...SEARCH_RADII_KM];
 // A more distant place would be misleading in "Near <place>".
 const NEAREST_PLACE_RADII_KM = [0.3, 2];
 
@@ -66,8 +68,10 @@ export async function searchPlaces(
   database: Database,
   {lat, lng, q = '', cursor, limit}: PlaceSearchQuery,
 ): Promise<Page<Place>> {
-  const places = await findPlacesInRadii(database, {lat, lng}, SEARCH_RADII_KM, {
-    searchText: toSearchText(q),
+  const searchText = toSearchText(q);
+  const radiiKm = searchText === '' ? NEAREST_FIRST_RADII_KM : SEARCH_RADII_KM;
+  const places = await findPlacesInRadii(database, {lat, lng}, radiiKm, {
+    searchText,
     after: decodeCursor(cursor, placeCursorSchema),
     limit: limit + 1,
   });
