@@ -1,1 +1,28 @@
-export function registerModerationRoutes(): void {}
+import {endpoints} from '@nowish/contract';
+import type {FastifyInstance} from 'fastify';
+import {registerEndpoint} from '../../http/registerEndpoint';
+import {blockUser, listBlockedUsers, unblockUser} from './blocks';
+import {createReport, listModerationLog, listReports} from './reports';
+import {resolveReport} from './resolveReport';
+
+export function registerModerationRoutes(app: FastifyInstance): void {
+  registerEndpoint(app, endpoints.listBlockedUsers, ({context, query}) =>
+    listBlockedUsers(context, query),
+  );
+  registerEndpoint(app, endpoints.blockUser, ({context, params}) =>
+    blockUser(context, params.userId),
+  );
+  registerEndpoint(app, endpoints.unblockUser, ({context, params}) =>
+    unblockUser(context, params.userId),
+  );
+  registerEndpoint(app, endpoints.createReport, async ({context, body}) => ({
+    id: await createReport(context, body),
+  }));
+  registerEndpoint(app, endpoints.listReports, ({context, query}) => listReports(context, query));
+  registerEndpoint(app, endpoints.resolveReport, ({context, params, body}) =>
+    resolveReport(context, params.reportId, body.action),
+  );
+  registerEndpoint(app, endpoints.listModerationLog, ({context, query}) =>
+    listModerationLog(context, query),
+  );
+}

@@ -1,0 +1,51 @@
+import {execFile} from 'node:child_process';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import {endpoints} from '@nowish/contract';
+import {createNode, encodeOsmFile} from '../places/osmFixture';
+import {createTestUser, setUpTestServer} from '../support';
+
+const server = setUpTestServer();
+let directory: string;
+
+beforeAll(async () => {
+  directory = await mkdtemp(path.join(tmpdir(), 'nowish-admin-'));
+});
+afterAll(() => rm(directory, {recursive: true}));
+
+function runAdmin(...args: string[]) {
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli/admin.ts', ...args], {
+    cwd: path.resolve(__dirname, '../..'),
+    env: {...process.env, DATABASE_URL: server.environment.DATABASE_URL, INIT_CWD: directory},
+  });
+}
+
+it('appoints a moderator by an address in any case, and reports a repeat as no change', async () => {
+  const user = await createTestUser(server, {email: 'mona@example.com'});
+
+  await runAdmin('appoint-moderator', 'Mona@Example.com');
+
+  expect((await user.call(endpoints.listReports)).status).toBe(200);
+  expect((await runAdmin('appoint-moderator', user.email)).stdout).toBe(
+    'No change: mona@example.com is a moderator.\n',
+  );
+});
+
+it('exits with status 1 for an unknown address', async () => {
+  await expect(runAdmin('lift-suspension', 'unknown@example.com')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No account has the email address unknown@example.com'),
+  });
+});
+
+it('imports a file whose path is relative to INIT_CWD', async () => {
+  const file = encodeOsmFile([[createNode(1, 60, 25, {amenity: 'cafe', name: 'Aalto'})]]);
+  await writeFile(path.join(directory, 'town.osm.pbf'), file);
+
+  const {stdout, stderr} = await runAdmin('import-places', 'town.osm.pbf');
+
+  expect(stdout).toBe('Venues added or updated: 1\n');
+  expect(stderr).toContain('100%');
+});

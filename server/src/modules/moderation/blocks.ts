@@ -1,0 +1,62 @@
+import type {Page, PageQuery, UserName} from '@nowish/contract';
+import type {RequestContext} from '../../context';
+import type {Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
+import {ApiError, createFieldError} from '../../errors';
+import {publishEvent} from '../../events/publishEvent';
+import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
+import {separateBlockedUsers} from '../plans/transitions';
+import {lockActiveUser, lockUsers} from '../users/locks';
+import {saveUserChange} from '../users/userChange';
+import {
+  deleteBlock,
+  findBlockedUsers,
+  findUserProfile,
+  insertBlock,
+  type Block,
+} from './blockQueries';
+
+/** Runs `applyChange` under both users' locks and, if it returns true, updates their devices. */
+async function changeBlock(
+  {database, userId: blockerId}: RequestContext,
+  blockedId: string,
+  applyChange: (transaction: Transaction, block: Block) => Promise<boolean>,
+): Promise<void> {
+  if (blockedId === blockerId) throw createFieldError('userId', 'validation.ownUserId');
+  const userIds = [blockerId, blockedId];
+  await runTransaction(database, async transaction => {
+    // The blocked user's lock orders this change against their joins.
+    await lockUsers(transaction, userIds);
+    await lockActiveUser(transaction, blockerId);
+    if (!(await applyChange(transaction, {blockerId, blockedId}))) return;
+    await saveUserChange(transaction, blockerId);
+    await publishEvent(transaction, {type: 'blocks_changed', userIds});
+  });
+}
+
+export function blockUser(context: RequestContext, blockedId: string): Promise<void> {
+  return changeBlock(context, blockedId, async (transaction, block) => {
+    if (!(await findUserProfile(transaction, blockedId))) throw new ApiError('NOT_FOUND');
+    const isInserted = await insertBlock(transaction, block, context.now);
+    if (isInserted) await separateBlockedUsers(transaction, block, context.now);
+    return isInserted;
+  });
+}
+
+export function unblockUser(context: RequestContext, blockedId: string): Promise<void> {
+  return changeBlock(context, blockedId, deleteBlock);
+}
+
+export async function listBlockedUsers(
+  {database, userId}: RequestContext,
+  {cursor, limit}: PageQuery,
+): Promise<Page<UserName>> {
+  const after = decodeCursor(cursor, timestampCursorSchema);
+  const rows = await findBlockedUsers(database, userId, after, limit + 1);
+  return createPage(
+    rows,
+    limit,
+    ({createdAt, id}) => [createdAt, id],
+    ({id, displayName}) => ({id, displayName}),
+  );
+}

@@ -1,0 +1,171 @@
+import {
+  DAY_MS,
+  LIMITS,
+  type Category,
+  type Profile,
+  type SearchArea,
+  type UserName,
+} from '@nowish/contract';
+import {sql, type NotNull, type RawBuilder} from 'kysely';
+import type {RequestContext} from '../../context';
+import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
+import {selectPlanView, type PlanViewRow} from '../plans/planView';
+import {isLiveAt} from '../plans/queries';
+import type {UserSummaryRow} from '../users/userSummary';
+import {isUserDiscoverable} from './searchQueries';
+
+interface TimestampPage {
+  after: [startAt: Date, userId: string] | undefined;
+  limit: number;
+}
+
+interface NearbyPersonRow extends UserSummaryRow {
+  planId: string;
+  pitch: string;
+  category: Category;
+  startAt: Date;
+}
+
+type TrustSignals = Pick<Profile, 'hostedCount' | 'attendedCount' | 'sharedPlanCount'>;
+
+export function findVisibleUser(
+  {database, userId: viewerId}: RequestContext,
+  userId: string,
+): Promise<(UserSummaryRow & {bio: string | null; createdAt: Date}) | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoMediaId', 'bio', 'createdAt'])
+    .where('id', '=', userId)
+    .where(isUserVisible(viewerId))
+    .$narrowType<{displayName: NotNull}>()
+    .executeTakeFirst();
+}
+
+async function findLivePlans(
+  {database, userId: viewerId, now}: RequestContext,
+  condition: RawBuilder<unknown>,
+): Promise<PlanViewRow[]> {
+  const {rows} = await sql<PlanViewRow>`
+    select ${selectPlanView(viewerId)} from plans
+    where ${condition} and ${isLiveAt(now)} and ${isPlanVisible(viewerId)}
+    order by plans.start_at, plans.id
+  `.execute(database);
+  return rows;
+}
+
+export function findHostedLivePlans(
+  context: RequestContext,
+  userId: string,
+): Promise<PlanViewRow[]> {
+  return findLivePlans(context, sql`plans.host_id = ${userId}`);
+}
+
+/** Empty if the user has blocked the viewer, who could otherwise check whether they still attend. */
+export function findSharedLivePlans(
+  context: RequestContext,
+  userId: string,
+): Promise<PlanViewRow[]> {
+  return findLivePlans(
+    context,
+    sql`${isGoing(context.userId)}
+      and plans.id in (select plan_id from rsvps where user_id = ${userId} and state = 'going')
+      and not exists (select from blocks where blocker_id = ${userId} and blocked_id = ${context.userId})`,
+  );
+}
+
+/** Counts only plans that ended without being cancelled. */
+export function getTrustSignals(
+  {database, userId: viewerId, now}: RequestContext,
+  userId: string,
+): Promise<TrustSignals> {
+  const countPlans = (condition: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`(count(*) filter (where ${condition}))::integer`;
+  return database
+    .selectFrom('rsvps')
+    .innerJoin('plans', 'plans.id', 'rsvps.planId')
+    .select([
+      countPlans(sql`plans.host_id = rsvps.user_id`).as('hostedCount'),
+      countPlans(sql`plans.host_id is distinct from rsvps.user_id`).as('attendedCount'),
+      countPlans(sql`rsvps.user_id <> ${viewerId} and ${isGoing(viewerId)}`).as('sharedPlanCount'),
+    ])
+    .where('rsvps.userId', '=', userId)
+    .where('rsvps.state', '=', 'going')
+    .where('plans.cancelledAt', 'is', null)
+    .where('plans.endAt', '<=', now)
+    .executeTakeFirstOrThrow();
+}
+
+/** Lists each attendee once, with their soonest plan in `area`. The order reveals no distance. */
+export async function findNearbyPeople(
+  {database, userId: viewerId, now}: RequestContext,
+  area: SearchArea,
+  {after, limit}: TimestampPage,
+): Promise<NearbyPersonRow[]> {
+  const nearbyPlans = selectRowsInArea('plans', ['id', 'hostId', 'startAt'], area, isLiveAt(now));
+  // OFFSET 0 keeps the subqueries in order, so that users are read only until the page is full.
+  const {rows} = await sql<NearbyPersonRow>`
+    select person.*, attendee.plan_id, attendee.start_at from (
+      select * from (
+        select distinct on (user_id) user_id, plans.id as plan_id, start_at
+        from (${nearbyPlans}) plans,
+          lateral (select user_id from rsvps where plan_id = plans.id and state = 'going' offset 0) rsvp
+        where distance_km <= ${area.radius} and ${isPlanVisible(viewerId)}
+        order by user_id, start_at, plans.id
+      ) soonest
+      where ${after ? sql`(start_at, user_id) > (${sql.join(after)})` : sql`true`}
+      order by start_at, user_id
+      offset 0
+    ) attendee, lateral (
+      select users.id, display_name, photo_media_id, pitch, category from users, plans
+      where users.id = attendee.user_id and plans.id = attendee.plan_id
+        and ${isUserDiscoverable(viewerId)}
+      offset 0
+    ) person
+    order by attendee.start_at, attendee.user_id
+    limit ${limit}
+  `.execute(database);
+  return rows;
+}
+
+/**
+ * Lists the people with whom the viewer recently shared a plan, latest plan first. It ignores
+ * blocks, so it omits anyone who joined only after the viewer had left: their name would reveal
+ * where they are going.
+ */
+export async function findRecentPeople(
+  {database, userId: viewerId, now}: RequestContext,
+  {after, limit}: TimestampPage,
+): Promise<(UserName & {startAt: Date})[]> {
+  const endedAfter = new Date(now.getTime() - LIMITS.recentPeopleDays * DAY_MS);
+  const {rows} = await sql<UserName & {startAt: Date}>`
+    select users.id, users.display_name, max(plans.start_at) as start_at
+    from rsvps own
+    join plans on plans.id = own.plan_id
+    join rsvps other on other.plan_id = own.plan_id and other.user_id <> own.user_id
+    join users on users.id = other.user_id
+    where own.user_id = ${viewerId} and plans.end_at >= ${endedAfter}
+      and (
+        case
+          when (own.state = 'going') = (other.state = 'going') then true
+          when own.state = 'going' then own.plan_version < other.plan_version
+          else other.plan_version < own.plan_version
+        end
+        or exists (
+          select from messages
+          where sender_id = other.user_id and messages.plan_id = own.plan_id and ${wasMessageReadable('own')}
+        )
+      )
+    group by users.id
+    having ${after ? sql`(max(plans.start_at), users.id) < (${sql.join(after)})` : sql`true`}
+    order by max(plans.start_at) desc, users.id desc
+    limit ${limit}
+  `.execute(database);
+  return rows;
+}
+
+/** True when the `messages` row was sent before the owner of the aliased RSVP lost chat access. */
+export function wasMessageReadable(rsvpAlias: string): RawBuilder<boolean> {
+  const rsvp = sql.table(rsvpAlias);
+  return sql`(${rsvp}.state = 'going' or messages.sent_at <= ${rsvp}.changed_at)`;
+}
