@@ -1,3 +1,6 @@
 import type {Job} from '../../jobs/jobQueue';
+import {eraseDeletedAccounts} from './erasure';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [
+  {name: 'erase-deleted-accounts', cron: '20 * * * *', run: eraseDeletedAccounts},
+];
