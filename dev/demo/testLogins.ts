@@ -1,19 +1,21 @@
+import {DEMO_PEOPLE, MODERATOR_KEY, type PersonKey} from './people';
+
 export interface TestLogin {
   email: string;
   displayName: string;
   description: string;
 }
 
-export function getDemoEmail(personKey: string): string {
-  return `${personKey}@nowish.test`;
+export function getDemoEmail(localPart: string): string {
+  return `${localPart}@nowish.test`;
 }
 
-export const TEST_LOGINS: TestLogin[] = [
-  {email: getDemoEmail('ava'), displayName: 'Ava T', description: 'Hosts a plan, has unread chats'},
-  {email: getDemoEmail('mateo'), displayName: 'Mateo R', description: 'Is going to Ava’s plan'},
-  {
-    email: getDemoEmail('ines'),
-    displayName: 'Inés G',
-    description: 'Moderator, with a report waiting',
-  },
+function createTestLogin(personKey: PersonKey, description: string): TestLogin {
+  return {email: getDemoEmail(personKey), displayName: DEMO_PEOPLE[personKey][0], description};
+}
+
+export const TEST_LOGINS = [
+  createTestLogin('ava', 'Hosts a plan, has unread chats'),
+  createTestLogin('mateo', 'Is going to Ava’s plan'),
+  createTestLogin(MODERATOR_KEY, 'Moderator, with a report waiting'),
 ];

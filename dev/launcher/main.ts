@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {migrateDatabase} from '../../server/src/db/migrate';
+import {seedDemoData} from '../demo/seedDemoData';
 import {TEST_LOGINS} from '../demo/testLogins';
 import {PREVIEW_PATH} from '../preview/urls';
 import {CERTIFICATE_FILE_NAMES} from './certificate';
@@ -48,6 +49,10 @@ async function launch(): Promise<() => Promise<void>> {
   await migrateDatabase(databaseUrl);
   console.log('Preparing the certificate, the mail inbox and the map…');
   const server = await createDevServer({databaseUrl, host, port, dataDirectory});
+  if (hasDemoData) {
+    console.log('Renewing the demo data…');
+    await seedDemoData(server.config, server.certificate.ca);
+  }
   console.log('Starting the server and the preview…');
   await registerLivePreview(server.app, path.join(dataDirectory, 'vite'));
   await server.start();

@@ -29,15 +29,13 @@ function createStreetLabels(feature: OsmFeature, name: string, minZoom: number):
   const text = name.replace(/\p{L}+/gu, word => ABBREVIATIONS[word] ?? word);
   return feature.rings.flatMap(line => {
     const corners = simplify(line, STRAIGHT_LINE_TOLERANCE, true);
-    return corners
-      .slice(0, -1)
-      .map((start, index): LabelSource => ({
-        type: 'street',
-        text,
-        minZoom,
-        start,
-        end: corners[index + 1],
-      }));
+    return corners.slice(0, -1).map((start, index): LabelSource => ({
+      type: 'street',
+      text,
+      minZoom,
+      start,
+      end: corners[index + 1],
+    }));
   });
 }
 
