@@ -1,8 +1,17 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
+import {sql} from 'kysely';
 import {request} from 'undici';
-import {setUpTestServer, waitUntil} from '../support';
+import {runTransaction} from '../../src/db/transaction';
+import {
+  createTestPlan,
+  createTestUser,
+  setUpTestServer,
+  startDatabaseProxy,
+  waitForBlockedBackend,
+  waitUntil,
+} from '../support';
 
 const server = setUpTestServer();
 
@@ -14,13 +23,15 @@ function spawnServer(environment: Record<string, string> = {}) {
   const output = {stdout: '', stderr: ''};
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));
-  return {child, output, exitCode: once(child, 'close').then(([code]) => code)};
+  const waitForUrl = () =>
+    waitUntil(() => /https:\/\/127\.0\.0\.1:\d+/.exec(output.stdout)?.[0], 50_000);
+  return {child, output, waitForUrl, exitCode: once(child, 'close').then(([code]) => code)};
 }
 
 it('serves HTTPS only, and exits with status 0 on SIGTERM', async () => {
-  const {child, output, exitCode} = spawnServer();
+  const {child, waitForUrl, exitCode} = spawnServer();
   try {
-    const [url] = await waitUntil(() => /https:\/\/127\.0\.0\.1:\d+/.exec(output.stdout), 50_000);
+    const url = await waitForUrl();
 
     const {body} = await request(`${url}/health/ready`, {dispatcher: server.dispatcher});
 
@@ -40,4 +51,31 @@ it('exits with status 1 and one message that names the invalid variables, withou
     '  SMTP_URL: is required\n  SECRET_KEY: must have at least 32 characters\n',
   );
   expect(output.stderr).not.toContain('too-short');
+});
+
+it('keeps running when PostgreSQL becomes unreachable during a job', async () => {
+  await createTestPlan(await createTestUser(server));
+  const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
+  const {child, output, waitForUrl, exitCode} = spawnServer({DATABASE_URL: proxy.url});
+  try {
+    await runTransaction(server.database, async transaction => {
+      // Blocks the task that posting the plan enqueued.
+      await sql`lock table nearby_alerts`.execute(transaction);
+      await waitForUrl();
+      await waitForBlockedBackend(server.database);
+      proxy.setMode('reset');
+    });
+    await waitUntil(() => output.stdout.includes('Job failed'));
+    proxy.setMode('forward');
+
+    const {body} = await request(`${await waitForUrl()}/health/ready`, {
+      dispatcher: server.dispatcher,
+    });
+
+    expect(await body.json()).toEqual({status: 'ok'});
+  } finally {
+    child.kill('SIGTERM');
+    await exitCode.finally(proxy.close);
+  }
+  expect(await exitCode).toBe(0);
 });

@@ -11,6 +11,7 @@ import {
   startDatabaseProxy,
   startTcpProxy,
   startTestInstance,
+  waitForBlockedBackend,
   waitUntil,
   type TcpProxy,
   type TestServer,
@@ -42,15 +43,7 @@ async function interruptJoin(planId: string, interrupt: (backendPid: number) => 
   const {response} = await runTransaction(server.database, async transaction => {
     await lockPlan(transaction, planId);
     const response = user.call(endpoints.joinPlan, {params: {planId}});
-    const {pid} = await waitUntil(async () => {
-      const {rows} = await sql<{pid: number}>`
-        select pid from pg_stat_activity
-        where datname = current_database() and wait_event = 'transactionid'`.execute(
-        server.database,
-      );
-      return rows[0];
-    });
-    await interrupt(pid);
+    await interrupt(await waitForBlockedBackend(server.database));
     return {response};
   });
   return response;

@@ -40,13 +40,14 @@ export interface JobQueue {
   stopWorkers(): Promise<void>;
 }
 
-function createBoss(pool: pg.Pool, options: PgBoss.ConstructorOptions): PgBoss {
-  return new PgBoss({db: {executeSql: (text, values) => pool.query(text, values)}, ...options});
-}
-
 /** Creates or upgrades the pg-boss schema, with one queue per job and one schedule per sweep. */
 export async function installJobQueues(pool: pg.Pool, jobs: readonly Job[]): Promise<void> {
-  const boss = await createBoss(pool, {supervise: false, schedule: false}).start();
+  const boss = new PgBoss({
+    db: {executeSql: (text, values) => pool.query(text, values)},
+    supervise: false,
+    schedule: false,
+  });
+  await boss.start();
   for (const {name, cron} of jobs) {
     await boss.createQueue(name, {name, ...(cron ? SWEEP_QUEUE_OPTIONS : TASK_QUEUE_OPTIONS)});
     if (cron) await boss.schedule(name, cron);
@@ -55,8 +56,12 @@ export async function installJobQueues(pool: pg.Pool, jobs: readonly Job[]): Pro
 }
 
 export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
-  const boss = createBoss(pool, {migrate: false});
-  boss.on('error', error => logger.error({err: error}, 'Job queue error'));
+  const logError = (error: unknown): void => logger.error({err: error}, 'Job queue error');
+  // A pg-boss 10 worker does not await the statement that completes or fails a job, so a rejection
+  // would end the process. It accepts an undefined result, and the job is retried once it expires.
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
+    pool.query(text, values).catch(logError) as Promise<pg.QueryResult>;
+  const boss = new PgBoss({db: {executeSql}, migrate: false}).on('error', logError);
 
   async function startWorker(context: ServerContext, job: Job): Promise<void> {
     const options = job.cron
