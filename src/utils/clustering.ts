@@ -22,7 +22,7 @@ interface ProjectedCluster extends WorldPoint {
 
 /** With the user dot and the selected pin, the map mounts at most 150 markers. */
 export const MAX_CLUSTER_COUNT = 148;
-const MARKER_SPACING_PT = 50;
+const MARKER_SPACING_PT = 46;
 /** Markers this far outside the map are mounted, so that a short pan reveals them at once. */
 const OVERSCAN_PT = 80;
 const MAX_MERCATOR_LATITUDE = 85.05;

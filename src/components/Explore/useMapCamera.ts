@@ -17,7 +17,7 @@ interface MapCamera {
 }
 
 const ANIMATION_DURATION_MS = 350;
-const HOME_RADIUS_KM = 2;
+const HOME_RADIUS_KM = 1.6;
 const FITTED_PIN_COUNT = 5;
 const FIT_PADDING_RATIO = 1.3;
 
