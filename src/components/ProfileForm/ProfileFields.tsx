@@ -63,6 +63,7 @@ export default function ProfileFields({profileForm}: ProfileFieldsProps): React.
         control={form.control}
         name="displayName"
         label={t('profileForm.nameLabel')}
+        placeholder={t('profileForm.namePlaceholder')}
         hint={t('profileForm.nameHint')}
         icon={faUser}
         counterMax={LIMITS.displayName.max}
