@@ -23,9 +23,8 @@ export default function CategoryChips(): React.JSX.Element {
           label={t(category ? `category.${category}` : 'explore.allCategories')}
           emoji={category && hasEmoji ? CATEGORY_EMOJI[category] : undefined}
           isSelected={category === activeCategory}
-          isCompact
+          isStretched
           onPress={() => dispatch(filtersChanged({category}))}
-          style={styles.chip}
         />
       ))}
     </View>
@@ -40,5 +39,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  chip: {flexGrow: 1},
 });

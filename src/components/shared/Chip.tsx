@@ -23,6 +23,8 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPr
   variant?: 'outlined' | 'accentOutlined' | 'tinted';
   /** Reduces the horizontal padding. */
   isCompact?: boolean;
+  /** Shares the spare width of the row, which then supplies the padding. */
+  isStretched?: boolean;
   isDisabled?: boolean;
 }
 
@@ -43,7 +45,9 @@ export default function Chip({
   isSelected,
   variant = 'outlined',
   isCompact = false,
+  isStretched = false,
   isDisabled = false,
+  style,
   ...touchableProps
 }: ChipProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
@@ -57,8 +61,15 @@ export default function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      {...touchableProps}>
-      <View style={[styles.pill, isCompact && styles.compactPill, styles[appearance]]}>
+      {...touchableProps}
+      style={[isStretched && styles.stretchedTarget, style]}>
+      <View
+        style={[
+          styles.pill,
+          isCompact && styles.compactPill,
+          isStretched && styles.stretchedPill,
+          styles[appearance],
+        ]}>
         {emoji !== undefined && (
           <AppText aria-hidden variant="caption" color={color}>
             {emoji}
@@ -88,6 +99,8 @@ const createStyles = ({colors}: Theme) =>
       borderColor: 'transparent',
     },
     compactPill: {gap: SPACING.xs, paddingHorizontal: SPACING.sm},
+    stretchedTarget: {flexGrow: 1},
+    stretchedPill: {gap: SPACING.xs, paddingHorizontal: SPACING.xs},
     label: {flexShrink: 1},
     outlined: {backgroundColor: colors.card, borderColor: colors.border},
     accentOutlined: {backgroundColor: colors.card, borderColor: colors.accent},
