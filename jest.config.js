@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGES = [
   '@fortawesome/react-native-fontawesome',
   '@shopify/flash-list',
   '@notifee',
+  '@bugsnag/react-native',
   '@reduxjs',
   'react-redux',
   'immer',
