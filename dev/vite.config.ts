@@ -21,9 +21,10 @@ export default defineConfig(({mode}) => ({
     entries: ['*.html'],
     rolldownOptions: {resolve: {extensions: EXTENSIONS}},
   },
-  server: {warmup: {clientFiles: ['./device/main.tsx', './panel/main.tsx']}},
   build: {
     emptyOutDir: true,
+    // Only tests load the build, and their failures need readable stacks.
+    minify: false,
     reportCompressedSize: false,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: Infinity,

@@ -54,7 +54,7 @@ async function launch(): Promise<() => Promise<void>> {
     await seedDemoData(server.config, server.certificate.ca);
   }
   console.log('Starting the server and the preview…');
-  await registerLivePreview(server.app, path.join(dataDirectory, 'vite'));
+  await registerLivePreview(server.app, host, path.join(dataDirectory, 'vite'));
   await server.start();
 
   const previewUrl = server.config.publicUrl + PREVIEW_PATH;

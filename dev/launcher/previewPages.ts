@@ -15,6 +15,7 @@ const VITE_CONFIG: InlineConfig = {
 /** Serves the preview from its sources, with hot reloading. */
 export async function registerLivePreview(
   app: FastifyInstance,
+  host: string,
   cacheDirectory: string,
 ): Promise<void> {
   const vite = await createServer({
@@ -24,7 +25,7 @@ export async function registerLivePreview(
     server: {
       middlewareMode: true,
       ws: {server: app.server},
-      allowedHosts: [new URL(app.serverContext.config.publicUrl).hostname],
+      allowedHosts: [host],
     },
   });
   app.addHook('preClose', () => vite.close());

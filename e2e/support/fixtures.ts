@@ -23,6 +23,7 @@ import {
 import {createLocale} from '../../dev/preview/createLocale';
 import {getTimeZone} from '../../server/src/modules/places/timeZone';
 import {Device} from './Device';
+import {servePreviewBuild} from './servePreviewBuild';
 import {generateTestCities, type TestCity} from './testCities';
 import {runWithServer, type TestServer} from './TestServer';
 
@@ -96,6 +97,11 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({workerServer}, use) => use(workerServer.url),
 
+  context: async ({context}, use) => {
+    await servePreviewBuild(context);
+    await use(context);
+  },
+
   city: async ({cities}, use) => use((await cities.next()).value),
 
   createUser: ({server}, use) =>
@@ -151,6 +157,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         reducedMotion,
       });
       contexts.push(context);
+      await servePreviewBuild(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
       const device = new Device(page);
