@@ -9,7 +9,7 @@ import {getDatabaseName, getDatabaseUrl} from './databaseUrl';
 import {claimDatabase} from './devDatabase';
 import {createDevServer} from './devServer';
 import {LaunchError} from './LaunchError';
-import {getCertificateDirectory, PROJECT_DIRECTORY} from './paths';
+import {getCertificateDirectory} from './paths';
 import {findAvailablePort} from './port';
 import {registerLivePreview} from './previewPages';
 import {readDataDirectory, readHost, readPort, readSetting} from './settings';
@@ -31,7 +31,7 @@ ${hasDemoData ? formatTestLogins() : 'The database already has accounts, so no d
 
 The certificate was generated on this machine, and only the Chromium window that this command
 opens trusts it. Another browser warns that the connection is not private: choose Advanced and
-proceed, or trust ${path.relative(PROJECT_DIRECTORY, caPath)}.
+proceed, or trust ${caPath}.
 
 Press Ctrl-C to stop.`;
 }

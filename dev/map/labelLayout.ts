@@ -28,6 +28,8 @@ const CHARACTER_WIDTH_EM = {upperCase: 0.95, mixedCase: 0.65};
 const LABEL_GAP_PX = 30;
 const REPEAT_GAP_PX = 260;
 const CANDIDATE_SPACING_PX = 90;
+// How far a label may extend past the ends of its line, in total.
+const OVERHANG_PX = 30;
 const SEARCH_RADIUS_PX = 300;
 
 function createCandidates({type, text, start, end}: LabelSource, worldSizePx: number): Candidate[] {
@@ -39,7 +41,8 @@ function createCandidates({type, text, start, end}: LabelSource, worldSizePx: nu
   if (!end) return [createCandidate(start, 0)];
 
   const lengthPx = getPointDistance(start, end) * worldSizePx;
-  const count = Math.max(0, Math.ceil((lengthPx - width) / CANDIDATE_SPACING_PX));
+  if (lengthPx === 0) return [];
+  const count = Math.max(0, Math.ceil((lengthPx - width + OVERHANG_PX) / CANDIDATE_SPACING_PX));
   const angle = Math.atan((end.y - start.y) / (end.x - start.x));
   return Array.from({length: count}, (_, index) => {
     const offsetPx = (index - (count - 1) / 2) * CANDIDATE_SPACING_PX;

@@ -7,8 +7,8 @@ import {TILE_SIZE_PX, type LayerName} from './tile';
 
 const STREET_LABEL_MIN_ZOOMS: Partial<Record<LayerName, number>> = {
   highway: 13,
-  avenue: 14,
-  collector: 14.5,
+  avenue: 13.5,
+  collector: 14,
   street: 16,
 };
 const ABBREVIATIONS: Record<string, string> = {

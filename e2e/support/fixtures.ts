@@ -45,7 +45,7 @@ interface DeviceOptions
       'colorScheme' | 'viewport' | 'deviceScaleFactor' | 'reducedMotion'
     > {
   /** Starts signed in as this user, in a session of its own. */
-  user?: ApiUser;
+  user?: Pick<ApiUser, 'email'>;
   /** Defaults to the centre of `city`. Null: a fix never arrives. */
   position?: (Coordinates & {accuracyM?: number}) | null;
   /** A BCP 47 tag with a region. */
