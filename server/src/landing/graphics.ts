@@ -1,3 +1,20 @@
+import type {IconDefinition} from '@fortawesome/free-solid-svg-icons';
+import {faMartiniGlass} from '@fortawesome/free-solid-svg-icons/faMartiniGlass';
+import {faStar} from '@fortawesome/free-solid-svg-icons/faStar';
+
+const ICON_SIZE = 20;
+
+/** Renders an icon in the current colour. `x` and `y` position it inside another SVG. */
+export function renderIcon(
+  {icon: [width, height, , , path]}: IconDefinition,
+  x = 0,
+  y = 0,
+): string {
+  return `<svg x="${x}" y="${y}" width="${ICON_SIZE}" height="${ICON_SIZE}" viewBox="0 0 ${width} ${height}" overflow="visible">
+    <path fill="currentColor" d="${String(path)}"/>
+  </svg>`;
+}
+
 /** The mark of assets/logo.svg, which a deployed server cannot read. */
 export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 96 96">
   <rect width="96" height="96" rx="24" fill="#2ECC71"/>
@@ -20,13 +37,10 @@ export const MAP_SVG = `<svg viewBox="0 0 480 440">
   <circle cx="110" cy="250" r="24" fill="#1A73E8" opacity=".2"/>
   <g stroke="#FFFFFF" stroke-width="3">
     <circle cx="110" cy="250" r="9" fill="#1A73E8"/>
-    <circle cx="420" cy="128" r="22" fill="#1B1F23"/>
+    <circle cx="435" cy="140" r="22" fill="#1B1F23"/>
     <circle cx="56" cy="176" r="22" fill="#1B1F23"/>
     <circle cx="410" cy="304" r="22" fill="#2ECC71"/>
   </g>
-  <g font-size="20" text-anchor="middle">
-    <text x="420" y="135">🍸</text>
-    <text x="56" y="183">✨</text>
-    <text x="410" y="311" fill="#1B1F23" font-weight="700">4</text>
-  </g>
+  <g color="#FFFFFF">${renderIcon(faMartiniGlass, 425, 130)}${renderIcon(faStar, 46, 166)}</g>
+  <text x="410" y="311" fill="#1B1F23" font-size="20" font-weight="700" text-anchor="middle">4</text>
 </svg>`;

@@ -1,30 +1,36 @@
+import {faBolt} from '@fortawesome/free-solid-svg-icons/faBolt';
+import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
+import {faFutbol} from '@fortawesome/free-solid-svg-icons/faFutbol';
+import {faMartiniGlass} from '@fortawesome/free-solid-svg-icons/faMartiniGlass';
+import {faMugHot} from '@fortawesome/free-solid-svg-icons/faMugHot';
+import {faShieldHeart} from '@fortawesome/free-solid-svg-icons/faShieldHeart';
 import {getPlanDeepLink, type LegalDocument} from '@nowish/contract';
 import html from 'html-template-tag';
 import type {Config} from '../config';
 import type {Translator} from '../i18n';
 import {renderCard, renderLink, renderStoreLinks} from './components';
-import {MAP_SVG} from './graphics';
+import {MAP_SVG, renderIcon} from './graphics';
 import type {PublicPage} from './layout';
 
-const EXAMPLE_EMOJIS = {coffee: '☕', sports: '⚽', nightlife: '🍸'};
-const FEATURE_EMOJIS = {post: '⚡', chat: '💬', privacy: '🔒'};
+const EXAMPLE_ICONS = {coffee: faMugHot, sports: faFutbol, nightlife: faMartiniGlass};
+const FEATURE_ICONS = {post: faBolt, chat: faComments, privacy: faShieldHeart};
 
 export function renderHomePage(config: Config, t: Translator): PublicPage {
   const title = t('landing.tagline');
-  const examples = Object.entries(EXAMPLE_EMOJIS).map(
-    ([category, emoji]) =>
+  const examples = Object.entries(EXAMPLE_ICONS).map(
+    ([category, icon]) =>
       html`<div class="example ${category}">
-        <span class="tile">${emoji}</span>
+        <span class="tile">$${renderIcon(icon)}</span>
         <div>
           <b>${t(`landing.examples.${category}.pitch`)}</b>
           <small>${t(`landing.examples.${category}.status`)}</small>
         </div>
       </div>`,
   );
-  const features = Object.entries(FEATURE_EMOJIS).map(
-    ([feature, emoji]) =>
+  const features = Object.entries(FEATURE_ICONS).map(
+    ([feature, icon]) =>
       html`<section>
-        <span class="tile" aria-hidden="true">${emoji}</span>
+        <span class="tile" aria-hidden="true">$${renderIcon(icon)}</span>
         <h2>${t(`landing.features.${feature}.title`)}</h2>
         <p class="secondary">${t(`landing.features.${feature}.body`)}</p>
       </section>`,

@@ -22,7 +22,7 @@ body {
 }
 a { color: var(--accent-text); font-weight: 600; }
 :focus-visible { outline: 2px solid var(--accent-text); outline-offset: 2px; }
-h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; }
+h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; text-wrap: balance; }
 h2 { font-size: 1.125rem; font-weight: 700; line-height: 1.3; }
 header, main, footer { width: 100%; max-width: 66rem; margin-inline: auto; padding: 16px; }
 main { flex: 1; padding-bottom: 48px; }
@@ -42,7 +42,7 @@ footer a:hover { color: var(--text); text-decoration: underline; }
 .actions { display: flex; flex-wrap: wrap; gap: 12px; }
 .card .actions { flex-direction: column; }
 .button {
-  display: inline-flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 24px;
+  display: inline-flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 20px;
   border: 1px solid transparent; border-radius: 24px; background: var(--accent); color: var(--on-accent);
   font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer;
 }
@@ -73,7 +73,7 @@ input[aria-invalid='true'] { border-color: var(--error); outline-color: var(--er
 .example.coffee { top: 7%; left: 5%; }
 .example.sports { top: 39%; right: 5%; }
 .example.nightlife { bottom: 7%; left: 8%; }
-.tile { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; background: var(--tint); font-size: 20px; }
+.tile { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; background: var(--tint); color: var(--accent-text); }
 .features { display: grid; gap: 1px; overflow: hidden; border: 1px solid var(--border); border-radius: 16px; background: var(--border); }
 .features section { display: grid; align-content: start; gap: 8px; padding: 24px; background: var(--card); }
 @media (min-width: 48rem) {
