@@ -45,8 +45,13 @@ export function forwardEvents<Events extends Record<string, unknown>, Name exten
   });
 }
 
-export function* waitUntil(predicate: (state: RootState) => boolean): Saga {
-  while (!(yield* select(predicate))) yield* take('*');
+/** Returns the selected value as soon as it is truthy. */
+export function* waitUntil<Value>(selector: (state: RootState) => Value): Saga<NonNullable<Value>> {
+  while (true) {
+    const value = yield* select(selector);
+    if (value) return value;
+    yield* take('*');
+  }
 }
 
 /** Runs `saga` with the selected value, and restarts it whenever that value changes. */

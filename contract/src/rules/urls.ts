@@ -11,6 +11,11 @@ export function getChatDeepLink(planId: string): string {
   return `${getPlanDeepLink(planId)}/chat`;
 }
 
+/** Opens Plan detail with the Leave confirmation. */
+export function getLeaveDeepLink(planId: string): string {
+  return `${getPlanDeepLink(planId)}?action=leave`;
+}
+
 /** `publicUrl` has no trailing slash. */
 export function getPlanShareUrl(publicUrl: string, planId: string): string {
   return `${publicUrl}/p/${planId}`;

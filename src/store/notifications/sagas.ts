@@ -1,6 +1,107 @@
-import {all} from 'typed-redux-saga';
-import type {Saga} from '../sagaEffects';
+import {LIMITS, type Notification} from '@nowish/contract';
+import {isAnyOf} from '@reduxjs/toolkit';
+import {all, call, put, select, takeEvery, takeLatest, takeLeading} from 'typed-redux-saga';
+import {updateChat} from '../chat/requests';
+import {chatAccessLost, chatRead} from '../chat/slice';
+import {selectIsForeground} from '../device/selectors';
+import {noticeShown} from '../notices/slice';
+import {postPlan} from '../planForm/requests';
+import {joinPlan, setCapacityAlert} from '../plans/requests';
+import {runRequest} from '../requests/sagas';
+import {queryInvalidated} from '../requests/slice';
+import type {RootState} from '../rootReducer';
+import {getServices, waitUntil, watchResync, type Saga} from '../sagaEffects';
+import {fetchNotificationPermission, requestNotificationPermission} from '../settings/requests';
+import {emitSocketEvent} from '../socket/sagas';
+import {selectIsSocketConnected} from '../socket/selectors';
+import {getServerEventAction} from '../socket/slice';
+import {createLocalNotification, getCollapseId} from './localNotifications';
+import {remindersSaga} from './reminderSagas';
+import {fetchNotifications, markNotificationsRead, registerPushToken} from './requests';
+
+/** Returns false when this device cannot tell the user, in which case the server falls back to mail. */
+function* presentNotification(notification: Notification): Saga<boolean> {
+  const {
+    platform: {pushGateway},
+    i18n,
+  } = yield* getServices();
+  const isForeground = yield* select(selectIsForeground);
+  // The device schedules its own reminders, and an open app shows chat as unread counts.
+  if (
+    notification.type === 'plan_reminder' ||
+    (notification.type === 'chat_message' && isForeground)
+  )
+    return true;
+  if (yield* call(() => pushGateway.hasPermission())) {
+    yield* call(() => pushGateway.display(createLocalNotification(i18n.t, notification)));
+    return true;
+  }
+  if (isForeground)
+    yield* put(noticeShown({message: `${notification.title}\n${notification.body}`}));
+  return isForeground;
+}
+
+function* receiveNotifications(): Saga {
+  // The socket and the fetch after a reconnection can both deliver a notification.
+  const presentedIds = new Set<string>();
+
+  function* handleNotifications(notifications: Notification[]): Saga {
+    for (const notification of notifications) {
+      if (presentedIds.has(notification.id)) continue;
+      presentedIds.add(notification.id);
+      if (!(yield* presentNotification(notification))) presentedIds.delete(notification.id);
+    }
+    const notificationIds = notifications.map(({id}) => id).filter(id => presentedIds.has(id));
+    if (notificationIds.length > 0) yield* emitSocketEvent('notification_ack', {notificationIds});
+  }
+
+  yield* all([
+    takeEvery(getServerEventAction('notification').match, function* handleEvent({payload}): Saga {
+      yield* put(queryInvalidated(fetchNotifications.name));
+      yield* handleNotifications([payload]);
+    }),
+    takeEvery(fetchNotifications.succeeded.match, ({payload: {args, result}}) =>
+      handleNotifications(args.unacknowledged ? [...result.items].reverse() : []),
+    ),
+    watchResync(() =>
+      runRequest(fetchNotifications, {unacknowledged: true, limit: LIMITS.pageSize.max}),
+    ),
+  ]);
+}
+
+function* requestPermissionOnce(): Saga {
+  const {hasPermission, hasRequestedPermission} = yield* select(
+    (state: RootState) => state.notifications,
+  );
+  if (!hasPermission && !hasRequestedPermission)
+    yield* runRequest(requestNotificationPermission, undefined);
+}
+
+function* registerDevice(): Saga {
+  yield* waitUntil(selectIsSocketConnected);
+  yield* runRequest(registerPushToken, undefined);
+}
 
 export function* notificationsSaga(): Saga {
-  yield* all([]);
+  const {pushGateway} = (yield* getServices()).platform;
+  const dismissChatNotification = (planId: string): Promise<void> =>
+    pushGateway.cancel(getCollapseId('chat_message', planId));
+  const isUnreadCountChange = isAnyOf(
+    getServerEventAction('notification'),
+    markNotificationsRead.succeeded,
+    updateChat.succeeded,
+  );
+  yield* all([
+    receiveNotifications(),
+    remindersSaga(),
+    registerDevice(),
+    watchResync(() => runRequest(fetchNotificationPermission, undefined)),
+    takeLatest(isUnreadCountChange, () => runRequest(fetchNotifications, {limit: 1})),
+    takeLeading(
+      isAnyOf(joinPlan.succeeded, postPlan.succeeded, setCapacityAlert.succeeded),
+      requestPermissionOnce,
+    ),
+    takeEvery(chatRead.match, ({payload}) => dismissChatNotification(payload.planId)),
+    takeEvery(chatAccessLost.match, ({payload: planId}) => dismissChatNotification(planId)),
+  ]);
 }

@@ -1,6 +1,30 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {declareTransientSlice} from '../persistence/sliceDeclaration';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {z} from 'zod';
+import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {fetchNotificationPermission, requestNotificationPermission} from '../settings/requests';
+import {fetchNotifications} from './requests';
 
-export default declareTransientSlice(
-  createSlice({name: 'notifications', initialState: {}, reducers: {}}),
-);
+const slice = createSlice({
+  name: 'notifications',
+  initialState: {unreadCount: 0, hasPermission: false, hasRequestedPermission: false},
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(fetchNotifications.succeeded, (state, {payload}) => {
+        state.unreadCount = payload.result.unreadCount;
+      })
+      .addCase(requestNotificationPermission.succeeded, state => {
+        state.hasRequestedPermission = true;
+      })
+      .addMatcher(
+        isAnyOf(fetchNotificationPermission.succeeded, requestNotificationPermission.succeeded),
+        (state, {payload}) => {
+          state.hasPermission = payload.result;
+        },
+      ),
+});
+
+export default declareAccountSlice(slice, {
+  version: 1,
+  schema: z.object({unreadCount: z.number(), hasRequestedPermission: z.boolean()}),
+});

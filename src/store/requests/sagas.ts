@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {all, call, cancelled, put, race, select, take, takeEvery} from 'typed-redux-saga';
 import ApiError from '../../services/ApiError';
 import type {RequestFailure} from '../../types/RequestFailure';
+import {getFailureMessage} from '../../utils/failureMessage';
 import {isRetryableFailure} from '../../utils/retry';
 import {accountCleared} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
@@ -117,7 +118,7 @@ export function* runCommand<Args, Result>(command: CommandInvocation<Args, Resul
   command.onFailure?.(failure);
   // After UNAUTHENTICATED, the sign-in screen explains the expired session.
   if (command.failureDisplay === 'inline' || failure.code === 'UNAUTHENTICATED') return;
-  const notice = {message: Object.values(failure.fields ?? {})[0] ?? failure.message};
+  const notice = {message: getFailureMessage(failure)};
   if (!isRetryableFailure(failure)) yield* put(noticeShown(notice));
   else if (yield* showActionNotice({...notice, actionLabel: i18n.t('common.retry')}))
     yield* runCommand(command);

@@ -1,0 +1,5 @@
+import type {RootState} from '../rootReducer';
+
+export function selectUnreadNotificationCount(state: RootState): number {
+  return state.notifications.unreadCount;
+}
