@@ -7,6 +7,8 @@ import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsCityRequired, selectLastCity} from '../../store/location/selectors';
 import {SIZES, SPACING} from '../../theme';
+import ChatsButton from '../ChatList/ChatsButton';
+import NotificationsButton from '../Notifications/NotificationsButton';
 import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import Icon from '../shared/Icon';
@@ -48,6 +50,8 @@ export default function ExploreHeader(): React.JSX.Element {
         label={t('explore.people')}
         onPress={() => navigation.navigate('People')}
       />
+      <NotificationsButton />
+      <ChatsButton />
       <Touchable
         aria-label={t('explore.ownProfile')}
         onPress={() => navigation.navigate('Profile', {userId: user.id})}

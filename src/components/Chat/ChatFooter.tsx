@@ -1,0 +1,28 @@
+import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
+import {getChatReadOnlyReason} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectNowMs} from '../../store/device/selectors';
+import type {StoredPlan} from '../../types/StoredPlan';
+import ArrivalStatusChips from '../Attendance/ArrivalStatusChips';
+import IconLine from '../shared/IconLine';
+import Composer from './Composer';
+
+interface ChatFooterProps {
+  plan: StoredPlan;
+}
+
+export default function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const readOnlyReason = useAppSelector(state => getChatReadOnlyReason(plan, selectNowMs(state)));
+  if (readOnlyReason) return <IconLine icon={faLock} text={t(`chat.readOnly.${readOnlyReason}`)} />;
+  return (
+    <>
+      <ArrivalStatusChips plan={plan} style={styles.arrivalChips} />
+      <Composer planId={plan.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({arrivalChips: {marginVertical: -6}});

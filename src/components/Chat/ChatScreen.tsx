@@ -1,0 +1,64 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {ScreenProps} from '../../navigation/routes';
+import {selectOpenChat} from '../../store/chat/selectors';
+import {chatBlurred, chatFocused, chatUnmounted} from '../../store/chat/slice';
+import {useThemedStyles, type Theme} from '../../theme';
+import PlanLoader from '../PlanDetail/PlanLoader';
+import Screen from '../shared/Screen';
+import ChatFooter from './ChatFooter';
+import ChatHeader from './ChatHeader';
+import Conversation from './Conversation';
+
+export default function ChatScreen({navigation, route}: ScreenProps<'Chat'>): React.JSX.Element {
+  const {planId} = route.params;
+  const styles = useThemedStyles(createStyles);
+  const dispatch = useAppDispatch();
+  const isAccessLost = useAppSelector(state => {
+    const openChat = selectOpenChat(state);
+    return openChat?.planId === planId && openChat.isAccessLost;
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(chatFocused(planId));
+      return () => void dispatch(chatBlurred(planId));
+    }, [dispatch, planId]),
+  );
+  useEffect(() => () => void dispatch(chatUnmounted(planId)), [dispatch, planId]);
+
+  const openPlan = useCallback(
+    (method: 'push' | 'replace') => {
+      const {name, params} = navigation.getState().routes.at(-2) ?? {};
+      if (name === 'PlanDetail' && params && 'planId' in params && params.planId === planId)
+        navigation.goBack();
+      else navigation[method]('PlanDetail', {planId});
+    },
+    [navigation, planId],
+  );
+
+  useEffect(() => {
+    if (isAccessLost) openPlan('replace');
+  }, [isAccessLost, openPlan]);
+
+  return (
+    <PlanLoader
+      key={planId}
+      planId={planId}
+      renderScreen={plan => (
+        <Screen
+          surface="card"
+          header={<ChatHeader plan={plan} onOpenPlan={() => openPlan('push')} />}
+          footer={plan.rsvpState === 'going' && <ChatFooter plan={plan} />}
+          contentStyle={styles.conversation}>
+          <Conversation plan={plan} />
+        </Screen>
+      )}
+    />
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({conversation: {backgroundColor: colors.background}});

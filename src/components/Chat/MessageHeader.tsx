@@ -1,0 +1,46 @@
+import type {ArrivalStatus} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useUser} from '../../hooks/useUsers';
+import {SPACING} from '../../theme';
+import ArrivalLabel from '../Attendance/ArrivalLabel';
+import AppText from '../shared/AppText';
+
+interface MessageHeaderProps {
+  senderId: string | null;
+  time: string;
+  arrivalStatus: ArrivalStatus | undefined;
+}
+
+export default function MessageHeader({
+  senderId,
+  time,
+  arrivalStatus,
+}: MessageHeaderProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const sender = useUser(senderId);
+  return (
+    <AppText variant="caption" style={styles.header}>
+      <AppText
+        variant="caption"
+        onPress={senderId ? () => navigation.push('Profile', {userId: senderId}) : undefined}
+        style={styles.name}>
+        {sender?.displayName ?? t('common.deletedUser')}
+      </AppText>
+      {` · ${time}`}
+      {arrivalStatus && (
+        <>
+          {' · '}
+          <ArrivalLabel status={arrivalStatus} />
+        </>
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: SPACING.sm},
+  name: {fontWeight: '600'},
+});

@@ -1,0 +1,99 @@
+import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {useMessageSummary} from '../../hooks/useMessageSummary';
+import {useAppSelector} from '../../hooks/useStore';
+import type {StoredChatSummary} from '../../store/chat/slice';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
+import AppText from '../shared/AppText';
+import Badge from '../shared/Badge';
+import Icon from '../shared/Icon';
+import IconTile from '../shared/IconTile';
+import Touchable from '../shared/Touchable';
+import ChatStatusPill from './ChatStatusPill';
+
+interface ChatListRowProps {
+  plan: StoredPlan;
+  summary: StoredChatSummary;
+}
+
+export default memo(function ChatListRow({
+  plan,
+  summary: {lastMessage, unreadCount, isMuted},
+}: ChatListRowProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const isLive = useIsPlanLive(plan);
+  const preview = useMessageSummary(lastMessage) ?? t('chatList.noMessages');
+  const pitch = plan.pitch || t('planDetail.removedPitch');
+  const isHighlighted = unreadCount > 0 && !isMuted;
+  const labelParts = [
+    pitch,
+    preview,
+    unreadCount > 0 && t('chatList.unread', {count: unreadCount}),
+    isMuted && t('chat.muted'),
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Chat', {planId: plan.id})}
+      style={styles.row}>
+      <IconTile icon={CATEGORY_EMOJI[plan.category]} size={48} tone={isLive ? 'accent' : 'muted'} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <AppText
+            variant="row"
+            color={isLive ? 'text' : 'secondary'}
+            numberOfLines={1}
+            style={styles.text}>
+            {pitch}
+          </AppText>
+          {lastMessage && (
+            <AppText variant="caption" color={isHighlighted ? 'accentText' : 'secondary'}>
+              {formatter.formatTimestamp(Date.parse(lastMessage.sentAt), nowMs)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={isHighlighted ? 'chip' : 'secondary'}
+            numberOfLines={1}
+            style={styles.text}>
+            {preview}
+          </AppText>
+          {isMuted ? (
+            <Icon icon={faBellSlash} size={14} color="secondary" />
+          ) : (
+            <Badge count={unreadCount} />
+          )}
+        </View>
+        <ChatStatusPill plan={plan} />
+      </View>
+    </Touchable>
+  );
+});
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: SPACING.md,
+      backgroundColor: colors.card,
+    },
+    content: {flex: 1, gap: SPACING.xs},
+    line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+    text: {flex: 1},
+  });

@@ -1,0 +1,57 @@
+import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
+import {useTranslation} from 'react-i18next';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useAppSelector} from '../../hooks/useStore';
+import type {ScreenProps} from '../../navigation/routes';
+import {fetchChats} from '../../store/chat/requests';
+import {selectChatListItems} from '../../store/chat/selectors';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import Divider from '../shared/Divider';
+import EmptyState from '../shared/EmptyState';
+import PagedList from '../shared/PagedList';
+import Screen from '../shared/Screen';
+import SectionLabel from '../shared/SectionLabel';
+import StackHeader from '../shared/StackHeader';
+import ChatListRow from './ChatListRow';
+
+export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): React.JSX.Element {
+  const {t} = useTranslation();
+  // The query loads pages into the chat slice, whose items are live and available offline.
+  const query = usePagedQuery(fetchChats, {});
+  const items = useAppSelector(selectChatListItems);
+  const isOffline = useAppSelector(selectIsOffline);
+  const hasItems = items.length > 0;
+
+  return (
+    <Screen header={<StackHeader title={t('chatList.title')} />}>
+      <PagedList
+        query={{
+          ...query,
+          items,
+          result: undefined,
+          isLoading: query.isLoading && !hasItems,
+          failure: isOffline && hasItems ? undefined : query.failure,
+        }}
+        renderItem={({plan, summary, section}) => (
+          <>
+            {section && (
+              <>
+                <SectionLabel label={t(`chatList.${section}`)} />
+                <Divider />
+              </>
+            )}
+            <ChatListRow plan={plan} summary={summary} />
+          </>
+        )}
+        emptyState={
+          <EmptyState
+            icon={faComments}
+            title={t('chatList.emptyTitle')}
+            message={t('chatList.emptyMessage')}
+            action={{label: t('chatList.findPlans'), onPress: () => navigation.popToTop()}}
+          />
+        }
+      />
+    </Screen>
+  );
+}
