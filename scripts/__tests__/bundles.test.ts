@@ -24,9 +24,9 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     ]);
-    ({sources} = JSON.parse(readProjectFile(`${bundlePath}.map`)));
+    const sourceMap = JSON.parse(readProjectFile(`${bundlePath}.map`));
+    sources = sourceMap.sources.map(source => path.relative(PROJECT_DIRECTORY, source));
   });
 
   it('compiles to Hermes bytecode', () => {

@@ -31,7 +31,7 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** A static map ignores gestures. */
   isStatic?: boolean;
-  /** The height in points that overlays cover at the bottom; the provider's credit stays above it. */
+  /** The height in points that overlays cover at the bottom; the credit and the viewport stay above it. */
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;
   /** Called after the first layout and whenever a movement ends. `region.lng` is in [-180, 180]. */
