@@ -62,3 +62,30 @@ it('runs a committed task once on two workers, retries a failed one and drops a 
   expect(attemptedIds.sort()).toEqual(['committed', 'failing', 'failing']);
   expect(server.logLines.join()).not.toContain('ava@example.com');
 });
+
+it('hands the rest of a batch to another instance on shutdown', async () => {
+  const {context, database} = server;
+  const [stoppingQueue, nextQueue] = [createJobQueue(context), createJobQueue(context)];
+  const completedIds: number[] = [];
+  let shutdown: Promise<void> | undefined;
+  const job: Job<{id: number}> = {
+    name: 'stop-during-batch',
+    async run(_context, {id}) {
+      shutdown ??= stoppingQueue.stopWorkers();
+      completedIds.push(id);
+    },
+  };
+  await installJobQueues(context.pool, [job]);
+  await runTransaction(database, async transaction => {
+    for (const id of [1, 2, 3]) await context.jobQueue.enqueue(transaction, job, {id});
+  });
+
+  await stoppingQueue.startWorkers(context, [job]);
+  await waitUntil(() => completedIds.length > 0);
+  await shutdown;
+  expect(completedIds).toHaveLength(1);
+
+  await nextQueue.startWorkers(context, [job]);
+  await waitUntil(() => completedIds.length >= 3).finally(() => nextQueue.stopWorkers());
+  expect(completedIds.sort()).toEqual([1, 2, 3]);
+});

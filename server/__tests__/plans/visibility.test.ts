@@ -7,7 +7,7 @@ import {
   setUpTestServer,
   type TestUser,
 } from '../support';
-import {generatePlace, getIds, getParams, searchPins, searchPlans} from './planRequests';
+import {generatePlace, getParams, searchPins, searchPlans} from './planRequests';
 
 const PLAN_ENDPOINTS = [
   endpoints.getPlan,

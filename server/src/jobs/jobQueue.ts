@@ -63,19 +63,28 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
     pool.query(text, values).catch(logError) as Promise<pg.QueryResult>;
   const boss = new PgBoss({db: {executeSql}, migrate: false}).on('error', logError);
 
+  let isStopping = false;
+
+  /** Settles each task separately, so that a failure or a timeout does not repeat its whole batch. */
+  async function runTask(context: ServerContext, job: Job, task: PgBoss.Job): Promise<void> {
+    try {
+      await job.run(createOperationContext(context), task.data);
+      await boss.complete(job.name, task.id);
+    } catch (error) {
+      // The error is not stored with the job, because its message may quote user data.
+      logger.error({err: error, job: job.name}, 'Job failed');
+      await boss.fail(job.name, task.id);
+    }
+  }
+
   async function startWorker(context: ServerContext, job: Job): Promise<void> {
     const options = job.cron
       ? {pollingIntervalSeconds: SWEEP_POLLING_INTERVAL_SECONDS}
       : {pollingIntervalSeconds: TASK_POLLING_INTERVAL_SECONDS, batchSize: TASK_BATCH_SIZE};
     await boss.work<object>(job.name, options, async batch => {
-      for (const {id, data} of batch) {
-        try {
-          await job.run(createOperationContext(context), data);
-        } catch (error) {
-          // A rethrow would fail the whole batch and store the error, with any values it quotes.
-          logger.error({err: error, job: job.name}, 'Job failed');
-          await boss.fail(job.name, id);
-        }
+      for (const task of batch) {
+        // Failing a task during shutdown returns it to the queue, for another instance.
+        await (isStopping ? boss.fail(job.name, task.id) : runTask(context, job, task));
       }
     });
   }
@@ -93,6 +102,9 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
       await boss.start();
       for (const job of jobs) await startWorker(context, job);
     },
-    stopWorkers: () => boss.stop({timeout: STOP_TIMEOUT_MS}),
+    stopWorkers() {
+      isStopping = true;
+      return boss.stop({timeout: STOP_TIMEOUT_MS});
+    },
   };
 }
