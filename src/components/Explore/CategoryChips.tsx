@@ -1,22 +1,33 @@
 import {CATEGORIES} from '@nowish/contract';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectActiveCategory} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
-import {CATEGORY_EMOJI, SPACING} from '../../theme';
+import {CATEGORY_EMOJI, SIZES, SPACING} from '../../theme';
 import Chip from '../shared/Chip';
 
-/** A narrow window drops the emoji, and the row then wraps, so that no label is ever hidden. */
+/** A row that does not fit drops its emoji first and then wraps, so that no label is ever hidden. */
 export default function CategoryChips(): React.JSX.Element {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
   const activeCategory = useAppSelector(selectActiveCategory);
-  const hasEmoji = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
+  const [wrappedLanguage, setWrappedLanguage] = useState<string>();
+  const hasEmoji = !isNarrowWindow && wrappedLanguage !== i18n.language;
+
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    if (hasEmoji && layout.height >= 2 * SIZES.touchTarget) setWrappedLanguage(i18n.language);
+  }
 
   return (
-    <View role="radiogroup" aria-label={t('explore.categories')} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={t('explore.categories')}
+      onLayout={handleLayout}
+      style={styles.row}>
       {[null, ...CATEGORIES].map(category => (
         <Chip
           key={category ?? 'all'}

@@ -26,7 +26,6 @@ export default function SwipeablePanel({
   const {width} = useWindowDimensions();
   const slideConfig = useSlideConfig();
   const [offset] = useState(() => new Animated.ValueXY({x: 0, y: SLIDE_DISTANCE}));
-  const [isDragging, setIsDragging] = useState(false);
 
   const slideTo = useCallback(
     (toValue: typeof RESTING_OFFSET, onFinish?: () => void) =>
@@ -51,13 +50,11 @@ export default function SwipeablePanel({
 
   const gesture = usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
-    onActivate: () => setIsDragging(true),
     onUpdate: ({translationX, translationY}) =>
       offset.setValue({x: translationX, y: Math.max(0, translationY)}),
     onDeactivate: event => {
       const x = event.translationX + event.velocityX * PROJECTION_SECONDS;
       const y = event.translationY + event.velocityY * PROJECTION_SECONDS;
-      setIsDragging(false);
       if (event.canceled || Math.max(Math.abs(x), y) < DISMISSAL_DISTANCE) slideTo(RESTING_OFFSET);
       else if (y > Math.abs(x)) slideTo({x: event.translationX, y: y + SLIDE_DISTANCE}, onDismiss);
       else slideTo({x: Math.sign(x) * width, y: 0}, onDismiss);
@@ -67,12 +64,7 @@ export default function SwipeablePanel({
   return (
     <GestureDetector gesture={gesture}>
       <View role="region" aria-label={label} collapsable={false} onAccessibilityEscape={onDismiss}>
-        {/* The content moves with the pointer, so the release of a drag would otherwise press it. */}
-        <Animated.View
-          style={{
-            pointerEvents: isDragging ? 'none' : 'auto',
-            transform: offset.getTranslateTransform(),
-          }}>
+        <Animated.View style={{transform: offset.getTranslateTransform()}}>
           {children}
         </Animated.View>
       </View>

@@ -56,6 +56,13 @@ export const selectFeedPlanIds = createSelector(
   STABLE_ARRAY_OPTIONS,
 );
 
+/** Also true once every loaded plan has left the feed, which then has no end to scroll to. */
+export function selectIsPageNeeded(state: RootState): boolean {
+  const {isPageRequested, pageFailure} = state.explore;
+  if (pageFailure || !selectNextCursor(state)) return false;
+  return isPageRequested || selectFeedPlanIds(state).length === 0;
+}
+
 const selectUntrackedPins = createSelector(
   [(state: RootState) => state.explore.pins, selectTrackedPlanIds, selectPlanQuery],
   (pins, trackedIds, query): PlanPin[] =>

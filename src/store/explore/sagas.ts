@@ -22,7 +22,12 @@ import {maintainSubscription} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
 import {isInStartRange} from './filters';
 import {fetchNearbyPlans, fetchPlanPins} from './requests';
-import {selectIsResultCurrent, selectIsResultEmpty, selectNextCursor} from './resultSelectors';
+import {
+  selectIsPageNeeded,
+  selectIsResultCurrent,
+  selectIsResultEmpty,
+  selectNextCursor,
+} from './resultSelectors';
 import {selectPlanQuery, selectSearch, selectSearchArea, type Search} from './selectors';
 import {
   filtersChanged,
@@ -40,7 +45,7 @@ import {
   widerPinsReceived,
 } from './slice';
 
-export const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
+const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
 function* fetchPages(
   query: PlanFilterQuery,
@@ -78,7 +83,7 @@ function* searchPlans({key, query}: Search): Saga {
 
 function* fetchRequestedPages(query: PlanFilterQuery): Saga {
   while (true) {
-    yield* waitUntil(state => state.explore.isPageRequested && Boolean(selectNextCursor(state)));
+    yield* waitUntil(selectIsPageNeeded);
     const cursor = yield* select(selectNextCursor);
     const outcome = yield* runRequest(fetchNearbyPlans, {...query, cursor});
     if (outcome.status === 'succeeded') yield* put(pageReceived(outcome.result));

@@ -7,7 +7,7 @@ import {
 import type {PositionResult} from '../../platform/LocationGateway';
 import {createRequest} from '../requests/createRequest';
 
-export const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
+const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export const requestLocationPermission = createRequest('location/requestPermission', ({platform}) =>
   platform.locationGateway.requestPermission(),

@@ -16,7 +16,7 @@ import {
 } from './selectors';
 import {recentCityAdded} from './slice';
 
-export const POSITION_INTERVAL_MS = MINUTE_MS;
+const POSITION_INTERVAL_MS = MINUTE_MS;
 
 /** A returning user skips Profile setup, so a new installation prompts here if it has no city. */
 function* promptForMissingPermission(): Saga {

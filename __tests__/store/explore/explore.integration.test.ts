@@ -1,0 +1,250 @@
+import {DAY_MS, endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  setUpTestServer,
+  waitUntil,
+} from '../../../server/__tests__/support';
+import {clockTicked} from '../../../src/store/device/slice';
+import {
+  selectFeedPlanIds,
+  selectIsResultEmpty,
+  selectMapPins,
+  selectResultCount,
+  selectSearchStatus,
+} from '../../../src/store/explore/resultSelectors';
+import {filtersChanged, pageRequested, refreshRequested} from '../../../src/store/explore/slice';
+import {setUpTestApps} from '../../support/testApp';
+
+const server = setUpTestServer();
+const startTestApp = setUpTestApps(server);
+
+// Each test has its own area, 2° east of the previous one.
+const center = {lat: -34.9, lng: -56};
+beforeEach(() => {
+  center.lng += 2;
+});
+
+async function postPlan({latOffset = 0, startOffsetMs = HOUR_MS, host, ...overrides} = {}) {
+  return createTestPlan(host ?? (await createTestUser(server)), {
+    place: {name: 'Corner Café', lat: center.lat + latOffset, lng: center.lng},
+    startAt: server.clock.getTimestamp(startOffsetMs),
+    ...overrides,
+  });
+}
+
+/** Posts plans that start a minute apart. The last one has the earliest end. */
+async function postPlans(count) {
+  const hosts = await createTestUsers(server, count);
+  const plans = hosts.map((host, index) =>
+    postPlan({host, startOffsetMs: index * MINUTE_MS, durationMin: index === count - 1 ? 30 : 360}),
+  );
+  return (await Promise.all(plans)).map(({id}) => id);
+}
+
+function waitForResult(app) {
+  return app.waitForState(
+    state => selectSearchStatus(state) === 'loaded' && !state.explore.isRefreshing,
+  );
+}
+
+async function startExplore(user?) {
+  const app = await startTestApp({
+    user: user ?? (await createTestUser(server)),
+    position: {...center, accuracyM: 10},
+  });
+  await app.waitForState(
+    state => Math.abs(state.device.nowMs - server.clock.now().getTime()) < MINUTE_MS,
+  );
+  app.store.dispatch(refreshRequested());
+  await waitForResult(app);
+  return app;
+}
+
+async function expectPlanIds(app, expectedIds) {
+  await app.waitForState(state => selectResultCount(state) === expectedIds.length);
+  expect(app.select(selectFeedPlanIds)).toEqual(expectedIds);
+  expect(
+    app
+      .select(selectMapPins)
+      .map(({id}) => id)
+      .sort(),
+  ).toEqual([...expectedIds].sort());
+}
+
+describe('search', () => {
+  it('lists joinable and own plans in range by start time, and full plans on request', async () => {
+    const [user, other] = await createTestUsers(server, 2);
+    const openPlan = await postPlan({startOffsetMs: 3 * HOUR_MS});
+    const startedPlan = await postPlan({startOffsetMs: -MINUTE_MS});
+    const joinedPlan = await postPlan({capacity: 2, attendees: [user]});
+    const fullPlan = await postPlan({capacity: 2, attendees: [other], startOffsetMs: 2 * HOUR_MS});
+    await postPlan({latOffset: 0.1});
+    const app = await startExplore(user);
+    await expectPlanIds(app, [startedPlan.id, joinedPlan.id, openPlan.id]);
+
+    app.store.dispatch(filtersChanged({includeFull: true}));
+
+    await expectPlanIds(app, [startedPlan.id, joinedPlan.id, fullPlan.id, openPlan.id]);
+  });
+
+  it.each([{category: 'sports'}, {time: 'today'}, {radiusKm: 2}])(
+    'applies %j before the response, with the same result as the server',
+    async filter => {
+      const expectedPlan = await postPlan({category: 'sports'});
+      await postPlan({latOffset: 0.05, startOffsetMs: 2 * DAY_MS});
+      const app = await startExplore();
+
+      app.store.dispatch(filtersChanged(filter));
+
+      expect(app.select(selectFeedPlanIds)).toEqual([expectedPlan.id]);
+      await waitForResult(app);
+      expect(app.store.getState().explore.pins).toMatchObject([{id: expectedPlan.id}]);
+    },
+  );
+
+  it('ignores a response for the previous chip that arrives last', async () => {
+    await postPlan({category: 'coffee'});
+    const sportsPlan = await postPlan({category: 'sports'});
+    const app = await startExplore();
+    const releaseCallbacks = [];
+    app.proxy.interceptResponse = line =>
+      line.includes('category=coffee') && new Promise(resolve => releaseCallbacks.push(resolve));
+
+    app.store.dispatch(filtersChanged({category: 'coffee'}));
+    await waitUntil(() => releaseCallbacks.length === 2);
+    app.store.dispatch(filtersChanged({category: 'sports'}));
+    await waitForResult(app);
+    releaseCallbacks.forEach(release => release());
+    const laterPlan = await postPlan({category: 'sports', startOffsetMs: 2 * HOUR_MS});
+
+    await expectPlanIds(app, [sportsPlan.id, laterPlan.id]);
+    expect(app.select(selectSearchStatus)).toBe('loaded');
+  });
+
+  it('fetches the pins within 50 km for an empty result', async () => {
+    const distantPlan = await postPlan({latOffset: 0.2});
+    const app = await startExplore();
+
+    await app.waitForState(state => state.explore.widerPins.length > 0);
+
+    expect(app.select(selectIsResultEmpty)).toBe(true);
+    expect(app.store.getState().explore.widerPins).toMatchObject([{id: distantPlan.id}]);
+  });
+
+  it('pins every match, pages the feed, and retains the pages across a refresh', async () => {
+    const planIds = await postPlans(55);
+    const app = await startExplore();
+    expect(app.select(selectResultCount)).toBe(55);
+    expect(app.select(selectFeedPlanIds)).toEqual(planIds.slice(0, 50));
+
+    app.store.dispatch(pageRequested());
+    await app.waitForState(state => selectFeedPlanIds(state).length > 50);
+    app.store.dispatch(refreshRequested());
+    await waitForResult(app);
+
+    await expectPlanIds(app, planIds);
+  });
+});
+
+describe('live updates', () => {
+  it('loads the next page once every plan of the first has ended', async () => {
+    await postPlans(50);
+    const laterPlan = await postPlan({startOffsetMs: DAY_MS});
+    const app = await startExplore();
+
+    app.store.dispatch(clockTicked(server.clock.now().getTime() + 8 * HOUR_MS));
+
+    await app.waitForState(state => state.explore.pageCount === 2);
+    expect(app.select(selectFeedPlanIds)).toContain(laterPlan.id);
+  });
+
+  it('follows a plan that is posted, filled, reopened and cancelled', async () => {
+    const [host, attendee] = await createTestUsers(server, 2);
+    const app = await startExplore();
+
+    const {id: planId} = await postPlan({host, capacity: 2});
+    await expectPlanIds(app, [planId]);
+    await attendee.fetchBody(endpoints.joinPlan, {params: {planId}});
+    await expectPlanIds(app, []);
+    await attendee.fetchBody(endpoints.leavePlan, {params: {planId}});
+    await expectPlanIds(app, [planId]);
+    await host.fetchBody(endpoints.cancelPlan, {params: {planId}});
+    await expectPlanIds(app, []);
+  });
+
+  it('removes a plan that moves out of the area', async () => {
+    const host = await createTestUser(server);
+    const {id: planId} = await postPlan({host});
+    const app = await startExplore();
+    await expectPlanIds(app, [planId]);
+
+    const place = {name: 'Far Café', lat: center.lat + 1, lng: center.lng};
+    await host.fetchBody(endpoints.updatePlan, {params: {planId}, body: {place}});
+
+    await expectPlanIds(app, []);
+  });
+
+  it('removes the plan of a host who blocks the viewer', async () => {
+    const [host, user] = await createTestUsers(server, 2);
+    const plan = await postPlan({host});
+    const app = await startExplore(user);
+    await expectPlanIds(app, [plan.id]);
+
+    await host.fetchBody(endpoints.blockUser, {params: {userId: user.id}});
+
+    await expectPlanIds(app, []);
+  });
+
+  it('retains a posted plan when an older search response arrives after it', async () => {
+    const firstPlan = await postPlan();
+    const app = await startExplore();
+    const releaseCallbacks = [];
+    app.proxy.interceptResponse = line =>
+      line.includes('radius=') && new Promise(resolve => releaseCallbacks.push(resolve));
+    app.store.dispatch(refreshRequested());
+    await waitUntil(() => releaseCallbacks.length === 2);
+
+    const secondPlan = await postPlan({startOffsetMs: 2 * HOUR_MS});
+    await expectPlanIds(app, [firstPlan.id, secondPlan.id]);
+    releaseCallbacks.forEach(release => release());
+    await waitForResult(app);
+
+    expect(app.select(selectFeedPlanIds)).toEqual([firstPlan.id, secondPlan.id]);
+  });
+
+  it('removes ended plans by the clock alone, on an unloaded page too', async () => {
+    const planIds = await postPlans(51);
+    const state = (await startExplore()).store.getState();
+    const getStateAfter = durationMs => ({
+      ...state,
+      device: {...state.device, nowMs: state.device.nowMs + durationMs},
+    });
+
+    expect(selectMapPins(state)).toHaveLength(51);
+    expect(selectMapPins(getStateAfter(2 * HOUR_MS)).map(({id}) => id)).toEqual(
+      planIds.slice(0, 50),
+    );
+    expect(selectFeedPlanIds(getStateAfter(8 * HOUR_MS))).toEqual([]);
+  });
+});
+
+it('restores the filters and plans on an offline cold start, and resynchronises online', async () => {
+  const cachedPlan = await postPlan({category: 'sports'});
+  await postPlan({category: 'coffee'});
+  const app = await startExplore();
+  app.store.dispatch(filtersChanged({category: 'sports'}));
+  await waitUntil(async () =>
+    (await app.platform.keyValueStore.getItem('state.explore')).includes('sports'),
+  );
+
+  app.setOnline(false);
+  const missedPlan = await postPlan({category: 'sports', startOffsetMs: 2 * HOUR_MS});
+  await app.start();
+
+  expect(app.select(selectFeedPlanIds)).toEqual([cachedPlan.id]);
+  await app.waitForState(state => selectSearchStatus(state) === 'offline');
+  app.setOnline(true);
+  await expectPlanIds(app, [cachedPlan.id, missedPlan.id]);
+});

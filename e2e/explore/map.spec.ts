@@ -1,0 +1,116 @@
+import {expect, test} from '../support';
+import {createPlace, getButton, getCard, openTab} from './explorePage';
+
+test('a posted plan is pinned on its own device and, with no gesture, on another', async ({
+  createUser,
+  createDevice,
+}) => {
+  const {page: hostPage} = await createDevice({user: await createUser()});
+  const {page: viewerPage} = await createDevice({user: await createUser()});
+  await expect(viewerPage.getByRole('heading', {name: 'No plans nearby yet'})).toBeVisible();
+
+  await hostPage.getByRole('radio', {name: 'Nightlife'}).click();
+  await getButton(hostPage, 'Create plan').click();
+  await hostPage.getByRole('textbox').fill('Five-a-side in the park');
+  await hostPage.getByRole('radio', {name: 'Sports'}).click();
+  await getButton(hostPage, 'Post').click();
+
+  await expect(getButton(viewerPage, 'Sports plan')).toBeInViewport();
+  await getButton(hostPage, 'Back').click();
+  await expect(getButton(hostPage, 'Sports plan')).toBeInViewport();
+});
+
+test('a pin opens a preview that joins, opens Plan detail and swipes away', async ({
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const plan = await createPlan(await createUser());
+  const device = await createDevice({user: await createUser()});
+  const {page} = device;
+  const card = getCard(page, plan.pitch);
+
+  for (const offset of [
+    {x: 0, y: 120},
+    {x: -150, y: 0},
+  ]) {
+    await getButton(page, 'Coffee plan').click();
+    await device.dragElement(card, offset);
+    await expect(card).toBeHidden();
+  }
+
+  await getButton(page, 'Coffee plan').click();
+  await device.dragElement(card, {x: 0, y: -30});
+  await card.getByText(plan.pitch).click();
+  await expect(getButton(page, 'Directions')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(card, 'Join').click();
+  await expect(page.getByText('2 going')).toBeVisible();
+});
+
+test('a cluster zooms in until its pins separate', async ({
+  city,
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const host = await createUser();
+  for (const eastKm of [0, 0.1, 0.2]) await createPlan(host, {place: createPlace(city, 1, eastKm)});
+  const {page} = await createDevice({user: await createUser()});
+
+  await getButton(page, 'Group of 3 plans').click();
+
+  await expect(getButton(page, 'Coffee plan')).toHaveCount(3);
+  await getButton(page, 'Recentre map').click();
+  await expect(getButton(page, 'Group of 3 plans')).toBeVisible();
+});
+
+test('each of five plans at identical coordinates opens from the map', async ({
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const pitches = [1, 2, 3, 4, 5].map(index => `Coffee at table ${index}`);
+  for (const pitch of pitches) await createPlan(await createUser(), {pitch});
+  const {page} = await createDevice({user: await createUser()});
+
+  await getButton(page, 'Group of 5 plans').click();
+
+  for (const pitch of pitches) {
+    await page.getByRole('dialog', {name: '5 plans here'}).getByText(pitch).click();
+    await expect(page.getByRole('heading', {name: pitch})).toBeVisible();
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('panning moves the search of both tabs, and one button returns', async ({
+  city,
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const host = await createUser();
+  const nearPlan = await createPlan(host);
+  const distantPlan = await createPlan(host, {
+    pitch: 'Padel on the east side',
+    place: createPlace(city, 0, 15),
+  });
+  const device = await createDevice({user: await createUser()});
+  const {page} = device;
+  await expect(getButton(page, 'Coffee plan')).toBeVisible();
+
+  // The map is 3.2 km wide, so these drags move it about 13 km east.
+  for (let dragCount = 0; dragCount < 9; dragCount += 1)
+    await device.dragElement(page.getByRole('group', {name: 'Map of nearby plans'}), {
+      x: -180,
+      y: 0,
+    });
+  await openTab(page, 'Feed');
+
+  await expect(getCard(page, distantPlan.pitch)).toContainText('km from map centre');
+  await expect(getCard(page, nearPlan.pitch)).toBeHidden();
+  await getButton(page, /^Remove filter: Map area/).click();
+  await expect(page.getByRole('article')).toHaveAccessibleName(nearPlan.pitch);
+  await openTab(page, 'Map');
+  await expect(page.getByRole('img', {name: 'Your location'})).toBeInViewport();
+});
