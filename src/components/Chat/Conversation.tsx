@@ -34,14 +34,18 @@ export default function Conversation({plan}: ConversationProps): React.JSX.Eleme
   const {timeZone} = useAppSelector(selectDeviceLocale);
   const isOffline = useAppSelector(selectIsOffline);
   const failure = useAppSelector(state => selectOpenChat(state)?.failure);
-  const {messages, historyVersion} = useAppSelector(state => selectChatHistory(state, plan.id));
+  const {messages, historyVersion, hasOlderMessages} = useAppSelector(state =>
+    selectChatHistory(state, plan.id),
+  );
   const queuedMessages = useAppSelector(
     state => selectQueuedMessages(state).filter(({planId}) => planId === plan.id),
     shallowEqual,
   );
+  // The headings of the oldest message depend on an unloaded one. Omitting its row keeps every row's
+  // height, and so the scroll position, constant when an older page arrives.
   const rows = useMemo(
-    () => buildChatRows(messages, queuedMessages, userId, timeZone),
-    [messages, queuedMessages, userId, timeZone],
+    () => buildChatRows(messages, queuedMessages, userId, timeZone).slice(hasOlderMessages ? 1 : 0),
+    [messages, queuedMessages, userId, timeZone, hasOlderMessages],
   );
   const optionsSheet = useSheet<ChatEntry>();
   const isLoaded = historyVersion !== null;

@@ -1,0 +1,110 @@
+import {endpoints} from '@nowish/contract';
+import {
+  createTestPlan,
+  createTestUsers,
+  setUpTestServer,
+  waitUntil,
+} from '../../../server/__tests__/support';
+import {fetchMessages} from '../../../src/store/chat/requests';
+import {
+  selectChatHistory,
+  selectOpenChat,
+  selectUnreadMessageCount,
+} from '../../../src/store/chat/selectors';
+import {chatBlurred, chatRead} from '../../../src/store/chat/slice';
+import {
+  createTexts,
+  getMessageTexts,
+  openChat,
+  sendMessages,
+  submitMessage,
+} from '../../support/chatActions';
+import {setUpTestApps} from '../../support/testApp';
+
+const server = setUpTestServer();
+const startTestApp = setUpTestApps(server);
+let host, user, otherUser, planId, app;
+
+beforeEach(async () => {
+  [host, user, otherUser] = await createTestUsers(server, 3);
+  planId = (await createTestPlan(host, {attendees: [user, otherUser]})).id;
+  app = await startTestApp({user});
+});
+
+function waitForMessageCount(count) {
+  return waitUntil(() => getMessageTexts(app, planId).length === count);
+}
+
+it('shows 120 messages that arrived while the socket was down, although an own message is acknowledged first', async () => {
+  const texts = createTexts('Missed', 120);
+  await openChat(app, planId);
+  app.setOnline(false);
+  await sendMessages(host, planId, texts);
+  await submitMessage(app, planId, 'On my way');
+
+  app.setOnline(true);
+  await waitForMessageCount(121);
+
+  expect(getMessageTexts(app, planId)).toEqual([...texts, 'On my way']);
+});
+
+it('opens on the newest page, loads older pages, and retains one page across an offline restart', async () => {
+  const texts = createTexts('Earlier', 70);
+  await sendMessages(host, planId, texts);
+  await openChat(app, planId);
+  expect(getMessageTexts(app, planId)).toEqual(texts.slice(20));
+
+  await app.runRequest(fetchMessages, {planId, beforeSequenceNumber: 21});
+  expect(getMessageTexts(app, planId)).toEqual(texts);
+
+  await waitUntil(() => app.platform.keyValueStore.items.get('state.chat')?.includes('Earlier 20'));
+  app.setOnline(false);
+  await app.start();
+  expect(getMessageTexts(app, planId)).toEqual(texts.slice(20));
+  expect(app.select(selectChatHistory, planId).hasOlderMessages).toBe(true);
+});
+
+it('removes the messages of a user who blocks the viewer from the open chat, and restores them on unblock', async () => {
+  await sendMessages(otherUser, planId, ['Hidden']);
+  await sendMessages(host, planId, ['Visible']);
+  await openChat(app, planId);
+
+  await otherUser.fetchBody(endpoints.blockUser, {params: {userId: user.id}});
+  await waitForMessageCount(1);
+  expect(getMessageTexts(app, planId)).toEqual(['Visible']);
+
+  await otherUser.fetchBody(endpoints.unblockUser, {params: {userId: user.id}});
+  await waitForMessageCount(2);
+  expect(getMessageTexts(app, planId)).toEqual(['Hidden', 'Visible']);
+});
+
+it('removes the messages of a blocked user from the cache of a closed chat', async () => {
+  await sendMessages(otherUser, planId, ['Hidden']);
+  await openChat(app, planId);
+  app.store.dispatch(chatBlurred(planId));
+
+  await user.fetchBody(endpoints.blockUser, {params: {userId: otherUser.id}});
+  await waitForMessageCount(0);
+
+  expect(JSON.stringify(app.store.getState().chat)).not.toContain('Hidden');
+});
+
+it('discards the open chat when the host removes the user', async () => {
+  await sendMessages(host, planId, ['Hello']);
+  await openChat(app, planId);
+
+  await host.fetchBody(endpoints.removeAttendee, {params: {planId, userId: user.id}});
+  await app.waitForState(state => selectOpenChat(state).isAccessLost);
+
+  expect(getMessageTexts(app, planId)).toEqual([]);
+});
+
+it('clears the unread count when another device reads the chat', async () => {
+  const secondApp = await startTestApp({user});
+  await sendMessages(host, planId, ['One', 'Two']);
+  await app.waitForState(state => selectUnreadMessageCount(state) === 2);
+
+  secondApp.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+
+  expect(await app.waitForState(state => selectUnreadMessageCount(state) === 0)).toBe(true);
+});
