@@ -1,9 +1,9 @@
 import type React from 'react';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {ActivityIndicator, type RefreshControlProps} from 'react-native';
+import {DRAG_THRESHOLD_PX} from './cancelClickAfterDrag';
 
 const REFRESH_HEIGHT_PX = 56;
-const DRAG_THRESHOLD_PX = 10;
 const PULL_RATIO = 0.5;
 
 function getPointerY(event: MouseEvent | TouchEvent): number {
@@ -40,11 +40,6 @@ export default function BrowserRefreshControl({
       startY = null;
       setPullHeight(0);
     };
-    // The release of a mouse pull must not press the row under the pointer.
-    const handleClick = (event: MouseEvent): void => {
-      if (height > 0) event.stopPropagation();
-      height = 0;
-    };
 
     const controller = new AbortController();
     const options = {capture: true, passive: true, signal: controller.signal};
@@ -54,7 +49,6 @@ export default function BrowserRefreshControl({
     window.addEventListener('touchmove', handleMove, options);
     window.addEventListener('mouseup', handleEnd, options);
     window.addEventListener('touchend', handleEnd, options);
-    window.addEventListener('click', handleClick, options);
     return () => controller.abort();
   }, []);
 

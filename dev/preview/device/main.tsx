@@ -6,6 +6,7 @@ import {rootReducer, sliceDeclarations} from '../../../src/store/rootReducer';
 import {sessionStarted} from '../../../src/store/session/slice';
 import {installFonts} from '../fonts';
 import {getDeviceUrl, parseDeviceUrl} from '../launchOptions';
+import {cancelClickAfterDrag} from './cancelClickAfterDrag';
 import {createBrowserPlatform} from './createBrowserPlatform';
 import SystemBars from './SystemBars';
 
@@ -30,6 +31,7 @@ async function startApp(): Promise<void> {
 history.replaceState(null, '', getDeviceUrl(deviceId));
 window.platform = platform;
 installFonts();
+cancelClickAfterDrag();
 // A closed shadow root keeps the clock's text out of queries for the app's text.
 const systemLayer = document.body.appendChild(document.createElement('div'));
 createRoot(systemLayer.attachShadow({mode: 'closed'})).render(
