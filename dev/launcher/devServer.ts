@@ -10,7 +10,7 @@ import {getCertificateDirectory} from './paths';
 import {registerPreviewApi} from './previewApi';
 import {LOOPBACK_ADDRESS, readSetting} from './settings';
 
-interface DevServerOptions {
+export interface DevServerOptions {
   databaseUrl: string;
   host: string;
   port: number;
