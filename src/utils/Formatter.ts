@@ -61,9 +61,12 @@ export default class Formatter {
 
   /** "18:05" or "6:05 PM" */
   formatTime(instantMs: number, timeZone?: string): string {
-    return this.toDateTime(instantMs, timeZone).toFormat(
-      this.device.uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a',
-    );
+    const time = this.toDateTime(instantMs, timeZone);
+    if (this.device.uses24HourClock) return time.toFormat('HH:mm');
+    // Luxon's day-period token relies on formatToParts, which Hermes on iOS splits at punctuation.
+    return this.t(time.hour < 12 ? 'format.timeAm' : 'format.timePm', {
+      time: time.toFormat('h:mm'),
+    });
   }
 
   /** "Today", "Tomorrow", "Yesterday", "Sat" within a week, else "27 Dec", by calendar days in `timeZone`. */
