@@ -25,26 +25,35 @@ export interface SenderAccess {
   storedSequenceNumber: number | null;
 }
 
-/** Returns one row per element of the parallel arrays `senderIds` and `clientIds`, in order. */
-export const selectSenderAccess = defineStatement<
-  {planId: string; senderIds: string[]; clientIds: string[]},
-  SenderAccess
->('select_sender_access', bind => {
-  const senderId = sql.ref<string>('request.senderId');
-  return sql`
-    select
-      (select ${isUserActive()} from users where users.id = ${senderId}) is true as is_user_active,
-      ${isPlanVisible(senderId)} as is_plan_visible,
-      ${isGoing(senderId)} as is_going,
-      (
-        select sequence_number from messages
-        where sender_id = ${senderId} and plan_id = plans.id and client_id = request.client_id
-      ) as stored_sequence_number
-    from plans, unnest(${bind('senderIds')}::uuid[], ${bind('clientIds')}::uuid[])
-      with ordinality request(sender_id, client_id)
-    where plans.id = ${bind('planId')}
-    order by request.ordinality`;
-});
+// The statements take JSON, whose row estimate is constant. With an array parameter, PostgreSQL
+// would plan each execution anew, which takes longer than running it.
+
+const selectSenderAccess = defineStatement<{planId: string; keysJson: string}, SenderAccess>(
+  'select_sender_access',
+  bind => {
+    const senderId = sql<string>`request."senderId"`;
+    const deduplicationKey = sql`(${senderId}, plans.id, request."clientId")`;
+    return sql`
+      select
+        (select ${isUserActive()} from users where id = ${senderId}) is true as is_user_active,
+        ${isPlanVisible(senderId)} as is_plan_visible,
+        ${isGoing(senderId)} as is_going,
+        (
+          -- Only the deduplication index can serve this seek. For an equality, the planner
+          -- may choose the plan's index and read the whole chat.
+          select case when (sender_id, plan_id, client_id) = ${deduplicationKey}
+            then sequence_number
+          end
+          from messages where (sender_id, plan_id, client_id) >= ${deduplicationKey}
+          order by sender_id, plan_id, client_id limit 1
+        ) as stored_sequence_number
+      from plans,
+        rows from (json_to_recordset(${bind('keysJson')}) as ("senderId" uuid, "clientId" uuid))
+          with ordinality request
+      where plans.id = ${bind('planId')}
+      order by request.ordinality`;
+  },
+);
 
 const selectMessagesInRanges = defineStatement<{rangesJson: string}, DeliverableMessageRow>(
   'select_messages_in_ranges',
@@ -61,6 +70,16 @@ const selectMessagesInRanges = defineStatement<{rangesJson: string}, Deliverable
     ) messages
     order by messages.sequence_number`,
 );
+
+/** Returns one row per element of `keys`, in order. */
+export function findSenderAccess(
+  database: Database,
+  planId: string,
+  keys: readonly {senderId: string; clientId: string}[],
+): Promise<SenderAccess[]> {
+  const keysJson = JSON.stringify(keys, ['senderId', 'clientId']);
+  return selectSenderAccess(database, {planId, keysJson});
+}
 
 export function createSingleMessageRange(planId: string, sequenceNumber: number): MessageRange {
   return {planId, firstSequenceNumber: sequenceNumber, lastSequenceNumber: sequenceNumber};

@@ -1,27 +1,39 @@
-import type {Notification} from '@nowish/contract';
-import {DateTime} from 'luxon';
+import {MINUTE_MS, type Notification} from '@nowish/contract';
 import {getTranslator} from '../../i18n';
 import type {NotificationRow} from './queries';
 
-// An absolute date, because the list shows the same text on later days.
-const START_FORMAT: Intl.DateTimeFormatOptions = {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-};
+const TIME_FORMATS = {
+  time: {hour: 'numeric', minute: '2-digit'},
+  // An absolute date, because the list shows the same text on later days.
+  dateTime: {weekday: 'short', day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit'},
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Creating a formatter costs far more than the rest of a notification.
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+function formatTime(
+  {language, timeZone}: NotificationRow,
+  timeMs: number,
+  format: keyof typeof TIME_FORMATS,
+): string {
+  const key = `${language}:${timeZone}:${format}`;
+  const formatter =
+    formatterCache.get(key) ??
+    new Intl.DateTimeFormat(language, {...TIME_FORMATS[format], timeZone});
+  formatterCache.set(key, formatter);
+  return formatter.format(timeMs);
+}
 
 /** Renders the text in the recipient's language and the plan's time zone. */
 export function serializeNotification(row: NotificationRow): Notification {
   const t = getTranslator(row.language);
-  const start = DateTime.fromJSDate(row.planStartAt, {zone: row.timeZone}).setLocale(row.language);
+  const startMs = row.planStartAt.getTime();
   const values = {
     pitch: row.pitch || t('notifications.untitledPlan'),
     place: row.placeName || t('notifications.unnamedPlace'),
-    start: start.toLocaleString(START_FORMAT),
-    startTime: start.toLocaleString(DateTime.TIME_SIMPLE),
-    endTime: start.plus({minutes: row.durationMin}).toLocaleString(DateTime.TIME_SIMPLE),
+    start: formatTime(row, startMs, 'dateTime'),
+    startTime: formatTime(row, startMs, 'time'),
+    endTime: formatTime(row, startMs + row.durationMin * MINUTE_MS, 'time'),
     name: row.actorName,
     text: row.messageText ?? t('notifications.photo'),
   };

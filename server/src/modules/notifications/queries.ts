@@ -58,7 +58,9 @@ export const selectDeliverableNotifications = defineStatement<
   'select_deliverable_notifications',
   bind => sql`
     select ${NOTIFICATION_COLUMNS} ${VISIBLE_NOTIFICATIONS}
-      and notifications.id = any(${bind('notificationIds')}) and not ${isObsolete(bind('now'))}
+      -- The subquery hides the array's length, so that PostgreSQL reuses one plan.
+      and notifications.id = any(array(select unnest(${bind('notificationIds')}::uuid[])))
+      and not ${isObsolete(bind('now'))}
     order by notifications.created_at`,
 );
 
