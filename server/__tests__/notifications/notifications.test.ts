@@ -1,0 +1,332 @@
+import {endpoints, getPlanEndMs, HOUR_MS, MINUTE_MS, notificationSchema} from '@nowish/contract';
+import {appendMessages} from '../../src/modules/chat/appendMessages';
+import {runTransaction} from '../../src/db/transaction';
+import {blockUser, createTestChat, removeAttendee} from '../chat/chatFixture';
+import {getIds} from '../plans/planRequests';
+import {connectRecorder} from '../realtime/SocketRecorder';
+import {createTestPlan, createTestUser, runJob, setUpTestServer} from '../support';
+import {uploadTestPhoto} from '../support/testPhoto';
+import {flushChatNotifications, listNotifications, listSortedTypes} from './notificationRequests';
+
+const server = setUpTestServer();
+const UNACKNOWLEDGED = {unacknowledged: true};
+
+beforeEach(() => server.clock.setTime('2030-06-12T15:00:00Z'));
+
+describe('text', () => {
+  it('names who joined, and keeps markup and template syntax in user text as text', async () => {
+    const host = await createTestUser(server);
+    const attendee = await createTestUser(server, {displayName: '{{text}} $& <b>'});
+    const recorder = await connectRecorder(host);
+    const pitch = '$t(mail.brand) {{name}} & <script>';
+
+    const plan = await createTestPlan(host, {pitch, attendees: [attendee]});
+    await recorder.waitForEvents('notification');
+    await (await connectRecorder(attendee)).sendText(plan, '{{pitch}}');
+
+    const [joinNotification, chatNotification] = await recorder.waitForEvents('notification', 2);
+    expect(notificationSchema.parse(joinNotification)).toMatchObject({
+      type: 'plan_joined',
+      planId: plan.id,
+      title: '{{text}} $& <b> joined your plan',
+      body: pitch,
+      isRead: false,
+    });
+    expect(chatNotification).toMatchObject({title: pitch, body: '{{text}} $& <b>: {{pitch}}'});
+  });
+
+  it("gives the latest time and place of an edited plan in the plan's time zone", async () => {
+    const {host, attendee, params} = await createTestChat(server);
+    const place = {name: 'Miradouro', lat: 38.71, lng: -9.13};
+
+    await host.fetchBody(endpoints.updatePlan, {params, body: {startAt: '2030-06-12T18:00:00Z'}});
+    await host.fetchBody(endpoints.updatePlan, {params, body: {place}});
+
+    expect(await listNotifications(attendee)).toMatchObject([
+      {
+        type: 'plan_updated',
+        body: expect.stringMatching(/Wed, Jun 12.* 7:00\sPM to 9:00\sPM · Miradouro$/),
+      },
+    ]);
+    await attendee.fetchBody(endpoints.updateCurrentUser, {body: {language: 'es'}});
+    expect((await listNotifications(attendee))[0].body).toMatch(/mié.*19:00/);
+  });
+
+  it('words a removal by a block like any removal, and reveals no later edit', async () => {
+    const {host, attendee, otherAttendee, plan, params} = await createTestChat(server);
+    await removeAttendee(host, plan, otherAttendee);
+    const [{title, body}] = await listNotifications(otherAttendee);
+
+    await blockUser(host, attendee);
+    const edit = {pitch: 'Moved to the park instead', startAt: server.clock.getTimestamp(HOUR_MS)};
+    await host.fetchBody(endpoints.updatePlan, {params, body: edit});
+
+    expect(await listNotifications(attendee)).toMatchObject([
+      {type: 'removed_from_plan', title, body},
+    ]);
+  });
+});
+
+describe('toggles, blocks and deletion', () => {
+  const TYPES_BY_TOGGLE = {
+    planJoined: ['attendee_left', 'plan_joined'],
+    chatMessage: ['chat_message'],
+    planChanged: ['plan_cancelled', 'plan_updated', 'removed_from_plan'],
+    planReminder: ['plan_reminder'],
+  };
+
+  it.each(Object.entries(TYPES_BY_TOGGLE))(
+    'with %s off, stores every type but %j',
+    async (toggle, disabledTypes) => {
+      const {host, attendee, otherAttendee, plan, hostSocket, params} = await createTestChat(
+        server,
+        {attendees: []},
+      );
+      for (const user of [host, attendee, otherAttendee]) {
+        await user.fetchBody(endpoints.updateCurrentUser, {
+          body: {notificationSettings: {[toggle]: false}},
+        });
+        await user.fetchBody(endpoints.joinPlan, {params});
+      }
+
+      await otherAttendee.fetchBody(endpoints.leavePlan, {params});
+      await otherAttendee.fetchBody(endpoints.joinPlan, {params});
+      await removeAttendee(host, plan, otherAttendee);
+      await hostSocket.sendText(plan, 'Hi');
+      await flushChatNotifications(server);
+      await host.fetchBody(endpoints.updatePlan, {params, body: {durationMin: 60}});
+      server.clock.advance(15 * MINUTE_MS);
+      await runJob(server, 'write-reminders');
+      await host.fetchBody(endpoints.cancelPlan, {params});
+
+      const rows = await server.database
+        .selectFrom('notifications')
+        .select('type')
+        .where('planId', '=', plan.id)
+        .execute();
+      const expectedTypes = Object.values(TYPES_BY_TOGGLE)
+        .flat()
+        .filter(type => !disabledTypes.includes(type));
+      expect(new Set(rows.map(row => row.type))).toEqual(new Set(expectedTypes));
+    },
+  );
+
+  it('hides the notifications about a user after a block or their deletion', async () => {
+    const {host, attendee, otherAttendee} = await createTestChat(server);
+    expect(await listSortedTypes(host)).toEqual(['plan_joined', 'plan_joined']);
+
+    await blockUser(attendee, host);
+    await otherAttendee.fetchBody(endpoints.deleteAccount);
+
+    expect(await host.fetchBody(endpoints.listNotifications)).toMatchObject({
+      items: [],
+      unreadCount: 0,
+    });
+  });
+
+  it("notifies attendees of the cancellation that the host's deletion causes", async () => {
+    const {host, attendee} = await createTestChat(server);
+
+    await host.fetchBody(endpoints.deleteAccount);
+
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual(['plan_cancelled']);
+  });
+});
+
+describe('chat_message', () => {
+  it('is one row per plan with the newest message of another sender, and a new id each time', async () => {
+    const {host, attendee, plan, hostSocket, params} = await createTestChat(server);
+    const recorder = await connectRecorder(attendee);
+    await hostSocket.sendText(plan, 'First');
+    const [first] = await recorder.waitForEvents('notification');
+
+    await hostSocket.sendMessage({...params, photoUrl: await uploadTestPhoto(host)});
+    await recorder.sendText(plan, 'Nice');
+    await flushChatNotifications(server);
+    await recorder.emitEvent('notification_ack', {notificationIds: [first.id]});
+
+    expect(first).toMatchObject({title: plan.pitch, body: 'Hana: First'});
+    const {items} = await attendee.fetchBody(endpoints.listNotifications, {query: UNACKNOWLEDGED});
+    expect(items).toMatchObject([{body: 'Hana: 📷 Photo'}]);
+    expect(await listNotifications(attendee)).toEqual(items);
+    expect(await listNotifications(host, 'chat_message')).toMatchObject([{body: 'Ava: Nice'}]);
+  });
+
+  it('is not created for the sender, a muted chat or a blocked sender', async () => {
+    const {host, attendee, otherAttendee, plan, params} = await createTestChat(server);
+    await host.fetchBody(endpoints.updateChat, {params, body: {isMuted: true}});
+    await blockUser(otherAttendee, attendee);
+
+    await (await connectRecorder(attendee)).sendText(plan, 'Hi');
+    await flushChatNotifications(server);
+
+    await otherAttendee.fetchBody(endpoints.unblockUser, {params: {userId: attendee.id}});
+    for (const user of [host, attendee, otherAttendee]) {
+      expect(await listNotifications(user, 'chat_message')).toEqual([]);
+    }
+  });
+
+  it('is read once the chat is read, and hidden once access to the chat ends', async () => {
+    const {host, attendee, otherAttendee, plan, hostSocket, params} = await createTestChat(server);
+    await hostSocket.sendText(plan, 'Hi');
+    await flushChatNotifications(server);
+
+    await attendee.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: 1}});
+    await removeAttendee(host, plan, otherAttendee);
+
+    expect(await listNotifications(attendee)).toMatchObject([{isRead: true}]);
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual([]);
+    expect(await listSortedTypes(otherAttendee)).toEqual(['removed_from_plan']);
+  });
+
+  it('is written by the sweep when the storing instance did not write it', async () => {
+    const {host, attendee, plan} = await createTestChat(server);
+    const message = {
+      messageType: 'user',
+      senderId: host.id,
+      clientId: plan.id,
+      text: 'Hi',
+      photoMediaId: null,
+    } as const;
+    await runTransaction(server.database, transaction =>
+      appendMessages(transaction, plan.id, [message], server.clock.now()),
+    );
+
+    await flushChatNotifications(server);
+
+    expect(await listSortedTypes(attendee)).toEqual(['chat_message']);
+  });
+});
+
+describe('plan_reminder', () => {
+  async function advanceAndRunSweep(durationMs: number) {
+    server.clock.advance(durationMs);
+    await runJob(server, 'write-reminders');
+  }
+
+  it('is written once, 15 minutes before the start, for those who had joined by then', async () => {
+    const {host, attendee, otherAttendee, params} = await createTestChat(server);
+    const lateAttendee = await createTestUser(server);
+    await otherAttendee.fetchBody(endpoints.leavePlan, {params});
+    await advanceAndRunSweep(15 * MINUTE_MS - 1);
+    expect(await listNotifications(attendee)).toEqual([]);
+
+    await advanceAndRunSweep(1);
+    const reminders = await listNotifications(attendee);
+    server.clock.advance(1);
+    await lateAttendee.fetchBody(endpoints.joinPlan, {params});
+    await advanceAndRunSweep(MINUTE_MS);
+
+    expect(reminders).toMatchObject([
+      {type: 'plan_reminder', title: expect.stringContaining('12:30')},
+    ]);
+    expect(await listNotifications(attendee)).toEqual(reminders);
+    expect(await listNotifications(host, 'plan_reminder')).toHaveLength(1);
+    expect(await listNotifications(lateAttendee)).toEqual([]);
+    expect(await listNotifications(otherAttendee)).toEqual([]);
+  });
+
+  it('becomes obsolete when the start moves, and is written again for the new start', async () => {
+    const {host, attendee, params} = await createTestChat(server);
+    await advanceAndRunSweep(15 * MINUTE_MS);
+
+    await host.fetchBody(endpoints.updatePlan, {
+      params,
+      body: {startAt: server.clock.getTimestamp(HOUR_MS)},
+    });
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual(['plan_updated']);
+
+    await advanceAndRunSweep(45 * MINUTE_MS);
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual([
+      'plan_reminder',
+      'plan_updated',
+    ]);
+  });
+
+  it('is not written for a cancelled plan', async () => {
+    const {host, attendee, params} = await createTestChat(server);
+    await host.fetchBody(endpoints.cancelPlan, {params});
+
+    await advanceAndRunSweep(15 * MINUTE_MS);
+
+    expect(await listSortedTypes(attendee)).toEqual(['plan_cancelled']);
+  });
+});
+
+describe('GET /me/notifications', () => {
+  it('pages newest first, and counts what is not marked as read', async () => {
+    const {host, attendee, params} = await createTestChat(server);
+    server.clock.advance(MINUTE_MS);
+    await attendee.fetchBody(endpoints.leavePlan, {params});
+    const firstPage = await host.fetchBody(endpoints.listNotifications, {query: {limit: 1}});
+    expect(firstPage).toMatchObject({items: [{title: 'Ava can’t make it'}], unreadCount: 3});
+
+    await host.fetchBody(endpoints.markNotificationsRead, {
+      body: {notificationIds: getIds(firstPage.items)},
+    });
+    expect(
+      await host.fetchBody(endpoints.listNotifications, {query: {cursor: firstPage.nextCursor!}}),
+    ).toMatchObject({
+      items: [{isRead: false}, {isRead: false}],
+      nextCursor: null,
+      unreadCount: 2,
+    });
+
+    await host.fetchBody(endpoints.markNotificationsRead, {body: {}});
+    expect((await host.fetchBody(endpoints.listNotifications)).unreadCount).toBe(0);
+  });
+
+  it('lets only the recipient acknowledge or read, and keeps an acknowledged one unread', async () => {
+    const {host, attendee, hostSocket} = await createTestChat(server);
+    const body = {notificationIds: getIds(await listNotifications(host))};
+
+    await (await connectRecorder(attendee)).emitEvent('notification_ack', body);
+    await attendee.fetchBody(endpoints.markNotificationsRead, {body});
+    expect(await listSortedTypes(host, UNACKNOWLEDGED)).toHaveLength(2);
+
+    await hostSocket.emitEvent('notification_ack', body);
+    expect(
+      await host.fetchBody(endpoints.listNotifications, {query: UNACKNOWLEDGED}),
+    ).toMatchObject({items: [], unreadCount: 2});
+  });
+
+  it('drops obsolete notifications from the unacknowledged ones, and still lists them', async () => {
+    const {host, attendee, otherAttendee, plan, params} = await createTestChat(server, {
+      capacity: 3,
+    });
+    const subscriber = await createTestUser(server);
+    await subscriber.fetchBody(endpoints.createCapacityAlert, {params});
+
+    await otherAttendee.fetchBody(endpoints.leavePlan, {params});
+    expect(await listSortedTypes(subscriber, UNACKNOWLEDGED)).toEqual(['capacity_available']);
+    expect(await listSortedTypes(host, UNACKNOWLEDGED)).toEqual(['attendee_left', 'plan_joined']);
+
+    await otherAttendee.fetchBody(endpoints.joinPlan, {params});
+    expect(await listSortedTypes(subscriber, UNACKNOWLEDGED)).toEqual([]);
+    expect(await listSortedTypes(host, UNACKNOWLEDGED)).toEqual(['plan_joined', 'plan_joined']);
+
+    await host.fetchBody(endpoints.updatePlan, {params, body: {durationMin: 60}});
+    await host.fetchBody(endpoints.cancelPlan, {params});
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual(['plan_cancelled']);
+
+    server.clock.setTime(getPlanEndMs(plan));
+    expect(await listSortedTypes(attendee, UNACKNOWLEDGED)).toEqual([]);
+    expect(await listSortedTypes(attendee)).toEqual(['plan_cancelled', 'plan_updated']);
+  });
+});
+
+it('stores a push token with one session, until its sign-out', async () => {
+  const user = await createTestUser(server);
+  const otherDevice = user.createDevice();
+  const tokenQuery = server.database
+    .selectFrom('sessions')
+    .select('pushToken')
+    .where('userId', '=', user.id)
+    .orderBy('pushToken');
+
+  await otherDevice.fetchBody(endpoints.setPushToken, {body: {token: 'installation-1'}});
+  expect(await tokenQuery.execute()).toEqual([{pushToken: 'installation-1'}, {pushToken: null}]);
+
+  await otherDevice.fetchBody(endpoints.signOut);
+  expect(await tokenQuery.execute()).toEqual([{pushToken: null}]);
+});

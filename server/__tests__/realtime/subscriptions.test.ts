@@ -1,0 +1,151 @@
+import {endpoints, type Coordinates} from '@nowish/contract';
+import {blockUser} from '../chat/chatFixture';
+import {generatePlace, getParams} from '../plans/planRequests';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  setUpTestServer,
+  waitUntil,
+  type TestUser,
+} from '../support';
+import {connectRecorder, type SocketRecorder} from './SocketRecorder';
+
+const server = setUpTestServer();
+
+async function subscribeToArea({lat, lng}: Coordinates, radius = 10, user?: TestUser) {
+  const recorder = await connectRecorder(user ?? (await createTestUser(server)));
+  await recorder.emitEvent('subscribe_area', {lat, lng, radius});
+  return recorder;
+}
+
+async function postPlanAt({lat, lng}: Coordinates) {
+  return createTestPlan(await createTestUser(server), {place: {name: 'Café', lat, lng}});
+}
+
+function getChangedPlanIds(recorder: SocketRecorder) {
+  return [...new Set(recorder.getPayloads('plans_changed').flatMap(payload => payload.planIds))];
+}
+
+/** Changes are delivered in commit order, so every earlier change has then been delivered too. */
+function waitForPlanChange(recorder: SocketRecorder, plan: {id: string}) {
+  return waitUntil(() => getChangedPlanIds(recorder).includes(plan.id));
+}
+
+describe('subscribe_area', () => {
+  it.each([
+    ['the equator', {lat: 0.01, lng: 0}, 10, {lat: -0.0798, lng: 0}, {lat: -0.0801, lng: 0}],
+    [
+      'the antimeridian',
+      {lat: -17, lng: 179.99},
+      10,
+      {lat: -17, lng: -179.95},
+      {lat: -17, lng: -179.9},
+    ],
+    ['a pole', {lat: 89.6, lng: 0}, 100, {lat: 89.6, lng: 180}, {lat: 89.4, lng: 180}],
+    ['a band of latitude', {lat: 40.99, lng: 5}, 100, {lat: 41.88, lng: 5}, {lat: 41.9, lng: 5}],
+  ])(
+    'reports only the plans within the radius, across %s',
+    async (_name, centre, radius, inside, outside) => {
+      const recorder = await subscribeToArea(centre, radius);
+
+      await postPlanAt(outside);
+      const plan = await postPlanAt(inside);
+
+      await waitForPlanChange(recorder, plan);
+      expect(getChangedPlanIds(recorder)).toEqual([plan.id]);
+    },
+  );
+
+  it('replaces the previous area', async () => {
+    const [previousPlace, place] = [generatePlace(), generatePlace()];
+    const recorder = await subscribeToArea(previousPlace);
+    await recorder.emitEvent('subscribe_area', place);
+
+    await postPlanAt(previousPlace);
+    const plan = await postPlanAt(place);
+
+    await waitForPlanChange(recorder, plan);
+    expect(getChangedPlanIds(recorder)).toEqual([plan.id]);
+  });
+
+  it('reports a join, a move out of the area, a move into it and a cancellation', async () => {
+    const place = generatePlace();
+    const [host, attendee] = await createTestUsers(server, 2);
+    const recorder = await subscribeToArea(place);
+    const plan = await createTestPlan(host, {place});
+    await waitForPlanChange(recorder, plan);
+
+    for (const changePlan of [
+      () => attendee.fetchBody(endpoints.joinPlan, getParams(plan)),
+      () =>
+        host.fetchBody(endpoints.updatePlan, {
+          ...getParams(plan),
+          body: {place: {...place, lat: 50}},
+        }),
+      () => host.fetchBody(endpoints.updatePlan, {...getParams(plan), body: {place}}),
+      () => host.fetchBody(endpoints.cancelPlan, getParams(plan)),
+    ]) {
+      recorder.events.length = 0;
+      await changePlan();
+      expect(await recorder.waitForEvents('plans_changed')).toEqual([{planIds: [plan.id]}]);
+    }
+  });
+
+  it('never names a plan that a block with its host or an attendee hides', async () => {
+    const place = generatePlace();
+    const [viewer, blockingHost, host, blockedAttendee] = await createTestUsers(server, 4);
+    await blockUser(blockingHost, viewer);
+    await blockUser(viewer, blockedAttendee);
+    const attendedPlan = await createTestPlan(host, {place, attendees: [blockedAttendee]});
+    const recorder = await subscribeToArea(place, 10, viewer);
+    await recorder.emitEvent('subscribe_plans', {planIds: [attendedPlan.id]});
+
+    await host.fetchBody(endpoints.updatePlan, {...getParams(attendedPlan), body: {capacity: 9}});
+    await createTestPlan(blockingHost, {place});
+    const visiblePlan = await postPlanAt(place);
+
+    await waitForPlanChange(recorder, visiblePlan);
+    expect(getChangedPlanIds(recorder)).toEqual([visiblePlan.id]);
+  });
+});
+
+it('reports the plans of the latest subscribe_plans, regardless of the area', async () => {
+  const [host, viewer] = await createTestUsers(server, 2);
+  const plans = [await createTestPlan(host), await createTestPlan(host)];
+  const recorder = await subscribeToArea(generatePlace(), 10, viewer);
+  for (const plan of plans) await recorder.emitEvent('subscribe_plans', {planIds: [plan.id]});
+  recorder.events.length = 0;
+
+  for (const plan of plans) await host.fetchBody(endpoints.cancelPlan, getParams(plan));
+
+  await waitForPlanChange(recorder, plans[1]);
+  expect(getChangedPlanIds(recorder)).toEqual([plans[1].id]);
+});
+
+it("emits current_user_changed and rsvp_changed to the user's other devices only", async () => {
+  const [user, host] = await createTestUsers(server, 2);
+  const plan = await createTestPlan(host);
+  const otherDevice = await connectRecorder(user.createDevice());
+  const hostRecorder = await connectRecorder(host);
+
+  await user.fetchBody(endpoints.updateCurrentUser, {body: {bio: 'New in town'}});
+  await user.fetchBody(endpoints.joinPlan, getParams(plan));
+
+  expect(await otherDevice.waitForEvents('rsvp_changed')).toEqual([{planId: plan.id}]);
+  expect(otherDevice.events.map(event => event.name)).toEqual([
+    'current_user_changed',
+    'rsvp_changed',
+  ]);
+  await hostRecorder.waitForEvents('notification');
+  expect(hostRecorder.events).toHaveLength(1);
+});
+
+it('emits resync to both users of a block', async () => {
+  const [blocker, blocked] = await createTestUsers(server, 2);
+  const recorders = [await connectRecorder(blocker), await connectRecorder(blocked)];
+
+  await blockUser(blocker, blocked);
+
+  for (const recorder of recorders) expect(await recorder.waitForEvents('resync')).toHaveLength(1);
+});
