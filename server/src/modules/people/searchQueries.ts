@@ -1,11 +1,9 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
 import {isUserVisible} from '../../db/visibility';
+import {findLookupWordIndex} from '../../search/findLookupWordIndex';
 import {isTermMatch, isWordMatch} from '../../search/searchConditions';
 import type {UserSummaryRow} from '../users/userSummary';
-
-const MAX_PROBED_WORD_COUNT = 4;
-const MAX_PROBED_TERM_COUNT = 5000;
 
 type SearchCursor = [lookupWordIndex: number, tier: number, term: string, userId: string];
 
@@ -23,21 +21,10 @@ export function isUserDiscoverable(viewerId: string): RawBuilder<boolean> {
   return sql`(${isUserVisible(viewerId)} and not users.is_hidden_from_people and users.id <> ${viewerId})`;
 }
 
-/** Returns the index of the word with the fewest terms, so that "maria z" does not scan every María. */
-async function findLookupWordIndex(database: Database, words: string[]): Promise<number> {
-  if (words.length === 1) return 0;
-  const probes = words.slice(0, MAX_PROBED_WORD_COUNT).map(
-    (word, index) => sql`
-      select ${sql.lit(index)} as index, ${sql.lit(word.length)} as length, count(*) as term_count from (
-        select from user_search_terms where is_whole_name in (true, false) and ${isTermMatch(word)}
-        order by is_whole_name, term
-        limit ${sql.lit(MAX_PROBED_TERM_COUNT)}
-      ) terms`,
-  );
-  const {rows} = await sql<{index: number}>`
-    ${sql.join(probes, sql` union all `)} order by term_count, length desc limit 1
-  `.execute(database);
-  return rows[0]?.index ?? 0;
+function selectMatchingTerms(word: string): RawBuilder<unknown> {
+  return sql`
+    select from user_search_terms where is_whole_name in (true, false) and ${isTermMatch(word)}
+    order by is_whole_name, term`;
 }
 
 /** Returns disjoint conditions, best match first. Each is one range of the index. */
@@ -58,8 +45,11 @@ export async function findPeopleByName(
 ): Promise<MatchRow[]> {
   const words = searchText.split(' ');
   // The order depends on the lookup word, so later pages use that of the first.
-  const [lookupWordIndex = await findLookupWordIndex(database, words), firstTier = 0, ...afterKey] =
-    after ?? [];
+  const [
+    lookupWordIndex = await findLookupWordIndex(database, words, selectMatchingTerms),
+    firstTier = 0,
+    ...afterKey
+  ] = after ?? [];
   const conditions = getTierConditions(searchText, words[lookupWordIndex] ?? searchText);
   const matches: MatchRow[] = [];
   for (const [tier, condition] of conditions.entries()) {

@@ -33,6 +33,12 @@ export function serializeCity({
 
 function selectCityScores(searchText: string): RawBuilder<unknown> {
   if (searchText === '') return sql`select id, country_code, population as score from cities`;
+  // One letter matches up to a fifth of all cities, so it has an index that is ordered by score.
+  if (searchText.length === 1) {
+    return sql`
+      select city_id as id, country_code, score from city_search_terms
+      where min_query_length = 1 and ascii(term) = ascii(${searchText})`;
+  }
   return sql`
     select city_id as id, country_code,
       score * case when term = ${searchText} then ${sql.lit(EXACT_MATCH_WEIGHT)} else 1 end as score

@@ -35,6 +35,8 @@ const CITY_SEARCH_TERMS_TABLE: BulkTable<GeoNamesRecord> = {
   tableName: 'city_search_terms',
   columnNames: ['city_id', 'score', 'min_query_length', 'country_code', 'term'],
   indexes: {
+    city_search_terms_initial_index:
+      '(ascii(term), score, city_id, country_code) include (term) where min_query_length = 1',
     city_search_terms_index: '(term, min_query_length, country_code) include (city_id, score)',
   },
   formatRows: city =>

@@ -1,35 +1,44 @@
-import type {Place, SearchArea} from '@nowish/contract';
+import type {Coordinates, Place, SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
+import {findLookupWordIndex} from '../../search/findLookupWordIndex';
 import {isWordMatch} from '../../search/searchConditions';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
 
 // A place's rank is its distance plus the penalty of its match. An exact name has no penalty.
 const MATCH_PENALTIES_KM = {wholeWords: 1, namePrefix: 2, wordPrefixes: 2.5};
 
-export type RankedPlace = Place & {rankKm: number};
+type RankedPlace = Place & {rankKm: number};
 
-export interface PlaceSearch {
+interface PlaceSearch {
+  center: Coordinates;
+  /** Ascending. The search widens until it has `limit` places. */
+  radiiKm: readonly [number, ...number[]];
   /** Empty ranks every place by distance. */
   searchText: string;
   after?: [rankKm: number, id: string];
   limit: number;
 }
 
-function getLongestWord(searchText: string): string {
-  return searchText
-    .split(' ')
-    .reduce((longest, word) => (word.length >= longest.length ? word : longest));
+function selectMatchingTerms(
+  area: SearchArea,
+  searchText: string,
+  lookupWord: string,
+): RawBuilder<unknown> {
+  const isMatch = sql`ascii(term) = ascii(${lookupWord}) and ${isWordMatch(searchText, lookupWord)}`;
+  return selectRowsInArea('placeSearchTerms', ['placeId', 'searchName'], area, isMatch);
 }
 
-function selectPlaceRanks(area: SearchArea, searchText: string): RawBuilder<unknown> {
+function selectPlaceRanks(
+  area: SearchArea,
+  searchText: string,
+  lookupWord: string,
+): RawBuilder<unknown> {
   if (searchText === '') {
     return sql`
       select id, distance_km, distance_km as rank_km
       from (${selectRowsInArea('places', ['id'], area)}) nearby`;
   }
-  const lookupWord = getLongestWord(searchText);
-  const isMatch = sql`ascii(term) = ascii(${lookupWord}) and ${isWordMatch(searchText, lookupWord)}`;
   return sql`
     select place_id as id, distance_km, distance_km + case
       when search_name = ${searchText} then 0
@@ -38,27 +47,33 @@ function selectPlaceRanks(area: SearchArea, searchText: string): RawBuilder<unkn
       when starts_with(search_name, ${searchText}) then ${MATCH_PENALTIES_KM.namePrefix}
       else ${MATCH_PENALTIES_KM.wordPrefixes}
     end as rank_km
-    from (${selectRowsInArea('placeSearchTerms', ['placeId', 'searchName'], area, isMatch)}) nearby`;
+    from (${selectMatchingTerms(area, searchText, lookupWord)}) nearby`;
 }
 
-/**
- * Returns the best places whose rank is at most `area.radius`. A rank is never less than the
- * distance, so no place outside `area` can outrank them.
- */
 export async function findPlaces(
   database: Database,
-  area: SearchArea,
-  {searchText, after, limit}: PlaceSearch,
+  {center, radiiKm, searchText, after, limit}: PlaceSearch,
 ): Promise<RankedPlace[]> {
-  const {rows} = await sql<RankedPlace>`
-    select id, name, place_type, lat, lng, distance_km, rank_km from (
-      select * from (${selectPlaceRanks(area, searchText)}) ranks
-      where distance_km <= ${area.radius} and rank_km <= ${area.radius}
-        and ${after ? sql`(rank_km, id) > (${sql.join(after)})` : sql`true`}
+  const words = searchText.split(' ');
+  const lookupWordIndex = await findLookupWordIndex(database, words, word =>
+    selectMatchingTerms({...center, radius: radiiKm[0]}, word, word),
+  );
+  let places: RankedPlace[] = [];
+  for (const radius of radiiKm) {
+    const ranks = selectPlaceRanks({...center, radius}, searchText, words[lookupWordIndex] ?? '');
+    // A rank is never less than the distance, so no place beyond the radius outranks these.
+    const {rows} = await sql<RankedPlace>`
+      select id, name, place_type, lat, lng, distance_km, rank_km from (
+        select * from (${ranks}) ranks
+        where distance_km <= ${radius} and rank_km <= ${radius}
+          and ${after ? sql`(rank_km, id) > (${sql.join(after)})` : sql`true`}
+        order by rank_km, id
+        limit ${limit}
+      ) page join places using (id)
       order by rank_km, id
-      limit ${limit}
-    ) page join places using (id)
-    order by rank_km, id
-  `.execute(database);
-  return rows;
+    `.execute(database);
+    places = rows;
+    if (places.length === limit) break;
+  }
+  return places;
 }

@@ -16,15 +16,15 @@ import type {Database} from '../../db/database';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {toSearchText} from '../../search/searchTerms';
 import {findCities, findCountryCodes, findNearestCity, serializeCity} from './cityQueries';
-import {findPlaces, type PlaceSearch, type RankedPlace} from './placeQueries';
+import {findPlaces} from './placeQueries';
 import {getTimeZone} from './timeZone';
 
 // The search widens until the page is full, so that a dense city centre reads few rows.
-const SEARCH_RADII_KM = [4, 12, 30, LIMITS.radiusKm.max];
+const SEARCH_RADII_KM = [4, 12, 30, LIMITS.radiusKm.max] as const;
 // Without a query no rank has a penalty, so a smaller radius can fill the page.
-const NEAREST_FIRST_RADII_KM = [1, ...SEARCH_RADII_KM];
+const NEAREST_FIRST_RADII_KM = [1, ...SEARCH_RADII_KM] as const;
 // A more distant place would be misleading in "Near <place>".
-const NEAREST_PLACE_RADII_KM = [0.3, 2];
+const NEAREST_PLACE_RADII_KM = [0.3, 2] as const;
 
 const cityCursorSchema = z.tuple([z.int32(), z.int32()]);
 const placeCursorSchema = z.tuple([z.number(), opaqueStringSchema]);
@@ -50,27 +50,15 @@ export async function searchCities(
   return createPage(rows, limit, ({score, id}) => [score, id], serializeCity);
 }
 
-async function findPlacesInRadii(
-  database: Database,
-  center: Coordinates,
-  radiiKm: number[],
-  search: PlaceSearch,
-): Promise<RankedPlace[]> {
-  let places: RankedPlace[] = [];
-  for (const radius of radiiKm) {
-    places = await findPlaces(database, {...center, radius}, search);
-    if (places.length === search.limit) break;
-  }
-  return places;
-}
-
 export async function searchPlaces(
   database: Database,
   {lat, lng, q = '', cursor, limit}: PlaceSearchQuery,
 ): Promise<Page<Place>> {
   const searchText = toSearchText(q);
   const radiiKm = searchText === '' ? NEAREST_FIRST_RADII_KM : SEARCH_RADII_KM;
-  const places = await findPlacesInRadii(database, {lat, lng}, radiiKm, {
+  const places = await findPlaces(database, {
+    center: {lat, lng},
+    radiiKm,
     searchText,
     after: decodeCursor(cursor, placeCursorSchema),
     limit: limit + 1,
@@ -88,7 +76,12 @@ export async function reverseGeocode(
   point: Coordinates,
 ): Promise<ReverseGeocodeResult> {
   const [[place], city] = await Promise.all([
-    findPlacesInRadii(database, point, NEAREST_PLACE_RADII_KM, {searchText: '', limit: 1}),
+    findPlaces(database, {
+      center: point,
+      radiiKm: NEAREST_PLACE_RADII_KM,
+      searchText: '',
+      limit: 1,
+    }),
     findNearestCity(database, point),
   ]);
   return {
