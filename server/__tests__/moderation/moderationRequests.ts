@@ -1,10 +1,8 @@
-import {randomUUID} from 'node:crypto';
 import {endpoints, type Message, type ReportAction, type ReportTargetType} from '@nowish/contract';
+import {connectRecorder} from '../realtime/SocketRecorder';
 import type {TestUser} from '../support';
 
-export function blockUser(blocker: TestUser, blocked: TestUser) {
-  return blocker.fetchBody(endpoints.blockUser, {params: {userId: blocked.id}});
-}
+export {blockUser} from '../chat/chatFixture';
 
 export async function createReport(
   reporter: TestUser,
@@ -29,11 +27,9 @@ export async function postMessage(
   text: string,
   photoUrl?: string,
 ): Promise<Message> {
-  const socket = await sender.connectSocket();
-  const acknowledgement = new Promise(resolve => socket.once('message_ack', resolve));
-  socket.emit('message', {planId, clientId: randomUUID(), text, photoUrl});
-  const {message, error} = await acknowledgement;
-  socket.disconnect();
-  if (error) throw new Error(`message was refused with ${error.code}`);
-  return message;
+  const recorder = await connectRecorder(sender);
+  const ack = await recorder.sendMessage({planId, text, photoUrl});
+  recorder.socket.disconnect();
+  if ('error' in ack) throw new Error(`message was rejected with ${ack.error.code}`);
+  return ack.message;
 }
