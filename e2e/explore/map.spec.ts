@@ -48,6 +48,24 @@ test('a pin opens a preview that joins, opens Plan detail and swipes away', asyn
   await expect(page.getByText('2 going')).toBeVisible();
 });
 
+test('a pin near the bottom moves above its preview, whose whole surface opens the plan', async ({
+  city,
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const plan = await createPlan(await createUser(), {place: createPlace(city, -1.5)});
+  const {page} = await createDevice({user: await createUser()});
+  const card = getCard(page, plan.pitch);
+
+  await getButton(page, 'Coffee plan').click();
+  await card.hover();
+  await getButton(page, 'Coffee plan').click({trial: true});
+  await card.click({position: {x: 200, y: 50}});
+
+  await expect(page.getByRole('heading', {name: plan.pitch})).toBeVisible();
+});
+
 test('a cluster zooms in until its pins separate', async ({
   city,
   createUser,

@@ -8,7 +8,7 @@ import {selectIsResultEmpty, selectSearchStatus} from '../../store/explore/resul
 import {SPACING} from '../../theme';
 import PlanCardPlaceholder from '../PlanCard/PlanCardPlaceholder';
 import EmptyState from '../shared/EmptyState';
-import WiderSearchOffers from './WiderSearchOffers';
+import WiderRadiusOffer from './WiderRadiusOffer';
 
 export default function EmptyFeed(): React.JSX.Element | null {
   const {t} = useTranslation();
@@ -44,7 +44,7 @@ export default function EmptyFeed(): React.JSX.Element | null {
         icon: faPlus,
         onPress: () => navigation.navigate('PlanForm'),
       }}>
-      <WiderSearchOffers />
+      <WiderRadiusOffer />
     </EmptyState>
   );
 }

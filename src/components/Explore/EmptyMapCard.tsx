@@ -9,14 +9,14 @@ import Button from '../shared/Button';
 import Card from '../shared/Card';
 import IconTile from '../shared/IconTile';
 import MapOverlay from './MapOverlay';
-import WiderSearchOffers from './WiderSearchOffers';
+import WiderRadiusOffer from './WiderRadiusOffer';
 
 export default function EmptyMapCard(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
     <MapOverlay>
-      <Card>
+      <Card style={styles.card}>
         <View style={styles.heading}>
           <IconTile icon={faMapLocationDot} size={44} />
           <View style={styles.text}>
@@ -29,15 +29,17 @@ export default function EmptyMapCard(): React.JSX.Element {
         <Button
           label={t('explore.postPlan')}
           icon={faPlus}
+          size="small"
           onPress={() => navigation.navigate('PlanForm')}
         />
-        <WiderSearchOffers />
+        <WiderRadiusOffer />
       </Card>
     </MapOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.md},
+  card: {paddingBottom: SPACING.sm},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs},
   text: {flex: 1},
 });

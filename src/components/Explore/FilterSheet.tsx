@@ -55,6 +55,7 @@ export default function FilterSheet({isVisible, onClose}: SheetVisibility): Reac
                 key={time}
                 label={t(`filters.time.${time}`)}
                 isSelected={time === filters.time}
+                isStretched
                 onPress={() => dispatch(filtersChanged({time}))}
               />
             ))}
@@ -86,5 +87,5 @@ export default function FilterSheet({isVisible, onClose}: SheetVisibility): Reac
 
 const styles = StyleSheet.create({
   section: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: 14},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
 });

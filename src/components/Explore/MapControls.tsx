@@ -12,9 +12,13 @@ import {useSlideConfig} from './useSlideConfig';
 interface MapControlsProps {
   /** The height of the card that the buttons rise above. */
   bottomInset: number;
+  mapHeight: number;
 }
 
-export default function MapControls({bottomInset}: MapControlsProps): React.JSX.Element {
+/** With less height above the card, the buttons sit side by side. */
+const MIN_STACKED_HEIGHT = 190;
+
+export default function MapControls({bottomInset, mapHeight}: MapControlsProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const slideConfig = useSlideConfig();
@@ -33,7 +37,11 @@ export default function MapControls({bottomInset}: MapControlsProps): React.JSX.
         variant="overlay"
         label={t('map.recenter')}
         onPress={() => dispatch(viewportReset())}
-        style={styles.recenterButton}
+        style={
+          mapHeight - bottomInset < MIN_STACKED_HEIGHT
+            ? styles.adjacentButton
+            : styles.stackedButton
+        }
       />
       <CreatePlanButton />
     </Animated.View>
@@ -41,7 +49,8 @@ export default function MapControls({bottomInset}: MapControlsProps): React.JSX.
 }
 
 const styles = StyleSheet.create({
-  recenterButton: {
+  adjacentButton: {position: 'absolute', right: 88, bottom: 30},
+  stackedButton: {
     position: 'absolute',
     right: 26,
     bottom: SPACING.lg + SIZES.floatingButton + SPACING.md,

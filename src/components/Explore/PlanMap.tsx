@@ -8,6 +8,7 @@ import {usePlatform} from '../../platform/PlatformContext';
 import {selectIsResultEmpty} from '../../store/explore/resultSelectors';
 import {selectFilters} from '../../store/explore/selectors';
 import {useTheme} from '../../theme';
+import type {MapPin} from '../../types/MapPin';
 import type {Cluster, MapSize} from '../../utils/clustering';
 import {getBoundingRegion, getEnclosingArea, getRegionAround} from '../../utils/mapRegion';
 import {useUserMarkers} from '../Map/useUserMarkers';
@@ -27,6 +28,8 @@ interface PlanMapProps {
 /** Zooming in cannot separate the pins of a cluster below this radius, so it opens as a list. */
 const MIN_ZOOMABLE_RADIUS_KM = 0.03;
 const CLUSTER_PADDING_RATIO = 2;
+/** The height of a preview card, plus the radius of a selected pin. */
+const PREVIEW_CLEARANCE = 230;
 
 export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -35,7 +38,7 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const isResultEmpty = useAppSelector(selectIsResultEmpty);
   const filters = useAppSelector(selectFilters);
   const resetCount = useAppSelector(state => state.explore.viewportResetCount);
-  const {mapProps, region, moveToRegion} = useMapCamera(area);
+  const {mapProps, region, animateToRegion, moveToRegion} = useMapCamera(area);
   const [mapSize, setMapSize] = useState<MapSize>(useWindowDimensions());
   const [cardHeight, setCardHeight] = useState(0);
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
@@ -44,15 +47,26 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
 
   useEffect(clearSelection, [clearSelection, filters, resetCount]);
 
+  const selectPin = useCallback(
+    ({id, lat}: MapPin) => {
+      setSelectedPlanId(id);
+      const heightAboveBottom = (0.5 + (lat - region.lat) / region.latDelta) * mapSize.height;
+      // A region of negligible height is fitted by its width, which preserves the zoom.
+      if (heightAboveBottom < Math.min(PREVIEW_CLEARANCE, mapSize.height / 2))
+        animateToRegion({...region, lat, latDelta: region.latDelta / 100});
+    },
+    [animateToRegion, mapSize, region],
+  );
+
   const handleMarkerPress = useCallback(
     (cluster: Cluster) => {
-      if (cluster.length === 1) return setSelectedPlanId(cluster[0].id);
+      if (cluster.length === 1) return selectPin(cluster[0]);
       setSelectedPlanId(null);
       const extent = getEnclosingArea(getBoundingRegion(cluster));
       if (extent.radius < MIN_ZOOMABLE_RADIUS_KM) openClusterSheet(cluster.map(({id}) => id));
       else moveToRegion(getRegionAround(extent, CLUSTER_PADDING_RATIO * extent.radius));
     },
-    [moveToRegion, openClusterSheet],
+    [moveToRegion, openClusterSheet, selectPin],
   );
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
@@ -75,7 +89,7 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
       />
       <FilterBar />
       <SearchError />
-      <MapControls bottomInset={cardHeight} />
+      <MapControls bottomInset={cardHeight} mapHeight={mapSize.height} />
       <View
         onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
         style={styles.cardSlot}>

@@ -12,6 +12,8 @@ import {getEnclosingArea, getRegionAround, isInRegion} from '../../utils/mapRegi
 interface MapCamera {
   mapProps: Pick<MapViewProps, 'ref' | 'initialRegion' | 'onRegionChange'>;
   region: MapRegion;
+  /** Moves only the map. */
+  animateToRegion: (region: MapRegion) => void;
   /** Moves the map and, as a gesture does, the search area. */
   moveToRegion: (region: MapRegion) => void;
 }
@@ -104,6 +106,7 @@ export function useMapCamera(area: SearchArea): MapCamera {
   return {
     mapProps: {ref: mapRef, initialRegion, onRegionChange: handleRegionChange},
     region,
+    animateToRegion,
     moveToRegion,
   };
 }

@@ -13,7 +13,7 @@ export default function ClusterPin({planCount, isMuted}: ClusterPinProps): React
     <View style={[styles.circle, isMuted && styles.mutedCircle]}>
       <AppText
         variant={planCount < 1000 ? 'button' : 'pill'}
-        color={isMuted ? 'card' : 'onAccent'}
+        color={isMuted ? 'white' : 'onAccent'}
         allowFontScaling={false}>
         {planCount}
       </AppText>
@@ -34,5 +34,5 @@ const createStyles = ({colors}: Theme) =>
       borderColor: colors.white,
       backgroundColor: colors.accent,
     },
-    mutedCircle: {backgroundColor: colors.secondary},
+    mutedCircle: {opacity: 0.6, backgroundColor: colors.mapPin},
   });

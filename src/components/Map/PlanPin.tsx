@@ -45,7 +45,7 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.mapPin,
     },
     selectedPin: {width: 52, height: 52, borderWidth: 3, borderColor: colors.accent},
-    mutedPin: {backgroundColor: colors.secondary, filter: 'grayscale(1)'},
+    mutedPin: {opacity: 0.6, filter: 'grayscale(1)'},
     emoji: {fontSize: 18, color: colors.white},
     selectedEmoji: {fontSize: 24},
   });

@@ -87,7 +87,7 @@ export default function PlanCard({
         <View style={styles.footer}>
           <View style={[styles.attendance, styles.passive]}>
             <AvatarStack users={attendees} totalCount={plan.goingCount} isMuted={isMuted} />
-            <GoingCount plan={plan} isMuted={isMuted} />
+            <GoingCount plan={plan} isMuted={isMuted} style={styles.goingCount} />
           </View>
           <JoinButton plan={plan} />
         </View>
@@ -119,6 +119,7 @@ const createStyles = ({colors}: Theme) =>
       gap: SPACING.sm,
       pointerEvents: 'box-none',
     },
+    goingCount: {flexGrow: 1, flexBasis: 64},
     attendance: {
       flex: 1,
       flexDirection: 'row',
