@@ -3,9 +3,7 @@ import {SECOND_MS} from '@nowish/contract';
 import type decodeHeic from 'heic-decode';
 import {Piscina} from 'piscina';
 import sharp from 'sharp';
-import {ApiError} from '../../errors';
 
-const MAX_QUEUED_PHOTO_COUNT = 16;
 // A worker's WebAssembly memory never shrinks, so an idle worker is terminated.
 const WORKER_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 const BOX_HEADER_BYTES = 8;
@@ -50,7 +48,6 @@ export function createHeicDecoder(): HeicDecoder {
   return {
     async convertToJpeg(heic, iccProfile) {
       assertCompleteBoxes(heic);
-      if (pool.queueSize >= MAX_QUEUED_PHOTO_COUNT) throw new ApiError('SERVICE_UNAVAILABLE');
       const {data, width, height} = await pool.run({buffer: heic});
       const jpeg = await sharp(Buffer.from(data.buffer), {raw: {width, height, channels: 4}})
         .flatten({background: 'white'})

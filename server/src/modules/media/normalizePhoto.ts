@@ -7,10 +7,14 @@ import {
 import {fileTypeFromBuffer} from 'file-type';
 import sharp, {type Sharp} from 'sharp';
 import {ApiError} from '../../errors';
+import type {DecodeQueue} from './decodeQueue';
 import type {HeicDecoder} from './heicDecoder';
 import type {Rendition} from './mediaStore';
 
 const MAX_PIXEL_COUNT = LIMITS.photo.maxMegapixels * 1_000_000;
+
+// No upload is decoded twice, so the operation cache would only retain decoded pixels.
+sharp.cache(false);
 
 export interface NormalizedPhoto {
   width: number;
@@ -54,6 +58,7 @@ async function encodeRenditions(source: Buffer): Promise<NormalizedPhoto> {
 /** Converts an upload to upright sRGB JPEGs without metadata. The type is identified from the bytes. */
 export async function normalizePhoto(
   upload: Buffer,
+  decodeQueue: DecodeQueue,
   heicDecoder: HeicDecoder,
 ): Promise<NormalizedPhoto> {
   try {
@@ -65,8 +70,8 @@ export async function normalizePhoto(
       unlimited: mimeType.startsWith('image/hei'),
     }).metadata();
     if (width * height > MAX_PIXEL_COUNT) throw new ApiError('PHOTO_TOO_LARGE');
-    return await encodeRenditions(
-      format === 'heif' ? await heicDecoder.convertToJpeg(upload, icc) : upload,
+    return await decodeQueue.runDecode(width * height, async () =>
+      encodeRenditions(format === 'heif' ? await heicDecoder.convertToJpeg(upload, icc) : upload),
     );
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('PHOTO_UNDECODABLE');

@@ -3,17 +3,17 @@ import {
   DAY_MS,
   endpoints,
   idSchema,
-  LIMITS,
   opaqueStringSchema,
   photoVariantSchema,
   SECOND_MS,
 } from '@nowish/contract';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
-import {ApiError, createFieldError} from '../../errors';
 import {createAccessHook, registerEndpoint} from '../../http/registerEndpoint';
+import {createDecodeQueue} from './decodeQueue';
 import {createHeicDecoder} from './heicDecoder';
 import {normalizePhoto} from './normalizePhoto';
+import {readUpload} from './readUpload';
 import {readPhoto, storePhoto} from './service';
 
 const PUBLIC_CACHE_SECONDS = (7 * DAY_MS) / SECOND_MS;
@@ -23,28 +23,20 @@ const photoQuerySchema = z
   .object({variant: photoVariantSchema, viewerId: idSchema, signature: opaqueStringSchema})
   .partial();
 
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  if (!request.isMultipart()) throw new ApiError('UNSUPPORTED_MEDIA_TYPE');
-  // Both calls reject on a malformed multipart body.
-  const part = await request.file().catch(() => undefined);
-  const bytes = await part?.toBuffer().catch(() => undefined);
-  if (part?.file.truncated) throw new ApiError('PHOTO_TOO_LARGE');
-  if (!bytes || part?.fieldname !== 'file') throw createFieldError('file', 'validation.invalid');
-  return bytes;
-}
-
 export async function registerMediaRoutes(app: FastifyInstance): Promise<void> {
+  const decodeQueue = createDecodeQueue();
   const heicDecoder = createHeicDecoder();
   app.addHook('onClose', () => heicDecoder.close());
-  await app.register(multipart, {
-    limits: {fileSize: LIMITS.photo.maxUploadBytes, files: 1, parts: 8, fieldSize: 1024},
-  });
+  await app.register(multipart);
 
   registerEndpoint(
     app,
     endpoints.uploadPhoto,
     async ({context, request}) =>
-      storePhoto(context, await normalizePhoto(await readUploadedFile(request), heicDecoder)),
+      storePhoto(
+        context,
+        await normalizePhoto(await readUpload(request), decodeQueue, heicDecoder),
+      ),
     {rateLimit: 'upload'},
   );
 
@@ -54,7 +46,13 @@ export async function registerMediaRoutes(app: FastifyInstance): Promise<void> {
   }>(
     '/media/:mediaId.jpg',
     {
-      schema: {summary: 'Read a photo', params: photoParamsSchema, querystring: photoQuerySchema},
+      schema: {
+        operationId: 'getPhoto',
+        summary: 'Read a photo',
+        params: photoParamsSchema,
+        querystring: photoQuerySchema,
+        response: {200: {content: {'image/jpeg': {schema: z.file()}}}},
+      },
       onRequest: createAccessHook('public'),
     },
     async ({params, query, headers}, reply) => {
