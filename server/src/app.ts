@@ -1,13 +1,17 @@
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext, ServerDependencies} from './context';
 import {assertDatabaseMigrated} from './db/migrator';
+import {registerCertificateRenewal} from './http/certificateRenewal';
 import {registerHealthRoutes} from './http/healthRoutes';
 import {closeHttpServer, createHttpServer} from './http/httpServer';
+import {registerMetricsRoute} from './http/metricsRoute';
+import {registerOpenApi} from './http/openApi';
 import {createRateLimiter} from './http/rateLimiter';
 import {registerRequestHooks} from './http/requestHooks';
 import {jobs} from './jobs';
 import {createJobQueue} from './jobs/jobQueue';
 import {registerLandingRoutes} from './landing/routes';
+import {createMetrics} from './metrics';
 import {registerAccountRoutes} from './modules/account/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerChatRoutes} from './modules/chat/routes';
@@ -48,7 +52,7 @@ export interface Server {
 }
 
 async function registerModules(app: FastifyInstance): Promise<void> {
-  await registerRequestHooks(app);
+  registerRequestHooks(app);
   for (const registerModule of MODULES) {
     // Each module has its own scope, so that its body parsers and hooks apply to its routes only.
     await app.register(async scope => registerModule(scope));
@@ -58,9 +62,17 @@ async function registerModules(app: FastifyInstance): Promise<void> {
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const {config, database, pool} = dependencies;
   const jobQueue = createJobQueue(dependencies);
-  const context = {...dependencies, jobQueue, rateLimiter: createRateLimiter(pool)};
+  const context = {
+    ...dependencies,
+    jobQueue,
+    rateLimiter: createRateLimiter(pool),
+    metrics: createMetrics(pool),
+  };
   const app = createHttpServer(context);
+  registerCertificateRenewal(app);
+  await registerOpenApi(app);
   registerHealthRoutes(app);
+  registerMetricsRoute(app);
   await app.register(registerModules);
 
   return {

@@ -4,10 +4,25 @@ import path from 'node:path';
 import addressparser from 'nodemailer/lib/addressparser';
 import {z} from 'zod';
 
-const SECRET_KEY_MIN_LENGTH = 32;
+const SECRET_MIN_LENGTH = 32;
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 
 type Environment = Record<string, string | undefined>;
+
+interface PemFile {
+  filePath: string;
+  pem: string;
+}
+
+/** PEM strings, named as `node:tls` names them. */
+export interface TlsKeyPair {
+  cert: string;
+  key: string;
+}
+
+export function isKeyPairMatching({cert, key}: TlsKeyPair): boolean {
+  return new X509Certificate(cert).checkPrivateKey(createPrivateKey(key));
+}
 
 function createUrlSchema(...protocols: string[]): z.ZodURL {
   return z.url({
@@ -16,13 +31,13 @@ function createUrlSchema(...protocols: string[]): z.ZodURL {
   });
 }
 
-/** Creates a schema that maps a path to the file's content, which `parsePem` must accept. */
-function createPemFileSchema(parsePem: (pem: string) => unknown): z.ZodType<string, string> {
+/** Creates a schema that reads the file at a path, whose content `parsePem` must accept. */
+function createPemFileSchema(parsePem: (pem: string) => unknown): z.ZodType<PemFile, string> {
   return z.string().transform((filePath, context) => {
     try {
       const pem = readFileSync(filePath, 'utf8');
       parsePem(pem);
-      return pem;
+      return {filePath, pem};
     } catch (error) {
       context.addIssue(`must be the path of a readable PEM file (${(error as Error).message})`);
       return z.NEVER;
@@ -42,6 +57,10 @@ function getMailboxAddress(mailbox: string): string {
   return addressparser(mailbox, {flatten: true})[0]?.address ?? '';
 }
 
+const secretSchema = z
+  .string()
+  .min(SECRET_MIN_LENGTH, `must have at least ${SECRET_MIN_LENGTH} characters`);
+
 const databaseVariablesSchema = z.object({
   // A URL for a Unix socket may have a user and no host, which the WHATWG parser rejects.
   DATABASE_URL: z
@@ -58,9 +77,7 @@ const configSchema = databaseVariablesSchema
     MAIL_FROM: z
       .string()
       .refine(mailbox => /.@./.test(getMailboxAddress(mailbox)), 'must contain an email address'),
-    SECRET_KEY: z
-      .string()
-      .min(SECRET_KEY_MIN_LENGTH, `must have at least ${SECRET_KEY_MIN_LENGTH} characters`),
+    SECRET_KEY: secretSchema,
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
     MEDIA_DIRECTORY: z.string().default('media'),
@@ -69,6 +86,7 @@ const configSchema = databaseVariablesSchema
       .default('info'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
     TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+    METRICS_TOKEN: secretSchema.optional(),
     OPERATOR_NAME: z.string().default('Nowish'),
     SUPPORT_EMAIL: z.email().optional(),
     APP_STORE_URL: createUrlSchema('https').optional(),
@@ -84,12 +102,22 @@ const configSchema = databaseVariablesSchema
         .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'must list colon-separated SHA-256 fingerprints'),
     ),
   })
+  .refine(
+    ({TLS_CERT_FILE, TLS_KEY_FILE}) =>
+      isKeyPairMatching({cert: TLS_CERT_FILE.pem, key: TLS_KEY_FILE.pem}),
+    {
+      path: ['TLS_KEY_FILE'],
+      error: 'must be the private key of the first certificate in TLS_CERT_FILE',
+      when: ({issues}) => !issues.some(issue => String(issue.path?.[0]).startsWith('TLS_')),
+    },
+  )
   .transform(variables => ({
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     /** Has no trailing slash. */
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
-    tls: {cert: variables.TLS_CERT_FILE, key: variables.TLS_KEY_FILE},
+    tls: {cert: variables.TLS_CERT_FILE.pem, key: variables.TLS_KEY_FILE.pem},
+    tlsFilePaths: {cert: variables.TLS_CERT_FILE.filePath, key: variables.TLS_KEY_FILE.filePath},
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     secretKey: variables.SECRET_KEY,
@@ -98,6 +126,7 @@ const configSchema = databaseVariablesSchema
     mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
     logLevel: variables.LOG_LEVEL,
     trustedProxies: variables.TRUSTED_PROXIES,
+    metricsToken: variables.METRICS_TOKEN,
     operatorName: variables.OPERATOR_NAME,
     supportEmail: variables.SUPPORT_EMAIL ?? getMailboxAddress(variables.MAIL_FROM),
     appStoreUrl: variables.APP_STORE_URL,

@@ -7,6 +7,7 @@ import type {Database} from './db/database';
 import type {RateLimiter} from './http/rateLimiter';
 import type {JobQueue} from './jobs/jobQueue';
 import type {Mailer} from './mail/mailer';
+import type {Metrics} from './metrics';
 import type {MediaStore} from './modules/media/mediaStore';
 
 export interface ServerDependencies {
@@ -23,6 +24,7 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   jobQueue: JobQueue;
   rateLimiter: RateLimiter;
+  metrics: Metrics;
 }
 
 /** One request, socket event or job run. `now` is read from the clock once, at its start. */

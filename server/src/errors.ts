@@ -9,6 +9,9 @@ import type {BaseLogger} from 'pino';
 import type {z} from 'zod';
 import {getTranslator} from './i18n';
 
+// An array of 100,000 invalid items fits in one body, and each translation takes CPU time.
+const MAX_REPORTED_ISSUE_COUNT = 50;
+
 interface ApiErrorDetails {
   issues?: readonly z.core.$ZodIssue[];
   retryAfterSeconds?: number;
@@ -56,6 +59,8 @@ export function toErrorDetail({errorCode, details}: ApiError, language: Language
   return {
     code: errorCode,
     message: t(`errors.${errorCode}`),
-    ...(details.issues && {fields: getFieldErrors(details.issues, t)}),
+    ...(details.issues && {
+      fields: getFieldErrors(details.issues.slice(0, MAX_REPORTED_ISSUE_COUNT), t),
+    }),
   };
 }

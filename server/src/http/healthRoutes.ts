@@ -1,11 +1,25 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
 import {sql} from 'kysely';
+import {z} from 'zod';
+
+function createRouteOptions(operationId: string, summary: string): RouteShorthandOptions {
+  const response = {200: z.object({status: z.literal('ok')})};
+  return {logLevel: 'silent', schema: {operationId, summary, response}};
+}
 
 export function registerHealthRoutes(app: FastifyInstance): void {
-  app.get('/health/live', {logLevel: 'silent'}, () => ({status: 'ok'}));
+  app.get(
+    '/health/live',
+    createRouteOptions('checkLiveness', 'Check that the process responds'),
+    () => ({status: 'ok'}),
+  );
 
-  app.get('/health/ready', {logLevel: 'silent'}, async () => {
-    await sql`select 1`.execute(app.serverContext.database);
-    return {status: 'ok'};
-  });
+  app.get(
+    '/health/ready',
+    createRouteOptions('checkReadiness', 'Check that the database responds'),
+    async () => {
+      await sql`select 1`.execute(app.serverContext.database);
+      return {status: 'ok'};
+    },
+  );
 }

@@ -10,6 +10,7 @@ import {sendError} from './errorHandler';
 export const BODY_LIMIT_BYTES = 256 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
 const REQUEST_TIMEOUT_MS = 120 * SECOND_MS;
+const INACTIVITY_TIMEOUT_MS = 75 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 50;
 
@@ -52,6 +53,8 @@ export function createHttpServer(context: ServerContext): FastifyInstance {
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Releases the response of a client that stops reading. WebSockets have their own heartbeat.
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: sendError,
   });

@@ -1,29 +1,24 @@
-import helmet from '@fastify/helmet';
+import {SECOND_MS} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
+import helmet from 'helmet';
 import {isLoopbackUrl} from '../config';
 
-/** Adds the security headers, the request id and one log line to every route of `app`. */
-export async function registerRequestHooks(app: FastifyInstance): Promise<void> {
-  const {config, clock} = app.serverContext;
+/** Adds the security headers, the request id, a log line and a metric to every route of `app`. */
+export function registerRequestHooks(app: FastifyInstance): void {
+  const {config, clock, metrics} = app.serverContext;
   // A browser applies HSTS to every port of a host, which would break other servers on localhost.
-  await app.register(helmet, {strictTransportSecurity: !isLoopbackUrl(config.publicUrl)});
+  const setSecurityHeaders = helmet({strictTransportSecurity: !isLoopbackUrl(config.publicUrl)});
 
   app.addHook('onRequest', (request, reply, done) => {
     // The app derives its clock offset from Date.
     reply.header('x-request-id', request.id).header('date', clock.now().toUTCString());
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  app.addHook('onResponse', (request, reply, done) => {
-    request.log.info(
-      {
-        method: request.method,
-        route: request.routeOptions.url,
-        status: reply.statusCode,
-        durationMs: Math.round(reply.elapsedTime),
-      },
-      'Request completed',
-    );
+  app.addHook('onResponse', (request, {statusCode, elapsedTime}, done) => {
+    const labels = {method: request.method, route: request.routeOptions.url, status: statusCode};
+    metrics.requestDuration.observe(labels, elapsedTime / SECOND_MS);
+    request.log.info({...labels, durationMs: Math.round(elapsedTime)}, 'Request completed');
     done();
   });
 }

@@ -69,10 +69,12 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
   async function runTask(context: ServerContext, job: Job, task: PgBoss.Job): Promise<void> {
     try {
       await job.run(createOperationContext(context), task.data);
+      context.metrics.jobRunCount.inc({queue: job.name, result: 'completed'});
       await boss.complete(job.name, task.id);
     } catch (error) {
       // The error is not stored with the job, because its message may quote user data.
       logger.error({err: error, job: job.name}, 'Job failed');
+      context.metrics.jobRunCount.inc({queue: job.name, result: 'failed'});
       await boss.fail(job.name, task.id);
     }
   }
