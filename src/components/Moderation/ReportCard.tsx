@@ -53,15 +53,11 @@ export default function ReportCard({report, onAction}: ReportCardProps): React.J
           {report.reason}
         </AppText>
       </View>
-      <View>
-        {targetUser && (
-          <ButtonRow>
-            {renderAction('remove_content')}
-            {renderAction('suspend')}
-          </ButtonRow>
-        )}
+      <ButtonRow>
+        {targetUser && renderAction('remove_content')}
+        {targetUser && renderAction('suspend')}
         {renderAction('dismiss')}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

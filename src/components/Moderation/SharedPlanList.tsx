@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {fetchSharedPlans} from '../../store/moderation/requests';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';
+import {SPACING} from '../../theme';
 import FailureNotice from '../shared/FailureNotice';
 import ListGroup from '../shared/ListGroup';
 import SectionLabel from '../shared/SectionLabel';
@@ -24,13 +26,15 @@ export default function SharedPlanList({userId}: SharedPlanListProps): React.JSX
   );
   if (plans.length === 0) return <FailureNotice failure={failure} onRetry={refetch} />;
   return (
-    <>
+    <View style={styles.section}>
       <SectionLabel label={t('block.sharedPlans')} isPadded={false} />
       <ListGroup isInset>
         {plans.map(plan => (
           <SharedPlanRow key={plan.id} plan={plan} />
         ))}
       </ListGroup>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({section: {gap: SPACING.sm, paddingTop: SPACING.sm}});

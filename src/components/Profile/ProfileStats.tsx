@@ -59,6 +59,12 @@ export default function ProfileStats({
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     card: {flexDirection: 'row', paddingVertical: SPACING.md},
-    stat: {flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs},
+    stat: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: '28%',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.sm,
+    },
     dividedStat: {borderLeftWidth: SIZES.hairline, borderLeftColor: colors.border},
   });

@@ -6,11 +6,13 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
 import {deleteAccount} from '../../store/session/requests';
 import {noticeShown} from '../../store/notices/slice';
+import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import IconLine from '../shared/IconLine';
@@ -46,19 +48,23 @@ export default function DeleteAccountSheet(visibility: SheetVisibility): React.J
       <IconLine icon={faUserMinus} text={t('deleteAccount.effectJoined')} />
       <IconLine icon={faComment} text={t('deleteAccount.effectMessages')} />
       <IconLine icon={faEraser} text={t('deleteAccount.effectErasure')} />
-      <AppText aria-hidden variant="chip">
-        {label}
-      </AppText>
-      <TextField
-        label={label}
-        isLabelHidden
-        icon={faKeyboard}
-        value={confirmation}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        onChangeText={setConfirmation}
-      />
+      <View style={styles.confirmation}>
+        <AppText aria-hidden variant="chip">
+          {label}
+        </AppText>
+        <TextField
+          label={label}
+          isLabelHidden
+          icon={faKeyboard}
+          value={confirmation}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          onChangeText={setConfirmation}
+        />
+      </View>
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({confirmation: {gap: 6, paddingTop: SPACING.sm}});

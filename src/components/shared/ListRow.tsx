@@ -2,6 +2,7 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {
   StyleSheet,
+  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
@@ -36,6 +37,8 @@ export interface ListRowProps extends AccessibilityProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const MAX_FONT_SCALE_FOR_INLINE_ACTION = 1.3;
+
 export default function ListRow({
   title,
   subtitle,
@@ -55,8 +58,13 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_INLINE_ACTION;
   const tone = isDestructive ? 'danger' : 'accent';
-  const contentStyle = [styles.content, isSelected && styles.selectedContent];
+  const contentStyle = [
+    styles.content,
+    isStacked && styles.stackedContent,
+    isSelected && styles.selectedContent,
+  ];
   const content = (
     <>
       {icon !== undefined && <IconTile icon={icon} tone={isDisabled ? 'muted' : tone} />}
@@ -98,14 +106,21 @@ export default function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>
+      ) : null}
     </View>
   );
 }
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card},
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      backgroundColor: colors.card,
+    },
     content: {
       flex: 1,
       minHeight: 50,
@@ -116,6 +131,8 @@ const createStyles = ({colors}: Theme) =>
       paddingVertical: 10,
     },
     selectedContent: {backgroundColor: getToneBackground(colors, 'accent')},
+    stackedContent: {flexBasis: '100%'},
+    stackedAction: {flex: 1, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
     titles: {flex: 1, gap: 1},
     value: {maxWidth: '40%', textAlign: 'right'},
     action: {maxWidth: '45%', marginLeft: -SPACING.xs, paddingRight: SPACING.md},

@@ -1,6 +1,6 @@
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import FormScrollView from './FormScrollView';
 
 interface ScreenProps {
   /** Pinned below the status bar. */
@@ -67,13 +68,13 @@ export default function Screen({
       ]}>
       {header}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           style={styles.filling}
           contentContainerStyle={[styles.growing, contentInsetStyle]}>
           {content}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.filling, contentInsetStyle]}>{content}</View>
       )}

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -15,6 +15,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import FormScrollView from './FormScrollView';
 import SheetHandle from './SheetHandle';
 import SheetHeader, {type SheetHeaderProps} from './SheetHeader';
 
@@ -51,6 +52,8 @@ export default function Sheet({
   const wasVisible = useRef(false);
 
   const handleVisibilityChange = useEffectEvent(() => {
+    // KeyboardAvoidingView does not account for a keyboard that was open before it mounted.
+    if (isVisible) Keyboard.dismiss();
     Animated.timing(translateY, {
       toValue: isVisible || isMotionReduced ? 0 : SLIDE_DISTANCE,
       duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
@@ -94,10 +97,10 @@ export default function Sheet({
               styles.panel,
               {paddingBottom: insets.bottom + SPACING.md, transform: [{translateY}]},
             ]}>
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <FormScrollView alwaysBounceVertical={false}>
               <SheetHeader {...headerProps} />
               <View style={isPadded && styles.paddedContent}>{children}</View>
-            </ScrollView>
+            </FormScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
             <SheetHandle translateY={translateY} onClose={onClose} />
           </Animated.View>

@@ -1,10 +1,11 @@
 import {getTextLength} from '@nowish/contract';
-import {useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADII, SHADOWS, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from './AppText';
 import AppTextInput, {type AppTextInputProps} from './AppTextInput';
 import FieldError from './FieldError';
+import {FocusedFieldContext} from './FormScrollView';
 import Icon, {type IconDefinition} from './Icon';
 
 export interface TextFieldProps extends AppTextInputProps {
@@ -38,10 +39,12 @@ export default function TextField({
 }: TextFieldProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   const hasCounter = counterMax !== undefined;
   const textLength = hasCounter ? getTextLength(inputProps.value) : 0;
   return (
-    <View style={[styles.container, style]}>
+    <View ref={containerRef} style={[styles.container, style]}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="sectionLabel">
           {label}
@@ -64,10 +67,12 @@ export default function TextField({
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
+            focusedFieldRef.current = containerRef.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            if (focusedFieldRef.current === containerRef.current) focusedFieldRef.current = null;
             onBlur?.(event);
           }}
         />
