@@ -51,7 +51,7 @@ test('acceptance 8: a city chosen on one phone opens on another, and changes the
   await chooseCity(secondPage, 'Lisboa', 'Lisbon');
 
   await getButton(firstPage, 'Lisbon, change city').click();
-  await firstPage.getByRole('radio', {name: /^Paysandú.*Uruguay/}).click();
+  await firstPage.getByRole('radiogroup', {name: 'Recent'}).getByText('Paysandú').click();
   await expect(getButton(secondPage, 'Paysandú, change city')).toBeVisible();
 });
 

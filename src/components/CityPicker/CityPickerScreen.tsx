@@ -10,11 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {viewportReset} from '../../store/explore/slice';
 import {fetchCountries} from '../../store/location/requests';
-import {
-  selectLastCity,
-  selectRecentCities,
-  selectSuggestedCountryCodes,
-} from '../../store/location/selectors';
+import {selectLastCity, selectSuggestedCountryCodes} from '../../store/location/selectors';
 import {updateCurrentUser} from '../../store/session/requests';
 import {SPACING} from '../../theme';
 import OfflineBanner from '../AppShell/OfflineBanner';
@@ -26,10 +22,10 @@ import ScreenHeader from '../shared/ScreenHeader';
 import SearchField from '../shared/SearchField';
 import SectionLabel from '../shared/SectionLabel';
 import CityResults from './CityResults';
-import CityRows from './CityRows';
 import CountryList from './CountryList';
 import CountryRow from './CountryRow';
 import DeviceLocationRow from './DeviceLocationRow';
+import RecentCities from './RecentCities';
 
 export default function CityPickerScreen({
   navigation,
@@ -37,7 +33,6 @@ export default function CityPickerScreen({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const lastCity = useAppSelector(selectLastCity);
-  const recentCities = useAppSelector(selectRecentCities);
   const suggestedCodes = useAppSelector(selectSuggestedCountryCodes);
   const countryQuery = useQuery(fetchCountries, undefined);
   const saveCity = useCommand(updateCurrentUser, {scope: 'city'});
@@ -104,7 +99,6 @@ export default function CityPickerScreen({
       />
     );
 
-  const selection = {countries, pendingCityId, onSelect: chooseCity};
   return (
     <Screen
       isScrollable
@@ -118,12 +112,7 @@ export default function CityPickerScreen({
       {query === '' && (
         <>
           <DeviceLocationRow isSaving={pendingCityId === null} onLocated={() => chooseCity(null)} />
-          {recentCities.length > 0 && (
-            <>
-              <SectionLabel label={t('cityPicker.recent')} />
-              <CityRows {...selection} cities={recentCities} />
-            </>
-          )}
+          <RecentCities pendingCityId={pendingCityId} onSelect={chooseCity} />
           <SectionLabel label={t('cityPicker.country')} />
           {renderCountries()}
         </>
@@ -139,7 +128,13 @@ export default function CityPickerScreen({
           onChangeText={setQuery}
         />
       </View>
-      <CityResults {...selection} query={query.trim()} countryCode={countryCode} />
+      <CityResults
+        query={query.trim()}
+        countryCode={countryCode}
+        countries={countries}
+        pendingCityId={pendingCityId}
+        onSelect={chooseCity}
+      />
     </Screen>
   );
 }

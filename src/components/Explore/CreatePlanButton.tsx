@@ -1,4 +1,5 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -6,7 +7,7 @@ import {SPACING} from '../../theme';
 import IconButton from '../shared/IconButton';
 
 /** Floats at the bottom right of its parent. */
-export default function CreatePlanButton(): React.JSX.Element {
+export default memo(function CreatePlanButton(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -18,6 +19,6 @@ export default function CreatePlanButton(): React.JSX.Element {
       style={styles.button}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({button: {position: 'absolute', right: 20, bottom: SPACING.lg}});

@@ -1,55 +1,23 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useDeferredValue, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {usePlatform} from '../../platform/PlatformContext';
+import {useAppSelector} from '../../hooks/useStore';
 import {selectFeedPlanIds} from '../../store/explore/resultSelectors';
 import {selectFilters, selectSearchArea, selectViewport} from '../../store/explore/selectors';
-import {pageRequested, refreshRequested} from '../../store/explore/slice';
-import {SPACING, useTheme} from '../../theme';
-import NearbyPeopleStrip from '../People/NearbyPeopleStrip';
 import CreatePlanButton from './CreatePlanButton';
-import EmptyFeed from './EmptyFeed';
-import FeedFooter from './FeedFooter';
-import FeedRow from './FeedRow';
+import FeedList from './FeedList';
 import FilterBar from './FilterBar';
 import MissingSearchArea from './MissingSearchArea';
 import ResultSummary from './ResultSummary';
 import SearchError from './SearchError';
 
-// FlashList holds its first visible item in position. With the header as an item, a plan that is
-// inserted first appears in an unscrolled feed, and moves nothing in a scrolled one.
-const HEADER_KEY = 'header';
-const FLOATING_BUTTON_CLEARANCE = 96;
-
-function getItemKey(item: string): string {
-  return item;
-}
-
-function getItemType(item: string): string {
-  return item === HEADER_KEY ? HEADER_KEY : 'plan';
-}
-
-function renderItem({item}: ListRenderItemInfo<string>): React.JSX.Element {
-  if (item !== HEADER_KEY) return <FeedRow planId={item} />;
-  return (
-    <View style={styles.header}>
-      <NearbyPeopleStrip />
-    </View>
-  );
-}
-
 export default function FeedTab(): React.JSX.Element {
-  const dispatch = useAppDispatch();
-  const {colors} = useTheme();
-  const {RefreshControl} = usePlatform();
   const hasSearchArea = useAppSelector(state => selectSearchArea(state) !== null);
   const filters = useAppSelector(selectFilters);
   const viewport = useAppSelector(selectViewport);
-  const planIds = useAppSelector(selectFeedPlanIds);
-  const isRefreshing = useAppSelector(state => state.explore.isRefreshing);
-  const items = useMemo(() => (planIds.length > 0 ? [HEADER_KEY, ...planIds] : []), [planIds]);
+  // Deferring the rows lets a pressed tab or chip paint first.
+  const planIds = useDeferredValue(useAppSelector(selectFeedPlanIds), null);
   const listRef = useRef<FlashListRef<string>>(null);
 
   useScrollToTop(listRef);
@@ -60,34 +28,10 @@ export default function FeedTab(): React.JSX.Element {
     <View style={styles.tab}>
       <FilterBar hasMapAreaChip trailing={<ResultSummary />} />
       <SearchError />
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        ListEmptyComponent={EmptyFeed}
-        ListFooterComponent={items.length > 0 ? FeedFooter : undefined}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => dispatch(refreshRequested())}
-            tintColor={colors.accentText}
-            colors={[colors.accentText]}
-            progressBackgroundColor={colors.card}
-          />
-        }
-        onEndReached={() => dispatch(pageRequested())}
-        onEndReachedThreshold={2}
-        contentContainerStyle={styles.content}
-      />
+      {planIds && <FeedList ref={listRef} planIds={planIds} />}
       <CreatePlanButton />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  tab: {flex: 1},
-  content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE},
-  header: {minHeight: SPACING.xs},
-});
+const styles = StyleSheet.create({tab: {flex: 1}});

@@ -1,5 +1,5 @@
 import {faLocationCrosshairs} from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet} from 'react-native';
 import {useAppDispatch} from '../../hooks/useStore';
@@ -18,7 +18,10 @@ interface MapControlsProps {
 /** With less height above the card, the buttons sit side by side. */
 const MIN_STACKED_HEIGHT = 190;
 
-export default function MapControls({bottomInset, mapHeight}: MapControlsProps): React.JSX.Element {
+export default memo(function MapControls({
+  bottomInset,
+  mapHeight,
+}: MapControlsProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const slideConfig = useSlideConfig();
@@ -46,7 +49,7 @@ export default function MapControls({bottomInset, mapHeight}: MapControlsProps):
       <CreatePlanButton />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   adjacentButton: {position: 'absolute', right: 88, bottom: 30},

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
 import type {MapMarker, MapRegion} from '../../platform/MapView';
@@ -22,7 +22,7 @@ export function usePlanMarkers({
   onPress,
 }: PlanMarkerOptions): MapMarker[] {
   const {t} = useTranslation();
-  const pins = useAppSelector(selectMapPins);
+  const pins = useDeferredValue(useAppSelector(selectMapPins));
   const isMuted = useAppSelector(selectIsOffline);
   const clusters = useMemo(
     () => getVisibleClusters(pins, region, mapSize),

@@ -72,7 +72,7 @@ export default function PlanCard({
             </AppText>
           </View>
           <View style={styles.line}>
-            <View style={styles.symbol}>
+            <View style={[styles.symbol, styles.placeIcon]}>
               <Icon icon={faLocationDot} size={12} color="secondary" />
             </View>
             <AppText
@@ -111,7 +111,8 @@ const createStyles = ({colors}: Theme) =>
     },
     summary: {gap: SPACING.xs},
     line: {flexDirection: 'row', gap: SPACING.sm},
-    symbol: {minWidth: 24, alignItems: 'center', justifyContent: 'center'},
+    symbol: {minWidth: 24},
+    placeIcon: {alignItems: 'center', paddingTop: 3},
     text: {flex: 1},
     footer: {
       flexDirection: 'row',
