@@ -1,3 +1,6 @@
+// First, because it replaces WebSocket, which socket.io-client reads once when it is imported.
+import {options, platform} from './pagePlatform';
+
 import type {AuthResult} from '@nowish/contract';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
@@ -5,13 +8,8 @@ import StateStorage from '../../../src/store/persistence/StateStorage';
 import {rootReducer, sliceDeclarations} from '../../../src/store/rootReducer';
 import {sessionStarted} from '../../../src/store/session/slice';
 import {installFonts} from '../fonts';
-import {getDeviceUrl, parseDeviceUrl} from '../launchOptions';
 import {cancelClickAfterDrag} from './cancelClickAfterDrag';
-import {createBrowserPlatform} from './createBrowserPlatform';
 import SystemBars from './SystemBars';
-
-const {deviceId, options} = parseDeviceUrl(location.href);
-const platform = createBrowserPlatform(deviceId, options);
 
 /** Stores what the app itself stores after a sign-in. */
 async function storeSession({user, ...tokens}: AuthResult): Promise<void> {
@@ -27,9 +25,6 @@ async function startApp(): Promise<void> {
   createRoot(document.getElementById('app') as HTMLElement).render(<App platform={platform} />);
 }
 
-// A reload restarts the app without applying the launch options again.
-history.replaceState(null, '', getDeviceUrl(deviceId));
-window.platform = platform;
 installFonts();
 cancelClickAfterDrag();
 // A closed shadow root keeps the clock's text out of queries for the app's text.

@@ -44,7 +44,11 @@ export default function Inbox(): React.JSX.Element {
           <button key={mail.id} className="entry" onClick={() => setOpenMail(mail)}>
             <strong>{mail.subject}</strong>
             <small>
-              {mail.to} · {new Date(mail.receivedAt).toLocaleTimeString([], {timeStyle: 'short'})}
+              {mail.to} ·{' '}
+              {new Date(mail.receivedAt).toLocaleTimeString([], {
+                timeStyle: 'short',
+                hourCycle: 'h23',
+              })}
             </small>
           </button>
         ))}

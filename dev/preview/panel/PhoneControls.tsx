@@ -49,7 +49,7 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           value={state.notificationPermission}
           onChange={notificationPermission => device.setState({notificationPermission})}
         />
-        <p className="hint">The preview map has streets for Montevideo only.</p>
+        <p className="hint">Streets are drawn for Montevideo only.</p>
       </Section>
       <Section title="System">
         <SwitchRow
