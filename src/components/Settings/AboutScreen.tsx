@@ -8,11 +8,13 @@ import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {LEGAL_DOCUMENT_IDS} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCommand} from '../../hooks/useCommand';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {usePlatform} from '../../platform/PlatformContext';
 import {fetchOperator} from '../../store/settings/requests';
+import {openExternalUrl} from '../../store/navigation/requests';
 import {noticeShown} from '../../store/notices/slice';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
@@ -45,14 +47,13 @@ const CREDITS = [
 export default function AboutScreen({navigation}: ScreenProps<'About'>): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {config, linkingGateway} = usePlatform();
+  const {config} = usePlatform();
+  const opening = useCommand(openExternalUrl, {scope: 'about', failureDisplay: 'inline'});
   const operatorQuery = useQuery(fetchOperator, undefined);
   const operator = operatorQuery.result;
 
   function openUrl(url: string): void {
-    linkingGateway
-      .openUrl(url)
-      .catch(() => dispatch(noticeShown({message: t('about.cannotOpen')})));
+    opening.run(url, {onFailure: () => dispatch(noticeShown({message: t('about.cannotOpen')}))});
   }
 
   return (

@@ -1,4 +1,5 @@
 import type {RequestFailure} from '../../types/RequestFailure';
+import {getFailureMessage} from '../../utils/failureMessage';
 import {isRetryableFailure} from '../../utils/retry';
 import ErrorNotice from './ErrorNotice';
 
@@ -15,7 +16,7 @@ export default function FailureNotice({
   if (!failure) return null;
   return (
     <ErrorNotice
-      message={Object.values(failure.fields ?? {})[0] ?? failure.message}
+      message={getFailureMessage(failure)}
       onRetry={isRetryableFailure(failure) ? onRetry : undefined}
     />
   );
