@@ -3,7 +3,8 @@ import type {Coordinates} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
-import {findDirectionsLinks, openDirections} from '../../store/planDetail/requests';
+import {openExternalUrl} from '../../store/navigation/requests';
+import {findDirectionsLinks} from '../../store/planDetail/requests';
 import type {DirectionsLink} from '../../utils/directions';
 import Button from '../shared/Button';
 import IconButton from '../shared/IconButton';
@@ -21,7 +22,7 @@ export default function DirectionsButton({
 }: DirectionsButtonProps): React.JSX.Element {
   const {t} = useTranslation();
   const lookup = useCommand(findDirectionsLinks);
-  const handoff = useCommand(openDirections);
+  const handoff = useCommand(openExternalUrl);
   const sheet = useSheet<DirectionsLink[]>();
 
   function handleLinks(availableLinks: DirectionsLink[]): void {

@@ -28,6 +28,8 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
   const position = useAppSelector(selectDevicePosition);
   const isLive = useIsPlanLive(plan);
   const {place} = plan;
+  // Erasure and moderation clear the name of the place.
+  const hasPlace = place.name !== '';
   const distanceKm = position ? getDistanceKm(position, place) : 0;
   const startMs = getPlanStartMs(plan);
   const elapsedMinutes = Math.floor((nowMs - startMs) / MINUTE_MS);
@@ -45,17 +47,21 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
         ]}
         action={isLive && plan.rsvpState === 'going' && <CalendarButton planId={plan.id} />}
       />
-      <PlaceMap key={`${place.lat},${place.lng}`} place={place} category={plan.category} />
-      <DetailRow
-        icon={faLocationDot}
-        title={place.name || t('planForm.unnamedPlace')}
-        details={[
-          place.isApproximate && t('planDetail.approximatePin'),
-          distanceKm >= MIN_SHOWN_DISTANCE_KM &&
-            t('planDetail.distance', {distance: formatter.formatDistance(distanceKm)}),
-        ]}
-        action={isLive && <DirectionsButton place={place} />}
-      />
+      {hasPlace && (
+        <PlaceMap key={`${place.lat},${place.lng}`} place={place} category={plan.category} />
+      )}
+      {hasPlace && (
+        <DetailRow
+          icon={faLocationDot}
+          title={place.name}
+          details={[
+            place.isApproximate && t('planDetail.approximatePin'),
+            distanceKm >= MIN_SHOWN_DISTANCE_KM &&
+              t('planDetail.distance', {distance: formatter.formatDistance(distanceKm)}),
+          ]}
+          action={isLive && <DirectionsButton place={place} />}
+        />
+      )}
     </ListGroup>
   );
 }

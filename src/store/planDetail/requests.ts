@@ -15,11 +15,6 @@ export const findDirectionsLinks = createRequest(
   },
 );
 
-export const openDirections = createRequest(
-  'planDetail/openDirections',
-  ({platform}, url: string) => platform.linkingGateway.openUrl(url),
-);
-
 export const shareText = createRequest('planDetail/shareText', ({platform}, text: string) =>
   platform.shareGateway.shareText(text),
 );

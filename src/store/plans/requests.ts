@@ -1,4 +1,4 @@
-import type {ArrivalStatus, OwnPlansQuery, PageRequest, Plan, PlanCreation} from '@nowish/contract';
+import type {ArrivalStatus, OwnPlansQuery, PageRequest, Plan} from '@nowish/contract';
 import {createRequest} from '../requests/createRequest';
 
 export const PLAN_LIST_OPTIONS = {getPlans: ({items}: {items: Plan[]}): Plan[] => items};
@@ -30,12 +30,6 @@ export const fetchAttendees = createRequest(
 );
 
 export const PLAN_CHANGE_OPTIONS = {...PLAN_OPTIONS, invalidates: [fetchOwnPlans, fetchAttendees]};
-
-export const createPlan = createRequest(
-  'plans/create',
-  ({planService}, body: PlanCreation) => planService.createPlan(body),
-  PLAN_CHANGE_OPTIONS,
-);
 
 export const cancelPlan = createRequest(
   'plans/cancel',
