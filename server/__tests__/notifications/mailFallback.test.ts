@@ -1,6 +1,8 @@
 import {once} from 'node:events';
-import {createServer, type AddressInfo} from 'node:net';
+import {createServer, type AddressInfo, type Server} from 'node:net';
+import {text as readText} from 'node:stream/consumers';
 import {endpoints, getPlanEndMs, HOUR_MS, MINUTE_MS} from '@nowish/contract';
+import {SMTPServer} from 'smtp-server';
 import {FormData} from 'undici';
 import {getUnsubscribeUrl} from '../../src/modules/notifications/unsubscribe';
 import {createTestChat, removeAttendee} from '../chat/chatFixture';
@@ -23,6 +25,20 @@ async function advanceAndSendMail(durationMs = 2 * MINUTE_MS) {
   await flushChatNotifications(server);
   server.clock.advance(durationMs);
   await runJob(server, MAIL_JOB_NAME);
+}
+
+/** Advances 2 minutes and runs the mail job on an instance that uses `smtpServer`. */
+async function sendMailThrough(smtpServer: Server) {
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  const environment = {SMTP_URL: `smtp://127.0.0.1:${(smtpServer.address() as AddressInfo).port}`};
+  const instance = await startTestInstance(server, {environment});
+  server.clock.advance(2 * MINUTE_MS);
+  try {
+    await runJob(instance, MAIL_JOB_NAME);
+  } finally {
+    smtpServer.close();
+    await instance.close();
+  }
 }
 
 function listSubjects(user: TestUser) {
@@ -116,20 +132,7 @@ describe('a time-critical notification', () => {
 
   it('is mailed by a later run when SMTP is unavailable', async () => {
     const {attendee} = await createCancelledChat();
-    const smtpServer = createServer(socket => socket.end('421 Service not available\r\n')).listen(
-      0,
-      '127.0.0.1',
-    );
-    await once(smtpServer, 'listening');
-    const environment = {
-      SMTP_URL: `smtp://127.0.0.1:${(smtpServer.address() as AddressInfo).port}`,
-    };
-    const instance = await startTestInstance(server, {environment});
-    server.clock.advance(2 * MINUTE_MS);
-    await runJob(instance, MAIL_JOB_NAME).finally(() => {
-      smtpServer.close();
-      return instance.close();
-    });
+    await sendMailThrough(createServer(socket => socket.end('421 Service not available\r\n')));
     expect(listSubjects(attendee)).toEqual([]);
 
     await advanceAndSendMail();
@@ -196,6 +199,27 @@ describe('the unsubscribe link', () => {
 
   const multipartBody = new FormData();
   multipartBody.set('List-Unsubscribe', 'One-Click');
+
+  it('is in the one-click headers of the mail', async () => {
+    const {attendee} = await createCancelledChat();
+    let rawMail = '';
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      async onData(stream, {envelope}, callback) {
+        const content = await readText(stream);
+        if (envelope.rcptTo[0].address === attendee.email) rawMail = content;
+        callback();
+      },
+    });
+
+    await sendMailThrough(smtpServer.server);
+
+    const unfoldedMail = rawMail.replaceAll('\r\n ', ' ');
+    const url = getUnsubscribeUrl(server.context.config, attendee.id);
+    expect(unfoldedMail).toContain(`List-Unsubscribe: <${url}>`);
+    expect(unfoldedMail).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+  });
 
   it('shows a form on GET and changes nothing', async () => {
     const user = await createTestUser(server);

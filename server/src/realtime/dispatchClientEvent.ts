@@ -36,7 +36,7 @@ export async function dispatchClientEvent(
     const {data: payload, error} = clientEventSchemas[name].safeParse(input);
     if (error) throw new ApiError('VALIDATION_FAILED', {issues: error.issues});
     // TypeScript cannot correlate the schema and the handler that the same `name` selects.
-    const result = await handlers[name](socket, payload as never);
+    const result = await Promise.resolve(handlers[name](socket, payload as never));
     acknowledge?.(result ?? {});
   } catch (cause) {
     const error = toErrorDetail(toApiError(cause, logger), socket.data.language);
