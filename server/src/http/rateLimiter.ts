@@ -24,6 +24,7 @@ export const RATE_LIMITS = {
   codeFailure: {points: 15, windowMs: HOUR_MS, store: 'database'},
   // Per IP address, which a campus or a mobile carrier shares among hundreds of users.
   publicRead: {points: 6000, windowMs: MINUTE_MS, store: 'memory'},
+  photoRead: {points: 60_000, windowMs: MINUTE_MS, store: 'memory'},
   publicWrite: {points: 6000, windowMs: 10 * MINUTE_MS, store: 'database'},
 } as const satisfies Record<string, RateLimit>;
 
