@@ -62,7 +62,7 @@ test('a removal closes the open chat', async ({createUser, createPlan, createDev
   await host.call(endpoints.removeAttendee, {params: {planId: plan.id, userId: user.id}});
 
   await expect(getComposer(page)).toBeHidden();
-  await expect(getVisibleText(page, /no longer available/).first()).toBeVisible();
+  await expect(getVisibleText(page, 'This plan is unavailable')).toBeVisible();
 });
 
 test('a message can be copied and reported, and its link opens', async ({

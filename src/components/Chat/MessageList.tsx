@@ -90,8 +90,13 @@ export default function MessageList({
     list.current?.scrollToEnd({animated: !isMotionReduced});
   }
 
+  // The keyboard and a growing composer shrink the list, which must not hide the latest message.
+  function handleLayout(): void {
+    if (isAtBottom) list.current?.scrollToEnd({animated: false});
+  }
+
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={list}
         role="log"

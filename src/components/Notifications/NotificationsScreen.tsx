@@ -31,10 +31,10 @@ export default function NotificationsScreen({
       .filter(({id, isRead}) => !isRead && !markedIds.has(id))
       .slice(0, LIMITS.pageSize.max)
       .map(({id}) => id);
-    if (!isVisible || isPending || unreadIds.length === 0) return;
+    if (!isVisible || isPending || query.isFetching || unreadIds.length === 0) return;
     setMarkedIds(new Set([...markedIds, ...unreadIds]));
     markRead(unreadIds);
-  }, [isPending, isVisible, markRead, markedIds, query.items]);
+  }, [isPending, isVisible, markRead, markedIds, query.isFetching, query.items]);
 
   return (
     <Screen header={<StackHeader title={t('notifications.title')} />}>

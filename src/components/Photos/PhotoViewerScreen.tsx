@@ -37,7 +37,7 @@ export default function PhotoViewerScreen({
       ) : (
         <ZoomablePhoto
           source={route.params}
-          alt={t('photo.fullScreen')}
+          aria-label={t('photo.fullScreen')}
           onLoad={() => setStatus('loaded')}
           onError={() => setStatus('failed')}
         />

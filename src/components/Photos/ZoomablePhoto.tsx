@@ -8,7 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-type ZoomablePhotoProps = Pick<ImageProps, 'source' | 'alt' | 'onLoad' | 'onError'>;
+type ZoomablePhotoProps = Pick<ImageProps, 'source' | 'aria-label' | 'onLoad' | 'onError'>;
 
 interface Transform {
   scale: number;
@@ -59,6 +59,7 @@ export default function ZoomablePhoto(imageProps: ZoomablePhotoProps): React.JSX
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.Image
+          accessible
           {...imageProps}
           resizeMode="contain"
           style={[

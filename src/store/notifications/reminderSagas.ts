@@ -27,13 +27,10 @@ const selectReminderInputs = createSelector(
   }),
 );
 
-function* reconcileReminders({
-  plans,
-  userId,
-  hasPermission,
-  language,
-  deviceLocale,
-}: ReturnType<typeof selectReminderInputs>): Saga {
+function* reconcileReminders(
+  {plans, userId, hasPermission, language, deviceLocale}: ReturnType<typeof selectReminderInputs>,
+  contentById: Map<string, string>,
+): Saga {
   const {
     platform: {pushGateway},
     clock,
@@ -45,19 +42,24 @@ function* reconcileReminders({
   for (const plan of plans) {
     const reminder = createReminder(t, formatter, plan, plan.hostId === userId);
     // A reminder that is already due stays scheduled, because an inexact alarm fires late.
-    obsoleteIds.delete(reminder.id);
-    const fireAtMs = getPlanStartMs(plan) - LIMITS.reminderLeadMinutes * MINUTE_MS;
-    if (hasPermission && fireAtMs > clock.getNowMs())
-      yield* call(() => pushGateway.schedule(reminder, clock.toDeviceTimeMs(fireAtMs)));
+    const isScheduled = obsoleteIds.delete(reminder.id);
+    const serverFireAtMs = getPlanStartMs(plan) - LIMITS.reminderLeadMinutes * MINUTE_MS;
+    if (!hasPermission || serverFireAtMs <= clock.getNowMs()) continue;
+    const fireAtMs = clock.toDeviceTimeMs(serverFireAtMs);
+    const content = JSON.stringify([reminder, fireAtMs]);
+    if (isScheduled && contentById.get(reminder.id) === content) continue;
+    yield* call(() => pushGateway.schedule(reminder, fireAtMs));
+    contentById.set(reminder.id, content);
   }
   for (const id of obsoleteIds) yield* call(() => pushGateway.cancel(id));
 }
 
 /** The device schedules reminders, because no push vendor can wake a suspended app. Runs never overlap. */
 export function* remindersSaga(): Saga {
+  const contentById = new Map<string, string>();
   while (true) {
     const inputs = yield* select(selectReminderInputs);
-    yield* reconcileReminders(inputs);
+    yield* reconcileReminders(inputs, contentById);
     yield* waitUntil(state => selectReminderInputs(state) !== inputs);
   }
 }

@@ -4,6 +4,7 @@ import {all, call, delay, put, select, take, takeEvery} from 'typed-redux-saga';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
 import {selectIsForeground} from '../device/selectors';
+import {foregroundChanged} from '../device/slice';
 import {resyncRequested} from '../lifecycleActions';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest, toRequestFailure} from '../requests/sagas';
@@ -73,9 +74,12 @@ function* resyncOnReturn(isActive: (state: RootState) => boolean): Saga {
   while (true) {
     yield* waitUntil(state => !isActive(state));
     yield* waitUntil(isActive);
-    if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
     yield* put(resyncRequested());
   }
+}
+
+function* skipReconnectionBackoff(): Saga {
+  if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
 }
 
 export function* socketSaga(): Saga {
@@ -93,9 +97,11 @@ export function* socketSaga(): Saga {
         put(resyncRequested()),
       ),
       call(reconnectAfterRejection),
+      takeEvery(foregroundChanged.match, skipReconnectionBackoff),
       resyncOnReturn(selectIsForeground),
       resyncOnReturn(state => !selectIsOffline(state)),
-      call(() => socketClient.reconnect()),
+      // A connection that outlives a loss of connectivity appears open until its ping times out.
+      watchSelector(selectIsOffline, () => put(reconnectRequested())),
     ]);
   } finally {
     socketClient.disconnect();
