@@ -1,4 +1,4 @@
-import {endpoints, HOUR_MS} from '@nowish/contract';
+import {HOUR_MS} from '@nowish/contract';
 import {expect, test} from '../support';
 import {getButton, getVisibleText, pressButtons, pressSheetButton} from './actions';
 
