@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {DEFAULT_SHEET_FILTERS, TIME_FILTERS} from '../../store/explore/filters';
@@ -24,6 +25,7 @@ export default function FilterSheet({isVisible, onClose}: SheetVisibility): Reac
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   const filters = useAppSelector(selectFilters);
   const count = useAppSelector(selectResultCount);
 
@@ -55,7 +57,7 @@ export default function FilterSheet({isVisible, onClose}: SheetVisibility): Reac
                 key={time}
                 label={t(`filters.time.${time}`)}
                 isSelected={time === filters.time}
-                isStretched
+                isStretched={!isNarrowWindow}
                 onPress={() => dispatch(filtersChanged({time}))}
               />
             ))}
