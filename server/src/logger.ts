@@ -34,6 +34,8 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
   return pino(
     {
       level,
+      // @fastify/multipart traces its options, which include the Authorization header.
+      redact: ['busboyOptions'],
       serializers: {
         err: serializeError,
         // Fastify's default serialiser logs the URL, whose query has coordinates and search text.

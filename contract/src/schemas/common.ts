@@ -3,6 +3,7 @@ import {LIMITS} from '../limits';
 import {withMessage} from '../validationMessages';
 
 const MAX_TOKEN_LENGTH = 512;
+const MIN_NONZERO_DEGREES = 1e-15;
 
 export const idSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso
@@ -14,8 +15,13 @@ export const opaqueStringSchema = z
   .max(MAX_TOKEN_LENGTH)
   .regex(/^[!-~]+$/);
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error for the haversine of an angle such as 1e-170°. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees;
+}
+
+const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinatesSchema = z.object({lat: latitudeSchema, lng: longitudeSchema});
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
