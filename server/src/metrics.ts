@@ -9,6 +9,7 @@ export interface Metrics {
   requestDuration: Histogram<'method' | 'route' | 'status'>;
   socketEventDuration: Histogram<'event' | 'result'>;
   socketCount: Gauge;
+  socketOverflowCount: Counter;
   jobRunCount: Counter<'queue' | 'result'>;
   certificateExpiry: Gauge;
 }
@@ -44,6 +45,11 @@ export function createMetrics(pool: pg.Pool): Metrics {
       registers,
     }),
     socketCount: new Gauge({name: 'nowish_sockets', help: 'Authenticated sockets', registers}),
+    socketOverflowCount: new Counter({
+      name: 'nowish_socket_overflows_total',
+      help: 'Sockets that were closed because the client stopped reading',
+      registers,
+    }),
     jobRunCount: new Counter({
       name: 'nowish_job_runs_total',
       help: 'Runs of background jobs',

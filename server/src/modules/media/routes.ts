@@ -53,7 +53,7 @@ export async function registerMediaRoutes(app: FastifyInstance): Promise<void> {
         querystring: photoQuerySchema,
         response: {200: {content: {'image/jpeg': {schema: z.file()}}}},
       },
-      onRequest: createAccessHook('public'),
+      onRequest: createAccessHook('public', {rateLimit: 'photoRead'}),
     },
     async ({params, query, headers}, reply) => {
       const jpeg = await readPhoto(app.serverContext, {...params, ...query});
