@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   CATEGORY_EMOJI,
-  getTint,
   RADII,
   SHADOWS,
   SIZES,
@@ -10,6 +9,9 @@ import {
   useThemedStyles,
   type Theme,
 } from '../../theme';
+import ClusterPin from '../Map/ClusterPin';
+import PlanPin from '../Map/PlanPin';
+import UserDot from '../Map/UserDot';
 import AppText from '../shared/AppText';
 import IconTile from '../shared/IconTile';
 import IllustrationMap from './IllustrationMap';
@@ -20,9 +22,11 @@ const CALLOUTS = [
   {category: 'nightlife', statusColor: 'secondary', position: {bottom: '7%', left: '7%'}},
 ] as const;
 
-const PINS = [
-  {category: 'nightlife', position: {top: '11%', right: '8%'}},
-  {category: 'other', position: {top: '39%', left: '8%'}},
+const MARKERS = [
+  {pin: <PlanPin category="nightlife" />, position: {top: '11%', right: '7%'}},
+  {pin: <PlanPin category="other" />, position: {top: '38%', left: '7%'}},
+  {pin: <ClusterPin planCount={4} isMuted={false} />, position: {bottom: '18%', right: '9%'}},
+  {pin: <UserDot />, position: {top: '50%', left: '25%'}},
 ] as const;
 
 export default function WelcomeIllustration(): React.JSX.Element {
@@ -31,19 +35,11 @@ export default function WelcomeIllustration(): React.JSX.Element {
   return (
     <View aria-hidden style={styles.frame}>
       <IllustrationMap />
-      <View style={styles.userHalo}>
-        <View style={styles.userDot} />
-      </View>
-      {PINS.map(({category, position}) => (
-        <View key={category} style={[styles.pin, position]}>
-          <AppText allowFontScaling={false}>{CATEGORY_EMOJI[category]}</AppText>
+      {MARKERS.map(({pin, position}, index) => (
+        <View key={index} style={[styles.marker, position]}>
+          {pin}
         </View>
       ))}
-      <View style={[styles.pin, styles.cluster]}>
-        <AppText variant="button" color="onAccent" allowFontScaling={false}>
-          4
-        </AppText>
-      </View>
       {CALLOUTS.map(({category, statusColor, position}) => (
         <View key={category} style={[styles.callout, position]}>
           <IconTile icon={CATEGORY_EMOJI[category]} size={36} />
@@ -82,33 +78,5 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.card,
       boxShadow: SHADOWS.overlay,
     },
-    pin: {
-      position: 'absolute',
-      width: 40,
-      height: 40,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 20,
-      borderWidth: 2,
-      borderColor: colors.white,
-      backgroundColor: colors.mapPin,
-      boxShadow: SHADOWS.overlay,
-    },
-    cluster: {right: '9%', bottom: '18%', backgroundColor: colors.accent},
-    userHalo: {
-      position: 'absolute',
-      top: '50%',
-      left: '25%',
-      padding: SPACING.sm,
-      borderRadius: 17,
-      backgroundColor: getTint(colors.userDot, 0.2),
-    },
-    userDot: {
-      width: 18,
-      height: 18,
-      borderRadius: 9,
-      borderWidth: 3,
-      borderColor: colors.white,
-      backgroundColor: colors.userDot,
-    },
+    marker: {position: 'absolute'},
   });
