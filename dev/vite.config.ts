@@ -17,8 +17,9 @@ export default defineConfig(({mode}) => ({
   },
   resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
   optimizeDeps: {
-    // Scanning both pages finds every dependency at start-up, so none causes a reload later.
+    // Scanning both pages at every start finds each dependency, so none causes a reload later.
     entries: ['*.html'],
+    force: true,
     rolldownOptions: {resolve: {extensions: EXTENSIONS}},
   },
   build: {

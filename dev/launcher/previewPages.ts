@@ -3,8 +3,11 @@ import type {FastifyInstance} from 'fastify';
 import path from 'node:path';
 import {build, createServer, type InlineConfig} from 'vite';
 import {PREVIEW_PATH} from '../preview/urls';
-import {DEV_DIRECTORY} from './paths';
+import {DEV_DIRECTORY, PROJECT_DIRECTORY} from './paths';
 
+const ASSET_DIRECTORIES = ['assets', 'node_modules'].map(name =>
+  path.join(PROJECT_DIRECTORY, name),
+);
 const VITE_CONFIG: InlineConfig = {
   configFile: path.join(DEV_DIRECTORY, 'vite.config.ts'),
   base: PREVIEW_PATH,
@@ -26,6 +29,8 @@ export async function registerLivePreview(
       middlewareMode: true,
       ws: {server: app.server},
       allowedHosts: [host],
+      // By default Vite serves the whole project, signing keys included. Imported files stay allowed.
+      fs: {allow: ['.', cacheDirectory, ...ASSET_DIRECTORIES]},
     },
   });
   app.addHook('preClose', () => vite.close());

@@ -15,7 +15,7 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
   const containerRef = useRef<HTMLDivElement>(null);
   const controllerRef = useRef<MapController>(null);
   const propsRef = useRef(props);
-  const [map, setMap] = useState<MapController['map'] | null>(null);
+  const [controller, setController] = useState<MapController>();
 
   useLayoutEffect(() => {
     propsRef.current = props;
@@ -24,14 +24,14 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
   useLayoutEffect(() => {
     if (!containerRef.current) return;
     const {initialRegion} = propsRef.current;
-    const controller = new MapController(
+    const newController = new MapController(
       containerRef.current,
       initialRegion,
       () => propsRef.current,
     );
-    controllerRef.current = controller;
-    setMap(controller.map);
-    return () => controller.destroy();
+    controllerRef.current = newController;
+    setController(newController);
+    return () => newController.destroy();
   }, []);
 
   useImperativeHandle(
@@ -40,11 +40,7 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
     [],
   );
 
-  useEffect(() => {
-    if (!map) return;
-    const layer = new CanvasTileLayer(palette).addTo(map);
-    return () => void map.removeLayer(layer);
-  }, [map, palette]);
+  useEffect(() => controller?.addLayer(new CanvasTileLayer(palette)), [controller, palette]);
 
   return (
     <View style={style}>
@@ -60,7 +56,10 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
         style={{bottom: bottomInset, color: palette.labels.town, background: palette.halo}}>
         © OpenStreetMap
       </div>
-      {map && markers.map(marker => <LeafletMarker key={marker.id} map={map} marker={marker} />)}
+      {controller &&
+        markers.map(marker => (
+          <LeafletMarker key={marker.id} controller={controller} marker={marker} />
+        ))}
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import {divIcon, marker as createMarker, type Map as LeafletMap} from 'leaflet';
+import {divIcon, marker as createMarker} from 'leaflet';
 import type React from 'react';
 import {useEffect, useState} from 'react';
 import {createPortal} from 'react-dom';
 import type {MapMarker} from '../../../src/platform/MapView';
+import type {MapController} from './MapController';
 
 // Leaflet adds a marker's vertical pixel position to its offset.
 const Z_INDEX_STEP = 10_000;
 
 interface LeafletMarkerProps {
-  map: LeafletMap;
+  controller: MapController;
   marker: MapMarker;
 }
 
-export default function LeafletMarker({map, marker}: LeafletMarkerProps): React.JSX.Element {
+export default function LeafletMarker({controller, marker}: LeafletMarkerProps): React.JSX.Element {
   const {lat, lng, zIndex = 0, accessibilityLabel, content, onPress} = marker;
   const [element] = useState(() => document.createElement('div'));
   const [layer] = useState(() =>
@@ -22,20 +23,15 @@ export default function LeafletMarker({map, marker}: LeafletMarkerProps): React.
     }),
   );
 
-  useEffect(() => {
-    layer.addTo(map);
-    return () => void layer.remove();
-  }, [layer, map]);
+  useEffect(() => controller.addLayer(layer), [controller, layer]);
 
   useEffect(() => {
-    // Uses the copy of the world that is nearest the viewport, for markers across the antimeridian.
-    const positionMarker = (): void => {
-      layer.setLatLng([lat, lng + 360 * Math.round((map.getCenter().lng - lng) / 360)]);
-    };
     layer.setZIndexOffset(zIndex * Z_INDEX_STEP);
-    map.whenReady(positionMarker).on('moveend', positionMarker);
-    return () => void map.off('load moveend', positionMarker);
-  }, [layer, map, lat, lng, zIndex]);
+    // Uses the copy of the world that is nearest the viewport, for markers across the antimeridian.
+    return controller.watchCentre(centre => {
+      layer.setLatLng([lat, lng + 360 * Math.round((centre.lng - lng) / 360)]);
+    });
+  }, [controller, layer, lat, lng, zIndex]);
 
   useEffect(() => {
     if (!onPress) return;

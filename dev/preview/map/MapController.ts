@@ -1,5 +1,12 @@
-import {latLngBounds, map as createMap, type Map as LeafletMap} from 'leaflet';
+import {
+  latLngBounds,
+  map as createMap,
+  type LatLng,
+  type Layer,
+  type Map as LeafletMap,
+} from 'leaflet';
 import type {MapRegion, MapViewProps} from '../../../src/platform/MapView';
+import type {Unsubscribe} from '../../../src/platform/Unsubscribe';
 import {MAX_ZOOM} from '../../map/tile';
 
 type MapCallbacks = Pick<MapViewProps, 'onRegionChange' | 'onPress'>;
@@ -9,11 +16,13 @@ const ZOOM_GESTURE_EVENTS = ['wheel', 'dblclick', 'keydown', 'touchmove'];
 
 /** Translates between Leaflet's viewport and the regions of the `MapView` interface. */
 export class MapController {
-  readonly map: LeafletMap;
+  private readonly map: LeafletMap;
   private readonly resizeObserver = new ResizeObserver(() => this.handleResize());
   /** The region to show once the container has a size. An inactive screen has none. */
   private pendingRegion: MapRegion | null;
   private isGesture = false;
+  /** Fast Refresh reruns effects with the previous controller before it renders the next one. */
+  private isDestroyed = false;
 
   constructor(
     private readonly container: HTMLElement,
@@ -53,7 +62,21 @@ export class MapController {
     else this.moveToRegion(region, durationMs);
   }
 
+  /** Returns the function that removes `layer`. */
+  addLayer(layer: Layer): Unsubscribe {
+    if (!this.isDestroyed) this.map.addLayer(layer);
+    return () => void this.map.removeLayer(layer);
+  }
+
+  /** Calls `listener` as soon as the map has a centre, and after each movement. */
+  watchCentre(listener: (centre: LatLng) => void): Unsubscribe {
+    const reportCentre = (): void => listener(this.map.getCenter());
+    if (!this.isDestroyed) this.map.whenReady(reportCentre).on('moveend', reportCentre);
+    return () => void this.map.off('load moveend', reportCentre);
+  }
+
   destroy(): void {
+    this.isDestroyed = true;
     this.resizeObserver.disconnect();
     this.map.off('moveend').remove();
   }

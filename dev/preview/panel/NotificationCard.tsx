@@ -1,7 +1,7 @@
 import type React from 'react';
 import type {LocalNotification} from '../../../src/platform/PushGateway';
 import type {FakePushGateway} from '../../fakes/FakePushGateway';
-import logoUrl from './logo.svg';
+import logoUrl from '../../../assets/logo.svg';
 
 interface NotificationCardProps {
   notification: LocalNotification;

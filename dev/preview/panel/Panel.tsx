@@ -4,7 +4,7 @@ import {useState} from 'react';
 import HandoffList from './HandoffList';
 import Icon from '../Icon';
 import Inbox from './Inbox';
-import logoUrl from './logo.svg';
+import logoUrl from '../../../assets/logo.svg';
 import NotificationTray from './NotificationTray';
 import PhoneControls from './PhoneControls';
 import {MAX_PHONE_COUNT} from './presets';
@@ -21,6 +21,7 @@ export default function Panel(): React.JSX.Element | null {
 
   return (
     <>
+      <link rel="icon" href={logoUrl} />
       <aside className="sidebar" aria-label="Controls">
         <header className="brand">
           <img src={logoUrl} alt="" />

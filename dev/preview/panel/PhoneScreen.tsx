@@ -2,7 +2,7 @@ import type React from 'react';
 import {useState} from 'react';
 import type {BrowserPlatform} from '../device/BrowserPlatform';
 import {getDeviceUrl} from '../launchOptions';
-import logoUrl from './logo.svg';
+import logoUrl from '../../../assets/logo.svg';
 import SystemOverlay from './SystemOverlay';
 import type {PhoneHandle} from './usePhones';
 

@@ -2,7 +2,7 @@ import type React from 'react';
 import {useState} from 'react';
 import type {BrowserPlatform} from '../device/BrowserPlatform';
 import {useClockText, useDeviceState} from '../deviceHooks';
-import logoUrl from './logo.svg';
+import logoUrl from '../../../assets/logo.svg';
 import NotificationCard from './NotificationCard';
 
 /** The lock screen while the app is in the background, else a banner for the newest notification. */
