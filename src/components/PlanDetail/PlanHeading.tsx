@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOffline} from '../../store/connectivity/selectors';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import CountdownPill from '../PlanCard/CountdownPill';
@@ -16,19 +18,24 @@ export default function PlanHeading({plan}: PlanHeadingProps): React.JSX.Element
   const {t} = useTranslation();
   const role = usePlanRole(plan);
   const isLive = useIsPlanLive(plan);
+  const isOffline = useAppSelector(selectIsOffline);
   return (
     <View style={styles.container}>
       <View style={styles.pills}>
         <StatusPill label={t(`category.${plan.category}`)} emoji={CATEGORY_EMOJI[plan.category]} />
-        <CountdownPill plan={plan} />
+        <CountdownPill plan={plan} isMuted={isOffline} />
         {isLive && plan.rsvpState === 'going' && (
           <StatusPill
-            tone="accent"
+            tone={isOffline ? 'muted' : 'accent'}
             label={t(role === 'host' ? 'planDetail.youAreHosting' : 'planDetail.youAreGoing')}
           />
         )}
       </View>
-      <AppText role="heading" variant="heading" color={isLive ? 'text' : 'secondary'} selectable>
+      <AppText
+        role="heading"
+        variant="heading"
+        color={isLive && !isOffline ? 'text' : 'secondary'}
+        selectable>
         {plan.pitch || t('planDetail.removedPitch')}
       </AppText>
     </View>

@@ -49,7 +49,10 @@ export default function CustomStartSheet({
       label:
         index < NAMED_DAY_COUNT
           ? formatter.formatDay(date.toMillis(), nowMs, timeZone)
-          : formatter.formatDate(date.toMillis(), {weekday: 'short', day: 'numeric'}, timeZone),
+          : t('planForm.weekdayAndDay', {
+              weekday: formatter.formatDate(date.toMillis(), {weekday: 'short'}, timeZone),
+              day,
+            }),
       isSelected: date.toISODate() === wallClock.toISODate(),
       onSelect: () => onChange(setWallClock(value, {year, month, day})),
     };

@@ -1,5 +1,5 @@
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {LIMITS, type Category} from '@nowish/contract';
+import {CATEGORIES, LIMITS, type Category} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '../shared/Chip';
@@ -25,13 +25,15 @@ export default function PitchField({
   onChange,
 }: PitchFieldProps): React.JSX.Element {
   const {t} = useTranslation();
-  const suggestions: string[] = suggestionCategory
-    ? SUGGESTION_KEYS.map(key => t(`pitchSuggestions.${suggestionCategory}.${key}`))
-    : [];
+  const suggestions = suggestionCategory ? getSuggestions(suggestionCategory) : [];
+
+  function getSuggestions(category: Category): string[] {
+    return SUGGESTION_KEYS.map(key => t(`pitchSuggestions.${category}.${key}`));
+  }
 
   /** Replaces another suggestion, but never text that the host typed. */
   function insertSuggestion(suggestion: string): void {
-    const typedText = suggestions.includes(value) ? '' : value.trim();
+    const typedText = CATEGORIES.flatMap(getSuggestions).includes(value) ? '' : value.trim();
     onChange(`${typedText} ${suggestion}`.trim());
   }
 

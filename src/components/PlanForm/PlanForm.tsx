@@ -3,11 +3,13 @@ import {useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCommand} from '../../hooks/useCommand';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
+import {selectPhoto} from '../../store/photos/requests';
 import {validatePlanForm, type PlanFormErrorKeys} from '../../store/planForm/draftRules';
 import {planFormOpened} from '../../store/planForm/slice';
 import {SIZES, SPACING} from '../../theme';
@@ -41,6 +43,8 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const {submitValues, isPending, failure} = usePlanSubmission(editor);
   const {placeName, geocode} = usePlaceDescription(values.place);
   const {startUpload, pendingUpload} = usePhotoUpload(coverUrl => changeValues({coverUrl}));
+  const isCompressing = useCommand(selectPhoto).isPending;
+  const isUploading = isCompressing || pendingUpload !== undefined;
   const deviceLocale = useAppSelector(selectDeviceLocale);
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const scrollRef = useRef<ScrollView>(null);
@@ -84,7 +88,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
         <SubmitFooter
           isEdit={editedPlan !== undefined}
           isPending={isPending}
-          isUploading={pendingUpload !== undefined}
+          isUploading={isUploading}
           failure={failure}
           onSubmit={handleSubmit}
         />
@@ -130,7 +134,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             />
             <CoverField
               hasCover={values.coverUrl !== null}
-              isUploading={pendingUpload !== undefined}
+              isUploading={isUploading}
               onSelect={startUpload}
               onRemove={() => changeValues({coverUrl: null})}
             />
@@ -149,7 +153,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
 const styles = StyleSheet.create({
   cover: {padding: SPACING.gutter},
   locked: {pointerEvents: 'none'},
-  pitchSection: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
+  pitchSection: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs},
   // Each option draws its top and left hairlines, and the outermost ones overlap the section's edges.
   options: {
     flexDirection: 'row',
