@@ -1,8 +1,14 @@
 import {endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
 import type {Route} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {expect} from '../support';
+import {expect, type Device} from '../support';
 import {getButton, getRadio, getText, PITCH, test} from './planSteps';
+
+/** Returning to the foreground sends a request, whose response carries the server's time. */
+async function resyncDevice(device: Device) {
+  await device.setBackground(true);
+  await device.setBackground(false);
+}
 
 test('acceptance 4: of two simultaneous joins for the last spot, one succeeds and the other is told', async ({
   host,
@@ -178,8 +184,7 @@ test('the next-plan row appears 3 hours before the start, and arrival statuses 6
   await expect(getRadio(page, 'On my way')).toBeHidden();
 
   await server.advanceClock(31 * MINUTE_MS);
-  await device.setBackground(true);
-  await device.setBackground(false);
+  await resyncDevice(device);
   await expect(getRadio(page, 'On my way')).toBeVisible();
 });
 
@@ -197,7 +202,7 @@ test('Leave on the reminder asks for confirmation and frees the spot', async ({
   await expect.poll(async () => (await device.getState()).scheduledNotifications).toHaveLength(1);
 
   await server.advanceClock(16 * MINUTE_MS);
-  await device.restart();
+  await resyncDevice(device);
   await expect(getText(device.page, /^Starts in 1\d min$/)).toBeVisible();
   await device.fireScheduledNotifications();
   await device.tapNotification('Still going?', 'Leave');
