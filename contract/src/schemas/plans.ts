@@ -82,7 +82,7 @@ export type PlanPin = z.infer<typeof planPinSchema>;
 
 export const planPlaceInputSchema = coordinatesSchema.extend({
   name: placeNameSchema,
-  isApproximate: z.boolean().default(false),
+  isApproximate: z.boolean().nullish().transform(Boolean),
 });
 export type PlanPlaceInput = z.infer<typeof planPlaceInputSchema>;
 
@@ -99,7 +99,9 @@ const planFieldsSchema = z.object({
 
 export const planCreationSchema = planFieldsSchema.extend({
   clientId: idSchema,
-  durationMin: durationSchema.default(LIMITS.durationMin.default),
+  durationMin: durationSchema
+    .nullish()
+    .transform(durationMin => durationMin ?? LIMITS.durationMin.default),
   capacity: capacitySchema.default(null),
   coverUrl: planFieldsSchema.shape.coverUrl.default(null),
 });
