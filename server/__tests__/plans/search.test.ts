@@ -200,3 +200,29 @@ describe('GET /me/plans', () => {
     expect(await listIds({role: 'going', period: 'past'})).toEqual([endedPlan.id]);
   });
 });
+
+it('pages in order across the 36-hour boundary between the two index scans', async () => {
+  const plans: {id: string}[] = [];
+  for (const hourCount of [35, 36, 36, 37, 160])
+    plans.push(await postPlan({startAt: getStartAt(hourCount)}));
+
+  const pages = await fetchAllPages(endpoints.listNearbyPlans, place);
+
+  expect(pages.flat()).toEqual(getIds(plans));
+  expect(await searchPins(viewer, place)).toHaveLength(plans.length);
+});
+
+it('returns JSON syntax in a pitch, a place name and a display name as text', async () => {
+  const text = '"},\\u0000 \\"x":["⚽ :mediaId\\';
+  const host = await createTestUser(server, {displayName: text});
+  await createTestPlan(host, {pitch: text, place: {...place, name: text}});
+
+  const [plan] = await searchPlans(viewer, place);
+
+  expect(planSchema.strict().parse(plan)).toMatchObject({
+    pitch: text,
+    place: {name: text},
+    host: {displayName: text},
+    attendees: [{displayName: text}],
+  });
+});

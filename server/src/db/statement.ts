@@ -20,6 +20,9 @@ export function getStatementName(sqlText: string): string | undefined {
 /**
  * Defines a named prepared statement for a hot path: Kysely compiles it once per process, and
  * PostgreSQL parses and plans it once per connection. `statementName` must be unique.
+ *
+ * PostgreSQL plans every execution again while it estimates that a plan for the actual values is
+ * cheaper. Writing an array or a limit as `(select ${bind(…)})` hides it from that estimate.
  */
 export function defineStatement<Parameters, Row = never>(
   statementName: string,

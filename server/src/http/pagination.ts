@@ -37,3 +37,14 @@ export function createPage<Row, Item>(
         : Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url'),
   };
 }
+
+/** Encodes a page whose items are JSON texts. */
+export function encodePage({items, nextCursor}: Page<string>): Buffer {
+  const parts = [
+    '{"items":[',
+    ...items.map((item, index) => (index > 0 ? `,${item}` : item)),
+    `],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  ];
+  // Joining first is slower: one emoji makes V8 store the whole string with 2 bytes per character.
+  return Buffer.concat(parts.map(part => Buffer.from(part)));
+}

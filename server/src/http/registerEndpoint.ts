@@ -30,6 +30,9 @@ export type EndpointInput<E extends Endpoint> = ParsedEndpointRequest<E> & {
   reply: FastifyReply;
 };
 
+/** A `Buffer` is the response already encoded as JSON. */
+type HandlerResult<E extends Endpoint> = EndpointResponse<E> | Buffer;
+
 interface EndpointOptions {
   /** Replaces the default limit, which follows from the method and the access level. */
   rateLimit?: RateLimitName;
@@ -84,7 +87,7 @@ function buildRouteSchema(endpoint: Endpoint, status: number): FastifySchema {
 export function registerEndpoint<E extends Endpoint>(
   app: FastifyInstance,
   endpoint: E,
-  handler: (input: EndpointInput<E>) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
+  handler: (input: EndpointInput<E>) => HandlerResult<E> | Promise<HandlerResult<E>>,
   options?: EndpointOptions,
 ): void {
   const status = endpoint.status ?? 200;
@@ -98,7 +101,9 @@ export function registerEndpoint<E extends Endpoint>(
       const {params, query, body} = request;
       const input = {context: createRequestContext(request), params, query, body, request, reply};
       reply.code(status).header('cache-control', 'no-store');
-      return reply.send(await handler(input as unknown as EndpointInput<E>));
+      const result = await handler(input as unknown as EndpointInput<E>);
+      if (Buffer.isBuffer(result)) reply.type('application/json; charset=utf-8');
+      return reply.send(result);
     },
   });
 }

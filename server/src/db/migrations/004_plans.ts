@@ -34,8 +34,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       constraint plans_cancelled_check check (cancelled_at is null or not is_live)
     ) with (fillfactor = 90);
     -- No index contains going_count, so that a join or a leave is a heap-only update.
-    create index plans_live_geohash_index on plans (geohash)
-      include (id, lat, lng, start_at, end_at, category) where is_live;
+    create index plans_live_geohash_index on plans (geohash, start_at)
+      include (id, lat, lng, end_at, category) where is_live;
     create index plans_live_host_index on plans (host_id) where is_live;
     create index plans_live_start_index on plans (start_at) where is_live;
     create index plans_cover_index on plans (cover_media_id) where cover_media_id is not null;

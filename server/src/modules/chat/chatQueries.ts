@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {isGoing, isPlanVisible} from '../../db/visibility';
-import {selectPlanView, type PlanViewRow} from '../plans/planView';
+import {selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
 import {selectHistoryVersion} from './historyVersion';
 import {isMessageVisible} from './messageView';
 
@@ -17,6 +17,8 @@ export interface ChatAccess {
 }
 
 interface ChatRow extends PlanViewRow {
+  id: string;
+  startAt: Date;
   lastVisibleSequenceNumber: number | null;
   unreadCount: number;
   isMuted: boolean;
@@ -36,12 +38,13 @@ export const selectChatAccess = defineStatement<{planId: string; userId: string}
 /** Returns up to `limit + 1` of the user's chats, latest plan start first. */
 export async function findChats(
   database: Database,
-  userId: string,
+  viewer: Viewer,
   limit: number,
   cursor?: [startAt: Date, planId: string],
 ): Promise<ChatRow[]> {
+  const {userId} = viewer;
   const {rows} = await sql<ChatRow>`
-    select ${selectPlanView(userId)},
+    select plans.id, plans.start_at, ${selectPlanView(viewer)},
       chat_states.is_muted is true as is_muted,
       ${selectHistoryVersion(userId)} as history_version,
       (

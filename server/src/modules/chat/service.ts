@@ -12,7 +12,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
-import {serializePlan} from '../plans/planView';
+import {getViewer, serializePlan} from '../plans/planView';
 import {findChats, saveChatState, selectChatAccess, type ChatAccess} from './chatQueries';
 import {createSingleMessageRange, findMessagePage, findMessagesInRanges} from './messageQueries';
 import {serializeMessage} from './messageView';
@@ -56,7 +56,7 @@ export async function listChats(
   const {config, database, userId} = context;
   const chats = await findChats(
     database,
-    userId,
+    getViewer(context),
     limit,
     decodeCursor(cursor, timestampCursorSchema),
   );

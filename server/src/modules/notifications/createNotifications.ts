@@ -23,7 +23,7 @@ const upsertNotifications = defineNotificationUpsert<
     select ${bind('type')}::text as type, ${bind('planId')}::uuid as plan_id, user_id,
       ${bind('actorId')}::uuid as actor_id, null::integer as message_sequence_number,
       ${bind('isTimeCritical')}::boolean as is_time_critical
-    from unnest(${bind('recipientIds')}::uuid[]) user_id`,
+    from unnest((select ${bind('recipientIds')}::uuid[])) user_id`,
 );
 
 /** Notifies each recipient whose toggles and blocks allow it, in one round trip. */

@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import {defineStatement, type ParameterBinder, type Statement} from '../../db/statement';
-import {EVENT_CHANNEL} from '../../events/publishEvent';
+import {selectPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 import {IS_ENABLED, IS_VISIBLE} from './rules';
 
@@ -23,6 +23,9 @@ export function defineNotificationUpsert<Parameters extends {now: Date}>(
 ): Statement<Parameters, never> {
   return defineStatement<Parameters>(statementName, bind => {
     const now = sql`${bind('now')}::timestamptz`;
+    const event = sql<ServerEvent>`json_build_object(
+      'type', ${sql.lit(EVENT_TYPE)}, 'notificationIds', json_agg(id), 'userIds', json_agg(user_id)
+    )`;
     return sql`
       with upserted as (
         insert into notifications as stored (
@@ -53,9 +56,7 @@ export function defineNotificationUpsert<Parameters extends {now: Date}>(
         where (excluded.message_sequence_number <= stored.message_sequence_number) is not true
         returning id, user_id
       )
-      select pg_notify(${sql.lit(EVENT_CHANNEL)}, json_build_object(
-        'type', ${sql.lit(EVENT_TYPE)}, 'notificationIds', json_agg(id), 'userIds', json_agg(user_id)
-      )::text)
+      select ${selectPublication(event)}
       from (select id, user_id, row_number() over () from upserted) numbered
       group by row_number / ${sql.lit(NOTIFICATIONS_PER_EVENT)}`;
   });

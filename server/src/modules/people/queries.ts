@@ -10,7 +10,7 @@ import {sql, type NotNull, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
 import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
-import {selectPlanView, type PlanViewRow} from '../plans/planView';
+import {getViewer, selectPlanView, type PlanViewRow} from '../plans/planView';
 import {isLiveAt} from '../plans/queries';
 import type {UserSummaryRow} from '../users/userSummary';
 import {isUserDiscoverable} from './searchQueries';
@@ -43,11 +43,12 @@ export function findVisibleUser(
 }
 
 async function findLivePlans(
-  {database, userId: viewerId, now}: RequestContext,
+  context: RequestContext,
   condition: RawBuilder<unknown>,
 ): Promise<PlanViewRow[]> {
+  const {database, userId: viewerId, now} = context;
   const {rows} = await sql<PlanViewRow>`
-    select ${selectPlanView(viewerId)} from plans
+    select ${selectPlanView(getViewer(context))} from plans
     where ${condition} and ${isLiveAt(now)} and ${isPlanVisible(viewerId)}
     order by plans.start_at, plans.id
   `.execute(database);

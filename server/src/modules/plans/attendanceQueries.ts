@@ -3,6 +3,8 @@ import {sql, type Expression, type NotNull} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {isAttendeeListed} from '../../db/visibility';
+import {selectPublication} from '../../events/publishEvent';
+import type {ServerEvent} from '../../events/serverEvent';
 import type {UserSummaryRow} from '../users/userSummary';
 import {PLAN_COLUMNS, type PlanRow} from './planRow';
 import {isLiveAt} from './queries';
@@ -23,8 +25,11 @@ interface AttendeePageQuery {
 
 type AttendedPlanRow = PlanRow & {attendeeId: string};
 
-/** Writes an RSVP together with the plan's `going_count`. The caller holds the plan lock. */
-export const upsertRsvp = defineStatement<RsvpChange, {isFirstJoin: boolean}>(
+/** Writes an RSVP and the plan's `going_count`, and publishes `event`. Requires the plan lock. */
+export const upsertRsvp = defineStatement<
+  RsvpChange & {event: ServerEvent},
+  {isFirstJoin: boolean}
+>(
   'upsert_rsvp',
   // Every subquery reads the snapshot from before this statement's writes.
   bind => sql`
@@ -49,7 +54,7 @@ export const upsertRsvp = defineStatement<RsvpChange, {isFirstJoin: boolean}>(
     ), deleted_alert as (
       delete from capacity_alerts where plan_id = ${bind('planId')} and user_id = ${bind('userId')}
     )
-    select not exists (
+    select ${selectPublication(bind('event'))}, not exists (
       select from rsvps where plan_id = changed_plan.id and user_id <> changed_plan.host_id
     ) as is_first_join
     from changed_plan`,

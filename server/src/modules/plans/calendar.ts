@@ -1,15 +1,17 @@
 import {getPlanEndMs, getPlanShareUrl} from '@nowish/contract';
 import {ICalCalendar, ICalEventStatus} from 'ical-generator';
 import type {RequestContext} from '../../context';
+import {ApiError} from '../../errors';
 import {getTranslator} from '../../i18n';
-import {getVisiblePlanRow} from './planDetail';
+import {findVisiblePlan} from './queries';
 
 /** The UID is the plan id, so importing a later SEQUENCE updates the event that a calendar has. */
 export async function getPlanCalendar(
   {config, database, language, userId}: RequestContext,
   planId: string,
 ): Promise<string> {
-  const plan = await getVisiblePlanRow(database, planId, userId);
+  const plan = await findVisiblePlan(database, planId, userId);
+  if (!plan) throw new ApiError('NOT_FOUND');
   const t = getTranslator(language);
   const url = getPlanShareUrl(config.publicUrl, planId);
   const calendar = new ICalCalendar({prodId: {company: 'Nowish', product: 'Nowish'}});

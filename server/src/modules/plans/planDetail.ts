@@ -1,22 +1,31 @@
 import {LIMITS, type PlanDetail} from '@nowish/contract';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {defineStatement} from '../../db/statement';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
 import {ApiError} from '../../errors';
-import {selectPlanView, serializePlan, type PlanViewRow, type ViewerContext} from './planView';
+import {
+  bindViewer,
+  getViewer,
+  selectPlanView,
+  serializePlan,
+  type PlanViewRow,
+  type Viewer,
+  type ViewerContext,
+} from './planView';
 
-export interface PlanDetailRow extends PlanViewRow {
-  arrivalStatuses: PlanDetail['arrivalStatuses'] | null;
-  hasCapacityAlert: boolean;
-  calendarSequence: number;
-  isVisible: boolean;
+interface PlanDetailParameters extends Viewer {
+  planId: string;
 }
 
-const selectPlanDetail = defineStatement<{planId: string; userId: string}, PlanDetailRow>(
-  'select_plan_detail',
-  bind => sql`
-    select ${selectPlanView(bind('userId'), LIMITS.attendeeCount.detail)},
+interface PlanDetailRow extends PlanViewRow {
+  arrivalStatuses: PlanDetail['arrivalStatuses'] | null;
+  hasCapacityAlert: boolean;
+}
+
+function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuilder<unknown> {
+  return sql`
+    select ${selectPlanView(bindViewer(bind), {attendeeLimit: LIMITS.attendeeCount.detail})},
       (
         select json_object_agg(users.id, rsvps.arrival_status)
         from rsvps join users on users.id = rsvps.user_id
@@ -25,13 +34,22 @@ const selectPlanDetail = defineStatement<{planId: string; userId: string}, PlanD
       ) as arrival_statuses,
       exists (
         select from capacity_alerts where plan_id = ${bind('planId')} and user_id = ${bind('userId')}
-      ) as has_capacity_alert,
-      plans.calendar_sequence,
-      ${isPlanVisible(bind('userId'))} as is_visible
-    from plans where plans.id = ${bind('planId')}`,
+      ) as has_capacity_alert
+    from plans where plans.id = ${bind('planId')}`;
+}
+
+const selectPlanDetail = defineStatement<PlanDetailParameters, PlanDetailRow>(
+  'select_plan_detail',
+  buildDetailQuery,
 );
 
-function serializePlanDetail(context: ViewerContext, row: PlanDetailRow): PlanDetail {
+const selectVisiblePlanDetail = defineStatement<PlanDetailParameters, PlanDetailRow>(
+  'select_visible_plan_detail',
+  bind => sql`${buildDetailQuery(bind)} and ${isPlanVisible(bind('userId'))}`,
+);
+
+function serializePlanDetail(context: ViewerContext, row: PlanDetailRow | undefined): PlanDetail {
+  if (!row) throw new ApiError('NOT_FOUND');
   return {
     ...serializePlan(context, row),
     arrivalStatuses: row.arrivalStatuses ?? {},
@@ -39,22 +57,13 @@ function serializePlanDetail(context: ViewerContext, row: PlanDetailRow): PlanDe
   };
 }
 
-export async function getVisiblePlanRow(
-  database: Database,
-  planId: string,
-  userId: string,
-): Promise<PlanDetailRow> {
-  const [row] = await selectPlanDetail(database, {planId, userId});
-  if (!row?.isVisible) throw new ApiError('NOT_FOUND');
-  return row;
-}
-
 export async function getVisiblePlan(
   database: Database,
   context: ViewerContext,
   planId: string,
 ): Promise<PlanDetail> {
-  return serializePlanDetail(context, await getVisiblePlanRow(database, planId, context.userId));
+  const [row] = await selectVisiblePlanDetail(database, {...getViewer(context), planId});
+  return serializePlanDetail(context, row);
 }
 
 /**
@@ -66,7 +75,6 @@ export async function getChangedPlan(
   context: ViewerContext,
   planId: string,
 ): Promise<PlanDetail> {
-  const [row] = await selectPlanDetail(database, {planId, userId: context.userId});
-  if (!row) throw new ApiError('NOT_FOUND');
+  const [row] = await selectPlanDetail(database, {...getViewer(context), planId});
   return serializePlanDetail(context, row);
 }

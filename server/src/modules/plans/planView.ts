@@ -1,83 +1,130 @@
-import {getPlanStatus, LIMITS, type Plan, type RsvpState} from '@nowish/contract';
-import {sql, type RawBuilder} from 'kysely';
+import {getPlanStatus, LIMITS, type Plan, type PlanFacts, type UserSummary} from '@nowish/contract';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
-import {defineStatement} from '../../db/statement';
-import {isAttendeeListed, isPlanVisible, type UserIdOperand} from '../../db/visibility';
+import {
+  encodeNumber,
+  encodeObject,
+  encodeToken,
+  encodeValue,
+  selectIsoTimestamp,
+  selectJsonText,
+  type JsonFragments,
+} from '../../db/jsonText';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
+import {isAttendeeListed, isPlanVisible} from '../../db/visibility';
 import {getPublicMediaUrl} from '../media/urls';
-import {serializeUserSummary} from '../users/userSummary';
-import {PLAN_JSON_COLUMNS, type PlanJsonRow} from './planRow';
+
+const MEDIA_ID_PLACEHOLDER = ':mediaId';
 
 export type ViewerContext = Pick<RequestContext, 'config' | 'userId' | 'now'>;
 
-/** A plan as one viewer sees it. */
-export interface PlanViewRow extends PlanJsonRow {
-  attendees: [id: string, displayName: string, photoMediaId: string | null][];
-  rsvpState: RsvpState | null;
+export interface Viewer<Operand = string> {
+  userId: Operand;
+  mediaUrlTemplate: Operand;
+}
+
+/**
+ * A plan as one viewer sees it: two JSON objects that hold every member of `Plan` but `status`.
+ * PostgreSQL writes the text, so that a page reaches the response without being parsed.
+ */
+export interface PlanViewRow {
+  factsJson: string;
+  contentJson: string;
+}
+
+interface PlanViewOptions {
+  attendeeLimit?: number;
+  distanceKm?: Expression<number>;
+}
+
+const FACTS_JSON = encodeObject<PlanFacts>({
+  startAt: encodeToken(selectIsoTimestamp(sql`plans.start_at`)),
+  durationMin: encodeNumber(sql`plans.duration_min`),
+  capacity: encodeValue(sql`plans.capacity`),
+  goingCount: encodeNumber(sql`plans.going_count`),
+  cancelledAt: encodeValue(selectIsoTimestamp(sql`plans.cancelled_at`)),
+});
+
+const PLACE_JSON = encodeObject<Plan['place']>({
+  name: encodeValue(sql`plans.place_name`),
+  lat: encodeNumber(sql`plans.lat`),
+  lng: encodeNumber(sql`plans.lng`),
+  geohash: encodeToken(sql`plans.geohash`),
+  isApproximate: [sql`plans.is_approximate::text`],
+});
+
+export function getViewer({config, userId}: ViewerContext): Viewer {
+  return {userId, mediaUrlTemplate: getPublicMediaUrl(config, MEDIA_ID_PLACEHOLDER)};
+}
+
+export function bindViewer(bind: ParameterBinder<Viewer>): Viewer<Expression<string>> {
+  return {userId: bind('userId'), mediaUrlTemplate: bind('mediaUrlTemplate')};
 }
 
 /** The select list of a `PlanViewRow`, for a query over `plans`. */
 export function selectPlanView(
-  viewerId: UserIdOperand,
-  attendeeLimit: number = LIMITS.attendeeCount.list,
+  {userId, mediaUrlTemplate}: Viewer<string | Expression<string>>,
+  {attendeeLimit = LIMITS.attendeeCount.list, distanceKm}: PlanViewOptions = {},
 ): RawBuilder<unknown> {
-  return sql`
-    ${PLAN_JSON_COLUMNS},
-    (select state from rsvps where plan_id = plans.id and user_id = ${viewerId}) as "rsvpState",
-    to_json(array(
-      select array[users.id::text, users.display_name, users.photo_media_id::text]
-      from rsvps join users on users.id = rsvps.user_id
-      where rsvps.plan_id = plans.id and rsvps.state = 'going' and ${isAttendeeListed(viewerId)}
-      order by rsvps.plan_version, rsvps.user_id
-      limit ${sql.lit(attendeeLimit)}
-    )) as attendees`;
-}
-
-export function serializePlan(
-  {config, now}: ViewerContext,
-  row: PlanViewRow,
-  distanceKm: number | null = null,
-): Plan {
-  const attendees = row.attendees.map(([id, displayName, photoMediaId]) =>
-    serializeUserSummary(config, {id, displayName, photoMediaId}),
-  );
+  const encodeMediaUrl = (mediaId: Expression<unknown>): JsonFragments =>
+    encodeValue(
+      sql`replace(${mediaUrlTemplate}, ${sql.lit(MEDIA_ID_PLACEHOLDER)}, ${mediaId}::text)`,
+    );
+  const attendeeJson = encodeObject<UserSummary>({
+    id: encodeToken(sql`users.id`),
+    displayName: encodeValue(sql`users.display_name`),
+    photoUrl: encodeMediaUrl(sql`users.photo_media_id`),
+  });
   // The host joins first and cannot leave, so is absent only once deleted or suspended.
-  const host = attendees.find(attendee => attendee.id === row.hostId) ?? null;
-  return {
-    id: row.id,
-    hostId: host?.id ?? null,
-    host,
-    pitch: row.pitch,
-    category: row.category,
-    place: {
-      name: row.placeName,
-      lat: row.lat,
-      lng: row.lng,
-      geohash: row.geohash,
-      isApproximate: row.isApproximate,
-    },
-    startAt: row.startAt,
-    timeZone: row.timeZone,
-    durationMin: row.durationMin,
-    capacity: row.capacity,
-    coverUrl: getPublicMediaUrl(config, row.coverMediaId),
-    status: getPlanStatus(row, now.getTime()),
-    goingCount: row.goingCount,
-    attendees,
-    rsvpState: row.rsvpState,
-    distanceKm,
-    version: row.version,
-    cancelledAt: row.cancelledAt,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-  };
+  const hostJson = sql`min(attendee.json) filter (where attendee.is_host)`;
+  const contentJson = encodeObject<Omit<Plan, keyof PlanFacts | 'status'>>({
+    id: encodeToken(sql`plans.id`),
+    hostId: encodeValue(sql`case when ${hostJson} is not null then plans.host_id end`),
+    host: [sql`coalesce(${hostJson}, 'null')`],
+    pitch: encodeValue(sql`plans.pitch`),
+    category: encodeToken(sql`plans.category`),
+    place: PLACE_JSON,
+    timeZone: encodeToken(sql`plans.time_zone`),
+    coverUrl: encodeMediaUrl(sql`plans.cover_media_id`),
+    attendees: ['[', sql`string_agg(attendee.json, ',')`, ']'],
+    rsvpState: encodeValue(
+      sql`(select state from rsvps where plan_id = plans.id and user_id = ${userId})`,
+    ),
+    distanceKm: distanceKm ? encodeNumber(distanceKm) : ['null'],
+    version: encodeNumber(sql`plans.version`),
+    createdAt: encodeToken(selectIsoTimestamp(sql`plans.created_at`)),
+    updatedAt: encodeToken(selectIsoTimestamp(sql`plans.updated_at`)),
+  });
+  return sql`
+    ${selectJsonText(FACTS_JSON)} as facts_json,
+    (
+      select ${selectJsonText(contentJson)} from (
+        select ${selectJsonText(attendeeJson)} as json, users.id = plans.host_id as is_host
+        from rsvps join users on users.id = rsvps.user_id
+        where rsvps.plan_id = plans.id and rsvps.state = 'going' and ${isAttendeeListed(userId)}
+        order by rsvps.plan_version, rsvps.user_id
+        limit ${sql.lit(attendeeLimit)}
+      ) attendee
+    ) as content_json`;
 }
 
-const selectPlansByIds = defineStatement<{planIds: readonly string[]; userId: string}, PlanViewRow>(
+/** Returns the JSON text of a `Plan`. */
+export function formatPlanJson({factsJson, contentJson}: PlanViewRow, now: Date): string {
+  const status = getPlanStatus(JSON.parse(factsJson) as PlanFacts, now.getTime());
+  return `${contentJson.slice(0, -1)},"status":"${status}",${factsJson.slice(1)}`;
+}
+
+export function serializePlan({now}: ViewerContext, row: PlanViewRow): Plan {
+  return JSON.parse(formatPlanJson(row, now)) as Plan;
+}
+
+const selectPlansByIds = defineStatement<Viewer & {planIds: readonly string[]}, PlanViewRow>(
   'select_plans_by_ids',
   bind => sql`
-    select ${selectPlanView(bind('userId'))} from plans
-    where plans.id = any(${bind('planIds')}) and ${isPlanVisible(bind('userId'))}
+    select ${selectPlanView(bindViewer(bind))} from plans
+    where plans.id = any((select ${bind('planIds')}::uuid[])::uuid[])
+      and ${isPlanVisible(bind('userId'))}
     order by array_position(${bind('planIds')}, plans.id)`,
 );
 
@@ -87,6 +134,6 @@ export async function findPlansByIds(
   context: ViewerContext,
   planIds: readonly string[],
 ): Promise<Plan[]> {
-  const rows = await selectPlansByIds(database, {planIds, userId: context.userId});
+  const rows = await selectPlansByIds(database, {...getViewer(context), planIds});
   return rows.map(row => serializePlan(context, row));
 }

@@ -1,16 +1,37 @@
 import type {OwnPlansQuery} from '@nowish/contract';
-import {sql, type Expression, type Insertable, type RawBuilder, type UpdateObject} from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type UpdateObject,
+} from 'kysely';
+import {v7 as generateUuidV7} from 'uuid';
 import type {Database, Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import type {PlansTable} from '../../db/tables/plans';
 import {isPlanVisible} from '../../db/visibility';
-import {selectPlanView, type PlanViewRow, type ViewerContext} from './planView';
+import {getViewer, selectPlanView, type PlanViewRow, type ViewerContext} from './planView';
 
 export const NEXT_CALENDAR_SEQUENCE = sql<number>`calendar_sequence + 1`;
 
 /** True when the `plans` row is open, full or started. It can use the partial indexes. */
 export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {
   return sql`(plans.is_live and plans.end_at > ${now})`;
+}
+
+export function findVisiblePlan(
+  database: Database,
+  planId: string,
+  viewerId: string,
+): Promise<Selectable<PlansTable> | undefined> {
+  return database
+    .selectFrom('plans')
+    .selectAll()
+    .where('id', '=', planId)
+    .where(isPlanVisible(viewerId))
+    .executeTakeFirst();
 }
 
 export async function findPlanIdByClientId(
@@ -45,11 +66,12 @@ export async function insertPlan(
   transaction: Transaction,
   plan: Insertable<PlansTable>,
 ): Promise<string> {
-  const {id} = await transaction
+  // Time-ordered ids keep the live plans on a few pages of each index, however long the history.
+  const id = generateUuidV7();
+  await transaction
     .insertInto('plans')
-    .values(plan)
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .values({...plan, id})
+    .execute();
   return id;
 }
 
@@ -69,10 +91,11 @@ export async function savePlanChange(
 
 export async function findOwnPlans(
   database: Database,
-  {userId, now}: ViewerContext,
+  context: ViewerContext,
   {role, period, limit}: OwnPlansQuery,
   cursor: [startAt: Date, id: string] | undefined,
 ): Promise<PlanViewRow[]> {
+  const {userId, now} = context;
   const isUpcoming = period === 'upcoming';
   const conditions = [isPlanVisible(userId)];
   if (role)
@@ -85,7 +108,7 @@ export async function findOwnPlans(
   }
   const direction = isUpcoming ? sql`asc` : sql`desc`;
   const {rows} = await sql<PlanViewRow>`
-    select ${selectPlanView(userId)} from plans
+    select ${selectPlanView(getViewer(context))} from plans
     where plans.id in (select plan_id from rsvps where user_id = ${userId} and state = 'going')
       and ${sql.join(conditions, sql` and `)}
     order by plans.start_at ${direction}, plans.id ${direction}

@@ -1,21 +1,23 @@
 import {
-  getDistanceKm,
   type NearbyPlansQuery,
   type OwnPlansQuery,
-  type Page,
-  type Plan,
   type PlanFilterQuery,
   type PlanPin,
 } from '@nowish/contract';
 import type {RequestContext} from '../../context';
 import {getCoveringRanges} from '../../db/geography';
-import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
-import {serializePlan, type PlanViewRow} from './planView';
+import {createPage, decodeCursor, encodePage, timestampCursorSchema} from '../../http/pagination';
+import {formatPlanJson, getViewer, serializePlan, type PlanViewRow} from './planView';
 import {findOwnPlans} from './queries';
 import {selectNearbyPlans, selectPlanPins, type SearchParameters} from './searchQueries';
 
-function getSortKey(row: PlanViewRow): unknown {
-  return [row.startAt, row.id];
+/** Returns the JSON of a `Page<Plan>`. */
+function encodePlanPage(context: RequestContext, rows: PlanViewRow[], limit: number): Buffer {
+  function getSortKey(row: PlanViewRow): unknown {
+    const {startAt, id} = serializePlan(context, row);
+    return [startAt, id];
+  }
+  return encodePage(createPage(rows, limit, getSortKey, row => formatPlanJson(row, context.now)));
 }
 
 /** ISO 8601 allows UTC offsets that PostgreSQL rejects, so a timestamp is never bound as text. */
@@ -23,49 +25,37 @@ function parseTimestamp(timestamp: string | undefined): Date | undefined {
   return timestamp === undefined ? undefined : new Date(timestamp);
 }
 
-function getSearchParameters(
-  {userId, now}: RequestContext,
-  query: PlanFilterQuery,
-): SearchParameters {
+function getSearchParameters(context: RequestContext, query: PlanFilterQuery): SearchParameters {
   return {
     ...query,
+    ...getViewer(context),
     ...getCoveringRanges(query),
     startsFrom: parseTimestamp(query.startsFrom),
     startsBefore: parseTimestamp(query.startsBefore),
-    userId,
-    now,
+    now: context.now,
   };
 }
 
 export async function listNearbyPlans(
   context: RequestContext,
   query: NearbyPlansQuery,
-): Promise<Page<Plan>> {
+): Promise<Buffer> {
   const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
-  const [result] = await selectNearbyPlans(context.database, {
+  const rows = await selectNearbyPlans(context.database, {
     ...getSearchParameters(context, query),
     afterStartAt,
     afterId,
     limit: query.limit,
   });
-  return createPage(result?.rows ?? [], query.limit, getSortKey, row =>
-    serializePlan(context, row, getDistanceKm(query, row)),
-  );
+  return encodePlanPage(context, rows, query.limit);
 }
 
-export async function listPlanPins(
-  context: RequestContext,
-  query: PlanFilterQuery,
-): Promise<PlanPin[]> {
-  const rows = await selectPlanPins(context.database, getSearchParameters(context, query));
-  return rows.map(row => ({...row, endAt: row.endAt.toISOString()}));
+export function listPlanPins(context: RequestContext, query: PlanFilterQuery): Promise<PlanPin[]> {
+  return selectPlanPins(context.database, getSearchParameters(context, query));
 }
 
-export async function listOwnPlans(
-  context: RequestContext,
-  query: OwnPlansQuery,
-): Promise<Page<Plan>> {
+export async function listOwnPlans(context: RequestContext, query: OwnPlansQuery): Promise<Buffer> {
   const cursor = decodeCursor(query.cursor, timestampCursorSchema);
   const rows = await findOwnPlans(context.database, context, query, cursor);
-  return createPage(rows, query.limit, getSortKey, row => serializePlan(context, row));
+  return encodePlanPage(context, rows, query.limit);
 }

@@ -1,15 +1,15 @@
 import {LIMITS, type PlanFilterQuery, type PlanPin} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {selectDistanceKm, type GeohashRanges} from '../../db/geography';
+import {selectIsoTimestamp} from '../../db/jsonText';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible} from '../../db/visibility';
-import {selectPlanView, type PlanViewRow} from './planView';
+import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from './planView';
 import {isLiveAt} from './queries';
 
 /** An undefined parameter is bound as NULL. */
 export interface SearchParameters
-  extends Omit<PlanFilterQuery, 'startsFrom' | 'startsBefore'>, GeohashRanges {
-  userId: string;
+  extends Omit<PlanFilterQuery, 'startsFrom' | 'startsBefore'>, GeohashRanges, Viewer {
   now: Date;
   startsFrom?: Date;
   startsBefore?: Date;
@@ -18,44 +18,62 @@ export interface SearchParameters
 }
 
 /**
- * The FROM and ORDER BY clauses of a search, shared by the feed and the map.
- *
- * Candidates are filtered and sorted on the columns of the geohash index. Their rows are then read
- * in that order, so the distance, capacity and block checks stop when the LIMIT is reached.
- *
- * OFFSET 0 keeps the planner from merging those steps. A parameter inside `(select …)` is opaque
- * to its estimates, so PostgreSQL keeps one generic plan instead of planning every execution.
+ * Selects the live plans in the covering cells that pass the filters on the index columns. Those
+ * that start within 36 hours come first, as period 1. If they fill the page, period 2 is not read.
  */
-function buildSearchClauses(
-  bind: ParameterBinder<SearchParameters>,
-  sortColumn: 'startAt' | 'distanceKm',
-): RawBuilder<unknown> {
+function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<unknown> {
   const distanceKm = selectDistanceKm(
     {lat: bind('lat'), lng: bind('lng')},
-    {lat: sql.ref('candidate.lat'), lng: sql.ref('candidate.lng')},
+    {lat: sql.ref('plans.lat'), lng: sql.ref('plans.lng')},
   );
+  const periodBoundary = sql`${bind('now')}::timestamptz + interval '36 hours'`;
   return sql`
-    from (
-      select candidate.*, ${sortColumn === 'startAt' ? sql`start_at` : distanceKm} as sort_value
+    select period.ordinality as period_number, period_plan.*
+    from unnest(array['-infinity', ${periodBoundary}], array[${periodBoundary}, 'infinity'])
+      with ordinality as period (period_start, period_end),
+    lateral (
+      select cell_plan.*
       from unnest((select ${bind('rangeStarts')}::text[]), (select ${bind('rangeEnds')}::text[]))
         as cell (range_start, range_end),
       lateral (
-        select id, lat, lng, start_at from plans
-        where geohash >= cell.range_start and geohash < cell.range_end
+        select id, start_at, ${distanceKm} as distance_km from plans
+        where geohash >= range_start and geohash < range_end
+          and start_at >= period_start and start_at < period_end
           and ${isLiveAt(bind('now'))}
           and (category = ${bind('category')}) is not false
           and (start_at >= ${bind('startsFrom')}) is not false
           and (start_at < ${bind('startsBefore')}) is not false
           and ((start_at, id) > (${bind('afterStartAt')}, ${bind('afterId')})) is not false
         offset 0
-      ) candidate
-      order by sort_value, id
+      ) cell_plan
+      offset 0
+    ) period_plan`;
+}
+
+/**
+ * The FROM and ORDER BY clauses of a search, shared by the feed and the map.
+ *
+ * The candidates are sorted first. Their rows are then read in that order, so the capacity
+ * and block checks stop at the LIMIT. OFFSET 0 keeps the planner from merging the steps.
+ */
+function buildSearchClauses(
+  bind: ParameterBinder<SearchParameters>,
+  sortColumn: 'startAt' | 'distanceKm',
+): RawBuilder<unknown> {
+  const sortKey =
+    sortColumn === 'startAt'
+      ? sql`candidate.period_number, candidate.start_at`
+      : sql`candidate.distance_km`;
+  return sql`
+    from (
+      select * from (${selectCandidates(bind)}) candidate
+      where distance_km <= ${bind('radius')}
+      order by ${sortKey}, candidate.id
       offset 0
     ) candidate,
     lateral (
       select * from plans
-      where ${distanceKm} <= ${bind('radius')}
-        and plans.id = candidate.id
+      where plans.id = candidate.id
         and (
           ${bind('includeFull')} or (going_count < capacity) is not false
           or ${isGoing(bind('userId'))}
@@ -63,29 +81,22 @@ function buildSearchClauses(
         and ${isPlanVisible(bind('userId'))}
       offset 0
     ) plans
-    order by candidate.sort_value, candidate.id`;
+    order by ${sortKey}, candidate.id`;
 }
 
-/** Returns the page as one JSON value, which Node.js parses faster than a thousand fields. */
-export const selectNearbyPlans = defineStatement<
-  SearchParameters & {limit: number},
-  {rows: PlanViewRow[] | null}
->(
+export const selectNearbyPlans = defineStatement<SearchParameters & {limit: number}, PlanViewRow>(
   'select_nearby_plans',
   bind => sql`
-    select json_agg(page) as rows from (
-      select ${selectPlanView(bind('userId'))} ${buildSearchClauses(bind, 'startAt')}
-      limit (select ${bind('limit')}::integer + 1)
-    ) page`,
+    select ${selectPlanView(bindViewer(bind), {distanceKm: sql`candidate.distance_km`})}
+    ${buildSearchClauses(bind, 'startAt')}
+    limit (select ${bind('limit')}::integer + 1)`,
 );
 
-export const selectPlanPins = defineStatement<
-  SearchParameters,
-  Omit<PlanPin, 'endAt'> & {endAt: Date}
->(
+export const selectPlanPins = defineStatement<SearchParameters, PlanPin>(
   'select_plan_pins',
   bind => sql`
-    select plans.id, plans.lat, plans.lng, plans.category, plans.end_at
+    select plans.id, plans.lat, plans.lng, plans.category,
+      ${selectIsoTimestamp(sql.ref('plans.endAt'))} as "endAt"
     ${buildSearchClauses(bind, 'distanceKm')}
     limit ${sql.lit(LIMITS.pinCount)}`,
 );

@@ -18,11 +18,10 @@ export async function saveRsvpChange(
   transaction: Transaction,
   change: RsvpChange,
 ): Promise<{isFirstJoin: boolean}> {
-  const [result] = await upsertRsvp(transaction, change);
-  await publishEvent(transaction, {
-    type: 'rsvp_changed',
-    planId: change.planId,
-    userId: change.userId,
+  const {planId, userId} = change;
+  const [result] = await upsertRsvp(transaction, {
+    ...change,
+    event: {type: 'rsvp_changed', planId, userId},
   });
   return {isFirstJoin: result?.isFirstJoin ?? false};
 }

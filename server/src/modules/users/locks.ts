@@ -1,12 +1,16 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isUserActive} from '../../db/visibility';
+import {isUserActive, type UserIdOperand} from '../../db/visibility';
 import {ApiError} from '../../errors';
 
-const acquireUserLock = defineStatement<{userId: string}>(
-  'acquire_user_lock',
-  bind => sql`select pg_advisory_xact_lock(uuid_hash_extended(${bind('userId')}, 0))`,
+/** A query that waits for the user's lock, which is held until the transaction ends. */
+export function selectUserLock(userId: UserIdOperand): RawBuilder<unknown> {
+  return sql`select pg_advisory_xact_lock(uuid_hash_extended(${userId}, 0))`;
+}
+
+const acquireUserLock = defineStatement<{userId: string}>('acquire_user_lock', bind =>
+  selectUserLock(bind('userId')),
 );
 
 /** Takes the users' advisory locks in id order. A transaction takes them before any row lock. */
