@@ -4,6 +4,8 @@ import {withMessage} from '../validationMessages';
 import {idSchema} from './common';
 import {currentUserSchema} from './users';
 
+const MAX_PASTED_CODE_LENGTH = 100;
+
 const emailIssue = {...withMessage('validation.email'), abort: true};
 export const emailSchema = z
   .string(emailIssue)
@@ -20,6 +22,8 @@ export function normalizeSignInCode(code: string): string {
 const codeIssue = withMessage('validation.signInCode');
 export const signInCodeSchema = z
   .string(codeIssue)
+  // NFKC takes quadratic time on a long run of combining marks.
+  .max(MAX_PASTED_CODE_LENGTH, {...codeIssue, abort: true})
   .overwrite(normalizeSignInCode)
   .regex(new RegExp(`^\\d{${LIMITS.signInCode.length}}$`), codeIssue);
 

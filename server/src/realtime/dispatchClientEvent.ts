@@ -21,7 +21,7 @@ function isAcknowledgement(argument: unknown): argument is Acknowledgement {
 
 /** Applies the rate limit and the schema, runs the handler and acknowledges. Never rejects. */
 export async function dispatchClientEvent(
-  {clock, logger, rateLimiter}: ServerContext,
+  {clock, logger, metrics, rateLimiter}: ServerContext,
   handlers: ClientEventHandlers,
   socket: ClientSocket,
   [name, ...eventArguments]: unknown[],
@@ -30,6 +30,9 @@ export async function dispatchClientEvent(
   if (socket.disconnected) return;
   const [input] = eventArguments;
   const acknowledge = eventArguments.find(isAcknowledgement);
+  const recordResult = metrics.socketEventDuration.startTimer({
+    event: isClientEventName(name) ? name : 'unknown',
+  });
   try {
     await rateLimiter.consume(name === 'message' ? 'message' : 'socketEvent', socket.data.userId);
     if (!isClientEventName(name)) throw new ApiError('NOT_FOUND');
@@ -38,10 +41,12 @@ export async function dispatchClientEvent(
     // TypeScript cannot correlate the schema and the handler that the same `name` selects.
     const result = await Promise.resolve(handlers[name](socket, payload as never));
     acknowledge?.(result ?? {});
+    recordResult({result: 'OK'});
   } catch (cause) {
     const error = toErrorDetail(toApiError(cause, logger), socket.data.language);
     if (name === 'message')
       socket.emit('message_ack', {...rejectedMessageSchema.parse(input), error});
     acknowledge?.({error});
+    recordResult({result: error.code});
   }
 }
