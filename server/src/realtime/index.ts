@@ -9,7 +9,7 @@ import {enforceSocketSessions} from './socketSessions';
 
 export function registerRealtime(app: FastifyInstance): void {
   const context = app.serverContext;
-  const io = createSocketServer(app.server);
+  const io = createSocketServer(app.server, context.metrics);
   const sessions = enforceSocketSessions(context, io);
   const messageWriter = createMessageWriter(context);
   const handlers = createClientEventHandlers(context, messageWriter);
