@@ -2,14 +2,14 @@
 import 'intl-pluralrules';
 import {contractTranslations, DEFAULT_LANGUAGE, LIMITS, type Language} from '@nowish/contract';
 import {createInstance, type i18n as I18n} from 'i18next';
-import chat from './translations/en/chat.json';
-import explore from './translations/en/explore.json';
-import lead from './translations/en/lead.json';
-import planning from './translations/en/planning.json';
-import ui from './translations/en/ui.json';
+import en from './translations/en.json';
+import es from './translations/es.json';
+import pt from './translations/pt.json';
 
 const resources = {
-  en: {translation: {...contractTranslations.en, ...lead, ...ui, ...explore, ...planning, ...chat}},
+  en: {translation: {...contractTranslations.en, ...en}},
+  es: {translation: {...contractTranslations.es, ...es}},
+  pt: {translation: {...contractTranslations.pt, ...pt}},
 };
 
 declare module 'i18next' {

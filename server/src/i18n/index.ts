@@ -6,23 +6,24 @@ import {
   type Language,
 } from '@nowish/contract';
 import {createInstance} from 'i18next';
-import serverChat from './translations/en/server-chat.json';
-import serverCore from './translations/en/server-core.json';
-import serverPeople from './translations/en/server-people.json';
+import en from './translations/en.json';
+import es from './translations/es.json';
+import pt from './translations/pt.json';
 
 export type Translator = (key: string, values?: Record<string, unknown>) => string;
 
 export const i18n = createInstance();
 void i18n.init({
   initAsync: false,
-  resources: {},
+  resources: {
+    en: {translation: {...contractTranslations.en, ...en}},
+    es: {translation: {...contractTranslations.es, ...es}},
+    pt: {translation: {...contractTranslations.pt, ...pt}},
+  },
   fallbackLng: DEFAULT_LANGUAGE,
   // Translations are plain text. The mail and page templates escape them.
   interpolation: {escapeValue: false, defaultVariables: {limits: LIMITS}},
 });
-for (const fragment of [contractTranslations.en, serverCore, serverChat, serverPeople]) {
-  i18n.addResourceBundle('en', 'translation', fragment, true);
-}
 
 export function getTranslator(language: Language): Translator {
   return (key, values) => i18n.t(key, {...values, lng: language});
