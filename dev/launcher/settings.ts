@@ -13,7 +13,7 @@ const ENV_FILE_PATH = path.join(PROJECT_DIRECTORY, '.env');
 export function readSetting(name: string): string | undefined {
   if (process.env[name]) return process.env[name];
   if (!existsSync(ENV_FILE_PATH)) return undefined;
-  const fileSettings = parseEnv(readFileSync(ENV_FILE_PATH, 'utf8')) as NodeJS.Dict<string>;
+  const fileSettings = parseEnv(readFileSync(ENV_FILE_PATH, 'utf8'));
   return fileSettings[name] || undefined;
 }
 

@@ -120,6 +120,7 @@ body {
 
 .mail {
   width: min(620px, 90vw);
+  margin: auto;
   padding: 12px 16px;
   border: 0;
   border-radius: 16px;
