@@ -34,6 +34,9 @@ export const nearbyAlertSchema = z.object({
 });
 export type NearbyAlert = z.infer<typeof nearbyAlertSchema>;
 
+const hourCycleSchema = z.enum(['h12', 'h23']);
+export type HourCycle = z.infer<typeof hourCycleSchema>;
+
 export const currentUserSchema = userSummarySchema.extend({
   displayName: z.string().nullable().describe('Null until Profile setup is complete'),
   email: z.string(),
@@ -44,6 +47,7 @@ export const currentUserSchema = userSummarySchema.extend({
   notificationSettings: notificationSettingsSchema,
   nearbyAlert: nearbyAlertSchema.nullable(),
   language: languageSchema.describe('The language of notifications and mail'),
+  hourCycle: hourCycleSchema.describe('The 12-hour or 24-hour clock of notifications and mail'),
   isHiddenFromPeople: z.boolean(),
   isModerator: z.boolean(),
   version: z
@@ -63,6 +67,7 @@ export const currentUserUpdateSchema = z
     notificationSettings: notificationSettingsSchema.partial(),
     nearbyAlert: nearbyAlertSchema.nullable(),
     language: languageSchema,
+    hourCycle: hourCycleSchema,
     isHiddenFromPeople: z.boolean(),
   })
   .partial();

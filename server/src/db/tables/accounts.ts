@@ -1,4 +1,10 @@
-import type {AuthIntent, Category, Language, NotificationSettings} from '@nowish/contract';
+import type {
+  AuthIntent,
+  Category,
+  HourCycle,
+  Language,
+  NotificationSettings,
+} from '@nowish/contract';
 import type {Generated} from 'kysely';
 
 export type ChallengePurpose = AuthIntent | 'deleteAccount';
@@ -16,6 +22,7 @@ export interface UsersTable {
   deletionRequestedAt: Date | null;
   bio: string | null;
   language: Generated<Language>;
+  hourCycle: Generated<HourCycle>;
   cityId: number | null;
   lastLat: number | null;
   lastLng: number | null;

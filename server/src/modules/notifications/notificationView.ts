@@ -1,30 +1,39 @@
-import {MINUTE_MS, type Notification} from '@nowish/contract';
+import {MINUTE_MS, type Language, type Notification} from '@nowish/contract';
 import {getTranslator} from '../../i18n';
 import type {NotificationRow} from './queries';
 
-const TIME_FORMATS = {
-  time: {hour: 'numeric', minute: '2-digit'},
+/** The regional variant in which each language is translated. */
+const LOCALES: Record<Language, string> = {en: 'en', es: 'es-419', pt: 'pt-BR'};
+
+const DATE_OPTIONS = {
+  time: {},
   // An absolute date, because the list shows the same text on later days.
-  dateTime: {weekday: 'short', day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit'},
+  dateTime: {weekday: 'short', day: 'numeric', month: 'short'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Creating a formatter costs far more than the rest of a notification.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function formatTime(
-  {language, timeZone}: NotificationRow,
+  {language, hourCycle, timeZone}: NotificationRow,
   timeMs: number,
-  format: keyof typeof TIME_FORMATS,
+  format: keyof typeof DATE_OPTIONS,
 ): string {
-  const key = `${language}:${timeZone}:${format}`;
+  const key = `${language}:${hourCycle}:${timeZone}:${format}`;
   const formatter =
     formatterCache.get(key) ??
-    new Intl.DateTimeFormat(language, {...TIME_FORMATS[format], timeZone});
+    new Intl.DateTimeFormat(LOCALES[language], {
+      ...DATE_OPTIONS[format],
+      hour: hourCycle === 'h23' ? '2-digit' : 'numeric',
+      minute: '2-digit',
+      hourCycle,
+      timeZone,
+    });
   formatterCache.set(key, formatter);
   return formatter.format(timeMs);
 }
 
-/** Renders the text in the recipient's language and the plan's time zone. */
+/** Renders the text in the recipient's language and hour cycle, and the plan's time zone. */
 export function serializeNotification(row: NotificationRow): Notification {
   const t = getTranslator(row.language);
   const startMs = row.planStartAt.getTime();

@@ -1,4 +1,4 @@
-import type {Language, NotificationType} from '@nowish/contract';
+import type {HourCycle, Language, NotificationType} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
@@ -14,6 +14,7 @@ export interface NotificationRow {
   createdAt: Date;
   isRead: boolean;
   language: Language;
+  hourCycle: HourCycle;
   pitch: string;
   placeName: string;
   planStartAt: Date;
@@ -27,7 +28,8 @@ export interface NotificationRow {
 export const NOTIFICATION_COLUMNS = sql`
   notifications.id, notifications.user_id, notifications.type, notifications.plan_id,
   notifications.created_at, notifications.plan_start_at, ${IS_READ} as is_read, users.language,
-  plans.pitch, plans.place_name, plans.duration_min, plans.time_zone, messages.text as message_text,
+  users.hour_cycle, plans.pitch, plans.place_name, plans.duration_min, plans.time_zone,
+  messages.text as message_text,
   (select display_name from users actor where actor.id = notifications.actor_id) as actor_name`;
 
 /** FROM and WHERE clauses. A chat notification quotes a message, so it needs access to the chat. */

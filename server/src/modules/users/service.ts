@@ -38,6 +38,7 @@ function serializeCurrentUser(config: Config, account: AccountRow): CurrentUser 
     notificationSettings: account.notificationSettings,
     nearbyAlert: account.nearbyAlert,
     language: account.language,
+    hourCycle: account.hourCycle,
     isHiddenFromPeople: account.isHiddenFromPeople,
     isModerator: account.isModerator,
     version: account.version,
@@ -78,6 +79,7 @@ export function updateCurrentUser(
       notificationSettings:
         notificationSettings && sql`notification_settings || ${notificationSettings}::jsonb`,
       language: update.language,
+      hourCycle: update.hourCycle,
       isHiddenFromPeople: update.isHiddenFromPeople,
     });
     if (displayName !== undefined) await replaceUserSearchTerms(transaction, userId, displayName);
