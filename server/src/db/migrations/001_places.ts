@@ -44,7 +44,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       term text collate "C" not null,
       search_name text collate "C" not null
     );
-    create index place_search_terms_index
+    create index place_search_terms_prefix_index
+      on place_search_terms (left(term, 3), geohash, term, min_query_length)
+      include (search_name, place_id, lat, lng);
+    create index place_search_terms_initial_index
       on place_search_terms (ascii(term), geohash, term, min_query_length)
       include (search_name, place_id, lat, lng);
     create index place_search_terms_place_index on place_search_terms (place_id);

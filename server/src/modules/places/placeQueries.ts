@@ -25,7 +25,12 @@ function selectMatchingTerms(
   searchText: string,
   lookupWord: string,
 ): RawBuilder<unknown> {
-  const isMatch = sql`ascii(term) = ascii(${lookupWord}) and ${isWordMatch(searchText, lookupWord)}`;
+  // Selects the index that is keyed by three characters, or the one that is keyed by one.
+  const hasIndexKey =
+    Array.from(lookupWord).length >= 3
+      ? sql`left(term, 3) = left(${lookupWord}, 3)`
+      : sql`ascii(term) = ascii(${lookupWord})`;
+  const isMatch = sql`${hasIndexKey} and ${isWordMatch(searchText, lookupWord)}`;
   return selectRowsInArea('placeSearchTerms', ['placeId', 'searchName'], area, isMatch);
 }
 
