@@ -140,11 +140,13 @@ test('an expired session returns to Sign in, then restores the screen', async ({
   createDevice,
 }) => {
   const user = await createUser();
-  const {page} = await createDevice({user});
+  const device = await createDevice({user});
+  const {page} = device;
   await openSettings(page);
 
+  await device.setOffline(true);
   await server.advanceClock(61 * DAY_MS);
-  await page.getByRole('switch', {name: 'New chat messages'}).click();
+  await device.setOffline(false);
   await expect(page.getByRole('textbox', {name: 'Email'})).toHaveValue(user.email);
   await submitEmailAndCode(page, server, user.email);
 
