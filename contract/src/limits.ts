@@ -32,6 +32,7 @@ export const LIMITS = {
     maxMegapixels: 50,
   },
   recentPeopleDays: 30,
+  notificationRetentionDays: 30,
   erasure: {delayDays: 14, deadlineDays: 30},
 } as const;
 

@@ -21,6 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       constraint notifications_collapse_key unique (plan_id, user_id, type, collapse_id)
     );
     create index notifications_user_index on notifications (user_id, created_at, id);
+    create index notifications_retention_index on notifications (created_at);
     create index notifications_actor_index on notifications (actor_id) where actor_id is not null;
     create index notifications_mail_index on notifications ((type = 'nearby_plan'), mail_due_at)
       where mail_due_at is not null;

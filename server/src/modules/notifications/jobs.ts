@@ -3,6 +3,7 @@ import {writeChatNotifications} from './chatNotifications';
 import {sendDueMail} from './mailFallback';
 import {nearbyAlertsJob} from './nearbyAlerts';
 import {writeReminders} from './reminders';
+import {deleteExpiredNotifications} from './retention';
 
 export const notificationJobs: Job[] = [
   nearbyAlertsJob,
@@ -10,4 +11,5 @@ export const notificationJobs: Job[] = [
   {name: 'send-notification-mail', cron: '* * * * *', run: sendDueMail},
   // The instance that stores a message does this at once. The sweep covers its crash.
   {name: 'write-chat-notifications', cron: '* * * * *', run: writeChatNotifications},
+  {name: 'delete-expired-notifications', cron: '40 * * * *', run: deleteExpiredNotifications},
 ];
