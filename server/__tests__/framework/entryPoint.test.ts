@@ -1,6 +1,3 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import path from 'node:path';
 import {sql} from 'kysely';
 import {request} from 'undici';
 import {runTransaction} from '../../src/db/transaction';
@@ -8,6 +5,7 @@ import {
   createTestPlan,
   createTestUser,
   setUpTestServer,
+  spawnServer,
   startDatabaseProxy,
   waitForBlockedBackend,
   waitUntil,
@@ -15,21 +13,8 @@ import {
 
 const server = setUpTestServer();
 
-function spawnServer(environment: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: path.join(__dirname, '../..'),
-    env: {...process.env, ...server.environment, ...environment},
-  });
-  const output = {stdout: '', stderr: ''};
-  child.stdout.on('data', chunk => (output.stdout += chunk));
-  child.stderr.on('data', chunk => (output.stderr += chunk));
-  const waitForUrl = () =>
-    waitUntil(() => /https:\/\/127\.0\.0\.1:\d+/.exec(output.stdout)?.[0], 50_000);
-  return {child, output, waitForUrl, exitCode: once(child, 'close').then(([code]) => code)};
-}
-
-it('serves HTTPS only, and exits with status 0 on SIGTERM', async () => {
-  const {child, waitForUrl, exitCode} = spawnServer();
+it('serves HTTPS only, and exits with status 0 when npm start receives SIGTERM', async () => {
+  const {child, waitForUrl, exitCode} = spawnServer(server, {command: ['npm', 'start']});
   try {
     const url = await waitForUrl();
 
@@ -44,7 +29,9 @@ it('serves HTTPS only, and exits with status 0 on SIGTERM', async () => {
 });
 
 it('exits with status 1 and one message that names the invalid variables, without their values', async () => {
-  const {output, exitCode} = spawnServer({SMTP_URL: '', SECRET_KEY: 'too-short'});
+  const {output, exitCode} = spawnServer(server, {
+    environment: {SMTP_URL: '', SECRET_KEY: 'too-short'},
+  });
 
   expect(await exitCode).toBe(1);
   expect(output.stderr).toContain(
@@ -56,7 +43,9 @@ it('exits with status 1 and one message that names the invalid variables, withou
 it('keeps running when PostgreSQL becomes unreachable during a job', async () => {
   await createTestPlan(await createTestUser(server));
   const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
-  const {child, output, waitForUrl, exitCode} = spawnServer({DATABASE_URL: proxy.url});
+  const {child, output, waitForUrl, exitCode} = spawnServer(server, {
+    environment: {DATABASE_URL: proxy.url},
+  });
   try {
     await runTransaction(server.database, async transaction => {
       // Blocks the task that posting the plan enqueued.

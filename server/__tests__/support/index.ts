@@ -6,3 +6,5 @@ export * from './testServer';
 export * from './testUser';
 export * from './utils';
 export * from './tcpProxy';
+export * from './metrics';
+export * from './serverProcess';

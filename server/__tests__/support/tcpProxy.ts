@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type NetConnectOpts, type Socket} from 'node:net';
 import pg from 'pg';
 
-/** `reset` closes every connection. `silent` keeps connections open and discards their data. */
+/** `reset` closes every connection. `silent` holds their data back, as a network partition does. */
 type ProxyMode = 'forward' | 'reset' | 'silent';
 
 export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
@@ -16,7 +16,8 @@ export async function startTcpProxy(targetUrl: string, address?: NetConnectOpts)
 
   function forwardData(source: Socket, destination: Socket) {
     sockets.add(source.setNoDelay());
-    source.on('data', chunk => mode === 'forward' && destination.write(chunk));
+    source.on('data', chunk => destination.write(chunk));
+    if (mode === 'silent') source.pause();
     source.on('error', () => destination.destroy());
     source.on('close', () => {
       sockets.delete(source);
@@ -26,7 +27,11 @@ export async function startTcpProxy(targetUrl: string, address?: NetConnectOpts)
 
   function setMode(nextMode: ProxyMode) {
     mode = nextMode;
-    if (mode === 'reset') sockets.forEach(socket => socket.destroy());
+    for (const socket of sockets) {
+      if (mode === 'reset') socket.destroy();
+      else if (mode === 'silent') socket.pause();
+      else socket.resume();
+    }
   }
 
   const listener = createServer(client => {

@@ -14,6 +14,21 @@ import type {TestServer} from './testServer';
 
 export type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
+/** Connects over WSS. Rejects with the `connect_error`. */
+export async function connectSocket({url, certificate}: TestServer, token?: string) {
+  const socket: TestSocket = io(url, {
+    transports: ['websocket'],
+    auth: {token},
+    ca: certificate.ca,
+    forceNew: true,
+    reconnection: false,
+  });
+  await new Promise<void>((resolve, reject) => {
+    socket.once('connect', resolve).once('connect_error', reject);
+  });
+  return socket;
+}
+
 /** One device of a user. It opens a new session when the test clock passes its token's expiry. */
 export class TestUser extends TestClient {
   private session?: {accessToken: Promise<string>; expiryMs: number};
@@ -45,19 +60,8 @@ export class TestUser extends TestClient {
     return new TestUser(server, this.id, this.email);
   }
 
-  /** Connects over WSS. Rejects with the `connect_error`. */
-  async connectSocket(): Promise<TestSocket> {
-    const socket: TestSocket = io(this.server.url, {
-      transports: ['websocket'],
-      auth: {token: await this.getAccessToken()},
-      ca: this.server.certificate.ca,
-      forceNew: true,
-      reconnection: false,
-    });
-    await new Promise<void>((resolve, reject) => {
-      socket.once('connect', resolve).once('connect_error', reject);
-    });
-    return socket;
+  async connectSocket() {
+    return connectSocket(this.server, await this.getAccessToken());
   }
 }
 
