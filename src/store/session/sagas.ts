@@ -12,17 +12,9 @@ import {
 } from 'typed-redux-saga';
 import {accountCleared} from '../lifecycleActions';
 import {persistState} from '../persistence/sagas';
-import {selectLanguage} from '../preferences/selectors';
+import {selectNotificationLocale, type NotificationLocale} from '../preferences/selectors';
 import {runRequest} from '../requests/sagas';
-import {
-  forwardEvents,
-  getServices,
-  waitUntil,
-  watchResync,
-  watchSelector,
-  type Saga,
-} from '../sagaEffects';
-import {selectIsSocketConnected} from '../socket/selectors';
+import {forwardEvents, getServices, watchResync, watchSelector, type Saga} from '../sagaEffects';
 import {getServerEventAction} from '../socket/slice';
 import {
   deleteAccount,
@@ -93,15 +85,17 @@ function* refreshCurrentUser(): Saga {
   yield* runRequest(fetchCurrentUser, undefined);
 }
 
-/** Keeps the stored account current, and the language of its notifications equal to the app's. */
+function* syncCurrentUser(locale: NotificationLocale): Saga {
+  yield* refreshCurrentUser();
+  const user = yield* select(selectCurrentUser);
+  if (user?.language !== locale.language || user.hourCycle !== locale.hourCycle)
+    yield* runRequest(updateCurrentUser, locale);
+}
+
+/** Keeps the stored account current, and the locale of its notifications equal to the app's. */
 export function* currentUserSaga(): Saga {
   yield* all([
-    watchResync(refreshCurrentUser),
+    watchSelector(selectNotificationLocale, locale => watchResync(() => syncCurrentUser(locale))),
     takeLatest(getServerEventAction('current_user_changed').match, refreshCurrentUser),
-    watchSelector(selectLanguage, function* saveLanguage(language): Saga {
-      yield* waitUntil(selectIsSocketConnected);
-      if ((yield* select(selectCurrentUser))?.language !== language)
-        yield* runRequest(updateCurrentUser, {language});
-    }),
   ]);
 }
