@@ -37,6 +37,7 @@ module.exports = {
     ]),
     '<rootDir>/contract',
     '<rootDir>/server',
+    '<rootDir>/dev',
     '<rootDir>/__tests__/jest.integration.config.mjs',
   ],
 };
