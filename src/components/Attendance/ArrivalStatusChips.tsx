@@ -49,11 +49,10 @@ export default function ArrivalStatusChips({
           key={status}
           label={t(ARRIVAL_APPEARANCE[status].labelKey)}
           icon={isNarrow ? undefined : ARRIVAL_APPEARANCE[status].icon}
-          isCompact
+          isStretched
           isSelected={status === selectedStatus}
           isDisabled={isOffline}
           onPress={() => toggleStatus(status)}
-          style={styles.chip}
         />
       ))}
     </View>
@@ -62,5 +61,4 @@ export default function ArrivalStatusChips({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
-  chip: {flexGrow: 1},
 });

@@ -14,5 +14,5 @@ export default function AttendeeStatus({
 }: AttendeeStatusProps): React.JSX.Element {
   const {t} = useTranslation();
   if (arrivalStatus) return <ArrivalLabel status={arrivalStatus} />;
-  return <AppText variant="caption">{t(isHost ? 'attendees.host' : 'attendance.going')}</AppText>;
+  return <AppText variant="caption">{t(isHost ? 'attendees.host' : 'attendees.going')}</AppText>;
 }

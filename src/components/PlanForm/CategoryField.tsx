@@ -20,10 +20,9 @@ export default function CategoryField({value, onChange}: CategoryFieldProps): Re
           key={category}
           label={t(`category.${category}`)}
           emoji={isNarrow ? undefined : CATEGORY_EMOJI[category]}
-          isCompact
+          isStretched
           isSelected={category === value}
           onPress={() => onChange(category)}
-          style={styles.chip}
         />
       ))}
     </View>
@@ -32,5 +31,4 @@ export default function CategoryField({value, onChange}: CategoryFieldProps): Re
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-  chip: {flexGrow: 1},
 });

@@ -19,7 +19,7 @@ export default function ChoiceGrid({label, choices}: ChoiceGridProps): React.JSX
         <Chip
           key={choice.label}
           label={choice.label}
-          isCompact
+          isStretched
           isSelected={choice.isSelected}
           onPress={choice.onSelect}
           style={styles.chip}
@@ -31,5 +31,5 @@ export default function ChoiceGrid({label, choices}: ChoiceGridProps): React.JSX
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-  chip: {flexGrow: 1, minWidth: '21%'},
+  chip: {minWidth: '21%'},
 });

@@ -1,5 +1,5 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import FieldError from '../shared/FieldError';
@@ -27,13 +27,8 @@ export default function OptionButton({
 }: OptionButtonProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
 
-  function handlePress(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
-    <Touchable disabled={isDisabled} onPress={handlePress} style={styles.cell}>
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.cell}>
       <AppText variant="sectionLabel">{label}</AppText>
       <View style={styles.value}>
         {actionIcon && <Icon icon={actionIcon} size={14} color="accentText" />}

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useSheet} from '../../hooks/useSheet';
 import type {TimeContext} from '../../store/planForm/draftRules';
@@ -42,7 +41,6 @@ export default function StartField({
   }));
 
   function openSheet(): void {
-    Keyboard.dismiss();
     if (value.type !== 'custom') onChange(getInitialCustomStart(timeZone, nowMs));
     sheet.open();
   }
