@@ -27,6 +27,8 @@ export interface DeviceState {
   reportedConnectivity: boolean | null;
   isForeground: boolean;
   locale: DeviceLocale;
+  /** The system text size, as a multiplier. Only the browser preview applies it. */
+  fontScale: number;
   /** The URL schemes that installed apps handle. */
   urlSchemes: string[];
   pushToken: string | null;
@@ -55,6 +57,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     timeZone: 'America/Montevideo',
     uses24HourClock: true,
   },
+  fontScale: 1,
   urlSchemes: ['http', 'https', 'mailto', 'geo', 'maps'],
   pushToken: null,
   displayedNotifications: [],

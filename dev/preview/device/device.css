@@ -42,6 +42,13 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* installFontScale.ts sets these properties. Without --line-height, the line height is inherited. */
+.scaled-text [data-scaled-text] {
+  --text-scale: min(var(--font-scale), var(--max-font-scale, var(--font-scale)));
+  font-size: calc(var(--font-size, 14px) * var(--text-scale)) !important;
+  line-height: calc(var(--line-height) * var(--text-scale)) !important;
+}
+
 .time-picker {
   min-height: 44px;
   padding: 0 12px;

@@ -9,6 +9,7 @@ import {rootReducer, sliceDeclarations} from '../../../src/store/rootReducer';
 import {sessionStarted} from '../../../src/store/session/slice';
 import {installFonts} from '../fonts';
 import {cancelClickAfterDrag} from './cancelClickAfterDrag';
+import {installFontScale} from './installFontScale';
 import SystemBars from './SystemBars';
 
 /** Stores what the app itself stores after a sign-in. */
@@ -26,6 +27,7 @@ async function startApp(): Promise<void> {
 }
 
 installFonts();
+installFontScale(platform.device);
 cancelClickAfterDrag();
 // A closed shadow root keeps the clock's text out of queries for the app's text.
 const systemLayer = document.body.appendChild(document.createElement('div'));

@@ -7,6 +7,7 @@ import type {BrowserPlatform} from '../device/BrowserPlatform';
 import {useDeviceState} from '../deviceHooks';
 import Icon from '../Icon';
 import {
+  FONT_SCALES,
   FRESH_INSTALL,
   LOCALES,
   LOCATION_PERMISSIONS,
@@ -72,6 +73,12 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           options={LOCALES}
           value={state.locale}
           onChange={locale => phone.launch({state: {locale}})}
+        />
+        <SelectRow
+          label="Text size"
+          options={FONT_SCALES}
+          value={state.fontScale}
+          onChange={fontScale => device.setState({fontScale})}
         />
         <SelectRow
           label="Screen"

@@ -39,6 +39,8 @@ export const LOCALES: Record<string, DeviceLocale> = {
   'Português, Brasil': createLocale('pt-BR', 'America/Sao_Paulo'),
 };
 
+export const FONT_SCALES: Record<string, number> = {'100%': 1, '130%': 1.3, '200%': 2};
+
 export const DEFAULT_SCREEN_SIZE: Size = {width: 390, height: 844};
 export const SCREEN_SIZES: Record<string, Size> = {
   'Small, 320 × 568': {width: 320, height: 568},
