@@ -1,7 +1,14 @@
 import {endpoints, getPlanDeepLink, HOUR_MS} from '@nowish/contract';
 import {createLocale} from '../dev/preview/createLocale';
-import {getButton, getVisibleText, openSettings, pressButtons} from './account/actions';
-import {expect, test, type ApiUser} from './support';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openSettings,
+  pressButtons,
+  test,
+  type ApiUser,
+} from './support';
 
 function expectSavedLocale(user: ApiUser, locale: {language: string; hourCycle: string}) {
   return expect.poll(() => user.call(endpoints.getCurrentUser)).toMatchObject(locale);

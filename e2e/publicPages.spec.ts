@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
-import {expect, test} from './support';
-import {expectAccessibleScreen} from './support/expectAccessibleScreen';
+import {expect, expectAccessibleScreen, test} from './support';
 
 test.use({viewport: {width: 320, height: 568}});
 

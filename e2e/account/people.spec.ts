@@ -1,6 +1,5 @@
 import {HOUR_MS} from '@nowish/contract';
-import {expect, test} from '../support';
-import {getButton, getVisibleText, pressButtons, pressSheetButton} from './actions';
+import {expect, getButton, getVisibleText, pressButtons, pressSheetButton, test} from '../support';
 
 test('People search needs 2 characters and ignores case and accents in any script', async ({
   createUser,

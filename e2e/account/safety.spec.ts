@@ -1,7 +1,14 @@
 import {endpoints} from '@nowish/contract';
 import {randomUUID} from 'node:crypto';
-import {expect, test} from '../support';
-import {getButton, getVisibleText, openSettings, pressButtons, pressSheetButton} from './actions';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openSettings,
+  pressButtons,
+  pressSheetButton,
+  test,
+} from '../support';
 
 test('a block hides both people at once on both devices, and Unblock reverses it', async ({
   createUser,

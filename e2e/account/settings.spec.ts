@@ -1,6 +1,13 @@
 import {endpoints} from '@nowish/contract';
-import {expect, test} from '../support';
-import {getButton, getVisibleText, openSettings, pressButtons, submitEmailAndCode} from './actions';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openSettings,
+  pressButtons,
+  submitEmailAndCode,
+  test,
+} from '../support';
 
 test('acceptance check 12: typing DELETE signs out, cancels open plans and removes the account', async ({
   server,

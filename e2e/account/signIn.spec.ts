@@ -1,6 +1,8 @@
 import {DAY_MS, endpoints, LIMITS, SECOND_MS} from '@nowish/contract';
-import {createPhotoFile, expect, generateEmail, test} from '../support';
 import {
+  createPhotoFile,
+  expect,
+  generateEmail,
   getButton,
   getCodeField,
   getVisibleText,
@@ -9,7 +11,8 @@ import {
   requestCode,
   signOut,
   submitEmailAndCode,
-} from './actions';
+  test,
+} from '../support';
 
 test('acceptance check 1: signing up as "Ava T" with location opens an empty Explore', async ({
   server,

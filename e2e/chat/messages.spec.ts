@@ -1,7 +1,16 @@
 import {endpoints, getChatDeepLink, HOUR_MS} from '@nowish/contract';
-import {getButton, getVisibleText, pressButtons, pressSheetButton} from '../account/actions';
-import {expect, test} from '../support';
-import {getComposer, getMessage, openMessageOptions, sendMessage} from './actions';
+import {
+  expect,
+  getButton,
+  getComposer,
+  getMessage,
+  getVisibleText,
+  openMessageOptions,
+  pressButtons,
+  pressSheetButton,
+  sendMessage,
+  test,
+} from '../support';
 
 test('acceptance 6: a chat link shows Plan detail with Join to a non-member', async ({
   createUser,

@@ -1,7 +1,14 @@
 import {getChatDeepLink, getPlanDeepLink, HOUR_MS} from '@nowish/contract';
-import {getButton, getVisibleText, pressButtons, pressSheetButton} from '../account/actions';
-import {expect, test} from '../support';
-import {getComposer, getMessage} from './actions';
+import {
+  expect,
+  getButton,
+  getComposer,
+  getMessage,
+  getVisibleText,
+  pressButtons,
+  pressSheetButton,
+  test,
+} from '../support';
 
 test('acceptance 11: a cancellation notifies 3 attendees and makes the chat read-only', async ({
   createUser,

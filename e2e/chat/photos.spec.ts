@@ -1,7 +1,15 @@
 import {endpoints, getChatDeepLink} from '@nowish/contract';
-import {getButton, pressButtons} from '../account/actions';
-import {createPhotoFile, expect, test} from '../support';
-import {attachPhoto, getMessage, measurePhoto, sendMessage} from './actions';
+import {
+  attachPhoto,
+  createPhotoFile,
+  expect,
+  getButton,
+  getMessage,
+  measurePhoto,
+  pressButtons,
+  sendMessage,
+  test,
+} from '../support';
 
 test('acceptance 5: text with a 4000-px photo reaches another attendee and is stored at 1600 px', async ({
   createUser,

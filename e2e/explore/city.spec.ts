@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
-import {expect, test} from '../support';
-import {createPlace, getButton, getCard, openTab} from './explorePage';
+import {createPlace, expect, getButton, getCard, openTab, test} from '../support';
 
 const LISBON_ID = '2267057';
 const PORTO = {lat: 41.1496, lng: -8.611};

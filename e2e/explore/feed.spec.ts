@@ -1,7 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@nowish/contract';
 import type {Locator, Page} from '@playwright/test';
-import {expect, test} from '../support';
-import {createPlace, getButton, getCard, openTab} from './explorePage';
+import {createPlace, expect, getButton, getCard, openTab, test} from '../support';
 
 const SEARCH_URL_PATTERN = /\/plans(\/pins)?\?/;
 

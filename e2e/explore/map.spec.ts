@@ -1,5 +1,4 @@
-import {expect, test} from '../support';
-import {createPlace, getButton, getCard, openTab} from './explorePage';
+import {createPlace, expect, getButton, getCard, openTab, test} from '../support';
 
 test('a posted plan is pinned on its own device and, with no gesture, on another', async ({
   createUser,

@@ -1,6 +1,13 @@
-import {submitEmailAndCode} from '../account/actions';
-import {expect, generateEmail} from '../support';
-import {getButton, getText, PITCH, test, waitForHandoff} from './planSteps';
+import {
+  expect,
+  generateEmail,
+  getButton,
+  getExactText,
+  PITCH,
+  submitEmailAndCode,
+  test,
+  waitForHandoff,
+} from '../support';
 
 const PLACE = {name: "Joe's & Co #2", lat: 64.1835, lng: -51.7216};
 
@@ -29,7 +36,7 @@ test('a share link that is opened while signed out lands on the plan after sign-
 
   await expect(page.getByRole('heading', {name: PITCH})).toBeVisible();
   await getButton(page, 'Join').click();
-  await expect(getText(hostDevice.page, 'Sofi M')).toBeVisible();
+  await expect(getExactText(hostDevice.page, 'Sofi M')).toBeVisible();
   await expect(getButton(hostDevice.page, 'Share this plan')).toBeHidden();
 });
 

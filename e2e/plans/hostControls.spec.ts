@@ -1,15 +1,16 @@
 import {DAY_MS, MINUTE_MS} from '@nowish/contract';
-import {createPhotoFile, expect} from '../support';
 import {
+  createPhotoFile,
+  expect,
   expectHostDetail,
   getButton,
+  getExactText,
   getPitchField,
   getRadio,
-  getText,
   PITCH,
   postDraft,
   test,
-} from './planSteps';
+} from '../support';
 
 test('editing the pitch of a started plan sends only the pitch, and an attendee sees it', async ({
   host,
@@ -32,7 +33,7 @@ test('editing the pitch of a started plan sends only the pitch, and an attendee 
 
   expect(request.postDataJSON()).toEqual({pitch: 'We moved to the terrace'});
   await expectHostDetail(page);
-  await expect(getText(memberPage, 'We moved to the terrace')).toBeVisible();
+  await expect(getExactText(memberPage, 'We moved to the terrace')).toBeVisible();
 });
 
 test('capacity cannot be set below goingCount', async ({
@@ -53,22 +54,22 @@ test('capacity cannot be set below goingCount', async ({
   await expect(getRadio(page, '2')).toBeHidden();
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
-  await expect(getText(page, 'Full')).toBeVisible();
+  await expect(getExactText(page, 'Full')).toBeVisible();
 });
 
 test('a removed attendee loses the open plan', async ({host, member, createPlan, openPlan}) => {
   const plan = await createPlan(host, {attendees: [member]});
   const {page: memberPage} = await openPlan(member, plan);
   const {page} = await openPlan(host, plan);
-  await expect(getText(memberPage, 'You’re going')).toBeVisible();
+  await expect(getExactText(memberPage, 'You’re going')).toBeVisible();
 
   await getButton(page, 'Manage').click();
   await getButton(page, 'Remove Nico B').click();
   await getButton(page.getByRole('dialog'), 'Remove').click();
 
-  await expect(getText(page, '1 going')).toBeVisible();
-  await expect(getText(page, 'Nico B')).toBeHidden();
-  await expect(getText(memberPage, 'This plan is unavailable')).toBeVisible();
+  await expect(getExactText(page, '1 going')).toBeVisible();
+  await expect(getExactText(page, 'Nico B')).toBeHidden();
+  await expect(getExactText(memberPage, 'This plan is unavailable')).toBeVisible();
 });
 
 test('Cancel plan asks for confirmation, then closes the plan on another device', async ({
@@ -89,7 +90,7 @@ test('Cancel plan asks for confirmation, then closes the plan on another device'
   await getButton(page.getByRole('dialog'), 'Cancel plan').click();
 
   await expect(getButton(page, 'Post again')).toBeVisible();
-  await expect(getText(memberPage, 'This plan was cancelled')).toBeVisible();
+  await expect(getExactText(memberPage, 'This plan was cancelled')).toBeVisible();
   await expect(getButton(memberPage, 'Join')).toBeHidden();
 });
 
@@ -115,7 +116,7 @@ test('Post again prefills a past plan at the next occurrence of its weekday and 
   });
   await server.advanceClock(2 * DAY_MS);
   const {page} = await openPlan(host, pastPlan);
-  await expect(getText(page, 'This plan has ended')).toBeVisible();
+  await expect(getExactText(page, 'This plan has ended')).toBeVisible();
 
   await getButton(page, 'Post again').click();
 

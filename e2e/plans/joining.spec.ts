@@ -1,8 +1,7 @@
 import {endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
 import type {Route} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {expect, type Device} from '../support';
-import {getButton, getRadio, getText, PITCH, test} from './planSteps';
+import {expect, getButton, getExactText, getRadio, PITCH, test, type Device} from '../support';
 
 /** Returning to the foreground sends a request, whose response carries the server's time. */
 async function resyncDevice(device: Device) {
@@ -33,9 +32,11 @@ test('acceptance 4: of two simultaneous joins for the last spot, one succeeds an
 
   const statuses = (await responses).map(response => response.status());
   expect([...statuses].sort()).toEqual([200, 409]);
-  await expect(getText(pages[statuses.indexOf(409)]!, 'This plan just filled up')).toBeVisible();
-  await expect(getText(pages[statuses.indexOf(200)]!, 'You’re going')).toBeVisible();
-  for (const page of pages) await expect(getText(page, 'Full')).toBeVisible();
+  await expect(
+    getExactText(pages[statuses.indexOf(409)]!, 'This plan just filled up'),
+  ).toBeVisible();
+  await expect(getExactText(pages[statuses.indexOf(200)]!, 'You’re going')).toBeVisible();
+  for (const page of pages) await expect(getExactText(page, 'Full')).toBeVisible();
   expect(await host.call(endpoints.getPlan, {params: {planId: plan.id}})).toMatchObject({
     status: 'full',
     goingCount: 2,
@@ -57,15 +58,15 @@ test('a double tap on Join, Leave and a second Join keep the count true on both 
   await getButton(page, 'Join').dblclick();
   await expect.poll(() => heldRoutes.length).toBe(1);
   await heldRoutes[0]!.continue();
-  await expect(getText(hostPage, '2 going')).toBeVisible();
+  await expect(getExactText(hostPage, '2 going')).toBeVisible();
   await page.unrouteAll();
   await getButton(page, 'Leave').click();
   await getButton(page, 'Leave plan').click();
-  await expect(getText(hostPage, '1 going')).toBeVisible();
+  await expect(getExactText(hostPage, '1 going')).toBeVisible();
   await getButton(page, 'Join').click();
 
-  await expect(getText(page, '2 going')).toBeVisible();
-  await expect(getText(hostPage, '2 going')).toBeVisible();
+  await expect(getExactText(page, '2 going')).toBeVisible();
+  await expect(getExactText(hostPage, '2 going')).toBeVisible();
   await expect(getButton(page, 'Open chat')).toBeVisible();
 });
 
@@ -80,10 +81,10 @@ test('a plan that started 20 minutes ago can be joined', async ({
   await server.advanceClock(20 * MINUTE_MS);
   const {page} = await openPlan(member, plan);
 
-  await expect(getText(page, 'Happening now')).toBeVisible();
+  await expect(getExactText(page, 'Happening now')).toBeVisible();
   await getButton(page, 'Join').click();
 
-  await expect(getText(page, 'You’re going')).toBeVisible();
+  await expect(getExactText(page, 'You’re going')).toBeVisible();
 });
 
 test('a first join from a card offers the safety tips without a dialog, and no later join does', async ({
@@ -104,7 +105,7 @@ test('a first join from a card offers the safety tips without a dialog, and no l
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Safety tips').click();
   await getButton(page, 'Got it').click();
-  await expect(getText(page, 'Your first plan!')).toBeHidden();
+  await expect(getExactText(page, 'Your first plan!')).toBeHidden();
 
   const {page: secondPage} = await openPlan(member, secondPlan);
   await Promise.all([
@@ -113,7 +114,7 @@ test('a first join from a card offers the safety tips without a dialog, and no l
   ]);
   await getRadio(secondPage, 'On my way').click();
   await expect(getButton(secondPage, 'You On my way')).toBeVisible();
-  await expect(getText(secondPage, 'Your first plan!')).toBeHidden();
+  await expect(getExactText(secondPage, 'Your first plan!')).toBeHidden();
 });
 
 test('a capacity alert reports a freed spot and joins nobody', async ({
@@ -135,9 +136,9 @@ test('a capacity alert reports a freed spot and joins nobody', async ({
   await getButton(attendeePage, 'Leave plan').click();
   await device.tapNotification(/spot/i);
 
-  await expect(getText(device.page, '1 of 2 spots left')).toBeVisible();
+  await expect(getExactText(device.page, '1 of 2 spots left')).toBeVisible();
   await getButton(device.page, 'Join').click();
-  await expect(getText(device.page, 'You’re going')).toBeVisible();
+  await expect(getExactText(device.page, 'You’re going')).toBeVisible();
 });
 
 test('an arrival status shows on the device of another attendee, and a second tap clears it', async ({
@@ -179,8 +180,8 @@ test('the next-plan row appears 3 hours before the start, and arrival statuses 6
   await expect(row).toContainText(/Starts in \d+ min/);
   await expect(getButton(row, 'Directions')).toBeVisible();
   await expect(getButton(row, 'Open chat')).toBeVisible();
-  await getText(row, PITCH).click();
-  await expect(getText(page, 'You’re going')).toBeVisible();
+  await getExactText(row, PITCH).click();
+  await expect(getExactText(page, 'You’re going')).toBeVisible();
   await expect(getRadio(page, 'On my way')).toBeHidden();
 
   await server.advanceClock(31 * MINUTE_MS);
@@ -203,14 +204,14 @@ test('Leave on the reminder asks for confirmation and frees the spot', async ({
 
   await server.advanceClock(16 * MINUTE_MS);
   await resyncDevice(device);
-  await expect(getText(device.page, /^Starts in 1\d min$/)).toBeVisible();
+  await expect(getExactText(device.page, /^Starts in 1\d min$/)).toBeVisible();
   await device.fireScheduledNotifications();
   await device.tapNotification('Still going?', 'Leave');
-  await expect(getText(hostPage, 'Full')).toBeVisible();
+  await expect(getExactText(hostPage, 'Full')).toBeVisible();
   await getButton(device.page.getByRole('dialog'), 'Leave plan').click();
 
   await expect(getButton(device.page, 'Join')).toBeVisible();
-  await expect(getText(hostPage, '1 of 2 spots left')).toBeVisible();
+  await expect(getExactText(hostPage, '1 of 2 spots left')).toBeVisible();
 });
 
 test('the host and the attendees open their profiles, and the plan can be reported', async ({
@@ -258,13 +259,13 @@ test('offline, Join is disabled, and a joined plan is readable after a cold star
   await expect(getButton(page, 'Join')).toBeDisabled();
   await device.setOffline(false);
   await getButton(page, 'Join').click();
-  await expect(getText(page, 'You’re going')).toBeVisible();
+  await expect(getExactText(page, 'You’re going')).toBeVisible();
 
   await device.setState({isConnected: false, isForeground: false});
   await device.restart({state: {isForeground: true}});
 
-  await expect(getText(page, 'Offline')).toBeVisible();
-  await expect(getText(page, 'Corner Café')).toBeVisible();
+  await expect(getExactText(page, 'Offline')).toBeVisible();
+  await expect(getExactText(page, 'Corner Café')).toBeVisible();
   await expect(getButton(page, 'Ava T Host')).toBeVisible();
   await expect(getButton(page, 'Directions')).toBeEnabled();
 });
@@ -275,7 +276,7 @@ test('a link to a plan that does not exist says that it is unavailable', async (
 }) => {
   const {page} = await openPlan(member, {id: randomUUID()});
 
-  await expect(getText(page, 'This plan is unavailable')).toBeVisible();
+  await expect(getExactText(page, 'This plan is unavailable')).toBeVisible();
   await getButton(page, 'Find other plans').click();
   await expect(getButton(page, 'Create plan')).toBeVisible();
 });

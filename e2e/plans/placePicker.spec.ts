@@ -1,7 +1,15 @@
 import {getApproximatePin, getDistanceKm} from '@nowish/contract';
 import type {Page} from '@playwright/test';
-import {expect, MONTEVIDEO_POSITION} from '../support';
-import {getButton, getRadio, getText, postDraft, startDraft, test} from './planSteps';
+import {
+  expect,
+  getButton,
+  getExactText,
+  getRadio,
+  MONTEVIDEO_POSITION,
+  postDraft,
+  startDraft,
+  test,
+} from '../support';
 
 const LISBON_CITY_ID = '2267057';
 const NEW_YORK = {position: {lat: 40.7143, lng: -74.006}, timeZone: 'America/New_York'};
@@ -20,7 +28,7 @@ test('the default pin leaves the device as the centre of its cell, named after t
 }) => {
   const {page} = await createDevice({user: host, position: MONTEVIDEO_POSITION});
   await startDraft(page);
-  await expect(getText(page, 'Approximate pin, for your privacy')).toBeVisible();
+  await expect(getExactText(page, 'Approximate pin, for your privacy')).toBeVisible();
 
   const [request] = await Promise.all([page.waitForRequest('**/plans'), postDraft(page, host)]);
 
@@ -29,7 +37,7 @@ test('the default pin leaves the device as the centre of its cell, named after t
     name: expect.stringMatching(/^Near /),
     isApproximate: true,
   });
-  await expect(getText(page, 'Approximate pin')).toBeVisible();
+  await expect(getExactText(page, 'Approximate pin')).toBeVisible();
 });
 
 test('one tap on a nearby venue publishes its exact point', async ({host, createDevice}) => {
@@ -82,7 +90,7 @@ test('with an inaccurate position in a town without venues, the host names and d
 
   await getButton(page, /^Choose a place/).click();
   await page.getByRole('searchbox').fill("Joe's & Co #2");
-  await expect(getText(page, /^We don’t know a place/)).toBeVisible();
+  await expect(getExactText(page, /^We don’t know a place/)).toBeVisible();
   await getButton(page, /^Use this name and drop a pin/).click();
   await device.dragElement(getMap(page), {x: -120, y: 0});
   await expect(page.getByRole('switch')).not.toBeChecked();
@@ -101,7 +109,7 @@ test('a device in New York picks 19:00 Lisbon time, and changing the place retai
   const host = await createUser({cityId: LISBON_CITY_ID});
   const {page} = await createDevice({user: host, ...NEW_YORK, locale: 'en-GB'});
   await startDraft(page);
-  await expect(getText(page, 'Near you, or in Lisbon?')).toBeVisible();
+  await expect(getExactText(page, 'Near you, or in Lisbon?')).toBeVisible();
 
   await getRadio(page, 'Custom').click();
   await page.getByRole('radiogroup', {name: 'Day'}).getByRole('radio').nth(3).click();
@@ -109,13 +117,13 @@ test('a device in New York picks 19:00 Lisbon time, and changing the place retai
   await getButton(page, 'Done').click();
   await getButton(page, 'In Lisbon').click();
   await getButton(page, 'Use this place').click();
-  await expect(getText(page, /, 19:00 Lisbon time$/)).toBeVisible();
+  await expect(getExactText(page, /, 19:00 Lisbon time$/)).toBeVisible();
   const {startAt} = await postDraft(page, host);
 
   expect(new Date(startAt).toLocaleTimeString('en-GB', {timeZone: 'Europe/Lisbon'})).toBe(
     '19:00:00',
   );
-  await expect(getText(page, '19:00–21:00 Lisbon time')).toBeVisible();
+  await expect(getExactText(page, '19:00–21:00 Lisbon time')).toBeVisible();
 });
 
 test('"Near you" posts at the device instead of the browsed city', async ({
@@ -154,7 +162,7 @@ test('the first join asks the host of an approximate pin for a meeting point, wh
   await getNameField(page).fill('Under the clock');
   await getButton(page, 'Meet here').click();
 
-  await expect(getText(memberPage, 'Under the clock')).toBeVisible();
-  await expect(getText(page, '2 going')).toBeVisible();
+  await expect(getExactText(memberPage, 'Under the clock')).toBeVisible();
+  await expect(getExactText(page, '2 going')).toBeVisible();
   await expect(getButton(page, 'Set a meeting point')).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import {endpoints, SECOND_MS, type Plan} from '@nowish/contract';
 import type {Page} from '@playwright/test';
-import {expect, type ApiUser} from '../support';
 import {
+  expect,
   expectHostDetail,
   getButton,
   getPitchField,
@@ -10,7 +10,8 @@ import {
   postDraft,
   startDraft,
   test,
-} from './planSteps';
+  type ApiUser,
+} from '../support';
 
 /** Presses Post and saves its request as `host`, but gives the app no response. Returns the saved plan. */
 async function postWithoutResponse(

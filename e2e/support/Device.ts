@@ -31,6 +31,16 @@ export class Device {
     return this.setState({isForeground: !isBackground});
   }
 
+  async setColorScheme(colorScheme: 'light' | 'dark') {
+    await this.page.emulateMedia({colorScheme});
+    await this.waitForPaint();
+  }
+
+  async setFontScale(fontScale: number) {
+    await this.setState({fontScale});
+    await this.waitForPaint();
+  }
+
   openDeepLink(url: string) {
     return this.page.evaluate(link => window.platform.linkingGateway.openDeepLink(link), url);
   }
@@ -97,14 +107,20 @@ export class Device {
     await this.page.mouse.up();
   }
 
-  /** Waits for fonts, images and map tiles, then saves a picture of the screen. */
-  async saveScreenshot(path: string) {
+  /** Waits for fonts, images and map tiles, then returns a PNG of the screen and saves it to `path`. */
+  async saveScreenshot(path?: string) {
     await this.page.waitForFunction(
       () =>
         document.fonts.status === 'loaded' &&
         Array.from(document.images).every(image => image.complete) &&
         !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
     );
-    await this.page.screenshot({path});
+    return this.page.screenshot({path});
+  }
+
+  private waitForPaint() {
+    return this.page.evaluate(
+      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
   }
 }

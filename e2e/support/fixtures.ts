@@ -1,5 +1,6 @@
 import {
   endpoints,
+  getPlanDeepLink,
   MINUTE_MS,
   type Coordinates,
   type CurrentUserUpdate,
@@ -64,12 +65,18 @@ interface TestFixtures {
   /** Posts a plan, joins `attendees` in order, and returns the plan as the host sees it. */
   createPlan: (host: ApiUser, options?: PlanOptions) => Promise<PlanDetail>;
   createDevice: (options?: DeviceOptions) => Promise<Device>;
+  host: ApiUser;
+  member: ApiUser;
+  /** Launches a device of `user` on Plan detail. */
+  openPlan: (user: ApiUser, plan: {id: string}) => Promise<Device>;
 }
 
 interface WorkerFixtures {
   workerServer: TestServer;
   cities: AsyncGenerator<TestCity, never>;
 }
+
+export const PITCH = 'Flat whites at the corner café, anyone?';
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 13)}@nowish.test`;
@@ -115,12 +122,19 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       return user;
     }),
 
+  host: async ({createUser}, use) => use(await createUser({displayName: 'Ava T'})),
+
+  member: async ({createUser}, use) => use(await createUser({displayName: 'Nico B'})),
+
+  openPlan: ({createDevice}, use) =>
+    use((user, plan) => createDevice({user, deepLink: getPlanDeepLink(plan.id)})),
+
   createPlan: ({server, city}, use) =>
     use(async (host, {attendees = [], ...overrides} = {}) => {
       const {id: planId} = await host.call(endpoints.createPlan, {
         body: {
           clientId: randomUUID(),
-          pitch: 'Flat whites at the corner café, anyone?',
+          pitch: PITCH,
           category: 'coffee',
           place: {name: 'Corner Café', lat: city.lat + 0.004, lng: city.lng},
           startAt: server.getTimestamp(30 * MINUTE_MS),

@@ -1,6 +1,13 @@
 export {expect} from '@playwright/test';
 export type {ApiUser} from '../../dev/api/ApiUser';
 export {MONTEVIDEO_POSITION} from '../../dev/fakes/FakeDevice';
+export * from './accountActions';
+export * from './actions';
+export * from './chatActions';
 export {createPhotoFile} from './createPhotoFile';
+export {createPlace} from './createPlace';
 export type {Device} from './Device';
-export {generateEmail, test} from './fixtures';
+export {expectAccessibleScreen} from './expectAccessibleScreen';
+export {generateEmail, PITCH, test} from './fixtures';
+export * from './locators';
+export * from './planActions';

@@ -1,14 +1,7 @@
 import type {Page} from '@playwright/test';
-import {pressButtons} from '../account/actions';
-import type {Device} from '../support';
-
-export function getComposer(page: Page) {
-  return page.getByRole('textbox', {name: 'Message'});
-}
-
-export function getMessage(page: Page, text: string | RegExp) {
-  return page.getByRole('log').getByText(text, {exact: true});
-}
+import {pressButtons} from './actions';
+import type {Device} from './Device';
+import {getComposer, getMessage} from './locators';
 
 export async function sendMessage(page: Page, text: string) {
   await getComposer(page).fill(text);
