@@ -18,14 +18,13 @@ import ConfirmSheet from '../shared/ConfirmSheet';
 import IconLine from '../shared/IconLine';
 import TextField from '../shared/TextField';
 
-const CONFIRMATION_WORD = 'DELETE';
-
 export default function DeleteAccountSheet(visibility: SheetVisibility): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const deletion = useCommand(deleteAccount, {failureDisplay: 'inline'});
   const [confirmation, setConfirmation] = useState('');
-  const label = t('deleteAccount.confirmationLabel', {word: CONFIRMATION_WORD});
+  const confirmationWord = t('deleteAccount.confirmationWord');
+  const label = t('deleteAccount.confirmationLabel', {word: confirmationWord});
   return (
     <ConfirmSheet
       {...visibility}
@@ -36,7 +35,7 @@ export default function DeleteAccountSheet(visibility: SheetVisibility): React.J
       cancelLabel={t('deleteAccount.cancel')}
       isDestructive
       isBusy={deletion.isPending}
-      isConfirmDisabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
+      isConfirmDisabled={confirmation.trim().toUpperCase() !== confirmationWord}
       error={deletion.failure?.message}
       onConfirm={() =>
         deletion.run(undefined, {
