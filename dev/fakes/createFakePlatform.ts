@@ -1,5 +1,6 @@
 import type {AppConfig} from '../../src/config/AppConfig';
 import type {PlatformServices} from '../../src/platform/PlatformServices';
+import {FakeAppearanceGateway} from './FakeAppearanceGateway';
 import {FakeDateTimePicker, FakeMapView, FakeRefreshControl} from './fakeComponents';
 import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeDevice, type DeviceState, type PermissionPrompt} from './FakeDevice';
@@ -13,6 +14,7 @@ import {FakeKeyValueStore, FakeTokenStore} from './FakeStores';
 
 export interface FakePlatform extends PlatformServices {
   device: FakeDevice;
+  appearanceGateway: FakeAppearanceGateway;
   locationGateway: FakeLocationGateway;
   photoGateway: FakePhotoGateway;
   pushGateway: FakePushGateway;
@@ -47,6 +49,7 @@ export function createFakePlatform({
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
     RefreshControl: FakeRefreshControl,
+    appearanceGateway: new FakeAppearanceGateway(),
     locationGateway: new FakeLocationGateway(device),
     photoGateway: new FakePhotoGateway(files),
     pushGateway: new FakePushGateway(device),

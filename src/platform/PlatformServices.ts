@@ -1,6 +1,7 @@
 import type React from 'react';
 import type {RefreshControlProps} from 'react-native';
 import type {AppConfig} from '../config/AppConfig';
+import type {AppearanceGateway} from './AppearanceGateway';
 import type {AppStateMonitor} from './AppStateMonitor';
 import type {CrashReporter} from './CrashReporter';
 import type {DateTimePickerProps} from './DateTimePicker';
@@ -22,6 +23,7 @@ export interface PlatformServices {
   MapView: React.ComponentType<MapViewProps>;
   DateTimePicker: React.ComponentType<DateTimePickerProps>;
   RefreshControl: React.ComponentType<RefreshControlProps>;
+  appearanceGateway: AppearanceGateway;
   locationGateway: LocationGateway;
   photoGateway: PhotoGateway;
   pushGateway: PushGateway;

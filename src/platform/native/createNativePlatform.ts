@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {RefreshControl} from 'react-native';
 import Config from 'react-native-config';
 import type {PlatformServices} from '../PlatformServices';
+import {appearanceGateway} from './appearanceGateway';
 import {appStateMonitor} from './appStateMonitor';
 import {buildSettingsSchema} from './buildSettings';
 import {createCrashReporter} from './crashReporter';
@@ -27,6 +28,7 @@ export function createNativePlatform(): PlatformServices {
     MapView: GoogleMapView,
     DateTimePicker: SystemTimePicker,
     RefreshControl,
+    appearanceGateway,
     locationGateway,
     photoGateway,
     pushGateway: createPushGateway(keyValueStore),

@@ -1,8 +1,14 @@
-import {call} from 'typed-redux-saga';
+import {all, call} from 'typed-redux-saga';
 import {getServices, watchSelector, type Saga} from '../sagaEffects';
-import {selectLanguage} from './selectors';
+import {selectLanguage, selectPreferences} from './selectors';
 
 export function* preferencesSaga(): Saga {
-  const {i18n} = yield* getServices();
-  yield* watchSelector(selectLanguage, language => call(() => i18n.changeLanguage(language)));
+  const {i18n, platform} = yield* getServices();
+  yield* all([
+    watchSelector(selectLanguage, language => call(() => i18n.changeLanguage(language))),
+    watchSelector(
+      state => selectPreferences(state).theme,
+      theme => call(() => platform.appearanceGateway.setColorScheme(theme)),
+    ),
+  ]);
 }

@@ -1,0 +1,4 @@
+export interface AppearanceGateway {
+  /** Sets the theme of the system's views in this app, such as pickers, menus and the share sheet. */
+  setColorScheme: (colorScheme: 'system' | 'light' | 'dark') => void;
+}
