@@ -106,6 +106,11 @@ it.each([
     'app/src/main/java/app/nowish/MainActivity.kt',
     /RNScreensFragmentFactory\(\)\s+super\.onCreate/,
   ],
+  [
+    'links after process death',
+    'app/src/main/java/app/nowish/MainActivity.kt',
+    /onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/,
+  ],
   ['Bugsnag', 'app/src/main/java/app/nowish/MainApplication.kt', /Bugsnag\.start\(/],
   ['react-native-config', 'app/build-settings.gradle', /defaultEnvFile[^]+dotenv\.gradle/],
   ['react-native-geolocation-service', 'build.gradle', /playServicesLocationVersion = "21\./],
