@@ -1,5 +1,5 @@
 export interface ShareGateway {
-  /** Opens the system share sheet. Resolves on a dismissal too. */
+  /** Opens the system share sheet. Does not wait for the user's choice. */
   shareText: (text: string) => Promise<void>;
   copyText: (text: string) => void;
 }

@@ -70,6 +70,25 @@ it('defers animateToRegion until the map is ready', () => {
   expect(animateToRegion).toHaveBeenLastCalledWith(NATIVE_REGION, 300);
 });
 
+it.each([
+  [false, 1],
+  [true, 0],
+])(
+  'after a movement with isGesture %s, repeats the last command %d times for a reattached map',
+  (isGesture, expectedCount) => {
+    const ref = createRef();
+    const {mapProps, animateToRegion} = renderMap({ref});
+    mapProps.onMapReady();
+    ref.current.animateToRegion(REGION, 300);
+    mapProps.onRegionChangeComplete({...NATIVE_REGION, latitude: 0}, {isGesture});
+    animateToRegion.mockClear();
+
+    mapProps.onMapReady();
+
+    expect(animateToRegion.mock.calls).toEqual(Array(expectedCount).fill([NATIVE_REGION, 0]));
+  },
+);
+
 it('renders a pressable marker and then stops tracking its view', () => {
   const onPress = jest.fn();
   const content = <Text>☕</Text>;

@@ -35,25 +35,26 @@ export default function GoogleMapView({
 }: MapViewProps): React.JSX.Element {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
-  const pendingRegionRef = useRef<Region | null>(null);
+  // The destination of the last camera command, until a gesture moves the map.
+  const targetRegionRef = useRef<Region | null>(null);
 
   useImperativeHandle(
     ref,
     () => ({
       animateToRegion(region, durationMs) {
         const nativeRegion = convertToNativeRegion(region);
-        // The native map discards camera commands until it is ready.
+        targetRegionRef.current = nativeRegion;
         if (isReadyRef.current) mapRef.current?.animateToRegion(nativeRegion, durationMs);
-        else pendingRegionRef.current = nativeRegion;
       },
     }),
     [],
   );
 
+  // The map discards camera commands until it is ready. Android also stops a map that another screen
+  // covers, then restores its earlier state and reports it as ready again.
   function handleMapReady(): void {
     isReadyRef.current = true;
-    if (pendingRegionRef.current) mapRef.current?.animateToRegion(pendingRegionRef.current, 0);
-    pendingRegionRef.current = null;
+    if (targetRegionRef.current) mapRef.current?.animateToRegion(targetRegionRef.current, 0);
   }
 
   function handlePress({latitude, longitude}: LatLng): void {
@@ -80,9 +81,10 @@ export default function GoogleMapView({
         showsIndoors={false}
         moveOnMarkerPress={false}
         onMapReady={handleMapReady}
-        onRegionChangeComplete={(region, {isGesture = false}) =>
-          onRegionChange?.(convertFromNativeRegion(region), {isGesture})
-        }
+        onRegionChangeComplete={(region, {isGesture = false}) => {
+          if (isGesture) targetRegionRef.current = null;
+          onRegionChange?.(convertFromNativeRegion(region), {isGesture});
+        }}
         onPress={({nativeEvent}) => {
           // Android also reports a press on a marker to the map.
           if (nativeEvent.action !== 'marker-press') handlePress(nativeEvent.coordinate);
