@@ -2,6 +2,7 @@ import type {Action} from '@reduxjs/toolkit';
 import type {Emitter} from 'mitt';
 import {buffers, eventChannel} from 'redux-saga';
 import {
+  actionChannel,
   call,
   cancel,
   fork,
@@ -73,5 +74,24 @@ export function* watchResync(saga: () => Saga<unknown>): Saga {
     const task = yield* fork(saga);
     yield* take(resyncRequested.match);
     yield* cancel(task);
+  }
+}
+
+/**
+ * Runs `saga` now and after matching actions, one run at a time. Unlike `takeLatest`, it completes
+ * runs that take longer than the interval between actions.
+ */
+export function* repeatOnAction(
+  isTrigger: (action: Action) => boolean,
+  saga: () => Saga<unknown>,
+): Saga {
+  const triggers = yield* actionChannel(isTrigger, buffers.sliding<Action>(1));
+  try {
+    while (true) {
+      yield* call(saga);
+      yield* take(triggers);
+    }
+  } finally {
+    triggers.close();
   }
 }

@@ -12,6 +12,7 @@ import {
   selectUnreadMessageCount,
 } from '../../../src/store/chat/selectors';
 import {chatBlurred, chatRead} from '../../../src/store/chat/slice';
+import {getServerEventAction} from '../../../src/store/socket/slice';
 import {
   createTexts,
   getMessageTexts,
@@ -107,4 +108,49 @@ it('clears the unread count when another device reads the chat', async () => {
   secondApp.store.dispatch(chatRead({planId, sequenceNumber: 2}));
 
   expect(await app.waitForState(state => selectUnreadMessageCount(state) === 0)).toBe(true);
+});
+
+it('updates the unread count although each response is slower than the next change', async () => {
+  app.proxy.interceptResponse = requestLine => {
+    if (requestLine.startsWith('GET /me/chats'))
+      app.store.dispatch(getServerEventAction('chats_changed')({planIds: [planId]}));
+  };
+
+  await sendMessages(host, planId, ['One']);
+
+  expect(await app.waitForState(selectUnreadMessageCount)).toBe(1);
+});
+
+describe('read position', () => {
+  beforeEach(async () => {
+    await sendMessages(host, planId, ['One', 'Two']);
+    await app.waitForState(state => selectUnreadMessageCount(state) === 2);
+  });
+
+  async function isReadOnServer() {
+    return (await user.fetchBody(endpoints.listChats, {query: {}})).items[0].unreadCount === 0;
+  }
+
+  it('is saved on entering the background, where no timer fires', async () => {
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout').mockImplementation();
+    app.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+    setTimeoutSpy.mockRestore();
+
+    app.platform.device.setState({isForeground: false});
+
+    expect(await waitUntil(isReadOnServer)).toBe(true);
+  });
+
+  it('is saved after a restart when the chat was read offline', async () => {
+    app.setOnline(false);
+    app.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+    await waitUntil(() =>
+      app.platform.keyValueStore.items.get('state.chat').includes('"readSequenceNumber":2'),
+    );
+    await app.start();
+
+    app.setOnline(true);
+
+    expect(await waitUntil(isReadOnServer)).toBe(true);
+  });
 });

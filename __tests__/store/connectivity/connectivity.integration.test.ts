@@ -1,3 +1,4 @@
+import {Manager} from 'socket.io-client';
 import {createTestUser, setUpTestServer, waitUntil} from '../../../server/__tests__/support';
 import {selectIsOffline} from '../../../src/store/connectivity/selectors';
 import {fetchCurrentUser} from '../../../src/store/session/requests';
@@ -6,6 +7,8 @@ import {setUpTestApps} from '../../support/testApp';
 
 const server = setUpTestServer();
 const startTestApp = setUpTestApps(server);
+
+afterEach(() => jest.restoreAllMocks());
 
 it('stays online when the network monitor reports offline while requests succeed', async () => {
   const app = await startTestApp({user: await createTestUser(server)});
@@ -27,6 +30,16 @@ it('goes offline and recovers while the network monitor reports online throughou
   await app.waitForState(selectIsOffline);
   app.setOnline(true);
   await app.waitForState(state => !selectIsOffline(state));
+
+  expect(await app.waitForState(selectIsSocketConnected)).toBe(true);
+});
+
+it("reconnects in the background without Socket.IO's reconnection timer", async () => {
+  const app = await startTestApp({user: await createTestUser(server), isForeground: false});
+  const scheduleReconnection = jest.spyOn(Manager.prototype, 'reconnect').mockImplementation();
+
+  app.proxy.resetConnections();
+  await waitUntil(() => scheduleReconnection.mock.calls.length > 0);
 
   expect(await app.waitForState(selectIsSocketConnected)).toBe(true);
 });

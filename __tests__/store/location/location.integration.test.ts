@@ -74,6 +74,20 @@ it.each([
   expect(promptPermission).toHaveBeenCalledTimes(expectedCount);
 });
 
+it('prompts again, instead of requiring a city, after a one-time grant expires', async () => {
+  const promptPermission = jest.fn().mockResolvedValue(true);
+  const app = await startTestApp({user: await createTestUser(server), promptPermission});
+  await app.waitForState(selectDevicePosition);
+  const cityRequirements = new Set();
+  app.store.subscribe(() => cityRequirements.add(app.select(selectIsCityRequired)));
+
+  reopenApp(app, {locationPermission: 'undetermined', position: PORTO_POSITION});
+  await app.waitForState(state => selectDevicePosition(state)?.lat === PORTO_POSITION.lat);
+
+  expect(promptPermission).toHaveBeenCalledTimes(1);
+  expect([...cityRequirements]).toEqual([false]);
+});
+
 it('follows a permission that is granted and then withdrawn in system settings', async () => {
   const app = await startTestApp({
     user: await createTestUser(server),

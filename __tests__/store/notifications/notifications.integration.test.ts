@@ -7,6 +7,7 @@ import {
 } from '../../../server/__tests__/support';
 import {selectUnreadNotificationCount} from '../../../src/store/notifications/selectors';
 import {joinPlan} from '../../../src/store/plans/requests';
+import {getServerEventAction} from '../../../src/store/socket/slice';
 import {sendMessages} from '../../support/chatActions';
 import {setUpTestApps} from '../../support/testApp';
 
@@ -148,6 +149,18 @@ describe('reminders', () => {
       expect(await waitUntil(() => getMinutesUntilReminders().length === 0)).toBe(true);
     },
   );
+
+  it('removes the reminder of a cancelled plan although the first refetch fails', async () => {
+    app.proxy.isDroppingServerFrames = true;
+    await host.fetchBody(endpoints.cancelPlan, {params});
+    let responseCount = 0;
+    app.proxy.interceptResponse = requestLine =>
+      requestLine.startsWith('GET /plans/batch') && ++responseCount === 1 && 'drop';
+
+    app.store.dispatch(getServerEventAction('plan_cancelled')(params));
+
+    expect(await waitUntil(() => getMinutesUntilReminders().length === 0)).toBe(true);
+  });
 
   it('schedules none for a plan joined less than 15 minutes before its start', async () => {
     for (const offsetMinutes of [10, 30]) {

@@ -126,6 +126,17 @@ it('clears the account state when another user signs in after an expiry', async 
     expect(JSON.stringify(app.store.getState()) + getStoredText()).not.toContain(id);
 });
 
+it('gives the next user no state of an account whose stored session is corrupt', async () => {
+  app.stop();
+  app.platform.keyValueStore.items.set('state.session', '{');
+  await app.start();
+
+  await app.signIn(await createTestUser(server));
+
+  for (const id of [user.id, plan.id])
+    expect(JSON.stringify(app.store.getState()) + getStoredText()).not.toContain(id);
+});
+
 it('applies a profile change made on another device', async () => {
   await user.fetchBody(endpoints.updateCurrentUser, {body: {bio: 'New in town'}});
 

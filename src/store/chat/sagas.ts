@@ -1,11 +1,11 @@
 import {LIMITS, SECOND_MS, type Message, type MessageAck} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, delay, put, select, spawn, takeEvery, takeLatest} from 'typed-redux-saga';
+import {all, delay, put, race, select, spawn, take, takeEvery} from 'typed-redux-saga';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
-import {selectIsOffline} from '../connectivity/selectors';
-import {runRequest} from '../requests/sagas';
-import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
+import {selectIsForeground} from '../device/selectors';
+import {runRequest, runRequestWithRetry} from '../requests/sagas';
+import {repeatOnAction, waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
 import {emitSocketEvent} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
 import {usersReceived} from '../users/slice';
@@ -69,24 +69,38 @@ function* followOpenChat(planId: string | undefined): Saga {
 }
 
 function* saveReadPosition({payload: {planId, sequenceNumber}}: ReturnType<typeof chatRead>): Saga {
-  yield* delay(READ_POSITION_DEBOUNCE_MS);
-  yield* waitUntil(state => !selectIsOffline(state));
+  // Timers stop in the background, where an unsaved position would cause a mail about read messages.
+  yield* race([delay(READ_POSITION_DEBOUNCE_MS), waitUntil(state => !selectIsForeground(state))]);
   if ((yield* select(selectReadSequenceNumber, planId)) !== sequenceNumber) return;
-  yield* runRequest(updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
+  yield* runRequestWithRetry(updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
 }
 
-function* refreshChats(): Saga {
-  yield* runRequest(fetchChats, {});
+/** Saves the read positions that an earlier process recorded but could not send. */
+function* saveRestoredReadPositions(): Saga {
+  const {payload} = yield* take(fetchChats.succeeded.match);
+  for (const {plan, lastMessage, unreadCount} of payload.result.items) {
+    const lastReadSequenceNumber = yield* select(selectReadSequenceNumber, plan.id);
+    if (
+      unreadCount > 0 &&
+      lastMessage &&
+      lastReadSequenceNumber > lastMessage.sequenceNumber - unreadCount
+    )
+      yield* runRequestWithRetry(updateChat, {planId: plan.id, lastReadSequenceNumber});
+  }
+}
+
+function refreshChats(): Saga {
+  return repeatOnAction(
+    isAnyOf(getServerEventAction('chats_changed'), getServerEventAction('rsvp_changed')),
+    () => runRequestWithRetry(fetchChats, {}),
+  );
 }
 
 export function* chatSaga(): Saga {
   yield* all([
     watchSelector(state => selectOpenChat(state)?.planId, followOpenChat),
     watchResync(refreshChats),
-    takeLatest(
-      isAnyOf(getServerEventAction('chats_changed'), getServerEventAction('rsvp_changed')),
-      refreshChats,
-    ),
+    saveRestoredReadPositions(),
     takeEvery(getServerEventAction('message_ack').match, ({payload}) =>
       receiveAcknowledgement(payload),
     ),

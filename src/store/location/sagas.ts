@@ -1,9 +1,7 @@
 import {MINUTE_MS, type City, type Coordinates} from '@nowish/contract';
-import {all, call, delay, put, race, select, take} from 'typed-redux-saga';
+import {all, delay, put, race, select, take} from 'typed-redux-saga';
 import {selectIsForeground} from '../device/selectors';
-import {resyncRequested} from '../lifecycleActions';
-import type {Request} from '../requests/createRequest';
-import {runRequest} from '../requests/sagas';
+import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchSelector, type Saga} from '../sagaEffects';
 import {updateCurrentUser} from '../session/requests';
@@ -38,17 +36,13 @@ function* trackPosition(): Saga {
   yield* watchSelector(selectIsForeground, pollPosition);
 }
 
-function* retryOnResync<Args, Result>(request: Request<Args, Result>, args: Args): Saga {
-  while ((yield* runRequest(request, args)).status === 'failed') yield* take(resyncRequested.match);
-}
-
 function* reportPosition(lastLocation: Coordinates | null): Saga {
   if (!lastLocation) return;
   // A restored position may be days old, so a fix has to confirm it first.
   yield* waitUntil(state => selectDevicePosition(state) !== null);
   yield* all([
-    retryOnResync(fetchNearestCity, lastLocation),
-    retryOnResync(updateCurrentUser, {lastLocation}),
+    runRequestWithRetry(fetchNearestCity, lastLocation),
+    runRequestWithRetry(updateCurrentUser, {lastLocation}),
   ]);
 }
 
@@ -58,7 +52,7 @@ function* recordRecentCity(city: City | null): Saga {
 
 export function* locationSaga(): Saga {
   yield* all([
-    call(trackPosition),
+    watchSelector(state => selectLocationPermission(state) === null, trackPosition),
     watchSelector(selectRoundedPosition, reportPosition),
     watchSelector(selectChosenCity, recordRecentCity),
   ]);

@@ -10,7 +10,7 @@ const MIN_MOVEMENT_KM = 0.1;
 const MAX_RECENT_CITY_COUNT = 3;
 
 const storedLocationSchema = z.object({
-  /** The result of the last request, or null before the first. */
+  /** The result of the last request, or null before the first and after a grant ends. */
   permission: z.enum(['granted', 'denied', 'blocked', 'servicesDisabled']).nullable(),
   /** Ignores movements below `MIN_MOVEMENT_KM`, so that GPS noise starts no search. */
   lastKnownPosition: coordinatesSchema.nullable(),
@@ -62,6 +62,11 @@ const slice = createSlice({
         state.position = null;
         // A missed fix, as in a tunnel, retains the search centre. Withdrawn access erases it.
         if (result.status === 'unavailable') return;
+        if (result.status === 'permissionDenied' && state.permission === 'granted') {
+          // A one-time grant has expired, after which the system allows another prompt.
+          state.permission = null;
+          state.status = 'pending';
+        }
         state.lastKnownPosition = null;
         state.nearestCity = null;
       })

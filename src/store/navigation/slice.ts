@@ -50,7 +50,8 @@ const slice = createSlice({
         delete state.routesByPhase.guest;
       })
       .addCase(accountCleared, state => {
-        state.routesByPhase = {};
+        delete state.routesByPhase.profileSetup;
+        delete state.routesByPhase.member;
       }),
 });
 

@@ -1,13 +1,22 @@
-import {LIMITS, type Notification} from '@nowish/contract';
+import {LIMITS, SECOND_MS, type Notification} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, call, put, select, takeEvery, takeLatest, takeLeading} from 'typed-redux-saga';
+import {
+  all,
+  call,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+  takeLeading,
+  throttle,
+} from 'typed-redux-saga';
 import {updateChat} from '../chat/requests';
 import {chatAccessLost, chatRead} from '../chat/slice';
 import {selectIsForeground} from '../device/selectors';
 import {noticeShown} from '../notices/slice';
 import {postPlan} from '../planForm/requests';
 import {joinPlan, setCapacityAlert} from '../plans/requests';
-import {runRequest} from '../requests/sagas';
+import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {queryInvalidated} from '../requests/slice';
 import type {RootState} from '../rootReducer';
 import {getServices, waitUntil, watchResync, type Saga} from '../sagaEffects';
@@ -18,6 +27,9 @@ import {getServerEventAction} from '../socket/slice';
 import {createLocalNotification, getCollapseId} from './localNotifications';
 import {remindersSaga} from './reminderSagas';
 import {fetchNotifications, markNotificationsRead, registerPushToken} from './requests';
+
+/** A busy chat causes two notifications a second, and a request for each would near the read limit. */
+const UNREAD_COUNT_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Returns false when this device cannot tell the user, in which case the server falls back to mail. */
 function* presentNotification(notification: Notification): Saga<boolean> {
@@ -64,7 +76,7 @@ function* receiveNotifications(): Saga {
       handleNotifications(args.unacknowledged ? [...result.items].reverse() : []),
     ),
     watchResync(() =>
-      runRequest(fetchNotifications, {unacknowledged: true, limit: LIMITS.pageSize.max}),
+      runRequestWithRetry(fetchNotifications, {unacknowledged: true, limit: LIMITS.pageSize.max}),
     ),
   ]);
 }
@@ -79,24 +91,29 @@ function* requestPermissionOnce(): Saga {
 
 function* registerDevice(): Saga {
   yield* waitUntil(selectIsSocketConnected);
-  yield* runRequest(registerPushToken, undefined);
+  yield* runRequestWithRetry(registerPushToken, undefined);
+}
+
+function* refreshUnreadCount(): Saga {
+  yield* runRequest(fetchNotifications, {limit: 1});
 }
 
 export function* notificationsSaga(): Saga {
   const {pushGateway} = (yield* getServices()).platform;
   const dismissChatNotification = (planId: string): Promise<void> =>
     pushGateway.cancel(getCollapseId('chat_message', planId));
-  const isUnreadCountChange = isAnyOf(
-    getServerEventAction('notification'),
-    markNotificationsRead.succeeded,
-    updateChat.succeeded,
-  );
+
   yield* all([
     receiveNotifications(),
     remindersSaga(),
     registerDevice(),
     watchResync(() => runRequest(fetchNotificationPermission, undefined)),
-    takeLatest(isUnreadCountChange, () => runRequest(fetchNotifications, {limit: 1})),
+    throttle(
+      UNREAD_COUNT_INTERVAL_MS,
+      getServerEventAction('notification').match,
+      refreshUnreadCount,
+    ),
+    takeLatest(isAnyOf(markNotificationsRead.succeeded, updateChat.succeeded), refreshUnreadCount),
     takeLeading(
       isAnyOf(joinPlan.succeeded, postPlan.succeeded, setCapacityAlert.succeeded),
       requestPermissionOnce,

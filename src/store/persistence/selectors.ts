@@ -1,17 +1,24 @@
+import {getPlanStartMs, LIMITS} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCachedSenderIds} from '../chat/selectors';
 import {selectCachedPlanIds} from '../explore/selectors';
-import {selectPlansById} from '../plans/selectors';
+import {selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+
+/** The user's plans with the latest starts are stored, which bounds the history that accumulates. */
+const MAX_STORED_OWN_PLAN_COUNT = LIMITS.pageSize.max;
 
 const selectStoredPlans = createSelector(
   [selectPlansById, selectCachedPlanIds],
-  (plansById, feedPlanIds) =>
-    Object.fromEntries(
-      Object.entries(plansById).filter(
-        ([planId, plan]) => plan.rsvpState === 'going' || feedPlanIds.includes(planId),
-      ),
-    ),
+  (plansById, feedPlanIds) => {
+    const ownPlans = Object.values(plansById)
+      .filter(plan => plan.rsvpState === 'going')
+      .sort((first, second) => getPlanStartMs(second) - getPlanStartMs(first))
+      .slice(0, MAX_STORED_OWN_PLAN_COUNT);
+    const feedPlans = feedPlanIds.flatMap(planId => plansById[planId] ?? []);
+    return Object.fromEntries([...ownPlans, ...feedPlans].map(plan => [plan.id, plan]));
+  },
+  STABLE_ARRAY_OPTIONS,
 );
 
 const selectStoredUsers = createSelector(
@@ -23,6 +30,7 @@ const selectStoredUsers = createSelector(
     ]);
     return Object.fromEntries(Object.entries(usersById).filter(([userId]) => userIds.has(userId)));
   },
+  STABLE_ARRAY_OPTIONS,
 );
 
 /** Omits the plans and users that no stored screen refers to. */

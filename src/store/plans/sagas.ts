@@ -1,8 +1,8 @@
 import {LIMITS} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, call, put, select, takeEvery} from 'typed-redux-saga';
+import {all, put, select, takeEvery} from 'typed-redux-saga';
 import {isRetryableFailure} from '../../utils/retry';
-import {runRequest} from '../requests/sagas';
+import {runRequestWithRetry} from '../requests/sagas';
 import {queryInvalidated} from '../requests/slice';
 import {watchResync, type Saga} from '../sagaEffects';
 import {maintainSubscription} from '../socket/sagas';
@@ -22,10 +22,10 @@ function* refreshPlans(planIds: string[]): Saga {
   yield* all(
     planIds
       .filter(planId => watchedIds.includes(planId))
-      .map(planId => runRequest(fetchPlan, planId)),
+      .map(planId => runRequestWithRetry(fetchPlan, planId)),
   );
   while (unwatchedIds.length > 0)
-    yield* runRequest(fetchPlansByIds, unwatchedIds.splice(0, LIMITS.planIdBatchSize));
+    yield* runRequestWithRetry(fetchPlansByIds, unwatchedIds.splice(0, LIMITS.planIdBatchSize));
 }
 
 function* refreshStoredPlans(planIds: string[]): Saga {
@@ -39,7 +39,7 @@ function* refreshOwnPlan(planId: string): Saga {
 }
 
 function* resyncOwnLivePlans(): Saga {
-  const outcome = yield* runRequest(fetchOwnPlans, {
+  const outcome = yield* runRequestWithRetry(fetchOwnPlans, {
     period: 'upcoming',
     limit: LIMITS.pageSize.max,
   });

@@ -1,14 +1,15 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {all, call, cancelled, put, race, select, take, takeEvery} from 'typed-redux-saga';
+import {all, call, cancelled, delay, put, race, select, take, takeEvery} from 'typed-redux-saga';
 import ApiError from '../../services/ApiError';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {getFailureMessage} from '../../utils/failureMessage';
-import {isRetryableFailure} from '../../utils/retry';
+import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
+import {selectIsOffline} from '../connectivity/selectors';
 import {accountCleared} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
 import {noticeShown} from '../notices/slice';
 import {plansReceived} from '../plans/slice';
-import {getServices, type Saga} from '../sagaEffects';
+import {getServices, waitUntil, type Saga} from '../sagaEffects';
 import {usersReceived} from '../users/slice';
 import type {Request, RequestOutcome} from './createRequest';
 import {selectRequestEntry} from './selectors';
@@ -23,6 +24,8 @@ import {
   type RequestEntry,
   type RequestInvocation,
 } from './slice';
+
+const MAX_RETRY_COUNT = 6;
 
 /** Maps a thrown value to a failure. Anything but an `ApiError` is a defect, and is reported. */
 export function* toRequestFailure(error: unknown): Saga<RequestFailure> {
@@ -70,6 +73,20 @@ export function* runRequest<Args, Result>(
   const outcome = yield* executeRequest(request, args);
   yield* publishOutcome(request, args, outcome);
   return outcome;
+}
+
+/** Runs an idempotent request that has no Retry button, and repeats it after a transient failure. */
+export function* runRequestWithRetry<Args, Result>(
+  request: Request<Args, Result>,
+  args: Args,
+): Saga<RequestOutcome<Result>> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    const outcome = yield* runRequest(request, args);
+    if (outcome.status !== 'failed') return outcome;
+    if (!isRetryableFailure(outcome.failure) || retryCount === MAX_RETRY_COUNT) return outcome;
+    yield* delay(outcome.failure.retryAfterMs ?? getBackoffDelayMs(retryCount));
+    yield* waitUntil(state => !selectIsOffline(state));
+  }
 }
 
 /** Runs a request and records its status under `key`. Only the latest request of a key is published. */

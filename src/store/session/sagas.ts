@@ -13,7 +13,7 @@ import {
 import {accountCleared} from '../lifecycleActions';
 import {persistState} from '../persistence/sagas';
 import {selectNotificationLocale, type NotificationLocale} from '../preferences/selectors';
-import {runRequest} from '../requests/sagas';
+import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {forwardEvents, getServices, watchResync, watchSelector, type Saga} from '../sagaEffects';
 import {getServerEventAction} from '../socket/slice';
 import {
@@ -33,13 +33,14 @@ export function* restoreSession(): Saga {
   const user = yield* select(selectCurrentUser);
   let hasTokens = false;
   try {
-    // Tokens without a stored user are what the iOS keychain retains from an earlier installation.
+    // Without a stored user, any account data has no owner: the iOS keychain outlives a reinstall,
+    // and an interrupted sign-out or a corrupt entry leaves the other slices in storage.
     if (user) hasTokens = yield* call(() => apiClient.restoreSession());
-    else yield* call(() => apiClient.endSession());
+    else yield* call(clearAccount);
   } catch (error) {
     platform.crashReporter.reportError(error);
   }
-  yield* put(user && hasTokens ? sessionStarted(user) : sessionEnded());
+  if (user) yield* put(hasTokens ? sessionStarted(user) : sessionEnded());
 }
 
 function* clearAccount(): Saga {
@@ -82,14 +83,14 @@ export function* sessionSaga(): Saga {
 }
 
 function* refreshCurrentUser(): Saga {
-  yield* runRequest(fetchCurrentUser, undefined);
+  yield* runRequestWithRetry(fetchCurrentUser, undefined);
 }
 
 function* syncCurrentUser(locale: NotificationLocale): Saga {
   yield* refreshCurrentUser();
   const user = yield* select(selectCurrentUser);
   if (user?.language !== locale.language || user.hourCycle !== locale.hourCycle)
-    yield* runRequest(updateCurrentUser, locale);
+    yield* runRequestWithRetry(updateCurrentUser, locale);
 }
 
 /** Keeps the stored account current, and the locale of its notifications equal to the app's. */

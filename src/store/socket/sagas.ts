@@ -3,6 +3,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {all, call, delay, put, select, take, takeEvery} from 'typed-redux-saga';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
+import {serverResponded} from '../connectivity/slice';
 import {selectIsForeground} from '../device/selectors';
 import {foregroundChanged} from '../device/slice';
 import {resyncRequested} from '../lifecycleActions';
@@ -82,6 +83,18 @@ function* skipReconnectionBackoff(): Saga {
   if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
 }
 
+/** Android pauses timers in the background, and with them Socket.IO's own reconnection. */
+function* reconnectInBackground(): Saga {
+  while (true) {
+    yield* waitUntil(selectIsSocketConnected);
+    const {payload} = yield* take(socketDisconnected.match);
+    if (payload.isRejected) continue;
+    // A disconnection and a network change each send a probe.
+    yield* take(serverResponded.match);
+    if (!(yield* select(selectIsForeground))) yield* skipReconnectionBackoff();
+  }
+}
+
 export function* socketSaga(): Saga {
   const {socketClient} = yield* getServices();
   try {
@@ -97,6 +110,7 @@ export function* socketSaga(): Saga {
         put(resyncRequested()),
       ),
       call(reconnectAfterRejection),
+      call(reconnectInBackground),
       takeEvery(foregroundChanged.match, skipReconnectionBackoff),
       resyncOnReturn(selectIsForeground),
       resyncOnReturn(state => !selectIsOffline(state)),
