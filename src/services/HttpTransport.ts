@@ -52,8 +52,6 @@ export default class HttpTransport {
         headers: {
           'Accept-Language': this.i18n.language,
           ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
-          // React Native's Android client rejects a multipart body under axios's default type.
-          ...(config.data instanceof FormData && {'Content-Type': 'multipart/form-data'}),
         },
         onUploadProgress:
           onUploadProgress &&
