@@ -9,7 +9,7 @@ import {chatScreens} from './screens/chatScreens';
 import {exploreScreens} from './screens/exploreScreens';
 import {planScreens} from './screens/planScreens';
 
-const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, ScreenRegistry> = {
+export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, ScreenRegistry> = {
   guest: guestScreens,
   profileSetup: profileSetupScreens,
   member: {

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
@@ -11,6 +12,7 @@ import ErrorNotice from '../../../src/components/shared/ErrorNotice';
 import OptionsSheet from '../../../src/components/shared/OptionsSheet';
 import TextField from '../../../src/components/shared/TextField';
 import {createI18n} from '../../../src/i18n';
+import {HOST} from '../../support/fixtures';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 const HIDDEN = {includeHiddenElements: true};
@@ -21,7 +23,7 @@ function renderWithProviders(element) {
   render(
     <I18nextProvider i18n={createI18n('en')}>
       <SafeAreaInsetsContext value={{top: 47, bottom: 34, left: 0, right: 0}}>
-        {element}
+        <NavigationContainer>{element}</NavigationContainer>
       </SafeAreaInsetsContext>
     </I18nextProvider>,
   );
@@ -77,6 +79,15 @@ describe('Avatar', () => {
     expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(
       'https://api.test/media/1?variant=small',
     );
+  });
+
+  it("mounts a new image for another user's photo", () => {
+    render(<Avatar user={HOST} />);
+    const previousImage = screen.UNSAFE_getByType(Image).instance;
+
+    screen.rerender(<Avatar user={{...HOST, photoUrl: `${HOST.photoUrl}2`}} />);
+
+    expect(screen.UNSAFE_getByType(Image).instance === previousImage).toBe(false);
   });
 
   it('counts unlisted users in the overflow of a stack', () => {

@@ -16,7 +16,7 @@ import {useStoredPhotoUri} from './useStoredPhotoUri';
 
 interface MessagePhotoProps {
   entry: ChatEntry;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 const PHOTO_WIDTH = 230;

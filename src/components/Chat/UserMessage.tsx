@@ -28,6 +28,7 @@ export default function UserMessage({
   const isQueued = isQueuedMessage(entry);
   const isReceived = !isQueued && !isOwn;
   const ownVariant = isQueued ? 'queued' : 'sent';
+  const hasOptions = isReceived || !!entry.text || (isQueued && entry.rejectionReason !== null);
   const openOptions = (): void => onOpenOptions(entry);
 
   return (
@@ -46,7 +47,7 @@ export default function UserMessage({
           />
         )}
         {(isQueued ? entry.photo : entry.photoUrl) ? (
-          <MessagePhoto entry={entry} onLongPress={openOptions} />
+          <MessagePhoto entry={entry} onLongPress={hasOptions ? openOptions : undefined} />
         ) : null}
         {entry.text ? (
           <MessageBubble

@@ -19,9 +19,11 @@ export function useReadPosition(planId: string, isAtBottom: boolean): number {
   );
   const readSequenceNumber = useAppSelector(state => selectReadSequenceNumber(state, planId));
 
+  const hasUnreadMessages = sequenceNumber > 0 && sequenceNumber !== readSequenceNumber;
+
   useEffect(() => {
-    if (isVisible && isAtBottom && sequenceNumber > 0) dispatch(chatRead({planId, sequenceNumber}));
-  }, [dispatch, isAtBottom, isVisible, planId, sequenceNumber]);
+    if (isVisible && isAtBottom && hasUnreadMessages) dispatch(chatRead({planId, sequenceNumber}));
+  }, [dispatch, hasUnreadMessages, isAtBottom, isVisible, planId, sequenceNumber]);
 
   return readSequenceNumber;
 }

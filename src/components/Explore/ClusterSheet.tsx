@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import Sheet from '../shared/Sheet';
@@ -15,10 +14,10 @@ export default function ClusterSheet({
   onClose,
 }: ClusterSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const isFocused = useIsFocused();
+
   return (
     <Sheet
-      isVisible={isVisible && isFocused}
+      isVisible={isVisible}
       title={t('map.plansHere', {count: planIds.length})}
       isPadded={false}
       onClose={onClose}>

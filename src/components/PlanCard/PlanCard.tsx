@@ -51,6 +51,7 @@ export default function PlanCard({
       {plan.coverUrl !== null && !isCompact && (
         <View style={[styles.cover, styles.passive, isMuted && styles.muted]}>
           <Image
+            key={plan.coverUrl}
             source={{uri: getPhotoVariantUrl(plan.coverUrl, 'medium')}}
             style={StyleSheet.absoluteFill}
           />

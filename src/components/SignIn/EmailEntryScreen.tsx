@@ -3,6 +3,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {authStartSchema} from '@nowish/contract';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
@@ -33,7 +34,9 @@ export default function EmailEntryScreen({
   });
 
   function submitEmail(): void {
-    void handleSubmit(({email}) =>
+    void handleSubmit(({email}) => {
+      // The next screen's KeyboardAvoidingView would not account for a keyboard that stays open.
+      Keyboard.dismiss();
       authStart.run(
         {email, intent},
         {
@@ -42,8 +45,8 @@ export default function EmailEntryScreen({
               navigation.navigate('CodeEntry', {email, intent, challengeId});
           },
         },
-      ),
-    )();
+      );
+    })();
   }
 
   return (

@@ -50,11 +50,7 @@ export default memo(function Avatar({
   return (
     <View
       aria-hidden
-      style={[
-        styles.circle,
-        {width: size, height: size, borderRadius: size / 2, backgroundColor},
-        isMuted && styles.muted,
-      ]}>
+      style={[styles.circle, {width: size, height: size, borderRadius: size / 2, backgroundColor}]}>
       {initials === '' ? (
         <Icon icon={faUser} size={size * 0.42} color={foreground} />
       ) : (
@@ -66,8 +62,10 @@ export default memo(function Avatar({
       )}
       {user?.photoUrl ? (
         <Image
+          // In a recycled row, iOS would show the previous user's photo until this one loads.
+          key={user.photoUrl}
           source={{uri: getPhotoVariantUrl(user.photoUrl, variant)}}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, isMuted && styles.mutedPhoto]}
         />
       ) : null}
     </View>
@@ -77,5 +75,6 @@ export default memo(function Avatar({
 const styles = StyleSheet.create({
   circle: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   initials: {fontWeight: '700'},
-  muted: {filter: 'grayscale(1)'},
+  // iOS ignores the grayscale filter.
+  mutedPhoto: {opacity: 0.6, filter: 'grayscale(1)'},
 });

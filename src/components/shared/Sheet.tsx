@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -36,7 +37,7 @@ const SLIDE_DISTANCE = 320;
 const SLIDE_DURATION_MS = 220;
 
 export default function Sheet({
-  isVisible,
+  isVisible: isRequested,
   onClose,
   onDismissed,
   footer,
@@ -47,6 +48,8 @@ export default function Sheet({
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // A Modal is above every screen, so it would cover the one that a link or a notification opens.
+  const isVisible = useIsFocused() && isRequested;
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   const wasVisible = useRef(false);

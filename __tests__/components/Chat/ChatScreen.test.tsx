@@ -1,0 +1,52 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {flushUpdates, renderApp} from '../../support/renderApp';
+import UserMessage from '../../../src/components/Chat/UserMessage';
+import {createMessage, createMessagePage, PLAN} from '../../support/fixtures';
+
+jest.mock('../../../src/components/Chat/UserMessage', () =>
+  jest.fn(jest.requireActual('../../../src/components/Chat/UserMessage').default),
+);
+
+const CHAT_ROUTE = {name: 'Chat', params: {planId: PLAN.id}};
+
+function countRenderedRows() {
+  return new Set(UserMessage.mock.calls.map(([{id}]) => id)).size;
+}
+
+it.each([6, 50])('renders at most 3 rows when a message is added to %d', async messageCount => {
+  const messages = Array.from({length: messageCount}, (_, index) => createMessage(index + 1));
+  const {emitServerEvent} = await renderApp(CHAT_ROUTE, {
+    responses: {listMessages: createMessagePage(messages)},
+  });
+  expect(countRenderedRows()).toBeGreaterThan(3);
+  UserMessage.mockClear();
+
+  await emitServerEvent('message', createMessage(messageCount + 1, {text: 'On my way'}));
+  await emitServerEvent('chats_changed', {planIds: [PLAN.id]});
+
+  expect(UserMessage.mock.calls.map(([{entry}]) => entry.text)).toContain('On my way');
+  expect(countRenderedRows()).toBeLessThanOrEqual(3);
+});
+
+it('saves no read position on a return to a chat that has no new message', async () => {
+  const {requestNames} = await renderApp(CHAT_ROUTE);
+
+  for (const label of [/^Open photo/, 'Close']) {
+    fireEvent.press(screen.getByLabelText(label));
+    await flushUpdates();
+  }
+  await flushUpdates();
+
+  expect(requestNames.filter(name => name === 'updateChat')).toHaveLength(1);
+});
+
+it('opens no empty options sheet for an own photo without text', async () => {
+  await renderApp(CHAT_ROUTE);
+
+  fireEvent(screen.getByLabelText(/^Open photo/), 'longPress');
+  expect(screen.queryByLabelText('Close')).toBeNull();
+
+  fireEvent(screen.getByText('The menu is at example.com'), 'longPress');
+  await flushUpdates();
+  expect(screen.getByLabelText('Close')).toBeOnTheScreen();
+});
