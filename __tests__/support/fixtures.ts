@@ -39,6 +39,7 @@ export const CURRENT_USER = {
   },
   nearbyAlert: {categories: ['coffee'], radiusKm: 5},
   language: 'en',
+  hourCycle: 'h23',
   isHiddenFromPeople: false,
   isModerator: true,
   version: 1,

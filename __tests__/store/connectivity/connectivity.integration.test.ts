@@ -35,10 +35,11 @@ it('goes offline and recovers while the network monitor reports online throughou
 });
 
 it("reconnects in the background without Socket.IO's reconnection timer", async () => {
+  const openConnection = jest.spyOn(Manager.prototype, 'open');
   const app = await startTestApp({user: await createTestUser(server), isForeground: false});
   const scheduleReconnection = jest.spyOn(Manager.prototype, 'reconnect').mockImplementation();
 
-  app.proxy.resetConnections();
+  openConnection.mock.contexts[0].engine.close();
   await waitUntil(() => scheduleReconnection.mock.calls.length > 0);
 
   expect(await app.waitForState(selectIsSocketConnected)).toBe(true);
