@@ -131,3 +131,22 @@ test('panning moves the search of both tabs, and one button returns', async ({
   await openTab(page, 'Map');
   await expect(page.getByRole('img', {name: 'Your location'})).toBeInViewport();
 });
+
+test('the selected pin stays above its preview card on a small phone', async ({
+  host,
+  city,
+  createPlan,
+  createDevice,
+}) => {
+  const plan = await createPlan(host, {place: createPlace(city, -0.3, -0.8)});
+  const {page} = await createDevice({user: host, viewport: {width: 320, height: 568}});
+  const pin = getButton(page, 'Coffee plan');
+
+  await pin.click();
+
+  await expect(async () => {
+    const cardBox = (await getCard(page, plan.pitch).boundingBox())!;
+    const pinBox = (await pin.boundingBox())!;
+    expect(pinBox.y + pinBox.height).toBeLessThanOrEqual(cardBox.y);
+  }).toPass();
+});

@@ -50,3 +50,9 @@ export function isInRegion({lat, lng}: Coordinates, region: MapRegion): boolean 
     Math.abs(wrapLongitude(lng - region.lng)) <= region.lngDelta / 2
   );
 }
+
+/** Returns the points from the top edge of a map to `lat`. A bottom inset does not affect it. */
+export function getOffsetFromTop(lat: number, region: MapRegion, mapWidth: number): number {
+  const pointsPerDegree = mapWidth / region.lngDelta / Math.cos((lat * Math.PI) / 180);
+  return (region.lat + region.latDelta / 2 - lat) * pointsPerDegree;
+}

@@ -1,15 +1,18 @@
 import {
   latLngBounds,
   map as createMap,
+  point,
   type LatLng,
+  type LatLngExpression,
   type Layer,
   type Map as LeafletMap,
+  type Point,
 } from 'leaflet';
 import type {MapRegion, MapViewProps} from '../../../src/platform/MapView';
 import type {Unsubscribe} from '../../../src/platform/Unsubscribe';
 import {MAX_ZOOM} from '../../map/tile';
 
-type MapCallbacks = Pick<MapViewProps, 'onRegionChange' | 'onPress'>;
+type ControllerProps = Pick<MapViewProps, 'bottomInset' | 'onRegionChange' | 'onPress'>;
 
 const MIN_ZOOM = 2;
 const ZOOM_GESTURE_EVENTS = ['wheel', 'dblclick', 'keydown', 'touchmove'];
@@ -27,7 +30,7 @@ export class MapController {
   constructor(
     private readonly container: HTMLElement,
     initialRegion: MapRegion,
-    getCallbacks: () => MapCallbacks,
+    private readonly getProps: () => ControllerProps,
   ) {
     this.pendingRegion = initialRegion;
     this.map = createMap(container, {
@@ -48,11 +51,11 @@ export class MapController {
       container.addEventListener(eventName, markGesture, {capture: true, passive: true});
     }
     this.map.on('moveend', () => {
-      getCallbacks().onRegionChange?.(this.getRegion(), {isGesture: this.isGesture});
+      getProps().onRegionChange?.(this.getRegion(), {isGesture: this.isGesture});
     });
     this.map.on('click', event => {
       const {lat, lng} = event.latlng.wrap();
-      getCallbacks().onPress?.({lat, lng});
+      getProps().onPress?.({lat, lng});
     });
     this.resizeObserver.observe(container);
   }
@@ -85,9 +88,25 @@ export class MapController {
     return this.container.clientWidth > 0 && this.container.clientHeight > 0;
   }
 
+  private getInset(): Point {
+    return point(0, Math.min(this.getProps().bottomInset ?? 0, this.map.getSize().y - 1));
+  }
+
+  private offsetCoordinates(coordinates: LatLngExpression, offsetPx: Point, zoom: number): LatLng {
+    return this.map.unproject(this.map.project(coordinates, zoom).add(offsetPx), zoom);
+  }
+
   private getRegion(): MapRegion {
-    const {lat, lng} = this.map.getCenter().wrap();
-    const bounds = this.map.getBounds();
+    const size = this.map.getSize().subtract(this.getInset());
+    const {lat, lng} = this.offsetCoordinates(
+      this.map.getCenter(),
+      this.getInset().divideBy(-2),
+      this.map.getZoom(),
+    ).wrap();
+    const bounds = latLngBounds(
+      this.map.containerPointToLatLng([0, 0]),
+      this.map.containerPointToLatLng(size),
+    );
     return {
       lat,
       lng,
@@ -103,8 +122,11 @@ export class MapController {
         [lat - latDelta / 2, lng - lngDelta / 2],
         [lat + latDelta / 2, lng + lngDelta / 2],
       ),
+      false,
+      this.getInset(),
     );
-    this.map.flyTo([lat, lng], zoom, {animate: durationMs > 0, duration: durationMs / 1000});
+    const center = this.offsetCoordinates([lat, lng], this.getInset().divideBy(2), zoom);
+    this.map.flyTo(center, zoom, {animate: durationMs > 0, duration: durationMs / 1000});
   }
 
   private handleResize(): void {

@@ -1,5 +1,5 @@
 import type {SearchArea} from '@nowish/contract';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
@@ -10,7 +10,12 @@ import {selectFilters} from '../../store/explore/selectors';
 import {useTheme} from '../../theme';
 import type {MapPin} from '../../types/MapPin';
 import type {Cluster, MapSize} from '../../utils/clustering';
-import {getBoundingRegion, getEnclosingArea, getRegionAround} from '../../utils/mapRegion';
+import {
+  getBoundingRegion,
+  getEnclosingArea,
+  getOffsetFromTop,
+  getRegionAround,
+} from '../../utils/mapRegion';
 import {useUserMarkers} from '../Map/useUserMarkers';
 import ClusterSheet from './ClusterSheet';
 import EmptyMapCard from './EmptyMapCard';
@@ -28,8 +33,7 @@ interface PlanMapProps {
 /** Zooming in cannot separate the pins of a cluster below this radius, so it opens as a list. */
 const MIN_ZOOMABLE_RADIUS_KM = 0.03;
 const CLUSTER_PADDING_RATIO = 2;
-/** The height of a preview card, plus the radius of a selected pin. */
-const PREVIEW_CLEARANCE = 230;
+const SELECTED_PIN_RADIUS = 32;
 
 export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -41,32 +45,32 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const {mapProps, region, animateToRegion, moveToRegion} = useMapCamera(area);
   const [mapSize, setMapSize] = useState<MapSize>(useWindowDimensions());
   const [cardHeight, setCardHeight] = useState(0);
-  const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
+  const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
+  const selectedPlanId = selectedPin?.id ?? null;
   const {open: openClusterSheet, ...clusterSheet} = useSheet<string[]>();
-  const clearSelection = useCallback(() => setSelectedPlanId(null), []);
+  const clearSelection = useCallback(() => setSelectedPin(null), []);
 
   useEffect(clearSelection, [clearSelection, filters, resetCount]);
 
-  const selectPin = useCallback(
-    ({id, lat}: MapPin) => {
-      setSelectedPlanId(id);
-      const heightAboveBottom = (0.5 + (lat - region.lat) / region.latDelta) * mapSize.height;
-      // A region of negligible height is fitted by its width, which preserves the zoom.
-      if (heightAboveBottom < Math.min(PREVIEW_CLEARANCE, mapSize.height / 2))
-        animateToRegion({...region, lat, latDelta: region.latDelta / 100});
-    },
-    [animateToRegion, mapSize, region],
-  );
+  const revealSelectedPin = useEffectEvent(() => {
+    if (!selectedPin || cardHeight === 0) return;
+    const {lat, lng} = selectedPin;
+    const pinBottom = getOffsetFromTop(lat, region, mapSize.width) + SELECTED_PIN_RADIUS;
+    // A region of negligible height is fitted by its width, which preserves the zoom.
+    if (pinBottom > mapSize.height - cardHeight)
+      animateToRegion({...region, lat, lng, latDelta: region.latDelta / 1000});
+  });
+  useEffect(() => revealSelectedPin(), [selectedPin, cardHeight]);
 
   const handleMarkerPress = useCallback(
     (cluster: Cluster) => {
-      if (cluster.length === 1) return selectPin(cluster[0]);
-      setSelectedPlanId(null);
+      if (cluster.length === 1) return setSelectedPin(cluster[0]);
+      setSelectedPin(null);
       const extent = getEnclosingArea(getBoundingRegion(cluster));
       if (extent.radius < MIN_ZOOMABLE_RADIUS_KM) openClusterSheet(cluster.map(({id}) => id));
       else moveToRegion(getRegionAround(extent, CLUSTER_PADDING_RATIO * extent.radius));
     },
-    [moveToRegion, openClusterSheet, selectPin],
+    [moveToRegion, openClusterSheet],
   );
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
