@@ -7,6 +7,7 @@ import {
   getRadio,
   MONTEVIDEO_POSITION,
   postDraft,
+  pressButtons,
   startDraft,
   test,
 } from '../support';
@@ -165,4 +166,18 @@ test('the first join asks the host of an approximate pin for a meeting point, wh
   await expect(getExactText(memberPage, 'Under the clock')).toBeVisible();
   await expect(getExactText(page, '2 going')).toBeVisible();
   await expect(getButton(page, 'Set a meeting point')).toBeHidden();
+});
+
+test('Back asks before discarding a typed place name', async ({host, createDevice}) => {
+  const {page} = await createDevice({user: host});
+  await startDraft(page);
+  await getButton(page, /Change$/).click();
+  await getNameField(page).fill('The big fountain');
+
+  await pressButtons(page, 'Back', 'Keep editing');
+  await expect(getNameField(page)).toHaveValue('The big fountain');
+  await pressButtons(page, 'Back', 'Discard');
+
+  await expect(getButton(page, 'Post')).toBeVisible();
+  await expect(getExactText(page, 'The big fountain')).toBeHidden();
 });

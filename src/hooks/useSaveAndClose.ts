@@ -1,8 +1,8 @@
 import type {CurrentUserUpdate} from '@nowish/contract';
-import {useEffect, useId, useState} from 'react';
+import {useId} from 'react';
 import {updateCurrentUser} from '../store/session/requests';
 import type {RequestFailure} from '../types/RequestFailure';
-import {useAppNavigation} from './useAppNavigation';
+import {useCloseOnSave} from './useCloseOnSave';
 import {useCommand} from './useCommand';
 
 export interface SaveAndClose {
@@ -12,20 +12,16 @@ export interface SaveAndClose {
   failure: RequestFailure | undefined;
 }
 
-/** Saves an account update, then closes the screen after a render in which `isSaved` can lift its `DiscardGuard`. */
+/** Saves an account update, then closes the screen. */
 export function useSaveAndClose(): SaveAndClose {
-  const navigation = useAppNavigation();
+  const {isSaved, markSaved} = useCloseOnSave();
   const {run, ...status} = useCommand(updateCurrentUser, {
     scope: useId(),
     failureDisplay: 'inline',
   });
-  const [isSaved, setIsSaved] = useState(false);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
   return {
     ...status,
     isSaved,
-    saveUpdate: update => run(update, {onSuccess: () => setIsSaved(true)}),
+    saveUpdate: update => run(update, {onSuccess: markSaved}),
   };
 }

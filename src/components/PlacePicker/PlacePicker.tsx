@@ -9,6 +9,7 @@ import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {PlaceChoice} from '../../types/PlanFormValues';
 import OfflineBanner from '../AppShell/OfflineBanner';
 import VenueChips from '../PlanForm/VenueChips';
+import DiscardGuard from '../shared/DiscardGuard';
 import Screen from '../shared/Screen';
 import ScreenHeader from '../shared/ScreenHeader';
 import SearchField from '../shared/SearchField';
@@ -23,6 +24,8 @@ interface PlacePickerProps {
   /** A meeting point must be exact. */
   isMeetingPoint: boolean;
   isSaving: boolean;
+  /** The place is stored, so closing discards nothing. */
+  isSaved: boolean;
   onConfirm: (place: PlaceChoice) => void;
   onBack: () => void;
 }
@@ -35,6 +38,7 @@ export default function PlacePicker({
   initialPlace,
   isMeetingPoint,
   isSaving,
+  isSaved,
   onConfirm,
   onBack,
 }: PlacePickerProps): React.JSX.Element {
@@ -44,7 +48,9 @@ export default function PlacePicker({
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const mapRef = useRef<PickerMapHandle>(null);
   const [searchText, setSearchText] = useState('');
-  const {place, selectPlace, movePin, renamePlace} = usePinSelection(initialPlace ?? WORLD_CENTER);
+  const {place, hasTypedName, selectPlace, movePin, renamePlace} = usePinSelection(
+    initialPlace ?? WORLD_CENTER,
+  );
   const {placeName} = usePlaceDescription(place);
   const {venues} = useNearbyVenues(place);
   const query = normalizeText(searchText);
@@ -131,6 +137,7 @@ export default function PlacePicker({
           onConfirm={() => onConfirm(place)}
         />
       )}
+      <DiscardGuard hasUnsavedChanges={hasTypedName && !isSaved} />
     </Screen>
   );
 }

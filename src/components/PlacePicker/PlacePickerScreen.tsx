@@ -1,3 +1,4 @@
+import {useCloseOnSave} from '../../hooks/useCloseOnSave';
 import {useCommand} from '../../hooks/useCommand';
 import {usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppSelector} from '../../hooks/useStore';
@@ -18,18 +19,15 @@ export default function PlacePickerScreen({
   const searchArea = useAppSelector(selectSearchArea);
   const save = useCommand(savePlanEdit, {scope: route.key});
   const savedValues = isMeetingPoint && editedPlan ? getEditValues(editedPlan) : undefined;
-
-  function closePicker(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const {isSaved, markSaved} = useCloseOnSave();
 
   function confirmPlace(place: PlaceChoice): void {
     if (editedPlan && savedValues) {
-      save.run({plan: editedPlan, values: {...savedValues, place}}, {onSuccess: closePicker});
+      save.run({plan: editedPlan, values: {...savedValues, place}}, {onSuccess: markSaved});
       return;
     }
     changeValues({place});
-    closePicker();
+    markSaved();
   }
 
   return (
@@ -40,8 +38,9 @@ export default function PlacePickerScreen({
       }
       isMeetingPoint={isMeetingPoint}
       isSaving={save.isPending}
+      isSaved={isSaved}
       onConfirm={confirmPlace}
-      onBack={closePicker}
+      onBack={() => navigation.goBack()}
     />
   );
 }

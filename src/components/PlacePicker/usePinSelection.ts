@@ -4,6 +4,7 @@ import type {PlaceChoice} from '../../types/PlanFormValues';
 
 interface PinSelection {
   place: PlaceChoice;
+  hasTypedName: boolean;
   /** Replaces the pin and its name. */
   selectPlace: (place: PlaceChoice) => void;
   movePin: (point: Coordinates, isApproximate: boolean) => void;
@@ -19,6 +20,7 @@ export function usePinSelection(initialPlace: PlaceChoice): PinSelection {
   const [namedPoint, setNamedPoint] = useState<Coordinates | null>(initialPlace);
   return {
     place,
+    hasTypedName: namedPoint === null && Boolean(place.name) && place.name !== initialPlace.name,
     selectPlace(selectedPlace) {
       setPlace(selectedPlace);
       setNamedPoint(selectedPlace);
