@@ -1,5 +1,6 @@
 import {LIMITS, type UserSummary} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -47,6 +48,11 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
   const isListComplete = !pages.isLoading && !pages.hasNextPage && !pages.failure;
   const unlistedCount = isListComplete ? plan.goingCount - attendees.length : 0;
   const canRemove = isLive && plan.hostId === currentUser.id;
+
+  const refetchPages = useEffectEvent(() => {
+    if (pages.result) pages.refetch();
+  });
+  useEffect(() => refetchPages(), [plan.goingCount]);
 
   function renderAttendee({item: user}: {item: UserSummary}): React.JSX.Element {
     const isCurrentUser = user.id === currentUser.id;
