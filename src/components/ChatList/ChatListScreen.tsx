@@ -32,6 +32,7 @@ export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): Reac
           isLoading: query.isLoading && !hasItems,
           failure: isOffline && hasItems ? undefined : query.failure,
         }}
+        hasTopDivider={false}
         renderItem={({plan, summary, section}) => (
           <>
             {section && (

@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   header?: React.ReactNode;
   emptyState: React.ReactNode;
   hasDividers?: boolean;
+  /** False when the first item starts with a section label. */
+  hasTopDivider?: boolean;
 }
 
 /** A virtualised list with paging, pull to refresh, and loading, failure and empty states. */
@@ -22,6 +24,7 @@ export default function PagedList<Item extends {id: string}>({
   header,
   emptyState,
   hasDividers = true,
+  hasTopDivider = true,
 }: PagedListProps<Item>): React.JSX.Element {
   const {RefreshControl} = usePlatform();
   const {colors} = useTheme();
@@ -44,7 +47,7 @@ export default function PagedList<Item extends {id: string}>({
       ListHeaderComponent={
         <>
           {header}
-          {edgeDivider}
+          {hasTopDivider && edgeDivider}
         </>
       }
       ListFooterComponent={
