@@ -8,22 +8,28 @@ import PlanPin from '../Map/PlanPin';
 import ApproximateArea from '../PlacePicker/ApproximateArea';
 
 interface PlaceMapProps {
-  place: Plan['place'];
+  place: Pick<Plan['place'], 'name' | 'lat' | 'lng' | 'isApproximate'>;
   category: Category;
+  height?: number;
 }
 
-const VISIBLE_RADIUS_KM = 0.1;
+const POINTS_PER_KM = 560;
 
-export default function PlaceMap({place, category}: PlaceMapProps): React.JSX.Element {
+export default function PlaceMap({
+  place,
+  category,
+  height = 112,
+}: PlaceMapProps): React.JSX.Element {
   const {t} = useTranslation();
   const {MapView} = usePlatform();
   const {isDark} = useTheme();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, {height}]}>
       <MapView
+        key={`${place.lat},${place.lng}`}
         isStatic
         accessibilityLabel={t('planDetail.mapLabel', {place: place.name})}
-        initialRegion={getRegionAround(place, VISIBLE_RADIUS_KM)}
+        initialRegion={getRegionAround(place, height / 2 / POINTS_PER_KM)}
         markers={[]}
         colorScheme={isDark ? 'dark' : 'light'}
         style={StyleSheet.absoluteFill}
@@ -35,5 +41,5 @@ export default function PlaceMap({place, category}: PlaceMapProps): React.JSX.El
 }
 
 const styles = StyleSheet.create({
-  container: {height: 112, alignItems: 'center', justifyContent: 'center'},
+  container: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
 });

@@ -47,9 +47,7 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
         ]}
         action={isLive && plan.rsvpState === 'going' && <CalendarButton planId={plan.id} />}
       />
-      {hasPlace && (
-        <PlaceMap key={`${place.lat},${place.lng}`} place={place} category={plan.category} />
-      )}
+      {hasPlace && <PlaceMap place={place} category={plan.category} />}
       {hasPlace && (
         <DetailRow
           icon={faLocationDot}

@@ -25,6 +25,7 @@ import CoverField from './CoverField';
 import DurationField from './DurationField';
 import PitchField from './PitchField';
 import PlaceField from './PlaceField';
+import PlacePreview from './PlacePreview';
 import RestoredDraftNotice from './RestoredDraftNotice';
 import StartField from './StartField';
 import SubmitFooter from './SubmitFooter';
@@ -58,6 +59,10 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   function getError(field: keyof PlanFormErrorKeys): string | undefined {
     const errorKey = errorKeys[field];
     return areErrorsVisible && errorKey ? t(errorKey) : undefined;
+  }
+
+  function openPlacePicker(): void {
+    navigation.navigate('PlacePicker', source);
   }
 
   function handleSubmit(): void {
@@ -112,7 +117,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             placeName={placeName}
             error={getError('place')}
             onChange={place => changeValues({place})}
-            onOpenPicker={() => navigation.navigate('PlacePicker', source)}
+            onOpenPicker={openPlacePicker}
           />
           <StartField
             value={values.start}
@@ -140,18 +145,24 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             />
           </View>
         </ListGroup>
-        {coverUri !== null && (
-          <View style={styles.cover}>
+        <View style={styles.previews}>
+          {coverUri !== null && (
             <CoverPhoto uri={coverUri} uploadFraction={pendingUpload?.fraction} />
-          </View>
-        )}
+          )}
+          <PlacePreview
+            value={values.place}
+            placeName={placeName}
+            category={values.category}
+            onPress={openPlacePicker}
+          />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: {padding: SPACING.gutter},
+  previews: {gap: SPACING.md, padding: SPACING.gutter},
   locked: {pointerEvents: 'none'},
   pitchSection: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs},
   // Each option draws its top and left hairlines, and the outermost ones overlap the section's edges.

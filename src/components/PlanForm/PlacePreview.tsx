@@ -1,0 +1,36 @@
+import type {Category} from '@nowish/contract';
+import {useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PlaceChoice} from '../../types/PlanFormValues';
+import PlaceMap from '../PlanDetail/PlaceMap';
+import Card from '../shared/Card';
+import Touchable from '../shared/Touchable';
+
+interface PlacePreviewProps {
+  value: PlaceChoice | null;
+  placeName: string;
+  category: Category;
+  onPress: () => void;
+}
+
+const MAP_HEIGHT = 200;
+
+/** Shows the pin as others will see it. */
+export default function PlacePreview({
+  value,
+  placeName,
+  category,
+  onPress,
+}: PlacePreviewProps): React.JSX.Element | null {
+  const {t} = useTranslation();
+  // The map mounts after the form's first render, so that it does not delay typing.
+  const place = useDeferredValue(value, null);
+  if (!place) return null;
+  return (
+    <Touchable aria-label={t('planDetail.mapLabel', {place: placeName})} onPress={onPress}>
+      <Card isPadded={false}>
+        <PlaceMap place={{...place, name: placeName}} category={category} height={MAP_HEIGHT} />
+      </Card>
+    </Touchable>
+  );
+}
