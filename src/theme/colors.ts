@@ -78,3 +78,8 @@ export function getToneBackground(colors: Colors, tone: Tone): string {
   if (tone === 'accent') return getTint(colors.accent);
   return tone === 'danger' ? getTint(colors.error) : colors.input;
 }
+
+export function getAvatarColor(userId: string): string | undefined {
+  const checksum = Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+}

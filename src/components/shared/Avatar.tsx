@@ -2,7 +2,7 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {getGraphemes, getPhotoVariantUrl, PHOTO_VARIANT_EDGES_PX} from '@nowish/contract';
 import {memo} from 'react';
 import {Image, PixelRatio, StyleSheet, Text, View} from 'react-native';
-import {AVATAR_COLORS, useTheme} from '../../theme';
+import {getAvatarColor, useTheme} from '../../theme';
 import Icon from './Icon';
 
 export interface AvatarUser {
@@ -27,11 +27,6 @@ function getInitials(displayName: string, maxCount: number): string {
     .map(word => getGraphemes(word)[0] ?? '')
     .join('')
     .toUpperCase();
-}
-
-function getAvatarColor(userId: string): string | undefined {
-  const checksum = Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
 }
 
 /** Decorative. The initials stay behind the photo, so they show while it loads or if it fails. */
