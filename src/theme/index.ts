@@ -1,5 +1,6 @@
 export * from './categoryEmoji';
 export * from './colors';
+export * from './MaxFontScaleContext';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './typography';

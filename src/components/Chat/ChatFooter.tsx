@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectNowMs} from '../../store/device/selectors';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ArrivalStatusChips from '../Attendance/ArrivalStatusChips';
 import IconLine from '../shared/IconLine';
@@ -19,7 +20,9 @@ export default function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
   if (readOnlyReason) return <IconLine icon={faLock} text={t(`chat.readOnly.${readOnlyReason}`)} />;
   return (
     <>
-      <ArrivalStatusChips plan={plan} style={styles.arrivalChips} />
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <ArrivalStatusChips plan={plan} style={styles.arrivalChips} />
+      </MaxFontScaleContext>
       <Composer planId={plan.id} />
     </>
   );

@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectIsCityRequired} from '../../store/location/selectors';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';
 import OfflineBanner from '../AppShell/OfflineBanner';
 import NextPlanRow from '../Attendance/NextPlanRow';
 import Divider from '../shared/Divider';
@@ -30,9 +31,11 @@ export default function ExploreScreen({navigation}: ScreenProps<'Explore'>): Rea
     <Screen surface="card" hasBottomInset={false} header={<ExploreHeader />}>
       <CategoryChips />
       <Divider />
-      <OfflineBanner />
-      <NextPlanRow />
-      <CitySuggestion />
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <OfflineBanner />
+        <NextPlanRow />
+        <CitySuggestion />
+      </MaxFontScaleContext>
       <ExploreTabs />
     </Screen>
   );

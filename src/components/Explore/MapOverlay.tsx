@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {RADII, SHADOWS, SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, RADII, SHADOWS, SPACING} from '../../theme';
 
 interface MapOverlayProps {
   children: React.ReactNode;
@@ -7,7 +7,11 @@ interface MapOverlayProps {
 
 /** The margin and shadow of a card at the bottom of the map. */
 export default function MapOverlay({children}: MapOverlayProps): React.JSX.Element {
-  return <View style={styles.overlay}>{children}</View>;
+  return (
+    <View style={styles.overlay}>
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

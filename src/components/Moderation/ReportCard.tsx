@@ -38,11 +38,13 @@ export default function ReportCard({report, onAction}: ReportCardProps): React.J
         <Avatar user={targetUser && {...targetUser, photoUrl: null}} />
         <View style={styles.titles}>
           <AppText variant="row">{targetUser?.displayName ?? t('common.deletedUser')}</AppText>
-          <AppText variant="secondary">
-            {formatter.formatTimestamp(Date.parse(report.createdAt), nowMs)}
-          </AppText>
+          <View style={styles.details}>
+            <StatusPill label={t(`moderation.targetType.${report.targetType}`)} icon={faFlag} />
+            <AppText variant="secondary">
+              {formatter.formatTimestamp(Date.parse(report.createdAt), nowMs)}
+            </AppText>
+          </View>
         </View>
-        <StatusPill label={t(`moderation.targetType.${report.targetType}`)} icon={faFlag} />
       </View>
       <ReportSnapshot entries={report.snapshot} />
       <View>
@@ -65,5 +67,6 @@ export default function ReportCard({report, onAction}: ReportCardProps): React.J
 const styles = StyleSheet.create({
   card: {gap: SPACING.md, marginHorizontal: SPACING.md, marginVertical: 6},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  titles: {flex: 1},
+  titles: {flex: 1, gap: 2},
+  details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
 });

@@ -25,6 +25,7 @@ export default function SharedPlanRow({plan}: SharedPlanRowProps): React.JSX.Ele
       <ListRow
         icon={CATEGORY_EMOJI[plan.category]}
         title={plan.pitch}
+        titleLineCount={2}
         subtitle={formatter.formatPlanStart(plan, nowMs)}
         action={
           <Button

@@ -54,12 +54,16 @@ export default function NotificationRow({
         .filter(Boolean)
         .join(', ')}
       title={title}
+      titleLineCount={3}
       subtitle={body}
       subtitleLineCount={3}
       leading={<IconTile {...TILES[type]} size={40} />}
       trailing={
         <View style={styles.status}>
-          <AppText variant="caption" color={isUnread ? 'accentText' : 'secondary'}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            color={isUnread ? 'accentText' : 'secondary'}>
             {time}
           </AppText>
           {isUnread && <View style={styles.unreadDot} />}

@@ -2,6 +2,8 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOffline} from '../../store/connectivity/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
@@ -16,6 +18,7 @@ export default memo(function NearbyPeopleStrip(): React.JSX.Element | null {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {items: people} = useNearbyPeople(MAX_PERSON_COUNT);
+  const isOffline = useAppSelector(selectIsOffline);
   if (people.length === 0) return null;
   return (
     <View>
@@ -43,7 +46,7 @@ export default memo(function NearbyPeopleStrip(): React.JSX.Element | null {
             aria-label={person.displayName}
             onPress={() => navigation.navigate('Profile', {userId: person.id})}
             style={styles.person}>
-            <Avatar user={person} size={44} />
+            <Avatar user={person} size={44} isMuted={isOffline} />
             <AppText variant="caption" color="text" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {person.displayName.split(' ')[0]}
             </AppText>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
@@ -17,6 +17,9 @@ interface HostRowProps {
   isMuted: boolean;
 }
 
+/** With less width for the name, the countdown wraps to its own line. */
+const MIN_NAME_WIDTH = 64;
+
 /** The avatar and the name open the host's profile. Presses elsewhere reach the card beneath. */
 export default function HostRow({plan, isMuted}: HostRowProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -24,6 +27,7 @@ export default function HostRow({plan, isMuted}: HostRowProps): React.JSX.Elemen
   const formatter = useFormatter();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const host = useUser(plan.hostId);
+  const {fontScale} = useWindowDimensions();
   const name = host?.displayName ?? t('common.deletedUser');
   const openProfile = (): void => void (host && navigation.navigate('Profile', {userId: host.id}));
 
@@ -37,15 +41,17 @@ export default function HostRow({plan, isMuted}: HostRowProps): React.JSX.Elemen
       </Touchable>
       <View style={styles.lines}>
         <View style={styles.nameLine}>
-          <AppText
-            aria-hidden
-            variant="row"
-            color={isMuted ? 'secondary' : 'text'}
-            numberOfLines={1}
-            onPress={openProfile}
-            style={styles.name}>
-            {name}
-          </AppText>
+          <View style={[styles.nameSlot, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
+            <AppText
+              aria-hidden
+              variant="row"
+              color={isMuted ? 'secondary' : 'text'}
+              numberOfLines={1}
+              onPress={openProfile}
+              style={styles.name}>
+              {name}
+            </AppText>
+          </View>
           <View style={styles.passive}>
             <CountdownPill plan={plan} isMuted={isMuted} />
           </View>
@@ -69,6 +75,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  nameSlot: {flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none'},
   name: {flexShrink: 1},
   passive: {maxWidth: '100%', pointerEvents: 'none'},
 });

@@ -12,7 +12,7 @@ interface DetailRowProps {
   action?: React.ReactNode;
 }
 
-const MIN_SUMMARY_WIDTH = 150;
+const MIN_SUMMARY_WIDTH = 136;
 
 /** Moves its action to a second line when it would leave the text too narrow. */
 export default function DetailRow({
@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-
     columnGap: SPACING.sm,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,

@@ -14,6 +14,9 @@ interface PlanHeadingProps {
   plan: StoredPlan;
 }
 
+/** A longer pitch is set smaller, so that the time and place stay near the top. */
+const MAX_HEADING_LENGTH = 70;
+
 export default function PlanHeading({plan}: PlanHeadingProps): React.JSX.Element {
   const {t} = useTranslation();
   const role = usePlanRole(plan);
@@ -33,7 +36,8 @@ export default function PlanHeading({plan}: PlanHeadingProps): React.JSX.Element
       </View>
       <AppText
         role="heading"
-        variant="heading"
+        variant={plan.pitch.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}
+        maxFontSizeMultiplier={1.5}
         color={isLive && !isOffline ? 'text' : 'secondary'}
         selectable>
         {plan.pitch || t('planDetail.removedPitch')}

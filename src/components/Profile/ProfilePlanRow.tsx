@@ -56,6 +56,7 @@ export default memo(function ProfilePlanRow({plan}: ProfilePlanRowProps): React.
         />
       }
       title={plan.pitch || t('planDetail.removedPitch')}
+      titleLineCount={3}
       subtitle={renderSubtitle()}
       action={
         isPast &&

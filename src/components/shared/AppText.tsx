@@ -1,5 +1,12 @@
+import {useContext} from 'react';
 import {Text, type TextProps} from 'react-native';
-import {TYPOGRAPHY, useTheme, type ColorName, type TextVariant} from '../../theme';
+import {
+  MaxFontScaleContext,
+  TYPOGRAPHY,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -8,7 +15,13 @@ interface AppTextProps extends TextProps {
 }
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'sectionLabel'];
-const LARGE_FONT_SIZE = 22;
+/** Titles scale less than body text, as in the system type ramps, so that a word fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  headline: 1.3,
+  wordmark: 1.3,
+  screenTitle: 1.25,
+  heading: 1.5,
+};
 
 export default function AppText({
   variant = 'body',
@@ -19,10 +32,10 @@ export default function AppText({
 }: AppTextProps): React.JSX.Element {
   const {colors} = useTheme();
   const typography = TYPOGRAPHY[variant];
+  const maxFontScale = useContext(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <Text
-      // Titles scale less than body text, as in the system type ramps, so that a word fits a line.
-      maxFontSizeMultiplier={typography.fontSize >= LARGE_FONT_SIZE ? 1.5 : undefined}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[typography, {color: colors[color]}, isCentered && {textAlign: 'center'}, style]}
     />

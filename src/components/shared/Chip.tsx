@@ -62,7 +62,7 @@ export default function Chip({
       disabled={isDisabled}
       onPress={() => onPress()}
       {...touchableProps}
-      style={[isStretched && styles.stretchedTarget, style]}>
+      style={[styles.target, isStretched && styles.stretchedTarget, style]}>
       <View
         style={[
           styles.pill,
@@ -87,6 +87,7 @@ export default function Chip({
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
+    target: {maxWidth: '100%'},
     pill: {
       minHeight: SIZES.chip,
       flexDirection: 'row',

@@ -19,6 +19,7 @@ export interface ListRowProps extends AccessibilityProps {
   title: React.ReactNode;
   subtitle?: React.ReactNode;
   titleColor?: ColorName;
+  titleLineCount?: number;
   subtitleLineCount?: number;
   /** An icon or an emoji, drawn in a tinted tile. */
   icon?: IconDefinition | string;
@@ -37,11 +38,13 @@ export interface ListRowProps extends AccessibilityProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const MAX_FONT_SCALE_FOR_INLINE_ACTION = 1.3;
+/** Above this scale the text takes the row's width: no icon, and the value and action below it. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 export default function ListRow({
   title,
   subtitle,
+  titleLineCount,
   subtitleLineCount,
   icon,
   leading,
@@ -58,7 +61,7 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_INLINE_ACTION;
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const tone = isDestructive ? 'danger' : 'accent';
   const contentStyle = [
     styles.content,
@@ -67,10 +70,15 @@ export default function ListRow({
   ];
   const content = (
     <>
-      {icon !== undefined && <IconTile icon={icon} tone={isDisabled ? 'muted' : tone} />}
+      {icon !== undefined && !isStacked && (
+        <IconTile icon={icon} tone={isDisabled ? 'muted' : tone} />
+      )}
       {leading}
       <View style={styles.titles}>
-        <AppText variant="row" color={isDisabled ? 'secondary' : titleColor}>
+        <AppText
+          variant="row"
+          color={isDisabled ? 'secondary' : titleColor}
+          numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle ? (
@@ -78,8 +86,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value !== undefined && isStacked && <AppText variant="secondary">{value}</AppText>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isStacked && (
         <AppText variant="secondary" style={styles.value}>
           {value}
         </AppText>

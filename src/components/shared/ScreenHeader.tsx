@@ -2,7 +2,7 @@ import {faArrowLeft} from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SIZES, SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SIZES, SPACING} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -43,7 +43,7 @@ export default function ScreenHeader({
             {title}
           </AppText>
         )}
-        {children}
+        <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
       <View style={sideStyle}>{actions}</View>
     </View>
