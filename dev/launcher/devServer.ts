@@ -43,6 +43,7 @@ export async function createDevServer({
     TLS_KEY_FILE: path.join(certificateDirectory, CERTIFICATE_FILE_NAMES.key),
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Nowish <hello@nowish.test>',
+    OPERATOR_NAME: 'the Nowish team',
     // Private to this checkout and constant across starts, so that sessions survive a restart.
     SECRET_KEY: createHash('sha256').update(certificate.key).digest('hex'),
     MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),

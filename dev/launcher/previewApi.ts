@@ -2,8 +2,11 @@ import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import {createOperationContext} from '../../server/src/context';
 import {jobs} from '../../server/src/jobs';
+import {MONTEVIDEO_POSITION} from '../fakes/FakeDevice';
 import {createTileSource} from '../map/mapData';
+import {projectPoint} from '../map/projection';
 import {MAX_ZOOM, type TileCoordinates} from '../map/tile';
+import type {TileSource} from '../map/TileSource';
 import {PREVIEW_API_PATH} from '../preview/urls';
 import {extractSignInCode, type MailInbox, type MailQuery} from './mailInbox';
 import type {OffsetClock} from './OffsetClock';
@@ -13,6 +16,16 @@ const tileParamsSchema = z.object({z: indexSchema.max(MAX_ZOOM), x: indexSchema,
 const mailQuerySchema = z.object({to: z.string().optional(), afterId: indexSchema.optional()});
 const clockSchema = z.object({offsetMs: z.int().min(0)});
 
+/** The zoom levels of Explore's first view and of a plan's map. */
+const PRELOADED_ZOOMS = [14, 15, 16];
+
+/** The first tile of a zoom level builds its indexes, which would otherwise leave the first map blank. */
+function preloadTiles(tileSource: TileSource): void {
+  const {x, y} = projectPoint(MONTEVIDEO_POSITION);
+  for (const z of PRELOADED_ZOOMS)
+    tileSource.getTile({z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z)});
+}
+
 /** Adds the routes that the preview and the end-to-end tests use beside the real API. */
 export async function registerPreviewApi(
   app: FastifyInstance,
@@ -20,6 +33,7 @@ export async function registerPreviewApi(
   clock: OffsetClock,
 ): Promise<void> {
   const tileSource = await createTileSource();
+  preloadTiles(tileSource);
 
   app.get<{Params: TileCoordinates}>(
     `${PREVIEW_API_PATH}/tiles/:z/:x/:y`,
