@@ -42,7 +42,12 @@ async function writeLockFile(): Promise<void> {
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: {main: 'src/main.ts', migrate: 'src/cli/migrate.ts', admin: 'src/cli/admin.ts'},
+  entryPoints: {
+    main: 'src/main.ts',
+    migrate: 'src/cli/migrate.ts',
+    admin: 'src/cli/admin.ts',
+    heicWorker: 'src/modules/media/heicWorker.js',
+  },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   external: Object.keys(dependencies),

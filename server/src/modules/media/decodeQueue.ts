@@ -14,7 +14,7 @@ const MAX_WAITING_COUNT = 64;
 const RETRY_AFTER_SECONDS = 5;
 
 function createQueue(concurrency: number): QueueObject<Decode<unknown>> {
-  return queue(
+  return queue<Decode<unknown>>(
     asyncify((decode: Decode<unknown>) => decode()),
     concurrency,
   );

@@ -1,4 +1,3 @@
-import {createRequire} from 'node:module';
 import {SECOND_MS} from '@nowish/contract';
 import type decodeHeic from 'heic-decode';
 import {Piscina} from 'piscina';
@@ -40,7 +39,7 @@ function assignIccProfile(jpeg: Buffer, iccProfile: Buffer): Buffer {
 /** sharp has no HEVC codec, and heic-decode blocks its thread, so it runs in a worker. */
 export function createHeicDecoder(): HeicDecoder {
   const pool = new Piscina<{buffer: Uint8Array}, Awaited<ReturnType<typeof decodeHeic>>>({
-    filename: createRequire(import.meta.url).resolve('heic-decode'),
+    filename: new URL('heicWorker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
