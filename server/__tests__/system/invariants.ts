@@ -1,0 +1,94 @@
+import {endpoints} from '@nowish/contract';
+import {extractSignInCode} from '../../../dev/launcher/mailInbox';
+import {waitUntil} from '../support';
+import {CONTENDED_CAPACITY, type Workload} from './Workload';
+
+// 403 is a removed member's attempt to read, and 409 is a lost contention for a seat.
+const EXPECTED_STATUSES = [200, 201, 202, 403, 409, 503, 'disconnected'];
+
+async function expectMessagesStoredOnce({cluster, chatPlan, messages}: Workload) {
+  const storedMessages = await cluster.server.database
+    .selectFrom('messages')
+    .select(['id', 'sequenceNumber'])
+    .where('planId', '=', chatPlan.id)
+    .orderBy('sequenceNumber')
+    .execute();
+
+  expect(storedMessages).toEqual(
+    messages
+      .toSorted((first, second) => first.sequenceNumber - second.sequenceNumber)
+      .map(({id}, index) => ({id, sequenceNumber: index + 1})),
+  );
+}
+
+async function expectMessagesDelivered({senders, messages, removals}: Workload) {
+  for (const sender of senders) {
+    await waitUntil(async () => {
+      await sender.synchronize();
+      return sender.receivedMessages.size === messages.length;
+    });
+  }
+  for (const {devices, lastSequenceNumber} of removals) {
+    const sequenceNumbers = devices.flatMap(device => [...device.receivedMessages.keys()]);
+    expect(Math.max(...sequenceNumbers)).toBeLessThanOrEqual(lastSequenceNumber);
+  }
+}
+
+async function expectCapacityRespected(workload: Workload) {
+  const {cluster, contendedPlan, goingUserIds, observedGoingCounts} = workload;
+  const rsvps = await cluster.server.database
+    .selectFrom('rsvps')
+    .innerJoin('plans', 'plans.id', 'rsvps.planId')
+    .select(['userId', 'goingCount'])
+    .where('planId', '=', contendedPlan.id)
+    .where('state', '=', 'going')
+    .execute();
+
+  expect(new Set(rsvps.map(rsvp => rsvp.userId))).toEqual(goingUserIds);
+  expect(rsvps[0].goingCount).toBe(goingUserIds.size);
+  expect(Math.max(...observedGoingCounts)).toBe(CONTENDED_CAPACITY);
+}
+
+async function expectPlansStoredOnce(workload: Workload) {
+  const {cluster, chatPlan, contendedPlan, cancelledPlanIds} = workload;
+  const rows = await cluster.server.database
+    .selectFrom('plans')
+    .leftJoin('messages', 'messages.planId', 'plans.id')
+    .select(['plans.id', 'systemEvent'])
+    .where('plans.id', 'not in', [chatPlan.id, contendedPlan.id])
+    .orderBy('plans.id')
+    .execute();
+
+  expect(rows).toMatchObject(
+    cancelledPlanIds.toSorted().map(id => ({id, systemEvent: {type: 'plan_cancelled'}})),
+  );
+}
+
+async function expectPhotosAndCodesUsable({cluster: {server}, photoUrls, challenges}: Workload) {
+  for (const photoUrl of photoUrls) {
+    expect((await server.guest.sendRequest('GET', photoUrl)).status).toBe(200);
+  }
+  for (const {email, challengeId} of challenges) {
+    // An attempt that failed after its mail was sent leaves an earlier, unusable code.
+    const code = extractSignInCode(server.inbox.listMail({to: email}).at(-1)!);
+    const {status} = await server.guest.call(endpoints.verifyAuth, {body: {challengeId, code}});
+    expect(status).toBe(200);
+  }
+}
+
+/** Waits for every user to succeed again, stops the load, and checks what must hold after any fault. */
+export async function expectRecoveryWithoutLoss(workload: Workload) {
+  await workload.waitForProgress();
+  await workload.stop();
+
+  expect(workload.errors).toEqual([]);
+  expect(workload.attempts.filter(({status}) => !EXPECTED_STATUSES.includes(status))).toEqual([]);
+  for (const {child, output} of workload.cluster.processes) {
+    expect({exitCode: child.exitCode, stderr: output.stderr}).toMatchObject({exitCode: null});
+  }
+  await expectMessagesStoredOnce(workload);
+  await expectMessagesDelivered(workload);
+  await expectCapacityRespected(workload);
+  await expectPlansStoredOnce(workload);
+  await expectPhotosAndCodesUsable(workload);
+}
