@@ -4,7 +4,7 @@ import {createOperationContext} from '../../server/src/context';
 import {jobs} from '../../server/src/jobs';
 import {MONTEVIDEO_POSITION} from '../fakes/FakeDevice';
 import {createTileSource} from '../map/mapData';
-import {projectPoint} from '../map/projection';
+import {projectCoordinates} from '../map/projection';
 import {MAX_ZOOM, type TileCoordinates} from '../map/tile';
 import type {TileSource} from '../map/TileSource';
 import {PREVIEW_API_PATH} from '../preview/urls';
@@ -21,7 +21,7 @@ const PRELOADED_ZOOMS = [14, 15, 16];
 
 /** The first tile of a zoom level builds its indexes, which would otherwise leave the first map blank. */
 function preloadTiles(tileSource: TileSource): void {
-  const {x, y} = projectPoint(MONTEVIDEO_POSITION);
+  const {x, y} = projectCoordinates(MONTEVIDEO_POSITION);
   for (const z of PRELOADED_ZOOMS)
     tileSource.getTile({z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z)});
 }
