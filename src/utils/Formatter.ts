@@ -1,4 +1,5 @@
 import {DAY_MS, getPlanEndMs, getPlanStartMs, type Plan} from '@nowish/contract';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
 import {DateTime} from 'luxon';
 import type {DeviceLocale} from '../platform/LocaleProvider';
@@ -9,6 +10,15 @@ const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM'];
 export const KM_PER_MILE = 1.609344;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// Constructing a format, as each call of `toLocaleString` does, costs far more than using one.
+const getNumberFormat = weakMapMemoize(
+  (languageTag: string, fractionDigits: number) =>
+    new Intl.NumberFormat(languageTag, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    }),
+);
 
 function getDayNumber({year, month, day}: DateTime): number {
   return Date.UTC(year, month - 1, day) / DAY_MS;
@@ -30,12 +40,8 @@ export default class Formatter {
 
   /** "1.5 km" */
   formatDistance(distanceKm: number, fractionDigits = 1): string {
-    const distance = (this.usesMiles ? distanceKm / KM_PER_MILE : distanceKm).toLocaleString(
-      this.languageTag,
-      {
-        minimumFractionDigits: fractionDigits,
-        maximumFractionDigits: fractionDigits,
-      },
+    const distance = getNumberFormat(this.languageTag, fractionDigits).format(
+      this.usesMiles ? distanceKm / KM_PER_MILE : distanceKm,
     );
     return this.t(this.usesMiles ? 'format.miles' : 'format.kilometres', {distance});
   }

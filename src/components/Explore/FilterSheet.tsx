@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -20,72 +21,87 @@ import Sheet from '../shared/Sheet';
 import SwitchRow from '../shared/SwitchRow';
 import {getRadiusOptionsKm} from './radiusOptions';
 
-/** Each choice applies at once, so the closing button can show the number of matches. */
-export default function FilterSheet({isVisible, onClose}: SheetVisibility): React.JSX.Element {
+function FilterFields(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const isNarrowWindow = useIsNarrowWindow();
   const filters = useAppSelector(selectFilters);
-  const count = useAppSelector(selectResultCount);
+  return (
+    <ListGroup>
+      <View style={styles.section}>
+        <SectionLabel label={t('filters.when')} isPadded={false} />
+        <View role="radiogroup" aria-label={t('filters.when')} style={styles.chips}>
+          {TIME_FILTERS.map(time => (
+            <Chip
+              key={time}
+              label={t(`filters.time.${time}`)}
+              isSelected={time === filters.time}
+              isStretched={!isNarrowWindow}
+              onPress={() => dispatch(filtersChanged({time}))}
+            />
+          ))}
+        </View>
+        <AppText variant="secondary">{t(`filters.timeHint.${filters.time}`)}</AppText>
+      </View>
+      <View style={styles.section}>
+        <SectionLabel label={t('filters.distance')} isPadded={false} />
+        <SegmentedControl
+          label={t('filters.distance')}
+          options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
+            value,
+            label: formatter.formatDistance(value, 0),
+          }))}
+          value={filters.radiusKm}
+          onChange={radiusKm => dispatch(filtersChanged({radiusKm}))}
+        />
+      </View>
+      <SwitchRow
+        title={t('filters.includeFull')}
+        subtitle={t('filters.includeFullHint')}
+        isOn={filters.includeFull}
+        onChange={includeFull => dispatch(filtersChanged({includeFull}))}
+      />
+    </ListGroup>
+  );
+}
 
+function FilterButtons({onClose}: Pick<SheetVisibility, 'onClose'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const count = useAppSelector(selectResultCount);
+  return (
+    <ButtonRow>
+      <Button
+        label={t('filters.reset')}
+        variant="outlined"
+        onPress={() => dispatch(filtersChanged(DEFAULT_SHEET_FILTERS))}
+      />
+      <Button
+        label={count > 0 ? t('filters.showPlans', {count}) : t('common.done')}
+        onPress={onClose}
+      />
+    </ButtonRow>
+  );
+}
+
+/**
+ * Each choice applies at once, so the closing button can show the number of matches. Only the
+ * content subscribes to the store, so a closed sheet does not render when a search changes.
+ */
+export default memo(function FilterSheet({isVisible, onClose}: SheetVisibility): React.JSX.Element {
+  const {t} = useTranslation();
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
       title={t('filters.title')}
       isPadded={false}
-      footer={
-        <ButtonRow>
-          <Button
-            label={t('filters.reset')}
-            variant="outlined"
-            onPress={() => dispatch(filtersChanged(DEFAULT_SHEET_FILTERS))}
-          />
-          <Button
-            label={count > 0 ? t('filters.showPlans', {count}) : t('common.done')}
-            onPress={onClose}
-          />
-        </ButtonRow>
-      }>
-      <ListGroup>
-        <View style={styles.section}>
-          <SectionLabel label={t('filters.when')} isPadded={false} />
-          <View role="radiogroup" aria-label={t('filters.when')} style={styles.chips}>
-            {TIME_FILTERS.map(time => (
-              <Chip
-                key={time}
-                label={t(`filters.time.${time}`)}
-                isSelected={time === filters.time}
-                isStretched={!isNarrowWindow}
-                onPress={() => dispatch(filtersChanged({time}))}
-              />
-            ))}
-          </View>
-          <AppText variant="secondary">{t(`filters.timeHint.${filters.time}`)}</AppText>
-        </View>
-        <View style={styles.section}>
-          <SectionLabel label={t('filters.distance')} isPadded={false} />
-          <SegmentedControl
-            label={t('filters.distance')}
-            options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
-              value,
-              label: formatter.formatDistance(value, 0),
-            }))}
-            value={filters.radiusKm}
-            onChange={radiusKm => dispatch(filtersChanged({radiusKm}))}
-          />
-        </View>
-        <SwitchRow
-          title={t('filters.includeFull')}
-          subtitle={t('filters.includeFullHint')}
-          isOn={filters.includeFull}
-          onChange={includeFull => dispatch(filtersChanged({includeFull}))}
-        />
-      </ListGroup>
+      footer={<FilterButtons onClose={onClose} />}>
+      <FilterFields />
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: 14},
