@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {selectCurrentMinuteMs} from '../store/device/selectors';
 import {selectActiveCategory} from '../store/explore/selectors';
 import {getEditValues, getNewPlanValues, getRepostValues} from '../store/planForm/draftRules';
@@ -33,6 +34,11 @@ export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const editedPlan = source.planId ? sourcePlan : undefined;
 
+  const changeValues = useCallback(
+    (changes: Partial<PlanFormValues>) => dispatch(draftChanged({draftKey, changes})),
+    [dispatch, draftKey],
+  );
+
   function getDefaultValues(): PlanFormValues {
     if (editedPlan) return getEditValues(editedPlan);
     return sourcePlan
@@ -46,6 +52,14 @@ export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
     sourcePlan,
     editedPlan,
     values: {...getDefaultValues(), ...draft?.changes},
-    changeValues: changes => dispatch(draftChanged({draftKey, changes})),
+    changeValues,
   };
+}
+
+/** Returns a stable setter, so that a memoised field does not render when another field changes. */
+export function useFieldSetter<Field extends keyof PlanFormValues>(
+  {changeValues}: PlanDraftEditor,
+  field: Field,
+): (value: PlanFormValues[Field]) => void {
+  return useCallback(value => changeValues({[field]: value}), [changeValues, field]);
 }

@@ -1,4 +1,5 @@
 import {LIMITS} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import NumberField from './NumberField';
 
@@ -13,7 +14,7 @@ interface CapacityFieldProps {
 const {max} = LIMITS.capacity;
 const PRESETS = [2, 3, 4, 6, 8, 10, 20, null];
 
-export default function CapacityField({
+export default memo(function CapacityField({
   value,
   minValue,
   error,
@@ -40,4 +41,4 @@ export default function CapacityField({
       onChange={onChange}
     />
   );
-}
+});

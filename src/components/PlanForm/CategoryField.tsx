@@ -1,4 +1,5 @@
 import {CATEGORIES, type Category} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
@@ -10,7 +11,10 @@ interface CategoryFieldProps {
   onChange: (category: Category) => void;
 }
 
-export default function CategoryField({value, onChange}: CategoryFieldProps): React.JSX.Element {
+export default memo(function CategoryField({
+  value,
+  onChange,
+}: CategoryFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const isNarrow = useIsNarrowWindow();
   return (
@@ -27,7 +31,7 @@ export default function CategoryField({value, onChange}: CategoryFieldProps): Re
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},

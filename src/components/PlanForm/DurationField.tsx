@@ -1,4 +1,5 @@
 import {LIMITS} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import NumberField from './NumberField';
@@ -12,7 +13,10 @@ const {min, max} = LIMITS.durationMin;
 const PRESETS_MIN = [min, 45, 60, 120, 180, 240, 300, max];
 const STEP_MIN = 15;
 
-export default function DurationField({value, onChange}: DurationFieldProps): React.JSX.Element {
+export default memo(function DurationField({
+  value,
+  onChange,
+}: DurationFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
   return (
@@ -27,4 +31,4 @@ export default function DurationField({value, onChange}: DurationFieldProps): Re
       onChange={onChange}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import {getDistanceKm} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectPositionStatus} from '../../store/location/selectors';
@@ -19,7 +20,7 @@ interface PlaceFieldProps {
   onOpenPicker: () => void;
 }
 
-export default function PlaceField({
+export default memo(function PlaceField({
   value,
   placeName,
   error,
@@ -65,4 +66,4 @@ export default function PlaceField({
       )}
     </FormSection>
   );
-}
+});

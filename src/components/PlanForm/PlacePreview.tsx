@@ -1,5 +1,5 @@
 import type {Category} from '@nowish/contract';
-import {useDeferredValue} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlaceChoice} from '../../types/PlanFormValues';
 import PlaceMap from '../PlanDetail/PlaceMap';
@@ -16,7 +16,7 @@ interface PlacePreviewProps {
 const MAP_HEIGHT = 200;
 
 /** Shows the pin as others will see it. */
-export default function PlacePreview({
+export default memo(function PlacePreview({
   value,
   placeName,
   category,
@@ -33,4 +33,4 @@ export default function PlacePreview({
       </Card>
     </Touchable>
   );
-}
+});

@@ -1,12 +1,12 @@
 import {LIMITS} from '@nowish/contract';
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
-import {usePlanDraft} from '../../hooks/usePlanDraft';
+import {useFieldSetter, usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
 import {selectPhoto} from '../../store/photos/requests';
@@ -53,6 +53,11 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const {timeZone} = geocode ?? sourcePlan ?? deviceLocale;
   const coverUri = pendingUpload?.uri ?? values.coverUrl;
   const errorKeys = validatePlanForm(values, {timeZone, nowMs}, editedPlan);
+  const setCategory = useFieldSetter(editor, 'category');
+  const setPlace = useFieldSetter(editor, 'place');
+  const setStart = useFieldSetter(editor, 'start');
+  const setDuration = useFieldSetter(editor, 'durationMin');
+  const setCapacity = useFieldSetter(editor, 'capacity');
 
   useLayoutEffect(() => void dispatch(planFormOpened(draftKey)), [dispatch, draftKey]);
 
@@ -61,9 +66,10 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
     return areErrorsVisible && errorKey ? t(errorKey) : undefined;
   }
 
-  function openPlacePicker(): void {
-    navigation.navigate('PlacePicker', source);
-  }
+  const openPlacePicker = useCallback(
+    () => navigation.navigate('PlacePicker', source),
+    [navigation, source],
+  );
 
   function handleSubmit(): void {
     const {place} = values;
@@ -102,7 +108,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
       <View style={isPending && styles.locked}>
         <View style={styles.pitchSection}>
           <RestoredDraftNotice draftKey={draftKey} draft={editor.draft} />
-          <CategoryField value={values.category} onChange={category => changeValues({category})} />
+          <CategoryField value={values.category} onChange={setCategory} />
           <PitchField
             value={values.pitch}
             suggestionCategory={sourcePlan ? null : values.category}
@@ -116,7 +122,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             value={values.place}
             placeName={placeName}
             error={getError('place')}
-            onChange={place => changeValues({place})}
+            onChange={setPlace}
             onOpenPicker={openPlacePicker}
           />
           <StartField
@@ -124,18 +130,15 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             timeZone={timeZone}
             nowMs={nowMs}
             error={errorKeys.startAt && t(errorKeys.startAt)}
-            onChange={start => changeValues({start})}
+            onChange={setStart}
           />
           <View style={styles.options}>
-            <DurationField
-              value={values.durationMin}
-              onChange={durationMin => changeValues({durationMin})}
-            />
+            <DurationField value={values.durationMin} onChange={setDuration} />
             <CapacityField
               value={values.capacity}
               minValue={Math.max(LIMITS.capacity.min, editedPlan?.goingCount ?? 0)}
               error={getError('capacity')}
-              onChange={capacity => changeValues({capacity})}
+              onChange={setCapacity}
             />
             <CoverField
               hasCover={values.coverUrl !== null}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useSheet} from '../../hooks/useSheet';
@@ -20,7 +21,7 @@ interface StartFieldProps extends TimeContext {
   onChange: (start: StartChoice) => void;
 }
 
-export default function StartField({
+export default memo(function StartField({
   value,
   timeZone,
   nowMs,
@@ -73,4 +74,4 @@ export default function StartField({
       )}
     </FormSection>
   );
-}
+});
