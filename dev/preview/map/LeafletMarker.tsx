@@ -1,6 +1,6 @@
 import {divIcon, marker as createMarker} from 'leaflet';
 import type React from 'react';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {createPortal} from 'react-dom';
 import type {MapMarker} from '../../../src/platform/MapView';
 import type {MapController} from './MapController';
@@ -13,7 +13,10 @@ interface LeafletMarkerProps {
   marker: MapMarker;
 }
 
-export default function LeafletMarker({controller, marker}: LeafletMarkerProps): React.JSX.Element {
+export default memo(function LeafletMarker({
+  controller,
+  marker,
+}: LeafletMarkerProps): React.JSX.Element {
   const {lat, lng, zIndex = 0, accessibilityLabel, content, onPress} = marker;
   const [element] = useState(() => document.createElement('div'));
   const [layer] = useState(() =>
@@ -53,4 +56,4 @@ export default function LeafletMarker({controller, marker}: LeafletMarkerProps):
     ),
     element,
   );
-}
+});

@@ -1,5 +1,6 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {getChatReadOnlyReason} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
@@ -14,7 +15,7 @@ interface ChatFooterProps {
   plan: StoredPlan;
 }
 
-export default function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
+export default memo(function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
   const {t} = useTranslation();
   const readOnlyReason = useAppSelector(state => getChatReadOnlyReason(plan, selectNowMs(state)));
   if (readOnlyReason) return <IconLine icon={faLock} text={t(`chat.readOnly.${readOnlyReason}`)} />;
@@ -26,6 +27,6 @@ export default function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
       <Composer planId={plan.id} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({arrivalChips: {marginVertical: -6}});

@@ -1,5 +1,5 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -26,7 +26,7 @@ interface ConversationProps {
   plan: StoredPlan;
 }
 
-export default function Conversation({plan}: ConversationProps): React.JSX.Element {
+export default memo(function Conversation({plan}: ConversationProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -84,6 +84,6 @@ export default function Conversation({plan}: ConversationProps): React.JSX.Eleme
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({failure: {margin: SPACING.md}, status: {flexGrow: 1}});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
@@ -7,7 +8,7 @@ interface ClusterPinProps {
   isMuted: boolean;
 }
 
-export default function ClusterPin({planCount, isMuted}: ClusterPinProps): React.JSX.Element {
+export default memo(function ClusterPin({planCount, isMuted}: ClusterPinProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={[styles.circle, isMuted && styles.mutedCircle]}>
@@ -19,7 +20,7 @@ export default function ClusterPin({planCount, isMuted}: ClusterPinProps): React
       </AppText>
     </View>
   );
-}
+});
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({

@@ -1,4 +1,5 @@
 import type {Category} from '@nowish/contract';
+import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {CATEGORY_EMOJI, getTint, useThemedStyles, type Theme} from '../../theme';
 
@@ -9,7 +10,7 @@ interface PlanPinProps {
   isMuted?: boolean;
 }
 
-export default function PlanPin({
+export default memo(function PlanPin({
   category,
   isSelected = false,
   isMuted = false,
@@ -30,7 +31,7 @@ export default function PlanPin({
       </View>
     </View>
   );
-}
+});
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {SIZES, SPACING} from '../../theme';
 import Card from '../shared/Card';
@@ -8,7 +9,9 @@ interface PlanCardPlaceholderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function PlanCardPlaceholder({style}: PlanCardPlaceholderProps): React.JSX.Element {
+export default memo(function PlanCardPlaceholder({
+  style,
+}: PlanCardPlaceholderProps): React.JSX.Element {
   return (
     <Card style={style}>
       <PlaceholderGroup style={styles.content}>
@@ -28,7 +31,7 @@ export default function PlanCardPlaceholder({style}: PlanCardPlaceholderProps): 
       </PlaceholderGroup>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {gap: SPACING.md},

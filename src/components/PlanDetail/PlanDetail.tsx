@@ -1,5 +1,5 @@
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
-import {useEffect, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -30,7 +30,10 @@ interface PlanDetailProps {
   requestedAction: 'leave' | undefined;
 }
 
-export default function PlanDetail({plan, requestedAction}: PlanDetailProps): React.JSX.Element {
+export default memo(function PlanDetail({
+  plan,
+  requestedAction,
+}: PlanDetailProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const role = usePlanRole(plan);
@@ -91,7 +94,7 @@ export default function PlanDetail({plan, requestedAction}: PlanDetailProps): Re
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {gap: SPACING.md},
