@@ -67,6 +67,7 @@ it.each([
   [60, '1 h'],
   [90, '90 min'],
   [170, '3 h'],
+  [2700, '2 days'],
   [4400, '3 days'],
 ])('approximates %i minutes as %s', (minutes, expectedLabel) => {
   expect(createFormatter().formatApproximateDuration(minutes)).toBe(expectedLabel);

@@ -60,7 +60,7 @@ export default class Formatter {
   formatApproximateDuration(minutes: number): string {
     if (minutes === MINUTES_PER_HOUR) return this.formatDuration(minutes);
     if (minutes < 100) return this.t('format.minutes', {minutes});
-    if (minutes < 2 * MINUTES_PER_DAY)
+    if (minutes <= MINUTES_PER_DAY)
       return this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
     return this.t('format.days', {count: Math.round(minutes / MINUTES_PER_DAY)});
   }
