@@ -53,7 +53,7 @@ export const NIGHTLIFE_PLANS: DemoPlan[] = [
   {
     pitch: 'Watching the derby on the big screen',
     category: 'nightlife',
-    venue: 'Bar Luz',
+    venue: 'Bar 7 Rayos',
     start: {hour: 20, dayOffset: 1},
     people: ['mateo', 'joaco', 'bruno', 'nico'],
   },

@@ -7,7 +7,10 @@ export const PAST_PLANS: DemoPlan[] = [
     venue: 'Club Biguá de Villa Biarritz',
     start: {hour: 18, dayOffset: -5},
     people: ['ava', 'lucia', 'mateo', 'diego'],
-    messages: [{sender: 'lucia', text: 'Same time next week?'}],
+    messages: [
+      {sender: 'lucia', text: 'Same time next week?'},
+      {sender: 'ava', text: 'Yes! I want a rematch'},
+    ],
   },
   {
     pitch: 'Market stroll and second-hand books',
@@ -15,6 +18,7 @@ export const PAST_PLANS: DemoPlan[] = [
     venue: 'Plaza de Cagancha',
     start: {hour: 11, dayOffset: -12},
     people: ['ava', 'sofi', 'emma', 'tom', 'ines'],
+    messages: [{sender: 'ava', text: 'Bring a bag, you’ll need it'}],
   },
   {
     pitch: 'Kickabout by the stadium, all levels',
@@ -22,6 +26,7 @@ export const PAST_PLANS: DemoPlan[] = [
     venue: 'Estadio Centenario',
     start: {hour: 19, dayOffset: -8},
     people: ['mateo', 'ava', 'joaco', 'nico', 'bruno', 'paula'],
+    messages: [{sender: 'ava', text: 'I’ll bring water and oranges'}],
   },
   {
     pitch: 'Futsal, two players short',
@@ -36,7 +41,10 @@ export const PAST_PLANS: DemoPlan[] = [
     venue: 'Plaza Independencia',
     start: {hour: 16, dayOffset: -3},
     people: ['lucia', 'ava', 'omar', 'yuki', 'mara'],
-    messages: [{sender: 'lucia', text: 'Meet by the statue. Comfortable shoes!'}],
+    messages: [
+      {sender: 'lucia', text: 'Meet by the statue. Comfortable shoes!'},
+      {sender: 'ava', text: 'On my way'},
+    ],
   },
   {
     pitch: 'Quiz night warm-up round',
