@@ -1,5 +1,5 @@
 // Regenerates docs/screenshots from the app with its demo data. Run by `npm run screenshots`.
-import type {Locator} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {
   getButton,
   getCard,
@@ -32,6 +32,16 @@ async function captureScreen(device: Device, baseName: string, expectedElement: 
   await writeImage(baseName, screenshot, SCREEN_IMAGE_WIDTH);
 }
 
+async function selectPin(page: Page, pinName: string, pitch: string) {
+  await getButton(page, pinName).first().waitFor();
+  for (const pin of await getButton(page, pinName).elementHandles()) {
+    await pin.dispatchEvent('click');
+    await page.getByRole('article').waitFor();
+    if (await getCard(page, pitch).isVisible()) return;
+  }
+  throw new Error(`No pin named "${pinName}" opens the plan "${pitch}"`);
+}
+
 test('the welcome screen', async ({createDevice}) => {
   const device = await createDevice(DEVICE_OPTIONS);
   await captureScreen(device, 'welcome', getButton(device.page, 'Sign up'));
@@ -42,9 +52,10 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
   const {page} = device;
   const pitch = 'Five-a-side in the park, goalkeeper needed!';
 
-  await captureScreen(device, 'map', getButton(page, 'Sports plan'));
+  await selectPin(page, 'Nightlife plan', 'A cold beer outside, newcomers welcome');
+  await captureScreen(device, 'map', getButton(page, 'Join'));
   await device.setColorScheme('dark');
-  await captureScreen(device, 'map-dark', getButton(page, 'Sports plan'));
+  await captureScreen(device, 'map-dark', getButton(page, 'Join'));
   await device.setColorScheme('light');
 
   await openTab(page, 'Feed');
@@ -60,9 +71,7 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
   await captureScreen(device, 'chat-dark', getButton(page, 'Open photo'));
   await device.setColorScheme('light');
 
-  await pressButtons(page, 'Back', 'Back', 'People');
-  await captureScreen(device, 'people', getButton(page, /^Mateo R/));
-  await pressButtons(page, /^Mateo R/);
+  await pressButtons(page, 'Back', 'Back', 'People', /^Mateo R/);
   await captureScreen(device, 'profile', getVisibleText(page, 'Upcoming plans'));
   await pressButtons(page, 'Back', 'Back', 'Your profile', 'Settings');
   await captureScreen(device, 'settings', getVisibleText(page, 'New chat messages'));
