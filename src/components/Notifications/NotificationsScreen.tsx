@@ -5,10 +5,11 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectIsForeground} from '../../store/device/selectors';
 import {fetchNotifications, markNotificationsRead} from '../../store/notifications/requests';
+import {queryInvalidated} from '../../store/requests/slice';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';
 import Screen from '../shared/Screen';
@@ -19,6 +20,7 @@ export default function NotificationsScreen({
   navigation,
 }: ScreenProps<'Notifications'>): React.JSX.Element {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const query = usePagedQuery(fetchNotifications, {});
   const {run: markRead, isPending} = useCommand(markNotificationsRead, {failureDisplay: 'inline'});
   const isFocused = useIsFocused();
@@ -35,6 +37,9 @@ export default function NotificationsScreen({
     setMarkedIds(new Set([...markedIds, ...unreadIds]));
     markRead(unreadIds);
   }, [isPending, isVisible, markRead, markedIds, query.isFetching, query.items]);
+
+  // The cached page predates the marking, so the next visit would show its rows as unread again.
+  useEffect(() => () => void dispatch(queryInvalidated(fetchNotifications.name)), [dispatch]);
 
   return (
     <Screen header={<StackHeader title={t('notifications.title')} />}>
