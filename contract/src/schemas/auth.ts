@@ -5,14 +5,19 @@ import {idSchema} from './common';
 import {currentUserSchema} from './users';
 
 const MAX_PASTED_CODE_LENGTH = 100;
+// Zod's default pattern refuses `&` and `=` in the local part, and a Punycode top-level domain.
+const EMAIL_PATTERN =
+  /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-zA-Z\d][a-zA-Z\d-]*\.)+([a-zA-Z]{2,}|xn--[a-z\d-]+)$/;
 
 const emailIssue = {...withMessage('validation.email'), abort: true};
 export const emailSchema = z
   .string(emailIssue)
+  // An address that is copied from a contact card may carry invisible direction marks.
+  .overwrite(email => email.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .max(LIMITS.emailMaxLength, emailIssue)
-  .check(z.email(emailIssue));
+  .check(z.email({...emailIssue, pattern: EMAIL_PATTERN}));
 
 /** Converts full-width digits and removes the spaces, dashes and invisible marks of a pasted code. */
 export function normalizeSignInCode(code: string): string {

@@ -5,9 +5,19 @@ import {withMessage} from '../validationMessages';
 const MAX_TOKEN_LENGTH = 512;
 const MIN_NONZERO_DEGREES = 1e-15;
 
+/** Adds what ISO 8601 may omit and RFC 3339 requires: the seconds, and the offset's `:mm`. */
+function toRfc3339(timestamp: string): string {
+  return timestamp
+    .replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00')
+    .replace(/[+-]\d\d$/, '$&:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 export const idSchema = z.guid().toLowerCase();
-export const timestampSchema = z.iso
-  .datetime({offset: true})
+export const timestampSchema = z
+  .string()
+  .overwrite(toRfc3339)
+  .check(z.iso.datetime({offset: true}))
   .refine(timestamp => Date.parse(timestamp) >= 0);
 /** Printable ASCII: session tokens, push tokens, cursors and photo URLs. */
 export const opaqueStringSchema = z

@@ -44,6 +44,17 @@ describe('POST /auth/start', () => {
     expect((await startAuth(email)).error?.fields).toEqual({email: 'Enter a valid email address'});
   });
 
+  it.each([
+    ['r&d@example.com', 'r&d@example.com'],
+    ['ava@example.xn--p1ai', 'ava@example.xn--p1ai'],
+    ['\u202apasted@example.com\u202c ', 'pasted@example.com'],
+  ])('starts a challenge for the address %j', async (email, expectedEmail) => {
+    expect((await startAuth(email)).status).toBe(202);
+
+    const challenges = await server.database.selectFrom('codeChallenges').select('email').execute();
+    expect(challenges).toContainEqual({email: expectedEmail});
+  });
+
   it('returns 429 with Retry-After for the eleventh code of an address', async () => {
     const email = generateEmail();
     const responses = await Promise.all(Array.from({length: 10}, () => startAuth(email)));

@@ -63,6 +63,17 @@ describe('POST /plans', () => {
     expect((await postPlan({startAt})).body.startAt).toBe(server.clock.getTimestamp(5 * HOUR_MS));
   });
 
+  it.each(['15:00Z', '12:00-03:00', '12:00:00-0300', '12:00:00-03', '20:30:00.000000+0530'])(
+    'accepts the ISO 8601 time %s',
+    async time => {
+      const [date] = server.clock.getTimestamp(DAY_MS).split('T');
+
+      const {body} = await postPlan({startAt: `${date}T${time}`});
+
+      expect(body.startAt).toBe(`${date}T15:00:00.000Z`);
+    },
+  );
+
   it('stores the pitch trimmed, in NFC and on one line', async () => {
     const {body} = await postPlan({pitch: '  Cafe\u0301 at\nthe corner  '});
 

@@ -139,6 +139,17 @@ describe('GET /plans and /plans/pins', () => {
     ).toEqual([{isLive: false}]);
   });
 
+  it('treats an empty optional query value as omitted', async () => {
+    const plan = await postPlan();
+
+    const {body} = await viewer.sendRequest(
+      'GET',
+      `/plans?lat=${place.lat}&lng=${place.lng}&radius=&category=&includeFull=&cursor=&limit=`,
+    );
+
+    expect(body).toMatchObject({items: [{id: plan.id}]});
+  });
+
   it.each([
     ['lat', 91],
     ['lat', ''],

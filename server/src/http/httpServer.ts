@@ -29,9 +29,16 @@ function configureBodyParsers(app: FastifyInstance): void {
   });
 }
 
+/** Many HTTP clients write an absent query value as `name=`. */
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 function configureSchemas(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({schema, httpPart}) => (input: unknown) => {
-    const result = schema.safeParse(input ?? {});
+    const result = schema.safeParse(
+      httpPart === 'querystring' ? omitEmptyValues(input as object) : (input ?? {}),
+    );
     if (result.success) return {value: result.data};
     // A path with a malformed id identifies no resource.
     if (httpPart === 'params') return {error: new ApiError('NOT_FOUND')};
