@@ -53,7 +53,7 @@ export type Message = z.infer<typeof messageSchema>;
 export const outgoingMessageSchema = z
   .object({
     planId: idSchema,
-    clientId: idSchema,
+    clientId: z.guid().describe('Case-insensitive; message_ack repeats it as sent'),
     text: messageTextSchema.nullish(),
     photoUrl: opaqueStringSchema.nullish(),
   })

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {endpoints, getChatExpiryMs, messageSchema} from '@nowish/contract';
+import {endpoints, getChatExpiryMs, getPlanEndMs, messageSchema} from '@nowish/contract';
 import {RATE_LIMITS} from '../../src/http/rateLimiter';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestUser, setUpTestServer} from '../support';
@@ -120,6 +120,18 @@ describe('deduplication', () => {
     expect(await socket.sendMessage(payload)).toEqual(ack);
   });
 
+  it('acknowledges an upper-case clientId as sent, and deduplicates it in either case', async () => {
+    const {hostSocket, params} = await createTestChat(server);
+    const uuid = randomUUID();
+
+    for (const clientId of [uuid.toUpperCase(), uuid]) {
+      expect(await hostSocket.sendMessage({...params, clientId, text: 'Hi'})).toMatchObject({
+        clientId,
+        message: {sequenceNumber: 1},
+      });
+    }
+  });
+
   it('stores two messages when two senders use one clientId', async () => {
     const {attendee, hostSocket, params} = await createTestChat(server);
     const payload = {...params, clientId: randomUUID(), text: 'Hi'};
@@ -176,6 +188,23 @@ describe('access', () => {
     expect(getSequenceNumbers(await hostSocket.waitForEvents('message', 3))).toEqual([1, 2, 3]);
     const {items} = await otherAttendee.fetchBody(endpoints.listMessages, {params});
     expect(getSequenceNumbers(items)).toEqual([2, 3]);
+  });
+
+  it('delivers nothing to an attendee whom the host blocks after the plan ended', async () => {
+    const {host, attendee, otherAttendee, plan, hostSocket} = await createTestChat(server, {
+      startAt: server.clock.getTimestamp(),
+      durationMin: 30,
+    });
+    const blockedSocket = await connectRecorder(attendee, plan);
+    const senderSocket = await connectRecorder(otherAttendee);
+    server.clock.setTime(getPlanEndMs(plan));
+    await blockUser(host, attendee);
+
+    await senderSocket.sendText(plan, 'We moved to the bar next door');
+
+    await hostSocket.waitForEvents('message');
+    await blockedSocket.flushEvents();
+    expect(blockedSocket.getPayloads('message')).toEqual([]);
   });
 
   it('is read-only after the system message and plan_cancelled of a cancellation', async () => {

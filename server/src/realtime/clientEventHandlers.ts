@@ -34,7 +34,11 @@ export function createClientEventHandlers(
     },
     leave_room: (socket, {planId}) => socket.leave(getChatRoom(planId)),
     async message(socket, payload) {
-      const message = await messageWriter.sendMessage({...payload, senderId: socket.data.userId});
+      const message = await messageWriter.sendMessage({
+        ...payload,
+        clientId: payload.clientId.toLowerCase(),
+        senderId: socket.data.userId,
+      });
       socket.emit('message_ack', {clientId: payload.clientId, message});
     },
     notification_ack: ({data: {userId}}, {notificationIds}) =>

@@ -1,7 +1,7 @@
 import type {Coordinates, Language} from '@nowish/contract';
 import {sql} from 'kysely';
 import {defineStatement} from '../db/statement';
-import {isPlanVisible, isUserActive, selectBlockedUserIds} from '../db/visibility';
+import {isBlocked, isPlanVisible, isUserActive, selectBlockedUserIds} from '../db/visibility';
 
 export interface ChangedPlanRow extends Coordinates {
   id: string;
@@ -19,15 +19,19 @@ export const selectActiveSessions = defineStatement<
     where sessions.id = any(${bind('sessionIds')}) and ${isUserActive()}`,
 );
 
+/** A block with the host hides an ended plan, whose chat is still writable, but changes no RSVP. */
 export const selectAttendeeIdsByPlan = defineStatement<
   {planIds: string[]},
   {planId: string; userIds: string[]}
 >(
   'select_attendee_ids_by_plan',
   bind => sql`
-    select plan_id, json_agg(user_id) as user_ids from rsvps
-    where plan_id = any(${bind('planIds')}) and state = 'going'
-    group by plan_id`,
+    select plans.id as plan_id, to_json(array(
+      select user_id from rsvps
+      where plan_id = plans.id and state = 'going'
+        and not ${isBlocked(sql.ref('plans.hostId'), sql.ref('rsvps.userId'))}
+    )) as user_ids
+    from plans where plans.id = any(${bind('planIds')})`,
 );
 
 // Only a user who has a block with the host or an attendee can be excluded. Evaluating the rule
