@@ -11,7 +11,7 @@ function createPlan(version, attendeeIds, fields = {}) {
   };
 }
 
-const DETAIL_FIELDS = {arrivalStatuses: {a: 'arrived'}, hasCapacityAlert: true};
+const DETAIL_FIELDS = {arrivalStatuses: {a: 'arrived'}};
 
 it('ends at the highest version for any order of responses', () => {
   fc.assert(

@@ -54,6 +54,7 @@ export const planSchema = z.object({
   goingCount: z.int(),
   attendees: z.array(userSummarySchema),
   rsvpState: rsvpStateSchema.nullable(),
+  hasCapacityAlert: z.boolean(),
   distanceKm: z.number().nullable(),
   version: z
     .int()
@@ -69,7 +70,6 @@ export const planDetailSchema = planSchema.extend({
   arrivalStatuses: z
     .record(z.string(), arrivalStatusSchema)
     .describe('By user id; empty unless the caller is going'),
-  hasCapacityAlert: z.boolean(),
 });
 export type PlanDetail = z.infer<typeof planDetailSchema>;
 

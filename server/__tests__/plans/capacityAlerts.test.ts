@@ -1,6 +1,6 @@
 import {endpoints, type Plan} from '@nowish/contract';
 import {createTestPlan, createTestUsers, setUpTestServer, type TestUser} from '../support';
-import {getParams} from './planRequests';
+import {generatePlace, getParams, searchPlans} from './planRequests';
 
 const server = setUpTestServer();
 let host: TestUser;
@@ -10,7 +10,7 @@ let plan: Plan;
 
 beforeEach(async () => {
   [host, attendee, ...subscribers] = await createTestUsers(server, 4);
-  plan = await createTestPlan(host, {capacity: 2, attendees: [attendee]});
+  plan = await createTestPlan(host, {place: generatePlace(), capacity: 2, attendees: [attendee]});
   for (const user of subscribers)
     await user.fetchBody(endpoints.createCapacityAlert, getParams(plan));
 });
@@ -58,6 +58,13 @@ it('ends the subscription of the user who takes the seat and keeps the others', 
   expect(
     (await subscribers[1].fetchBody(endpoints.getPlan, getParams(plan))).hasCapacityAlert,
   ).toBe(true);
+});
+
+it('reports the subscription in a nearby search, to the subscriber only', async () => {
+  const searchFullPlans = (user: TestUser) => searchPlans(user, plan.place, {includeFull: true});
+
+  expect(await searchFullPlans(subscribers[0])).toMatchObject([{hasCapacityAlert: true}]);
+  expect(await searchFullPlans(attendee)).toMatchObject([{hasCapacityAlert: false}]);
 });
 
 it('skips a user who unsubscribed and one from whom a block now hides the plan', async () => {

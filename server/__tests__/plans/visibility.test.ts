@@ -7,6 +7,7 @@ import {
   setUpTestServer,
   type TestUser,
 } from '../support';
+import {uploadTestPhoto} from '../support/testPhoto';
 import {generatePlace, getParams, searchPins, searchPlans} from './planRequests';
 
 const PLAN_ENDPOINTS = [
@@ -116,13 +117,17 @@ it('counts an attendee who is hidden from People, and lists them only to attende
   await expectListedAttendees([host, attendee, viewer], 3);
 });
 
-it('opens the plan of a deleted account as cancelled, without a host', async () => {
+it('opens the plan of a deleted account as cancelled, without a host or a cover', async () => {
+  const body = {coverUrl: await uploadTestPhoto(host)};
+  await host.fetchBody(endpoints.updatePlan, {...getParams(plan), body});
+
   await host.fetchBody(endpoints.deleteAccount);
 
   expect(await attendee.fetchBody(endpoints.getPlan, getParams(plan))).toMatchObject({
     status: 'cancelled',
     hostId: null,
     host: null,
+    coverUrl: null,
     goingCount: 1,
     attendees: [{id: attendee.id}],
   });

@@ -15,8 +15,7 @@ export function mergePlan(
   receivedPlan: Plan & Partial<PlanDetail>,
 ): StoredPlan {
   if (storedPlan && receivedPlan.version < storedPlan.version) return storedPlan;
-  const {host, attendees, status, distanceKm, arrivalStatuses, hasCapacityAlert, ...fields} =
-    receivedPlan;
+  const {host, attendees, status, distanceKm, arrivalStatuses, ...fields} = receivedPlan;
   const receivedIds = attendees.map(({id}) => id);
   const isDetail = arrivalStatuses !== undefined;
   const mergedPlan: StoredPlan = {
@@ -25,7 +24,6 @@ export function mergePlan(
       ? receivedIds
       : mergeAttendeeIds(storedPlan?.attendeeIds ?? [], receivedIds).slice(0, fields.goingCount),
     arrivalStatuses: arrivalStatuses ?? storedPlan?.arrivalStatuses ?? {},
-    hasCapacityAlert: hasCapacityAlert ?? storedPlan?.hasCapacityAlert ?? false,
   };
   return storedPlan && JSON.stringify(storedPlan) === JSON.stringify(mergedPlan)
     ? storedPlan

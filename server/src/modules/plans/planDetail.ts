@@ -20,7 +20,6 @@ interface PlanDetailParameters extends Viewer {
 
 interface PlanDetailRow extends PlanViewRow {
   arrivalStatuses: PlanDetail['arrivalStatuses'] | null;
-  hasCapacityAlert: boolean;
 }
 
 function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuilder<unknown> {
@@ -31,10 +30,7 @@ function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuild
         from rsvps join users on users.id = rsvps.user_id
         where rsvps.plan_id = plans.id and rsvps.arrival_status is not null
           and ${isUserVisible(bind('userId'))} and ${isGoing(bind('userId'))}
-      ) as arrival_statuses,
-      exists (
-        select from capacity_alerts where plan_id = ${bind('planId')} and user_id = ${bind('userId')}
-      ) as has_capacity_alert
+      ) as arrival_statuses
     from plans where plans.id = ${bind('planId')}`;
 }
 
@@ -50,11 +46,7 @@ const selectVisiblePlanDetail = defineStatement<PlanDetailParameters, PlanDetail
 
 function serializePlanDetail(context: ViewerContext, row: PlanDetailRow | undefined): PlanDetail {
   if (!row) throw new ApiError('NOT_FOUND');
-  return {
-    ...serializePlan(context, row),
-    arrivalStatuses: row.arrivalStatuses ?? {},
-    hasCapacityAlert: row.hasCapacityAlert,
-  };
+  return {...serializePlan(context, row), arrivalStatuses: row.arrivalStatuses ?? {}};
 }
 
 export async function getVisiblePlan(

@@ -86,11 +86,18 @@ export function selectPlanView(
     category: encodeToken(sql`plans.category`),
     place: PLACE_JSON,
     timeZone: encodeToken(sql`plans.time_zone`),
-    coverUrl: encodeMediaUrl(sql`plans.cover_media_id`),
+    // The photos of a deleted or suspended account are not served.
+    coverUrl: encodeMediaUrl(
+      sql`(case when ${hostJson} is not null then plans.cover_media_id end)`,
+    ),
     attendees: ['[', sql`string_agg(attendee.json, ',')`, ']'],
     rsvpState: encodeValue(
       sql`(select state from rsvps where plan_id = plans.id and user_id = ${userId})`,
     ),
+    // The subquery is uncorrelated, so it runs once per page.
+    hasCapacityAlert: [
+      sql`(plans.id = any(array(select plan_id from capacity_alerts where user_id = ${userId})))::text`,
+    ],
     distanceKm: distanceKm ? encodeNumber(distanceKm) : ['null'],
     version: encodeNumber(sql`plans.version`),
     createdAt: encodeToken(selectIsoTimestamp(sql`plans.created_at`)),
