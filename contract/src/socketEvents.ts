@@ -41,6 +41,8 @@ export interface ServerToClientEvents {
   plan_cancelled: (payload: {planId: string}) => void;
   room_revoked: (payload: {planId: string}) => void;
   notification: (notification: Notification) => void;
+  /** The user marked notifications as read, on any device. */
+  notifications_read: () => void;
   plans_changed: (payload: {planIds: string[]}) => void;
   /** The user's RSVP to this plan changed, on any device or by another user's action. */
   rsvp_changed: (payload: {planId: string}) => void;

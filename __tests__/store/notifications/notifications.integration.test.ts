@@ -48,6 +48,23 @@ describe('delivery', () => {
     ]);
   });
 
+  it.each([
+    ['the list', () => user.fetchBody(endpoints.markNotificationsRead, {body: {}})],
+    [
+      'the chat',
+      () => user.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: 1}}),
+    ],
+  ])('clears the unread count when another device reads %s', async (_name, markRead) => {
+    const app = await startTestApp({user});
+    await sendMessages(host, params.planId, ['Hello']);
+    await waitForAcknowledgement(app);
+
+    await markRead();
+
+    await app.waitForState(state => selectUnreadNotificationCount(state) === 0);
+    expect((await user.fetchBody(endpoints.listNotifications)).unreadCount).toBe(0);
+  });
+
   it('displays chat messages only in the background, collapsed per plan', async () => {
     const app = await startTestApp({user});
     const {device} = app.platform;

@@ -130,6 +130,27 @@ describe('a time-critical notification', () => {
     expect(listSubjects(otherAttendee)).toEqual(['Plan cancelled']);
   });
 
+  it('is not mailed after the user turns its alert off', async () => {
+    const subscriber = await createTestUser(server, {
+      lastLocation: MONTEVIDEO,
+      nearbyAlert: {categories: ['coffee'], radiusKm: 5},
+    });
+    const {attendee, params} = await createTestChat(server, {capacity: 3});
+    await subscriber.fetchBody(endpoints.createCapacityAlert, {params});
+    await attendee.fetchBody(endpoints.leavePlan, {params});
+    await runJob(server, 'write-nearby-alerts');
+    const {items} = await subscriber.fetchBody(endpoints.listNotifications);
+    expect(new Set(items.map(item => item.type))).toEqual(
+      new Set(['capacity_available', 'nearby_plan']),
+    );
+
+    await subscriber.fetchBody(endpoints.deleteCapacityAlert, {params});
+    await subscriber.fetchBody(endpoints.updateCurrentUser, {body: {nearbyAlert: null}});
+    await advanceAndSendMail();
+
+    expect(listSubjects(subscriber)).toEqual([]);
+  });
+
   it('is mailed by a later run when SMTP is unavailable', async () => {
     const {attendee} = await createCancelledChat();
     await sendMailThrough(createServer(socket => socket.end('421 Service not available\r\n')));

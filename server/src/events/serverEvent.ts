@@ -23,6 +23,7 @@ export type ServerEvent =
   | {type: 'chat_history_changed'; planId: string}
   /** The user's read position or mute state changed. */
   | {type: 'chat_state_changed'; planId: string; userId: string}
+  | {type: 'notifications_read'; userId: string}
   /** Parallel arrays: `userIds[i]` is the recipient of `notificationIds[i]`. */
   | {type: 'notifications_created'; notificationIds: string[]; userIds: string[]};
 

@@ -93,6 +93,9 @@ export function createEventRouter(
           if (userId && isUserConnected(io, userId)) notifications.push(notificationId);
         });
         break;
+      case 'notifications_read':
+        io.to(getUserRoom(event.userId)).emit('notifications_read');
+        break;
       case 'user_changed':
         sessions.verifySockets(getRoomSockets(io, getUserRoom(event.userId)));
         io.to(getUserRoom(event.userId)).emit('current_user_changed');

@@ -110,7 +110,12 @@ export function* notificationsSaga(): Saga {
     watchResync(() => runRequest(fetchNotificationPermission, undefined)),
     throttle(
       UNREAD_COUNT_INTERVAL_MS,
-      getServerEventAction('notification').match,
+      isAnyOf(
+        getServerEventAction('notification'),
+        getServerEventAction('notifications_read'),
+        // Reading a chat on another device reads its notification too.
+        getServerEventAction('chats_changed'),
+      ),
       refreshUnreadCount,
     ),
     takeLatest(isAnyOf(markNotificationsRead.succeeded, updateChat.succeeded), refreshUnreadCount),

@@ -82,8 +82,14 @@ export function isObsolete(now: Date | Expression<Date>): RawBuilder<boolean> {
       sql`plans.start_at > ${now}`,
       sql`plans.start_at = notifications.plan_start_at`,
     ],
-    capacity_available: isJoinable,
-    nearby_plan: isJoinable,
+    capacity_available: [
+      ...isJoinable,
+      sql`exists (select from capacity_alerts where plan_id = plans.id and user_id = ${RECIPIENT_ID} offset 0)`,
+    ],
+    nearby_plan: [
+      ...isJoinable,
+      sql`exists (select from nearby_alerts where user_id = ${RECIPIENT_ID} offset 0)`,
+    ],
   };
   const isRelevant = selectByType(relevanceConditions, conditions =>
     sql.join(conditions, sql` and `),

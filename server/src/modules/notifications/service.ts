@@ -1,6 +1,7 @@
 import type {NotificationPage, NotificationsQuery} from '@nowish/contract';
 import type {RequestContext} from '../../context';
 import {runTransaction} from '../../db/transaction';
+import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {serializeNotification} from './notificationView';
 import {
@@ -39,7 +40,8 @@ export function markNotificationsRead(
   {database, userId, now}: RecipientContext,
   notificationIds?: string[],
 ): Promise<void> {
-  return runTransaction(database, transaction =>
-    setNotificationsRead(transaction, userId, notificationIds, now),
-  );
+  return runTransaction(database, async transaction => {
+    await setNotificationsRead(transaction, userId, notificationIds, now);
+    await publishEvent(transaction, {type: 'notifications_read', userId});
+  });
 }
