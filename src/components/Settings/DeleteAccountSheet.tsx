@@ -4,6 +4,7 @@ import {faEraser} from '@fortawesome/free-solid-svg-icons/faEraser';
 import {faKeyboard} from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
+import {DEFAULT_LANGUAGE} from '@nowish/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -24,6 +25,10 @@ export default function DeleteAccountSheet(visibility: SheetVisibility): React.J
   const deletion = useCommand(deleteAccount, {failureDisplay: 'inline'});
   const [confirmation, setConfirmation] = useState('');
   const confirmationWord = t('deleteAccount.confirmationWord');
+  const acceptedWords = [
+    confirmationWord,
+    t('deleteAccount.confirmationWord', {lng: DEFAULT_LANGUAGE}),
+  ];
   const label = t('deleteAccount.confirmationLabel', {word: confirmationWord});
   return (
     <ConfirmSheet
@@ -35,7 +40,7 @@ export default function DeleteAccountSheet(visibility: SheetVisibility): React.J
       cancelLabel={t('deleteAccount.cancel')}
       isDestructive
       isBusy={deletion.isPending}
-      isConfirmDisabled={confirmation.trim().toUpperCase() !== confirmationWord}
+      isConfirmDisabled={!acceptedWords.includes(confirmation.trim().toUpperCase())}
       error={deletion.failure?.message}
       onConfirm={() =>
         deletion.run(undefined, {
