@@ -1,6 +1,8 @@
-import {HOUR_MS} from '@nowish/contract';
+import {endpoints, HOUR_MS} from '@nowish/contract';
+import {FlashList} from '@shopify/flash-list';
 import {fireEvent, screen} from '@testing-library/react-native';
-import {HOST, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
+import ApiClient from '../../../src/services/ApiClient';
+import {createId, HOST, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
 const AS_HOST = {hostId: VIEWER.id, host: VIEWER, rsvpState: 'going'} as const;
@@ -89,6 +91,34 @@ it('counts the attendees whom the attendee list cannot show', async () => {
   await renderPlanScreen('Attendees', {goingCount: 3});
 
   expect(screen.getByText('2 more people aren’t listed')).toBeOnTheScreen();
+});
+
+it('pages an attendee list past the 50 attendees of the plan', async () => {
+  const attendees = Array.from({length: 53}, (_, index) => ({
+    ...VIEWER,
+    id: createId(100 + index),
+  }));
+  const params = {planId: PLAN.id};
+  const firstPage = {items: attendees.slice(0, 50), nextCursor: 'cursor50'};
+  await renderApp(
+    {name: 'Attendees', params},
+    {
+      plan: {...PLAN, capacity: null, goingCount: 53, attendees: firstPage.items},
+      responses: {listAttendees: firstPage},
+    },
+  );
+  const request = jest.mocked(ApiClient.prototype.request);
+  request.mockClear().mockResolvedValueOnce({items: attendees.slice(50), nextCursor: null});
+
+  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+  await flushUpdates();
+
+  expect(request.mock.calls[0].slice(0, 2)).toMatchObject([
+    endpoints.listAttendees,
+    {params, query: {cursor: 'cursor50'}},
+  ]);
+  expect(screen.UNSAFE_getByType(FlashList).props.data).toEqual(attendees);
+  expect(screen.queryByText(/listed$/)).toBeNull();
 });
 
 it('validates a custom start while it is being picked', async () => {
