@@ -2,13 +2,16 @@ import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {MONTEVIDEO_POSITION} from '../../../dev/fakes/FakeDevice';
 import {createI18n} from '../../../src/i18n';
 import ApiClient from '../../../src/services/ApiClient';
+import HttpTransport from '../../../src/services/HttpTransport';
 import PlanService from '../../../src/services/PlanService';
 import SocketClient from '../../../src/services/SocketClient';
+import {probeFailed} from '../../../src/store/connectivity/slice';
 import {createStore} from '../../../src/store/createStore';
 import {selectSearchArea} from '../../../src/store/explore/selectors';
 import {mapMoved, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
 import {sessionStarted} from '../../../src/store/session/slice';
+import {CURRENT_USER} from '../../support/fixtures';
 
 const LISBON = {id: '2267057', name: 'Lisbon', lat: 38.725, lng: -9.15, timeZone: 'Europe/Lisbon'};
 
@@ -19,6 +22,7 @@ let listPlanPins;
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
   jest.spyOn(SocketClient.prototype, 'reconnect').mockReturnValue();
   listPlanPins = jest.spyOn(PlanService.prototype, 'listPlanPins');
 });
@@ -29,12 +33,18 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function startStore({city = null, ...deviceState} = {}) {
+async function startStore({city = null, lastKnownPosition = null, ...deviceState} = {}) {
   const platform = createFakePlatform(deviceState);
+  const data = {permission: null, lastKnownPosition, nearestCity: null, recentCities: []};
+  platform.keyValueStore.items.set('state.location', JSON.stringify({version: 1, data}));
+  platform.keyValueStore.items.set(
+    'state.session',
+    JSON.stringify({version: 1, data: {user: {...CURRENT_USER, city: null, version: 0}}}),
+  );
   const {store, startSagas} = createStore(platform, createI18n('en'));
   stopSagas = startSagas();
   await jest.advanceTimersByTimeAsync(0);
-  store.dispatch(sessionStarted({id: 'user', displayName: 'Ava T', city}));
+  store.dispatch(sessionStarted({...CURRENT_USER, city}));
   await jest.advanceTimersByTimeAsync(0);
   return {store, device: platform.device};
 }
@@ -94,6 +104,24 @@ describe('position fixes', () => {
     expect(selectIsCityRequired(store.getState())).toBe(false);
     await jest.advanceTimersByTimeAsync(1);
     expect(selectIsCityRequired(store.getState())).toBe(true);
+  });
+
+  it('searches a restored position at once, and requires a city when no fix confirms it', async () => {
+    const {store} = await startStore({position: null, lastKnownPosition: {lat: 1, lng: 2}});
+    expect(getSearchedLatitudes()).toEqual([1]);
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(selectIsCityRequired(store.getState())).toBe(true);
+  });
+
+  it('retains a restored position without a fix while offline', async () => {
+    const {store} = await startStore({position: null, lastKnownPosition: {lat: 1, lng: 2}});
+
+    store.dispatch(probeFailed());
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(selectSearchArea(store.getState())).toMatchObject({lat: 1, lng: 2});
   });
 
   it('searches the chosen city without waiting for a fix', async () => {

@@ -9,10 +9,11 @@ import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from '
 import {
   selectChosenCity,
   selectDevicePosition,
+  selectIsRestoredPositionExpired,
   selectLocationPermission,
   selectRoundedPosition,
 } from './selectors';
-import {recentCityAdded} from './slice';
+import {recentCityAdded, restoredPositionExpired} from './slice';
 
 const POSITION_INTERVAL_MS = MINUTE_MS;
 
@@ -27,6 +28,7 @@ function* promptForMissingPermission(): Saga {
 function* pollPosition(isForeground: boolean): Saga {
   while (isForeground) {
     yield* runRequest(fetchDevicePosition, undefined);
+    if (yield* select(selectIsRestoredPositionExpired)) yield* put(restoredPositionExpired());
     yield* race([delay(POSITION_INTERVAL_MS), take(requestLocationPermission.succeeded.match)]);
   }
 }

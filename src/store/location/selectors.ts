@@ -1,6 +1,7 @@
 import {getDistanceKm, roundLastLocation, type City, type Coordinates} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import type {DevicePosition, LocationPermission} from '../../platform/LocationGateway';
+import {selectIsOffline} from '../connectivity/selectors';
 import {selectDeviceLocale} from '../device/selectors';
 import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
@@ -28,6 +29,15 @@ export function selectDevicePosition(state: RootState): DevicePosition | null {
 /** Outlasts a failed fix and a restart. */
 export function selectLastKnownPosition(state: RootState): Coordinates | null {
   return state.location.lastKnownPosition;
+}
+
+/**
+ * A position from before a restart may be days old, so it lasts only until a fix fails. Offline it
+ * is retained, because it locates the cached plans and no city can be chosen.
+ */
+export function selectIsRestoredPositionExpired(state: RootState): boolean {
+  const {status, hasReceivedFix} = state.location;
+  return status === 'unavailable' && !hasReceivedFix && !selectIsOffline(state);
 }
 
 /** The value that is saved as the profile's `lastLocation`. */

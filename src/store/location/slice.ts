@@ -24,6 +24,8 @@ export type PositionStatus = PositionResult['status'] | 'pending';
 interface LocationState extends z.infer<typeof storedLocationSchema> {
   status: PositionStatus;
   position: DevicePosition | null;
+  /** Whether a fix has succeeded since the app started. */
+  hasReceivedFix: boolean;
 }
 
 const initialState: LocationState = {
@@ -33,19 +35,27 @@ const initialState: LocationState = {
   recentCities: [],
   status: 'pending',
   position: null,
+  hasReceivedFix: false,
 };
 
 function setPosition(state: LocationState, position: DevicePosition): void {
   const {lastKnownPosition} = state;
+  state.hasReceivedFix = true;
   if (!shallowEqual(state.position, position)) state.position = position;
   if (!lastKnownPosition || getDistanceKm(lastKnownPosition, position) >= MIN_MOVEMENT_KM)
     state.lastKnownPosition = {lat: position.lat, lng: position.lng};
+}
+
+function clearLastKnownPosition(state: LocationState): void {
+  state.lastKnownPosition = null;
+  state.nearestCity = null;
 }
 
 const slice = createSlice({
   name: 'location',
   initialState,
   reducers: {
+    restoredPositionExpired: clearLastKnownPosition,
     recentCityAdded(state, {payload: city}: PayloadAction<City>) {
       const otherCities = state.recentCities.filter(({id}) => id !== city.id);
       state.recentCities = [city, ...otherCities].slice(0, MAX_RECENT_CITY_COUNT);
@@ -67,8 +77,7 @@ const slice = createSlice({
           state.permission = null;
           state.status = 'pending';
         }
-        state.lastKnownPosition = null;
-        state.nearestCity = null;
+        clearLastKnownPosition(state);
       })
       .addCase(fetchDevicePosition.failed, state => {
         state.status = 'unavailable';
@@ -79,5 +88,5 @@ const slice = createSlice({
       }),
 });
 
-export const {recentCityAdded} = slice.actions;
+export const {recentCityAdded, restoredPositionExpired} = slice.actions;
 export default declareAccountSlice(slice, {version: 1, schema: storedLocationSchema});
