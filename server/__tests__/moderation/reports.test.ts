@@ -97,6 +97,18 @@ describe('POST /reports', () => {
     expect(await listReports()).toMatchObject([{id: firstId}, {id: secondId}]);
   });
 
+  it('adds later content to the snapshot when a report is repeated with the same reason', async () => {
+    await postMessage(author, planId, 'First');
+    await createReport(reporter, 'user', author.id);
+    await postMessage(author, planId, 'Second', await uploadTestPhoto(author));
+
+    await createReport(reporter, 'user', author.id);
+
+    const [{snapshot}] = await listReports();
+    expect(snapshot.map(entry => entry.text)).toEqual(['Axel', 'Original bio', 'First', 'Second']);
+    expect(await getPhotoStatus(snapshot[3].photoUrl)).toBe(200);
+  });
+
   it('accepts a message only from someone who could read it', async () => {
     const earlierMessage = await postMessage(author, planId, 'Before the block');
     await blockUser(author, reporter);

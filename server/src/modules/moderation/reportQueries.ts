@@ -20,7 +20,10 @@ function isInQueue(moderatorId: string): RawBuilder<boolean> {
   return sql`(resolved_at is null and target_user_id is distinct from ${moderatorId})`;
 }
 
-/** Returns the existing id when the reporter has an unresolved report with this target and reason. */
+/**
+ * If the reporter has an unresolved report with this target and reason, adds the new snapshot
+ * entries to that report and returns its id.
+ */
 export async function insertReport(
   transaction: Transaction,
   report: Insertable<Tables['reports']>,
@@ -32,7 +35,13 @@ export async function insertReport(
       conflict
         .expression(sql`target_id, reporter_id, md5(reason)`)
         .where('resolvedAt', 'is', null)
-        .doUpdateSet({reason: report.reason}),
+        .doUpdateSet({
+          snapshot: sql`reports.snapshot || to_jsonb(array(
+            select entry from jsonb_array_elements(excluded.snapshot) entry
+            where not reports.snapshot @> jsonb_build_array(entry)
+          ))`,
+          mediaIds: sql`array(select distinct unnest(reports.media_ids || excluded.media_ids))`,
+        }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();
