@@ -36,6 +36,7 @@ describe('GET /cities', () => {
     ['roma', 'Rome', 'IT'],
     ['porto', 'Porto', 'PT'],
     [' new  york ', 'New York City', 'US'],
+    ['Porto, Portugal', 'Porto', 'PT'],
     ['janeiro', 'Rio de Janeiro', 'BR'],
     ['s', 'Shanghai', 'CN'],
   ])('returns for q=%j first %s, %s', async (q, name, countryCode) => {

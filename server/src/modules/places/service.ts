@@ -41,12 +41,15 @@ export async function searchCities(
   database: Database,
   {q = '', countryCode, cursor, limit}: CitySearchQuery,
 ): Promise<Page<City>> {
-  const rows = await findCities(database, {
-    searchText: toSearchText(q),
-    countryCode,
-    after: decodeCursor(cursor, cityCursorSchema),
-    limit: limit + 1,
-  });
+  const search = {countryCode, after: decodeCursor(cursor, cityCursorSchema), limit: limit + 1};
+  let rows = await findCities(database, {...search, searchText: toSearchText(q)});
+  // In "Porto, Portugal", the text after the comma is not part of the name.
+  const commaIndex = q.indexOf(',');
+  if (rows.length === 0 && commaIndex > 0)
+    rows = await findCities(database, {
+      ...search,
+      searchText: toSearchText(q.slice(0, commaIndex)),
+    });
   return createPage(rows, limit, ({score, id}) => [score, id], serializeCity);
 }
 
