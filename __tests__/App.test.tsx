@@ -1,7 +1,7 @@
 import {getChatDeepLink} from '@nowish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
-import {flushUpdates, renderApp} from './support/renderApp';
+import {flushUpdates, renderApp, selectSheetOption} from './support/renderApp';
 import Formatter from '../src/utils/Formatter';
 import {CURRENT_USER, PLAN} from './support/fixtures';
 
@@ -25,11 +25,8 @@ it('reports a render error, and restarts on Explore instead of the screen that f
 it("applies the chosen theme to the system's views", async () => {
   const {platform} = await renderApp({name: 'Settings'});
   fireEvent.press(screen.getByText('Theme'));
-  const modal = screen.UNSAFE_getAllByType(Modal).find(({props}) => props.visible);
 
-  fireEvent.press(screen.getByText('Dark'));
-  act(() => modal.props.onDismiss());
-  await flushUpdates();
+  await selectSheetOption('Dark');
 
   expect(platform.appearanceGateway.colorScheme).toBe('dark');
 });

@@ -1,7 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {endpoints, SECOND_MS} from '@nowish/contract';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import App from '../../App';
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
@@ -45,6 +46,14 @@ export async function flushUpdates() {
   for (let step = 0; step < 4; step += 1)
     await act(() => jest.advanceTimersByTimeAsync(SECOND_MS / 4));
   assertStringsInsideText();
+}
+
+/** On iOS, a sheet applies its option only after the modal is dismissed. */
+export async function selectSheetOption(label) {
+  const modal = screen.UNSAFE_getAllByType(Modal).find(({props}) => props.visible);
+  fireEvent.press(screen.getByText(label));
+  act(() => modal.props.onDismiss());
+  await flushUpdates();
 }
 
 /** Replaces the network. The contract validates each response, so a fixture cannot drift from the API. */

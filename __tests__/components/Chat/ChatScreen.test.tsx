@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {flushUpdates, renderApp} from '../../support/renderApp';
+import {flushUpdates, renderApp, selectSheetOption} from '../../support/renderApp';
 import UserMessage from '../../../src/components/Chat/UserMessage';
+import ApiError from '../../../src/services/ApiError';
+import SocketClient from '../../../src/services/SocketClient';
 import {createMessage, createMessagePage, PLAN} from '../../support/fixtures';
 
 jest.mock('../../../src/components/Chat/UserMessage', () =>
@@ -49,4 +51,20 @@ it('opens no empty options sheet for an own photo without text', async () => {
   fireEvent(screen.getByText('The menu is at example.com'), 'longPress');
   await flushUpdates();
   expect(screen.getByLabelText('Close')).toBeOnTheScreen();
+});
+
+it('marks a rejected message "Not sent" with the reason, and offers Copy and Delete', async () => {
+  await renderApp(CHAT_ROUTE);
+  const error = new ApiError({code: 'CHAT_READ_ONLY', message: 'This chat is read-only'});
+  jest.mocked(SocketClient.prototype.emit).mockRejectedValueOnce(error);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'On the bus');
+  fireEvent.press(screen.getByLabelText('Send'));
+  await flushUpdates();
+
+  fireEvent.press(screen.getByText('Not sent: This chat is read-only'));
+  await flushUpdates();
+  expect(screen.getByText('Copy')).toBeOnTheScreen();
+  await selectSheetOption('Delete');
+
+  expect(screen.queryByText('On the bus')).toBeNull();
 });

@@ -1,14 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Modal} from 'react-native';
-import {flushUpdates, renderApp} from '../../support/renderApp';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderApp, selectSheetOption} from '../../support/renderApp';
 
 it('accepts the Spanish confirmation word and DELETE in any case, and no other text', async () => {
   await renderApp({name: 'Settings'});
   fireEvent.press(screen.getByText('Language'));
-  const modal = screen.UNSAFE_getAllByType(Modal).find(({props}) => props.visible);
-  fireEvent.press(screen.getByText('Español'));
-  act(() => modal.props.onDismiss());
-  await flushUpdates();
+  await selectSheetOption('Español');
   fireEvent.press(screen.getByText('Eliminar mi cuenta'));
 
   const acceptedTexts = ['ELIMINAR', 'DELETE', 'delete ', 'DELET', ''].filter(text => {
