@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       deletion_requested_at timestamptz,
       bio text,
       language text not null default 'en',
+      hour_cycle text not null default 'h23',
       -- Not a foreign key, so that the bundled city index can be replaced as a whole.
       city_id integer,
       last_lat double precision,

@@ -7,7 +7,6 @@ import * as chat from './005_chat';
 import * as notifications from './006_notifications';
 import * as moderation from './007_moderation';
 import * as people from './008_people';
-import * as hourCycle from './009_hour_cycle';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -19,5 +18,4 @@ export const migrations: Record<string, Migration> = {
   '006_notifications': notifications,
   '007_moderation': moderation,
   '008_people': people,
-  '009_hour_cycle': hourCycle,
 };
