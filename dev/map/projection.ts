@@ -1,4 +1,4 @@
-import {toRadians, type Coordinates} from '@nowish/contract';
+import {toDegrees, toRadians, type Coordinates} from '@nowish/contract';
 
 /** A Web Mercator position. The world spans [0, 1] on both axes, from the north-west corner. */
 export interface WorldPoint {
@@ -11,7 +11,7 @@ export function projectCoordinates({lat, lng}: Coordinates): WorldPoint {
 }
 
 export function unprojectPoint({x, y}: WorldPoint): Coordinates {
-  return {lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI, lng: x * 360 - 180};
+  return {lat: toDegrees(Math.atan(Math.sinh(Math.PI * (1 - 2 * y)))), lng: x * 360 - 180};
 }
 
 export function getPointDistance(start: WorldPoint, end: WorldPoint): number {

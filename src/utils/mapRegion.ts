@@ -1,7 +1,10 @@
-import {EARTH_RADIUS_KM, toRadians, type Coordinates, type SearchArea} from '@nowish/contract';
+import {
+  KM_PER_LATITUDE_DEGREE,
+  toRadians,
+  type Coordinates,
+  type SearchArea,
+} from '@nowish/contract';
 import type {MapRegion} from '../platform/MapView';
-
-const KM_PER_LATITUDE_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 function getKmPerLongitudeDegree(lat: number): number {
   return KM_PER_LATITUDE_DEGREE * Math.cos(toRadians(lat));
@@ -53,6 +56,6 @@ export function isInRegion({lat, lng}: Coordinates, region: MapRegion): boolean 
 
 /** Returns the points from the top edge of a map to `lat`. A bottom inset does not affect it. */
 export function getOffsetFromTop(lat: number, region: MapRegion, mapWidth: number): number {
-  const pointsPerDegree = mapWidth / region.lngDelta / Math.cos((lat * Math.PI) / 180);
+  const pointsPerDegree = mapWidth / region.lngDelta / Math.cos(toRadians(lat));
   return (region.lat + region.latDelta / 2 - lat) * pointsPerDegree;
 }

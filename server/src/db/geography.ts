@@ -1,4 +1,10 @@
-import {EARTH_RADIUS_KM, toRadians, type Coordinates, type SearchArea} from '@nowish/contract';
+import {
+  EARTH_RADIUS_KM,
+  toDegrees,
+  toRadians,
+  type Coordinates,
+  type SearchArea,
+} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import ngeohash from 'ngeohash';
 
@@ -27,10 +33,6 @@ type CoordinateOperands = Record<keyof Coordinates, number | Expression<number |
 
 export function encodeGeohash({lat, lng}: Coordinates): string {
   return ngeohash.encode(lat, lng, GEOHASH_LENGTH);
-}
-
-function toDegrees(radians: number): number {
-  return (radians * 180) / Math.PI;
 }
 
 function getBoundingBox({lat, lng, radius}: SearchArea): BoundingBox {

@@ -1,9 +1,9 @@
-import {EARTH_RADIUS_KM, toRadians, type SearchArea} from '@nowish/contract';
+import {KM_PER_LATITUDE_DEGREE, type SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {getCoveringRanges, selectDistanceKm} from './geography';
 import type {Tables} from './tables';
 
-const KM_PER_DEGREE = Math.floor(toRadians(1) * EARTH_RADIUS_KM);
+const KM_PER_DEGREE = Math.floor(KM_PER_LATITUDE_DEGREE);
 
 /**
  * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.

@@ -74,3 +74,19 @@ export function isAttendeeListed(viewerId: UserIdOperand): RawBuilder<boolean> {
     and (not users.is_hidden_from_people or users.id = plans.host_id or ${isGoing(viewerId)})
   )`;
 }
+
+/** True when the `messages` row was sent before the owner of the aliased RSVP lost chat access. */
+export function wasMessageReadable(rsvpAlias: string): RawBuilder<boolean> {
+  const rsvp = sql.table(rsvpAlias);
+  return sql`(${rsvp}.state = 'going' or messages.sent_at <= ${rsvp}.changed_at)`;
+}
+
+/** True when no block hides the `messages` row from the viewer. */
+export function isMessageVisible(viewerId: UserIdOperand): RawBuilder<boolean> {
+  return sql`(not ${isBlocked(viewerId, sql.ref('messages.senderId'))})`;
+}
+
+/** True when the `users` row appears to the viewer in People search and "who's nearby". */
+export function isUserDiscoverable(viewerId: string): RawBuilder<boolean> {
+  return sql`(${isUserVisible(viewerId)} and not users.is_hidden_from_people and users.id <> ${viewerId})`;
+}

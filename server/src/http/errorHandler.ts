@@ -1,7 +1,7 @@
 import {ERROR_STATUSES, type ErrorCode} from '@nowish/contract';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
-import {parseAcceptLanguage} from '../i18n';
+import {getRequestLanguage} from './requestLanguage';
 
 const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
   404: 'NOT_FOUND',
@@ -28,6 +28,6 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
     .type('application/json')
     .header('cache-control', 'no-store')
     .send({
-      error: toErrorDetail(apiError, parseAcceptLanguage(request.headers['accept-language'])),
+      error: toErrorDetail(apiError, getRequestLanguage(request)),
     });
 }

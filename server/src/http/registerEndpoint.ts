@@ -10,9 +10,9 @@ import type {FastifyInstance, FastifyReply, FastifyRequest, FastifySchema} from 
 import {z} from 'zod';
 import type {PublicRequestContext, RequestContext, ServerContext} from '../context';
 import {ApiError} from '../errors';
-import {parseAcceptLanguage} from '../i18n';
 import {authenticateAccessToken, type AuthenticatedSession} from '../modules/auth/authentication';
 import type {RateLimitName} from './rateLimiter';
+import {getRequestLanguage} from './requestLanguage';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -45,7 +45,7 @@ export function createRequestContext(request: FastifyRequest): PublicRequestCont
   const {serverContext} = request.server;
   const context = {
     now: serverContext.clock.now(),
-    language: parseAcceptLanguage(request.headers['accept-language']),
+    language: getRequestLanguage(request),
     userId: request.session?.userId,
     sessionId: request.session?.sessionId,
     ...serverContext,

@@ -1,10 +1,4 @@
-import {
-  contractTranslations,
-  DEFAULT_LANGUAGE,
-  LIMITS,
-  resolveLanguage,
-  type Language,
-} from '@nowish/contract';
+import {contractTranslations, DEFAULT_LANGUAGE, LIMITS, type Language} from '@nowish/contract';
 import {createInstance} from 'i18next';
 import en from './translations/en.json';
 import es from './translations/es.json';
@@ -27,8 +21,4 @@ void i18n.init({
 
 export function getTranslator(language: Language): Translator {
   return (key, values) => i18n.t(key, {...values, lng: language});
-}
-
-export function parseAcceptLanguage(header: string | undefined): Language {
-  return resolveLanguage(header?.split(',') ?? []);
 }

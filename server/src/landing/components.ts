@@ -5,6 +5,13 @@ import type {Translator} from '../i18n';
 // The `html` tag escapes `${value}`. It inserts `$${value}` and arrays unchanged, so both are used
 // only for rendered HTML. In a URL attribute it accepts only `$${escapeHtml(url)}`.
 
+export interface PublicPage {
+  /** Plain text. */
+  title: string;
+  /** HTML in which every value is already escaped. */
+  content: string;
+}
+
 export function escapeHtml(text: string): string {
   return html`${text}`;
 }
@@ -18,12 +25,13 @@ export function renderSubmitButton(label: string, className = 'button'): string 
 }
 
 /** `title` and `body` are plain text. `children` are HTML. */
-export function renderCard(title: string, body: string, ...children: string[]): string {
-  return html`<div class="card">
+export function renderCardPage(title: string, body: string, ...children: string[]): PublicPage {
+  const content = html`<div class="card">
     <h1>${title}</h1>
     <p class="secondary">${body}</p>
     ${children}
   </div>`;
+  return {title, content};
 }
 
 /** Returns an empty string when no store URL is configured. */

@@ -1,8 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import html from 'html-template-tag';
 import type {Translator} from '../i18n';
-import {renderCard, renderLink, renderSubmitButton} from './components';
-import type {PublicPage} from './layout';
+import {renderCardPage, renderLink, renderSubmitButton, type PublicPage} from './components';
 import {DELETION_CONFIRMATION_PATH, DELETION_PATH} from './paths';
 
 interface Field {
@@ -31,7 +30,6 @@ function renderField({label, name, value, inputMode, autocomplete, error}: Field
 }
 
 export function renderEmailPage(t: Translator, email = '', error?: string): PublicPage {
-  const title = t('deletion.title');
   const field = renderField({
     label: t('deletion.emailLabel'),
     name: 'email',
@@ -40,8 +38,8 @@ export function renderEmailPage(t: Translator, email = '', error?: string): Publ
     autocomplete: 'email',
     error,
   });
-  const content = renderCard(
-    title,
+  return renderCardPage(
+    t('deletion.title'),
     t('deletion.intro'),
     html`<ul>
         <li>${t('deletion.plansEffect')}</li>
@@ -52,7 +50,6 @@ export function renderEmailPage(t: Translator, email = '', error?: string): Publ
         $${field}$${renderSubmitButton(t('deletion.sendCode'))}
       </form>`,
   );
-  return {title, content};
 }
 
 export function renderCodePage(
@@ -61,7 +58,6 @@ export function renderCodePage(
   code = '',
   error?: string,
 ): PublicPage {
-  const title = t('deletion.codeTitle');
   const field = renderField({
     label: t('deletion.codeLabel'),
     name: 'code',
@@ -70,8 +66,8 @@ export function renderCodePage(
     autocomplete: 'one-time-code',
     error,
   });
-  const content = renderCard(
-    title,
+  return renderCardPage(
+    t('deletion.codeTitle'),
     t('deletion.codeIntro'),
     html`<form method="post" action="$${DELETION_CONFIRMATION_PATH}">
       <input type="hidden" name="challengeId" value="${challengeId}" />
@@ -79,16 +75,13 @@ export function renderCodePage(
     </form>`,
     renderLink(DELETION_PATH, t('deletion.restart'), 'button outlined'),
   );
-  return {title, content};
 }
 
 export function renderDeletedPage(t: Translator): PublicPage {
-  const title = t('deletion.doneTitle');
-  return {title, content: renderCard(title, t('deletion.doneBody'))};
+  return renderCardPage(t('deletion.doneTitle'), t('deletion.doneBody'));
 }
 
 export function renderNoAccountPage(t: Translator): PublicPage {
-  const title = t('deletion.noAccountTitle');
   const link = renderLink(DELETION_PATH, t('deletion.tryAnotherEmail'), 'button outlined');
-  return {title, content: renderCard(title, t('deletion.noAccountBody'), link)};
+  return renderCardPage(t('deletion.noAccountTitle'), t('deletion.noAccountBody'), link);
 }

@@ -3,6 +3,7 @@ import {authStartSchema, authVerificationSchema} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import {createRequestContext} from '../http/registerEndpoint';
+import {getRequestTranslator} from '../http/requestLanguage';
 import {deleteAccountByCode} from '../modules/account/deletion';
 import {startChallenge} from '../modules/auth/challenges';
 import {
@@ -12,7 +13,7 @@ import {
   renderNoAccountPage,
 } from './deletionPages';
 import {sendPage} from './layout';
-import {createPageErrorHandler, getRequestTranslator} from './pageErrorHandler';
+import {createPageErrorHandler} from './pageErrorHandler';
 import {DELETION_CONFIRMATION_PATH, DELETION_PATH} from './paths';
 
 const emailFormSchema = authStartSchema.omit({intent: true});

@@ -4,7 +4,7 @@ import type {FastifyReply} from 'fastify';
 import html from 'html-template-tag';
 import {createRequestContext} from '../http/registerEndpoint';
 import {getTranslator} from '../i18n';
-import {escapeHtml, renderLink} from './components';
+import {escapeHtml, renderLink, type PublicPage} from './components';
 import {LOGO_SVG} from './graphics';
 import {DELETION_PATH} from './paths';
 import {STYLESHEET} from './stylesheet';
@@ -19,13 +19,6 @@ const CONTENT_SECURITY_POLICY = [
   "base-uri 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
-
-export interface PublicPage {
-  /** Plain text. */
-  title: string;
-  /** HTML in which every value is already escaped. */
-  content: string;
-}
 
 /** Sends `page` in the shared layout, in the language of the request. Pages can run no script. */
 export function sendPage(reply: FastifyReply, {title, content}: PublicPage): FastifyReply {

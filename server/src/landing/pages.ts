@@ -8,9 +8,8 @@ import {getPlanDeepLink, type LegalDocument} from '@nowish/contract';
 import html from 'html-template-tag';
 import type {Config} from '../config';
 import type {Translator} from '../i18n';
-import {renderCard, renderLink, renderStoreLinks} from './components';
+import {renderCardPage, renderLink, renderStoreLinks, type PublicPage} from './components';
 import {MAP_SVG, renderIcon} from './graphics';
-import type {PublicPage} from './layout';
 
 const EXAMPLE_ICONS = {coffee: faMugHot, sports: faFutbol, nightlife: faMartiniGlass};
 const FEATURE_ICONS = {post: faBolt, chat: faComments, privacy: faShieldHeart};
@@ -64,15 +63,13 @@ export function renderLegalPage({title, sections}: LegalDocument): PublicPage {
 
 /** Reads nothing about the plan, so the page does not reveal whether it exists. */
 export function renderSharedPlanPage(config: Config, t: Translator, planId: string): PublicPage {
-  const title = t('sharedPlan.title');
   const storeLinks = renderStoreLinks(config, t, 'button outlined');
-  const content = renderCard(
-    title,
+  return renderCardPage(
+    t('sharedPlan.title'),
     t('sharedPlan.body'),
     renderLink(getPlanDeepLink(planId), t('sharedPlan.open'), 'button'),
     storeLinks &&
       html`<p class="secondary">${t('sharedPlan.install')}</p>
         $${storeLinks}`,
   );
-  return {title, content};
 }

@@ -1,11 +1,12 @@
 import {getPlanShareUrl, LEGAL_DOCUMENT_IDS, planParamsSchema} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {createAccessHook, createRequestContext} from '../http/registerEndpoint';
+import {getRequestTranslator} from '../http/requestLanguage';
 import {getLegalDocument} from '../modules/legal/documents';
 import {registerAssociationRoutes} from './associationRoutes';
 import {registerDeletionRoutes} from './deletionRoutes';
 import {sendPage} from './layout';
-import {createPageErrorHandler, getRequestTranslator} from './pageErrorHandler';
+import {createPageErrorHandler} from './pageErrorHandler';
 import {renderHomePage, renderLegalPage, renderSharedPlanPage} from './pages';
 
 export async function registerLandingRoutes(app: FastifyInstance): Promise<void> {

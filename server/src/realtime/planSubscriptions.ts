@@ -1,9 +1,8 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
-  EARTH_RADIUS_KM,
   getDistanceKm,
+  KM_PER_LATITUDE_DEGREE,
   LIMITS,
-  toRadians,
   type Coordinates,
   type SearchArea,
 } from '@nowish/contract';
@@ -20,7 +19,7 @@ import {
   type SocketServer,
 } from './sockets';
 
-const MAX_RADIUS_DEGREES = Math.ceil(LIMITS.radiusKm.max / (EARTH_RADIUS_KM * toRadians(1)));
+const MAX_RADIUS_DEGREES = Math.ceil(LIMITS.radiusKm.max / KM_PER_LATITUDE_DEGREE);
 // A position that is decoded from a 9-character geohash is up to 4 m from the original.
 const GEOHASH_ERROR_KM = 0.004;
 // Bounds the time for which one delivery blocks the event loop.

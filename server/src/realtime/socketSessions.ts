@@ -2,7 +2,7 @@ import {opaqueStringSchema, SECOND_MS} from '@nowish/contract';
 import {createBatchQueue} from '../batchQueue';
 import type {ServerContext} from '../context';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
-import {parseAcceptLanguage} from '../i18n';
+import {getRequestLanguage} from '../http/requestLanguage';
 import {authenticateAccessToken} from '../modules/auth/authentication';
 import {selectActiveSessions} from './queries';
 import {getUserRoom, type ClientSocket, type SocketServer} from './sockets';
@@ -17,14 +17,13 @@ export interface SocketSessions {
 }
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
-  const {auth, headers} = socket.handshake;
   try {
-    const accessToken = opaqueStringSchema.safeParse(auth.token).data;
+    const accessToken = opaqueStringSchema.safeParse(socket.handshake.auth.token).data;
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
     socket.data = await authenticateAccessToken(context, accessToken, 'member');
     await context.rateLimiter.consume('socketEvent', socket.data.userId);
   } catch (error) {
-    const language = parseAcceptLanguage(headers['accept-language']);
+    const language = getRequestLanguage(socket.handshake);
     const detail = toErrorDetail(toApiError(error, context.logger), language);
     // Socket.IO sends `message` and `data` to the client's `connect_error` listener.
     throw Object.assign(new Error(detail.code), {data: detail});

@@ -6,7 +6,8 @@ import {consumeChallenge, eraseEmailRecords, verifyChallenge} from '../auth/chal
 import {revokeSessions} from '../auth/sessions';
 import {invalidateSenderChatHistories} from '../chat/historyVersion';
 import {replaceUserSearchTerms} from '../people/searchTerms';
-import {deleteUserRsvps, withdrawFromLivePlans} from '../plans/transitions';
+import {deleteUserRsvps} from '../plans/attendanceQueries';
+import {withdrawFromLivePlans} from '../plans/transitions';
 import {lockUsers} from '../users/locks';
 import {findAccount, findUserByEmail} from '../users/queries';
 import {anonymizeUser, deleteNotificationState} from './queries';

@@ -2,10 +2,9 @@ import type {ChatUpdate} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isGoing, isPlanVisible} from '../../db/visibility';
+import {isGoing, isMessageVisible, isPlanVisible} from '../../db/visibility';
 import {selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
 import {selectHistoryVersion} from './historyVersion';
-import {isMessageVisible} from './messageView';
 
 // Bounds the rows that one chat of the list reads.
 const MAX_UNREAD_COUNT = 1000;

@@ -2,8 +2,14 @@ import type {MessagePageQuery} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isGoing, isPlanVisible, isUserActive, selectBlockedUserIds} from '../../db/visibility';
-import {isMessageVisible, MESSAGE_COLUMNS, type MessageRow} from './messageView';
+import {
+  isGoing,
+  isMessageVisible,
+  isPlanVisible,
+  isUserActive,
+  selectBlockedUserIds,
+} from '../../db/visibility';
+import {MESSAGE_COLUMNS, type MessageRow} from './messageView';
 
 /** An inclusive range of one plan's messages. */
 export interface MessageRange {

@@ -1,8 +1,8 @@
 import type {Message} from '@nowish/contract';
-import {sql, type RawBuilder, type Selectable} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import type {Config} from '../../config';
 import type {MessagesTable} from '../../db/tables/chat';
-import {isBlocked, isUserActive, type UserIdOperand} from '../../db/visibility';
+import {isUserActive} from '../../db/visibility';
 import {getViewerMediaUrl} from '../media/urls';
 import {serializeUserSummary, type UserSummaryRow} from '../users/userSummary';
 
@@ -27,11 +27,6 @@ export const MESSAGE_COLUMNS = sql`
     select json_build_object('width', media.width, 'height', media.height)
     from media where media.id = messages.photo_media_id
   ) as photo_size`;
-
-/** True when no block hides the `messages` row from the viewer. */
-export function isMessageVisible(viewerId: UserIdOperand): RawBuilder<boolean> {
-  return sql`(not ${isBlocked(viewerId, sql.ref('messages.senderId'))})`;
-}
 
 /** Only `photoUrl` depends on `viewerId`. */
 export function serializeMessage(config: Config, row: MessageRow, viewerId: string): Message {

@@ -2,7 +2,7 @@ import {sql, type Insertable} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import type {MediaTables} from '../../db/tables/media';
-import {isBlocked, isGoing, isPlanVisible, isUserActive} from '../../db/visibility';
+import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../db/visibility';
 
 const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id)`;
 const isCover = sql<boolean>`exists (select from plans where plans.cover_media_id = media.id)`;
@@ -45,7 +45,7 @@ export const selectViewerMedia = defineStatement<{mediaId: string; viewerId: str
           where messages.photo_media_id = media.id
             and ${isGoing(bind('viewerId'))}
             and ${isPlanVisible(bind('viewerId'))}
-            and not ${isBlocked(bind('viewerId'), sql.ref('messages.senderId'))}
+            and ${isMessageVisible(bind('viewerId'))}
         )
         or (viewer.is_moderator and ${isReported})
       )`,

@@ -3,19 +3,16 @@ import type {FastifyInstance} from 'fastify';
 import html from 'html-template-tag';
 import type {z} from 'zod';
 import {createAccessHook} from '../../http/registerEndpoint';
+import {getRequestTranslator} from '../../http/requestLanguage';
 import type {Translator} from '../../i18n';
-import {renderCard, renderSubmitButton} from '../../landing/components';
-import {sendPage, type PublicPage} from '../../landing/layout';
-import {createPageErrorHandler, getRequestTranslator} from '../../landing/pageErrorHandler';
+import {renderCardPage, renderSubmitButton, type PublicPage} from '../../landing/components';
+import {sendPage} from '../../landing/layout';
+import {createPageErrorHandler} from '../../landing/pageErrorHandler';
 import {
   disableNotificationMail,
   isUnsubscribeSignatureValid,
   UNSUBSCRIBE_PATH,
 } from './unsubscribe';
-
-function renderCardPage(title: string, body: string, ...children: string[]): PublicPage {
-  return {title, content: renderCard(title, body, ...children)};
-}
 
 function renderFormPage(t: Translator): PublicPage {
   const form = html`<form method="post">$${renderSubmitButton(t('unsubscribePage.submit'))}</form>`;

@@ -9,11 +9,16 @@ import {
 import {sql, type NotNull, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
-import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
+import {
+  isGoing,
+  isPlanVisible,
+  isUserDiscoverable,
+  isUserVisible,
+  wasMessageReadable,
+} from '../../db/visibility';
 import {getViewer, selectPlanView, type PlanViewRow} from '../plans/planView';
 import {isLiveAt} from '../plans/queries';
 import type {UserSummaryRow} from '../users/userSummary';
-import {isUserDiscoverable} from './searchQueries';
 
 interface TimestampPage {
   after: [startAt: Date, userId: string] | undefined;
@@ -163,10 +168,4 @@ export async function findRecentPeople(
     limit ${limit}
   `.execute(database);
   return rows;
-}
-
-/** True when the `messages` row was sent before the owner of the aliased RSVP lost chat access. */
-export function wasMessageReadable(rsvpAlias: string): RawBuilder<boolean> {
-  const rsvp = sql.table(rsvpAlias);
-  return sql`(${rsvp}.state = 'going' or messages.sent_at <= ${rsvp}.changed_at)`;
 }

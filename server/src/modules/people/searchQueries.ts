@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {isUserVisible} from '../../db/visibility';
+import {isUserDiscoverable} from '../../db/visibility';
 import {findLookupWordIndex} from '../../search/findLookupWordIndex';
 import {isTermMatch, isWordMatch} from '../../search/searchConditions';
 import type {UserSummaryRow} from '../users/userSummary';
@@ -15,11 +15,6 @@ interface PeopleSearch {
 }
 
 type MatchRow = UserSummaryRow & {lookupWordIndex: number; tier: number; term: string};
-
-/** True when the `users` row appears to the viewer in People search and "who's nearby". */
-export function isUserDiscoverable(viewerId: string): RawBuilder<boolean> {
-  return sql`(${isUserVisible(viewerId)} and not users.is_hidden_from_people and users.id <> ${viewerId})`;
-}
 
 function selectMatchingTerms(word: string): RawBuilder<unknown> {
   return sql`

@@ -9,8 +9,6 @@ import {deleteCapacityAlerts, findCapacityAlertUserIds} from './capacityAlertQue
 import type {PlanRow} from './planRow';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
 
-export {deleteUserRsvps} from './attendanceQueries';
-
 // State changes with their side effects, shared by requests, blocks, suspension and deletion. The
 // caller has authorised the change. A `plan` parameter is the locked row from before the change.
 
