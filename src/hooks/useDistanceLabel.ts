@@ -1,8 +1,8 @@
 import {getDistanceKm, type Coordinates} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {isInSearchArea} from '../store/explore/filters';
 import {selectIsMapMoved, selectSearchArea} from '../store/explore/selectors';
 import {selectLastKnownPosition} from '../store/location/selectors';
+import {isInSearchArea} from '../utils/mapRegion';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
 

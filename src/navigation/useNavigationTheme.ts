@@ -3,13 +3,13 @@ import {useMemo} from 'react';
 import {useTheme} from '../theme';
 
 export function useNavigationTheme(): NavigationTheme {
-  const {colors, isDark} = useTheme();
+  const {colors, colorScheme} = useTheme();
   return useMemo(
     () => ({
       ...DefaultTheme,
-      dark: isDark,
+      dark: colorScheme === 'dark',
       colors: {...colors, primary: colors.accentText, notification: colors.badge},
     }),
-    [colors, isDark],
+    [colors, colorScheme],
   );
 }

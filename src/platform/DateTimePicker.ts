@@ -1,4 +1,5 @@
 import type React from 'react';
+import type {ColorScheme} from '../types/ColorScheme';
 
 export interface WallClockTime {
   hour: number;
@@ -11,7 +12,7 @@ export interface DateTimePickerProps {
   value: WallClockTime;
   languageTag: string;
   uses24HourClock: boolean;
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   onChange: (value: WallClockTime) => void;
   /** Renders the button that opens the control on systems where it is a dialog. */
   renderTrigger: (openDialog: () => void) => React.JSX.Element;

@@ -1,6 +1,7 @@
 import type {Coordinates} from '@nowish/contract';
 import type React from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {ColorScheme} from '../types/ColorScheme';
 
 /** A viewport: its centre and its full height and width in degrees. */
 export interface MapRegion extends Coordinates {
@@ -28,7 +29,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   initialRegion: MapRegion;
   markers: readonly MapMarker[];
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   /** A static map ignores gestures. */
   isStatic?: boolean;
   /** The height in points that overlays cover at the bottom; the credit and the viewport stay above it. */

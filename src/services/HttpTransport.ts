@@ -4,7 +4,7 @@ import type {i18n as I18n} from 'i18next';
 import mitt from 'mitt';
 import {REQUEST_TIMEOUT_MS} from '../config/timeouts';
 import type {RequestFailure} from '../types/RequestFailure';
-import ApiError from './ApiError';
+import ApiError, {createTransportError} from './ApiError';
 import type ServerClock from './ServerClock';
 
 export interface HttpRequest extends Pick<AxiosRequestConfig<unknown>, 'method' | 'url' | 'data'> {
@@ -65,11 +65,7 @@ export default class HttpTransport {
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
       this.events.emit('requestSettled', {hasResponse: false});
-      throw new ApiError(
-        abortController.signal.aborted
-          ? {code: 'TIMEOUT', message: this.i18n.t('request.timeout')}
-          : {code: 'NETWORK_ERROR', message: this.i18n.t('request.networkError')},
-      );
+      throw createTransportError(this.i18n, {isTimeout: abortController.signal.aborted});
     } finally {
       clearTimeout(timer);
     }

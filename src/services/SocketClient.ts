@@ -10,7 +10,7 @@ import mitt from 'mitt';
 import {io, type Socket} from 'socket.io-client';
 import {REQUEST_TIMEOUT_MS} from '../config/timeouts';
 import type ApiClient from './ApiClient';
-import ApiError from './ApiError';
+import ApiError, {createTransportError} from './ApiError';
 
 type SocketClientEvents = {
   connected: undefined;
@@ -63,22 +63,18 @@ export default class SocketClient {
     name: Name,
     payload: ClientEventPayload<Name>,
   ): Promise<ClientEventResult<Name>> {
-    if (!this.socket.connected) throw this.createTransportError();
+    if (!this.socket.connected) throw this.createEmitError();
     const result = (await this.socket
       .timeout(REQUEST_TIMEOUT_MS)
       .emitWithAck<string>(name, payload)
       .catch(() => {
-        throw this.createTransportError();
+        throw this.createEmitError();
       })) as ClientEventResult<Name> & Partial<ErrorResponse>;
     if (result.error) throw new ApiError(result.error);
     return result;
   }
 
-  private createTransportError(): ApiError {
-    return new ApiError(
-      this.socket.connected
-        ? {code: 'TIMEOUT', message: this.i18n.t('request.timeout')}
-        : {code: 'NETWORK_ERROR', message: this.i18n.t('request.networkError')},
-    );
+  private createEmitError(): ApiError {
+    return createTransportError(this.i18n, {isTimeout: this.socket.connected});
   }
 }

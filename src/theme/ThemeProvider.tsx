@@ -1,5 +1,6 @@
 import {StatusBar, useColorScheme} from 'react-native';
-import {DARK_THEME, LIGHT_THEME, ThemeContext, type ThemePreference} from './ThemeContext';
+import type {ThemePreference} from '../types/ColorScheme';
+import {DARK_THEME, LIGHT_THEME, ThemeContext} from './ThemeContext';
 
 interface ThemeProviderProps {
   preference: ThemePreference;

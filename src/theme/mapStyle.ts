@@ -1,3 +1,5 @@
+import type {ColorScheme} from '../types/ColorScheme';
+
 /** One rule of a Google Maps JSON style. A later rule overrides an earlier one. */
 interface MapStyleRule {
   featureType: string;
@@ -16,7 +18,7 @@ const HIDDEN_PLACE_ICONS: MapStyleRule = {
   stylers: [{visibility: 'off'}],
 };
 
-export const MAP_STYLES: Record<'light' | 'dark', MapStyleRule[]> = {
+export const MAP_STYLES: Record<ColorScheme, MapStyleRule[]> = {
   light: [HIDDEN_PLACE_ICONS],
   dark: [
     HIDDEN_PLACE_ICONS,

@@ -8,7 +8,7 @@ const darkStyleCache = new WeakMap<StyleFactory<unknown>, unknown>();
 /** Calls the module-level `createStyles` once per theme; all component instances share the result. */
 export function useThemedStyles<Styles>(createStyles: StyleFactory<Styles>): Styles {
   const theme = useTheme();
-  const cache = theme.isDark ? darkStyleCache : lightStyleCache;
+  const cache = theme.colorScheme === 'dark' ? darkStyleCache : lightStyleCache;
   if (!cache.has(createStyles)) cache.set(createStyles, createStyles(theme));
   return cache.get(createStyles) as Styles;
 }

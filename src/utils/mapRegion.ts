@@ -1,4 +1,5 @@
 import {
+  getDistanceKm,
   KM_PER_LATITUDE_DEGREE,
   toRadians,
   type Coordinates,
@@ -58,4 +59,8 @@ export function isInRegion({lat, lng}: Coordinates, region: MapRegion): boolean 
 export function getOffsetFromTop(lat: number, region: MapRegion, mapWidth: number): number {
   const pointsPerDegree = mapWidth / region.lngDelta / Math.cos(toRadians(lat));
   return (region.lat + region.latDelta / 2 - lat) * pointsPerDegree;
+}
+
+export function isInSearchArea(point: Coordinates, area: SearchArea): boolean {
+  return getDistanceKm(area, point) <= area.radius;
 }

@@ -1,3 +1,4 @@
+import type {ColorScheme} from '../../../src/types/ColorScheme';
 import type {LabelType, LayerName} from '../../map/tile';
 
 export interface MapPalette {
@@ -10,7 +11,7 @@ export interface MapPalette {
   halo: string;
 }
 
-export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
+export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
   light: {
     layers: {
       country: '#F1F0EB',

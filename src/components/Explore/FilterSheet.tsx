@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormatter} from '../../hooks/useFormatter';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -16,15 +15,13 @@ import ButtonRow from '../shared/ButtonRow';
 import Chip from '../shared/Chip';
 import ListGroup from '../shared/ListGroup';
 import SectionLabel from '../shared/SectionLabel';
-import SegmentedControl from '../shared/SegmentedControl';
 import Sheet from '../shared/Sheet';
 import SwitchRow from '../shared/SwitchRow';
-import {getRadiusOptionsKm} from './radiusOptions';
+import RadiusControl from './RadiusControl';
 
 function FilterFields(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const formatter = useFormatter();
   const isNarrowWindow = useIsNarrowWindow();
   const filters = useAppSelector(selectFilters);
   return (
@@ -46,12 +43,8 @@ function FilterFields(): React.JSX.Element {
       </View>
       <View style={styles.section}>
         <SectionLabel label={t('filters.distance')} isPadded={false} />
-        <SegmentedControl
+        <RadiusControl
           label={t('filters.distance')}
-          options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
-            value,
-            label: formatter.formatDistance(value, 0),
-          }))}
           value={filters.radiusKm}
           onChange={radiusKm => dispatch(filtersChanged({radiusKm}))}
         />

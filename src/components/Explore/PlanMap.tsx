@@ -37,7 +37,7 @@ const SELECTED_PIN_RADIUS = 32;
 
 export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
+  const {colorScheme} = useTheme();
   const {MapView} = usePlatform();
   const isResultEmpty = useAppSelector(selectIsResultEmpty);
   const filters = useAppSelector(selectFilters);
@@ -86,7 +86,7 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
         {...mapProps}
         accessibilityLabel={t('map.label')}
         markers={[...userMarkers, ...planMarkers]}
-        colorScheme={isDark ? 'dark' : 'light'}
+        colorScheme={colorScheme}
         bottomInset={cardHeight}
         onPress={clearSelection}
         style={StyleSheet.absoluteFill}

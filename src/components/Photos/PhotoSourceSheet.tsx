@@ -3,13 +3,12 @@ import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
 import {selectPhoto} from '../../store/photos/requests';
 import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';
 
-interface PhotoSourceSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface PhotoSourceSheetProps extends SheetVisibility {
   /** Receives the compressed photo. A denied permission or an unsupported file shows a notice instead. */
   onSelect: (photo: LocalPhoto) => void;
   /** Adds the option to remove the current photo. */

@@ -69,7 +69,7 @@ export default function PickerMap({
   onRecenter,
 }: PickerMapProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
+  const {colorScheme} = useTheme();
   const {MapView} = usePlatform();
   const isMotionReduced = useReducedMotion();
   const devicePosition = useAppSelector(selectDevicePosition);
@@ -91,7 +91,7 @@ export default function PickerMap({
   }));
 
   const venueMarkers = filterOverlappingVenues(venues, place, region).map((venue): MapMarker => ({
-    id: `${venue.id}:${isDark}`,
+    id: `${venue.id}:${colorScheme}`,
     lat: venue.lat,
     lng: venue.lng,
     accessibilityLabel: venue.name,
@@ -106,7 +106,7 @@ export default function PickerMap({
         accessibilityLabel={t('placePicker.mapLabel')}
         initialRegion={initialRegion}
         markers={isCovered ? [] : [...userMarkers, ...venueMarkers]}
-        colorScheme={isDark ? 'dark' : 'light'}
+        colorScheme={colorScheme}
         style={StyleSheet.absoluteFill}
         onPress={onPressPoint}
         onRegionChange={(nextRegion, {isGesture}) => {

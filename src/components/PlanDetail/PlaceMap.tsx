@@ -22,7 +22,7 @@ export default function PlaceMap({
 }: PlaceMapProps): React.JSX.Element {
   const {t} = useTranslation();
   const {MapView} = usePlatform();
-  const {isDark} = useTheme();
+  const {colorScheme} = useTheme();
   return (
     <View style={[styles.container, {height}]}>
       <MapView
@@ -31,7 +31,7 @@ export default function PlaceMap({
         accessibilityLabel={t('planDetail.mapLabel', {place: place.name})}
         initialRegion={getRegionAround(place, height / 2 / POINTS_PER_KM)}
         markers={[]}
-        colorScheme={isDark ? 'dark' : 'light'}
+        colorScheme={colorScheme}
         style={StyleSheet.absoluteFill}
       />
       {place.isApproximate && <ApproximateArea />}

@@ -37,7 +37,7 @@ export default function CustomStartSheet({
   onClose,
 }: CustomStartSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
+  const {colorScheme} = useTheme();
   const {DateTimePicker} = usePlatform();
   const formatter = useFormatter();
   const {uses24HourClock} = useAppSelector(selectDeviceLocale);
@@ -75,7 +75,7 @@ export default function CustomStartSheet({
           value={{hour: wallClock.hour, minute: wallClock.minute}}
           languageTag={formatter.languageTag}
           uses24HourClock={uses24HourClock}
-          colorScheme={isDark ? 'dark' : 'light'}
+          colorScheme={colorScheme}
           onChange={time => onChange(setWallClock(value, time))}
           renderTrigger={openDialog => (
             <Button

@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectPreferences} from '../../store/preferences/selectors';
 import {preferencesChanged} from '../../store/preferences/slice';
-import {THEME_PREFERENCES} from '../../theme';
+import {THEME_PREFERENCES} from '../../types/ColorScheme';
 import ListGroup from '../shared/ListGroup';
 import ListRow from '../shared/ListRow';
 import SectionLabel from '../shared/SectionLabel';

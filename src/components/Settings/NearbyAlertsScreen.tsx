@@ -7,7 +7,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useSaveAndClose} from '../../hooks/useSaveAndClose';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
-import {getRadiusOptionsKm} from '../Explore/radiusOptions';
+import RadiusControl from '../Explore/RadiusControl';
 import Button from '../shared/Button';
 import DiscardGuard from '../shared/DiscardGuard';
 import ErrorNotice from '../shared/ErrorNotice';
@@ -15,7 +15,6 @@ import FailureNotice from '../shared/FailureNotice';
 import ListGroup from '../shared/ListGroup';
 import Screen from '../shared/Screen';
 import SectionLabel from '../shared/SectionLabel';
-import SegmentedControl from '../shared/SegmentedControl';
 import StackHeader from '../shared/StackHeader';
 import SwitchRow from '../shared/SwitchRow';
 import Footnote from './Footnote';
@@ -98,12 +97,8 @@ export default function NearbyAlertsScreen(): React.JSX.Element {
           <SectionLabel label={t('nearbyAlerts.radius')} />
           <ListGroup>
             <View style={styles.radius}>
-              <SegmentedControl
+              <RadiusControl
                 label={t('nearbyAlerts.radius')}
-                options={getRadiusOptionsKm(formatter.usesMiles).map(value => ({
-                  value,
-                  label: formatter.formatDistance(value, 0),
-                }))}
                 value={alert.radiusKm}
                 onChange={radiusKm => setAlert({...alert, radiusKm})}
               />

@@ -14,7 +14,7 @@ interface CodeInputProps {
 
 export default function CodeInput({code, isInvalid, onChange}: CodeInputProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
+  const {colorScheme} = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -43,7 +43,7 @@ export default function CodeInput({code, isInvalid, onChange}: CodeInputProps): 
         caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        keyboardAppearance={colorScheme}
         onChangeText={text => onChange(extractCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

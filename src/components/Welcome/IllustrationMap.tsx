@@ -27,8 +27,8 @@ const TREE_POSITIONS = [
 
 /** A fictional street map that covers its parent. */
 export default function IllustrationMap(): React.JSX.Element {
-  const {isDark} = useTheme();
-  const colors = ILLUSTRATION_COLORS[isDark ? 'dark' : 'light'];
+  const {colorScheme} = useTheme();
+  const colors = ILLUSTRATION_COLORS[colorScheme];
   return (
     <Svg
       width="100%"

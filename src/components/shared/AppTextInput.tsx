@@ -18,7 +18,7 @@ export default function AppTextInput({
   maxLineCount = 5,
   ...inputProps
 }: AppTextInputProps): React.JSX.Element {
-  const {colors, isDark} = useTheme();
+  const {colors, colorScheme} = useTheme();
   const {fontScale} = useWindowDimensions();
   const getHeight = (lineCount: number): number =>
     lineCount * TYPOGRAPHY.body.lineHeight * fontScale + 2 * VERTICAL_PADDING;
@@ -38,7 +38,7 @@ export default function AppTextInput({
       <TextInput
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        keyboardAppearance={colorScheme}
         {...inputProps}
         style={[
           styles.input,

@@ -2,8 +2,9 @@ import {getPlanStartMs, isPlanLive} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {selectCurrentMinuteMs} from '../device/selectors';
-import {selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import {selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {EMPTY_HISTORY, type ChatHistory} from './history';
 import type {OpenChat, StoredChat, StoredChatSummary} from './slice';
 
@@ -81,5 +82,5 @@ export const selectCachedSenderIds = createSelector(
     ]);
     return [...new Set(messages.flatMap(message => message?.senderId ?? []))];
   },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );

@@ -1,19 +1,17 @@
 import {
   categorySchema,
-  getDistanceKm,
   getPlanStartMs,
   hasRemainingCapacity,
   LIMITS,
   MINUTE_MS,
-  type Coordinates,
   type Plan,
   type PlanFilterQuery,
   type PlanPin,
-  type SearchArea,
 } from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {z} from 'zod';
 import type {StoredPlan} from '../../types/StoredPlan';
+import {isInSearchArea} from '../../utils/mapRegion';
 
 export const TIME_FILTERS = ['any', 'now', 'today', 'tomorrow', 'week'] as const;
 export type TimeFilter = (typeof TIME_FILTERS)[number];
@@ -69,10 +67,6 @@ export function isInStartRange(
     (!startsFrom || getPlanStartMs(plan) >= Date.parse(startsFrom)) &&
     (!startsBefore || getPlanStartMs(plan) < Date.parse(startsBefore))
   );
-}
-
-export function isInSearchArea(point: Coordinates, area: SearchArea): boolean {
-  return getDistanceKm(area, point) <= area.radius;
 }
 
 export function isPinMatch(

@@ -4,8 +4,9 @@ import type {MapPin} from '../../types/MapPin';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {selectIsOffline} from '../connectivity/selectors';
 import {selectNowMs} from '../device/selectors';
-import {selectOwnLivePlans, selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import {selectOwnLivePlans, selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {isPinMatch, isPlanMatch} from './filters';
 import {selectLoadedPlanIds, selectPlanQuery, selectSearch} from './selectors';
 
@@ -46,14 +47,14 @@ const selectMatchingPlans = createSelector(
 const selectLivePlans = createSelector(
   [selectMatchingPlans, selectNowMs],
   (plans, nowMs) => plans.filter(plan => isPlanLive(plan, nowMs)),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 /** Omits a plan that sorts after an unloaded page, because that page would later displace it. */
 export const selectFeedPlanIds = createSelector(
   [selectLivePlans, (state: RootState) => state.explore.nextPage?.minStartMs ?? Infinity],
   (plans, maxStartMs) => plans.filter(plan => getPlanStartMs(plan) <= maxStartMs).map(({id}) => id),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 /** Also true once every loaded plan has left the feed, which then has no end to scroll to. */
@@ -76,7 +77,7 @@ const selectLiveUntrackedPins = createSelector(
     const now = new Date(nowMs).toISOString();
     return pins.filter(({endAt}) => endAt > now);
   },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 /** Every match of the search, including the plans of pages that the feed has not loaded. */

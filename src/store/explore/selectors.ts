@@ -2,8 +2,8 @@ import {LIMITS, type Category, type PlanFilterQuery, type SearchArea} from '@now
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../device/selectors';
 import {selectHomeCenter, selectLastCity} from '../location/selectors';
-import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {getStartRange, type Filters} from './filters';
 import {CACHED_PLAN_COUNT} from './slice';
 
@@ -38,7 +38,7 @@ export const selectSearchArea = createSelector(
     const radius = Math.min(LIMITS.radiusKm.max, Math.max(radiusKm, viewport?.radius ?? 0));
     return center && {lat: center.lat, lng: center.lng, radius};
   },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 function selectSearchTimeZone(state: RootState): string {
@@ -54,7 +54,7 @@ export const selectPlanQuery = createSelector(
       category: category ?? undefined,
       includeFull,
     },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 const selectSearchKey = createSelector([selectSearchArea, selectFilters], (area, filters) =>
@@ -64,7 +64,7 @@ const selectSearchKey = createSelector([selectSearchArea, selectFilters], (area,
 export const selectSearch = createSelector(
   [selectSearchKey, selectPlanQuery],
   (key, query): Search | null => query && {key, query},
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 export function selectLoadedPlanIds(state: RootState): string[] {

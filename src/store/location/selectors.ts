@@ -3,8 +3,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {DevicePosition, LocationPermission} from '../../platform/LocationGateway';
 import {selectIsOffline} from '../connectivity/selectors';
 import {selectDeviceLocale} from '../device/selectors';
-import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {selectCurrentUser} from '../session/selectors';
 import type {PositionStatus} from './slice';
 
@@ -44,7 +44,7 @@ export function selectIsRestoredPositionExpired(state: RootState): boolean {
 export const selectRoundedPosition = createSelector(
   [selectLastKnownPosition],
   position => position && roundLastLocation(position),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 export function selectChosenCity(state: RootState): City | null {
@@ -74,7 +74,7 @@ export function selectSuggestedCity(state: RootState): City | null {
 export const selectHomeCenter = createSelector(
   [(state: RootState) => selectChosenCity(state) ?? selectLastKnownPosition(state)],
   (center): Coordinates | null => center && {lat: center.lat, lng: center.lng},
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 export function selectIsCityRequired(state: RootState): boolean {

@@ -2,8 +2,9 @@ import {getPlanStartMs, LIMITS} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCachedSenderIds} from '../chat/selectors';
 import {selectCachedPlanIds} from '../explore/selectors';
-import {selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import {selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 
 /** The user's plans with the latest starts are stored, which bounds the history that accumulates. */
 const MAX_STORED_OWN_PLAN_COUNT = LIMITS.pageSize.max;
@@ -18,7 +19,7 @@ const selectStoredPlans = createSelector(
     const feedPlans = feedPlanIds.flatMap(planId => plansById[planId] ?? []);
     return Object.fromEntries([...ownPlans, ...feedPlans].map(plan => [plan.id, plan]));
   },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 const selectStoredUsers = createSelector(
@@ -30,7 +31,7 @@ const selectStoredUsers = createSelector(
     ]);
     return Object.fromEntries(Object.entries(usersById).filter(([userId]) => userIds.has(userId)));
   },
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 /** Omits the plans and users that no stored screen refers to. */

@@ -10,7 +10,7 @@ import {
 import type {TFunction} from 'i18next';
 import type {DevicePosition} from '../../platform/LocationGateway';
 import type {PlaceChoice} from '../../types/PlanFormValues';
-import {isInSearchArea} from '../explore/filters';
+import {isInSearchArea} from '../../utils/mapRegion';
 
 const MAX_POSITION_ERROR_M = 200;
 /** A map reports its centre rounded to a pixel. */

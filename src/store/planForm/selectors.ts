@@ -3,8 +3,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {PlanFormSource} from '../../types/PlanFormValues';
 import {selectSearchArea} from '../explore/selectors';
 import {selectDevicePosition} from '../location/selectors';
-import {selectPlansById, STABLE_ARRAY_OPTIONS} from '../plans/selectors';
+import {selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {selectCurrentUserId} from '../session/selectors';
 import {getDefaultPlace, getDevicePlace} from './placeRules';
 import type {PlanDraft} from './slice';
@@ -40,7 +41,7 @@ export function selectIsDraftPosted(
 export const selectDevicePlace = createSelector(
   [selectDevicePosition],
   getDevicePlace,
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 export const selectDefaultPlace = createSelector(

@@ -1,15 +1,9 @@
 import {getPlanStartMs, isPlanLive, LIMITS} from '@nowish/contract';
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createSelector} from '@reduxjs/toolkit';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {selectNowMs} from '../device/selectors';
 import type {RootState} from '../rootReducer';
-
-/** Selector options that retain the previous array while its elements are unchanged. */
-export const STABLE_ARRAY_OPTIONS = {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
-};
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 
 export function selectPlansById(state: RootState): Record<string, StoredPlan> {
   return state.plans.byId;
@@ -30,7 +24,7 @@ export const selectOwnLivePlans = createSelector(
     Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going' && isPlanLive(plan, nowMs))
       .sort((first, second) => getPlanStartMs(first) - getPlanStartMs(second)),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 const selectSubscribedPlanIds = createSelector(
@@ -39,7 +33,7 @@ const selectSubscribedPlanIds = createSelector(
     [...new Set([...watchedIds, ...ownPlans.map(({id}) => id)])]
       .slice(0, LIMITS.planIdBatchSize)
       .sort(),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
 
 export const selectPlanSubscription = createSelector([selectSubscribedPlanIds], planIds => ({

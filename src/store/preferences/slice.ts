@@ -1,10 +1,11 @@
 import {languageSchema} from '@nowish/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {THEME_PREFERENCES} from '../../types/ColorScheme';
 import {declareDeviceSlice} from '../persistence/sliceDeclaration';
 
 const preferencesSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']),
+  theme: z.enum(THEME_PREFERENCES),
   language: z.union([z.literal('system'), languageSchema]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {MessageDraft, QueuedMessage} from '../../types/QueuedMessage';
-import {STABLE_ARRAY_OPTIONS} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {EMPTY_DRAFT} from './slice';
 
 export function selectMessageDraft(state: RootState, planId: string): MessageDraft {
@@ -25,5 +25,5 @@ export const selectStoredPhotoNames = createSelector(
   [(state: RootState) => state.sendQueue.draftsByPlanId, selectQueuedMessages],
   (draftsByPlanId, messages) =>
     [...Object.values(draftsByPlanId), ...messages].flatMap(({photo}) => photo?.fileName ?? []),
-  STABLE_ARRAY_OPTIONS,
+  STABLE_RESULT_OPTIONS,
 );
