@@ -6,7 +6,7 @@ export function createId(index) {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
 
-export function createPage(...items) {
+function createPage(...items) {
   return {items, nextCursor: null};
 }
 

@@ -31,7 +31,7 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export const errorDetailSchema = z.object({
+const errorDetailSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),

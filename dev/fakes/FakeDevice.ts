@@ -11,7 +11,7 @@ export type Handoff =
   | {type: 'file'; file: TextFile}
   | {type: 'settings'};
 
-export interface ScheduledNotification extends LocalNotification {
+interface ScheduledNotification extends LocalNotification {
   fireAtMs: number;
 }
 
@@ -44,7 +44,7 @@ type StateListener = (state: DeviceState, previousState: DeviceState) => void;
 
 export const MONTEVIDEO_POSITION: DevicePosition = {lat: -34.9035, lng: -56.1695, accuracyM: 15};
 
-export const DEFAULT_DEVICE_STATE: DeviceState = {
+const DEFAULT_DEVICE_STATE: DeviceState = {
   position: MONTEVIDEO_POSITION,
   locationPermission: 'granted',
   notificationPermission: 'granted',

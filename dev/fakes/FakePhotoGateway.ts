@@ -2,7 +2,6 @@ import type {
   LocalPhoto,
   PhotoGateway,
   PhotoPickResult,
-  PhotoSource,
   ResizeOptions,
 } from '../../src/platform/PhotoGateway';
 import type {FakeFileSystem} from './FakeFileGateway';
@@ -26,16 +25,13 @@ const DEFAULT_PHOTO: FakePhoto = {
 
 export class FakePhotoGateway implements PhotoGateway {
   /** The results of the next picks. When it is empty, the picker is cancelled. */
-  readonly queuedResults: PhotoPickResult[] = [];
-  readonly requestedSources: PhotoSource[] = [];
+  private readonly queuedResults: PhotoPickResult[] = [];
   private readonly photos = new Map<string, FakePhoto>();
 
   constructor(private readonly files: FakeFileSystem) {}
 
-  pickPhoto = (source: PhotoSource): Promise<PhotoPickResult> => {
-    this.requestedSources.push(source);
-    return Promise.resolve(this.queuedResults.shift() ?? {status: 'cancelled'});
-  };
+  pickPhoto = (): Promise<PhotoPickResult> =>
+    Promise.resolve(this.queuedResults.shift() ?? {status: 'cancelled'});
 
   resizePhoto = (uri: string, {maxEdgePx, quality}: ResizeOptions): Promise<LocalPhoto> => {
     const photo = this.photos.get(uri);

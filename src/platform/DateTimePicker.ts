@@ -1,7 +1,7 @@
 import type React from 'react';
 import type {ColorScheme} from '../types/ColorScheme';
 
-export interface WallClockTime {
+interface WallClockTime {
   hour: number;
   minute: number;
 }

@@ -80,7 +80,7 @@ export const planPinSchema = coordinatesSchema.extend({
 });
 export type PlanPin = z.infer<typeof planPinSchema>;
 
-export const planPlaceInputSchema = coordinatesSchema.extend({
+const planPlaceInputSchema = coordinatesSchema.extend({
   name: placeNameSchema,
   isApproximate: z.boolean().nullish().transform(Boolean),
 });

@@ -19,7 +19,7 @@ export const userSummarySchema = z.object({
 });
 export type UserSummary = z.infer<typeof userSummarySchema>;
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   planJoined: z.boolean(),
   chatMessage: z.boolean(),
   planChanged: z.boolean(),
@@ -28,7 +28,7 @@ export const notificationSettingsSchema = z.object({
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
-export const nearbyAlertSchema = z.object({
+const nearbyAlertSchema = z.object({
   categories: z.array(categorySchema).min(1).max(CATEGORIES.length),
   radiusKm: z.number().min(LIMITS.filterRadiusKm.min).max(LIMITS.filterRadiusKm.max),
 });

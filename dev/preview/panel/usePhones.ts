@@ -10,7 +10,7 @@ interface PhoneSettings {
   isDark: boolean;
 }
 
-export interface Phone extends PhoneSettings {
+interface Phone extends PhoneSettings {
   launchOptions: LaunchOptions;
   /** Each increment reloads the device page with `launchOptions`. */
   launchCount: number;

@@ -12,7 +12,7 @@ import {createSession} from '../../src/modules/auth/sessions';
 import {TestClient} from './TestClient';
 import type {TestServer} from './testServer';
 
-export type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 /** Connects over WSS. Rejects with the `connect_error`. */
 export async function connectSocket({url, certificate}: TestServer, token?: string) {

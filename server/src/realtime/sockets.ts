@@ -2,7 +2,7 @@ import type {SearchArea, ServerToClientEvents} from '@nowish/contract';
 import type {DefaultEventsMap, Server, Socket} from 'socket.io';
 import type {AuthenticatedSession} from '../modules/auth/authentication';
 
-export interface SocketData extends AuthenticatedSession {
+interface SocketData extends AuthenticatedSession {
   area?: SearchArea;
   subscribedPlanIds?: string[];
 }

@@ -1,6 +1,6 @@
 import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlanStatusLabel} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
@@ -13,10 +13,6 @@ import IconTile from '../shared/IconTile';
 import Touchable from '../shared/Touchable';
 import DirectionsButton from './DirectionsButton';
 
-interface NextPlanRowProps {
-  style?: StyleProp<ViewStyle>;
-}
-
 function Countdown({plan}: {plan: StoredPlan}): React.JSX.Element {
   return (
     <AppText variant="chip" color="accentText">
@@ -26,14 +22,14 @@ function Countdown({plan}: {plan: StoredPlan}): React.JSX.Element {
 }
 
 /** Empty unless one of the user's plans is under way or about to start. */
-export default function NextPlanRow({style}: NextPlanRowProps): React.JSX.Element | null {
+export default function NextPlanRow(): React.JSX.Element | null {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const plan = useAppSelector(selectNextPlan);
   if (!plan) return null;
   return (
-    <View role="group" aria-label={t('attendance.nextPlan')} style={[styles.row, style]}>
+    <View role="group" aria-label={t('attendance.nextPlan')} style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
         style={styles.summary}>

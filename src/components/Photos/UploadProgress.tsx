@@ -1,20 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useThemedStyles, type Theme} from '../../theme';
 
 interface UploadProgressProps {
   /** In [0, 1]. */
   fraction: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Dims its parent, a photo, and draws a progress bar over it. */
-export default function UploadProgress({fraction, style}: UploadProgressProps): React.JSX.Element {
+export default function UploadProgress({fraction}: UploadProgressProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const percent = Math.round(100 * fraction);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, style]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View
         accessible
         role="progressbar"

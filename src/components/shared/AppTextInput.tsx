@@ -4,18 +4,17 @@ import AppText from './AppText';
 
 export interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
   value: string;
-  /** A `multiline` input grows from `minLineCount` to `maxLineCount` lines, then scrolls. */
+  /** A `multiline` input grows from `minLineCount` to `MAX_LINE_COUNT` lines, then scrolls. */
   minLineCount?: number;
-  maxLineCount?: number;
   ref?: React.Ref<TextInput>;
 }
 
+const MAX_LINE_COUNT = 5;
 const VERTICAL_PADDING = (SIZES.touchTarget - TYPOGRAPHY.body.lineHeight) / 2;
 
 /** A borderless themed input that fills the remaining width of a row. */
 export default function AppTextInput({
   minLineCount = 1,
-  maxLineCount = 5,
   ...inputProps
 }: AppTextInputProps): React.JSX.Element {
   const {colors, colorScheme} = useTheme();
@@ -30,7 +29,7 @@ export default function AppTextInput({
           aria-hidden
           style={[
             styles.sizer,
-            {minHeight: getHeight(minLineCount), maxHeight: getHeight(maxLineCount)},
+            {minHeight: getHeight(minLineCount), maxHeight: getHeight(MAX_LINE_COUNT)},
           ]}>
           {`${inputProps.value || (inputProps.placeholder ?? '')}.`}
         </AppText>

@@ -19,7 +19,7 @@ const VARIANT_COLORS = {
   text: {label: 'accentText'},
 } satisfies Record<string, ButtonColors>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPress'> {
   label: string;

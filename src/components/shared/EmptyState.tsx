@@ -1,4 +1,4 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SPACING, type Tone} from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -11,7 +11,6 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: {label: string; onPress: () => void; icon?: IconDefinition; isDisabled?: boolean};
-  style?: StyleProp<ViewStyle>;
   children?: React.ReactNode;
 }
 
@@ -21,11 +20,10 @@ export default function EmptyState({
   title,
   message,
   action,
-  style,
   children,
 }: EmptyStateProps): React.JSX.Element {
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={72} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>

@@ -1,13 +1,6 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type AccessibilityProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, useWindowDimensions, View, type AccessibilityProps} from 'react-native';
 import {getToneBackground, SPACING, useThemedStyles, type ColorName, type Theme} from '../../theme';
 import AppText from './AppText';
 import Icon, {type IconDefinition} from './Icon';
@@ -35,7 +28,6 @@ export interface ListRowProps extends AccessibilityProps {
   isSelected?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Above this scale the text takes the row's width: no icon, and the value and action below it. */
@@ -57,7 +49,6 @@ export default function ListRow({
   isDisabled = false,
   titleColor = isDestructive ? 'error' : 'text',
   hasChevron = onPress !== undefined && isSelected === undefined && !action,
-  style,
   ...accessibilityProps
 }: ListRowProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
@@ -99,7 +90,7 @@ export default function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {onPress ? (
         <Touchable
           role={isSelected === undefined ? 'button' : 'radio'}

@@ -5,7 +5,6 @@ import Sheet, {type SheetProps} from './Sheet';
 
 export interface SheetOption {
   label: string;
-  description?: string;
   icon?: IconDefinition | string;
   /** When defined, the option is a radio button. */
   isSelected?: boolean;
@@ -15,14 +14,12 @@ export interface SheetOption {
   onSelect: () => void;
 }
 
-interface OptionsSheetProps extends Omit<SheetProps, 'isPadded'> {
+interface OptionsSheetProps extends Omit<SheetProps, 'isPadded' | 'onDismissed' | 'children'> {
   options: readonly SheetOption[];
 }
 
 export default function OptionsSheet({
   options,
-  onDismissed,
-  children,
   ...sheetProps
 }: OptionsSheetProps): React.JSX.Element {
   const pendingOption = useRef<SheetOption | null>(null);
@@ -30,18 +27,15 @@ export default function OptionsSheet({
   function handleDismissed(): void {
     const option = pendingOption.current;
     pendingOption.current = null;
-    onDismissed?.();
     option?.onSelect();
   }
 
   return (
     <Sheet {...sheetProps} isPadded={false} onDismissed={handleDismissed}>
-      {children}
       {options.map(option => (
         <ListRow
           key={option.label}
           title={option.label}
-          subtitle={option.description}
           icon={option.icon}
           isSelected={option.isSelected}
           isDestructive={option.isDestructive}

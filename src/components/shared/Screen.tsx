@@ -70,7 +70,6 @@ export default function Screen({
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           style={styles.filling}
           contentContainerStyle={[styles.growing, contentInsetStyle]}>
           {content}

@@ -1,4 +1,4 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -10,7 +10,6 @@ interface SegmentedControlProps<Value> {
   value: Value;
   /** Also called for a press on the selected option. */
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export default function SegmentedControl<Value>({
@@ -18,11 +17,10 @@ export default function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={styles.track} />
       {options.map(option => {
         const isSelected = option.value === value;

@@ -1,10 +1,7 @@
 import ListRow, {type ListRowProps} from './ListRow';
 import SwitchIndicator from './SwitchIndicator';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'isDisabled' | 'style'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

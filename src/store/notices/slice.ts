@@ -6,7 +6,7 @@ export interface NoticeContent {
   actionLabel?: string;
 }
 
-export interface Notice extends NoticeContent {
+interface Notice extends NoticeContent {
   id: string;
 }
 

@@ -122,7 +122,7 @@ function* runQuery(query: QueryInvocation): Saga {
 }
 
 /** Runs a user's command, unless one with the same key is in flight, and offers Retry on a failure. */
-export function* runCommand<Args, Result>(command: CommandInvocation<Args, Result>): Saga {
+function* runCommand<Args, Result>(command: CommandInvocation<Args, Result>): Saga {
   const {i18n} = yield* getServices();
   if ((yield* select(selectRequestEntry, command.key))?.pendingId) return;
   const outcome = yield* runTrackedRequest(command, settled =>

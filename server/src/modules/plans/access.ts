@@ -47,7 +47,7 @@ export async function lockPlan(transaction: Transaction, planId: string): Promis
 }
 
 /** Returns the user's RSVP state. Rejects with NOT_FOUND if the plan is missing or hidden. */
-export async function getRsvpState(
+async function getRsvpState(
   database: Database,
   planId: string,
   userId: string,

@@ -11,7 +11,7 @@ import {createStagingTables, type StagingTables} from './stagingTables';
 // A relation refers to ways, and a way to nodes, but a file stores them in the opposite order.
 const PASS_ELEMENT_TYPES = ['relation', 'way', 'node'] as const;
 
-export interface ImportProgress {
+interface ImportProgress {
   /** `reading` counts bytes over all passes, and `saving` counts venues. */
   phase: 'reading' | 'saving';
   completedCount: number;
