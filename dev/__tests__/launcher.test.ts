@@ -80,7 +80,7 @@ async function queryRows(databaseUrl: string, text: string) {
   return (await runWithClient(databaseUrl, client => client.query(text))).rows;
 }
 
-async function expectRefusal(environment: Record<string, string>, expectedParts: string[]) {
+async function expectLaunchError(environment: Record<string, string>, expectedParts: string[]) {
   const {exitCode, output} = await startLauncher(environment).result;
   for (const part of expectedParts) expect(output).toContain(part);
   expect(output).not.toMatch(/^\s+at /m);
@@ -91,13 +91,13 @@ async function expectRefusal(environment: Record<string, string>, expectedParts:
 it('names a port that is in use', async () => {
   const port = await occupyPort();
 
-  await expectRefusal({PORT: port}, [`Port ${port} is already in use`, 'PORT=']);
+  await expectLaunchError({PORT: port}, [`Port ${port} is already in use`, 'PORT=']);
 });
 
 it('names an unreachable PostgreSQL server and gives a DATABASE_URL for each system', async () => {
   const port = await occupyPort();
 
-  await expectRefusal({DATABASE_URL: `postgres://127.0.0.1:${port}/nowish`}, [
+  await expectLaunchError({DATABASE_URL: `postgres://127.0.0.1:${port}/nowish`}, [
     `PostgreSQL is unreachable at 127.0.0.1:${port}`,
     'Homebrew',
     'Debian',
@@ -111,7 +111,7 @@ it('names a role that PostgreSQL refuses, without printing its password', async 
     password: 'secret-value',
   });
 
-  const output = await expectRefusal({DATABASE_URL: url.href}, [
+  const output = await expectLaunchError({DATABASE_URL: url.href}, [
     `refused the login of role "${DATABASE_PREFIX}"`,
     'Homebrew',
   ]);
@@ -123,7 +123,7 @@ it('refuses the database of another application and leaves it unchanged', async 
   const databaseUrl = await createTemporaryDatabase(DATABASE_PREFIX);
   await queryRows(databaseUrl, 'create table invoices (id int)');
 
-  await expectRefusal({DATABASE_URL: databaseUrl}, ['has the tables of another application']);
+  await expectLaunchError({DATABASE_URL: databaseUrl}, ['has the tables of another application']);
 
   expect(await queryRows(databaseUrl, 'select relname from pg_stat_user_tables')).toEqual([
     {relname: 'invoices'},

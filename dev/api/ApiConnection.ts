@@ -24,7 +24,7 @@ export class ResponseError extends Error {
   }
 }
 
-/** A typed client of the dev server, for Node and the browser. A refusal throws `ResponseError`. */
+/** A typed client of the dev server, for Node and the browser. A 4xx or 5xx throws `ResponseError`. */
 export class ApiConnection {
   private readonly httpClient: AxiosInstance;
 

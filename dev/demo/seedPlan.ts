@@ -20,7 +20,7 @@ export interface SeedContext {
 const TIME_ZONE = 'America/Montevideo';
 const START_ROUNDING_MS = 5 * MINUTE_MS;
 const MESSAGE_INTERVAL_MS = 4 * MINUTE_MS;
-/** The refusals that a developer's own plans, blocks and operator commands can cause. */
+/** The error codes that a developer's own plans, blocks and operator commands can cause. */
 const CONFLICT_CODES: ErrorCode[] = ['HOST_LIMIT_REACHED', 'NOT_FOUND', 'NOT_MODERATOR'];
 
 function ignoreConflict(error: unknown): null {

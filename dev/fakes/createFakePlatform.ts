@@ -26,7 +26,7 @@ export interface FakePlatform extends PlatformServices {
 }
 
 export interface FakePlatformOptions extends Partial<DeviceState>, Partial<AppConfig> {
-  /** Answers a system permission prompt. By default the user allows it. */
+  /** Resolves a system permission prompt. The default grants the permission. */
   promptPermission?: PermissionPrompt;
 }
 

@@ -86,8 +86,8 @@ export class LabelLayout {
   }
 
   getTileLabels(tileX: number, tileY: number): TileLabel[] {
-    const centre = {x: (tileX + 0.5) * TILE_SIZE_PX, y: (tileY + 0.5) * TILE_SIZE_PX};
-    return this.findCandidates(centre, TILE_SIZE_PX / 2 + SEARCH_RADIUS_PX)
+    const center = {x: (tileX + 0.5) * TILE_SIZE_PX, y: (tileY + 0.5) * TILE_SIZE_PX};
+    return this.findCandidates(center, TILE_SIZE_PX / 2 + SEARCH_RADIUS_PX)
       .filter(([index, candidate]) => this.isVisible(index, candidate))
       .map(([, {type, text, angle, x, y}]) => ({
         type,

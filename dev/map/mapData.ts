@@ -36,8 +36,8 @@ function createVenues(osmFeatures: OsmFeature[]): PlaceRecord[] {
   for (const {tags, rings} of osmFeatures) {
     const venue = parseVenue(tags);
     const id = `osm:${tags['@type']}/${tags['@id']}`;
-    const centre = interpolatePoint(...getBounds(rings.flat()), 0.5);
-    if (venue) venuesById.set(id, {id, ...venue, ...unprojectPoint(centre)});
+    const center = interpolatePoint(...getBounds(rings.flat()), 0.5);
+    if (venue) venuesById.set(id, {id, ...venue, ...unprojectPoint(center)});
   }
   return [...venuesById.values()];
 }

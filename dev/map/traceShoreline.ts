@@ -27,10 +27,10 @@ export function traceShoreline(landLines: WorldPoint[][]): WorldPoint[] {
 
   const [{x: west}, {x: east}] = getBounds(points);
   const westEdgePoints = points.filter(({x}) => x < west + SAMPLE_SPACING);
-  let contact = {point: {x: west, y: getBounds(westEdgePoints)[1].y}, angleToCentre: Math.PI};
+  let contact = {point: {x: west, y: getBounds(westEdgePoints)[1].y}, angleToCenter: Math.PI};
   const shoreline = [contact.point];
   while (contact.point.x < east - SAMPLE_SPACING && shoreline.length < points.length) {
-    const {point: pivot, angleToCentre} = contact;
+    const {point: pivot, angleToCenter} = contact;
     let minRotation = Infinity;
     for (const index of spatialIndex.within(pivot.x, pivot.y, 2 * CIRCLE_RADIUS)) {
       const point = points[index] as WorldPoint;
@@ -38,10 +38,10 @@ export function traceShoreline(landLines: WorldPoint[][]): WorldPoint[] {
       const bearing = Math.atan2(point.y - pivot.y, point.x - pivot.x);
       const spread = Math.acos(distance / (2 * CIRCLE_RADIUS));
       const rotation =
-        (angleToCentre - bearing - spread + ANGLE_TOLERANCE + 2 * FULL_TURN) % FULL_TURN;
+        (angleToCenter - bearing - spread + ANGLE_TOLERANCE + 2 * FULL_TURN) % FULL_TURN;
       if (distance > 0 && rotation < minRotation) {
         minRotation = rotation;
-        contact = {point, angleToCentre: bearing + Math.PI - spread};
+        contact = {point, angleToCenter: bearing + Math.PI - spread};
       }
     }
     shoreline.push(contact.point);

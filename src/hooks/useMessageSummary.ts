@@ -7,7 +7,7 @@ import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
 import {useUser} from './useUsers';
 
-/** Words any message as one sentence: for system lines, the Chats list and screen readers. */
+/** Formats any message as one sentence: for system lines, the Chats list and screen readers. */
 export function useMessageSummary(message: StoredMessage | null | undefined): string | null {
   const {t} = useTranslation();
   const formatter = useFormatter();

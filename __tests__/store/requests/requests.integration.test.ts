@@ -36,7 +36,7 @@ it('sends one request for a command that is dispatched twice', async () => {
   expect(app.select(selectPlan, plan.id).goingCount).toBe(2);
 });
 
-it('shows the message of a refusal without Retry', async () => {
+it('shows the message of a permanent failure without Retry', async () => {
   const plan = await createTestPlan(await createTestUser(server), {
     capacity: 2,
     attendees: [await createTestUser(server)],

@@ -6,7 +6,7 @@ import {
   waitUntil,
 } from '../../../server/__tests__/support';
 import {createTestImage} from '../../../server/__tests__/support/testPhoto';
-import {selectPhoto} from '../../../src/store/photos/requests';
+import {pickCompressedPhoto} from '../../../src/store/photos/requests';
 import {storePhoto} from '../../../src/store/sendQueue/requests';
 import {
   selectMessageDraft,
@@ -41,7 +41,7 @@ async function fetchUserMessages() {
 
 async function attachPhoto(content) {
   app.platform.photoGateway.queuePhoto({width: 64, height: 48, content});
-  const {result: selection} = await app.runRequest(selectPhoto, 'gallery');
+  const {result: selection} = await app.runRequest(pickCompressedPhoto, 'gallery');
   const {result: photo} = await app.runRequest(storePhoto, selection.photo);
   app.store.dispatch(messageDraftChanged({planId, photo}));
 }
@@ -98,7 +98,7 @@ it('marks a permanently rejected message with its reason and sends the next one'
 it('lowers the JPEG quality of a picked photo until it is under 1,000,000 bytes', async () => {
   app.platform.photoGateway.queuePhoto({width: 4000, height: 4000, bytesPerPixel: 1});
 
-  const {result} = await app.runRequest(selectPhoto, 'camera');
+  const {result} = await app.runRequest(pickCompressedPhoto, 'camera');
 
   expect(result.photo).toMatchObject({width: 1600, height: 1600});
   expect(result.photo.byteCount).toBeLessThan(1_000_000);

@@ -31,8 +31,8 @@ export default memo(function LeafletMarker({
   useEffect(() => {
     layer.setZIndexOffset(zIndex * Z_INDEX_STEP);
     // Uses the copy of the world that is nearest the viewport, for markers across the antimeridian.
-    return controller.watchCentre(centre => {
-      layer.setLatLng([lat, lng + 360 * Math.round((centre.lng - lng) / 360)]);
+    return controller.watchCenter(center => {
+      layer.setLatLng([lat, lng + 360 * Math.round((center.lng - lng) / 360)]);
     });
   }, [controller, layer, lat, lng, zIndex]);
 

@@ -72,10 +72,10 @@ export class MapController {
   }
 
   /** Calls `listener` as soon as the map has a centre, and after each movement. */
-  watchCentre(listener: (centre: LatLng) => void): Unsubscribe {
-    const reportCentre = (): void => listener(this.map.getCenter());
-    if (!this.isDestroyed) this.map.whenReady(reportCentre).on('moveend', reportCentre);
-    return () => void this.map.off('load moveend', reportCentre);
+  watchCenter(listener: (center: LatLng) => void): Unsubscribe {
+    const reportCenter = (): void => listener(this.map.getCenter());
+    if (!this.isDestroyed) this.map.whenReady(reportCenter).on('moveend', reportCenter);
+    return () => void this.map.off('load moveend', reportCenter);
   }
 
   destroy(): void {

@@ -34,7 +34,7 @@ async function expectSearchResult(client: TestUser, query: object, expectedPlans
   );
 }
 
-async function fetchAllPages(
+async function fetchIdsByPage(
   endpoint: typeof endpoints.listNearbyPlans | typeof endpoints.listOwnPlans,
   query: object,
 ) {
@@ -51,16 +51,16 @@ async function fetchAllPages(
 describe('GET /plans and /plans/pins', () => {
   it('returns a plan with its unrounded distance, and its pin', async () => {
     const {id} = await postPlan();
-    const centre = {lat: place.lat + 0.03, lng: place.lng};
+    const center = {lat: place.lat + 0.03, lng: place.lng};
 
-    const [plan] = await searchPlans(viewer, centre);
+    const [plan] = await searchPlans(viewer, center);
 
     expect(planSchema.strict().parse(plan)).toMatchObject({
       id,
       rsvpState: null,
-      distanceKm: getDistanceKm(centre, place),
+      distanceKm: getDistanceKm(center, place),
     });
-    expect(await searchPins(viewer, centre)).toEqual([
+    expect(await searchPins(viewer, center)).toEqual([
       {
         id,
         lat: place.lat,
@@ -90,7 +90,7 @@ describe('GET /plans and /plans/pins', () => {
   it('pages through plans with equal startAt in id order', async () => {
     const ids = getIds(await Promise.all([postPlan(), postPlan(), postPlan(), postPlan()])).sort();
 
-    expect(await fetchAllPages(endpoints.listNearbyPlans, place)).toEqual([
+    expect(await fetchIdsByPage(endpoints.listNearbyPlans, place)).toEqual([
       ids.slice(0, 2),
       ids.slice(2),
     ]);
@@ -198,7 +198,7 @@ describe('GET /me/plans', () => {
     server.clock.advance(HOUR_MS);
 
     const listIds = async (query: object) =>
-      (await fetchAllPages(endpoints.listOwnPlans, query)).flat();
+      (await fetchIdsByPage(endpoints.listOwnPlans, query)).flat();
 
     expect(await listIds({})).toEqual(
       getIds([cancelledPlan, laterPlan, joinedPlan, hostedPlan, endedPlan]),
@@ -217,7 +217,7 @@ it('pages in order across the 36-hour boundary between the two index scans', asy
   for (const hourCount of [35, 36, 36, 37, 160])
     plans.push(await postPlan({startAt: getStartAt(hourCount)}));
 
-  const pages = await fetchAllPages(endpoints.listNearbyPlans, place);
+  const pages = await fetchIdsByPage(endpoints.listNearbyPlans, place);
 
   expect(pages.flat()).toEqual(getIds(plans));
   expect(await searchPins(viewer, place)).toHaveLength(plans.length);

@@ -111,7 +111,7 @@ describe('two instances on one database', () => {
 });
 
 /** Starts a TCP proxy to the test database that can stop forwarding for listeners without closing. */
-async function startDatabaseProxy() {
+async function startListenerProxy() {
   const {host, port, user, password, database} = new pg.Client(server.environment.DATABASE_URL);
   const listenerSockets: Socket[] = [];
   const proxy = createServer(clientSocket => {
@@ -158,7 +158,7 @@ describe('the event listener', () => {
 
   it('replaces a connection that stops responding', async () => {
     const {attendee, plan, hostSocket} = await createTestChat(server);
-    const proxy = await startDatabaseProxy();
+    const proxy = await startListenerProxy();
     const instance = await startTestInstance(server, {
       environment: {DATABASE_URL: proxy.databaseUrl},
     });

@@ -16,7 +16,7 @@ export class ChatClient {
   readonly receivedMessages = new Map<number, Message>();
   private recorder?: SocketRecorder;
   private cursor = 0;
-  private isCaughtUp = false;
+  private isSynchronized = false;
 
   constructor(
     private readonly client: RetryingClient,
@@ -27,8 +27,8 @@ export class ChatClient {
   async synchronize() {
     const {client, params} = this;
     if (!this.recorder?.socket.connected) await this.connectToRoom();
-    if (this.isCaughtUp) return;
-    this.isCaughtUp = true;
+    if (this.isSynchronized) return;
+    this.isSynchronized = true;
     for (let hasMore = true; hasMore;) {
       const query = {afterSequenceNumber: this.cursor, limit: 200};
       const {body, error} = await client.call(endpoints.listMessages, {params, query});
@@ -77,8 +77,8 @@ export class ChatClient {
     if ('error' in socket) return toResult(socket);
     this.recorder = new SocketRecorder(socket);
     socket.on('message', message => this.receiveMessage(message));
-    socket.on('resync', () => (this.isCaughtUp = false));
-    this.isCaughtUp = false;
+    socket.on('resync', () => (this.isSynchronized = false));
+    this.isSynchronized = false;
     const result = toResult(await this.recorder.emitEvent('join_room', this.params));
     if (result.status === 503) this.close();
     return result;

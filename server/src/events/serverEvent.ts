@@ -1,4 +1,4 @@
-/** A change that every instance hears of. It carries ids only: recipients are resolved at delivery. */
+/** A change that is published to every instance. It carries ids only: recipients are resolved at delivery. */
 export type ServerEvent =
   /** `previousGeohash` is set when an edit moved the plan. */
   | {type: 'plan_changed'; planId: string; previousGeohash?: string}

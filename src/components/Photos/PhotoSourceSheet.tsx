@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
-import {selectPhoto} from '../../store/photos/requests';
+import {pickCompressedPhoto} from '../../store/photos/requests';
 import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';
 
 interface PhotoSourceSheetProps extends SheetVisibility {
@@ -22,7 +22,7 @@ export default function PhotoSourceSheet({
   onRemove,
 }: PhotoSourceSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const selection = useCommand(selectPhoto);
+  const selection = useCommand(pickCompressedPhoto);
 
   function openPicker(source: PhotoSource): void {
     selection.run(source, {

@@ -9,7 +9,7 @@ import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {useFieldSetter, usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
-import {selectPhoto} from '../../store/photos/requests';
+import {pickCompressedPhoto} from '../../store/photos/requests';
 import {validatePlanForm, type PlanFormErrorKeys} from '../../store/planForm/draftRules';
 import {planFormOpened} from '../../store/planForm/slice';
 import {SIZES, SPACING} from '../../theme';
@@ -44,7 +44,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const {submitValues, isPending, failure} = usePlanSubmission(editor);
   const {placeName, geocode} = usePlaceDescription(values.place);
   const {startUpload, pendingUpload} = usePhotoUpload(coverUrl => changeValues({coverUrl}));
-  const isCompressing = useCommand(selectPhoto).isPending;
+  const isCompressing = useCommand(pickCompressedPhoto).isPending;
   const isUploading = isCompressing || pendingUpload !== undefined;
   const deviceLocale = useAppSelector(selectDeviceLocale);
   const nowMs = useAppSelector(selectCurrentMinuteMs);

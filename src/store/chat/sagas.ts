@@ -38,11 +38,11 @@ function* fetchMissedMessages(planId: string): Saga<RequestFailure | undefined> 
 
 /** Joins the room before fetching, so that every message is in a fetched page or in a room event. */
 function* synchronizeChat(planId: string): Saga {
-  let isCaughtUp = false;
+  let isSynchronized = false;
   yield* takeEvery(
     getServerEventAction('message').match,
     function* receiveRoomMessage({payload: message}): Saga {
-      if (message.planId === planId) yield* receiveMessage(message, isCaughtUp);
+      if (message.planId === planId) yield* receiveMessage(message, isSynchronized);
     },
   );
   for (let retryCount = 0; ; retryCount += 1) {
@@ -52,9 +52,9 @@ function* synchronizeChat(planId: string): Saga {
       yield* put(chatAccessLost(planId));
       return;
     }
-    isCaughtUp = join.status === 'succeeded' && !failure;
+    isSynchronized = join.status === 'succeeded' && !failure;
     yield* put(chatSyncSettled(failure));
-    if (isCaughtUp) return;
+    if (isSynchronized) return;
     yield* delay(getBackoffDelayMs(retryCount));
   }
 }

@@ -4,7 +4,7 @@ import {getBackoffDelayMs} from '../../utils/retry';
 import {foregroundChanged} from '../device/slice';
 import {forwardActions, forwardEvents, getServices, type Saga} from '../sagaEffects';
 import {socketConnected, socketDisconnected} from '../socket/slice';
-import {probeFailed, probeRequested, requestUnanswered, serverResponded} from './slice';
+import {probeFailed, probeRequested, transportFailed, serverResponded} from './slice';
 
 /** Sends probes until it is cancelled by a response to any request. */
 function* probeServer(): Saga {
@@ -22,7 +22,7 @@ function* probeServer(): Saga {
 /** The app is offline from a failed probe until the next response, whatever the system reports. */
 function* watchReachability(): Saga {
   while (true) {
-    yield* take(isAnyOf(probeRequested, requestUnanswered, socketDisconnected));
+    yield* take(isAnyOf(probeRequested, transportFailed, socketDisconnected));
     let hasResponse = false;
     while (!hasResponse) {
       const {response} = yield* race({
@@ -40,7 +40,7 @@ export function* connectivitySaga(): Saga {
   yield* all([
     call(watchReachability),
     forwardEvents(httpTransport.events, 'requestSettled', ({hasResponse}) =>
-      hasResponse ? serverResponded(clock.getNowMs()) : requestUnanswered(),
+      hasResponse ? serverResponded(clock.getNowMs()) : transportFailed(),
     ),
     forwardActions(emit => platform.networkMonitor.subscribe(() => emit(probeRequested()))),
   ]);

@@ -10,7 +10,7 @@ interface ConnectivityState {
 
 /** Connectivity may have changed, which a request has to confirm. */
 export const probeRequested = createAction('connectivity/probeRequested');
-export const requestUnanswered = createAction('connectivity/requestUnanswered');
+export const transportFailed = createAction('connectivity/transportFailed');
 
 const initialState: ConnectivityState = {isOffline: false, lastResponseAtMs: null};
 

@@ -9,8 +9,8 @@ export type PhotoSelection =
         'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unsupportedType' | 'undecodable';
     };
 
-export const selectPhoto = createRequest(
-  'photos/select',
+export const pickCompressedPhoto = createRequest(
+  'photos/pick',
   async ({platform: {photoGateway}}, source: PhotoSource): Promise<PhotoSelection> => {
     const pick = await photoGateway.pickPhoto(source);
     if (pick.status !== 'picked') return pick;

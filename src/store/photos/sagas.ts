@@ -3,7 +3,7 @@ import type {PhotoSource} from '../../platform/PhotoGateway';
 import {showActionNotice} from '../notices/sagas';
 import {noticeShown} from '../notices/slice';
 import {getServices, type Saga} from '../sagaEffects';
-import {selectPhoto, type PhotoSelection} from './requests';
+import {pickCompressedPhoto, type PhotoSelection} from './requests';
 
 const FAILURE_MESSAGE_KEYS = {
   cameraUnavailable: 'photo.cameraUnavailable',
@@ -11,7 +11,7 @@ const FAILURE_MESSAGE_KEYS = {
   undecodable: 'errors.PHOTO_UNDECODABLE',
 } as const;
 
-function* explainFailedSelection(source: PhotoSource, {status}: PhotoSelection): Saga {
+function* showSelectionFailure(source: PhotoSource, {status}: PhotoSelection): Saga {
   if (status === 'compressed' || status === 'cancelled') return;
   const {i18n, platform} = yield* getServices();
   if (status !== 'permissionDenied') {
@@ -26,7 +26,7 @@ function* explainFailedSelection(source: PhotoSource, {status}: PhotoSelection):
 }
 
 export function* photosSaga(): Saga {
-  yield* takeEvery(selectPhoto.succeeded.match, ({payload}) =>
-    explainFailedSelection(payload.args, payload.result),
+  yield* takeEvery(pickCompressedPhoto.succeeded.match, ({payload}) =>
+    showSelectionFailure(payload.args, payload.result),
   );
 }

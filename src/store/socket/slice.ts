@@ -4,7 +4,7 @@ import {declareTransientSlice} from '../persistence/sliceDeclaration';
 
 export const socketConnected = createAction('socket/connected');
 export const socketDisconnected = createAction<{isRejected: boolean}>('socket/disconnected');
-/** Replaces a connection that appears open but no longer answers. */
+/** Replaces a connection that appears open but no longer responds. */
 export const reconnectRequested = createAction('socket/reconnectRequested');
 
 /** Returns the creator of the action that is dispatched for each server event called `name`. */

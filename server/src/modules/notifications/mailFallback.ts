@@ -60,7 +60,7 @@ export async function sendDueMail(context: ServerContext): Promise<void> {
     );
     const failures = results.filter(result => result.status === 'rejected');
     for (const {reason} of failures) logger.error({err: reason}, 'Notification mail failed');
-    // A whole batch fails when SMTP is down. The next run tries again.
+    // A whole batch fails when SMTP is down. The next run retries it.
     if (failures.length === results.length) return;
   }
 }

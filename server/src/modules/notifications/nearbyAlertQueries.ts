@@ -15,7 +15,7 @@ export async function findSubscribersInRange(
   {id, lat, lng, category}: PlanRow,
 ): Promise<SubscriberGroup[]> {
   const {rangeStarts, rangeEnds} = getCoveringRanges({lat, lng, radius: LIMITS.filterRadiusKm.max});
-  const centre = {lat: sql.ref<number>('alert.lat'), lng: sql.ref<number>('alert.lng')};
+  const center = {lat: sql.ref<number>('alert.lat'), lng: sql.ref<number>('alert.lng')};
   const {rows} = await sql<SubscriberGroup>`
     select alert.time_zone, json_agg(alert.user_id order by alert.user_id) as user_ids
     from unnest(${rangeStarts}::text[], ${rangeEnds}::text[]) cell(range_start, range_end)
@@ -25,7 +25,7 @@ export async function findSubscribersInRange(
       offset 0
     ) alert
     where ${category} = any(alert.categories)
-      and ${selectDistanceKm({lat, lng}, centre)} <= alert.radius_km
+      and ${selectDistanceKm({lat, lng}, center)} <= alert.radius_km
       and not exists (select from rsvps where plan_id = ${id} and user_id = alert.user_id)
     group by alert.time_zone`.execute(database);
   return rows;

@@ -4,7 +4,7 @@ import {encodeGeohash} from '../../db/geography';
 import {getTimeZone} from '../places/timeZone';
 import type {AccountRow} from './queries';
 
-function getAlertCentre({city, lastLat, lastLng}: AccountRow): Coordinates | null {
+function getAlertCenter({city, lastLat, lastLng}: AccountRow): Coordinates | null {
   return city ?? (lastLat === null || lastLng === null ? null : {lat: lastLat, lng: lastLng});
 }
 
@@ -26,18 +26,18 @@ export async function replaceNearbyAlert(
 }
 
 /** Stores the centre with the alert, so that the fan-out for a new plan is one index scan. */
-export async function updateNearbyAlertCentre(
+export async function updateNearbyAlertCenter(
   transaction: Transaction,
   account: AccountRow,
 ): Promise<void> {
-  const centre = getAlertCentre(account);
+  const center = getAlertCenter(account);
   await transaction
     .updateTable('nearbyAlerts')
     .set({
-      lat: centre?.lat ?? null,
-      lng: centre?.lng ?? null,
-      geohash: centre && encodeGeohash(centre),
-      timeZone: centre && (account.city?.timeZone ?? getTimeZone(centre)),
+      lat: center?.lat ?? null,
+      lng: center?.lng ?? null,
+      geohash: center && encodeGeohash(center),
+      timeZone: center && (account.city?.timeZone ?? getTimeZone(center)),
     })
     .where('userId', '=', account.id)
     .execute();

@@ -15,7 +15,7 @@ import {claimMedia} from '../media/claimMedia';
 import {getPublicMediaUrl} from '../media/urls';
 import {replaceUserSearchTerms} from '../people/searchTerms';
 import {lockActiveUser} from './locks';
-import {replaceNearbyAlert, updateNearbyAlertCentre} from './nearbyAlert';
+import {replaceNearbyAlert, updateNearbyAlertCenter} from './nearbyAlert';
 import {findAccount, type AccountRow} from './queries';
 import {saveUserChange} from './userChange';
 
@@ -87,7 +87,7 @@ export function updateCurrentUser(
 
     const account = await getAccount(transaction, userId);
     if (cityId && !account.city) throw createFieldError('cityId', 'validation.cityId');
-    if (account.nearbyAlert) await updateNearbyAlertCentre(transaction, account);
+    if (account.nearbyAlert) await updateNearbyAlertCenter(transaction, account);
     return serializeCurrentUser(config, account);
   });
 }
