@@ -52,7 +52,7 @@ function startLauncher(environment: Record<string, string>) {
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
 
   /** Signals the whole process group, as Ctrl-C in a terminal does. */
-  function interrupt() {
+  function sendInterruptSignal() {
     if (!hasExited()) process.kill(-child.pid!, 'SIGINT');
     return result;
   }
@@ -64,8 +64,8 @@ function startLauncher(environment: Record<string, string>) {
     return new URL(previewUrl);
   }
 
-  cleanups.push(interrupt);
-  return {result, interrupt, waitUntilReady};
+  cleanups.push(sendInterruptSignal);
+  return {result, sendInterruptSignal, waitUntilReady};
 }
 
 /** Listens on a free port and closes every connection. */
@@ -140,7 +140,7 @@ it('adds no demo data to a Nowish database that already has an account', async (
 
   await launcher.waitUntilReady();
 
-  expect((await launcher.interrupt()).output).toContain('no demo data');
+  expect((await launcher.sendInterruptSignal()).output).toContain('no demo data');
   expect(await queryRows(databaseUrl, 'select email from users')).toEqual([
     {email: 'a@example.com'},
   ]);
@@ -176,7 +176,7 @@ it('creates a missing database, serves the API and the preview, opens Chromium a
     ]),
   );
 
-  const {output} = await launcher.interrupt();
+  const {output} = await launcher.sendInterruptSignal();
 
   expect(output).toContain('ava@nowish.test');
   expect(output.trimEnd()).toMatch(/Stopped\.$/);

@@ -58,13 +58,12 @@ function overrideDimensions(device: FakeDevice): void {
       listener({window: Dimensions.get('window'), screen: Dimensions.get('screen')});
     const subscription = addEventListener(type, notifyListener);
     const unsubscribe = device.subscribeToValue(state => state.fontScale, notifyListener);
-    return {
-      ...subscription,
-      remove() {
-        subscription.remove();
-        unsubscribe();
-      },
+    const removeListener = subscription.remove.bind(subscription);
+    subscription.remove = () => {
+      removeListener();
+      unsubscribe();
     };
+    return subscription;
   };
 }
 
