@@ -75,7 +75,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
     const {place} = values;
     const isValid = place !== null && Object.keys(errorKeys).length === 0;
     setAreErrorsVisible(!isValid);
-    if (errorKeys.pitch) scrollRef.current?.scrollTo({y: 0});
+    if (errorKeys.pitch) scrollRef.current?.scrollTo({y: 0, animated: false});
     else Keyboard.dismiss();
     if (isValid) submitValues({...values, place}, geocode);
   }

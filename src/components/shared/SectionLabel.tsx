@@ -16,7 +16,7 @@ export default function SectionLabel({
 }: SectionLabelProps): React.JSX.Element {
   return (
     <View style={[styles.row, isPadded && styles.padded]}>
-      <AppText role="heading" variant="sectionLabel">
+      <AppText role="heading" variant="sectionLabel" style={styles.label}>
         {label}
       </AppText>
       {trailing}
@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  label: {flexShrink: 1},
   padded: {paddingHorizontal: SPACING.gutter, paddingTop: 20, paddingBottom: SPACING.sm},
 });
