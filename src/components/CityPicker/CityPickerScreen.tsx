@@ -1,7 +1,7 @@
 import {faEarthAmericas} from '@fortawesome/free-solid-svg-icons/faEarthAmericas';
 import {LIMITS} from '@nowish/contract';
 import {usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
@@ -35,7 +35,7 @@ export default function CityPickerScreen({
   const lastCity = useAppSelector(selectLastCity);
   const suggestedCodes = useAppSelector(selectSuggestedCountryCodes);
   const countryQuery = useQuery(fetchCountries, undefined);
-  const saveCity = useCommand(updateCurrentUser, {scope: 'city'});
+  const {run: saveCity, isPending: isSaving} = useCommand(updateCurrentUser, {scope: 'city'});
   const [countryCode, setCountryCode] = useState(lastCity?.countryCode ?? suggestedCodes[0]);
   const [isCountryListOpen, setIsCountryListOpen] = useState(false);
   const [query, setQuery] = useState('');
@@ -46,22 +46,25 @@ export default function CityPickerScreen({
   const listedCountries = [...new Set([...suggestedCodes, countryCode])].flatMap(
     listedCode => countries.find(({code}) => code === listedCode) ?? [],
   );
-  const pendingCityId = saveCity.isPending ? submittedCityId : undefined;
+  const pendingCityId = isSaving ? submittedCityId : undefined;
 
   usePreventRemove(isCountryListOpen, () => setIsCountryListOpen(false));
 
-  function handleCitySaved(): void {
-    dispatch(viewportReset());
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   /** A null `cityId` selects the device's location. */
-  function chooseCity(cityId: string | null): void {
-    if (saveCity.isPending) return;
-    Keyboard.dismiss();
-    setSubmittedCityId(cityId);
-    saveCity.run({cityId}, {onSuccess: handleCitySaved});
-  }
+  const chooseCity = useCallback(
+    (cityId: string | null) => {
+      function handleCitySaved(): void {
+        dispatch(viewportReset());
+        if (navigation.isFocused()) navigation.goBack();
+      }
+
+      if (isSaving) return;
+      Keyboard.dismiss();
+      setSubmittedCityId(cityId);
+      saveCity({cityId}, {onSuccess: handleCitySaved});
+    },
+    [dispatch, isSaving, navigation, saveCity],
+  );
 
   function chooseCountry(code: string): void {
     setCountryCode(code);

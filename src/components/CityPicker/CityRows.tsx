@@ -1,5 +1,6 @@
 import {faCity} from '@fortawesome/free-solid-svg-icons/faCity';
 import type {City, Country} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
@@ -22,44 +23,56 @@ interface CityRowsProps extends CitySelection {
   countries?: readonly Country[];
 }
 
-export default function CityRows({
-  cities,
+interface CityRowProps extends Pick<CityRowsProps, 'countries' | 'onSelect'> {
+  city: City;
+  isPending: boolean;
+}
+
+const CityRow = memo(function CityRow({
+  city: {id, name, regionName: region, countryCode},
   countries,
-  pendingCityId,
+  isPending,
   onSelect,
-}: CityRowsProps): React.JSX.Element {
+}: CityRowProps): React.JSX.Element {
   const {t} = useTranslation();
-  const chosenCityId = useAppSelector(selectChosenCity)?.id;
+  const isChosen = useAppSelector(state => selectChosenCity(state)?.id === id);
+  const country = countries?.find(({code}) => code === countryCode)?.name;
 
-  function formatRegion({regionName: region, countryCode}: City): string | undefined {
-    const country = countries?.find(({code}) => code === countryCode)?.name;
-    return region && country
-      ? t('cityPicker.regionAndCountry', {region, country})
-      : (region ?? country);
-  }
-
-  function renderSymbol({id, countryCode}: City): React.JSX.Element {
+  function renderSymbol(): React.JSX.Element {
     if (countries) return <CountryFlag countryCode={countryCode} />;
     return (
       <View style={styles.icon}>
-        <Icon icon={faCity} size={18} color={id === chosenCityId ? 'accentText' : 'secondary'} />
+        <Icon icon={faCity} size={18} color={isChosen ? 'accentText' : 'secondary'} />
       </View>
     );
   }
 
   return (
+    <ListRow
+      leading={renderSymbol()}
+      title={name}
+      subtitle={
+        region && country
+          ? t('cityPicker.regionAndCountry', {region, country})
+          : (region ?? country)
+      }
+      isSelected={isChosen}
+      aria-busy={isPending}
+      trailing={isPending && <Spinner />}
+      onPress={() => onSelect(id)}
+    />
+  );
+});
+
+export default function CityRows({
+  cities,
+  pendingCityId,
+  ...rowProps
+}: CityRowsProps): React.JSX.Element {
+  return (
     <ListGroup>
       {cities.map(city => (
-        <ListRow
-          key={city.id}
-          leading={renderSymbol(city)}
-          title={city.name}
-          subtitle={formatRegion(city)}
-          isSelected={city.id === chosenCityId}
-          aria-busy={city.id === pendingCityId}
-          trailing={city.id === pendingCityId && <Spinner />}
-          onPress={() => onSelect(city.id)}
-        />
+        <CityRow key={city.id} {...rowProps} city={city} isPending={city.id === pendingCityId} />
       ))}
     </ListGroup>
   );
