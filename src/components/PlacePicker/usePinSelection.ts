@@ -31,7 +31,8 @@ export function usePinSelection(initialPlace: PlaceChoice): PinSelection {
       setPlace({lat, lng, isApproximate, name: isNameRetained ? place.name : null});
     },
     renamePlace(name) {
-      setPlace({...place, name});
+      // The end of a map movement may have queued a new pin that is not rendered yet.
+      setPlace(currentPlace => ({...currentPlace, name}));
       setNamedPoint(null);
     },
   };
