@@ -5,7 +5,14 @@ import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNearbyVenues} from '../../hooks/useNearbyVenues';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {createVenuePlace, isSamePoint} from '../../store/planForm/placeRules';
-import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import {
+  MaxFontScaleContext,
+  PINNED_MAX_FONT_SCALE,
+  SIZES,
+  SPACING,
+  useThemedStyles,
+  type Theme,
+} from '../../theme';
 import type {PlaceChoice} from '../../types/PlanFormValues';
 import OfflineBanner from '../AppShell/OfflineBanner';
 import VenueChips from '../PlanForm/VenueChips';
@@ -123,19 +130,21 @@ export default function PlacePicker({
         </View>
       </View>
       {!isSearching && (
-        <PlacePanel
-          name={placeName}
-          isApproximate={place.isApproximate}
-          isMeetingPoint={isMeetingPoint}
-          isCompact={isCompact}
-          isSaving={isSaving}
-          isConfirmDisabled={
-            isSamePoint(place, WORLD_CENTER) || (isMeetingPoint && place.isApproximate)
-          }
-          onRename={renamePlace}
-          onApproximateChange={isApproximate => selectPoint(place, isApproximate)}
-          onConfirm={() => onConfirm(place)}
-        />
+        <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+          <PlacePanel
+            name={placeName}
+            isApproximate={place.isApproximate}
+            isMeetingPoint={isMeetingPoint}
+            isCompact={isCompact}
+            isSaving={isSaving}
+            isConfirmDisabled={
+              isSamePoint(place, WORLD_CENTER) || (isMeetingPoint && place.isApproximate)
+            }
+            onRename={renamePlace}
+            onApproximateChange={isApproximate => selectPoint(place, isApproximate)}
+            onConfirm={() => onConfirm(place)}
+          />
+        </MaxFontScaleContext>
       )}
       <DiscardGuard hasUnsavedChanges={hasTypedName && !isSaved} />
     </Screen>

@@ -27,6 +27,7 @@ export default function AppText({
   variant = 'body',
   color = SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text',
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): React.JSX.Element {
@@ -35,7 +36,7 @@ export default function AppText({
   const maxFontScale = useContext(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}
       {...textProps}
       style={[typography, {color: colors[color]}, isCentered && {textAlign: 'center'}, style]}
     />

@@ -39,6 +39,7 @@ export default function ScreenHeader({
           <AppText
             role="heading"
             variant={isCompact ? 'sheetTitle' : 'screenTitle'}
+            maxFontSizeMultiplier={isCompact ? 1.5 : undefined}
             isCentered={isCompact}>
             {title}
           </AppText>
