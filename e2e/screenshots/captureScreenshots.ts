@@ -1,5 +1,5 @@
 // Regenerates docs/screenshots from the app with its demo data. Run by `npm run screenshots`.
-import type {Locator, Page} from '@playwright/test';
+import type {Locator} from '@playwright/test';
 import {
   getButton,
   getCard,
@@ -32,14 +32,12 @@ async function captureScreen(device: Device, baseName: string, expectedElement: 
   await writeImage(baseName, screenshot, SCREEN_IMAGE_WIDTH);
 }
 
-async function selectPin(page: Page, pinName: string, pitch: string) {
-  await getButton(page, pinName).first().waitFor();
-  for (const pin of await getButton(page, pinName).elementHandles()) {
-    await pin.dispatchEvent('click');
-    await page.getByRole('article').waitFor();
-    if (await getCard(page, pitch).isVisible()) return;
-  }
-  throw new Error(`No pin named "${pinName}" opens the plan "${pitch}"`);
+async function selectNorthEasternPin(pins: Locator) {
+  await pins.first().waitFor();
+  const offsets = await pins.evaluateAll(elements =>
+    elements.map(element => element.getBoundingClientRect()).map(({x, y}) => x - y),
+  );
+  await pins.nth(offsets.indexOf(Math.max(...offsets))).click();
 }
 
 test('the welcome screen', async ({createDevice}) => {
@@ -52,7 +50,7 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
   const {page} = device;
   const pitch = 'Five-a-side in the park, goalkeeper needed!';
 
-  await selectPin(page, 'Nightlife plan', 'A cold beer outside, newcomers welcome');
+  await selectNorthEasternPin(getButton(page, 'Nightlife plan'));
   await captureScreen(device, 'map', getButton(page, 'Join'));
   await device.setColorScheme('dark');
   await captureScreen(device, 'map-dark', getButton(page, 'Join'));
