@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@nowish/contract';
-import {all, call, delay, put} from 'typed-redux-saga';
+import {all, delay, put} from 'typed-redux-saga';
 import {forwardActions, getServices, watchSelector, type Saga} from '../sagaEffects';
 import {selectIsForeground} from './selectors';
 import {clockTicked, foregroundChanged, localeRead} from './slice';

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@nowish/contract';
-import {all, call, put, select} from 'typed-redux-saga';
+import {all, put, select} from 'typed-redux-saga';
 import {selectIsForeground} from '../device/selectors';
 import type {RootState} from '../rootReducer';
 import {forwardActions, getServices, watchSelector, type Saga} from '../sagaEffects';
