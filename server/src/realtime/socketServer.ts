@@ -48,8 +48,6 @@ export function createSocketServer(httpServer: HttpServer, metrics: Metrics): So
     limitCloseHandshake(connection);
   });
   io.on('connection', socket => {
-    // Socket.IO's guide to memory usage advises releasing the upgrade request.
-    Object.assign(socket.conn, {request: null});
     metrics.socketCount.inc();
     socket.on('disconnect', () => metrics.socketCount.dec());
   });
