@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
-import {SCREENS_BY_PHASE} from '../../src/navigation/RootNavigator';
+import {SCREENS_BY_PHASE} from '../../src/navigation/screens';
 import {createId, CURRENT_USER, HOST, PHOTO_URL, PLAN} from '../support/fixtures';
 
 const planId = PLAN.id;
