@@ -12,7 +12,7 @@ import {
   test,
 } from '../support';
 
-test('acceptance 6: a chat link shows Plan detail with Join to a non-member', async ({
+test('acceptance check 6: a chat link shows Plan detail with Join to a non-member', async ({
   createUser,
   createPlan,
   createDevice,
@@ -29,7 +29,7 @@ test('acceptance 6: a chat link shows Plan detail with Join to a non-member', as
   await expect(getMessage(page, 'Door code is 4411')).toBeVisible();
 });
 
-test('acceptance 10: a message sent offline shows "sending" and is delivered once, after a restart too', async ({
+test('acceptance check 10: a message sent offline shows "sending" and is delivered once, after a restart too', async ({
   createUser,
   createPlan,
   createDevice,

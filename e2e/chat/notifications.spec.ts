@@ -10,7 +10,7 @@ import {
   test,
 } from '../support';
 
-test('acceptance 11: a cancellation notifies 3 attendees and makes the chat read-only', async ({
+test('acceptance check 11: a cancellation notifies 3 attendees and makes the chat read-only', async ({
   createUser,
   createPlan,
   createDevice,

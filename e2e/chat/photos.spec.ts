@@ -11,7 +11,7 @@ import {
   test,
 } from '../support';
 
-test('acceptance 5: text with a 4000-px photo reaches another attendee and is stored at 1600 px', async ({
+test('acceptance check 5: text with a 4000-px photo reaches another attendee and is stored at 1600 px', async ({
   createUser,
   createPlan,
   createDevice,

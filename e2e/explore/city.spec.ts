@@ -14,7 +14,7 @@ async function chooseCity(page: Page, query: string, name = query) {
     .click();
 }
 
-test('acceptance 7: without location or a city, the City picker opens and a choice centres the map', async ({
+test('acceptance check 7: without location or a city, the City picker opens and a choice centres the map', async ({
   createUser,
   createPlan,
   createDevice,
@@ -35,7 +35,7 @@ test('acceptance 7: without location or a city, the City picker opens and a choi
   await expect(page.getByRole('img', {name: 'Your location'})).toHaveCount(0);
 });
 
-test('acceptance 8: a city chosen on one phone opens on another, and changes there at once', async ({
+test('acceptance check 8: a city chosen on one phone opens on another, and changes there at once', async ({
   createUser,
   createDevice,
 }) => {

@@ -13,7 +13,7 @@ async function scrollToCard(page: Page, card: Locator) {
 }
 
 for (const width of [320, 390]) {
-  test(`acceptance 9: the Sports chip lists only sports plans and every label stays visible at ${width} px`, async ({
+  test(`acceptance check 9: the Sports chip lists only sports plans and every label stays visible at ${width} px`, async ({
     createUser,
     createPlan,
     createDevice,

@@ -17,7 +17,7 @@ function getStartOffsetMin({startAt, createdAt}: Plan) {
   return (Date.parse(startAt) - Date.parse(createdAt)) / MINUTE_MS;
 }
 
-test('acceptance 2: two taps and the pitch post a coffee plan that is on the map and in the feed', async ({
+test('acceptance check 2: two taps and the pitch post a coffee plan that is on the map and in the feed', async ({
   host,
   createDevice,
 }) => {
@@ -44,7 +44,7 @@ test('acceptance 2: two taps and the pitch post a coffee plan that is on the map
   await expect(getButton(page.getByRole('article', {name: PITCH}), 'Hosting')).toBeVisible();
 });
 
-test('acceptance 3: a pitch of 5 characters shows an inline error and saves nothing', async ({
+test('acceptance check 3: a pitch of 5 characters shows an inline error and saves nothing', async ({
   host,
   createDevice,
 }) => {

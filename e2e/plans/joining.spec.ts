@@ -9,7 +9,7 @@ async function resyncDevice(device: Device) {
   await device.setBackground(false);
 }
 
-test('acceptance 4: of two simultaneous joins for the last spot, one succeeds and the other is told', async ({
+test('acceptance check 4: of two simultaneous joins for the last spot, one succeeds and the other is told', async ({
   host,
   member,
   createUser,
