@@ -46,5 +46,10 @@ export function encodePage({items, nextCursor}: Page<string>): Buffer {
     `],"nextCursor":${JSON.stringify(nextCursor)}}`,
   ];
   // Joining first is slower: one emoji makes V8 store the whole string with 2 bytes per character.
-  return Buffer.concat(parts.map(part => Buffer.from(part)));
+  const body = Buffer.alloc(
+    parts.reduce((byteCount, part) => byteCount + Buffer.byteLength(part), 0),
+  );
+  let offset = 0;
+  for (const part of parts) offset += body.write(part, offset);
+  return body;
 }

@@ -25,6 +25,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       check ((email is null) = (deletion_requested_at is not null))
     );
+    -- A page of plans looks up some 170 attendees, and a hash lookup reads one index page.
+    create index users_id_hash_index on users using hash (id);
     create index users_deletion_index on users (deletion_requested_at)
       where deletion_requested_at is not null;
 

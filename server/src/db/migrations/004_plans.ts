@@ -34,8 +34,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       constraint plans_cancelled_check check (cancelled_at is null or not is_live)
     ) with (fillfactor = 90);
     -- No index contains going_count, so that a join or a leave is a heap-only update.
-    create index plans_live_geohash_index on plans (geohash, start_at)
-      include (id, lat, lng, end_at, category) where is_live;
+    create index plans_live_geohash_index on plans (geohash, start_at) where is_live;
+    create index plans_live_id_index on plans (id) where is_live;
     create index plans_live_host_index on plans (host_id) where is_live;
     create index plans_live_start_index on plans (start_at) where is_live;
     create index plans_cover_index on plans (cover_media_id) where cover_media_id is not null;
@@ -51,7 +51,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index rsvps_join_order_index on rsvps (plan_id, plan_version, user_id)
       where state = 'going';
-    create index rsvps_user_index on rsvps (user_id, changed_at);
+    create index rsvps_user_index on rsvps (user_id, plan_id);
 
     create table capacity_alerts (
       plan_id uuid not null references plans on delete cascade,

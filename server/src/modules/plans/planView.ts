@@ -1,4 +1,11 @@
-import {getPlanStatus, LIMITS, type Plan, type PlanFacts, type UserSummary} from '@nowish/contract';
+import {
+  getPlanStatus,
+  LIMITS,
+  type Plan,
+  type PlanFacts,
+  type RsvpState,
+  type UserSummary,
+} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
@@ -36,6 +43,8 @@ export interface PlanViewRow {
 interface PlanViewOptions {
   attendeeLimit?: number;
   distanceKm?: Expression<number>;
+  /** Replaces the lookup of the viewer's RSVP for each plan. */
+  rsvpState?: Expression<RsvpState | null>;
 }
 
 const FACTS_JSON = encodeObject<PlanFacts>({
@@ -65,7 +74,7 @@ export function bindViewer(bind: ParameterBinder<Viewer>): Viewer<Expression<str
 /** The select list of a `PlanViewRow`, for a query over `plans`. */
 export function selectPlanView(
   {userId, mediaUrlTemplate}: Viewer<string | Expression<string>>,
-  {attendeeLimit = LIMITS.attendeeCount.list, distanceKm}: PlanViewOptions = {},
+  {attendeeLimit = LIMITS.attendeeCount.list, distanceKm, rsvpState}: PlanViewOptions = {},
 ): RawBuilder<unknown> {
   const encodeMediaUrl = (mediaId: Expression<unknown>): JsonFragments =>
     encodeValue(
@@ -92,7 +101,7 @@ export function selectPlanView(
     ),
     attendees: ['[', sql`string_agg(attendee.json, ',')`, ']'],
     rsvpState: encodeValue(
-      sql`(select state from rsvps where plan_id = plans.id and user_id = ${userId})`,
+      rsvpState ?? sql`(select state from rsvps where plan_id = plans.id and user_id = ${userId})`,
     ),
     // The subquery is uncorrelated, so it runs once per page.
     hasCapacityAlert: [

@@ -1,4 +1,4 @@
-import {LIMITS, type PlanFilterQuery, type PlanPin} from '@nowish/contract';
+import {LIMITS, type PlanFilterQuery, type PlanPin, type RsvpState} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {selectDistanceKm, type GeohashRanges} from '../../db/geography';
 import {selectIsoTimestamp} from '../../db/jsonText';
@@ -18,15 +18,15 @@ export interface SearchParameters
 }
 
 /**
- * Selects the live plans in the covering cells that pass the filters on the index columns. Those
- * that start within 36 hours come first, as period 1. If they fill the page, period 2 is not read.
+ * Selects the live plans in the covering cells that pass the category and time filters. Those
+ * that start within 48 hours come first, as period 1. If they fill the page, period 2 is not read.
  */
 function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<unknown> {
   const distanceKm = selectDistanceKm(
     {lat: bind('lat'), lng: bind('lng')},
     {lat: sql.ref('plans.lat'), lng: sql.ref('plans.lng')},
   );
-  const periodBoundary = sql`${bind('now')}::timestamptz + interval '36 hours'`;
+  const periodBoundary = sql`${bind('now')}::timestamptz + interval '48 hours'`;
   return sql`
     select period.ordinality as period_number, period_plan.*
     from unnest(array['-infinity', ${periodBoundary}], array[${periodBoundary}, 'infinity'])
@@ -36,7 +36,7 @@ function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<u
       from unnest((select ${bind('rangeStarts')}::text[]), (select ${bind('rangeEnds')}::text[]))
         as cell (range_start, range_end),
       lateral (
-        select id, start_at, ${distanceKm} as distance_km from plans
+        select *, ${distanceKm} as distance_km from plans
         where geohash >= range_start and geohash < range_end
           and start_at >= period_start and start_at < period_end
           and ${isLiveAt(bind('now'))}
@@ -51,45 +51,48 @@ function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<u
 }
 
 /**
- * The FROM and ORDER BY clauses of a search, shared by the feed and the map.
+ * The FROM, WHERE and ORDER BY clauses of a search, shared by the feed and the map.
  *
- * The candidates are sorted first. Their rows are then read in that order, so the capacity
- * and block checks stop at the LIMIT. OFFSET 0 keeps the planner from merging the steps.
+ * The candidates are sorted first, so that the capacity and block checks stop at the LIMIT.
+ * OFFSET 0 keeps the planner from merging the steps.
  */
 function buildSearchClauses(
   bind: ParameterBinder<SearchParameters>,
-  sortColumn: 'startAt' | 'distanceKm',
+  sortKey: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
-  const sortKey =
-    sortColumn === 'startAt'
-      ? sql`candidate.period_number, candidate.start_at`
-      : sql`candidate.distance_km`;
   return sql`
     from (
       select * from (${selectCandidates(bind)}) candidate
       where distance_km <= ${bind('radius')}
-      order by ${sortKey}, candidate.id
-      offset 0
-    ) candidate,
-    lateral (
-      select * from plans
-      where plans.id = candidate.id
-        and (
-          ${bind('includeFull')} or (going_count < capacity) is not false
-          or ${isGoing(bind('userId'))}
-        )
-        and ${isPlanVisible(bind('userId'))}
+      order by ${sortKey}, id
       offset 0
     ) plans
-    order by ${sortKey}, candidate.id`;
+    where (
+        ${bind('includeFull')} or (going_count < capacity) is not false or ${isGoing(bind('userId'))}
+      )
+      and ${isPlanVisible(bind('userId'))}
+    order by ${sortKey}, id`;
+}
+
+/** Reads the user's RSVPs once per page. Plan ids are time-ordered, so the bound skips history. */
+function selectLivePlanRsvpState(userId: RawBuilder<string>): RawBuilder<RsvpState | null> {
+  return sql`(
+    select jsonb_object_agg(plan_id, state) from rsvps
+    where user_id = ${userId} and plan_id >= (select id from plans where is_live order by id limit 1)
+  ) ->> plans.id::text`;
 }
 
 export const selectNearbyPlans = defineStatement<SearchParameters & {limit: number}, PlanViewRow>(
   'select_nearby_plans',
-  bind => sql`
-    select ${selectPlanView(bindViewer(bind), {distanceKm: sql`candidate.distance_km`})}
-    ${buildSearchClauses(bind, 'startAt')}
-    limit (select ${bind('limit')}::integer + 1)`,
+  bind => {
+    const planView = selectPlanView(bindViewer(bind), {
+      distanceKm: sql`plans.distance_km`,
+      rsvpState: selectLivePlanRsvpState(bind('userId')),
+    });
+    return sql`
+      select ${planView} ${buildSearchClauses(bind, sql`period_number, start_at`)}
+      limit (select ${bind('limit')}::integer + 1)`;
+  },
 );
 
 export const selectPlanPins = defineStatement<SearchParameters, PlanPin>(
@@ -97,6 +100,6 @@ export const selectPlanPins = defineStatement<SearchParameters, PlanPin>(
   bind => sql`
     select plans.id, plans.lat, plans.lng, plans.category,
       ${selectIsoTimestamp(sql.ref('plans.endAt'))} as "endAt"
-    ${buildSearchClauses(bind, 'distanceKm')}
+    ${buildSearchClauses(bind, sql`distance_km`)}
     limit ${sql.lit(LIMITS.pinCount)}`,
 );
