@@ -27,10 +27,11 @@ const selectReminderInputs = createSelector(
   }),
 );
 
+/** Returns the content of each reminder that is in place, so that the next run can skip it. */
 function* reconcileReminders(
   {plans, userId, hasPermission, language, deviceLocale}: ReturnType<typeof selectReminderInputs>,
-  contentById: Map<string, string>,
-): Saga {
+  previousContents: ReadonlySet<string>,
+): Saga<Set<string>> {
   const {
     platform: {pushGateway},
     clock,
@@ -39,27 +40,28 @@ function* reconcileReminders(
   const t = i18n.getFixedT(language);
   const formatter = new Formatter(t, language, deviceLocale);
   const obsoleteIds = new Set(yield* call(() => pushGateway.getScheduledIds()));
+  const contents = new Set<string>();
   for (const plan of plans) {
     const reminder = createReminder(t, formatter, plan, plan.hostId === userId);
     // A reminder that is already due stays scheduled, because an inexact alarm fires late.
-    const isScheduled = obsoleteIds.delete(reminder.id);
+    obsoleteIds.delete(reminder.id);
     const serverFireAtMs = getPlanStartMs(plan) - LIMITS.reminderLeadMinutes * MINUTE_MS;
     if (!hasPermission || serverFireAtMs <= clock.getNowMs()) continue;
     const fireAtMs = clock.toDeviceTimeMs(serverFireAtMs);
     const content = JSON.stringify([reminder, fireAtMs]);
-    if (isScheduled && contentById.get(reminder.id) === content) continue;
-    yield* call(() => pushGateway.schedule(reminder, fireAtMs));
-    contentById.set(reminder.id, content);
+    if (!previousContents.has(content)) yield* call(() => pushGateway.schedule(reminder, fireAtMs));
+    contents.add(content);
   }
   for (const id of obsoleteIds) yield* call(() => pushGateway.cancel(id));
+  return contents;
 }
 
 /** The device schedules reminders, because no push vendor can wake a suspended app. Runs never overlap. */
 export function* remindersSaga(): Saga {
-  const contentById = new Map<string, string>();
+  let contents = new Set<string>();
   while (true) {
     const inputs = yield* select(selectReminderInputs);
-    yield* reconcileReminders(inputs, contentById);
+    contents = yield* reconcileReminders(inputs, contents);
     yield* waitUntil(state => selectReminderInputs(state) !== inputs);
   }
 }
