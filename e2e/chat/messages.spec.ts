@@ -133,6 +133,11 @@ test('the position holds while older messages load and a new one arrives', async
   expect(Math.abs((await anchor.boundingBox()).y - expectedY)).toBeLessThan(2);
   await pressButtons(page, '1 new message');
   await expect(getMessage(page, 'Latest')).toBeInViewport();
+
+  await getComposer(page).focus();
+  await host.sendMessages(plan.id, 'While typing');
+  await expect(getMessage(page, 'While typing')).toBeInViewport();
+  await expect(getComposer(page)).toBeFocused();
 });
 
 test('Chats shows unread counts, system lines and mute', async ({

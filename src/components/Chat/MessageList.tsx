@@ -110,7 +110,6 @@ export default function MessageList({
         }
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onStartReached={fetchOlderPage}
         onStartReachedThreshold={0.5}
