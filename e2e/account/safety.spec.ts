@@ -145,6 +145,9 @@ test('a moderator dismisses, removes and suspends, and each action is logged', a
   await pressButtons(page, 'Reports');
 
   await expect(cards.filter({hasText: 'Spam plan'})).toContainText(plan.pitch);
+  await getButton(cards.first(), new RegExp(`^${displayName}`)).click();
+  await expect(page.getByRole('heading', {name: displayName})).toBeVisible();
+  await pressButtons(page, 'Back');
   await resolveReport('Spam plan', 'Dismiss report');
   await resolveReport('Spam message', 'Remove content');
   const {items: messages} = await reporter.call(endpoints.listMessages, {

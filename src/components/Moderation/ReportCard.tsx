@@ -1,7 +1,8 @@
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
-import type {Report, ReportAction} from '@nowish/contract';
+import type {Report, ReportAction, UserName} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
@@ -12,6 +13,7 @@ import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
 import Card from '../shared/Card';
 import StatusPill from '../shared/StatusPill';
+import Touchable from '../shared/Touchable';
 import ReportSnapshot from './ReportSnapshot';
 
 interface ReportCardProps {
@@ -21,9 +23,13 @@ interface ReportCardProps {
 
 export default function ReportCard({report, onAction}: ReportCardProps): React.JSX.Element {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const formatter = useFormatter();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const {targetUser, reporter} = report;
+  const openProfile = (user: UserName | null): void => {
+    if (user) navigation.push('Profile', {userId: user.id});
+  };
   const renderAction = (action: ReportAction): React.JSX.Element => (
     <Button
       label={t(`moderation.actions.${action}.label`)}
@@ -34,7 +40,10 @@ export default function ReportCard({report, onAction}: ReportCardProps): React.J
   );
   return (
     <Card role="article" style={styles.card}>
-      <View style={styles.header}>
+      <Touchable
+        disabled={!targetUser}
+        onPress={() => openProfile(targetUser)}
+        style={styles.header}>
         <Avatar user={targetUser && {...targetUser, photoUrl: null}} />
         <View style={styles.titles}>
           <AppText variant="row">{targetUser?.displayName ?? t('common.deletedUser')}</AppText>
@@ -45,10 +54,10 @@ export default function ReportCard({report, onAction}: ReportCardProps): React.J
             </AppText>
           </View>
         </View>
-      </View>
+      </Touchable>
       <ReportSnapshot entries={report.snapshot} />
       <View>
-        <AppText variant="secondary">
+        <AppText variant="secondary" onPress={() => openProfile(reporter)}>
           {t('moderation.reportedBy', {name: reporter?.displayName ?? t('common.deletedUser')})}
         </AppText>
         <AppText variant="row" selectable>
