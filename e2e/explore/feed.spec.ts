@@ -214,6 +214,8 @@ test('cached plans show before any response, and with Join disabled on an offlin
   await page.route(SEARCH_URL_PATTERN, () => {});
   await device.setOffline(false);
   await device.restart();
+  // The app may restore the Feed tab, because it was in the background just before.
+  await openTab(page, 'Map');
   await expect(getButton(page, 'Coffee plan')).toBeVisible();
   await openTab(page, 'Feed');
   await expect(getButton(card, 'Join')).toBeEnabled();
