@@ -123,6 +123,21 @@ it('reports the plans of the latest subscribe_plans, regardless of the area', as
   expect(getChangedPlanIds(recorder)).toEqual([plans[1].id]);
 });
 
+it("reports a created and a deleted capacity alert to the user's other device", async () => {
+  const [user, host] = await createTestUsers(server, 2);
+  const otherDevice = await connectRecorder(user.createDevice());
+  const place = generatePlace();
+  await otherDevice.emitEvent('subscribe_area', {lat: place.lat, lng: place.lng, radius: 10});
+  const plan = await createTestPlan(host, {place});
+  await waitForPlanChange(otherDevice, plan);
+
+  for (const endpoint of [endpoints.createCapacityAlert, endpoints.deleteCapacityAlert]) {
+    otherDevice.events.length = 0;
+    await user.fetchBody(endpoint, getParams(plan));
+    expect(await otherDevice.waitForEvents('plans_changed')).toEqual([{planIds: [plan.id]}]);
+  }
+});
+
 it("emits current_user_changed and rsvp_changed to the user's other devices only", async () => {
   const [user, host] = await createTestUsers(server, 2);
   const plan = await createTestPlan(host);

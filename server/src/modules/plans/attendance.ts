@@ -145,6 +145,8 @@ export function createCapacityAlert(
     assertMayAttend(access, now);
     if (access.rsvpState === 'going') return;
     await insertCapacityAlert(transaction, {planId, userId, createdAt: now});
+    // The user's other devices refetch the plan, and with it `hasCapacityAlert`.
+    await publishEvent(transaction, {type: 'plan_changed', planId});
   });
 }
 
@@ -153,5 +155,8 @@ export async function deleteCapacityAlert(
   planId: string,
 ): Promise<void> {
   await assertPlanVisible(database, planId, userId);
-  await deleteCapacityAlerts(database, userId, planId);
+  await runTransaction(database, async transaction => {
+    await deleteCapacityAlerts(transaction, userId, planId);
+    await publishEvent(transaction, {type: 'plan_changed', planId});
+  });
 }
