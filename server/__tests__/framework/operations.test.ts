@@ -16,6 +16,7 @@ import {
   createTestUsers,
   fetchMetrics,
   fetchMetricValue,
+  findTasks,
   METRICS_TOKEN,
   setUpTestServer,
   startTestInstance,
@@ -70,10 +71,8 @@ describe('several instances', () => {
 
     await Promise.all((await createTestUsers(server, 20)).map(host => createTestPlan(host)));
     await waitUntil(async () => {
-      const {rowCount} = await server.context.pool.query(
-        `select from pgboss.job where name = 'write-nearby-alerts' and state <> 'completed'`,
-      );
-      return rowCount === 0;
+      const tasks = await findTasks(server, 'write-nearby-alerts');
+      return tasks.every(task => task.state === 'completed');
     });
 
     expect(await countRuns()).toBe(20);

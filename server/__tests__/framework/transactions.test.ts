@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {runTransaction} from '../../src/db/transaction';
 import {createJobQueue, installJobQueues, type Job} from '../../src/jobs/jobQueue';
 import {processInBatches} from '../../src/jobs/processInBatches';
-import {setUpTestServer, waitUntil} from '../support';
+import {findTasks, setUpTestServer, waitUntil} from '../support';
 
 const server = setUpTestServer();
 
@@ -88,4 +88,29 @@ it('hands the rest of a batch to another instance on shutdown', async () => {
   await nextQueue.startWorkers(context, [job]);
   await waitUntil(() => completedIds.length >= 3).finally(() => nextQueue.stopWorkers());
   expect(completedIds.sort()).toEqual([1, 2, 3]);
+});
+
+it('retries a task whose failure could not be recorded during an outage', async () => {
+  const {context, database} = server;
+  const queue = createJobQueue(context);
+  let attemptCount = 0;
+  const job: Job = {
+    name: 'fail-during-outage',
+    async run() {
+      if (++attemptCount > 1) return;
+      const error = new Error('Connection terminated');
+      jest.spyOn(context.pool, 'query').mockRejectedValueOnce(error);
+      throw error;
+    },
+  };
+  await installJobQueues(context.pool, [job]);
+  await runTransaction(database, transaction => queue.enqueue(transaction, job, {}));
+
+  await queue.startWorkers(context, [job]);
+  await waitUntil(async () => {
+    const [task] = await findTasks(server, job.name);
+    return task.state === 'completed';
+  }).finally(() => queue.stopWorkers());
+
+  expect(attemptCount).toBe(2);
 });

@@ -1,4 +1,4 @@
-export * from './runJob';
+export * from './jobs';
 export * from './TestClient';
 export * from './testDatabase';
 export * from './testPlan';

@@ -40,13 +40,13 @@ export interface JobQueue {
   stopWorkers(): Promise<void>;
 }
 
+function createBossDatabase(pool: pg.Pool): PgBoss.Db {
+  return {executeSql: (text, values) => pool.query(text, values)};
+}
+
 /** Creates or upgrades the pg-boss schema, with one queue per job and one schedule per sweep. */
 export async function installJobQueues(pool: pg.Pool, jobs: readonly Job[]): Promise<void> {
-  const boss = new PgBoss({
-    db: {executeSql: (text, values) => pool.query(text, values)},
-    supervise: false,
-    schedule: false,
-  });
+  const boss = new PgBoss({db: createBossDatabase(pool), supervise: false, schedule: false});
   await boss.start();
   for (const {name, cron} of jobs) {
     await boss.createQueue(name, {name, ...(cron ? SWEEP_QUEUE_OPTIONS : TASK_QUEUE_OPTIONS)});
@@ -65,6 +65,11 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
 
   let isStopping = false;
 
+  /** Rejects during an outage, because pg-boss completes every task of a batch that resolves. */
+  function failTask({name, id}: PgBoss.Job): Promise<void> {
+    return boss.fail(name, id, {}, {db: createBossDatabase(pool)});
+  }
+
   /** Settles each task separately, so that a failure or a timeout does not repeat its whole batch. */
   async function runTask(context: ServerContext, job: Job, task: PgBoss.Job): Promise<void> {
     try {
@@ -75,7 +80,7 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
       // The error is not stored with the job, because its message may quote user data.
       logger.error({err: error, job: job.name}, 'Job failed');
       context.metrics.jobRunCount.inc({queue: job.name, result: 'failed'});
-      await boss.fail(job.name, task.id);
+      await failTask(task);
     }
   }
 
@@ -86,7 +91,7 @@ export function createJobQueue({pool, logger}: ServerDependencies): JobQueue {
     await boss.work<object>(job.name, options, async batch => {
       for (const task of batch) {
         // Failing a task during shutdown returns it to the queue, for another instance.
-        await (isStopping ? boss.fail(job.name, task.id) : runTask(context, job, task));
+        await (isStopping ? failTask(task) : runTask(context, job, task));
       }
     });
   }

@@ -17,3 +17,9 @@ export async function runJob({context}: TestServer, jobName: string) {
     await boss.complete(jobName, task.id);
   }
 }
+
+/** Returns the state and payload of every task that was enqueued for `jobName`. */
+export async function findTasks({context}: TestServer, jobName: string) {
+  const query = 'select state, data as payload from pgboss.job where name = $1';
+  return (await context.pool.query(query, [jobName])).rows;
+}
