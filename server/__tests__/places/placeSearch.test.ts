@@ -1,8 +1,10 @@
-import {endpoints, getDistanceKm} from '@nowish/contract';
+import {endpoints, getDistanceKm, toRadians, type Coordinates} from '@nowish/contract';
 import fc from 'fast-check';
 import {sql} from 'kysely';
+import {searchPlaces} from '../../src/modules/places/service';
 import {upsertPlaces} from '../../src/modules/places/upsertPlaces';
 import {createTestUser, MONTEVIDEO, setUpTestServer, type TestUser} from '../support';
+import {countRowsRead} from '../support/countRowsRead';
 import {fetchAllPages} from '../support/fetchAllPages';
 
 const KM_PER_DEGREE = 111.195;
@@ -74,13 +76,21 @@ it('ranks nearby places by match and distant ones by distance, up to 100 km', as
   expect(await searchPlaceNames('sol')).toEqual(['Sol', 'Café Sol', 'Solano', 'Bar Solera', 'SOL']);
 });
 
+const createDegrees = (limit: number) =>
+  fc.noBias(fc.integer({min: -limit * 1e5, max: limit * 1e5})).map(value => value / 1e5);
+const centers = fc.record({
+  lat: fc.oneof(createDegrees(90), fc.constantFrom(-90, 0, 78, 89.9)),
+  lng: fc.oneof(createDegrees(180), fc.constantFrom(-180, 0, 180)),
+});
+
+function addOffset({lat, lng}: Coordinates, latOffset: number, lngOffset: number) {
+  return {
+    lat: Math.max(-90, Math.min(90, lat + latOffset)),
+    lng: ((lng + lngOffset + 540) % 360) - 180,
+  };
+}
+
 it('equals a brute-force scan by distance anywhere on Earth when q is absent', async () => {
-  const createDegrees = (limit: number) =>
-    fc.noBias(fc.integer({min: -limit * 1e5, max: limit * 1e5})).map(value => value / 1e5);
-  const centers = fc.record({
-    lat: fc.oneof(createDegrees(90), fc.constantFrom(0, 78, 89.9)),
-    lng: fc.oneof(createDegrees(180), fc.constantFrom(-180, 0, 180)),
-  });
   const offsets = fc.array(
     fc.tuple(createDegrees(1), createDegrees(1), fc.constantFrom(1, 0.1, 0.01)),
     {minLength: 8, maxLength: 12},
@@ -90,8 +100,7 @@ it('equals a brute-force scan by distance anywhere on Earth when q is absent', a
     fc.asyncProperty(centers, offsets, async (center, placeOffsets) => {
       const places = placeOffsets.map(([latOffset, lngOffset, scale]) => ({
         name: 'Place',
-        lat: Math.max(-90, Math.min(90, center.lat + latOffset * scale)),
-        lng: ((center.lng + lngOffset * scale + 540) % 360) - 180,
+        ...addOffset(center, latOffset * scale, lngOffset * scale),
       }));
       await replacePlaces(places);
       const expectedDistances = places
@@ -107,6 +116,75 @@ it('equals a brute-force scan by distance anywhere on Earth when q is absent', a
     }),
     {seed: 3, numRuns: 25},
   );
+});
+
+it('equals a brute-force scan of dense clusters, with and without q', async () => {
+  const pointOffsets = fc.sample(fc.tuple(createDegrees(1), createDegrees(1)), {
+    seed: 5,
+    numRuns: 200,
+  });
+  const clusterLists = fc.array(
+    fc.record({
+      latOffset: createDegrees(0.6),
+      lngOffset: createDegrees(0.6),
+      // With 0, one cell of every size holds more places than a scan reads.
+      spread: fc.constantFrom(0, 0.002, 0.03, 0.5),
+    }),
+    {minLength: 1, maxLength: 3},
+  );
+  const penaltiesKm = {Sol: 0, Solano: 2};
+
+  await fc.assert(
+    fc.asyncProperty(centers, clusterLists, async (center, clusters) => {
+      // Around a pole, the clusters are on every side of it.
+      const lngScale = Math.min(300, 1 / Math.cos(toRadians(center.lat)));
+      const places = clusters.flatMap(({latOffset, lngOffset, spread}) => {
+        const clusterCenter = addOffset(center, latOffset, lngOffset * lngScale);
+        return pointOffsets.map(([lat, lng], index) => ({
+          name: index % 50 === 49 ? ('Sol' as const) : ('Solano' as const),
+          ...addOffset(clusterCenter, lat * spread, lng * spread * lngScale),
+        }));
+      });
+      await replacePlaces(places);
+
+      for (const q of [undefined, 'sol']) {
+        const getRankKm = (place: Coordinates & {name: string}) =>
+          getDistanceKm(center, place) + (q ? penaltiesKm[place.name as 'Sol' | 'Solano'] : 0);
+        const expectedRanks = places
+          .map(getRankKm)
+          .filter(rankKm => rankKm <= 100)
+          .sort((first, second) => first - second)
+          .slice(0, 10);
+
+        const query = {...center, q, limit: 5};
+        const {items, nextCursor: cursor} = await user.fetchBody(endpoints.searchPlaces, {query});
+        if (cursor) {
+          const page = await user.fetchBody(endpoints.searchPlaces, {query: {...query, cursor}});
+          items.push(...page.items);
+        }
+
+        expect(items.map(getRankKm)).toEqual(expectedRanks.map(rank => expect.closeTo(rank, 6)));
+        expect(new Set(items.map(({id}) => id)).size).toBe(items.length);
+      }
+    }),
+    {seed: 4, numRuns: 40},
+  );
+});
+
+it('reads under half of the 6,400 places of a city that is 55 km away', async () => {
+  await replacePlaces(
+    Array.from({length: 6400}, (_value, index) => ({
+      name: 'Place',
+      ...addOffset(MONTEVIDEO, Math.floor(index / 80) / 500, (index % 80) / 500),
+    })),
+  );
+
+  const rowCount = await countRowsRead(server, 'places', database =>
+    searchPlaces(database, {...addOffset(MONTEVIDEO, 0.5, 0.5), limit: 50}),
+  );
+
+  expect(rowCount).toBeGreaterThan(50);
+  expect(rowCount).toBeLessThan(3200);
 });
 
 it.each([{lat: 91}, {q: 'x'.repeat(101)}, {q: 'a\0'}, {cursor: 'abc'}])(

@@ -9,7 +9,7 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 import ngeohash from 'ngeohash';
 
 const GEOHASH_LENGTH = 9;
-const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
+export const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 const BITS_PER_CHARACTER = 5;
 const MAX_CELL_COUNT = 48;
 // Covers rounding error for a point that lies exactly on the circle and on a cell boundary.

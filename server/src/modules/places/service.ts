@@ -19,12 +19,8 @@ import {findCities, findCountryCodes, findNearestCity, serializeCity} from './ci
 import {findPlaces} from './placeQueries';
 import {getTimeZone} from './timeZone';
 
-// The search widens until the page is full, so that a dense city centre reads few rows.
-const SEARCH_RADII_KM = [4, 12, 30, LIMITS.radiusKm.max] as const;
-// Without a query no rank has a penalty, so a smaller radius can fill the page.
-const NEAREST_FIRST_RADII_KM = [1, ...SEARCH_RADII_KM] as const;
 // A more distant place would be misleading in "Near <place>".
-const NEAREST_PLACE_RADII_KM = [0.3, 2] as const;
+const NEAREST_PLACE_RADIUS_KM = 2;
 
 const cityCursorSchema = z.tuple([z.int32(), z.int32()]);
 const placeCursorSchema = z.tuple([z.number(), opaqueStringSchema]);
@@ -57,12 +53,9 @@ export async function searchPlaces(
   database: Database,
   {lat, lng, q = '', cursor, limit}: PlaceSearchQuery,
 ): Promise<Page<Place>> {
-  const searchText = toSearchText(q);
-  const radiiKm = searchText === '' ? NEAREST_FIRST_RADII_KM : SEARCH_RADII_KM;
   const places = await findPlaces(database, {
-    center: {lat, lng},
-    radiiKm,
-    searchText,
+    area: {lat, lng, radius: LIMITS.radiusKm.max},
+    searchText: toSearchText(q),
     after: decodeCursor(cursor, placeCursorSchema),
     limit: limit + 1,
   });
@@ -80,8 +73,7 @@ export async function reverseGeocode(
 ): Promise<ReverseGeocodeResult> {
   const [[place], city] = await Promise.all([
     findPlaces(database, {
-      center: point,
-      radiiKm: NEAREST_PLACE_RADII_KM,
+      area: {...point, radius: NEAREST_PLACE_RADIUS_KM},
       searchText: '',
       limit: 1,
     }),
