@@ -27,7 +27,10 @@ export interface Query<Result> {
 export function useQuery<Args, Result>(
   request: Request<Args, Result>,
   args: NoInfer<Args> | null,
-  {isSearch = false}: QueryOptions = {},
+  {
+    isSearch = false,
+    mapRequest,
+  }: QueryOptions & Pick<QueryInvocation<Args, Result>, 'mapRequest'> = {},
 ): Query<Result> {
   const dispatch = useAppDispatch();
   const isEnabled = args !== null;
@@ -38,8 +41,15 @@ export function useQuery<Args, Result>(
 
   const refetch = useCallback(() => {
     if (isEnabled)
-      dispatch(queryRequested({request, key, ...JSON.parse(serializedArgs)} as QueryInvocation));
-  }, [dispatch, isEnabled, request, key, serializedArgs]);
+      dispatch(
+        queryRequested({
+          request,
+          key,
+          mapRequest,
+          ...JSON.parse(serializedArgs),
+        } as QueryInvocation),
+      );
+  }, [dispatch, isEnabled, request, key, mapRequest, serializedArgs]);
 
   useEffect(() => {
     if (!isSearch) return refetch();

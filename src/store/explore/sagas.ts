@@ -1,7 +1,6 @@
 import {
   LIMITS,
   SECOND_MS,
-  type Page,
   type Plan,
   type PlanFilterQuery,
   type SearchArea,
@@ -14,7 +13,7 @@ import {selectChosenCity} from '../location/selectors';
 import {postPlan} from '../planForm/requests';
 import {fetchPlansByIds} from '../plans/requests';
 import {selectPlansById} from '../plans/selectors';
-import type {RequestOutcome} from '../requests/createRequest';
+import {createMultiPageRequest} from '../requests/createMultiPageRequest';
 import {runRequest} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
@@ -47,38 +46,21 @@ import {
 
 const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
-function* fetchPages(
-  query: PlanFilterQuery,
-  pageCount: number,
-): Saga<RequestOutcome<Page<Plan>[]>> {
-  const pages: Page<Plan>[] = [];
-  let cursor: string | undefined;
-  do {
-    const outcome: RequestOutcome<Page<Plan>> = yield* runRequest(fetchNearbyPlans, {
-      ...query,
-      cursor,
-    });
-    if (outcome.status !== 'succeeded') return outcome;
-    pages.push(outcome.result);
-    cursor = outcome.result.nextCursor ?? undefined;
-  } while (cursor && pages.length < pageCount);
-  return {status: 'succeeded', result: pages};
-}
-
 /** A repeated search reloads as many pages as the feed holds, so that its scroll position survives. */
 function* searchPlans({key, query}: Search): Saga {
   const pageCount = yield* select((state: RootState) =>
     selectIsResultCurrent(state) ? state.explore.pageCount : 1,
   );
+  const fetchPages = createMultiPageRequest(fetchNearbyPlans, pageCount * LIMITS.pageSize.default);
   yield* put(searchStarted());
   const {pins, pages} = yield* all({
     pins: call(() => runRequest(fetchPlanPins, query)),
-    pages: call(fetchPages, query, pageCount),
+    pages: call(() => runRequest(fetchPages, query)),
   });
   if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
   else if (pages.status === 'failed') yield* put(searchFailed(pages.failure));
   else if (pins.status === 'succeeded' && pages.status === 'succeeded')
-    yield* put(searchSucceeded({key, pins: pins.result.items, pages: pages.result}));
+    yield* put(searchSucceeded({key, pins: pins.result.items, page: pages.result}));
 }
 
 function* fetchRequestedPages(query: PlanFilterQuery): Saga {

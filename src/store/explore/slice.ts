@@ -43,7 +43,7 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
 interface SearchResult {
   key: string;
   pins: PlanPin[];
-  pages: Page<Plan>[];
+  page: Page<Plan>;
 }
 
 export const mapMoved = createAction<SearchArea>('explore/mapMoved');
@@ -74,7 +74,7 @@ function appendPage(state: ExploreState, {items, nextCursor}: Page<Plan>): void 
   const lastPlan = items.at(-1);
   const planIds = items.map(({id}) => id);
   state.loadedPlanIds = mergeIds(state.loadedPlanIds, planIds);
-  state.pageCount += 1;
+  state.pageCount += Math.ceil(items.length / LIMITS.pageSize.default);
   state.nextPage =
     nextCursor && lastPlan ? {cursor: nextCursor, minStartMs: getPlanStartMs(lastPlan)} : null;
 }
@@ -103,7 +103,7 @@ const slice = createSlice({
       state.searchFailure = null;
       state.pageFailure = null;
     },
-    searchSucceeded(state, {payload: {key, pins, pages}}: PayloadAction<SearchResult>) {
+    searchSucceeded(state, {payload: {key, pins, page}}: PayloadAction<SearchResult>) {
       if (key !== state.resultKey) {
         state.widerPins = [];
         state.isPageRequested = false;
@@ -113,7 +113,7 @@ const slice = createSlice({
       state.loadedPlanIds = state.changedPlanIds;
       state.pageCount = 0;
       state.isRefreshing = false;
-      for (const page of pages) appendPage(state, page);
+      appendPage(state, page);
     },
     searchFailed(state, {payload}: PayloadAction<RequestFailure>) {
       state.searchFailure = payload;

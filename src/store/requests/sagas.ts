@@ -111,7 +111,12 @@ function* runTrackedRequest<Args, Result>(
 }
 
 function* runQuery(query: QueryInvocation): Saga {
-  yield* runTrackedRequest(query, outcome => {
+  const cachedResult = (yield* select(selectRequestEntry, query.key))?.result;
+  const request =
+    cachedResult && query.mapRequest
+      ? query.mapRequest(query.request, cachedResult)
+      : query.request;
+  yield* runTrackedRequest({...query, request}, outcome => {
     if (outcome.status === 'superseded') return {};
     if (outcome.status === 'succeeded')
       return {result: query.mapResult?.(outcome.result) ?? outcome.result};

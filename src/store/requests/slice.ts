@@ -33,6 +33,12 @@ export interface QueryInvocation<Args = unknown, Result = unknown> extends Reque
   Args,
   Result
 > {
+  /** Adapts the request to the cached result that it refetches. */
+  mapRequest?(
+    this: void,
+    request: Request<Args, Result>,
+    cachedResult: Result,
+  ): Request<Args, Result>;
   /** Maps the response to the result that is cached. */
   mapResult?(result: Result): Result;
 }

@@ -1,0 +1,42 @@
+import {LIMITS} from '@nowish/contract';
+import {FlashList} from '@shopify/flash-list';
+import {act, screen} from '@testing-library/react-native';
+import UserService from '../../src/services/UserService';
+import {createId} from '../support/fixtures';
+import {flushUpdates, renderApp} from '../support/renderApp';
+
+function getListProps() {
+  return screen.UNSAFE_getByType(FlashList).props;
+}
+
+it.each([
+  [1, [undefined]],
+  [3, [150]],
+  [5, [200, 50]],
+])(
+  'reloads %d loaded pages after a resync, with the limits %j',
+  async (pageCount, expectedLimits) => {
+    const users = Array.from({length: 400}, (_, index) => ({
+      id: createId(100 + index),
+      displayName: `User ${index}`,
+    }));
+    const listRecentPeople = jest
+      .spyOn(UserService.prototype, 'listRecentPeople')
+      .mockImplementation(async ({cursor = '0', limit = LIMITS.pageSize.default}) => {
+        const endIndex = Number(cursor) + limit;
+        return {items: users.slice(Number(cursor), endIndex), nextCursor: String(endIndex)};
+      });
+    const {emitServerEvent} = await renderApp({name: 'RecentPeople'});
+    for (let pageIndex = 1; pageIndex < pageCount; pageIndex += 1) {
+      act(() => getListProps().onEndReached());
+      await flushUpdates();
+    }
+    users.shift();
+    listRecentPeople.mockClear();
+
+    await emitServerEvent('resync');
+
+    expect(getListProps().data).toEqual(users.slice(0, pageCount * LIMITS.pageSize.default));
+    expect(listRecentPeople.mock.calls.map(([{limit}]) => limit)).toEqual(expectedLimits);
+  },
+);
