@@ -4,6 +4,7 @@ import chat from './chat/slice';
 import connectivity from './connectivity/slice';
 import device from './device/slice';
 import explore from './explore/slice';
+import formDrafts from './formDrafts/slice';
 import location from './location/slice';
 import navigation from './navigation/slice';
 import notices from './notices/slice';
@@ -23,6 +24,7 @@ export const sliceDeclarations = [
   connectivity,
   device,
   explore,
+  formDrafts,
   location,
   navigation,
   notices,

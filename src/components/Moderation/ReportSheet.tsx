@@ -3,11 +3,12 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {reportCreationSchema, type ReportTargetType, type UserName} from '@nowish/contract';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCommand} from '../../hooks/useCommand';
+import {useFormDraft} from '../../hooks/useFormDraft';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {createReport} from '../../store/moderation/requests';
@@ -47,12 +48,16 @@ export default function ReportSheet({
   useAnnouncement(step === 'sent' ? t('report.sentTitle') : undefined);
 
   // Closing the sheet keeps the typed reason; only another target discards it.
-  const {reset: resetForm} = form;
-  useEffect(() => resetForm(), [resetForm, targetId]);
+  useFormDraft(form, `report:${targetId}`);
+
+  function handleSent(): void {
+    setStep('sent');
+    form.reset();
+  }
 
   function submitReport(): void {
     void form.handleSubmit(({reason}) =>
-      report.run({targetType, targetId, reason}, {onSuccess: () => setStep('sent')}),
+      report.run({targetType, targetId, reason}, {onSuccess: handleSent}),
     )();
   }
 
@@ -66,10 +71,8 @@ export default function ReportSheet({
   }
 
   function handleDismissed(): void {
-    if (step === 'editing') return;
     if (step === 'blockRequested') blockSheet.open();
     setStep('editing');
-    resetForm();
   }
 
   const editingStep: StepProps = {

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {bioSchema, displayNameSchema} from '@nowish/contract';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
+import {useFormDraft} from '../../hooks/useFormDraft';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {useCurrentUser} from '../../hooks/useUsers';
 
@@ -24,6 +25,7 @@ export function useProfileForm(onValid: (values: ProfileValues) => void): Profil
     resolver: zodResolver(profileFormSchema),
     defaultValues: {displayName: displayName ?? '', bio: bio ?? '', photoUrl},
   });
+  useFormDraft(form, 'profile');
   const setPhotoUrl = (url: string | null): void =>
     form.setValue('photoUrl', url, {shouldDirty: true});
   return {
