@@ -15,6 +15,7 @@ import {
 import type {Unsubscribe} from '../platform/Unsubscribe';
 import type {Services} from '../services/createServices';
 import {resyncRequested} from './lifecycleActions';
+import {selectIsFirstResyncPending} from './requests/selectors';
 import type {RootState} from './rootReducer';
 
 export type Saga<Result = void> = SagaGenerator<Result>;
@@ -68,8 +69,9 @@ export function* watchSelector<Value>(
   }
 }
 
-/** Runs `saga` now, and restarts it on every resynchronisation. */
+/** Runs `saga` once the session's first resync has occurred, and restarts it on every later one. */
 export function* watchResync(saga: () => Saga<unknown>): Saga {
+  yield* waitUntil(state => !selectIsFirstResyncPending(state));
   while (true) {
     const task = yield* fork(saga);
     yield* take(resyncRequested.match);

@@ -23,7 +23,9 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
   jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
-  jest.spyOn(SocketClient.prototype, 'reconnect').mockReturnValue();
+  jest.spyOn(SocketClient.prototype, 'reconnect').mockImplementation(function () {
+    this.events.emit('connected');
+  });
   listPlanPins = jest.spyOn(PlanService.prototype, 'listPlanPins');
 });
 

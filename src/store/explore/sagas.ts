@@ -7,7 +7,6 @@ import {
 } from '@nowish/contract';
 import {isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {all, call, put, race, select, take, takeEvery, throttle} from 'typed-redux-saga';
-import {resyncRequested} from '../lifecycleActions';
 import {fetchDevicePosition} from '../location/requests';
 import {selectChosenCity} from '../location/selectors';
 import {postPlan} from '../planForm/requests';
@@ -77,7 +76,7 @@ function* fetchRequestedPages(query: PlanFilterQuery): Saga {
 function* maintainResult(search: Search | null): Saga {
   while (search) {
     yield* race([
-      take(isAnyOf(searchRequested, refreshRequested, resyncRequested)),
+      take(isAnyOf(searchRequested, refreshRequested)),
       call(function* loadResult(): Saga {
         yield* searchPlans(search);
         yield* fetchRequestedPages(search.query);
@@ -139,7 +138,7 @@ function* clearFiltersHidingPlan(plan: Plan): Saga {
 export function* exploreSaga(): Saga {
   yield* all([
     maintainSubscription('subscribe_area', selectSearchArea),
-    watchSelector(selectSearch, maintainResult),
+    watchResync(() => watchSelector(selectSearch, maintainResult)),
     watchSelector(
       state => (selectIsResultEmpty(state) ? selectPlanQuery(state) : null),
       query => watchResync(() => fetchWiderPins(query)),

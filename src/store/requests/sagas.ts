@@ -12,7 +12,7 @@ import {plansReceived} from '../plans/slice';
 import {getServices, waitUntil, type Saga} from '../sagaEffects';
 import {usersReceived} from '../users/slice';
 import type {Request, RequestOutcome} from './createRequest';
-import {selectRequestEntry} from './selectors';
+import {selectIsFirstResyncPending, selectRequestEntry} from './selectors';
 import {
   commandRequested,
   queryInvalidated,
@@ -111,6 +111,7 @@ function* runTrackedRequest<Args, Result>(
 }
 
 function* runQuery(query: QueryInvocation): Saga {
+  if (yield* select(selectIsFirstResyncPending)) return;
   const cachedResult = (yield* select(selectRequestEntry, query.key))?.result;
   const request =
     cachedResult && query.mapRequest

@@ -2,6 +2,7 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {resyncRequested} from '../lifecycleActions';
 import {declareTransientSlice} from '../persistence/sliceDeclaration';
+import {sessionStarted} from '../session/slice';
 import type {Request} from './createRequest';
 
 const MAX_UNMOUNTED_ENTRY_COUNT = 30;
@@ -20,6 +21,7 @@ interface RequestsState {
   /** Keys whose results stay cached for the next mount, most recent first. */
   unmountedKeys: string[];
   invalidationCounts: Record<string, number>;
+  /** Counted from the start of the session. */
   resyncCount: number;
 }
 
@@ -103,10 +105,14 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(resyncRequested, state => {
-      state.resyncCount += 1;
-      evictUnmountedEntries(state, 0);
-    }),
+    builder
+      .addCase(sessionStarted, state => {
+        state.resyncCount = 0;
+      })
+      .addCase(resyncRequested, state => {
+        state.resyncCount += 1;
+        evictUnmountedEntries(state, 0);
+      }),
 });
 
 export const {requestStarted, requestSettled, requestMounted, requestUnmounted, queryInvalidated} =

@@ -1,9 +1,14 @@
-import type {ClientEventName, ClientEventPayload, ClientEventResult} from '@nowish/contract';
+import {
+  SECOND_MS,
+  type ClientEventName,
+  type ClientEventPayload,
+  type ClientEventResult,
+} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, call, delay, put, select, take, takeEvery} from 'typed-redux-saga';
+import {all, call, delay, fork, put, race, select, take, takeEvery} from 'typed-redux-saga';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
-import {serverResponded} from '../connectivity/slice';
+import {serverResponded, transportFailed} from '../connectivity/slice';
 import {selectIsForeground} from '../device/selectors';
 import {foregroundChanged} from '../device/slice';
 import {resyncRequested} from '../lifecycleActions';
@@ -19,6 +24,8 @@ import {
   socketConnected,
   socketDisconnected,
 } from './slice';
+
+const CONNECTION_TIMEOUT_MS = SECOND_MS;
 
 /** Emits an event and returns its acknowledgement. Never throws. */
 export function* emitSocketEvent<Name extends ClientEventName>(
@@ -70,12 +77,41 @@ function* reconnectAfterRejection(): Saga {
   }
 }
 
-/** Resynchronises whenever `isActive` becomes true again. */
-function* resyncOnReturn(isActive: (state: RootState) => boolean): Saga {
+/** A connection causes its own resync, so this requests one only when the connection is late. */
+function* resyncAfterConnectionTimeout(): Saga {
+  const {timeout} = yield* race({
+    resync: take(resyncRequested.match),
+    timeout: delay(CONNECTION_TIMEOUT_MS),
+  });
+  if (timeout) yield* put(resyncRequested());
+}
+
+function* connectAndResync(): Saga {
+  yield* all([call(resyncAfterConnectionTimeout), put(reconnectRequested())]);
+}
+
+function* resyncOnForeground(): Saga {
   while (true) {
-    yield* waitUntil(state => !isActive(state));
-    yield* waitUntil(isActive);
-    yield* put(resyncRequested());
+    yield* waitUntil(state => !selectIsForeground(state));
+    yield* waitUntil(selectIsForeground);
+    if (yield* select(selectIsSocketConnected)) yield* put(resyncRequested());
+    else yield* fork(resyncAfterConnectionTimeout);
+  }
+}
+
+/** A connection that outlives a loss of connectivity appears open until its ping times out. */
+function* reconnectOnConnectivityChange(): Saga {
+  while (true) {
+    yield* waitUntil(selectIsOffline);
+    yield* put(reconnectRequested());
+    let hasConnectedSinceFailure = false;
+    while (yield* select(selectIsOffline)) {
+      const action = yield* take(
+        isAnyOf(socketConnected, socketDisconnected, transportFailed, serverResponded),
+      );
+      if (!serverResponded.match(action)) hasConnectedSinceFailure = socketConnected.match(action);
+    }
+    if (!hasConnectedSinceFailure) yield* fork(connectAndResync);
   }
 }
 
@@ -112,10 +148,9 @@ export function* socketSaga(): Saga {
       call(reconnectAfterRejection),
       call(reconnectInBackground),
       takeEvery(foregroundChanged.match, skipReconnectionBackoff),
-      resyncOnReturn(selectIsForeground),
-      resyncOnReturn(state => !selectIsOffline(state)),
-      // A connection that outlives a loss of connectivity appears open until its ping times out.
-      watchSelector(selectIsOffline, () => put(reconnectRequested())),
+      call(resyncOnForeground),
+      call(reconnectOnConnectivityChange),
+      call(connectAndResync),
     ]);
   } finally {
     socketClient.disconnect();

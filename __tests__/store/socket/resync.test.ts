@@ -1,0 +1,146 @@
+import {endpoints, SECOND_MS} from '@nowish/contract';
+import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
+import {createI18n} from '../../../src/i18n';
+import ApiClient from '../../../src/services/ApiClient';
+import HttpTransport from '../../../src/services/HttpTransport';
+import SocketClient from '../../../src/services/SocketClient';
+import {probeFailed, serverResponded, transportFailed} from '../../../src/store/connectivity/slice';
+import {createStore} from '../../../src/store/createStore';
+import {foregroundChanged} from '../../../src/store/device/slice';
+import {fetchPlan} from '../../../src/store/plans/requests';
+import {queryRequested} from '../../../src/store/requests/slice';
+import {sessionEnded, sessionStarted} from '../../../src/store/session/slice';
+import {socketConnected, socketDisconnected} from '../../../src/store/socket/slice';
+import {CURRENT_USER, PLAN} from '../../support/fixtures';
+
+const RESYNC_ENDPOINTS = [
+  endpoints.getCurrentUser,
+  endpoints.listOwnPlans,
+  endpoints.listChats,
+  endpoints.listNotifications,
+  endpoints.listPlanPins,
+  endpoints.listNearbyPlans,
+];
+const DISCONNECTION = socketDisconnected({isRejected: false});
+
+let store, stopSagas, request, reconnect;
+
+// Requests remain pending, and the socket connects only when a test dispatches `socketConnected`.
+beforeEach(async () => {
+  jest.useFakeTimers();
+  request = jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
+  reconnect = jest.spyOn(SocketClient.prototype, 'reconnect').mockReturnValue();
+  const runtime = createStore(createFakePlatform(), createI18n('en'));
+  store = runtime.store;
+  stopSagas = runtime.startSagas();
+  await jest.advanceTimersByTimeAsync(0);
+  await dispatchActions(sessionStarted(CURRENT_USER));
+});
+
+afterEach(() => {
+  stopSagas();
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+async function dispatchActions(...actions) {
+  for (const action of actions) {
+    store.dispatch(action);
+    await jest.advanceTimersByTimeAsync(10);
+  }
+}
+
+function countRequests(endpoint) {
+  return request.mock.calls.filter(([calledEndpoint]) => calledEndpoint === endpoint).length;
+}
+
+function expectResyncCount(expectedCount) {
+  expect(RESYNC_ENDPOINTS.map(countRequests)).toEqual(RESYNC_ENDPOINTS.map(() => expectedCount));
+}
+
+async function completeStart() {
+  await dispatchActions(socketConnected());
+  request.mockClear();
+}
+
+describe.each([
+  ['a start', null],
+  ['a second sign-in', [sessionEnded(), sessionStarted(CURRENT_USER)]],
+  ['regained connectivity', [DISCONNECTION, probeFailed(), serverResponded(0)]],
+  [
+    'a return to the foreground',
+    [foregroundChanged(false), DISCONNECTION, foregroundChanged(true)],
+  ],
+  [
+    'a return to the foreground with regained connectivity',
+    [
+      foregroundChanged(false),
+      DISCONNECTION,
+      probeFailed(),
+      foregroundChanged(true),
+      serverResponded(0),
+    ],
+  ],
+])('after %s', (_name, actions) => {
+  beforeEach(async () => {
+    if (!actions) return;
+    await completeStart();
+    await dispatchActions(...actions);
+  });
+
+  it('fetches once, after the socket connects', async () => {
+    expectResyncCount(0);
+
+    await dispatchActions(socketConnected());
+    await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+
+    expectResyncCount(1);
+  });
+
+  it('fetches after 1 s without a socket, and again when it connects', async () => {
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+    expectResyncCount(1);
+
+    await dispatchActions(socketConnected());
+    expectResyncCount(2);
+  });
+});
+
+it('sends no query before the first resync', async () => {
+  const query = queryRequested({request: fetchPlan, args: PLAN.id, key: 'plan'});
+
+  await dispatchActions(query, socketConnected(), query);
+
+  expect(countRequests(endpoints.getPlan)).toBe(1);
+});
+
+it('fetches at once on a return to the foreground with a connected socket', async () => {
+  await completeStart();
+
+  await dispatchActions(foregroundChanged(false), foregroundChanged(true));
+
+  expectResyncCount(1);
+});
+
+describe('a socket that connects while the app is offline', () => {
+  beforeEach(async () => {
+    await completeStart();
+    await dispatchActions(DISCONNECTION, probeFailed(), socketConnected());
+    reconnect.mockClear();
+  });
+
+  it('is retained at the next response, without a second fetch', async () => {
+    await dispatchActions(serverResponded(0));
+    await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+
+    expect(reconnect).not.toHaveBeenCalled();
+    expectResyncCount(1);
+  });
+
+  it('is replaced when a request fails before the next response', async () => {
+    await dispatchActions(transportFailed(), serverResponded(0));
+
+    expect(reconnect).toHaveBeenCalledTimes(1);
+  });
+});
