@@ -37,7 +37,10 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     // A ROLLBACK on a silent connection would wait for a second timeout. Closing it rolls back.
     if (connectionError) throw connectionError;
     try {
-      return await client.query({name: getStatementName(text), text, values});
+      const result = await client.query({name: getStatementName(text), text, values});
+      // V8 allocates the driver's callbacks in the old generation. Rows that stay reachable from
+      // them survive every minor collection, which triples the time spent on garbage collection.
+      return {...result, rows: result.rows.splice(0)};
     } catch (error) {
       if (isStatementError(error)) throw error;
       connectionError = createDatabaseUnavailableError(error);
