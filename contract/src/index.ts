@@ -5,6 +5,7 @@ export * from './errors';
 export * from './languages';
 export * from './limits';
 export * from './rules/geography';
+export * from './rules/notifications';
 export * from './rules/photoCompression';
 export * from './rules/planStatus';
 export * from './rules/searchText';

@@ -1,14 +1,7 @@
-import {toDegrees, toRadians, type Coordinates} from '@nowish/contract';
+import {toDegrees, type Coordinates} from '@nowish/contract';
+import type {WorldPoint} from '../../src/utils/mercator';
 
-/** A Web Mercator position. The world spans [0, 1] on both axes, from the north-west corner. */
-export interface WorldPoint {
-  x: number;
-  y: number;
-}
-
-export function projectCoordinates({lat, lng}: Coordinates): WorldPoint {
-  return {x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI)};
-}
+export {projectCoordinates, type WorldPoint} from '../../src/utils/mercator';
 
 export function unprojectPoint({x, y}: WorldPoint): Coordinates {
   return {lat: toDegrees(Math.atan(Math.sinh(Math.PI * (1 - 2 * y)))), lng: x * 360 - 180};

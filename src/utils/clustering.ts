@@ -1,6 +1,6 @@
-import {toRadians, type Coordinates} from '@nowish/contract';
 import type {MapRegion} from '../platform/MapView';
 import type {MapPin} from '../types/MapPin';
+import {projectCoordinates, type WorldPoint} from './mercator';
 
 /** A cluster is drawn at its first pin. */
 export type Cluster = [MapPin, ...MapPin[]];
@@ -8,12 +8,6 @@ export type Cluster = [MapPin, ...MapPin[]];
 export interface MapSize {
   width: number;
   height: number;
-}
-
-/** A Web Mercator position, as fractions of the world's width and height. */
-interface WorldPoint {
-  x: number;
-  y: number;
 }
 
 interface ProjectedCluster extends WorldPoint {
@@ -25,12 +19,6 @@ export const MAX_CLUSTER_COUNT = 148;
 const MARKER_SPACING_PT = 46;
 /** Markers this far outside the map are mounted, so that a short pan reveals them at once. */
 const OVERSCAN_PT = 80;
-const MAX_MERCATOR_LATITUDE = 85.05;
-
-function projectPoint({lat, lng}: Coordinates): WorldPoint {
-  const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
-  return {x: lng / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin(toRadians(clampedLat))) / (2 * Math.PI)};
-}
 
 /** Measures the shorter way around the world. */
 function getHorizontalDistance(first: WorldPoint, second: WorldPoint): number {
@@ -50,7 +38,7 @@ class ClusterGrid {
 
   /** Adds `pin` to the nearest cluster within `spacing`, else starts a cluster at it. */
   addPin(pin: MapPin): void {
-    const point = projectPoint(pin);
+    const point = projectCoordinates(pin);
     const row = Math.floor(point.y * this.columnCount);
     const column = Math.floor(point.x * this.columnCount) % this.columnCount;
     const nearestCluster = this.findNearestCluster(point, row, column);
@@ -105,10 +93,10 @@ export function getVisibleClusters(
   {width, height}: MapSize,
 ): Cluster[] {
   const worldWidthPt = (width * 360) / region.lngDelta;
-  const center = projectPoint(region);
+  const center = projectCoordinates(region);
 
   function isNearRegion(pin: MapPin, marginPt: number): boolean {
-    const point = projectPoint(pin);
+    const point = projectCoordinates(pin);
     return (
       getHorizontalDistance(point, center) * worldWidthPt <= width / 2 + marginPt &&
       Math.abs(point.y - center.y) * worldWidthPt <= height / 2 + marginPt

@@ -25,6 +25,10 @@ export function hasRemainingCapacity(plan: Pick<PlanFacts, 'capacity' | 'goingCo
   return plan.capacity === null || plan.goingCount < plan.capacity;
 }
 
+export function isOverCapacity(plan: Pick<PlanFacts, 'capacity' | 'goingCount'>): boolean {
+  return plan.capacity !== null && plan.goingCount > plan.capacity;
+}
+
 export function getPlanStatus(plan: PlanFacts, nowMs: number): PlanStatus {
   if (plan.cancelledAt !== null) return 'cancelled';
   if (nowMs >= getPlanEndMs(plan)) return 'ended';

@@ -1,5 +1,6 @@
-import type {RawBuilder} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../db/database';
+import type {Tables} from '../db/tables';
 
 const BATCH_SIZE = 1000;
 
@@ -13,4 +14,20 @@ export async function processInBatches(
     const {numAffectedRows} = await buildSql(BATCH_SIZE).execute(database);
     rowCount = Number(numAffectedRows);
   } while (rowCount === BATCH_SIZE);
+}
+
+/** Deletes the rows that match `condition`. A locked row is left for the next run. */
+export function deleteInBatches(
+  database: Database,
+  tableName: keyof Tables,
+  condition: RawBuilder<unknown>,
+): Promise<void> {
+  const table = sql.table(tableName);
+  return processInBatches(
+    database,
+    batchSize => sql`
+      delete from ${table} where ctid = any(array(
+        select ctid from ${table} where ${condition} limit ${batchSize} for update skip locked
+      ))`,
+  );
 }

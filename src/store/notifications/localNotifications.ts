@@ -2,6 +2,7 @@ import {
   getLeaveDeepLink,
   getPlanDeepLink,
   getPlanStartMs,
+  isAboutAttendee,
   type Notification,
   type NotificationType,
 } from '@nowish/contract';
@@ -38,9 +39,8 @@ export function createLocalNotification(
   notification: Notification,
 ): LocalNotification {
   const {id, type, planId, title, body} = notification;
-  const isAboutAttendee = type === 'plan_joined' || type === 'attendee_left';
   return {
-    id: isAboutAttendee ? id : getCollapseId(type, planId),
+    id: isAboutAttendee(type) ? id : getCollapseId(type, planId),
     channel: getChannel(t, type),
     title,
     body,

@@ -1,5 +1,6 @@
 import {
   getPlanStartMs,
+  isOverCapacity,
   isStartTimeAllowed,
   LIMITS,
   MINUTE_MS,
@@ -145,7 +146,7 @@ export function validatePlanForm(
   const isStartRetained = editedPlan && isStartUnchanged(editedPlan, values.start, timeZone);
   if (!isStartRetained && !isStartTimeAllowed(resolveStartMs(values.start, timeZone, nowMs), nowMs))
     errorKeys.startAt = 'validation.startRange';
-  if (editedPlan && values.capacity !== null && values.capacity < editedPlan.goingCount)
+  if (editedPlan && isOverCapacity({...editedPlan, capacity: values.capacity}))
     errorKeys.capacity = 'validation.capacityBelowGoingCount';
   return errorKeys;
 }

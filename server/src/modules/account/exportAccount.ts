@@ -1,16 +1,14 @@
 import type {RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
-import {ApiError} from '../../errors';
 import {getPublicMediaUrl, getViewerMediaUrl} from '../media/urls';
-import {findAccount} from '../users/queries';
+import {getAccount} from '../users/service';
 import {buildExportQueries, findOwnedMedia} from './exportQueries';
 
 async function readExport(
   transaction: Transaction,
   {config, userId, now}: RequestContext,
 ): Promise<Record<string, unknown>> {
-  const account = await findAccount(transaction, userId);
-  if (!account) throw new ApiError('UNAUTHENTICATED');
+  const account = await getAccount(transaction, userId);
   const lists: Record<string, object[]> = {};
   for (const [name, query] of Object.entries(buildExportQueries(transaction, userId))) {
     lists[name] = await query.execute();

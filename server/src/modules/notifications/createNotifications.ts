@@ -1,4 +1,4 @@
-import type {NotificationType} from '@nowish/contract';
+import {isAboutAttendee, type NotificationType} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Transaction} from '../../db/database';
 import {defineNotificationUpsert} from './notificationUpsert';
@@ -35,7 +35,7 @@ export async function createNotifications(
   if (recipientIds.length === 0) return;
   await upsertNotifications(transaction, {
     ...request,
-    actorId: type === 'plan_joined' || type === 'attendee_left' ? actorId : undefined,
+    actorId: isAboutAttendee(type) ? actorId : undefined,
     isTimeCritical: type !== 'plan_joined' || isFirstJoin,
   });
 }

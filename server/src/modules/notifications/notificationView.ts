@@ -1,4 +1,4 @@
-import {MINUTE_MS, type Language, type Notification} from '@nowish/contract';
+import {getPlanEndMs, type Language, type Notification} from '@nowish/contract';
 import {getTranslator} from '../../i18n';
 import type {NotificationRow} from './queries';
 
@@ -37,12 +37,13 @@ function formatTime(
 export function serializeNotification(row: NotificationRow): Notification {
   const t = getTranslator(row.language);
   const startMs = row.planStartAt.getTime();
+  const endMs = getPlanEndMs({startAt: row.planStartAt, durationMin: row.durationMin});
   const values = {
     pitch: row.pitch || t('notifications.untitledPlan'),
     place: row.placeName || t('notifications.unnamedPlace'),
     start: formatTime(row, startMs, 'dateTime'),
     startTime: formatTime(row, startMs, 'time'),
-    endTime: formatTime(row, startMs + row.durationMin * MINUTE_MS, 'time'),
+    endTime: formatTime(row, endMs, 'time'),
     name: row.actorName,
     text: row.messageText ?? t('notifications.photo'),
   };

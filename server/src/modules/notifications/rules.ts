@@ -1,6 +1,7 @@
 import type {NotificationSettings, NotificationType} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import {isGoing, isPlanVisible, isUserActive, isUserVisible} from '../../db/visibility';
+import {isLiveAt} from '../plans/queries';
 
 // The fragments of this file read a `notifications` row, its `plans` row and its recipient's
 // `users` row. IS_READ and isObsolete also read the left-joined `chat_states` row.
@@ -61,7 +62,7 @@ export const IS_READ = sql<boolean>`(
 /** True when the notification no longer needs the recipient's attention. It stays in the list. */
 export function isObsolete(now: Date | Expression<Date>): RawBuilder<boolean> {
   const isBeforeEnd = sql`plans.end_at > ${now}`;
-  const isLive = sql`(plans.is_live and ${isBeforeEnd})`;
+  const isLive = isLiveAt(now);
   const isJoinable = [
     isLive,
     sql`(plans.going_count >= plans.capacity) is not true`,

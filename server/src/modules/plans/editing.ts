@@ -1,6 +1,7 @@
 import {
   hasRemainingCapacity,
   isArrivalWindowOpen,
+  isOverCapacity,
   isPlanLive,
   type PlanDetail,
   type PlanUpdate,
@@ -29,9 +30,8 @@ function hasChanged({previous, edited}: PlanEdit, ...columnNames: (keyof PlanRow
 
 /** Checks only what changed, so that the pitch of a plan whose start is past can still be fixed. */
 function assertEditAllowed(edit: PlanEdit, now: Date): void {
-  const {startAt, capacity, goingCount} = edit.edited;
-  if (hasChanged(edit, 'startAt')) assertStartAllowed(startAt, now);
-  if (capacity !== null && capacity < goingCount) {
+  if (hasChanged(edit, 'startAt')) assertStartAllowed(edit.edited.startAt, now);
+  if (isOverCapacity(edit.edited)) {
     throw createFieldError('capacity', 'validation.capacityBelowGoingCount');
   }
 }

@@ -17,10 +17,7 @@ const PLAN_COLUMN_NAMES = [
   'capacity',
   'goingCount',
   'coverMediaId',
-  'version',
   'cancelledAt',
-  'createdAt',
-  'updatedAt',
 ] as const;
 
 export type PlanRow = Pick<Selectable<PlansTable>, (typeof PLAN_COLUMN_NAMES)[number]>;

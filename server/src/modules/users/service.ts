@@ -19,7 +19,7 @@ import {replaceNearbyAlert, updateNearbyAlertCenter} from './nearbyAlert';
 import {findAccount, type AccountRow} from './queries';
 import {saveUserChange} from './userChange';
 
-async function getAccount(database: Database, userId: string): Promise<AccountRow> {
+export async function getAccount(database: Database, userId: string): Promise<AccountRow> {
   const account = await findAccount(database, userId);
   if (!account) throw new ApiError('UNAUTHENTICATED');
   return account;
