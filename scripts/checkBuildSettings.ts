@@ -20,13 +20,13 @@ const fileSchema = z.strictObject({
   APPLE_TEAM_ID: z.string(),
 });
 
-function findProblems(): string[] {
+function findErrorMessages(): string[] {
   if (!existsSync(filePath)) return ['the file is missing; create it from .env.example'];
   const {error} = fileSchema.safeParse(parseEnv(readFileSync(filePath, 'utf8')));
   return error?.issues.map(issue => [...issue.path, issue.message].join(' ')) ?? [];
 }
 
-for (const problem of findProblems()) {
-  console.error(`error: ${filePath}: ${problem}`);
+for (const message of findErrorMessages()) {
+  console.error(`error: ${filePath}: ${message}`);
   process.exitCode = 1;
 }

@@ -1,9 +1,8 @@
-import type {ClientToServerEvents, ServerToClientEvents} from '@nowish/contract';
 import {Agent} from 'node:https';
-import {io, type Socket} from 'socket.io-client';
 import {OffsetClock} from '../launcher/OffsetClock';
 import {PREVIEW_API_PATH} from '../preview/urls';
 import {ApiConnection} from './ApiConnection';
+import {openSocket, type ApiSocket} from './openSocket';
 
 /** A connection from Node to a dev server whose certificate `ca` signed. */
 export class ServerConnection extends ApiConnection {
@@ -22,13 +21,7 @@ export class ServerConnection extends ApiConnection {
     this.clock.offsetMs = offsetMs;
   }
 
-  openSocket(accessToken: string): Socket<ServerToClientEvents, ClientToServerEvents> {
-    return io(this.url, {
-      transports: ['websocket'],
-      auth: {token: accessToken},
-      ca: this.ca,
-      forceNew: true,
-      reconnection: false,
-    });
+  openSocket(accessToken: string): ApiSocket {
+    return openSocket(this.url, this.ca, {token: accessToken});
   }
 }

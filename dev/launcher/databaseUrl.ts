@@ -25,8 +25,8 @@ Set DATABASE_URL in the environment, or in a .env file in the project root:
   Docker    docker run -d -p 127.0.0.1:5432:5432 -e POSTGRES_PASSWORD=nowish postgres:17
             DATABASE_URL=postgres://postgres:nowish@127.0.0.1:5432/nowish_dev`;
 
-function createSetupError(problem: string, cause?: unknown): LaunchError {
-  return new LaunchError(`${problem}\n\n${SETUP_INSTRUCTIONS}`, {cause});
+function createSetupError(message: string, cause?: unknown): LaunchError {
+  return new LaunchError(`${message}\n\n${SETUP_INSTRUCTIONS}`, {cause});
 }
 
 /** Returns `DATABASE_URL` or its default. As in `psql`, the role defaults to the system user. */
@@ -48,6 +48,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+/** Returns the URL of the database from which others on the same server are created and dropped. */
+export function getMaintenanceUrl(databaseUrl = getDatabaseUrl()): string {
+  return replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
 }
 
 function describeConnectionError(client: pg.Client, error: NodeJS.ErrnoException): string {
@@ -85,8 +90,7 @@ function hasSqlState(error: unknown, sqlState: string): boolean {
 }
 
 async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
-  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
-  await runWithClient(maintenanceUrl, client =>
+  await runWithClient(getMaintenanceUrl(databaseUrl), client =>
     client.query(statement).catch((error: Error) => {
       if (!hasSqlState(error, INSUFFICIENT_PRIVILEGE)) throw error;
       throw createSetupError(`PostgreSQL refused role "${client.user}": ${error.message}.`, error);

@@ -1,11 +1,9 @@
-import type {Coordinates} from '@nowish/contract';
-
-const KM_PER_DEGREE = 111.195;
+import {KM_PER_LATITUDE_DEGREE, toRadians, type Coordinates} from '@nowish/contract';
 
 export function createPlace({lat, lng}: Coordinates, northKm: number, eastKm = 0) {
   return {
     name: 'Corner Café',
-    lat: lat + northKm / KM_PER_DEGREE,
-    lng: lng + eastKm / KM_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
+    lat: lat + northKm / KM_PER_LATITUDE_DEGREE,
+    lng: lng + eastKm / KM_PER_LATITUDE_DEGREE / Math.cos(toRadians(lat)),
   };
 }

@@ -7,7 +7,7 @@ function checkSettingsFile(platform, filePath) {
   return runCommand('node', ['--import=tsx', 'scripts/checkBuildSettings.ts', platform, filePath]);
 }
 
-function checkExampleWith(platform, extraLine) {
+function checkExampleSettings(platform, extraLine) {
   const filePath = `${directory}/.env.debug`;
   const lines = [readProjectFile('.env.example'), 'GOOGLE_MAPS_ANDROID_API_KEY=key', extraLine];
   writeFileSync(filePath, lines.join('\n'));
@@ -15,8 +15,8 @@ function checkExampleWith(platform, extraLine) {
 }
 
 it("accepts .env.example once it has the platform's Maps key", () => {
-  expect(checkExampleWith('android', '')).toBe('');
-  expect(() => checkExampleWith('ios', '')).toThrow('GOOGLE_MAPS_IOS_API_KEY is required');
+  expect(checkExampleSettings('android', '')).toBe('');
+  expect(() => checkExampleSettings('ios', '')).toThrow('GOOGLE_MAPS_IOS_API_KEY is required');
 });
 
 it.each([
@@ -24,7 +24,7 @@ it.each([
   ['API_URL=http://nowish.example', 'API_URL must be an https:// origin'],
   ['BUILD_NUMBER=1.5', 'BUILD_NUMBER must be a positive integer'],
 ])('rejects %s', (line, expectedMessage) => {
-  expect(() => checkExampleWith('android', line)).toThrow(expectedMessage);
+  expect(() => checkExampleSettings('android', line)).toThrow(expectedMessage);
 });
 
 it('rejects a missing file', () => {

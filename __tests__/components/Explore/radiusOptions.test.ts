@@ -1,7 +1,6 @@
+import {KM_PER_LATITUDE_DEGREE} from '@nowish/contract';
 import {findRadiusOffer, getRadiusOptionsKm} from '../../../src/components/Explore/radiusOptions';
 import {filtersSchema} from '../../../src/store/explore/filters';
-
-const KM_PER_DEGREE = 111.195;
 
 it.each([
   [[12, 24, 40], 10, {radiusKm: 25, planCount: 2}],
@@ -11,7 +10,10 @@ it.each([
 ])(
   'findRadiusOffer for pins at %j km and a radius of %d km is %j',
   (distancesKm, radius, expectedOffer) => {
-    const pins = distancesKm.map(distanceKm => ({lat: distanceKm / KM_PER_DEGREE, lng: 0}));
+    const pins = distancesKm.map(distanceKm => ({
+      lat: distanceKm / KM_PER_LATITUDE_DEGREE,
+      lng: 0,
+    }));
 
     expect(findRadiusOffer(pins, {lat: 0, lng: 0, radius}, false)).toEqual(expectedOffer);
   },

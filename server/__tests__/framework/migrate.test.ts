@@ -5,6 +5,7 @@ import {MINUTE_MS} from '@nowish/contract';
 import {
   createTemporaryDatabase,
   getDatabaseUrl,
+  getMaintenanceUrl,
   replaceDatabaseName,
   runWithClient,
 } from '../../../dev/launcher/databaseUrl';
@@ -45,7 +46,7 @@ it(
 
 it('exits with status 1 for a database that is not UTF8', async () => {
   const databaseName = `${DATABASE_PREFIX}_latin1`;
-  await runWithClient(replaceDatabaseName(getDatabaseUrl(), 'postgres'), client =>
+  await runWithClient(getMaintenanceUrl(), client =>
     client.query(`create database ${databaseName} template template0 encoding 'LATIN1' locale 'C'`),
   );
 

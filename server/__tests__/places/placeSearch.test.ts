@@ -1,4 +1,10 @@
-import {endpoints, getDistanceKm, toRadians, type Coordinates} from '@nowish/contract';
+import {
+  endpoints,
+  getDistanceKm,
+  KM_PER_LATITUDE_DEGREE,
+  toRadians,
+  type Coordinates,
+} from '@nowish/contract';
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import {searchPlaces} from '../../src/modules/places/service';
@@ -7,7 +13,6 @@ import {createTestUser, MONTEVIDEO, setUpTestServer, type TestUser} from '../sup
 import {countRowsRead} from '../support/countRowsRead';
 import {fetchAllPages} from '../support/fetchAllPages';
 
-const KM_PER_DEGREE = 111.195;
 const server = setUpTestServer();
 let user: TestUser;
 
@@ -27,7 +32,7 @@ function replacePlacesByDistance(distancesKm: Record<string, number>) {
   return replacePlaces(
     Object.entries(distancesKm).map(([name, distanceKm]) => ({
       name,
-      lat: MONTEVIDEO.lat + distanceKm / KM_PER_DEGREE,
+      lat: MONTEVIDEO.lat + distanceKm / KM_PER_LATITUDE_DEGREE,
       lng: MONTEVIDEO.lng,
     })),
   );

@@ -134,15 +134,15 @@ it.each([
   ['180° westwards', {lat: -16.8, lng: -179.98}, 270],
   ['the narrow cells of 78° N', {lat: 78.22, lng: 15.63}, 90],
   ['the North Pole', {lat: 89.97, lng: 10}, 0],
-])('finds a plan at 9.99 km and not one at 10.01 km across %s', async (_name, centre, bearing) => {
+])('finds a plan at 9.99 km and not one at 10.01 km across %s', async (_name, center, bearing) => {
   const host = await createTestUser(server);
   const [nearPlan] = await Promise.all(
     [9.99, 10.01].map(distanceKm =>
-      createTestPlan(host, {place: {name: 'Pin', ...getDestination(centre, distanceKm, bearing)}}),
+      createTestPlan(host, {place: {name: 'Pin', ...getDestination(center, distanceKm, bearing)}}),
     ),
   );
 
-  expect(await searchPlans(host, centre)).toMatchObject([
+  expect(await searchPlans(host, center)).toMatchObject([
     {id: nearPlan.id, distanceKm: expect.closeTo(9.99, 5)},
   ]);
 });

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {clientEventSchemas, endpoints, HOUR_MS} from '@nowish/contract';
 import fc from 'fast-check';
-import {io} from 'socket.io-client';
+import {openSocket} from '../../../dev/api/openSocket';
 import {BODY_LIMIT_BYTES} from '../../src/http/httpServer';
 import {RATE_LIMITS} from '../../src/http/rateLimiter';
 import {createRange, createTestChat} from '../chat/chatFixture';
@@ -14,8 +14,7 @@ describe('handshake', () => {
   it.each([{}, {token: 'unknown'}, {token: 7}, {token: '\u0000'}])(
     'rejects auth %j',
     async auth => {
-      const options = {auth, transports: ['websocket'], ca: server.certificate.ca, forceNew: true};
-      const socket = io(server.url, options);
+      const socket = openSocket(server.url, server.certificate.ca, auth);
 
       const error = await new Promise(resolve => socket.once('connect_error', resolve));
 

@@ -46,8 +46,8 @@ describe('subscribe_area', () => {
     ['a band of latitude', {lat: 40.99, lng: 5}, 100, {lat: 41.88, lng: 5}, {lat: 41.9, lng: 5}],
   ])(
     'reports only the plans within the radius, across %s',
-    async (_name, centre, radius, inside, outside) => {
-      const recorder = await subscribeToArea(centre, radius);
+    async (_name, center, radius, inside, outside) => {
+      const recorder = await subscribeToArea(center, radius);
 
       await postPlanAt(outside);
       const plan = await postPlanAt(inside);

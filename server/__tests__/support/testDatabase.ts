@@ -3,6 +3,7 @@ import {
   createTemporaryDatabase,
   getDatabaseName,
   getDatabaseUrl,
+  getMaintenanceUrl,
   replaceDatabaseName,
   runWithClient,
 } from '../../../dev/launcher/databaseUrl';
@@ -27,7 +28,7 @@ async function createMigratedDatabase(hasPlaceIndex: boolean) {
 /** Clones a migrated template, which the first suite of a run to need it builds. Returns the URL. */
 export async function createTestDatabase({hasPlaceIndex = false} = {}) {
   const templateName = `${DATABASE_PREFIX}_${hasPlaceIndex ? 'places' : 'schema'}`;
-  await runWithClient(replaceDatabaseName(getDatabaseUrl(), 'postgres'), async client => {
+  await runWithClient(getMaintenanceUrl(), async client => {
     await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
     if (await checkDatabaseExists(replaceDatabaseName(getDatabaseUrl(), templateName))) return;
     const databaseName = await createMigratedDatabase(hasPlaceIndex);

@@ -1,28 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {
-  endpoints,
-  HOUR_MS,
-  type ClientToServerEvents,
-  type CurrentUserUpdate,
-  type ServerToClientEvents,
-} from '@nowish/contract';
-import {io, type Socket} from 'socket.io-client';
+import {endpoints, HOUR_MS, type CurrentUserUpdate} from '@nowish/contract';
+import {openSocket} from '../../../dev/api/openSocket';
 import {runTransaction} from '../../src/db/transaction';
 import {createSession} from '../../src/modules/auth/sessions';
 import {TestClient} from './TestClient';
 import type {TestServer} from './testServer';
 
-type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
-
 /** Connects over WSS. Rejects with the `connect_error`. */
 export async function connectSocket({url, certificate}: TestServer, token?: string) {
-  const socket: TestSocket = io(url, {
-    transports: ['websocket'],
-    auth: {token},
-    ca: certificate.ca,
-    forceNew: true,
-    reconnection: false,
-  });
+  const socket = openSocket(url, certificate.ca, {token});
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
   });
