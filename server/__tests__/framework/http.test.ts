@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
 import {sql} from 'kysely';
 import {BODY_LIMIT_BYTES} from '../../src/http/httpServer';
@@ -91,6 +92,17 @@ describe('rate limits', () => {
       headers: {'retry-after': expect.stringMatching(/^\d+$/)},
     });
     expect((await (await createTestUser(server)).call(endpoints.getCurrentUser)).status).toBe(200);
+  });
+
+  it('limits the photo reads of an IP address separately from its public reads', async () => {
+    for (let count = 1; count < RATE_LIMITS.photoRead.points; count++) {
+      await server.context.rateLimiter.consume('photoRead', '127.0.0.1');
+    }
+    const fetchPhoto = () => server.guest.sendRequest('GET', `/media/${randomUUID()}.jpg`);
+
+    expect((await fetchPhoto()).status).toBe(404);
+    expect((await fetchPhoto()).status).toBe(429);
+    expect((await server.guest.call(endpoints.getOperator)).status).toBe(200);
   });
 
   it('shares the write limit of an account among instances', async () => {

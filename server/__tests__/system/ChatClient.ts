@@ -14,6 +14,8 @@ function toResult({error}: {error?: {code: keyof typeof ERROR_STATUSES}}) {
  */
 export class ChatClient {
   readonly receivedMessages = new Map<number, Message>();
+  /** The payload of every server event, over all connections. */
+  readonly receivedPayloads: unknown[] = [];
   private recorder?: SocketRecorder;
   private cursor = 0;
   private isSynchronized = false;
@@ -77,6 +79,7 @@ export class ChatClient {
     if ('error' in socket) return toResult(socket);
     this.recorder = new SocketRecorder(socket);
     socket.on('message', message => this.receiveMessage(message));
+    socket.onAny((_name, payload) => this.receivedPayloads.push(payload));
     socket.on('resync', () => (this.isSynchronized = false));
     this.isSynchronized = false;
     const result = toResult(await this.recorder.emitEvent('join_room', this.params));

@@ -1,10 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {MINUTE_MS, SECOND_MS} from '@nowish/contract';
+import {MINUTE_MS} from '@nowish/contract';
+import {REQUEST_TIMEOUT_MS} from '../../../src/config/timeouts';
 import {TestClient} from '../support';
 import type {Cluster} from './Cluster';
 
-/** The app abandons a request after this time, so a slower 503 would never be seen. */
-const APP_TIMEOUT_MS = 15 * SECOND_MS;
 const RETRY_DELAY_MS = 250;
 const RECOVERY_TIMEOUT_MS = MINUTE_MS;
 
@@ -23,7 +22,7 @@ export async function retryUntilDefinite<Result extends {status: number}>(
   while (Date.now() < deadlineMs) {
     const result = await Promise.race([
       runAttempt().catch(() => ({status: 'disconnected'}) as const),
-      sleep(APP_TIMEOUT_MS, {status: 'timeout'} as const, {ref: false}),
+      sleep(REQUEST_TIMEOUT_MS, {status: 'timeout'} as const, {ref: false}),
     ]);
     attempts.push({operation, status: result.status});
     if (typeof result.status === 'number' && result.status !== 503) return result as Result;

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {endpoints, type Message, type Plan} from '@nowish/contract';
 import {generateEmail} from '../auth/authFlow';
@@ -99,7 +100,7 @@ export class Workload {
     this.senders.push(sender);
     this.repeatStep(INTERVALS_MS.message, async () => {
       await sender.synchronize();
-      this.messages.push(await sender.sendText('On my way'));
+      this.messages.push(await sender.sendText(randomUUID()));
     });
   }
 
@@ -127,7 +128,7 @@ export class Workload {
     });
   }
 
-  /** The members who were removed earlier keep trying to rejoin the room and to read its history. */
+  /** After a disconnection, each removed member tries to rejoin the room and to read its history. */
   private async removeNewMember(host: RetryingClient) {
     await Promise.all(
       this.removals.flatMap(({devices}) => devices.map(device => device.synchronize())),

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {rename, rm, writeFile} from 'node:fs/promises';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {endpoints, SECOND_MS} from '@nowish/contract';
@@ -149,15 +150,15 @@ it('disconnects a client that stops reading, and no other', async () => {
   const countOverflows = () => fetchMetricValue(instance, 'nowish_socket_overflows_total');
 
   webSocket.pause();
-  // 25 kB each. The kernel's buffers fill first, and their size depends on the host.
-  const text = '👨‍👩‍👧‍👦'.repeat(1000);
+  // 24 kB each. The kernel's buffers fill first, and their size depends on the host.
+  const padding = '👨‍👩‍👧‍👦'.repeat(960);
   for (
     let count = 0;
     count < MAX_LARGE_MESSAGE_COUNT && !(await countOverflows());
     count += LARGE_MESSAGE_BATCH_SIZE
   ) {
     const sender = await connectAttendee();
-    const sendText = () => sender.sendText(workload.chatPlan, text);
+    const sendText = () => sender.sendText(workload.chatPlan, randomUUID() + padding);
     workload.messages.push(
       ...(await Promise.all(Array.from({length: LARGE_MESSAGE_BATCH_SIZE}, sendText))),
     );

@@ -1,8 +1,11 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {request} from 'node:https';
+import {connect} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {endpoints, LIMITS} from '@nowish/contract';
 import {asyncify, timesLimit} from 'async';
+import {Manager} from 'socket.io-client';
 import {BODY_LIMIT_BYTES} from '../../src/http/httpServer';
 import {RATE_LIMITS} from '../../src/http/rateLimiter';
 import {generateEmail} from '../auth/authFlow';
@@ -182,6 +185,25 @@ it('closes a socket that sends an oversized packet', async () => {
   expect(reasons).toEqual(Array(50).fill(expect.stringContaining('transport')));
 });
 
+it('closes connections that complete no TLS handshake or no socket authentication', async () => {
+  const {url} = serverProcess.instance;
+  const {hostname, port} = new URL(url);
+  async function openUnauthenticatedSocket() {
+    const options = {transports: ['websocket'], ca: server.certificate.ca, reconnection: false};
+    const manager = new Manager(url, options);
+    const [reason] = await once(manager, 'close');
+    return reason;
+  }
+
+  const results = await runWithinMemoryLimit(
+    100,
+    () => Promise.all([once(connect(Number(port), hostname), 'end'), openUnauthenticatedSocket()]),
+    100,
+  );
+
+  expect(results.map(([, reason]) => reason)).toEqual(Array(100).fill('transport close'));
+});
+
 describe('a burst above a rate limit', () => {
   const EXCESS_COUNT = 20;
   const email = generateEmail();
@@ -192,6 +214,8 @@ describe('a burst above a rate limit', () => {
     ['upload', () => sendPhoto(user, Buffer.alloc(0))],
     ['export', () => user.call(endpoints.exportAccount)],
     ['codeRequest', () => user.call(endpoints.startAuth, {body: {email, intent: 'signUp'}})],
+    ['publicRead', () => user.call(endpoints.getOperator)],
+    ['publicWrite', () => user.call(endpoints.refreshSession)],
   ] as const)('of %s gets 429 with Retry-After', async (limitName, sendRequest) => {
     await server.database.deleteFrom('rateLimits').execute();
 
@@ -206,19 +230,23 @@ describe('a burst above a rate limit', () => {
     ).toEqual(Array(EXCESS_COUNT).fill(expect.stringMatching(/^\d+$/)));
   });
 
-  it('of message gets RATE_LIMITED', async () => {
+  it.each([
+    ['message', 'message'],
+    ['socketEvent', 'join_room'],
+  ] as const)('of %s gets RATE_LIMITED', async (limitName, eventName) => {
     const plan = await createTestPlan(user);
     const recorder = await connectRecorder(user);
-    const count = 10 * RATE_LIMITS.message.points;
+    const count = 10 * RATE_LIMITS[limitName].points;
+    const handshakePoints = limitName === 'socketEvent' ? 1 : 0;
 
     const acks = await runWithinMemoryLimit(
       count,
-      () => recorder.sendMessage({planId: plan.id, text: 'Hi'}),
+      () => recorder.emitEvent(eventName, {planId: plan.id, clientId: randomUUID(), text: 'Hi'}),
       count,
     );
 
     expect(acks.filter(ack => ack.error?.code !== 'RATE_LIMITED')).toHaveLength(
-      RATE_LIMITS.message.points,
+      RATE_LIMITS[limitName].points - handshakePoints,
     );
   });
 });
