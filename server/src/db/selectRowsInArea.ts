@@ -10,7 +10,7 @@ const KM_PER_DEGREE = Math.floor(KM_PER_LATITUDE_DEGREE);
  * The cells extend beyond the circle, so the caller filters on `distance_km`.
  */
 export function selectRowsInArea<
-  TableName extends 'plans' | 'cities' | 'places' | 'placeSearchTerms',
+  TableName extends 'plans' | 'cities' | 'placeSearchTerms' | 'nearbyAlerts',
 >(
   tableName: TableName,
   columnNames: (keyof Tables[TableName] & string)[],

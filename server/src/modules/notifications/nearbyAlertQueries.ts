@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
-import {getCoveringRanges, selectDistanceKm} from '../../db/geography';
+import {selectRowsInArea} from '../../db/selectRowsInArea';
 import type {PlanRow} from '../plans/planRow';
 
 interface SubscriberGroup {
@@ -14,18 +14,16 @@ export async function findSubscribersInRange(
   database: Database,
   {id, lat, lng, category}: PlanRow,
 ): Promise<SubscriberGroup[]> {
-  const {rangeStarts, rangeEnds} = getCoveringRanges({lat, lng, radius: LIMITS.filterRadiusKm.max});
-  const center = {lat: sql.ref<number>('alert.lat'), lng: sql.ref<number>('alert.lng')};
+  const alerts = selectRowsInArea(
+    'nearbyAlerts',
+    ['userId', 'timeZone', 'radiusKm'],
+    {lat, lng, radius: LIMITS.filterRadiusKm.max},
+    sql`${category} = any(categories)`,
+  );
   const {rows} = await sql<SubscriberGroup>`
     select alert.time_zone, json_agg(alert.user_id order by alert.user_id) as user_ids
-    from unnest(${rangeStarts}::text[], ${rangeEnds}::text[]) cell(range_start, range_end)
-    cross join lateral (
-      select * from nearby_alerts
-      where geohash >= cell.range_start and geohash < cell.range_end
-      offset 0
-    ) alert
-    where ${category} = any(alert.categories)
-      and ${selectDistanceKm({lat, lng}, center)} <= alert.radius_km
+    from (${alerts}) alert
+    where distance_km <= radius_km
       and not exists (select from rsvps where plan_id = ${id} and user_id = alert.user_id)
     group by alert.time_zone`.execute(database);
   return rows;
