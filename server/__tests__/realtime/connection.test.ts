@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {openSocket} from '../../../dev/api/openSocket';
 import {BODY_LIMIT_BYTES} from '../../src/http/httpServer';
 import {RATE_LIMITS} from '../../src/http/rateLimiter';
+import {MAX_SOCKETS_PER_ACCOUNT} from '../../src/realtime/socketSessions';
 import {createRange, createTestChat} from '../chat/chatFixture';
 import {createTestUser, MONTEVIDEO, setUpTestServer, startTestInstance} from '../support';
 import {connectRecorder} from './SocketRecorder';
@@ -26,6 +27,24 @@ describe('handshake', () => {
     const user = await createTestUser(server, {displayName: null});
 
     await expect(user.connectSocket()).rejects.toMatchObject({data: {code: 'PROFILE_INCOMPLETE'}});
+  });
+
+  it('rejects sockets above the limit of the account with RATE_LIMITED, until one closes', async () => {
+    const user = await createTestUser(server);
+    const firstSocket = await user.connectSocket();
+
+    const results = await Promise.allSettled(
+      createRange(1, MAX_SOCKETS_PER_ACCOUNT).map(() => user.connectSocket()),
+    );
+
+    expect(results.filter(result => result.status === 'rejected')).toMatchObject([
+      {reason: {data: {code: 'RATE_LIMITED'}}},
+    ]);
+    expect((await (await createTestUser(server)).connectSocket()).connected).toBe(true);
+    expect(await firstSocket.emitWithAck('subscribe_area', MONTEVIDEO)).toEqual({});
+
+    firstSocket.disconnect();
+    expect((await user.connectSocket()).connected).toBe(true);
   });
 });
 

@@ -9,11 +9,21 @@ import {getUserRoom, type ClientSocket, type SocketServer} from './sockets';
 
 const EXPIRY_CHECK_INTERVAL_MS = SECOND_MS;
 const VERIFICATION_BATCH_SIZE = 1000;
+/** Per instance. A socket that the network dropped counts until its heartbeat times out. */
+export const MAX_SOCKETS_PER_ACCOUNT = 100;
 
 export interface SocketSessions {
   /** Disconnects the sockets whose session no longer exists, and updates the others' language. */
   verifySockets(sockets: Iterable<ClientSocket>): void;
   close(): Promise<void>;
+}
+
+/** Counts and joins synchronously, so that simultaneous handshakes cannot exceed the limit. */
+function joinUserRoom(socket: ClientSocket): void {
+  const room = getUserRoom(socket.data.userId);
+  const socketCount = socket.nsp.adapter.rooms.get(room)?.size ?? 0;
+  if (socketCount >= MAX_SOCKETS_PER_ACCOUNT) throw new ApiError('RATE_LIMITED');
+  void socket.join(room);
 }
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
@@ -22,6 +32,7 @@ async function authenticateSocket(context: ServerContext, socket: ClientSocket):
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
     socket.data = await authenticateAccessToken(context, accessToken, 'member');
     await context.rateLimiter.consume('socketEvent', socket.data.userId);
+    joinUserRoom(socket);
   } catch (error) {
     const language = getRequestLanguage(socket.handshake);
     const detail = toErrorDetail(toApiError(error, context.logger), language);
@@ -67,7 +78,6 @@ export function enforceSocketSessions(context: ServerContext, io: SocketServer):
     authenticateSocket(context, socket).then(() => next(), next);
   });
   io.on('connection', socket => {
-    void socket.join(getUserRoom(socket.data.userId));
     // A revocation event that arrived during the handshake found no socket to disconnect.
     verificationQueue.push(socket);
   });
