@@ -110,6 +110,56 @@ describe('subscribe_area', () => {
   });
 });
 
+describe('an attendee who has a block with the subscriber', () => {
+  it('causes resync for that subscriber only by joining, and plans_changed by leaving', async () => {
+    const place = generatePlace();
+    const [viewer, attendee] = await createTestUsers(server, 2);
+    await blockUser(attendee, viewer);
+    const recorder = await subscribeToArea(place, 10, viewer);
+    const otherAreaRecorder = await subscribeToArea(generatePlace(), 10, viewer);
+    const otherUserRecorder = await subscribeToArea(place);
+    const plan = await postPlanAt(place);
+    await waitForPlanChange(recorder, plan);
+    await waitForPlanChange(otherUserRecorder, plan);
+    const recorders = [recorder, otherAreaRecorder, otherUserRecorder];
+    for (const {events} of recorders) events.length = 0;
+
+    await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
+
+    await waitForPlanChange(otherUserRecorder, plan);
+    await Promise.all([recorder.flushEvents(), otherAreaRecorder.flushEvents()]);
+    expect(recorders.map(({events}) => events.map(event => event.name))).toEqual([
+      ['resync'],
+      [],
+      ['plans_changed'],
+    ]);
+
+    await attendee.fetchBody(endpoints.leavePlan, getParams(plan));
+
+    expect(await recorder.waitForEvents('plans_changed')).toEqual([{planIds: [plan.id]}]);
+    expect(recorder.getPayloads('resync')).toHaveLength(1);
+  });
+
+  it('causes no event by posting a plan, or by joining one that is already hidden', async () => {
+    const place = generatePlace();
+    const [viewer, host, ...blockedUsers] = await createTestUsers(server, 4);
+    for (const user of blockedUsers) await blockUser(user, viewer);
+    const recorder = await subscribeToArea(place, 10, viewer);
+    const hiddenPlan = await createTestPlan(host, {place, attendees: [blockedUsers[0]]});
+    await waitForPlanChange(recorder, await postPlanAt(place));
+    recorder.events.length = 0;
+
+    await blockedUsers[1].fetchBody(endpoints.joinPlan, getParams(hiddenPlan));
+    await createTestPlan(blockedUsers[1], {place});
+    const visiblePlan = await postPlanAt(place);
+
+    await waitForPlanChange(recorder, visiblePlan);
+    expect(recorder.events).toEqual([
+      {name: 'plans_changed', payload: {planIds: [visiblePlan.id]}},
+    ]);
+  });
+});
+
 it('reports the plans of the latest subscribe_plans, regardless of the area', async () => {
   const [host, viewer] = await createTestUsers(server, 2);
   const plans = [await createTestPlan(host), await createTestPlan(host)];

@@ -9,7 +9,7 @@ import {
 import ngeohash from 'ngeohash';
 import {addToMultimap, splitIntoChunks} from '../collections';
 import type {ServerContext} from '../context';
-import {selectChangedPlans} from './queries';
+import {selectChangedPlans, type ChangedPlanRow} from './queries';
 import {
   getLatitudeRoom,
   getPlanRoom,
@@ -28,13 +28,21 @@ const SOCKET_BATCH_SIZE = 200;
 export interface PlanChange {
   planId: string;
   previousGeohash?: string;
+  /** The user whose RSVP changed. */
+  userId?: string;
 }
 
-interface ChangedPlan {
+interface PlanExclusions {
+  /** The users from whom a block hides the plan. */
+  excludedUserIds: Set<string>;
+  /** Those of them who could not see it before the RSVP changes either. */
+  previouslyExcludedUserIds: Set<string>;
+}
+
+interface ChangedPlan extends PlanExclusions {
   id: string;
   /** The current position, and each one that the plan was moved from. */
   positions: Coordinates[];
-  excludedUserIds: Set<string>;
 }
 
 export function subscribeToArea(socket: ClientSocket, area: SearchArea): void {
@@ -49,22 +57,37 @@ export function subscribeToPlans(socket: ClientSocket, planIds: string[]): void 
   socket.data.subscribedPlanIds = planIds;
 }
 
+function getPlanExclusions(
+  {hostId, hidingBlocks}: ChangedPlanRow,
+  rsvpUserIds: Set<string> | undefined,
+): PlanExclusions {
+  const previousBlocks = hidingBlocks.filter(
+    ([, participantId]) => participantId === hostId || !rsvpUserIds?.has(participantId),
+  );
+  return {
+    excludedUserIds: new Set(hidingBlocks.map(([viewerId]) => viewerId)),
+    previouslyExcludedUserIds: new Set(previousBlocks.map(([viewerId]) => viewerId)),
+  };
+}
+
 async function loadChangedPlans(
   {database}: ServerContext,
   changes: PlanChange[],
 ): Promise<ChangedPlan[]> {
   const previousPositions = new Map<string, Set<Coordinates>>();
-  for (const {planId, previousGeohash} of changes) {
+  const rsvpUserIds = new Map<string, Set<string>>();
+  for (const {planId, previousGeohash, userId} of changes) {
+    if (userId !== undefined) addToMultimap(rsvpUserIds, planId, userId);
     if (previousGeohash === undefined) continue;
     const {latitude, longitude} = ngeohash.decode(previousGeohash);
     addToMultimap(previousPositions, planId, {lat: latitude, lng: longitude});
   }
   const planIds = [...new Set(changes.map(change => change.planId))];
   const rows = await selectChangedPlans(database, {planIds});
-  return rows.map(({id, lat, lng, excludedUserIds}) => ({
-    id,
-    positions: [{lat, lng}, ...(previousPositions.get(id) ?? [])],
-    excludedUserIds: new Set(excludedUserIds),
+  return rows.map(row => ({
+    id: row.id,
+    positions: [{lat: row.lat, lng: row.lng}, ...(previousPositions.get(row.id) ?? [])],
+    ...getPlanExclusions(row, rsvpUserIds.get(row.id)),
   }));
 }
 
@@ -88,11 +111,11 @@ function isPlanInArea({positions}: ChangedPlan, area: SearchArea): boolean {
   );
 }
 
-function getMatchingPlanIds(
+function getSubscribedPlans(
   socket: ClientSocket,
   plansByRoom: Map<Room, Set<ChangedPlan>>,
-): string[] {
-  const {userId, area, subscribedPlanIds = []} = socket.data;
+): ChangedPlan[] {
+  const {area, subscribedPlanIds = []} = socket.data;
   const plans = new Set(
     subscribedPlanIds.flatMap(planId => [...(plansByRoom.get(getPlanRoom(planId)) ?? [])]),
   );
@@ -101,7 +124,21 @@ function getMatchingPlanIds(
       if (isPlanInArea(plan, area)) plans.add(plan);
     }
   }
-  return [...plans].filter(plan => !plan.excludedUserIds.has(userId)).map(plan => plan.id);
+  return [...plans];
+}
+
+/**
+ * A plan that a join has just hidden must not be named, so `resync` removes it from the client. One
+ * that was already hidden causes no event, which would reveal that it is in the subscribed area.
+ */
+function emitPlanChanges(socket: ClientSocket, plans: ChangedPlan[]): void {
+  const {userId} = socket.data;
+  const hasNewlyHiddenPlan = plans.some(
+    plan => plan.excludedUserIds.has(userId) && !plan.previouslyExcludedUserIds.has(userId),
+  );
+  if (hasNewlyHiddenPlan) socket.emit('resync');
+  const planIds = plans.filter(plan => !plan.excludedUserIds.has(userId)).map(plan => plan.id);
+  if (planIds.length > 0) socket.emit('plans_changed', {planIds});
 }
 
 /** Emits at most one `plans_changed` per socket, with one query whatever the number of sockets. */
@@ -113,10 +150,7 @@ export async function deliverPlanChanges(
   const plansByRoom = indexPlansByRoom(await loadChangedPlans(context, changes));
   const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
   for (const sockets of splitIntoChunks([...candidates], SOCKET_BATCH_SIZE)) {
-    for (const socket of sockets) {
-      const planIds = getMatchingPlanIds(socket, plansByRoom);
-      if (planIds.length > 0) socket.emit('plans_changed', {planIds});
-    }
+    for (const socket of sockets) emitPlanChanges(socket, getSubscribedPlans(socket, plansByRoom));
     await yieldToEventLoop();
   }
 }

@@ -5,8 +5,9 @@ import {isBlocked, isPlanVisible, isUserActive, selectBlockedUserIds} from '../d
 
 export interface ChangedPlanRow extends Coordinates {
   id: string;
-  /** The users from whom a block hides the plan. */
-  excludedUserIds: string[];
+  hostId: string | null;
+  /** Each block that hides the plan from a viewer. The participant is the host or an attendee. */
+  hidingBlocks: [viewerId: string, participantId: string][];
 }
 
 export const selectActiveSessions = defineStatement<
@@ -39,14 +40,14 @@ export const selectAttendeeIdsByPlan = defineStatement<
 export const selectChangedPlans = defineStatement<{planIds: string[]}, ChangedPlanRow>(
   'select_changed_plans',
   bind => sql`
-    select plans.id, plans.lat, plans.lng, to_json(array(
-      select viewer_id
+    select plans.id, plans.host_id, plans.lat, plans.lng, to_json(array(
+      select json_build_array(viewer_id, participant.user_id)
       from (
         select plans.host_id as user_id
         union select user_id from rsvps where plan_id = plans.id and state = 'going'
       ) participant
       cross join lateral unnest(${selectBlockedUserIds(sql.ref('participant.userId'))}) viewer_id
       where not ${isPlanVisible(sql.ref('viewerId'))}
-    )) as excluded_user_ids
+    )) as hiding_blocks
     from plans where plans.id = any(${bind('planIds')})`,
 );
