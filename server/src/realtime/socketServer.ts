@@ -3,6 +3,7 @@ import {SECOND_MS} from '@nowish/contract';
 import {Server} from 'socket.io';
 import {BODY_LIMIT_BYTES} from '../http/httpServer';
 import type {Metrics} from '../metrics';
+import {deferTlsHandshakes} from './deferTlsHandshakes';
 import type {ClientSocket, SocketServer} from './sockets';
 
 const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
@@ -34,6 +35,7 @@ function limitCloseHandshake(connection: Connection): void {
 
 /** Attaches Socket.IO to the HTTPS server, with its transport limits and no handlers. */
 export function createSocketServer(httpServer: HttpServer, metrics: Metrics): SocketServer {
+  deferTlsHandshakes(httpServer, HANDSHAKE_TIMEOUT_MS);
   const io: SocketServer = new Server(httpServer, {
     // HTTP long-polling would require sticky sessions.
     transports: ['websocket'],
