@@ -1,6 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import {createMessageWriter} from '../modules/chat/messageWriter';
 import {createClientEventHandlers} from './clientEventHandlers';
+import {collectClosedSockets} from './collectClosedSockets';
 import {dispatchClientEvent} from './dispatchClientEvent';
 import {createEventListener} from './eventListener';
 import {createEventRouter} from './eventRouter';
@@ -23,6 +24,7 @@ export function registerRealtime(app: FastifyInstance): void {
     },
   });
 
+  collectClosedSockets(io, context.logger);
   io.on('connection', socket => {
     socket.onAny(
       (...packet: unknown[]) => void dispatchClientEvent(context, handlers, socket, packet),
