@@ -1,16 +1,19 @@
 import {execFileSync} from 'node:child_process';
-import {readFile, rm, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {parseArgs} from 'node:util';
 import {build} from 'esbuild';
+import writeFileAtomic from 'write-file-atomic';
 import rootManifest from '../package.json';
 import serverManifest from './package.json';
 
 const CONTRACT_PACKAGE_NAME = '@nowish/contract';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'dist');
 
-// The contract is bundled, and only `npm start` in a checkout needs tsx.
+// The contract is bundled, and only a checkout, where `npm start` bundles, needs esbuild and tsx.
 const {
   [CONTRACT_PACKAGE_NAME]: _contract,
+  esbuild: _esbuild,
   tsx: _tsx,
   ...dependencies
 } = serverManifest.dependencies;
@@ -39,30 +42,42 @@ async function writeLockFile(): Promise<void> {
   );
 }
 
-await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
-await build({
-  absWorkingDir: import.meta.dirname,
-  entryPoints: {
-    main: 'src/main.ts',
-    migrate: 'src/cli/migrate.ts',
-    admin: 'src/cli/admin.ts',
-    heicWorker: 'src/modules/media/heicWorker.js',
-  },
-  outdir: OUTPUT_DIRECTORY,
-  bundle: true,
-  external: Object.keys(dependencies),
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  logLevel: 'info',
-});
-await writeOutputJson('package.json', {
-  name: 'nowish-server',
-  version: serverManifest.version,
-  private: true,
-  type: 'module',
-  engines: rootManifest.engines,
-  dependencies,
-});
-await writeLockFile();
+/** Replaces each file atomically, because several instances can start from one checkout at once. */
+async function writeBundles(): Promise<void> {
+  const {outputFiles} = await build({
+    absWorkingDir: import.meta.dirname,
+    entryPoints: {
+      main: 'src/main.ts',
+      migrate: 'src/cli/migrate.ts',
+      admin: 'src/cli/admin.ts',
+      heicWorker: 'src/modules/media/heicWorker.js',
+    },
+    outdir: OUTPUT_DIRECTORY,
+    bundle: true,
+    external: Object.keys(dependencies),
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    sourcemap: true,
+    write: false,
+  });
+  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+  await Promise.all(outputFiles.map(file => writeFileAtomic(file.path, file.text)));
+}
+
+async function writePackage(): Promise<void> {
+  await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  await writeBundles();
+  await writeOutputJson('package.json', {
+    name: 'nowish-server',
+    version: serverManifest.version,
+    private: true,
+    type: 'module',
+    engines: rootManifest.engines,
+    dependencies,
+  });
+  await writeLockFile();
+}
+
+const {values} = parseArgs({options: {'bundle-only': {type: 'boolean'}}});
+await (values['bundle-only'] ? writeBundles() : writePackage());
