@@ -26,6 +26,14 @@ function isStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
 }
 
+/**
+ * V8 allocates the driver's callbacks in the old generation, so rows that stay reachable from them
+ * survive every minor collection. A migration with several statements has an array of results.
+ */
+function detachRows(result: pg.QueryResult): pg.QueryResult {
+  return Array.isArray(result) ? result : {...result, rows: result.rows.splice(0)};
+}
+
 /** Checks out a client that names prepared statements and reports outages as such. */
 async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error: unknown) => {
@@ -37,10 +45,7 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     // A ROLLBACK on a silent connection would wait for a second timeout. Closing it rolls back.
     if (connectionError) throw connectionError;
     try {
-      const result = await client.query({name: getStatementName(text), text, values});
-      // V8 allocates the driver's callbacks in the old generation. Rows that stay reachable from
-      // them survive every minor collection, which triples the time spent on garbage collection.
-      return {...result, rows: result.rows.splice(0)};
+      return detachRows(await client.query({name: getStatementName(text), text, values}));
     } catch (error) {
       if (isStatementError(error)) throw error;
       connectionError = createDatabaseUnavailableError(error);
