@@ -7,6 +7,7 @@ import * as chat from './005_chat';
 import * as notifications from './006_notifications';
 import * as moderation from './007_moderation';
 import * as people from './008_people';
+import * as historyAndCountries from './010_history_and_countries';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006_notifications': notifications,
   '007_moderation': moderation,
   '008_people': people,
+  '010_history_and_countries': historyAndCountries,
 };

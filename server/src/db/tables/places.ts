@@ -34,6 +34,7 @@ interface PlaceSearchTermsTable extends NameSearchTerm, PositionColumns {
 }
 
 export interface PlaceTables {
+  countries: {code: string};
   cities: CitiesTable;
   citySearchTerms: CitySearchTermsTable;
   places: PlacesTable;

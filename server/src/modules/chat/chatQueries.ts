@@ -3,7 +3,8 @@ import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {isGoing, isMessageVisible, isPlanVisible} from '../../db/visibility';
-import {selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
+import {buildOwnPlanPageClauses, type OwnPlanPageParameters} from '../plans/planHistory';
+import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
 import {selectHistoryVersion} from './historyVersion';
 
 // Bounds the rows that one chat of the list reads.
@@ -35,47 +36,37 @@ export const selectChatAccess = defineStatement<{planId: string; userId: string}
 );
 
 /** Returns up to `limit + 1` of the user's chats, latest plan start first. */
-export async function findChats(
-  database: Database,
-  viewer: Viewer,
-  limit: number,
-  cursor?: [startAt: Date, planId: string],
-): Promise<ChatRow[]> {
-  const {userId} = viewer;
-  const {rows} = await sql<ChatRow>`
-    select plans.id, plans.start_at, ${selectPlanView(viewer)},
-      chat_states.is_muted is true as is_muted,
-      ${selectHistoryVersion(userId)} as history_version,
-      (
-        select sequence_number from messages
-        where plan_id = plans.id and ${isMessageVisible(userId)}
-        order by sequence_number desc limit 1
-      ) as last_visible_sequence_number,
-      (
-        select count(*)::integer from (
-          select from messages
-          where plan_id = plans.id
-            and sequence_number > coalesce(chat_states.last_read_sequence_number, 0)
-            and ${isMessageVisible(userId)}
-            and case message_type
-              when 'user' then sender_id is distinct from ${userId}
-              -- A system message reports the host's own action.
-              when 'system' then plans.host_id is distinct from ${userId}
-            end
-          limit ${MAX_UNREAD_COUNT}
-        ) unread_messages
-      ) as unread_count
-    from (
-      select plans.* from rsvps join plans on plans.id = rsvps.plan_id
-      where rsvps.user_id = ${userId} and rsvps.state = 'going' and ${isPlanVisible(userId)}
-        and ${cursor ? sql`(plans.start_at, plans.id) < (${sql.join(cursor)})` : true}
-      order by plans.start_at desc, plans.id desc
-      limit ${limit + 1}
-    ) plans
-    left join chat_states on chat_states.plan_id = plans.id and chat_states.user_id = ${userId}
-    order by plans.start_at desc, plans.id desc`.execute(database);
-  return rows;
-}
+export const selectChats = defineStatement<OwnPlanPageParameters & Viewer, ChatRow>(
+  'select_chats',
+  bind => {
+    const userId = bind('userId');
+    const chatState = sql`chat_states where plan_id = plans.id and user_id = ${userId}`;
+    return sql`
+      select plans.id, plans.start_at, ${selectPlanView(bindViewer(bind))},
+        (select is_muted from ${chatState}) is true as is_muted,
+        ${selectHistoryVersion(userId)} as history_version,
+        (
+          select sequence_number from messages
+          where plan_id = plans.id and ${isMessageVisible(userId)}
+          order by sequence_number desc limit 1
+        ) as last_visible_sequence_number,
+        (
+          select count(*)::integer from (
+            select from messages
+            where plan_id = plans.id
+              and sequence_number > coalesce((select last_read_sequence_number from ${chatState}), 0)
+              and ${isMessageVisible(userId)}
+              and case message_type
+                when 'user' then sender_id is distinct from ${userId}
+                -- A system message reports the host's own action.
+                when 'system' then plans.host_id is distinct from ${userId}
+              end
+            limit ${sql.lit(MAX_UNREAD_COUNT)}
+          ) unread_messages
+        ) as unread_count
+      ${buildOwnPlanPageClauses(bind, 'desc')}`;
+  },
+);
 
 /** Leaves an undefined field unchanged, and never decreases the read position. */
 export async function saveChatState(

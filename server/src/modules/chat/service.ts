@@ -13,7 +13,7 @@ import {ApiError, createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {getViewer, serializePlan} from '../plans/planView';
-import {findChats, saveChatState, selectChatAccess, type ChatAccess} from './chatQueries';
+import {saveChatState, selectChatAccess, selectChats, type ChatAccess} from './chatQueries';
 import {createSingleMessageRange, findMessagePage, findMessagesInRanges} from './messageQueries';
 import {serializeMessage} from './messageView';
 
@@ -54,12 +54,8 @@ export async function listChats(
   {cursor, limit}: PageQuery,
 ): Promise<Page<ChatSummary>> {
   const {config, database, userId} = context;
-  const chats = await findChats(
-    database,
-    getViewer(context),
-    limit,
-    decodeCursor(cursor, timestampCursorSchema),
-  );
+  const [afterStartAt, afterId] = decodeCursor(cursor, timestampCursorSchema) ?? [];
+  const chats = await selectChats(database, {...getViewer(context), afterStartAt, afterId, limit});
   const lastMessages = await findMessagesInRanges(
     database,
     chats.flatMap(({id, lastVisibleSequenceNumber: sequenceNumber}) =>

@@ -9,6 +9,7 @@ import {
 import {sql, type NotNull, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {
   isGoing,
   isPlanVisible,
@@ -16,7 +17,14 @@ import {
   isUserVisible,
   wasMessageReadable,
 } from '../../db/visibility';
-import {getViewer, selectPlanView, type PlanViewRow} from '../plans/planView';
+import {isGoingToLivePlan, selectPlanHistory} from '../plans/planHistory';
+import {
+  bindViewer,
+  getViewer,
+  selectPlanView,
+  type PlanViewRow,
+  type Viewer,
+} from '../plans/planView';
 import {isLiveAt} from '../plans/queries';
 import type {UserSummaryRow} from '../users/userSummary';
 
@@ -47,38 +55,41 @@ export function findVisibleUser(
     .executeTakeFirst();
 }
 
-async function findLivePlans(
-  context: RequestContext,
-  condition: RawBuilder<unknown>,
-): Promise<PlanViewRow[]> {
-  const {database, userId: viewerId, now} = context;
-  const {rows} = await sql<PlanViewRow>`
-    select ${selectPlanView(getViewer(context))} from plans
-    where ${condition} and ${isLiveAt(now)} and ${isPlanVisible(viewerId)}
-    order by plans.start_at, plans.id
-  `.execute(database);
-  return rows;
+/** `userId` is the viewer. */
+interface ProfileParameters {
+  userId: string;
+  profileUserId: string;
+  now: Date;
 }
 
-export function findHostedLivePlans(
-  context: RequestContext,
-  userId: string,
-): Promise<PlanViewRow[]> {
-  return findLivePlans(context, sql`plans.host_id = ${userId}`);
+function defineLivePlansStatement(
+  statementName: string,
+  buildCondition: (bind: ParameterBinder<ProfileParameters>) => RawBuilder<unknown>,
+): (context: RequestContext, profileUserId: string) => Promise<PlanViewRow[]> {
+  const selectPlans = defineStatement<ProfileParameters & Viewer, PlanViewRow>(
+    statementName,
+    bind => sql`
+      select ${selectPlanView(bindViewer(bind))} from plans
+      where ${buildCondition(bind)} and ${isLiveAt(bind('now'))} and ${isPlanVisible(bind('userId'))}
+      order by plans.start_at, plans.id`,
+  );
+  return (context, profileUserId) =>
+    selectPlans(context.database, {...getViewer(context), profileUserId, now: context.now});
 }
+
+export const findHostedLivePlans = defineLivePlansStatement(
+  'select_hosted_live_plans',
+  bind => sql`plans.host_id = ${bind('profileUserId')}`,
+);
 
 /** Empty if the user has blocked the viewer, who could otherwise check whether they still attend. */
-export function findSharedLivePlans(
-  context: RequestContext,
-  userId: string,
-): Promise<PlanViewRow[]> {
-  return findLivePlans(
-    context,
-    sql`${isGoing(context.userId)}
-      and plans.id in (select plan_id from rsvps where user_id = ${userId} and state = 'going')
-      and not exists (select from blocks where blocker_id = ${userId} and blocked_id = ${context.userId})`,
-  );
-}
+export const findSharedLivePlans = defineLivePlansStatement(
+  'select_shared_live_plans',
+  bind => sql`
+    ${isGoingToLivePlan(bind('profileUserId'))} and ${isGoing(bind('userId'))} and not exists (
+      select from blocks where blocker_id = ${bind('profileUserId')} and blocked_id = ${bind('userId')}
+    )`,
+);
 
 /** Counts only plans that ended without being cancelled. */
 export function getTrustSignals(
@@ -87,18 +98,16 @@ export function getTrustSignals(
 ): Promise<TrustSignals> {
   const countPlans = (condition: RawBuilder<unknown>): RawBuilder<number> =>
     sql`(count(*) filter (where ${condition}))::integer`;
+  // One index range, where `isGoing` would be a lookup per plan.
+  const viewerPlanIds = sql`select plan_id from rsvps where user_id = ${viewerId} and state = 'going'`;
   return database
-    .selectFrom('rsvps')
-    .innerJoin('plans', 'plans.id', 'rsvps.planId')
+    .selectFrom(sql`(${selectPlanHistory(userId)})`.as('history'))
     .select([
-      countPlans(sql`plans.host_id = rsvps.user_id`).as('hostedCount'),
-      countPlans(sql`plans.host_id is distinct from rsvps.user_id`).as('attendedCount'),
-      countPlans(sql`rsvps.user_id <> ${viewerId} and ${isGoing(viewerId)}`).as('sharedPlanCount'),
+      countPlans(sql`host_id = ${userId}`).as('hostedCount'),
+      countPlans(sql`host_id is distinct from ${userId}`).as('attendedCount'),
+      countPlans(sql`${userId !== viewerId} and id in (${viewerPlanIds})`).as('sharedPlanCount'),
     ])
-    .where('rsvps.userId', '=', userId)
-    .where('rsvps.state', '=', 'going')
-    .where('plans.cancelledAt', 'is', null)
-    .where('plans.endAt', '<=', now)
+    .where(sql<boolean>`rsvp_state = 'going' and cancelled_at is null and end_at <= ${now}`)
     .executeTakeFirstOrThrow();
 }
 
@@ -146,11 +155,12 @@ export async function findRecentPeople(
   const endedAfter = new Date(now.getTime() - LIMITS.recentPeopleDays * DAY_MS);
   const {rows} = await sql<UserName & {startAt: Date}>`
     select users.id, users.display_name, max(plans.start_at) as start_at
-    from rsvps own
-    join plans on plans.id = own.plan_id
+    from (${selectPlanHistory(viewerId)}) plans
+    -- OFFSET 0 keeps this as a lookup per recent plan.
+    cross join lateral (select * from rsvps where plan_id = plans.id and user_id = ${viewerId} offset 0) own
     join rsvps other on other.plan_id = own.plan_id and other.user_id <> own.user_id
     join users on users.id = other.user_id
-    where own.user_id = ${viewerId} and plans.end_at >= ${endedAfter}
+    where plans.end_at >= ${endedAfter}
       and (
         case
           when (own.state = 'going') = (other.state = 'going') then true

@@ -80,15 +80,6 @@ export async function findNearestCity(
 }
 
 export async function findCountryCodes(database: Database): Promise<string[]> {
-  // One index probe per country, where DISTINCT would read every city.
-  const {rows} = await sql<{code: string}>`
-    with recursive countries (code) as (
-      select min(country_code) from cities
-      union all
-      select (select min(country_code) from cities where country_code > code)
-      from countries where code is not null
-    )
-    select code from countries where code is not null
-  `.execute(database);
+  const rows = await database.selectFrom('countries').select('code').execute();
   return rows.map(({code}) => code);
 }

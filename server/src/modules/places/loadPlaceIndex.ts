@@ -61,9 +61,7 @@ async function isPlaceIndexLoaded(pool: pg.Pool): Promise<boolean> {
   return rowCount === 1;
 }
 
-/** Loads the GeoNames cities and neighbourhoods. After an interrupted load, it starts again. */
-export async function loadPlaceIndex(pool: pg.Pool): Promise<void> {
-  if (await isPlaceIndexLoaded(pool)) return;
+async function loadGeoNames(pool: pg.Pool): Promise<void> {
   const records = await readGeoNames();
   const cities = records.filter(record => !record.isNeighbourhood);
   const neighbourhoods = records.filter(record => record.isNeighbourhood).map(toNeighbourhood);
@@ -73,4 +71,10 @@ export async function loadPlaceIndex(pool: pg.Pool): Promise<void> {
     bulkLoadTable(pool, CITIES_TABLE, cities),
     bulkLoadTable(pool, CITY_SEARCH_TERMS_TABLE, cities),
   ]);
+}
+
+/** Loads the GeoNames cities and neighbourhoods. After an interrupted load, it starts again. */
+export async function loadPlaceIndex(pool: pg.Pool): Promise<void> {
+  if (!(await isPlaceIndexLoaded(pool))) await loadGeoNames(pool);
+  await pool.query('refresh materialized view countries');
 }

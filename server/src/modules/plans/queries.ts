@@ -9,10 +9,23 @@ import {
 } from 'kysely';
 import {v7 as generateUuidV7} from 'uuid';
 import type {Database, Transaction} from '../../db/database';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
 import type {Tables} from '../../db/tables';
 import type {PlansTable} from '../../db/tables/plans';
 import {isPlanVisible} from '../../db/visibility';
-import {getViewer, selectPlanView, type PlanViewRow, type ViewerContext} from './planView';
+import {
+  buildOwnPlanPageClauses,
+  FIRST_LIVE_PLAN_ID,
+  type OwnPlanPageParameters,
+} from './planHistory';
+import {
+  bindViewer,
+  getViewer,
+  selectPlanView,
+  type PlanViewRow,
+  type Viewer,
+  type ViewerContext,
+} from './planView';
 
 export const NEXT_CALENDAR_SEQUENCE = sql<number>`calendar_sequence + 1`;
 
@@ -89,29 +102,51 @@ export async function savePlanChange(
     .execute();
 }
 
-export async function findOwnPlans(
+interface OwnPlanParameters extends OwnPlanPageParameters, Viewer {
+  now: Date;
+  /** Undefined matches both roles. */
+  isHosting?: boolean;
+}
+
+function hasRole(bind: ParameterBinder<OwnPlanParameters>): RawBuilder<boolean> {
+  return sql`((host_id is not distinct from ${bind('userId')}) = ${bind('isHosting')}) is not false`;
+}
+
+const selectUpcomingPlans = defineStatement<OwnPlanParameters, PlanViewRow>(
+  'select_upcoming_own_plans',
+  bind => {
+    const condition = sql<boolean>`
+      ${hasRole(bind)} and ${isLiveAt(bind('now'))} and plans.id >= ${FIRST_LIVE_PLAN_ID}`;
+    return sql`select ${selectPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'asc', condition)}`;
+  },
+);
+
+const selectLatestPlans = defineStatement<OwnPlanParameters & {isPastOnly: boolean}, PlanViewRow>(
+  'select_latest_own_plans',
+  bind => {
+    const condition = sql<boolean>`
+      ${hasRole(bind)} and not (${bind('isPastOnly')} and ${isLiveAt(bind('now'))})`;
+    return sql`select ${selectPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'desc', condition)}`;
+  },
+);
+
+export function findOwnPlans(
   database: Database,
   context: ViewerContext,
   {role, period, limit}: OwnPlansQuery,
   cursor: [startAt: Date, id: string] | undefined,
 ): Promise<PlanViewRow[]> {
-  const {userId, now} = context;
-  const isUpcoming = period === 'upcoming';
-  const conditions = [isPlanVisible(userId)];
-  if (role)
-    conditions.push(sql`(plans.host_id is not distinct from ${userId}) = ${role === 'hosting'}`);
-  if (period) conditions.push(sql`${isLiveAt(now)} = ${isUpcoming}`);
-  if (cursor) {
-    conditions.push(
-      sql`(plans.start_at, plans.id) ${isUpcoming ? sql`>` : sql`<`} (${sql.join(cursor)})`,
-    );
-  }
-  const direction = isUpcoming ? sql`asc` : sql`desc`;
-  const {rows} = await sql<PlanViewRow>`
-    select ${selectPlanView(getViewer(context))} from plans
-    where plans.id in (select plan_id from rsvps where user_id = ${userId} and state = 'going')
-      and ${sql.join(conditions, sql` and `)}
-    order by plans.start_at ${direction}, plans.id ${direction}
-    limit ${limit + 1}`.execute(database);
-  return rows;
+  const [afterStartAt, afterId] = cursor ?? [];
+  const isHosting = role && role === 'hosting';
+  const parameters = {
+    ...getViewer(context),
+    now: context.now,
+    isHosting,
+    afterStartAt,
+    afterId,
+    limit,
+  };
+  return period === 'upcoming'
+    ? selectUpcomingPlans(database, parameters)
+    : selectLatestPlans(database, {...parameters, isPastOnly: period === 'past'});
 }

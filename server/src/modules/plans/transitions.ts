@@ -6,6 +6,7 @@ import {insertSystemMessage} from '../chat/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
 import {findAttendeeIds, lockAttendedPlans, upsertRsvp, type RsvpChange} from './attendanceQueries';
 import {deleteCapacityAlerts, findCapacityAlertUserIds} from './capacityAlertQueries';
+import {isGoingToLivePlan} from './planHistory';
 import type {PlanRow} from './planRow';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
 
@@ -117,7 +118,8 @@ export async function withdrawFromLivePlans(
   userId: string,
   now: Date,
 ): Promise<void> {
-  for (const plan of await lockAttendedPlans(transaction, sql`rsvps.user_id = ${userId}`, now)) {
+  const condition = sql<boolean>`rsvps.user_id = ${userId} and ${isGoingToLivePlan(userId)}`;
+  for (const plan of await lockAttendedPlans(transaction, condition, now)) {
     if (plan.hostId === userId) await cancelLockedPlan(transaction, plan, now);
     else await leaveLockedPlan(transaction, plan, userId, now);
   }
