@@ -1,7 +1,10 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
 import {selectBlockedUserIds, type UserIdOperand} from '../../db/visibility';
-import {publishEvent} from '../../events/publishEvent';
+import {selectPublication} from '../../events/publishEvent';
+import type {ServerEvent} from '../../events/serverEvent';
+
+const EVENT_TYPE: ServerEvent['type'] = 'chat_history_changed';
 
 /**
  * The viewer's `historyVersion` of the `plans` row: the plan's alteration count, then the first
@@ -24,18 +27,16 @@ export async function invalidateChatHistories(
   transaction: Transaction,
   planIds: readonly string[],
 ): Promise<void> {
-  for (const planId of new Set(planIds.toSorted())) {
-    await transaction
-      .insertInto('chatHistoryVersions')
-      .values({planId})
-      .onConflict(conflict =>
-        conflict
-          .column('planId')
-          .doUpdateSet(eb => ({version: eb('chatHistoryVersions.version', '+', 1)})),
-      )
-      .execute();
-    await publishEvent(transaction, {type: 'chat_history_changed', planId});
-  }
+  const event = sql<ServerEvent>`json_build_object('type', ${sql.lit(EVENT_TYPE)}, 'planId', plan_id)`;
+  // The order prevents a deadlock with a concurrent invalidation.
+  await sql`
+    with changed as (
+      insert into chat_history_versions (plan_id)
+      select distinct plan_id from unnest(${planIds}::uuid[]) plan_id order by plan_id
+      on conflict (plan_id) do update set version = chat_history_versions.version + 1
+      returning plan_id
+    )
+    select ${selectPublication(event)} from changed`.execute(transaction);
 }
 
 /** Invalidates every chat that has a message whose `senderId` is still `senderId`. */
