@@ -1,5 +1,6 @@
 import {createCipheriv} from 'node:crypto';
 import {DAY_MS, endpoints, getPhotoVariantUrl} from '@nowish/contract';
+import {sql} from 'kysely';
 import sharp from 'sharp';
 import {createTestUser, runJob, setUpTestServer} from './support';
 import {
@@ -155,6 +156,24 @@ describe('photo references', () => {
     await setAvatar(user, null);
 
     expect((await fetchPhoto(url)).status).toBe(404);
+  });
+
+  it('locks no referenced photo, and erases it in the first sweep after its removal', async () => {
+    await setAvatar(user, await uploadTestPhoto(user));
+    server.clock.advance(7 * DAY_MS);
+    // xmax is the last transaction that locked the row.
+    const mediaQuery = server.database
+      .selectFrom('media')
+      .select(sql`xmax::text`.as('lockTransactionId'))
+      .where('ownerId', '=', user.id);
+    const initialRow = await mediaQuery.executeTakeFirstOrThrow();
+
+    await runJob(server, 'erase-unreferenced-media');
+    expect(await mediaQuery.execute()).toEqual([initialRow]);
+
+    await setAvatar(user, null);
+    await runJob(server, 'erase-unreferenced-media');
+    expect(await mediaQuery.execute()).toEqual([]);
   });
 
   it('erases an unreferenced upload after 7 days and retains an avatar', async () => {

@@ -3,10 +3,10 @@ import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import type {MediaStore} from './mediaStore';
-import {deleteOwnedMedia, deleteUnreferencedMedia, lockMediaBatch} from './queries';
+import {deleteOwnedMedia, deleteUnreferencedMedia, findMediaBatch} from './queries';
 
 const UNREFERENCED_RETENTION_MS = 7 * DAY_MS;
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 1000;
 
 // Files are deleted before the rows' deletion commits, so that a failed run is repeated.
 async function deleteFiles(mediaStore: MediaStore, deletedRows: {id: string}[]): Promise<void> {
@@ -29,14 +29,13 @@ export async function eraseUnreferencedMedia({
   const createdBefore = new Date(now.getTime() - UNREFERENCED_RETENTION_MS);
   let afterId: string | undefined;
   do {
-    afterId = await runTransaction(database, async transaction => {
-      const mediaIds = await lockMediaBatch(transaction, {
-        afterId,
-        createdBefore,
-        limit: BATCH_SIZE,
-      });
-      await deleteFiles(mediaStore, await deleteUnreferencedMedia(transaction, mediaIds));
-      return mediaIds.at(-1);
-    });
+    const rows = await findMediaBatch(database, {afterId, createdBefore, limit: BATCH_SIZE});
+    const mediaIds = rows.filter(row => row.isUnreferenced).map(row => row.id);
+    if (mediaIds.length > 0) {
+      await runTransaction(database, async transaction =>
+        deleteFiles(mediaStore, await deleteUnreferencedMedia(transaction, mediaIds)),
+      );
+    }
+    afterId = rows.at(-1)?.id;
   } while (afterId);
 }

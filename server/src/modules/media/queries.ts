@@ -4,10 +4,12 @@ import {defineStatement} from '../../db/statement';
 import type {MediaTables} from '../../db/tables/media';
 import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../db/visibility';
 
-const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id)`;
-const isCover = sql<boolean>`exists (select from plans where plans.cover_media_id = media.id)`;
-const isChatPhoto = sql<boolean>`exists (select from messages where messages.photo_media_id = media.id)`;
+// OFFSET 0 keeps these as index lookups. The planner would otherwise hash a table for each batch.
+const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id offset 0)`;
+const isCover = sql<boolean>`exists (select from plans where plans.cover_media_id = media.id offset 0)`;
+const isChatPhoto = sql<boolean>`exists (select from messages where messages.photo_media_id = media.id offset 0)`;
 const isReported = sql<boolean>`exists (select from reports where reports.media_ids @> array[media.id])`;
+const isUnreferenced = sql<boolean>`not (${isChatPhoto} or ${isCover} or ${isAvatar} or ${isReported})`;
 
 export async function insertMedia(
   database: Database,
@@ -51,30 +53,39 @@ export const selectViewerMedia = defineStatement<{mediaId: string; viewerId: str
       )`,
 );
 
-/** Locks the next batch in id order, which makes a concurrent `claimMedia` wait. */
-export async function lockMediaBatch(
-  transaction: Transaction,
+/** Returns the next batch in id order. It takes no lock, because a row lock is a write. */
+export function findMediaBatch(
+  database: Database,
   {
     afterId,
     createdBefore,
     limit,
   }: {afterId: string | undefined; createdBefore: Date; limit: number},
-): Promise<string[]> {
-  let query = transaction.selectFrom('media').select('id').where('createdAt', '<=', createdBefore);
+): Promise<{id: string; isUnreferenced: boolean}[]> {
+  let query = database
+    .selectFrom('media')
+    .select(['id', isUnreferenced.as('isUnreferenced')])
+    .where('createdAt', '<=', createdBefore);
   if (afterId) query = query.where('id', '>', afterId);
-  const rows = await query.orderBy('id').limit(limit).forUpdate().skipLocked().execute();
-  return rows.map(({id}) => id);
+  return query.orderBy('id').limit(limit).execute();
 }
 
-export function deleteUnreferencedMedia(
+export async function deleteUnreferencedMedia(
   transaction: Transaction,
   mediaIds: string[],
 ): Promise<{id: string}[]> {
+  // The lock makes a concurrent `claimMedia` wait. The next statement sees every earlier reference.
+  const lockedRows = await transaction
+    .selectFrom('media')
+    .select('id')
+    .where(sql<boolean>`id = any(${mediaIds})`)
+    .forUpdate()
+    .skipLocked()
+    .execute();
   return transaction
     .deleteFrom('media')
-    .where(
-      sql<boolean>`id = any(${mediaIds}) and not (${isAvatar} or ${isCover} or ${isChatPhoto} or ${isReported})`,
-    )
+    .where(sql<boolean>`id = any(${lockedRows.map(({id}) => id)})`)
+    .where(isUnreferenced)
     .returning('id')
     .execute();
 }
