@@ -13,7 +13,6 @@ import {createJobQueue} from './jobs/jobQueue';
 import {registerLandingRoutes} from './landing/routes';
 import {createMetrics} from './metrics';
 import {registerAccountRoutes} from './modules/account/routes';
-import {createSessionLoader} from './modules/auth/authentication';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerChatRoutes} from './modules/chat/routes';
 import {registerLegalRoutes} from './modules/legal/routes';
@@ -67,7 +66,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     ...dependencies,
     jobQueue,
     rateLimiter: createRateLimiter(pool),
-    sessionLoader: createSessionLoader(database),
     metrics: createMetrics(pool),
   };
   const app = createHttpServer(context);

@@ -8,7 +8,6 @@ import type {RateLimiter} from './http/rateLimiter';
 import type {JobQueue} from './jobs/jobQueue';
 import type {Mailer} from './mail/mailer';
 import type {Metrics} from './metrics';
-import type {SessionLoader} from './modules/auth/authentication';
 import type {MediaStore} from './modules/media/mediaStore';
 
 export interface ServerDependencies {
@@ -25,7 +24,6 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   jobQueue: JobQueue;
   rateLimiter: RateLimiter;
-  sessionLoader: SessionLoader;
   metrics: Metrics;
 }
 

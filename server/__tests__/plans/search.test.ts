@@ -212,10 +212,14 @@ describe('GET /me/plans', () => {
   });
 });
 
-it('pages in order across the 48-hour boundary between the two index scans', async () => {
+it('pages in order through plans a millisecond apart on both sides of a cell boundary', async () => {
+  place.lat = 0;
   const plans: {id: string}[] = [];
-  for (const hourCount of [47, 48, 48, 49, 160])
-    plans.push(await postPlan({startAt: getStartAt(hourCount)}));
+  const firstStartMs = Date.parse(getStartAt(1));
+  for (const [index, lat] of [0.01, -0.01, -0.01, -0.01, -0.01, 0.01, 0].entries()) {
+    const startAt = new Date(firstStartMs + index).toISOString();
+    plans.push(await postPlan({startAt, place: {...place, lat}}));
+  }
 
   const pages = await fetchIdsByPage(endpoints.listNearbyPlans, place);
 

@@ -29,6 +29,11 @@ interface BoundingBox {
   east: number;
 }
 
+/** The cells of one size that cover an area, and the bounds of the area's coordinates. */
+export interface CellCover extends BoundingBox {
+  cells: string[];
+}
+
 type CoordinateOperands = Record<keyof Coordinates, number | Expression<number | null>>;
 
 export function encodeGeohash({lat, lng}: Coordinates): string {
@@ -49,8 +54,8 @@ function getBoundingBox({lat, lng, radius}: SearchArea): BoundingBox {
   };
 }
 
-/** Returns the smallest cells, of at most `length` characters, of which 48 or fewer cover `box`. */
-function getCoveringCells(box: BoundingBox, length: number): string[] {
+/** Covers `box` with cells of `length` characters, or with larger ones to stay within the count. */
+function getCoveringCells(box: BoundingBox, length: number, maxCellCount = Infinity): string[] {
   const gridRowCount = 2 ** Math.floor((length * BITS_PER_CHARACTER) / 2);
   const gridColumnCount = 2 ** Math.ceil((length * BITS_PER_CHARACTER) / 2);
   const cellHeight = 180 / gridRowCount;
@@ -61,13 +66,21 @@ function getCoveringCells(box: BoundingBox, length: number): string[] {
   const lastColumn = Math.floor((box.east + 180) / cellWidth);
   const columnCount = Math.min(gridColumnCount, lastColumn - firstColumn + 1);
   const cellCount = (lastRow - firstRow + 1) * columnCount;
-  if (cellCount > MAX_CELL_COUNT) return getCoveringCells(box, length - 1);
+  if (cellCount > maxCellCount) return getCoveringCells(box, length - 1, maxCellCount);
 
   return Array.from({length: cellCount}, (_value, index) => {
     const row = firstRow + Math.floor(index / columnCount);
     const column = (firstColumn + (index % columnCount) + gridColumnCount) % gridColumnCount;
     return ngeohash.encode((row + 0.5) * cellHeight - 90, (column + 0.5) * cellWidth - 180, length);
   });
+}
+
+/** Across the antimeridian, only the cells bound the longitude. */
+export function getCellCover(area: SearchArea, cellLength: number): CellCover {
+  const box = getBoundingBox(area);
+  const cells = getCoveringCells(box, cellLength);
+  const crossesAntimeridian = box.west <= -180 || box.east >= 180;
+  return crossesAntimeridian ? {cells, ...box, west: -180, east: 180} : {cells, ...box};
 }
 
 /** Returns the exclusive upper bound of the geohashes that start with `cell`. */
@@ -81,7 +94,11 @@ function getRangeEnd(cell: string): string {
 export function getCoveringRanges(area: SearchArea): GeohashRanges {
   const rangeStarts: string[] = [];
   const rangeEnds: string[] = [];
-  for (const cell of getCoveringCells(getBoundingBox(area), GEOHASH_LENGTH).sort()) {
+  for (const cell of getCoveringCells(
+    getBoundingBox(area),
+    GEOHASH_LENGTH,
+    MAX_CELL_COUNT,
+  ).sort()) {
     // Consecutive cells share one index scan.
     if (rangeEnds.at(-1) === cell) rangeEnds.pop();
     else rangeStarts.push(cell);

@@ -21,13 +21,16 @@ export function encodeNumber(number: Expression<unknown>): JsonFragments {
   return [number];
 }
 
-/** The compiler checks that `members` has exactly the keys of `Shape`. */
-export function encodeObject<Shape>(members: Record<keyof Shape, JsonFragments>): JsonFragments {
-  const fragments = Object.entries<JsonFragments>(members).flatMap(([key, value], index) => [
+/** Encodes an object without its braces. The compiler checks that it has the keys of `Shape`. */
+export function encodeMembers<Shape>(members: Record<keyof Shape, JsonFragments>): JsonFragments {
+  return Object.entries<JsonFragments>(members).flatMap(([key, value], index) => [
     `${index > 0 ? ',' : ''}"${key}":`,
     ...value,
   ]);
-  return ['{', ...fragments, '}'];
+}
+
+export function encodeObject<Shape>(members: Record<keyof Shape, JsonFragments>): JsonFragments {
+  return ['{', ...encodeMembers(members), '}'];
 }
 
 export function selectJsonText(fragments: JsonFragments): RawBuilder<string> {

@@ -12,7 +12,7 @@ export async function assertDatabaseMigrated(database: Database): Promise<void> 
     .map(migration => migration.name);
   if (pendingNames.length > 0) {
     throw new Error(
-      `Migrations are pending (${pendingNames.join(', ')}). Run: npm run migrate -w server`,
+      `Migrations are pending (${pendingNames.join(', ')}). Run "npm run migrate -w server", or migrate.js of a production build`,
     );
   }
 }

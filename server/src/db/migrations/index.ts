@@ -7,6 +7,7 @@ import * as chat from './005_chat';
 import * as notifications from './006_notifications';
 import * as moderation from './007_moderation';
 import * as people from './008_people';
+import * as planSearch from './009_plan_search';
 import * as historyAndCountries from './010_history_and_countries';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
@@ -19,5 +20,6 @@ export const migrations: Record<string, Migration> = {
   '006_notifications': notifications,
   '007_moderation': moderation,
   '008_people': people,
+  '009_plan_search': planSearch,
   '010_history_and_countries': historyAndCountries,
 };

@@ -1,7 +1,7 @@
 import type {NotificationSettings, NotificationType} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import {isGoing, isPlanVisible, isUserActive, isUserVisible} from '../../db/visibility';
-import {isLiveAt} from '../plans/queries';
+import {HAS_REMAINING_CAPACITY, isLiveAt} from '../plans/queries';
 
 // The fragments of this file read a `notifications` row, its `plans` row and its recipient's
 // `users` row. IS_READ and isObsolete also read the left-joined `chat_states` row.
@@ -65,7 +65,7 @@ export function isObsolete(now: Date | Expression<Date>): RawBuilder<boolean> {
   const isLive = isLiveAt(now);
   const isJoinable = [
     isLive,
-    sql`(plans.going_count >= plans.capacity) is not true`,
+    HAS_REMAINING_CAPACITY,
     sql`(
       select state <> 'left' from rsvps where plan_id = plans.id and user_id = ${RECIPIENT_ID}
     ) is not true`,

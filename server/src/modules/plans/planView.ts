@@ -10,6 +10,7 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
 import {
+  encodeMembers,
   encodeNumber,
   encodeObject,
   encodeToken,
@@ -40,6 +41,8 @@ export interface PlanViewRow {
   contentJson: string;
 }
 
+type AttendeeMembers = Pick<Plan, 'hostId' | 'coverUrl' | 'host' | 'attendees'>;
+
 interface PlanViewOptions {
   attendeeLimit?: number;
   distanceKm?: Expression<number>;
@@ -56,11 +59,11 @@ const FACTS_JSON = encodeObject<PlanFacts>({
 });
 
 const PLACE_JSON = encodeObject<Plan['place']>({
-  name: encodeValue(sql`plans.place_name`),
   lat: encodeNumber(sql`plans.lat`),
   lng: encodeNumber(sql`plans.lng`),
   geohash: encodeToken(sql`plans.geohash`),
   isApproximate: [sql`plans.is_approximate::text`],
+  name: encodeValue(sql`plans.place_name`),
 });
 
 export function getViewer({config, userId}: ViewerContext): Viewer {
@@ -71,11 +74,11 @@ export function bindViewer(bind: ParameterBinder<Viewer>): Viewer<Expression<str
   return {userId: bind('userId'), mediaUrlTemplate: bind('mediaUrlTemplate')};
 }
 
-/** The select list of a `PlanViewRow`, for a query over `plans`. */
-export function selectPlanView(
+/** Selects the JSON members that depend on which attendees are listed to the viewer. */
+function selectAttendeeMembers(
   {userId, mediaUrlTemplate}: Viewer<string | Expression<string>>,
-  {attendeeLimit = LIMITS.attendeeCount.list, distanceKm, rsvpState}: PlanViewOptions = {},
-): RawBuilder<unknown> {
+  attendeeLimit: number,
+): RawBuilder<string> {
   const encodeMediaUrl = (mediaId: Expression<unknown>): JsonFragments =>
     encodeValue(
       sql`replace(${mediaUrlTemplate}, ${sql.lit(MEDIA_ID_PLACEHOLDER)}, ${mediaId}::text)`,
@@ -87,19 +90,39 @@ export function selectPlanView(
   });
   // The host joins first and cannot leave, so is absent only once deleted or suspended.
   const hostJson = sql`min(attendee.json) filter (where attendee.is_host)`;
-  const contentJson = encodeObject<Omit<Plan, keyof PlanFacts | 'status'>>({
-    id: encodeToken(sql`plans.id`),
-    hostId: encodeValue(sql`case when ${hostJson} is not null then plans.host_id end`),
-    host: [sql`coalesce(${hostJson}, 'null')`],
-    pitch: encodeValue(sql`plans.pitch`),
-    category: encodeToken(sql`plans.category`),
-    place: PLACE_JSON,
-    timeZone: encodeToken(sql`plans.time_zone`),
+  const members = encodeMembers<AttendeeMembers>({
+    hostId: [
+      sql`case when ${hostJson} is null then 'null' else ${selectJsonText(encodeToken(sql`plans.host_id`))} end`,
+    ],
     // The photos of a deleted or suspended account are not served.
     coverUrl: encodeMediaUrl(
       sql`(case when ${hostJson} is not null then plans.cover_media_id end)`,
     ),
+    host: [sql`coalesce(${hostJson}, 'null')`],
     attendees: ['[', sql`string_agg(attendee.json, ',')`, ']'],
+  });
+  return sql`(
+    select ${selectJsonText(members)} from (
+      select ${selectJsonText(attendeeJson)} as json, users.id = plans.host_id as is_host
+      from rsvps join users on users.id = rsvps.user_id
+      where rsvps.plan_id = plans.id and rsvps.state = 'going' and ${isAttendeeListed(userId)}
+      order by rsvps.plan_version, rsvps.user_id
+      limit ${sql.lit(attendeeLimit)}
+    ) attendee
+  )`;
+}
+
+/** The select list of a `PlanViewRow`, for a query over `plans`. */
+export function selectPlanView(
+  viewer: Viewer<string | Expression<string>>,
+  {attendeeLimit = LIMITS.attendeeCount.list, distanceKm, rsvpState}: PlanViewOptions = {},
+): RawBuilder<unknown> {
+  const {userId} = viewer;
+  // Users' text comes last, because V8 decodes UTF-8 fastest up to the first non-ASCII byte.
+  const members = encodeMembers<Omit<Plan, keyof PlanFacts | keyof AttendeeMembers | 'status'>>({
+    id: encodeToken(sql`plans.id`),
+    category: encodeToken(sql`plans.category`),
+    timeZone: encodeToken(sql`plans.time_zone`),
     rsvpState: encodeValue(
       rsvpState ?? sql`(select state from rsvps where plan_id = plans.id and user_id = ${userId})`,
     ),
@@ -111,18 +134,12 @@ export function selectPlanView(
     version: encodeNumber(sql`plans.version`),
     createdAt: encodeToken(selectIsoTimestamp(sql`plans.created_at`)),
     updatedAt: encodeToken(selectIsoTimestamp(sql`plans.updated_at`)),
+    place: PLACE_JSON,
+    pitch: encodeValue(sql`plans.pitch`),
   });
+  const contentJson = ['{', ...members, ',', selectAttendeeMembers(viewer, attendeeLimit), '}'];
   return sql`
-    ${selectJsonText(FACTS_JSON)} as facts_json,
-    (
-      select ${selectJsonText(contentJson)} from (
-        select ${selectJsonText(attendeeJson)} as json, users.id = plans.host_id as is_host
-        from rsvps join users on users.id = rsvps.user_id
-        where rsvps.plan_id = plans.id and rsvps.state = 'going' and ${isAttendeeListed(userId)}
-        order by rsvps.plan_version, rsvps.user_id
-        limit ${sql.lit(attendeeLimit)}
-      ) attendee
-    ) as content_json`;
+    ${selectJsonText(FACTS_JSON)} as facts_json, ${selectJsonText(contentJson)} as content_json`;
 }
 
 /** Returns the JSON text of a `Plan`. */

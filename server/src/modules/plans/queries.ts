@@ -28,6 +28,7 @@ import {
 } from './planView';
 
 export const NEXT_CALENDAR_SEQUENCE = sql<number>`calendar_sequence + 1`;
+export const HAS_REMAINING_CAPACITY = sql<boolean>`((plans.going_count < plans.capacity) is not false)`;
 
 /** True when the `plans` row is open, full or started. It can use the partial indexes. */
 export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {

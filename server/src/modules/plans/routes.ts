@@ -22,9 +22,7 @@ function registerReadRoutes(app: FastifyInstance): void {
     listNearbyPlans(context, query),
   );
 
-  registerEndpoint(app, endpoints.listPlanPins, async ({context, query}) => ({
-    items: await listPlanPins(context, query),
-  }));
+  registerEndpoint(app, endpoints.listPlanPins, ({context, query}) => listPlanPins(context, query));
 
   registerEndpoint(app, endpoints.listPlansByIds, async ({context, query}) => ({
     items: await findPlansByIds(context.database, context, query.ids),

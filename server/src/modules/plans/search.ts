@@ -1,15 +1,20 @@
 import {
+  LIMITS,
   type NearbyPlansQuery,
   type OwnPlansQuery,
   type PlanFilterQuery,
-  type PlanPin,
 } from '@nowish/contract';
 import type {RequestContext} from '../../context';
-import {getCoveringRanges} from '../../db/geography';
+import {getCellCover} from '../../db/geography';
 import {createPage, decodeCursor, encodePage, timestampCursorSchema} from '../../http/pagination';
 import {formatPlanJson, getViewer, serializePlan, type PlanViewRow} from './planView';
 import {findOwnPlans} from './queries';
-import {selectNearbyPlans, selectPlanPins, type SearchParameters} from './searchQueries';
+import {
+  SEARCH_CELL_LENGTH,
+  selectNearbyPlans,
+  selectPlanPins,
+  type SearchParameters,
+} from './searchQueries';
 
 /** Returns the JSON of a `Page<Plan>`. */
 function encodePlanPage(context: RequestContext, rows: PlanViewRow[], limit: number): Buffer {
@@ -20,19 +25,23 @@ function encodePlanPage(context: RequestContext, rows: PlanViewRow[], limit: num
   return encodePage(createPage(rows, limit, getSortKey, row => formatPlanJson(row, context.now)));
 }
 
-/** ISO 8601 allows UTC offsets that PostgreSQL rejects, so a timestamp is never bound as text. */
 function parseTimestamp(timestamp: string | undefined): Date | undefined {
   return timestamp === undefined ? undefined : new Date(timestamp);
 }
 
-function getSearchParameters(context: RequestContext, query: PlanFilterQuery): SearchParameters {
+function getSearchParameters(
+  context: RequestContext,
+  query: PlanFilterQuery,
+  rowLimit: number,
+): SearchParameters {
   return {
     ...query,
     ...getViewer(context),
-    ...getCoveringRanges(query),
+    ...getCellCover(query, SEARCH_CELL_LENGTH),
     startsFrom: parseTimestamp(query.startsFrom),
     startsBefore: parseTimestamp(query.startsBefore),
     now: context.now,
+    rowLimit,
   };
 }
 
@@ -42,16 +51,21 @@ export async function listNearbyPlans(
 ): Promise<Buffer> {
   const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
   const rows = await selectNearbyPlans(context.database, {
-    ...getSearchParameters(context, query),
+    ...getSearchParameters(context, query, query.limit + 1),
     afterStartAt,
     afterId,
-    limit: query.limit,
   });
   return encodePlanPage(context, rows, query.limit);
 }
 
-export function listPlanPins(context: RequestContext, query: PlanFilterQuery): Promise<PlanPin[]> {
-  return selectPlanPins(context.database, getSearchParameters(context, query));
+/** Returns the JSON of `{items: PlanPin[]}`. */
+export async function listPlanPins(
+  context: RequestContext,
+  query: PlanFilterQuery,
+): Promise<Buffer> {
+  const parameters = getSearchParameters(context, query, LIMITS.pinCount);
+  const [row] = await selectPlanPins(context.database, parameters);
+  return Buffer.from(`{"items":[${row?.pinsJson ?? ''}]}`);
 }
 
 export async function listOwnPlans(context: RequestContext, query: OwnPlansQuery): Promise<Buffer> {

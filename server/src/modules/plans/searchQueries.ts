@@ -1,77 +1,113 @@
 import {LIMITS, type PlanFilterQuery, type PlanPin, type RsvpState} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
-import {selectDistanceKm, type GeohashRanges} from '../../db/geography';
-import {selectIsoTimestamp} from '../../db/jsonText';
-import {defineStatement, type ParameterBinder} from '../../db/statement';
+import {NIL as NIL_UUID} from 'uuid';
+import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
+import {selectDistanceKm, type CellCover} from '../../db/geography';
+import {
+  encodeNumber,
+  encodeObject,
+  encodeToken,
+  selectIsoTimestamp,
+  selectJsonText,
+} from '../../db/jsonText';
+import type {ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible} from '../../db/visibility';
 import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from './planView';
-import {isLiveAt} from './queries';
+import {HAS_REMAINING_CAPACITY, isLiveAt} from './queries';
+
+/** The length of the geohash prefix in `plans_live_cell_index`. A cell is 156 km high. */
+export const SEARCH_CELL_LENGTH = 3;
 
 /** An undefined parameter is bound as NULL. */
 export interface SearchParameters
-  extends Omit<PlanFilterQuery, 'startsFrom' | 'startsBefore'>, GeohashRanges, Viewer {
+  extends Omit<PlanFilterQuery, 'startsFrom' | 'startsBefore'>, CellCover, Viewer {
   now: Date;
+  rowLimit: number;
   startsFrom?: Date;
   startsBefore?: Date;
   afterStartAt?: Date;
   afterId?: string;
 }
 
-/**
- * Selects the live plans in the covering cells that pass the category and time filters. Those
- * that start within 48 hours come first, as period 1. If they fill the page, period 2 is not read.
- */
+const BATCH_OPTIONS: BatchOptions<SearchParameters> = {
+  maxBatchSize: 6,
+  parameterTypes: {
+    userId: 'uuid',
+    mediaUrlTemplate: 'text',
+    now: 'timestamptz',
+    lat: 'float8',
+    lng: 'float8',
+    radius: 'float8',
+    cells: 'text[]',
+    south: 'float8',
+    north: 'float8',
+    west: 'float8',
+    east: 'float8',
+    category: 'text',
+    includeFull: 'boolean',
+    startsFrom: 'timestamptz',
+    startsBefore: 'timestamptz',
+    afterStartAt: 'timestamptz',
+    afterId: 'uuid',
+    rowLimit: 'integer',
+  },
+};
+
+const PIN_JSON = encodeObject<PlanPin>({
+  id: encodeToken(sql`plans.id`),
+  lat: encodeNumber(sql`plans.lat`),
+  lng: encodeNumber(sql`plans.lng`),
+  category: encodeToken(sql`plans.category`),
+  endAt: encodeToken(selectIsoTimestamp(sql`plans.end_at`)),
+});
+
+/** Selects the live plans of `cell` that are in the bounding box and pass the filters. */
 function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<unknown> {
   const distanceKm = selectDistanceKm(
     {lat: bind('lat'), lng: bind('lng')},
     {lat: sql.ref('plans.lat'), lng: sql.ref('plans.lng')},
   );
-  const periodBoundary = sql`${bind('now')}::timestamptz + interval '48 hours'`;
+  // COALESCE keeps an optional bound usable as an index condition.
   return sql`
-    select period.ordinality as period_number, period_plan.*
-    from unnest(array['-infinity', ${periodBoundary}], array[${periodBoundary}, 'infinity'])
-      with ordinality as period (period_start, period_end),
-    lateral (
-      select cell_plan.*
-      from unnest((select ${bind('rangeStarts')}::text[]), (select ${bind('rangeEnds')}::text[]))
-        as cell (range_start, range_end),
-      lateral (
-        select *, ${distanceKm} as distance_km from plans
-        where geohash >= range_start and geohash < range_end
-          and start_at >= period_start and start_at < period_end
-          and ${isLiveAt(bind('now'))}
-          and (category = ${bind('category')}) is not false
-          and (start_at >= ${bind('startsFrom')}) is not false
-          and (start_at < ${bind('startsBefore')}) is not false
-          and ((start_at, id) > (${bind('afterStartAt')}, ${bind('afterId')})) is not false
-        offset 0
-      ) cell_plan
-      offset 0
-    ) period_plan`;
+    select *, ${distanceKm} as distance_km from plans
+    where left(geohash, ${sql.lit(SEARCH_CELL_LENGTH)}) = cell
+      and plans.lat between ${bind('south')} and ${bind('north')}
+      and plans.lng between ${bind('west')} and ${bind('east')}
+      and start_at >= coalesce(${bind('startsFrom')}, '-infinity')
+      and start_at < coalesce(${bind('startsBefore')}, 'infinity')
+      and (start_at, id) > (
+        coalesce(${bind('afterStartAt')}, '-infinity'),
+        coalesce(${bind('afterId')}, ${sql.lit(NIL_UUID)})
+      )
+      and ${isLiveAt(bind('now'))}
+      and (plans.category = ${bind('category')}) is not false`;
 }
 
 /**
- * The FROM, WHERE and ORDER BY clauses of a search, shared by the feed and the map.
+ * Selects the first `rowLimit` results of a search, for the feed and the map alike.
  *
- * The candidates are sorted first, so that the capacity and block checks stop at the LIMIT.
+ * Each cell's candidates are sorted first, so that the capacity and block checks stop at the limit.
  * OFFSET 0 keeps the planner from merging the steps.
  */
-function buildSearchClauses(
+function selectResults(
   bind: ParameterBinder<SearchParameters>,
   sortKey: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
+  const firstRows = sql`order by ${sortKey}, id limit ${bind('rowLimit')}`;
   return sql`
-    from (
-      select * from (${selectCandidates(bind)}) candidate
+    select cell_plan.* from unnest(${bind('cells')}) cell,
+    lateral (
+      select * from (${selectCandidates(bind)} order by ${sortKey}, id offset 0) plans
       where distance_km <= ${bind('radius')}
-      order by ${sortKey}, id
-      offset 0
-    ) plans
-    where (
-        ${bind('includeFull')} or (going_count < capacity) is not false or ${isGoing(bind('userId'))}
-      )
-      and ${isPlanVisible(bind('userId'))}
-    order by ${sortKey}, id`;
+        and (
+          ${bind('includeFull')}
+          or ${HAS_REMAINING_CAPACITY}
+          or ${isGoing(bind('userId'))}
+        )
+        and ${isPlanVisible(bind('userId'))}
+      ${firstRows}
+    ) cell_plan
+    ${firstRows}`;
 }
 
 /** Reads the user's RSVPs once per page. Plan ids are time-ordered, so the bound skips history. */
@@ -82,24 +118,23 @@ function selectLivePlanRsvpState(userId: RawBuilder<string>): RawBuilder<RsvpSta
   ) ->> plans.id::text`;
 }
 
-export const selectNearbyPlans = defineStatement<SearchParameters & {limit: number}, PlanViewRow>(
+export const selectNearbyPlans = defineBatchedStatement<SearchParameters, PlanViewRow>(
   'select_nearby_plans',
+  BATCH_OPTIONS,
   bind => {
     const planView = selectPlanView(bindViewer(bind), {
       distanceKm: sql`plans.distance_km`,
       rsvpState: selectLivePlanRsvpState(bind('userId')),
     });
-    return sql`
-      select ${planView} ${buildSearchClauses(bind, sql`period_number, start_at`)}
-      limit (select ${bind('limit')}::integer + 1)`;
+    return sql`select ${planView} from (${selectResults(bind, sql`start_at`)}) plans`;
   },
 );
 
-export const selectPlanPins = defineStatement<SearchParameters, PlanPin>(
+/** Returns one row. `pinsJson` is the comma-separated JSON of the pins, nearest first. */
+export const selectPlanPins = defineBatchedStatement<SearchParameters, {pinsJson: string | null}>(
   'select_plan_pins',
+  BATCH_OPTIONS,
   bind => sql`
-    select plans.id, plans.lat, plans.lng, plans.category,
-      ${selectIsoTimestamp(sql.ref('plans.endAt'))} as "endAt"
-    ${buildSearchClauses(bind, sql`distance_km`)}
-    limit ${sql.lit(LIMITS.pinCount)}`,
+    select string_agg(${selectJsonText(PIN_JSON)}, ',') as pins_json
+    from (${selectResults(bind, sql`distance_km`)}) plans`,
 );
