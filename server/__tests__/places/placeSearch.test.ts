@@ -184,7 +184,7 @@ it('reads under half of the 6,400 places of a city that is 55 km away', async ()
     })),
   );
 
-  const rowCount = await countRowsRead(server, 'places', database =>
+  const rowCount = await countRowsRead(server, ['places'], database =>
     searchPlaces(database, {...addOffset(MONTEVIDEO, 0.5, 0.5), limit: 50}),
   );
 

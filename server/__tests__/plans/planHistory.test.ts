@@ -40,7 +40,7 @@ it('pages plans and chats by start, across live, ended and hidden plans', async 
   });
 });
 
-describe('a user with 2,000 past plans and a live one', () => {
+describe('a user with 2,000 past plans and 1 of 2,001 live plans', () => {
   let user: TestUser;
   let host: TestUser;
 
@@ -48,21 +48,22 @@ describe('a user with 2,000 past plans and a live one', () => {
     [user, host] = await createTestUsers(server, 2);
     const {id: livePlanId} = await createTestPlan(host, {attendees: [user]});
     await sql`
-      with past_plans as (
+      with new_plans as (
         insert into plans (
           id, client_id, is_live, start_at, duration_min, host_id, lat, lng, geohash, category,
           pitch, place_name, time_zone, created_at, updated_at
         )
-        select lpad(index::text, 32, '0')::uuid, gen_random_uuid(), false,
-          start_at - index * interval '1 day', duration_min, host_id, lat, lng, geohash, category,
+        select lpad(index::text, 32, id_padding)::uuid, gen_random_uuid(), period.is_live,
+          start_at + start_offset::interval, duration_min, host_id, lat, lng, geohash, category,
           pitch, place_name, time_zone, created_at, updated_at
-        from plans, generate_series(1, 2000) index where id = ${livePlanId}
-        returning id
+        from plans, generate_series(1, 2000) index,
+          (values ('0', false, '-1 year'), ('f', true, '1 day')) period (id_padding, is_live, start_offset)
+        where id = ${livePlanId}
+        returning id, is_live
       )
       insert into rsvps (plan_id, user_id, plan_version, state, changed_at)
-      select past_plans.id, user_id, plan_version, state, changed_at
-      from past_plans, rsvps where plan_id = ${livePlanId}`.execute(server.database);
-    await sql`analyze plans`.execute(server.database);
+      select new_plans.id, user_id, plan_version, state, changed_at
+      from new_plans, rsvps where not is_live and plan_id = ${livePlanId}`.execute(server.database);
   });
 
   function createContext(database: Transaction) {
@@ -84,8 +85,8 @@ describe('a user with 2,000 past plans and a live one', () => {
       'withdraw from live plans',
       transaction => withdrawFromLivePlans(transaction, user.id, server.clock.now()),
     ],
-  ])('needs under 50 RSVP reads to %s', async (_name, runQueries) => {
-    const rowCount = await countRowsRead(server, 'rsvps', runQueries);
+  ])('reads under 50 plans and RSVPs to %s', async (_name, runQueries) => {
+    const rowCount = await countRowsRead(server, ['plans', 'rsvps'], runQueries);
 
     expect(rowCount).toBeGreaterThan(0);
     expect(rowCount).toBeLessThan(50);
