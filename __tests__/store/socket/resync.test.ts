@@ -2,6 +2,7 @@ import {endpoints, SECOND_MS} from '@nowish/contract';
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createI18n} from '../../../src/i18n';
 import ApiClient from '../../../src/services/ApiClient';
+import ApiError from '../../../src/services/ApiError';
 import HttpTransport from '../../../src/services/HttpTransport';
 import SocketClient from '../../../src/services/SocketClient';
 import {probeFailed, serverResponded, transportFailed} from '../../../src/store/connectivity/slice';
@@ -121,6 +122,18 @@ it('fetches at once on a return to the foreground with a connected socket', asyn
   await dispatchActions(foregroundChanged(false), foregroundChanged(true));
 
   expectResyncCount(1);
+});
+
+it('repeats the requests that failed offline once, after the socket connects', async () => {
+  request.mockRejectedValue(new ApiError({code: 'NETWORK_ERROR', message: 'No connection'}));
+  await dispatchActions(sessionEnded(), sessionStarted(CURRENT_USER), probeFailed());
+  await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+  request.mockClear().mockReturnValue(new Promise(() => {}));
+
+  await dispatchActions(serverResponded(0), socketConnected());
+
+  expectResyncCount(1);
+  expect(countRequests(endpoints.reverseGeocode)).toBe(1);
 });
 
 describe('a socket that connects while the app is offline', () => {

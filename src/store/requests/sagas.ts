@@ -5,11 +5,12 @@ import type {RequestFailure} from '../../types/RequestFailure';
 import {getFailureMessage} from '../../utils/failureMessage';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
-import {accountCleared} from '../lifecycleActions';
+import {accountCleared, resyncRequested} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
 import {noticeShown} from '../notices/slice';
 import {plansReceived} from '../plans/slice';
 import {getServices, waitUntil, type Saga} from '../sagaEffects';
+import {selectIsSocketConnected} from '../socket/selectors';
 import {usersReceived} from '../users/slice';
 import type {Request, RequestOutcome} from './createRequest';
 import {selectIsFirstResyncPending, selectRequestEntry} from './selectors';
@@ -75,6 +76,12 @@ export function* runRequest<Args, Result>(
   return outcome;
 }
 
+/** Includes the resync that follows, because it restarts most callers and would repeat their request. */
+function* waitForReconnection(): Saga {
+  yield* waitUntil(state => !selectIsOffline(state));
+  if (!(yield* select(selectIsSocketConnected))) yield* take(resyncRequested.match);
+}
+
 /** Runs an idempotent request that has no Retry button, and repeats it after a transient failure. */
 export function* runRequestWithRetry<Args, Result>(
   request: Request<Args, Result>,
@@ -85,7 +92,7 @@ export function* runRequestWithRetry<Args, Result>(
     if (outcome.status !== 'failed') return outcome;
     if (!isRetryableFailure(outcome.failure) || retryCount === MAX_RETRY_COUNT) return outcome;
     yield* delay(outcome.failure.retryAfterMs ?? getBackoffDelayMs(retryCount));
-    yield* waitUntil(state => !selectIsOffline(state));
+    if (yield* select(selectIsOffline)) yield* waitForReconnection();
   }
 }
 
