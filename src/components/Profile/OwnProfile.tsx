@@ -4,7 +4,9 @@ import type {Profile} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Query} from '../../hooks/useQuery';
+import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
+import {selectIsOffline} from '../../store/connectivity/selectors';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
 import Screen from '../shared/Screen';
@@ -21,6 +23,7 @@ export default function OwnProfile({query}: OwnProfileProps): React.JSX.Element 
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const isOffline = useAppSelector(selectIsOffline);
   return (
     <Screen isScrollable isPadded header={<StackHeader />}>
       <ProfileIdentity user={user} bio={user.bio} />
@@ -38,7 +41,7 @@ export default function OwnProfile({query}: OwnProfileProps): React.JSX.Element 
           onPress={() => navigation.navigate('Settings')}
         />
       </ButtonRow>
-      <ProfileStats query={query} />
+      {(query.result || !isOffline) && <ProfileStats query={query} />}
       <MyPlans />
     </Screen>
   );
