@@ -17,6 +17,7 @@ import PagedList from '../shared/PagedList';
 import Screen from '../shared/Screen';
 import StackHeader from '../shared/StackHeader';
 
+/** Rows open no profile: the list includes people who blocked the user, which a failure would reveal. */
 export default function RecentPeopleScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
