@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import ApiClient from '../../src/services/ApiClient';
 import {createId, CURRENT_USER, HOST} from '../support/fixtures';
 import {flushUpdates, renderApp, selectSheetOption} from '../support/renderApp';
@@ -55,7 +56,7 @@ it('restores Edit profile after an expired session, until the changes are discar
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue(TYPED_TEXT);
 
   await pressButtons('Back');
-  await selectSheetOption('Discard');
+  await (Platform.OS === 'ios' ? selectSheetOption('Discard') : pressButtons('Discard'));
   await pressButtons('Edit');
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue('');
 });
