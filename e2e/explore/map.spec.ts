@@ -150,3 +150,31 @@ test('the selected pin stays above its preview card on a small phone', async ({
     expect(pinBox.y + pinBox.height).toBeLessThanOrEqual(cardBox.y);
   }).toPass();
 });
+
+test('a preview leaves its pin and the buttons visible at 320×568 with 200% text', async ({
+  city,
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const plan = await createPlan(await createUser({displayName: 'Maximiliana Fernández'}), {
+    pitch: 'Flat whites and a long conversation at the corner café, then a walk along the river',
+    capacity: 7,
+  });
+  const user = await createUser();
+  // The row of the user's next plan shortens the map further.
+  await createPlan(user, {
+    category: 'sports',
+    pitch: 'A run across town',
+    place: createPlace(city, 8),
+  });
+  const {page} = await createDevice({user, viewport: {width: 320, height: 568}, fontScale: 2});
+  const card = getCard(page, plan.pitch);
+
+  await getButton(page, 'Coffee plan').click();
+
+  await expect(card).toContainText('Starts in');
+  for (const element of [card, getButton(card, 'Join'), getButton(page, 'Create plan')])
+    await expect(element).toBeInViewport({ratio: 1});
+  await getButton(page, 'Coffee plan').click({trial: true});
+});

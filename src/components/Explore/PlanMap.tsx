@@ -98,7 +98,12 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
         onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
         style={styles.cardSlot}>
         {selectedPlanId ? (
-          <PlanPreview key={selectedPlanId} planId={selectedPlanId} onDismiss={clearSelection} />
+          <PlanPreview
+            key={selectedPlanId}
+            planId={selectedPlanId}
+            mapHeight={mapSize.height}
+            onDismiss={clearSelection}
+          />
         ) : (
           isResultEmpty && <EmptyMapCard />
         )}

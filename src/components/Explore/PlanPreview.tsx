@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useWatchedPlan} from '../../hooks/usePlan';
+import {PINNED_MAX_FONT_SCALE} from '../../theme';
 import PlanCard from '../PlanCard/PlanCard';
 import PlanCardPlaceholder from '../PlanCard/PlanCardPlaceholder';
 import Card from '../shared/Card';
@@ -10,16 +12,26 @@ import SwipeablePanel from './SwipeablePanel';
 
 interface PlanPreviewProps {
   planId: string;
+  mapHeight: number;
   onDismiss: () => void;
 }
 
-export default function PlanPreview({planId, onDismiss}: PlanPreviewProps): React.JSX.Element {
+/** At a font scale of 1, a shorter map cannot show its pin and buttons above a compact card. */
+const MIN_COMPACT_MAP_HEIGHT = 290;
+
+export default function PlanPreview({
+  planId,
+  mapHeight,
+  onDismiss,
+}: PlanPreviewProps): React.JSX.Element {
   const {t} = useTranslation();
   const {plan, failure, refetch} = useWatchedPlan(planId);
+  const fontScale = Math.min(useWindowDimensions().fontScale, PINNED_MAX_FONT_SCALE);
+  const variant = mapHeight < MIN_COMPACT_MAP_HEIGHT * fontScale ? 'minimal' : 'compact';
   useAnnouncement(plan?.pitch);
 
   function renderCard(): React.JSX.Element {
-    if (plan) return <PlanCard plan={plan} isCompact />;
+    if (plan) return <PlanCard plan={plan} variant={variant} />;
     if (!failure) return <PlanCardPlaceholder />;
     return (
       <Card>

@@ -16,18 +16,22 @@ import AvatarStack from '../shared/AvatarStack';
 import Card from '../shared/Card';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import CountdownPill from './CountdownPill';
 import HostRow from './HostRow';
 
 interface PlanCardProps {
   plan: StoredPlan;
-  /** Omits the cover and truncates the text, so that the map stays visible behind the card. */
-  isCompact?: boolean;
+  /**
+   * For a card that must leave the map visible, `compact` omits the cover and truncates the text.
+   * `minimal` has only the pitch, the countdown and Join.
+   */
+  variant?: 'full' | 'compact' | 'minimal';
   style?: StyleProp<ViewStyle>;
 }
 
 export default function PlanCard({
   plan,
-  isCompact = false,
+  variant = 'full',
   style,
 }: PlanCardProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -37,6 +41,8 @@ export default function PlanCard({
   const attendees = useUsers(plan.attendeeIds);
   const distance = useDistanceLabel(plan.place);
   const place = plan.place.name;
+  const isCompact = variant !== 'full';
+  const isMinimal = variant === 'minimal';
   const openPlan = (): void => navigation.navigate('PlanDetail', {planId: plan.id});
 
   return (
@@ -58,7 +64,7 @@ export default function PlanCard({
         </View>
       )}
       <View style={styles.content}>
-        <HostRow plan={plan} isMuted={isMuted} />
+        {!isMinimal && <HostRow plan={plan} isMuted={isMuted} />}
         <Touchable onPress={openPlan} style={styles.summary}>
           <View style={styles.line}>
             <AppText variant="cardTitle" style={[styles.symbol, isMuted && styles.muted]}>
@@ -72,23 +78,31 @@ export default function PlanCard({
               {plan.pitch}
             </AppText>
           </View>
-          <View style={styles.line}>
-            <View style={[styles.symbol, styles.placeIcon]}>
-              <Icon icon={faLocationDot} size={12} color="secondary" />
+          {!isMinimal && (
+            <View style={styles.line}>
+              <View style={[styles.symbol, styles.placeIcon]}>
+                <Icon icon={faLocationDot} size={12} color="secondary" />
+              </View>
+              <AppText
+                variant="secondary"
+                numberOfLines={isCompact ? 1 : undefined}
+                ellipsizeMode="middle"
+                style={styles.text}>
+                {distance ? t('planCard.placeAndDistance', {place, distance}) : place}
+              </AppText>
             </View>
-            <AppText
-              variant="secondary"
-              numberOfLines={isCompact ? 1 : undefined}
-              ellipsizeMode="middle"
-              style={styles.text}>
-              {distance ? t('planCard.placeAndDistance', {place, distance}) : place}
-            </AppText>
-          </View>
+          )}
         </Touchable>
         <View style={styles.footer}>
           <View style={[styles.attendance, styles.passive]}>
-            <AvatarStack users={attendees} totalCount={plan.goingCount} isMuted={isMuted} />
-            <GoingCount plan={plan} isMuted={isMuted} style={styles.goingCount} />
+            {isMinimal ? (
+              <CountdownPill plan={plan} isMuted={isMuted} />
+            ) : (
+              <>
+                <AvatarStack users={attendees} totalCount={plan.goingCount} isMuted={isMuted} />
+                <GoingCount plan={plan} isMuted={isMuted} style={styles.goingCount} />
+              </>
+            )}
           </View>
           <JoinButton plan={plan} />
         </View>
