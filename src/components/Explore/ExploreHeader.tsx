@@ -37,7 +37,8 @@ export default function ExploreHeader(): React.JSX.Element {
         style={styles.city}>
         <AppText
           variant={isTitleLong ? 'sheetTitle' : 'heading'}
-          numberOfLines={2}
+          // A second line would split a single word.
+          numberOfLines={/[\s-]/.test(title) ? 2 : 1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           style={styles.title}>
