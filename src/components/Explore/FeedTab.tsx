@@ -1,23 +1,21 @@
 import {useScrollToTop} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useDeferredValue, useEffect, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectFeedPlanIds} from '../../store/explore/resultSelectors';
 import {selectFilters, selectSearchArea, selectViewport} from '../../store/explore/selectors';
 import CreatePlanButton from './CreatePlanButton';
 import FeedList from './FeedList';
 import FilterBar from './FilterBar';
 import MissingSearchArea from './MissingSearchArea';
-import ResultSummary from './ResultSummary';
 import SearchError from './SearchError';
+import {useFeedPlanIds} from './useFeedPlanIds';
 
 export default function FeedTab(): React.JSX.Element {
   const hasSearchArea = useAppSelector(state => selectSearchArea(state) !== null);
   const filters = useAppSelector(selectFilters);
   const viewport = useAppSelector(selectViewport);
-  // Deferring the rows lets a pressed tab or chip paint first.
-  const planIds = useDeferredValue(useAppSelector(selectFeedPlanIds), null);
+  const planIds = useFeedPlanIds();
   const listRef = useRef<FlashListRef<string>>(null);
 
   useScrollToTop(listRef);
@@ -26,7 +24,7 @@ export default function FeedTab(): React.JSX.Element {
   if (!hasSearchArea) return <MissingSearchArea />;
   return (
     <View style={styles.tab}>
-      <FilterBar hasMapAreaChip trailing={<ResultSummary />} />
+      <FilterBar hasMapAreaChip hasResultSummary />
       <SearchError />
       {planIds && <FeedList ref={listRef} planIds={planIds} />}
       <CreatePlanButton />

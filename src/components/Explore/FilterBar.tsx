@@ -1,6 +1,5 @@
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import type {UnknownAction} from '@reduxjs/toolkit';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -12,16 +11,18 @@ import {filtersChanged, viewportReset} from '../../store/explore/slice';
 import {SPACING} from '../../theme';
 import Chip from '../shared/Chip';
 import FilterSheet from './FilterSheet';
+import RemovableChip from './RemovableChip';
+import ResultSummary from './ResultSummary';
 
 interface FilterBarProps {
   /** Shows a moved map as a removable filter, for a tab that has no recentre button. */
   hasMapAreaChip?: boolean;
-  trailing?: React.ReactNode;
+  hasResultSummary?: boolean;
 }
 
-export default function FilterBar({
+export default memo(function FilterBar({
   hasMapAreaChip = false,
-  trailing,
+  hasResultSummary = false,
 }: FilterBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -32,26 +33,18 @@ export default function FilterBar({
   );
   const sheet = useSheet();
 
-  function renderRemovableChip(label: string, removal: UnknownAction): React.JSX.Element {
-    return (
-      <Chip
-        label={label}
-        aria-label={t('filters.remove', {filter: label})}
-        variant="accentOutlined"
-        trailingIcon={faXmark}
-        onPress={() => dispatch(removal)}
-      />
-    );
-  }
-
   function renderFilterChip(
     name: keyof typeof DEFAULT_SHEET_FILTERS,
     label: string,
   ): React.ReactNode {
     const defaultValue = DEFAULT_SHEET_FILTERS[name];
     return (
-      filters[name] !== defaultValue &&
-      renderRemovableChip(label, filtersChanged({[name]: defaultValue}))
+      filters[name] !== defaultValue && (
+        <RemovableChip
+          label={label}
+          onRemove={() => dispatch(filtersChanged({[name]: defaultValue}))}
+        />
+      )
     );
   }
 
@@ -61,16 +54,17 @@ export default function FilterBar({
       {renderFilterChip('time', t(`filters.time.${filters.time}`))}
       {renderFilterChip('radiusKm', formatter.formatDistance(filters.radiusKm, 0))}
       {renderFilterChip('includeFull', t('filters.fullPlans'))}
-      {movedArea &&
-        renderRemovableChip(
-          t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)}),
-          viewportReset(),
-        )}
-      {trailing}
+      {movedArea && (
+        <RemovableChip
+          label={t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)})}
+          onRemove={() => dispatch(viewportReset())}
+        />
+      )}
+      {hasResultSummary && <ResultSummary />}
       <FilterSheet {...sheet.props} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
