@@ -9,6 +9,8 @@ export function pressSheetButton(page: Page, name: string) {
   return getButton(page.getByRole('dialog'), name).click();
 }
 
-export function openTab(page: Page, name: 'Map' | 'Feed') {
-  return page.getByRole('tab', {name}).click();
+export async function openTab(page: Page, name: 'Map' | 'Feed') {
+  await page.getByRole('tab', {name}).click();
+  // The tab bar navigates in the task after the press.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
 }

@@ -68,3 +68,16 @@ it('marks a rejected message "Not sent" with the reason, and offers Copy and Del
 
   expect(screen.queryByText('On the bus')).toBeNull();
 });
+
+it('clears the composer before it renders the sent message', async () => {
+  await renderApp(CHAT_ROUTE);
+  jest.mocked(SocketClient.prototype.emit).mockReturnValueOnce(new Promise(() => {}));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'On the bus');
+
+  fireEvent.press(screen.getByLabelText('Send'));
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  expect(screen.queryByText('On the bus')).toBeNull();
+
+  await flushUpdates();
+  expect(screen.getByText('On the bus')).toBeOnTheScreen();
+});

@@ -29,6 +29,16 @@ it('groups by sender, and splits at a 5-minute gap, a system line and local midn
   expect(rows.map(row => row.startsDay)).toEqual([true, false, false, false, false, true]);
 });
 
+it('retains the identity of each row that a new message does not change', () => {
+  const messages = ['10:00', '10:01', '10:02'].map(time => createMessage('tom', time));
+  const previousRows = buildChatRows(messages.slice(0, 2), [], 'ava', 'UTC');
+
+  const rows = buildChatRows(messages, [], 'ava', 'UTC');
+
+  expect(rows[0]).toBe(previousRows[0]);
+  expect([previousRows[1].endsGroup, rows[1].endsGroup]).toEqual([true, false]);
+});
+
 it.each([
   ['ava', ['10:00']],
   ['tom', ['tom-10:00', '10:00']],

@@ -129,6 +129,7 @@ it('validates a custom start while it is being picked', async () => {
   expect(screen.getByText('Pick a start between now and 7 days from now')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Tomorrow'));
+  await flushUpdates();
   expect(screen.queryByText('Pick a start between now and 7 days from now')).toBeNull();
   expect(screen.getByLabelText('09:15')).toBeOnTheScreen();
 });

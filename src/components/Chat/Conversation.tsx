@@ -21,6 +21,7 @@ import PlaceholderRows from '../shared/PlaceholderRows';
 import {buildChatRows, type ChatEntry} from './chatRows';
 import MessageList from './MessageList';
 import MessageOptionsSheet from './MessageOptionsSheet';
+import {useNextTaskValue} from './useNextTaskValue';
 
 interface ConversationProps {
   plan: StoredPlan;
@@ -41,11 +42,18 @@ export default memo(function Conversation({plan}: ConversationProps): React.JSX.
     state => selectQueuedMessages(state).filter(({planId}) => planId === plan.id),
     shallowEqual,
   );
+  // The cleared composer paints before the list renders the message that was sent.
+  const listedQueue = useNextTaskValue(queuedMessages);
+  // The id outlives its queue entry, which an early acknowledgement removes before it is listed.
+  const [submittedId, setSubmittedId] = useState<string>();
+  const lastQueuedId = queuedMessages.at(-1)?.clientId;
+  if (lastQueuedId && lastQueuedId !== submittedId) setSubmittedId(lastQueuedId);
+  const listedSubmittedId = useNextTaskValue(submittedId);
   // The headings of the oldest message depend on an unloaded one. Omitting its row keeps every row's
   // height, and so the scroll position, constant when an older page arrives.
   const rows = useMemo(
-    () => buildChatRows(messages, queuedMessages, userId, timeZone).slice(hasOlderMessages ? 1 : 0),
-    [messages, queuedMessages, userId, timeZone, hasOlderMessages],
+    () => buildChatRows(messages, listedQueue, userId, timeZone).slice(hasOlderMessages ? 1 : 0),
+    [messages, listedQueue, userId, timeZone, hasOlderMessages],
   );
   const optionsSheet = useSheet<ChatEntry>();
   const isLoaded = historyVersion !== null;
@@ -66,7 +74,12 @@ export default memo(function Conversation({plan}: ConversationProps): React.JSX.
         />
       )}
       {rows.length > 0 ? (
-        <MessageList plan={plan} rows={rows} onOpenOptions={optionsSheet.open} />
+        <MessageList
+          plan={plan}
+          rows={rows}
+          submittedId={listedSubmittedId}
+          onOpenOptions={optionsSheet.open}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.status}>
           {isLoaded && (

@@ -1,6 +1,6 @@
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
@@ -22,6 +22,8 @@ import {useReadPosition} from './useReadPosition';
 interface MessageListProps {
   plan: StoredPlan;
   rows: ChatRow[];
+  /** The `clientId` of the last message that was submitted on this device. */
+  submittedId: string | undefined;
   onOpenOptions: (entry: ChatEntry) => void;
 }
 
@@ -41,9 +43,10 @@ function isScrolledToBottom({
   return contentSize.height - contentOffset.y - height <= BOTTOM_THRESHOLD * height;
 }
 
-export default function MessageList({
+export default memo(function MessageList({
   plan,
   rows,
+  submittedId,
   onOpenOptions,
 }: MessageListProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -61,11 +64,9 @@ export default function MessageList({
   ).length;
 
   // Sending a message reveals it, wherever the list was.
-  const lastEntry = rows.at(-1)?.entry;
-  const lastQueuedId = lastEntry && isQueuedMessage(lastEntry) ? lastEntry.clientId : null;
   useEffect(() => {
-    if (lastQueuedId) list.current?.scrollToEnd({animated: false});
-  }, [lastQueuedId]);
+    if (submittedId) list.current?.scrollToEnd({animated: false});
+  }, [submittedId]);
 
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
     ({item: row}) => {
@@ -136,7 +137,7 @@ export default function MessageList({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {flex: 1},

@@ -1,9 +1,12 @@
 import {MINUTE_MS} from '@nowish/contract';
+import {lruMemoize} from '@reduxjs/toolkit';
 import {DateTime} from 'luxon';
+import {shallowEqual} from 'react-redux';
 import type {QueuedMessage} from '../../types/QueuedMessage';
 import type {StoredMessage} from '../../types/StoredMessage';
 
 const GROUP_GAP_MS = 5 * MINUTE_MS;
+const CACHED_DAY_COUNT = 16;
 
 export type ChatEntry = StoredMessage | QueuedMessage;
 
@@ -27,6 +30,22 @@ function getGroupKey(entry: ChatEntry, userId: string): string | null {
   return entry.messageType === 'user' ? entry.senderId : null;
 }
 
+const getDayEndMs = lruMemoize(
+  (timeMs: number, timeZone: string): number =>
+    DateTime.fromMillis(timeMs, {zone: timeZone}).endOf('day').toMillis(),
+  {maxSize: CACHED_DAY_COUNT},
+);
+
+const rowsByEntry = new WeakMap<ChatEntry, ChatRow>();
+
+/** Returns the entry's previous row while it equals `row`, because FlashList compares items by identity. */
+function internRow(row: ChatRow): ChatRow {
+  const previousRow = rowsByEntry.get(row.entry);
+  if (previousRow && shallowEqual(previousRow, row)) return previousRow;
+  rowsByEntry.set(row.entry, row);
+  return row;
+}
+
 /** Lists sent messages, then the queued ones that the server has not echoed, grouped by sender and day. */
 export function buildChatRows(
   messages: StoredMessage[],
@@ -47,7 +66,7 @@ export function buildChatRows(
     const isOwn = isQueued || entry.senderId === userId;
     const timeMs = isQueued ? entry.queuedAtMs : Date.parse(entry.sentAt);
     const startsDay = timeMs > dayEndMs;
-    if (startsDay) dayEndMs = DateTime.fromMillis(timeMs, {zone: timeZone}).endOf('day').toMillis();
+    if (startsDay) dayEndMs = getDayEndMs(timeMs, timeZone);
 
     const previousRow = rows.at(-1);
     const groupKey = getGroupKey(entry, userId);
@@ -62,5 +81,5 @@ export function buildChatRows(
     const id = isQueued ? entry.clientId : (isOwn && entry.clientId) || entry.id;
     rows.push({id, entry, timeMs, isOwn, startsDay, startsGroup: !continuesGroup, endsGroup: true});
   }
-  return rows;
+  return rows.map(internRow);
 }

@@ -19,6 +19,8 @@ interface FeedListProps {
 // inserted first appears in an unscrolled feed, and moves nothing in a scrolled one.
 const HEADER_KEY = 'header';
 const FLOATING_BUTTON_CLEARANCE = 96;
+/** A change of filter renders every mounted card, so only about three off-screen ones are mounted. */
+const DRAW_DISTANCE = 250;
 
 function getItemKey(item: string): string {
   return item;
@@ -51,6 +53,7 @@ export default memo(function FeedList({ref, planIds}: FeedListProps): React.JSX.
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       ListEmptyComponent={EmptyFeed}
       ListFooterComponent={items.length > 0 ? FeedFooter : undefined}
       refreshControl={

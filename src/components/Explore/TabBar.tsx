@@ -8,6 +8,7 @@ import {getTint, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import {useOptimisticPress} from '../shared/useOptimisticPress';
 
 const TABS = {
   Map: {icon: faMapLocationDot, labelKey: 'explore.mapTab'},
@@ -17,8 +18,9 @@ const TABS = {
 export default function TabBar({state, navigation, insets}: BottomTabBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const [selectedIndex, handlePress] = useOptimisticPress(state.index);
 
-  function handlePress(routeKey: string, routeName: string): void {
+  function openTab(routeKey: string, routeName: string): void {
     const event = navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
     if (!event.defaultPrevented) navigation.navigate(routeName);
   }
@@ -27,14 +29,14 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps): 
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map(({key, name}, index) => {
         const {icon, labelKey} = TABS[name as keyof ExploreTabParamList];
-        const isSelected = index === state.index;
+        const isSelected = index === selectedIndex;
         const color = isSelected ? 'accentText' : 'secondary';
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => handlePress(key, name)}
+            onPress={() => handlePress(index, () => openTab(key, name))}
             style={styles.tab}>
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon icon={icon} size={20} color={color} />

@@ -1,3 +1,5 @@
+import type {Category} from '@nowish/contract';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
@@ -28,6 +30,14 @@ export function usePlanMarkers({
     () => getVisibleClusters(pins, region, mapSize),
     [pins, region, mapSize],
   );
+  // Up to 150 markers share a few labels, and translating one costs more than the rest of its marker.
+  const getLabel = useMemo(
+    () =>
+      weakMapMemoize((count: number, category: Category) =>
+        count > 1 ? t('map.cluster', {count}) : t(`map.pin.${category}`),
+      ),
+    [t],
+  );
 
   return useMemo(() => {
     function createMarker(cluster: Cluster): MapMarker {
@@ -39,7 +49,7 @@ export function usePlanMarkers({
         lat,
         lng,
         zIndex: isSelected ? 2 : 1,
-        accessibilityLabel: count > 1 ? t('map.cluster', {count}) : t(`map.pin.${category}`),
+        accessibilityLabel: getLabel(count, category),
         content:
           count > 1 ? (
             <ClusterPin planCount={count} isMuted={isMuted} />
@@ -56,5 +66,5 @@ export function usePlanMarkers({
       .filter(cluster => cluster.length > 1 || cluster[0] !== selectedPin)
       .map(createMarker);
     return selectedPin ? [...markers, createMarker([selectedPin])] : markers;
-  }, [clusters, isMuted, onPress, pins, selectedPlanId, t]);
+  }, [clusters, getLabel, isMuted, onPress, pins, selectedPlanId]);
 }

@@ -11,14 +11,15 @@ import {
 import AppText from './AppText';
 import Icon, {type IconDefinition} from './Icon';
 import Touchable, {type TouchableProps} from './Touchable';
+import {useOptimisticPress} from './useOptimisticPress';
 
-interface ChipProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPress'> {
+interface ChipProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPress' | 'role'> {
   label: string;
   onPress: () => void;
   emoji?: string;
   icon?: IconDefinition;
   trailingIcon?: IconDefinition;
-  /** When defined, the default role is `radio`; pass `role="checkbox"` for multiple selection. */
+  /** When defined, the chip is a radio button, which shows as selected one task before `onPress` runs. */
   isSelected?: boolean;
   variant?: 'outlined' | 'accentOutlined' | 'tinted';
   /** Reduces the horizontal padding. */
@@ -51,16 +52,18 @@ export default function Chip({
   ...touchableProps
 }: ChipProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
+  const isRadio = isSelected !== undefined;
+  const [isChecked, handlePress] = useOptimisticPress(isSelected);
   const unselectedAppearance = isDisabled ? 'disabled' : variant;
-  const appearance = isSelected ? 'selected' : unselectedAppearance;
+  const appearance = isChecked ? 'selected' : unselectedAppearance;
   const color = LABEL_COLORS[appearance];
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isRadio ? 'radio' : 'button'}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={isChecked}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => (isRadio ? handlePress(true, onPress) : onPress())}
       {...touchableProps}
       style={[styles.target, isStretched && styles.stretchedTarget, style]}>
       <View

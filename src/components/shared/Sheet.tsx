@@ -36,21 +36,21 @@ export interface SheetProps extends SheetHeaderProps {
 const SLIDE_DISTANCE = 320;
 const SLIDE_DURATION_MS = 220;
 
-export default function Sheet({
+function SheetModal({
   isVisible: isRequested,
+  isMotionReduced,
   onClose,
   onDismissed,
   footer,
   isPadded = true,
   children,
   ...headerProps
-}: SheetProps): React.JSX.Element {
+}: SheetProps & {isMotionReduced: boolean}): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // A Modal is above every screen, so it would cover the one that a link or a notification opens.
   const isVisible = useIsFocused() && isRequested;
-  const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   const wasVisible = useRef(false);
 
@@ -111,6 +111,15 @@ export default function Sheet({
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** Mounts the modal at its first opening, so that an unused sheet adds no work to its screen's renders. */
+export default function Sheet(props: SheetProps): React.JSX.Element | null {
+  // The setting loads asynchronously, so it is read before the modal mounts.
+  const isMotionReduced = useReducedMotion();
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened ? <SheetModal {...props} isMotionReduced={isMotionReduced} /> : null;
 }
 
 const createStyles = ({colors}: Theme) =>
