@@ -42,6 +42,12 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* A covered screen retains its layout, as on a phone. With no height, a FlashList mounts every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* installFontScale.ts sets these properties. Without --line-height, the line height is inherited. */
 .scaled-text [data-scaled-text] {
   --text-scale: min(var(--font-scale), var(--max-font-scale, var(--font-scale)));

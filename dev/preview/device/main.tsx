@@ -10,6 +10,7 @@ import {sessionStarted} from '../../../src/store/session/slice';
 import {installFonts} from '../fonts';
 import {cancelClickAfterDrag} from './cancelClickAfterDrag';
 import {installFontScale} from './installFontScale';
+import {skipInactiveTabOnTabKey} from './skipInactiveTabOnTabKey';
 import SystemBars from './SystemBars';
 
 /** Stores what the app itself stores after a sign-in. */
@@ -29,6 +30,7 @@ async function startApp(): Promise<void> {
 installFonts();
 installFontScale(platform.device);
 cancelClickAfterDrag();
+skipInactiveTabOnTabKey();
 // A closed shadow root keeps the clock's text out of queries for the app's text.
 const systemLayer = document.body.appendChild(document.createElement('div'));
 createRoot(systemLayer.attachShadow({mode: 'closed'})).render(
