@@ -31,9 +31,8 @@ export function isOverCapacity(plan: Pick<PlanFacts, 'capacity' | 'goingCount'>)
 
 export function getPlanStatus(plan: PlanFacts, nowMs: number): PlanStatus {
   if (plan.cancelledAt !== null) return 'cancelled';
-  if (nowMs >= getPlanEndMs(plan)) return 'ended';
-  if (nowMs >= getPlanStartMs(plan)) return 'started';
-  return hasRemainingCapacity(plan) ? 'open' : 'full';
+  if (nowMs < getPlanStartMs(plan)) return hasRemainingCapacity(plan) ? 'open' : 'full';
+  return nowMs < getPlanEndMs(plan) ? 'started' : 'ended';
 }
 
 /** A live plan is open, full or started. */

@@ -41,6 +41,7 @@ export interface PlanViewRow {
   contentJson: string;
 }
 
+type FactMembers = Pick<Plan, 'id' | keyof PlanFacts>;
 type AttendeeMembers = Pick<Plan, 'hostId' | 'coverUrl' | 'host' | 'attendees'>;
 
 interface PlanViewOptions {
@@ -50,7 +51,8 @@ interface PlanViewOptions {
   rsvpState?: Expression<RsvpState | null>;
 }
 
-const FACTS_JSON = encodeObject<PlanFacts>({
+const FACTS_JSON = encodeObject<FactMembers>({
+  id: encodeToken(sql`plans.id`),
   startAt: encodeToken(selectIsoTimestamp(sql`plans.start_at`)),
   durationMin: encodeNumber(sql`plans.duration_min`),
   capacity: encodeValue(sql`plans.capacity`),
@@ -119,8 +121,7 @@ export function selectPlanView(
 ): RawBuilder<unknown> {
   const {userId} = viewer;
   // Users' text comes last, because V8 decodes UTF-8 fastest up to the first non-ASCII byte.
-  const members = encodeMembers<Omit<Plan, keyof PlanFacts | keyof AttendeeMembers | 'status'>>({
-    id: encodeToken(sql`plans.id`),
+  const members = encodeMembers<Omit<Plan, keyof FactMembers | keyof AttendeeMembers | 'status'>>({
     category: encodeToken(sql`plans.category`),
     timeZone: encodeToken(sql`plans.time_zone`),
     rsvpState: encodeValue(
@@ -142,10 +143,14 @@ export function selectPlanView(
     ${selectJsonText(FACTS_JSON)} as facts_json, ${selectJsonText(contentJson)} as content_json`;
 }
 
+export function parsePlanFacts({factsJson}: PlanViewRow): FactMembers {
+  return JSON.parse(factsJson) as FactMembers;
+}
+
 /** Returns the JSON text of a `Plan`. */
-export function formatPlanJson({factsJson, contentJson}: PlanViewRow, now: Date): string {
-  const status = getPlanStatus(JSON.parse(factsJson) as PlanFacts, now.getTime());
-  return `${contentJson.slice(0, -1)},"status":"${status}",${factsJson.slice(1)}`;
+export function formatPlanJson(row: PlanViewRow, now: Date): string {
+  const status = getPlanStatus(parsePlanFacts(row), now.getTime());
+  return `${row.contentJson.slice(0, -1)},"status":"${status}",${row.factsJson.slice(1)}`;
 }
 
 export function serializePlan({now}: ViewerContext, row: PlanViewRow): Plan {

@@ -7,7 +7,7 @@ import {
 import type {RequestContext} from '../../context';
 import {getCellCover} from '../../db/geography';
 import {createPage, decodeCursor, encodePage, timestampCursorSchema} from '../../http/pagination';
-import {formatPlanJson, getViewer, serializePlan, type PlanViewRow} from './planView';
+import {formatPlanJson, getViewer, parsePlanFacts, type PlanViewRow} from './planView';
 import {findOwnPlans} from './queries';
 import {
   SEARCH_CELL_LENGTH,
@@ -19,7 +19,7 @@ import {
 /** Returns the JSON of a `Page<Plan>`. */
 function encodePlanPage(context: RequestContext, rows: PlanViewRow[], limit: number): Buffer {
   function getSortKey(row: PlanViewRow): unknown {
-    const {startAt, id} = serializePlan(context, row);
+    const {startAt, id} = parsePlanFacts(row);
     return [startAt, id];
   }
   return encodePage(createPage(rows, limit, getSortKey, row => formatPlanJson(row, context.now)));
@@ -31,17 +31,20 @@ function parseTimestamp(timestamp: string | undefined): Date | undefined {
 
 function getSearchParameters(
   context: RequestContext,
-  query: PlanFilterQuery,
+  query: PlanFilterQuery & {cursor?: string},
   rowLimit: number,
 ): SearchParameters {
+  const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
   return {
+    now: context.now,
+    rowLimit,
+    afterStartAt,
+    afterId,
     ...query,
     ...getViewer(context),
     ...getCellCover(query, SEARCH_CELL_LENGTH),
     startsFrom: parseTimestamp(query.startsFrom),
     startsBefore: parseTimestamp(query.startsBefore),
-    now: context.now,
-    rowLimit,
   };
 }
 
@@ -49,12 +52,8 @@ export async function listNearbyPlans(
   context: RequestContext,
   query: NearbyPlansQuery,
 ): Promise<Buffer> {
-  const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
-  const rows = await selectNearbyPlans(context.database, {
-    ...getSearchParameters(context, query, query.limit + 1),
-    afterStartAt,
-    afterId,
-  });
+  const parameters = getSearchParameters(context, query, query.limit + 1);
+  const rows = await selectNearbyPlans(context.database, parameters);
   return encodePlanPage(context, rows, query.limit);
 }
 

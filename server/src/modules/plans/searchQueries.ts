@@ -12,6 +12,7 @@ import {
 } from '../../db/jsonText';
 import type {ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible} from '../../db/visibility';
+import {FIRST_LIVE_PLAN_ID} from './planHistory';
 import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from './planView';
 import {HAS_REMAINING_CAPACITY, isLiveAt} from './queries';
 
@@ -110,11 +111,11 @@ function selectResults(
     ${firstRows}`;
 }
 
-/** Reads the user's RSVPs once per page. Plan ids are time-ordered, so the bound skips history. */
+/** Reads the user's RSVPs once per page. */
 function selectLivePlanRsvpState(userId: RawBuilder<string>): RawBuilder<RsvpState | null> {
   return sql`(
     select jsonb_object_agg(plan_id, state) from rsvps
-    where user_id = ${userId} and plan_id >= (select id from plans where is_live order by id limit 1)
+    where user_id = ${userId} and plan_id >= ${FIRST_LIVE_PLAN_ID}
   ) ->> plans.id::text`;
 }
 
