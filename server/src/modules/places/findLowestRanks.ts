@@ -7,8 +7,7 @@ import {splitCell, type GeohashCell} from './geohashCells';
 // Cells of these lengths are at most 156 km, 1.2 km and 150 m wide.
 const PREFIX_LENGTHS = {min: 3, center: 6, max: 7};
 const MIN_SCAN_LIMIT = 100;
-const SCANNED_ROWS_PER_RESULT = 8;
-const SCAN_LIMIT_GROWTH = 1.25;
+const SCANNED_ROWS_PER_RESULT = 4;
 
 export interface Rank {
   id: string;
@@ -114,7 +113,7 @@ export async function findLowestRanks(
       )
       .filter(cell => cell.minDistanceKm <= maxRankKm);
     // The growth lets a scan complete a cell that is too small to split.
-    scanLimit = Math.ceil(scanLimit * SCAN_LIMIT_GROWTH);
+    scanLimit *= 2;
   }
   return ranks;
 }
