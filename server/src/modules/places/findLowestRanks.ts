@@ -8,6 +8,7 @@ import {splitCell, type GeohashCell} from './geohashCells';
 const PREFIX_LENGTHS = {min: 3, center: 6, max: 7};
 const MIN_SCAN_LIMIT = 100;
 const SCANNED_ROWS_PER_RESULT = 4;
+const SCAN_LIMIT_GROWTH = 1.5;
 
 export interface Rank {
   id: string;
@@ -46,19 +47,23 @@ function getInitialCells(area: SearchArea): GeohashCell[] {
 async function scanCells(
   database: Database,
   candidateQuery: RawBuilder<unknown>,
-  {after, limit}: RankSearch,
+  {area, after, limit}: RankSearch,
   cells: GeohashCell[],
   scanLimit: number,
 ): Promise<CellScan> {
+  const prefixes = cells.map(cell => cell.prefix);
+  // A greater penalty ranks a row beyond the radius, so its distance is not computed.
+  const maxPenaltiesKm = cells.map(cell => area.radius - cell.minDistanceKm);
   // OFFSET 0 keeps the subquery as one index scan per cell.
   const {rows} = await sql<Rank & {completedCellCount: number | null}>`
     with scanned as (
       select cell_number, ranks.*
-      from unnest(${cells.map(cell => cell.prefix)}::text[]) with ordinality cell (prefix, cell_number),
+      from unnest(${prefixes}::text[], ${maxPenaltiesKm}::float8[])
+        with ordinality cell (prefix, max_penalty_km, cell_number),
       lateral (
         select id, distance_km, distance_km + penalty_km as rank_km from (
           select * from (${candidateQuery}) candidate
-          where geohash >= prefix and geohash < prefix || '~'
+          where geohash >= prefix and geohash < prefix || '~' and penalty_km <= max_penalty_km
           offset 0
         ) cell_row
       ) ranks
@@ -95,25 +100,26 @@ export async function findLowestRanks(
   candidateQuery: RawBuilder<unknown>,
   search: RankSearch,
 ): Promise<Rank[]> {
-  const {area, limit} = search;
+  const {limit} = search;
+  let {area} = search;
   let ranks: Rank[] = [];
   let cells = getInitialCells(area);
   let scanLimit = MIN_SCAN_LIMIT + SCANNED_ROWS_PER_RESULT * limit;
   while (cells.length > 0) {
     cells.sort((first, second) => first.minDistanceKm - second.minDistanceKm);
-    const scan = await scanCells(database, candidateQuery, search, cells, scanLimit);
+    const scan = await scanCells(database, candidateQuery, {...search, area}, cells, scanLimit);
     ranks = mergeRanks([...ranks, ...scan.ranks])
       .filter(({rankKm}) => rankKm <= area.radius)
       .slice(0, limit);
-    const maxRankKm = ranks[limit - 1]?.rankKm ?? area.radius;
+    area = {...area, radius: ranks[limit - 1]?.rankKm ?? area.radius};
     cells = cells
       .slice(scan.completedCellCount)
       .flatMap((cell, index) =>
         index === 0 && cell.prefix.length < PREFIX_LENGTHS.max ? splitCell(cell, area) : cell,
       )
-      .filter(cell => cell.minDistanceKm <= maxRankKm);
+      .filter(cell => cell.minDistanceKm <= area.radius);
     // The growth lets a scan complete a cell that is too small to split.
-    scanLimit *= 2;
+    scanLimit = Math.ceil(scanLimit * SCAN_LIMIT_GROWTH);
   }
   return ranks;
 }
