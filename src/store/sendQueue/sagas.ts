@@ -96,6 +96,8 @@ function* drainQueues(): Saga {
     const planId = yield* waitUntil(selectIdlePlanId);
     drainingPlanIds.add(planId);
     yield* fork(function* runWorker(): Saga {
+      // Keeps the request out of the task of the Send press, which must paint first.
+      yield* delay(0);
       yield* drainPlanQueue(planId);
       drainingPlanIds.delete(planId);
     });
