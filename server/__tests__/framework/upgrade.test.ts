@@ -1,17 +1,22 @@
 import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
 import {sql} from 'kysely';
+import type pg from 'pg';
 import {createTemporaryDatabase} from '../../../dev/launcher/databaseUrl';
 import {createDatabase, type Database} from '../../src/db/database';
 import {migrateSchema} from '../../src/db/migrate';
 import {createMigrator} from '../../src/db/migrator';
 import {createPool} from '../../src/db/pool';
-import {setUpTestServer, startTestInstance, TestUser} from '../support';
+import {setUpTestServer, startTestInstance, TestUser, waitForBlockedBackend} from '../support';
 
 const server = setUpTestServer();
 const [hostId, guestId] = [randomUUID(), randomUUID()];
 
-async function insertReleasedRows(database: Database) {
+let databaseUrl: string;
+let pool: pg.Pool;
+let database: Database;
+
+async function insertReleasedRows() {
   const now = sql`${server.clock.now()}::timestamptz`;
   await sql`
     with new_city as (
@@ -38,7 +43,7 @@ async function insertReleasedRows(database: Database) {
   `.execute(database);
 }
 
-function readTables(database: Database) {
+function readTables() {
   return Promise.all(
     (['cities', 'users', 'plans', 'rsvps'] as const).map(tableName =>
       database
@@ -50,23 +55,38 @@ function readTables(database: Database) {
   );
 }
 
-it('retains and serves the rows that were stored under 008_people', async () => {
+beforeEach(async () => {
   // The global teardown drops every database with this prefix.
-  const databaseUrl = await createTemporaryDatabase(process.env.TEST_DATABASE_PREFIX!);
-  const pool = createPool(databaseUrl);
-  const database = createDatabase(pool);
-  try {
-    expect((await createMigrator(database).migrateTo('008_people')).error).toBeUndefined();
-    await insertReleasedRows(database);
-    const storedRows = await readTables(database);
+  databaseUrl = await createTemporaryDatabase(process.env.TEST_DATABASE_PREFIX!);
+  pool = createPool(databaseUrl);
+  database = createDatabase(pool);
+  const {error} = await createMigrator(database).migrateTo('008_people');
+  if (error) throw error as Error;
+  await insertReleasedRows();
+});
 
-    await migrateSchema(pool);
+afterEach(() => pool.end());
 
-    expect(await readTables(database)).toMatchObject(storedRows);
-  } finally {
-    await pool.end();
-  }
+it('does not deadlock with a transaction that reads RSVPs and then writes, as a join does', async () => {
+  let migration: Promise<unknown> | undefined;
 
+  await database.transaction().execute(async transaction => {
+    await transaction.selectFrom('rsvps').selectAll().execute();
+    migration = migrateSchema(pool).catch((error: unknown) => error);
+    await waitForBlockedBackend(database);
+    await transaction.updateTable('plans').set({goingCount: 2}).execute();
+    await transaction.updateTable('rsvps').set({state: 'going'}).execute();
+  });
+
+  expect(await migration).toBeUndefined();
+});
+
+it('retains and serves the rows that were stored under 008_people', async () => {
+  const storedRows = await readTables();
+
+  await migrateSchema(pool);
+
+  expect(await readTables()).toMatchObject(storedRows);
   const instance = await startTestInstance(server, {environment: {DATABASE_URL: databaseUrl}});
   try {
     const guest = new TestUser(instance, guestId, 'guest@example.com');

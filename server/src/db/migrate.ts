@@ -3,7 +3,7 @@ import {jobs} from '../jobs';
 import {installJobQueues} from '../jobs/jobQueue';
 import {loadPlaceIndex} from '../modules/places/loadPlaceIndex';
 import {createDatabase, createDatabaseUnavailableError} from './database';
-import {createMigrator} from './migrator';
+import {applyMigrations} from './migrator';
 import {createPool} from './pool';
 
 async function assertUtf8Encoding(pool: pg.Pool): Promise<void> {
@@ -20,8 +20,7 @@ async function assertUtf8Encoding(pool: pg.Pool): Promise<void> {
 /** Creates or upgrades the tables and the job queues. */
 export async function migrateSchema(pool: pg.Pool): Promise<void> {
   await assertUtf8Encoding(pool);
-  const {error} = await createMigrator(createDatabase(pool)).migrateToLatest();
-  if (error) throw error as Error;
+  await applyMigrations(createDatabase(pool));
   await installJobQueues(pool, jobs);
 }
 

@@ -6,6 +6,19 @@ export function createMigrator(database: Database): Migrator {
   return new Migrator({db: database, provider: {getMigrations: () => Promise.resolve(migrations)}});
 }
 
+/**
+ * Commits each pending migration separately. `migrateToLatest` would hold the table locks of all of
+ * them in one transaction, which deadlocks with the requests of running instances.
+ */
+export async function applyMigrations(database: Database): Promise<void> {
+  const migrator = createMigrator(database);
+  for (;;) {
+    const {error, results = []} = await migrator.migrateUp();
+    if (error) throw error as Error;
+    if (results.length === 0) return;
+  }
+}
+
 export async function assertDatabaseMigrated(database: Database): Promise<void> {
   const pendingNames = (await createMigrator(database).getMigrations())
     .filter(migration => !migration.executedAt)

@@ -9,6 +9,8 @@ import * as moderation from './007_moderation';
 import * as people from './008_people';
 import * as planSearch from './009_plan_search';
 import * as historyAndCountries from './010_history_and_countries';
+import * as rsvpStateIndex from './011_rsvp_state_index';
+import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +24,6 @@ export const migrations: Record<string, Migration> = {
   '008_people': people,
   '009_plan_search': planSearch,
   '010_history_and_countries': historyAndCountries,
+  '011_rsvp_state_index': rsvpStateIndex,
+  '012_drop_rsvp_user_index': dropRsvpUserIndex,
 };
