@@ -173,17 +173,22 @@ it('reports the plans of the latest subscribe_plans, regardless of the area', as
   expect(getChangedPlanIds(recorder)).toEqual([plans[1].id]);
 });
 
-it("reports a created and a deleted capacity alert to the user's other device", async () => {
-  const [user, host] = await createTestUsers(server, 2);
+it("reports a created and a deleted capacity alert to the user's devices only", async () => {
+  const [user] = await createTestUsers(server, 1);
   const otherDevice = await connectRecorder(user.createDevice());
   const place = generatePlace();
-  await otherDevice.emitEvent('subscribe_area', {lat: place.lat, lng: place.lng, radius: 10});
-  const plan = await createTestPlan(host, {place});
-  await waitForPlanChange(otherDevice, plan);
+  const subscriber = await subscribeToArea(place);
+  const plan = await postPlanAt(place);
+  await waitForPlanChange(subscriber, plan);
+  subscriber.events.length = 0;
 
   for (const endpoint of [endpoints.createCapacityAlert, endpoints.deleteCapacityAlert]) {
     otherDevice.events.length = 0;
     await user.fetchBody(endpoint, getParams(plan));
+    const laterPlan = await postPlanAt(place);
+
+    await waitForPlanChange(subscriber, laterPlan);
+    expect(getChangedPlanIds(subscriber)).not.toContain(plan.id);
     expect(await otherDevice.waitForEvents('plans_changed')).toEqual([{planIds: [plan.id]}]);
   }
 });

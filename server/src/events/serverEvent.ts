@@ -6,6 +6,8 @@ export type ServerEvent =
   | {type: 'plan_cancelled'; planId: string}
   /** A join (the host's too, when posting), a leave or a removal. Implies `plan_changed`. */
   | {type: 'rsvp_changed'; planId: string; userId: string}
+  /** The plan's `hasCapacityAlert` changed, for this user alone. */
+  | {type: 'capacity_alert_changed'; planId: string; userId: string}
   /** The result of `GET /me` changed. */
   | {type: 'user_changed'; userId: string}
   /** A block between these users was created or deleted. */

@@ -87,6 +87,9 @@ export function createEventRouter(
         if (isUserConnected(io, event.userId)) chatEvents.push(event);
         planChanges.push(event);
         break;
+      case 'capacity_alert_changed':
+        io.to(getUserRoom(event.userId)).emit('plans_changed', {planIds: [event.planId]});
+        break;
       case 'notifications_created':
         event.notificationIds.forEach((notificationId, index) => {
           const userId = event.userIds[index];

@@ -145,8 +145,7 @@ export function createCapacityAlert(
     assertMayAttend(access, now);
     if (access.rsvpState === 'going') return;
     await insertCapacityAlert(transaction, {planId, userId, createdAt: now});
-    // The user's other devices refetch the plan, and with it `hasCapacityAlert`.
-    await publishEvent(transaction, {type: 'plan_changed', planId});
+    await publishEvent(transaction, {type: 'capacity_alert_changed', planId, userId});
   });
 }
 
@@ -157,6 +156,6 @@ export async function deleteCapacityAlert(
   await assertPlanVisible(database, planId, userId);
   await runTransaction(database, async transaction => {
     await deleteCapacityAlerts(transaction, userId, planId);
-    await publishEvent(transaction, {type: 'plan_changed', planId});
+    await publishEvent(transaction, {type: 'capacity_alert_changed', planId, userId});
   });
 }
