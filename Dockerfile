@@ -14,4 +14,4 @@ RUN install -d -o node $MEDIA_DIRECTORY
 USER node
 VOLUME $MEDIA_DIRECTORY
 EXPOSE 8443
-CMD ["node", "--enable-source-maps", "main.js"]
+CMD ["node", "--heap-growing-percent=30", "--enable-source-maps", "main.js"]

@@ -1,7 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import {createMessageWriter} from '../modules/chat/messageWriter';
 import {createClientEventHandlers} from './clientEventHandlers';
-import {collectClosedSockets} from './collectClosedSockets';
 import {dispatchClientEvent} from './dispatchClientEvent';
 import {createEventListener} from './eventListener';
 import {createEventRouter} from './eventRouter';
@@ -24,7 +23,6 @@ export function registerRealtime(app: FastifyInstance): void {
     },
   });
 
-  collectClosedSockets(io, context.logger);
   io.on('connection', socket => {
     socket.onAny(
       (...packet: unknown[]) => void dispatchClientEvent(context, handlers, socket, packet),
