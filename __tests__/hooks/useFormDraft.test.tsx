@@ -1,11 +1,12 @@
+import {endpoints} from '@nowish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 import ApiClient from '../../src/services/ApiClient';
 import {createId, CURRENT_USER, HOST} from '../support/fixtures';
 import {flushUpdates, renderApp, selectSheetOption} from '../support/renderApp';
 
 const OTHER_USER = {...CURRENT_USER, id: createId(9), email: 'sam@example.com'};
 const TYPED_TEXT = 'Text that was not saved';
+const NAME_LABEL = 'Display name';
 const BIO_LABEL = 'Bio (optional)';
 const REASON_LABEL = 'What happened?';
 
@@ -56,9 +57,34 @@ it('restores Edit profile after an expired session, until the changes are discar
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue(TYPED_TEXT);
 
   await pressButtons('Back');
-  await (Platform.OS === 'ios' ? selectSheetOption('Discard') : pressButtons('Discard'));
+  await selectSheetOption('Discard');
   await pressButtons('Edit');
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue('');
+});
+
+it('restores no field that was saved on another device since the draft', async () => {
+  await renderExplore({...CURRENT_USER, bio: 'A newer bio', version: 2});
+  await openEditProfile();
+  await fillField(BIO_LABEL, TYPED_TEXT);
+  await fillField(NAME_LABEL, 'Nicolás');
+
+  await expireSessionAndSignIn();
+
+  expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue('A newer bio');
+  expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Nicolás');
+});
+
+it('saves only the edited fields of a restored profile', async () => {
+  await renderExplore();
+  await openEditProfile();
+  await fillField(BIO_LABEL, TYPED_TEXT);
+  await expireSessionAndSignIn();
+
+  await pressButtons('Save');
+
+  const {calls} = jest.mocked(ApiClient.prototype.request).mock;
+  const [, {body}] = calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser);
+  expect(body).toEqual({bio: TYPED_TEXT});
 });
 
 it('restores the reason of a report after an expired session, until it is sent', async () => {

@@ -2,7 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {endpoints, SECOND_MS} from '@nowish/contract';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Modal} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import App from '../../App';
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
@@ -48,11 +48,11 @@ export async function flushUpdates() {
   assertStringsInsideText();
 }
 
-/** On iOS, a sheet applies its option only after the modal is dismissed. */
+/** On iOS, a sheet applies its option only after the modal is dismissed. Android has no such event. */
 export async function selectSheetOption(label) {
   const modal = screen.UNSAFE_getAllByType(Modal).find(({props}) => props.visible);
   fireEvent.press(screen.getByText(label));
-  act(() => modal.props.onDismiss());
+  if (Platform.OS === 'ios') act(() => modal.props.onDismiss());
   await flushUpdates();
 }
 

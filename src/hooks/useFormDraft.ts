@@ -1,14 +1,15 @@
 import {useEffect} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
-import {formDraftChanged, formDraftDiscarded, type FormDraft} from '../store/formDrafts/slice';
+import {formDraftChanged, formDraftDiscarded, type FormValues} from '../store/formDrafts/slice';
 import {selectIsSessionExpired} from '../store/session/selectors';
 import {useAppStore} from './useStore';
 
 /**
  * Retains the unsaved values of `form` across an expired session and process death. Any other
- * unmount, and a change of `draftKey`, discards them.
+ * unmount, and a change of `draftKey`, discards them. A field whose default value has changed since
+ * then is not restored, so a draft never replaces a newer saved value.
  */
-export function useFormDraft<Values extends FormDraft>(
+export function useFormDraft<Values extends FormValues>(
   {getValues, reset, subscribe}: UseFormReturn<Values>,
   draftKey: string,
 ): void {
@@ -17,15 +18,17 @@ export function useFormDraft<Values extends FormDraft>(
     reset();
     const defaultValues = {...getValues()};
     const storedDraft = store.getState().formDrafts.byKey[draftKey];
-    if (storedDraft) reset({...defaultValues, ...storedDraft}, {keepDefaultValues: true});
+    if (storedDraft) {
+      const fields = Object.entries(storedDraft.values).filter(
+        ([name]) => storedDraft.defaultValues[name] === defaultValues[name],
+      );
+      reset({...defaultValues, ...Object.fromEntries(fields)}, {keepDefaultValues: true});
+    }
 
     const unsubscribe = subscribe({
       formState: {values: true},
       callback({values}) {
-        const changes = Object.entries(values).filter(
-          ([name, value]) => value !== defaultValues[name],
-        );
-        store.dispatch(formDraftChanged({draftKey, draft: Object.fromEntries(changes)}));
+        store.dispatch(formDraftChanged({draftKey, draft: {defaultValues, values: {...values}}}));
       },
     });
     return () => {

@@ -19,7 +19,8 @@ export interface ProfileForm extends ReturnType<typeof usePhotoUpload> {
   submitForm: () => void;
 }
 
-export function useProfileForm(onValid: (values: ProfileValues) => void): ProfileForm {
+/** `onValid` receives only the edited fields, because the others can be older than the server's. */
+export function useProfileForm(onValid: (changes: Partial<ProfileValues>) => void): ProfileForm {
   const {displayName, bio, photoUrl} = useCurrentUser();
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
@@ -28,10 +29,18 @@ export function useProfileForm(onValid: (values: ProfileValues) => void): Profil
   useFormDraft(form, 'profile');
   const setPhotoUrl = (url: string | null): void =>
     form.setValue('photoUrl', url, {shouldDirty: true});
+
+  function submitChanges(values: ProfileValues): void {
+    const changes = Object.entries(values).filter(
+      ([name, value]) => value !== form.formState.defaultValues?.[name as keyof ProfileValues],
+    );
+    onValid(Object.fromEntries(changes));
+  }
+
   return {
     ...usePhotoUpload(setPhotoUrl),
     form,
     removePhoto: () => setPhotoUrl(null),
-    submitForm: () => void form.handleSubmit(values => onValid(values))(),
+    submitForm: () => void form.handleSubmit(submitChanges)(),
   };
 }

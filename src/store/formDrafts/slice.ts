@@ -2,9 +2,11 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 
-/** The fields whose values differ from the form's defaults. */
-const formDraftSchema = z.record(z.string(), z.string().nullable());
-export type FormDraft = z.infer<typeof formDraftSchema>;
+const formValuesSchema = z.record(z.string(), z.string().nullable());
+export type FormValues = z.infer<typeof formValuesSchema>;
+
+const formDraftSchema = z.object({defaultValues: formValuesSchema, values: formValuesSchema});
+type FormDraft = z.infer<typeof formDraftSchema>;
 
 const stateSchema = z.object({byKey: z.record(z.string(), formDraftSchema)});
 const initialState: z.infer<typeof stateSchema> = {byKey: {}};
