@@ -28,12 +28,39 @@ it('selects a pressed chip before it searches, and applies consecutive presses i
   requestNames.length = 0;
 
   for (const name of ['Coffee', 'Sports']) fireEvent.press(screen.getByRole('radio', {name}));
-  expect(screen.getByRole('radio', {name: 'Sports'})).toBeChecked();
+  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName('Sports');
   expect(requestNames).toEqual([]);
 
   await flushUpdates();
   expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName('Sports');
   expect(requestNames).toContain('listNearbyPlans');
+});
+
+it.each([
+  ['Filters', 'Any time', 'Today'],
+  ['Your profile', 'Hosting', 'Going'],
+])('deselects a chip of %s in the render that selects another', async (buttonName, ...names) => {
+  await renderApp(FEED_ROUTE);
+  fireEvent.press(screen.getByRole('button', {name: buttonName}));
+  await flushUpdates();
+  const [previousChip, pressedChip] = names.map(name => screen.getByRole('radio', {name}));
+
+  fireEvent.press(pressedChip);
+  expect(pressedChip).toBeChecked();
+  expect(previousChip).not.toBeChecked();
+
+  await flushUpdates();
+  expect(pressedChip).toBeChecked();
+});
+
+it('retains a screen that opens between the press of a tab and its navigation', async () => {
+  await renderApp({name: 'Explore'});
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Create plan'}));
+  await flushUpdates();
+
+  expect(screen.getByRole('button', {name: 'Post'})).toBeOnTheScreen();
 });
 
 it('passes a posted plan to the feed in the first render, which cannot be interrupted', async () => {

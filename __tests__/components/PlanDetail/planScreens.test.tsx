@@ -129,9 +129,21 @@ it('validates a custom start while it is being picked', async () => {
   expect(screen.getByText('Pick a start between now and 7 days from now')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Tomorrow'));
-  await flushUpdates();
   expect(screen.queryByText('Pick a start between now and 7 days from now')).toBeNull();
   expect(screen.getByLabelText('09:15')).toBeOnTheScreen();
+});
+
+it('submits the category of a chip that is pressed in the same task as Post', async () => {
+  await renderApp({name: 'PlanForm'}, {responses: {createPlan: PLAN, updatePlan: PLAN}});
+  fireEvent.changeText(screen.getByLabelText('Pitch'), 'Five-a-side');
+
+  fireEvent.press(screen.getByRole('radio', {name: 'Sports'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Post'}));
+  await flushUpdates();
+
+  const {calls} = jest.mocked(ApiClient.prototype.request).mock;
+  const [, {body}] = calls.findLast(([endpoint]) => endpoint === endpoints.createPlan);
+  expect(body.category).toBe('sports');
 });
 
 describe('Place picker', () => {

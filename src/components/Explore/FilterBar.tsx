@@ -1,16 +1,13 @@
-import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
-import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {DEFAULT_SHEET_FILTERS} from '../../store/explore/filters';
 import {selectFilters, selectIsMapMoved, selectSearchArea} from '../../store/explore/selectors';
 import {filtersChanged, viewportReset} from '../../store/explore/slice';
 import {SPACING} from '../../theme';
-import Chip from '../shared/Chip';
-import FilterSheet from './FilterSheet';
+import FiltersChip from './FiltersChip';
 import RemovableChip from './RemovableChip';
 import ResultSummary from './ResultSummary';
 
@@ -31,7 +28,6 @@ export default memo(function FilterBar({
   const movedArea = useAppSelector(state =>
     hasMapAreaChip && selectIsMapMoved(state) ? selectSearchArea(state) : null,
   );
-  const sheet = useSheet();
 
   function renderFilterChip(
     name: keyof typeof DEFAULT_SHEET_FILTERS,
@@ -50,7 +46,7 @@ export default memo(function FilterBar({
 
   return (
     <View style={styles.row}>
-      <Chip label={t('filters.title')} icon={faSliders} onPress={sheet.open} />
+      <FiltersChip />
       {renderFilterChip('time', t(`filters.time.${filters.time}`))}
       {renderFilterChip('radiusKm', formatter.formatDistance(filters.radiusKm, 0))}
       {renderFilterChip('includeFull', t('filters.fullPlans'))}
@@ -61,7 +57,6 @@ export default memo(function FilterBar({
         />
       )}
       {hasResultSummary && <ResultSummary />}
-      <FilterSheet {...sheet.props} />
     </View>
   );
 });

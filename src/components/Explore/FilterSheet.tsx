@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {DEFAULT_SHEET_FILTERS, TIME_FILTERS} from '../../store/explore/filters';
+import {DEFAULT_SHEET_FILTERS, TIME_FILTERS, type Filters} from '../../store/explore/filters';
 import {selectResultCount} from '../../store/explore/resultSelectors';
 import {selectFilters} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
@@ -17,13 +17,19 @@ import ListGroup from '../shared/ListGroup';
 import SectionLabel from '../shared/SectionLabel';
 import Sheet from '../shared/Sheet';
 import SwitchRow from '../shared/SwitchRow';
+import {useOptimisticPress} from '../shared/useOptimisticPress';
 import RadiusControl from './RadiusControl';
 
 function FilterFields(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isNarrowWindow = useIsNarrowWindow();
-  const filters = useAppSelector(selectFilters);
+  const [filters, handlePress] = useOptimisticPress(useAppSelector(selectFilters));
+
+  function changeFilters(changes: Partial<Filters>): void {
+    handlePress({...filters, ...changes}, () => dispatch(filtersChanged(changes)));
+  }
+
   return (
     <ListGroup>
       <View style={styles.section}>
@@ -35,7 +41,7 @@ function FilterFields(): React.JSX.Element {
               label={t(`filters.time.${time}`)}
               isSelected={time === filters.time}
               isStretched={!isNarrowWindow}
-              onPress={() => dispatch(filtersChanged({time}))}
+              onPress={() => changeFilters({time})}
             />
           ))}
         </View>
@@ -46,14 +52,14 @@ function FilterFields(): React.JSX.Element {
         <RadiusControl
           label={t('filters.distance')}
           value={filters.radiusKm}
-          onChange={radiusKm => dispatch(filtersChanged({radiusKm}))}
+          onChange={radiusKm => changeFilters({radiusKm})}
         />
       </View>
       <SwitchRow
         title={t('filters.includeFull')}
         subtitle={t('filters.includeFullHint')}
         isOn={filters.includeFull}
-        onChange={includeFull => dispatch(filtersChanged({includeFull}))}
+        onChange={includeFull => changeFilters({includeFull})}
       />
     </ListGroup>
   );

@@ -1,6 +1,7 @@
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faMapLocationDot} from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {TabActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ExploreTabParamList} from '../../navigation/routes';
@@ -22,7 +23,8 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps): 
 
   function openTab(routeKey: string, routeName: string): void {
     const event = navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
-    if (!event.defaultPrevented) navigation.navigate(routeName);
+    // `navigate` would also close a screen that has opened since the press.
+    if (!event.defaultPrevented) navigation.dispatch(TabActions.jumpTo(routeName));
   }
 
   return (

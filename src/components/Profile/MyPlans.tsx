@@ -12,21 +12,20 @@ import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
-import Chip from '../shared/Chip';
 import EmptyState from '../shared/EmptyState';
 import FailureNotice from '../shared/FailureNotice';
 import PlaceholderRows from '../shared/PlaceholderRows';
 import ShowMoreButton from '../shared/ShowMoreButton';
+import PlanRoleChips, {type OwnPlanRole} from './PlanRoleChips';
 import ProfilePlanList from './ProfilePlanList';
 
-const ROLES = ['hosting', 'going'] as const;
 const PAGE_SIZE = 20;
 
 export default function MyPlans(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const userId = useAppSelector(selectCurrentUserId);
-  const [role, setRole] = useState<(typeof ROLES)[number]>('hosting');
+  const [role, setRole] = useState<OwnPlanRole>('hosting');
   const isHosting = role === 'hosting';
   // The store holds all of the user's live plans, offline too, so only past plans are fetched.
   const livePlans = useAppSelector(selectOwnLivePlans).filter(
@@ -42,16 +41,7 @@ export default function MyPlans(): React.JSX.Element {
         <AppText role="heading" variant="cardTitle">
           {t('profile.myPlans')}
         </AppText>
-        <View role="radiogroup" aria-label={t('profile.myPlans')} style={styles.roles}>
-          {ROLES.map(option => (
-            <Chip
-              key={option}
-              label={t(`attendance.${option}`)}
-              isSelected={option === role}
-              onPress={() => setRole(option)}
-            />
-          ))}
-        </View>
+        <PlanRoleChips value={role} onChange={setRole} />
       </View>
       <ProfilePlanList planIds={planIds} />
       {pastQuery.isLoading && <PlaceholderRows rowCount={2} />}
@@ -85,5 +75,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  roles: {flexDirection: 'row', gap: SPACING.xs},
 });

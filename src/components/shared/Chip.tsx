@@ -11,7 +11,6 @@ import {
 import AppText from './AppText';
 import Icon, {type IconDefinition} from './Icon';
 import Touchable, {type TouchableProps} from './Touchable';
-import {useOptimisticPress} from './useOptimisticPress';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPress' | 'role'> {
   label: string;
@@ -19,7 +18,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPr
   emoji?: string;
   icon?: IconDefinition;
   trailingIcon?: IconDefinition;
-  /** When defined, the chip is a radio button, which shows as selected one task before `onPress` runs. */
+  /** When defined, the chip is a radio button. */
   isSelected?: boolean;
   variant?: 'outlined' | 'accentOutlined' | 'tinted';
   /** Reduces the horizontal padding. */
@@ -52,18 +51,16 @@ export default function Chip({
   ...touchableProps
 }: ChipProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
-  const isRadio = isSelected !== undefined;
-  const [isChecked, handlePress] = useOptimisticPress(isSelected);
   const unselectedAppearance = isDisabled ? 'disabled' : variant;
-  const appearance = isChecked ? 'selected' : unselectedAppearance;
+  const appearance = isSelected ? 'selected' : unselectedAppearance;
   const color = LABEL_COLORS[appearance];
   return (
     <Touchable
-      role={isRadio ? 'radio' : 'button'}
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
-      aria-checked={isChecked}
+      aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={() => (isRadio ? handlePress(true, onPress) : onPress())}
+      onPress={() => onPress()}
       {...touchableProps}
       style={[styles.target, isStretched && styles.stretchedTarget, style]}>
       <View

@@ -6,6 +6,8 @@ type PressHandler<Value> = (expectedValue: Value, action: () => void) => void;
  * Returns the value that a control shows, and a function that shows `expectedValue` at once and calls
  * `action` in the next task. The control thus paints before the requests and renders that `action`
  * causes. It shows `value` again once `action` has run.
+ *
+ * A queued press can run before `action`, so this does not suit a value that another control submits.
  */
 export function useOptimisticPress<Value>(value: Value): [Value, PressHandler<Value>] {
   const [shownValue, setShownValue] = useOptimistic(value);
