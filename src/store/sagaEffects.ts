@@ -5,17 +5,20 @@ import {
   actionChannel,
   call,
   cancel,
+  delay,
   fork,
   getContext,
   put,
+  race,
   select,
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
+import {SOCKET_WAIT_TIMEOUT_MS} from '../config/timeouts';
 import type {Unsubscribe} from '../platform/Unsubscribe';
 import type {Services} from '../services/createServices';
+import {selectIsForeground} from './device/selectors';
 import {resyncRequested} from './lifecycleActions';
-import {selectIsFirstResyncPending} from './requests/selectors';
 import type {RootState} from './rootReducer';
 
 export type Saga<Result = void> = SagaGenerator<Result>;
@@ -56,6 +59,11 @@ export function* waitUntil<Value>(selector: (state: RootState) => Value): Saga<N
   }
 }
 
+/** A delay that ends early in the background, where timers stop. */
+export function* delayWhileForeground(durationMs: number): Saga {
+  yield* race([delay(durationMs), waitUntil(state => !selectIsForeground(state))]);
+}
+
 /** Runs `saga` with the selected value, and restarts it whenever that value changes. */
 export function* watchSelector<Value>(
   selector: (state: RootState) => Value,
@@ -69,9 +77,16 @@ export function* watchSelector<Value>(
   }
 }
 
-/** Runs `saga` once the session's first resync has occurred, and restarts it on every later one. */
-export function* watchResync(saga: () => Saga<unknown>): Saga {
-  yield* waitUntil(state => !selectIsFirstResyncPending(state));
+/**
+ * Runs `saga`, and restarts it on every resync. Unless `isImmediate`, it waits up to
+ * `SOCKET_WAIT_TIMEOUT_MS` for the session's first resync, which would repeat its requests.
+ */
+export function* watchResync(saga: () => Saga<unknown>, {isImmediate = false} = {}): Saga {
+  if (!isImmediate)
+    yield* race([
+      waitUntil(state => state.requests.resyncCount > 0),
+      delay(SOCKET_WAIT_TIMEOUT_MS),
+    ]);
   while (true) {
     const task = yield* fork(saga);
     yield* take(resyncRequested.match);

@@ -8,10 +8,10 @@ import SocketClient from '../../../src/services/SocketClient';
 import {probeFailed} from '../../../src/store/connectivity/slice';
 import {createStore} from '../../../src/store/createStore';
 import {selectSearchArea} from '../../../src/store/explore/selectors';
-import {mapMoved, viewportReset} from '../../../src/store/explore/slice';
+import {mapMoved, plansChanged, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
 import {sessionStarted} from '../../../src/store/session/slice';
-import {CURRENT_USER} from '../../support/fixtures';
+import {CURRENT_USER, PLAN} from '../../support/fixtures';
 
 const LISBON = {id: '2267057', name: 'Lisbon', lat: 38.725, lng: -9.15, timeZone: 'Europe/Lisbon'};
 
@@ -46,6 +46,8 @@ async function startStore({city = null, lastKnownPosition = null, ...deviceState
   const {store, startSagas} = createStore(platform, createI18n('en'));
   stopSagas = startSagas();
   await jest.advanceTimersByTimeAsync(0);
+  // With a cached plan, a start searches once.
+  store.dispatch(plansChanged([PLAN.id]));
   store.dispatch(sessionStarted({...CURRENT_USER, city}));
   await jest.advanceTimersByTimeAsync(0);
   return {store, device: platform.device};

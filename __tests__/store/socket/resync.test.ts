@@ -5,9 +5,12 @@ import ApiClient from '../../../src/services/ApiClient';
 import ApiError from '../../../src/services/ApiError';
 import HttpTransport from '../../../src/services/HttpTransport';
 import SocketClient from '../../../src/services/SocketClient';
+import {chatFocused} from '../../../src/store/chat/slice';
 import {probeFailed, serverResponded, transportFailed} from '../../../src/store/connectivity/slice';
 import {createStore} from '../../../src/store/createStore';
 import {foregroundChanged} from '../../../src/store/device/slice';
+import {plansChanged} from '../../../src/store/explore/slice';
+import {accountCleared} from '../../../src/store/lifecycleActions';
 import {fetchPlan} from '../../../src/store/plans/requests';
 import {queryRequested} from '../../../src/store/requests/slice';
 import {sessionEnded, sessionStarted} from '../../../src/store/session/slice';
@@ -36,7 +39,8 @@ beforeEach(async () => {
   store = runtime.store;
   stopSagas = runtime.startSagas();
   await jest.advanceTimersByTimeAsync(0);
-  await dispatchActions(sessionStarted(CURRENT_USER));
+  // `plansChanged` gives Explore a cached plan.
+  await dispatchActions(plansChanged([PLAN.id]), sessionStarted(CURRENT_USER));
 });
 
 afterEach(() => {
@@ -108,12 +112,26 @@ describe.each([
   });
 });
 
-it('sends no query before the first resync', async () => {
-  const query = queryRequested({request: fetchPlan, args: PLAN.id, key: 'plan'});
-
-  await dispatchActions(query, socketConnected(), query);
+it('sends the query of a screen before the socket connects', async () => {
+  await dispatchActions(queryRequested({request: fetchPlan, args: PLAN.id, key: 'plan'}));
 
   expect(countRequests(endpoints.getPlan)).toBe(1);
+});
+
+it.each([
+  ['an uncached feed', endpoints.listNearbyPlans, [accountCleared(), sessionStarted(CURRENT_USER)]],
+  ['an open chat', endpoints.listMessages, [chatFocused(PLAN.id)]],
+])('fetches %s before the socket connects, and again after', async (_name, endpoint, actions) => {
+  jest.spyOn(SocketClient.prototype, 'emit').mockResolvedValue({});
+
+  await dispatchActions(...actions);
+  expect(countRequests(endpoint)).toBe(1);
+
+  await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+  expect(countRequests(endpoint)).toBe(1);
+
+  await dispatchActions(socketConnected());
+  expect(countRequests(endpoint)).toBe(2);
 });
 
 it('fetches at once on a return to the foreground with a connected socket', async () => {

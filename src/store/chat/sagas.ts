@@ -1,11 +1,16 @@
 import {LIMITS, SECOND_MS, type Message, type MessageAck} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, delay, put, race, select, spawn, take, takeEvery} from 'typed-redux-saga';
+import {all, delay, put, select, spawn, take, takeEvery} from 'typed-redux-saga';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
-import {selectIsForeground} from '../device/selectors';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
-import {repeatOnAction, waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
+import {
+  delayWhileForeground,
+  repeatOnAction,
+  watchResync,
+  watchSelector,
+  type Saga,
+} from '../sagaEffects';
 import {emitSocketEvent} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
 import {usersReceived} from '../users/slice';
@@ -62,15 +67,15 @@ function* synchronizeChat(planId: string): Saga {
 function* followOpenChat(planId: string | undefined): Saga {
   if (!planId) return;
   try {
-    yield* watchResync(() => synchronizeChat(planId));
+    yield* watchResync(() => synchronizeChat(planId), {isImmediate: true});
   } finally {
     yield* spawn(() => emitSocketEvent('leave_room', {planId}));
   }
 }
 
 function* saveReadPosition({payload: {planId, sequenceNumber}}: ReturnType<typeof chatRead>): Saga {
-  // Timers stop in the background, where an unsaved position would cause a mail about read messages.
-  yield* race([delay(READ_POSITION_DEBOUNCE_MS), waitUntil(state => !selectIsForeground(state))]);
+  // In the background, an unsaved position would cause a mail about read messages.
+  yield* delayWhileForeground(READ_POSITION_DEBOUNCE_MS);
   if ((yield* select(selectReadSequenceNumber, planId)) !== sequenceNumber) return;
   yield* runRequestWithRetry(updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
 }

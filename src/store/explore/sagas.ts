@@ -26,7 +26,13 @@ import {
   selectIsResultEmpty,
   selectNextCursor,
 } from './resultSelectors';
-import {selectPlanQuery, selectSearch, selectSearchArea, type Search} from './selectors';
+import {
+  selectLoadedPlanIds,
+  selectPlanQuery,
+  selectSearch,
+  selectSearchArea,
+  type Search,
+} from './selectors';
 import {
   filtersChanged,
   mapMoved,
@@ -136,9 +142,10 @@ function* clearFiltersHidingPlan(plan: Plan): Saga {
 }
 
 export function* exploreSaga(): Saga {
+  const isCacheEmpty = (yield* select(selectLoadedPlanIds)).length === 0;
   yield* all([
     maintainSubscription('subscribe_area', selectSearchArea),
-    watchResync(() => watchSelector(selectSearch, maintainResult)),
+    watchResync(() => watchSelector(selectSearch, maintainResult), {isImmediate: isCacheEmpty}),
     watchSelector(
       state => (selectIsResultEmpty(state) ? selectPlanQuery(state) : null),
       query => watchResync(() => fetchWiderPins(query)),

@@ -13,7 +13,7 @@ import {getServices, waitUntil, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from '../socket/selectors';
 import {usersReceived} from '../users/slice';
 import type {Request, RequestOutcome} from './createRequest';
-import {selectIsFirstResyncPending, selectRequestEntry} from './selectors';
+import {selectRequestEntry} from './selectors';
 import {
   commandRequested,
   queryInvalidated,
@@ -118,7 +118,6 @@ function* runTrackedRequest<Args, Result>(
 }
 
 function* runQuery(query: QueryInvocation): Saga {
-  if (yield* select(selectIsFirstResyncPending)) return;
   const cachedResult = (yield* select(selectRequestEntry, query.key))?.result;
   const request =
     cachedResult && query.mapRequest

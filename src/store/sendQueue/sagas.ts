@@ -10,7 +10,13 @@ import {persistState} from '../persistence/sagas';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
-import {forwardEvents, getServices, waitUntil, type Saga} from '../sagaEffects';
+import {
+  delayWhileForeground,
+  forwardEvents,
+  getServices,
+  waitUntil,
+  type Saga,
+} from '../sagaEffects';
 import {emitSocketEvent} from '../socket/sagas';
 import {selectIsSocketConnected} from '../socket/selectors';
 import {socketConnected} from '../socket/slice';
@@ -97,7 +103,7 @@ function* drainQueues(): Saga {
     drainingPlanIds.add(planId);
     yield* fork(function* runWorker(): Saga {
       // Keeps the request out of the task of the Send press, which must paint first.
-      yield* delay(0);
+      yield* delayWhileForeground(0);
       yield* drainPlanQueue(planId);
       drainingPlanIds.delete(planId);
     });

@@ -1,11 +1,7 @@
-import {
-  SECOND_MS,
-  type ClientEventName,
-  type ClientEventPayload,
-  type ClientEventResult,
-} from '@nowish/contract';
+import type {ClientEventName, ClientEventPayload, ClientEventResult} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
 import {all, call, delay, fork, put, race, select, take, takeEvery} from 'typed-redux-saga';
+import {SOCKET_WAIT_TIMEOUT_MS} from '../../config/timeouts';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
 import {serverResponded, transportFailed} from '../connectivity/slice';
@@ -24,8 +20,6 @@ import {
   socketConnected,
   socketDisconnected,
 } from './slice';
-
-const CONNECTION_TIMEOUT_MS = SECOND_MS;
 
 /** Emits an event and returns its acknowledgement. Never throws. */
 export function* emitSocketEvent<Name extends ClientEventName>(
@@ -81,7 +75,7 @@ function* reconnectAfterRejection(): Saga {
 function* resyncAfterConnectionTimeout(): Saga {
   const {timeout} = yield* race({
     resync: take(resyncRequested.match),
-    timeout: delay(CONNECTION_TIMEOUT_MS),
+    timeout: delay(SOCKET_WAIT_TIMEOUT_MS),
   });
   if (timeout) yield* put(resyncRequested());
 }
@@ -150,7 +144,7 @@ export function* socketSaga(): Saga {
       takeEvery(foregroundChanged.match, skipReconnectionBackoff),
       call(resyncOnForeground),
       call(reconnectOnConnectivityChange),
-      call(connectAndResync),
+      put(reconnectRequested()),
     ]);
   } finally {
     socketClient.disconnect();
