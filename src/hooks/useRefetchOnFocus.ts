@@ -6,7 +6,11 @@ export function useRefetchOnFocus(refetch: () => void): void {
   const isFocused = useIsFocused();
   const wasFocused = useRef(isFocused);
   useEffect(() => {
-    if (isFocused && !wasFocused.current) refetch();
+    const hasReturned = isFocused && !wasFocused.current;
     wasFocused.current = isFocused;
+    if (!hasReturned) return;
+    // Keeps the request out of the task that reveals the screen.
+    const timer = setTimeout(refetch, 0);
+    return () => clearTimeout(timer);
   }, [isFocused, refetch]);
 }

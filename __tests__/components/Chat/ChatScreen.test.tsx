@@ -1,9 +1,15 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {flushUpdates, renderApp, selectSheetOption} from '../../support/renderApp';
 import UserMessage from '../../../src/components/Chat/UserMessage';
 import ApiError from '../../../src/services/ApiError';
 import SocketClient from '../../../src/services/SocketClient';
-import {createMessage, createMessagePage, PLAN} from '../../support/fixtures';
+import {
+  createMessage,
+  createMessagePage,
+  createResponses,
+  CURRENT_USER,
+  PLAN,
+} from '../../support/fixtures';
 
 jest.mock('../../../src/components/Chat/UserMessage', () =>
   jest.fn(jest.requireActual('../../../src/components/Chat/UserMessage').default),
@@ -80,4 +86,45 @@ it('clears the composer before it renders the sent message', async () => {
 
   await flushUpdates();
   expect(screen.getByText('On the bus')).toBeOnTheScreen();
+});
+
+it('sends without a timer when the app enters the background directly after Send', async () => {
+  const {platform} = await renderApp(CHAT_ROUTE);
+  const emit = jest.mocked(SocketClient.prototype.emit).mockClear();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'On the bus');
+
+  fireEvent.press(screen.getByLabelText('Send'));
+  await act(async () => platform.device.setState({isForeground: false}));
+
+  expect(emit.mock.calls).toMatchObject([['message', {text: 'On the bus'}]]);
+});
+
+it('sends each of two messages from one task once, in order', async () => {
+  await renderApp(CHAT_ROUTE);
+  const emit = jest.mocked(SocketClient.prototype.emit).mockClear();
+  const texts = ['On the bus', 'Five minutes'];
+
+  for (const text of texts) {
+    fireEvent.changeText(screen.getByLabelText('Message'), text);
+    fireEvent.press(screen.getByLabelText('Send'));
+  }
+  await flushUpdates();
+
+  expect(emit.mock.calls).toMatchObject(texts.map(text => ['message', {text}]));
+});
+
+it('updates a covered chat list only on the return to it', async () => {
+  const {listChats} = createResponses(CURRENT_USER, PLAN);
+  const {emitServerEvent} = await renderApp({name: 'Chats'}, {responses: {listChats}});
+  const preview = 'Ava T: On my way';
+  fireEvent.press(screen.getByText(PLAN.pitch));
+  await flushUpdates();
+
+  listChats.items[0].lastMessage = createMessage(6, {text: 'On my way'});
+  await emitServerEvent('chats_changed', {planIds: [PLAN.id]});
+  expect(screen.queryByText(preview, {includeHiddenElements: true})).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await flushUpdates();
+  expect(screen.getByText(preview)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../hooks/useStore';
@@ -18,7 +19,12 @@ export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): Reac
   const {t} = useTranslation();
   // The query loads pages into the chat slice, whose items are live and available offline.
   const query = usePagedQuery(fetchChats, {});
-  const items = useAppSelector(selectChatListItems);
+  const isFocused = useIsFocused();
+  // A covered list retains its items, so the messages of the open chat do not render it.
+  const items = useAppSelector(
+    selectChatListItems,
+    (first, second) => !isFocused || first === second,
+  );
   const isOffline = useAppSelector(selectIsOffline);
   const hasItems = items.length > 0;
 
