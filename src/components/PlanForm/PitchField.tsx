@@ -1,5 +1,6 @@
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {CATEGORIES, LIMITS, type Category} from '@nowish/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '../shared/Chip';
@@ -17,7 +18,7 @@ interface PitchFieldProps {
 
 const SUGGESTION_KEYS = ['first', 'second', 'third'] as const;
 
-export default function PitchField({
+export default memo(function PitchField({
   value,
   suggestionCategory,
   isEditable,
@@ -68,4 +69,4 @@ export default function PitchField({
       </ChipScroller>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {LIMITS} from '@nowish/contract';
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -53,6 +53,9 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const {timeZone} = geocode ?? sourcePlan ?? deviceLocale;
   const coverUri = pendingUpload?.uri ?? values.coverUrl;
   const errorKeys = validatePlanForm(values, {timeZone, nowMs}, editedPlan);
+  // A pressed chip paints before the suggestions and the pin of its category.
+  const deferredCategory = useDeferredValue(values.category);
+  const setPitch = useFieldSetter(editor, 'pitch');
   const setCategory = useFieldSetter(editor, 'category');
   const setPlace = useFieldSetter(editor, 'place');
   const setStart = useFieldSetter(editor, 'start');
@@ -111,10 +114,10 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
           <CategoryField value={values.category} onChange={setCategory} />
           <PitchField
             value={values.pitch}
-            suggestionCategory={sourcePlan ? null : values.category}
+            suggestionCategory={sourcePlan ? null : deferredCategory}
             isEditable={!isPending}
             error={getError('pitch')}
-            onChange={pitch => changeValues({pitch})}
+            onChange={setPitch}
           />
         </View>
         <ListGroup>
@@ -155,7 +158,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
           <PlacePreview
             value={values.place}
             placeName={placeName}
-            category={values.category}
+            category={deferredCategory}
             onPress={openPlacePicker}
           />
         </View>
