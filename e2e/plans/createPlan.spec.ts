@@ -118,6 +118,8 @@ test('"Now" resolves at Post on the server clock, after a slow form on a device 
   await startDraft(page);
   await getRadio(page, 'Now').click();
   await expect(getExactText(page, /^Near /)).toBeVisible();
+  // A response between the two clock changes would skew the app's clock. The venue search is the last.
+  await expect(getExactText(page, 'Or at')).toBeHidden();
 
   await server.advanceClock(20 * MINUTE_MS);
   await page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
