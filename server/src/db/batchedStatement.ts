@@ -1,5 +1,5 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {SECOND_MS} from '@nowish/contract';
-import DataLoader from 'dataloader';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from './database';
 import {defineStatement, type ParameterBinder, type Statement} from './statement';
@@ -7,8 +7,15 @@ import {defineStatement, type ParameterBinder, type Statement} from './statement
 export interface BatchOptions<Parameters> {
   /** The PostgreSQL type of each parameter. */
   parameterTypes: Record<keyof Parameters, string>;
-  /** A larger batch is split, and its parts run on separate connections. */
+  /** Further calls form another batch, on another connection. */
   maxBatchSize: number;
+}
+
+interface Batch<Row> {
+  calls: object[];
+  /** False once the batch has a connection, or has failed to get one. */
+  isOpen: boolean;
+  rows: Promise<(Row & {callIndex: number})[]>;
 }
 
 /** A timestamp is sent as Unix time, because PostgreSQL rejects the JSON of a Date after 9999. */
@@ -17,9 +24,10 @@ function encodeParameter(value: unknown): unknown {
 }
 
 /**
- * Defines a SELECT whose calls within one turn of the event loop share a round trip. It is evaluated
- * once for each call, and nothing is cached. An error fails every call of its batch, so no parameter
- * may hold a user's text or any other value that PostgreSQL could reject.
+ * Defines a SELECT whose calls share a round trip if they arrive within one turn of the event loop,
+ * or while the first waits for a connection. It is evaluated once for each call, outside any
+ * transaction, and nothing is cached. An error fails every call of its batch, so no parameter may
+ * hold a user's text or any other value that PostgreSQL could reject.
  */
 export function defineBatchedStatement<Parameters, Row>(
   statementName: string,
@@ -43,23 +51,28 @@ export function defineBatchedStatement<Parameters, Row>(
         with ordinality call,
       lateral (${buildSql(bindColumn)} offset 0) result`,
   );
-  const loaders = new WeakMap<Database, DataLoader<Parameters, Row[]>>();
+  const latestBatches = new WeakMap<Database, Batch<Row>>();
 
-  async function runBatch(database: Database, calls: readonly Parameters[]): Promise<Row[][]> {
-    const records = calls.map(call =>
-      Object.fromEntries(parameterNames.map(name => [name, encodeParameter(call[name])])),
+  function openBatch(database: Database): Batch<Row> {
+    const closeBatch = (): void => void (batch.isOpen = false);
+    const rows = yieldToEventLoop().then(() =>
+      database.connection().execute(connection => {
+        closeBatch();
+        return selectBatch(connection, {callsJson: JSON.stringify(batch.calls)});
+      }),
     );
-    const rows = await selectBatch(database, {callsJson: JSON.stringify(records)});
-    return calls.map((_call, callIndex) => rows.filter(row => row.callIndex === callIndex));
+    const batch: Batch<Row> = {calls: [], isOpen: true, rows: rows.finally(closeBatch)};
+    latestBatches.set(database, batch);
+    return batch;
   }
 
-  return (database, parameters) => {
-    let loader = loaders.get(database);
-    if (!loader) {
-      const options = {cache: false, maxBatchSize, batchScheduleFn: setImmediate};
-      loader = new DataLoader(calls => runBatch(database, calls), options);
-      loaders.set(database, loader);
-    }
-    return loader.load(parameters);
+  return async (database, parameters) => {
+    let batch = latestBatches.get(database);
+    if (!batch?.isOpen || batch.calls.length === maxBatchSize) batch = openBatch(database);
+    const callIndex = batch.calls.length;
+    batch.calls.push(
+      Object.fromEntries(parameterNames.map(name => [name, encodeParameter(parameters[name])])),
+    );
+    return (await batch.rows).filter(row => row.callIndex === callIndex);
   };
 }

@@ -45,7 +45,8 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     // A ROLLBACK on a silent connection would wait for a second timeout. Closing it rolls back.
     if (connectionError) throw connectionError;
     try {
-      return detachRows(await client.query({name: getStatementName(text), text, values}));
+      const name = getStatementName(text);
+      return detachRows(await client.query(name ? {name, text} : text, values));
     } catch (error) {
       if (isStatementError(error)) throw error;
       connectionError = createDatabaseUnavailableError(error);
