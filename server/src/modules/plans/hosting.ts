@@ -37,11 +37,11 @@ async function saveNewPlan(
   return planId;
 }
 
-export function createPlan(
+export async function createPlan(
   context: RequestContext,
   creation: PlanCreation,
 ): Promise<{plan: PlanDetail; isDuplicate: boolean}> {
-  return runTransaction(context.database, async transaction => {
+  const {planId, isDuplicate} = await runTransaction(context.database, async transaction => {
     // The user lock makes the clientId lookup and the hosting limit hold under concurrent posts.
     await lockActiveUser(transaction, context.userId);
     // The lookup comes first, because a retry may fail the limits that the saved attempt passed.
@@ -50,12 +50,12 @@ export function createPlan(
       context.userId,
       creation.clientId,
     );
-    const planId = existingPlanId ?? (await saveNewPlan(transaction, context, creation));
     return {
-      plan: await getChangedPlan(transaction, context, planId),
+      planId: existingPlanId ?? (await saveNewPlan(transaction, context, creation)),
       isDuplicate: existingPlanId !== undefined,
     };
   });
+  return {plan: await getChangedPlan(context, planId), isDuplicate};
 }
 
 export function cancelPlan(context: RequestContext, planId: string): Promise<PlanDetail> {

@@ -7,16 +7,16 @@ import {lockPlanAsUser, type PlanAccess} from './access';
 import {getChangedPlan} from './planDetail';
 import type {PlanRow} from './planRow';
 
-/** Runs `action` with the caller and the plan locked, and returns the plan as it then is. */
-export function runPlanAction(
+/** Runs `action` with the caller and the plan locked, and returns the plan as it is after the commit. */
+export async function runPlanAction(
   context: RequestContext,
   planId: string,
   action: (transaction: Transaction, access: PlanAccess) => Promise<void>,
 ): Promise<PlanDetail> {
-  return runTransaction(context.database, async transaction => {
+  await runTransaction(context.database, async transaction => {
     await action(transaction, await lockPlanAsUser(transaction, planId, context.userId));
-    return getChangedPlan(transaction, context, planId);
   });
+  return getChangedPlan(context, planId);
 }
 
 export function assertPlanHost(plan: PlanRow, userId: string): void {

@@ -1,7 +1,8 @@
 import {LIMITS, type PlanDetail} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
-import type {Database} from '../../db/database';
-import {defineStatement, type ParameterBinder} from '../../db/statement';
+import type {RequestContext} from '../../context';
+import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
+import type {ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
 import {ApiError} from '../../errors';
 import {
@@ -22,6 +23,11 @@ interface PlanDetailRow extends PlanViewRow {
   arrivalStatuses: PlanDetail['arrivalStatuses'] | null;
 }
 
+const BATCH_OPTIONS: BatchOptions<PlanDetailParameters> = {
+  maxBatchSize: 32,
+  parameterTypes: {planId: 'uuid', userId: 'uuid', mediaUrlTemplate: 'text'},
+};
+
 function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuilder<unknown> {
   return sql`
     select ${selectPlanView(bindViewer(bind), {attendeeLimit: LIMITS.attendeeCount.detail})},
@@ -34,13 +40,15 @@ function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuild
     from plans where plans.id = ${bind('planId')}`;
 }
 
-const selectPlanDetail = defineStatement<PlanDetailParameters, PlanDetailRow>(
+const selectPlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
   'select_plan_detail',
+  BATCH_OPTIONS,
   buildDetailQuery,
 );
 
-const selectVisiblePlanDetail = defineStatement<PlanDetailParameters, PlanDetailRow>(
+const selectVisiblePlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
   'select_visible_plan_detail',
+  BATCH_OPTIONS,
   bind => sql`${buildDetailQuery(bind)} and ${isPlanVisible(bind('userId'))}`,
 );
 
@@ -49,12 +57,8 @@ function serializePlanDetail(context: ViewerContext, row: PlanDetailRow | undefi
   return {...serializePlan(context, row), arrivalStatuses: row.arrivalStatuses ?? {}};
 }
 
-export async function getVisiblePlan(
-  database: Database,
-  context: ViewerContext,
-  planId: string,
-): Promise<PlanDetail> {
-  const [row] = await selectVisiblePlanDetail(database, {...getViewer(context), planId});
+export async function getVisiblePlan(context: RequestContext, planId: string): Promise<PlanDetail> {
+  const [row] = await selectVisiblePlanDetail(context.database, {...getViewer(context), planId});
   return serializePlanDetail(context, row);
 }
 
@@ -62,11 +66,7 @@ export async function getVisiblePlan(
  * Reads the result of an action whose access was already checked. Visibility is not checked again,
  * because leaving a plan that a blocked user is going to hides it.
  */
-export async function getChangedPlan(
-  database: Database,
-  context: ViewerContext,
-  planId: string,
-): Promise<PlanDetail> {
-  const [row] = await selectPlanDetail(database, {...getViewer(context), planId});
+export async function getChangedPlan(context: RequestContext, planId: string): Promise<PlanDetail> {
+  const [row] = await selectPlanDetail(context.database, {...getViewer(context), planId});
   return serializePlanDetail(context, row);
 }

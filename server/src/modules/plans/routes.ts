@@ -31,7 +31,7 @@ function registerReadRoutes(app: FastifyInstance): void {
   registerEndpoint(app, endpoints.listOwnPlans, ({context, query}) => listOwnPlans(context, query));
 
   registerEndpoint(app, endpoints.getPlan, ({context, params}) =>
-    getVisiblePlan(context.database, context, params.planId),
+    getVisiblePlan(context, params.planId),
   );
 
   registerEndpoint(app, endpoints.getPlanCalendar, async ({context, params, reply}) => {
