@@ -4,6 +4,9 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Database} from './database';
 import {defineStatement, type ParameterBinder, type Statement} from './statement';
 
+/** A stalled connection attempt delays only the calls that arrive within this time. */
+export const MAX_OPEN_DURATION_MS = 100;
+
 export interface BatchOptions<Parameters> {
   /** The PostgreSQL type of each parameter. */
   parameterTypes: Record<keyof Parameters, string>;
@@ -13,8 +16,8 @@ export interface BatchOptions<Parameters> {
 
 interface Batch<Row> {
   calls: object[];
-  /** False once the batch has a connection, or has failed to get one. */
-  isOpen: boolean;
+  /** Zero once the batch has a connection, or has failed to get one. */
+  openUntilMs: number;
   rows: Promise<(Row & {callIndex: number})[]>;
 }
 
@@ -25,9 +28,9 @@ function encodeParameter(value: unknown): unknown {
 
 /**
  * Defines a SELECT whose calls share a round trip if they arrive within one turn of the event loop,
- * or while the first waits for a connection. It is evaluated once for each call, outside any
- * transaction, and nothing is cached. An error fails every call of its batch, so no parameter may
- * hold a user's text or any other value that PostgreSQL could reject.
+ * or while the first waits for a connection. It is evaluated once for each call, and nothing is
+ * cached. `database` must not be a transaction. An error fails every call of its batch, so no
+ * parameter may hold a user's text or any other value that PostgreSQL could reject.
  */
 export function defineBatchedStatement<Parameters, Row>(
   statementName: string,
@@ -54,21 +57,23 @@ export function defineBatchedStatement<Parameters, Row>(
   const latestBatches = new WeakMap<Database, Batch<Row>>();
 
   function openBatch(database: Database): Batch<Row> {
-    const closeBatch = (): void => void (batch.isOpen = false);
+    const closeBatch = (): void => void (batch.openUntilMs = 0);
     const rows = yieldToEventLoop().then(() =>
       database.connection().execute(connection => {
         closeBatch();
         return selectBatch(connection, {callsJson: JSON.stringify(batch.calls)});
       }),
     );
-    const batch: Batch<Row> = {calls: [], isOpen: true, rows: rows.finally(closeBatch)};
+    const openUntilMs = performance.now() + MAX_OPEN_DURATION_MS;
+    const batch: Batch<Row> = {calls: [], openUntilMs, rows: rows.finally(closeBatch)};
     latestBatches.set(database, batch);
     return batch;
   }
 
   return async (database, parameters) => {
     let batch = latestBatches.get(database);
-    if (!batch?.isOpen || batch.calls.length === maxBatchSize) batch = openBatch(database);
+    if (!batch || performance.now() >= batch.openUntilMs || batch.calls.length === maxBatchSize)
+      batch = openBatch(database);
     const callIndex = batch.calls.length;
     batch.calls.push(
       Object.fromEntries(parameterNames.map(name => [name, encodeParameter(parameters[name])])),
