@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {endpoints, type Plan} from '@nowish/contract';
+import {ApiError} from '../../src/errors';
+import {getChangedPlan} from '../../src/modules/plans/planDetail';
 import {
   countByStatus,
   createTestPlan,
@@ -66,6 +68,20 @@ describe.each(['blocker', 'blocked user'])('when the viewer is the %s', role => 
     await createBlock(host);
 
     await expectPlanHidden();
+  });
+
+  it("hides an action's result after a block with the host, from that viewer of a batch only", async () => {
+    await createBlock(host);
+    const context = {...server.context, now: server.clock.now()};
+
+    const results = await Promise.allSettled(
+      [viewer, attendee].map(user => getChangedPlan({...context, userId: user.id}, plan.id)),
+    );
+
+    expect(results).toMatchObject([
+      {reason: new ApiError('NOT_FOUND')},
+      {value: {rsvpState: 'going'}},
+    ]);
   });
 
   it('hides a plan only while the other user is going', async () => {

@@ -3,7 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
 import type {ParameterBinder} from '../../db/statement';
-import {isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
+import {isBlocked, isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
 import {ApiError} from '../../errors';
 import {
   bindViewer,
@@ -43,7 +43,8 @@ function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuild
 const selectPlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
   'select_plan_detail',
   BATCH_OPTIONS,
-  buildDetailQuery,
+  bind =>
+    sql`${buildDetailQuery(bind)} and not ${isBlocked(bind('userId'), sql.ref('plans.hostId'))}`,
 );
 
 const selectVisiblePlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
@@ -63,8 +64,8 @@ export async function getVisiblePlan(context: RequestContext, planId: string): P
 }
 
 /**
- * Reads the result of an action whose access was already checked. Visibility is not checked again,
- * because leaving a plan that a blocked user is going to hides it.
+ * Reads the result of a committed action. Only a block with the host hides it, because the user may
+ * just have left a plan that a blocked user is going to.
  */
 export async function getChangedPlan(context: RequestContext, planId: string): Promise<PlanDetail> {
   const [row] = await selectPlanDetail(context.database, {...getViewer(context), planId});

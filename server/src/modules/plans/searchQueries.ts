@@ -1,4 +1,4 @@
-import {LIMITS, type PlanFilterQuery, type PlanPin, type RsvpState} from '@nowish/contract';
+import {type PlanFilterQuery, type PlanPin, type RsvpState} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {NIL as NIL_UUID} from 'uuid';
 import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
