@@ -1,6 +1,7 @@
 import {endpoints} from '@nowish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import ApiClient from '../../src/services/ApiClient';
+import ApiError from '../../src/services/ApiError';
 import {createId, CURRENT_USER, HOST} from '../support/fixtures';
 import {flushUpdates, renderApp, selectSheetOption} from '../support/renderApp';
 
@@ -44,6 +45,11 @@ function openEditProfile() {
   return pressButtons('Your profile', 'Edit');
 }
 
+function getLastProfileUpdate() {
+  const {calls} = jest.mocked(ApiClient.prototype.request).mock;
+  return calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser)[1].body;
+}
+
 function openReportSheet() {
   return pressButtons('People', new RegExp(HOST.displayName), 'Report');
 }
@@ -82,9 +88,22 @@ it('saves only the edited fields of a restored profile', async () => {
 
   await pressButtons('Save');
 
-  const {calls} = jest.mocked(ApiClient.prototype.request).mock;
-  const [, {body}] = calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser);
-  expect(body).toEqual({bio: TYPED_TEXT});
+  expect(getLastProfileUpdate()).toEqual({bio: TYPED_TEXT});
+});
+
+it('saves a field that was reverted after a save whose response was lost', async () => {
+  await renderExplore();
+  await openEditProfile();
+  await fillField(NAME_LABEL, 'Nicolás');
+  jest
+    .mocked(ApiClient.prototype.request)
+    .mockRejectedValueOnce(new ApiError({code: 'NETWORK_ERROR', message: 'No connection'}));
+  await pressButtons('Save');
+
+  await fillField(NAME_LABEL, CURRENT_USER.displayName);
+  await pressButtons('Save');
+
+  expect(getLastProfileUpdate()).toEqual({displayName: CURRENT_USER.displayName});
 });
 
 it('restores the reason of a report after an expired session, until it is sent', async () => {

@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {bioSchema, displayNameSchema} from '@nowish/contract';
+import {useRef} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import {useFormDraft} from '../../hooks/useFormDraft';
@@ -30,11 +31,17 @@ export function useProfileForm(onValid: (changes: Partial<ProfileValues>) => voi
   const setPhotoUrl = (url: string | null): void =>
     form.setValue('photoUrl', url, {shouldDirty: true});
 
+  // A save that failed may have committed, so its fields are sent again even if they were reverted.
+  const submittedChanges = useRef<Partial<ProfileValues>>({});
+
   function submitChanges(values: ProfileValues): void {
     const changes = Object.entries(values).filter(
-      ([name, value]) => value !== form.formState.defaultValues?.[name as keyof ProfileValues],
+      ([name, value]) =>
+        name in submittedChanges.current ||
+        value !== form.formState.defaultValues?.[name as keyof ProfileValues],
     );
-    onValid(Object.fromEntries(changes));
+    submittedChanges.current = Object.fromEntries(changes);
+    onValid(submittedChanges.current);
   }
 
   return {
