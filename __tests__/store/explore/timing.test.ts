@@ -10,8 +10,9 @@ import {createStore} from '../../../src/store/createStore';
 import {selectSearchArea} from '../../../src/store/explore/selectors';
 import {mapMoved, plansChanged, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
+import {plansReceived} from '../../../src/store/plans/slice';
 import {sessionStarted} from '../../../src/store/session/slice';
-import {CURRENT_USER, PLAN} from '../../support/fixtures';
+import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
 
 const LISBON = {id: '2267057', name: 'Lisbon', lat: 38.725, lng: -9.15, timeZone: 'Europe/Lisbon'};
 
@@ -20,7 +21,7 @@ let listPlanPins;
 
 // Fake timers cannot drive a real server, so requests are recorded and remain pending.
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: NOW_MS});
   jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
   jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
   jest.spyOn(SocketClient.prototype, 'reconnect').mockImplementation(function () {
@@ -47,6 +48,8 @@ async function startStore({city = null, lastKnownPosition = null, ...deviceState
   stopSagas = startSagas();
   await jest.advanceTimersByTimeAsync(0);
   // With a cached plan, a start searches once.
+  const {lat, lng} = city ?? lastKnownPosition ?? MONTEVIDEO_POSITION;
+  store.dispatch(plansReceived([{...PLAN, place: {...PLAN.place, lat, lng}}]));
   store.dispatch(plansChanged([PLAN.id]));
   store.dispatch(sessionStarted({...CURRENT_USER, city}));
   await jest.advanceTimersByTimeAsync(0);

@@ -12,10 +12,11 @@ import {foregroundChanged} from '../../../src/store/device/slice';
 import {plansChanged} from '../../../src/store/explore/slice';
 import {accountCleared} from '../../../src/store/lifecycleActions';
 import {fetchPlan} from '../../../src/store/plans/requests';
+import {plansReceived} from '../../../src/store/plans/slice';
 import {queryRequested} from '../../../src/store/requests/slice';
 import {sessionEnded, sessionStarted} from '../../../src/store/session/slice';
 import {socketConnected, socketDisconnected} from '../../../src/store/socket/slice';
-import {CURRENT_USER, PLAN} from '../../support/fixtures';
+import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
 
 const RESYNC_ENDPOINTS = [
   endpoints.getCurrentUser,
@@ -31,7 +32,7 @@ let store, stopSagas, request, reconnect;
 
 // Requests remain pending, and the socket connects only when a test dispatches `socketConnected`.
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: NOW_MS});
   request = jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
   jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
   reconnect = jest.spyOn(SocketClient.prototype, 'reconnect').mockReturnValue();
@@ -39,8 +40,7 @@ beforeEach(async () => {
   store = runtime.store;
   stopSagas = runtime.startSagas();
   await jest.advanceTimersByTimeAsync(0);
-  // `plansChanged` gives Explore a cached plan.
-  await dispatchActions(plansChanged([PLAN.id]), sessionStarted(CURRENT_USER));
+  await dispatchActions(...getStartActions(PLAN));
 });
 
 afterEach(() => {
@@ -48,6 +48,10 @@ afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
 });
+
+function getStartActions(cachedPlan) {
+  return [plansReceived([cachedPlan]), plansChanged([cachedPlan.id]), sessionStarted(CURRENT_USER)];
+}
 
 async function dispatchActions(...actions) {
   for (const action of actions) {
@@ -120,6 +124,11 @@ it('sends the query of a screen before the socket connects', async () => {
 
 it.each([
   ['an uncached feed', endpoints.listNearbyPlans, [accountCleared(), sessionStarted(CURRENT_USER)]],
+  [
+    'a feed whose cached plans have ended',
+    endpoints.listNearbyPlans,
+    [accountCleared(), ...getStartActions({...PLAN, startAt: '2027-01-07T18:00:00.000Z'})],
+  ],
   ['an open chat', endpoints.listMessages, [chatFocused(PLAN.id)]],
 ])('fetches %s before the socket connects, and again after', async (_name, endpoint, actions) => {
   jest.spyOn(SocketClient.prototype, 'emit').mockResolvedValue({});

@@ -21,18 +21,13 @@ import {getServerEventAction} from '../socket/slice';
 import {isInStartRange} from './filters';
 import {fetchNearbyPlans, fetchPlanPins} from './requests';
 import {
+  selectFeedPlanIds,
   selectIsPageNeeded,
   selectIsResultCurrent,
   selectIsResultEmpty,
   selectNextCursor,
 } from './resultSelectors';
-import {
-  selectLoadedPlanIds,
-  selectPlanQuery,
-  selectSearch,
-  selectSearchArea,
-  type Search,
-} from './selectors';
+import {selectPlanQuery, selectSearch, selectSearchArea, type Search} from './selectors';
 import {
   filtersChanged,
   mapMoved,
@@ -142,13 +137,13 @@ function* clearFiltersHidingPlan(plan: Plan): Saga {
 }
 
 export function* exploreSaga(): Saga {
-  const isCacheEmpty = (yield* select(selectLoadedPlanIds)).length === 0;
+  const isFeedEmpty = (yield* select(selectFeedPlanIds)).length === 0;
   yield* all([
     maintainSubscription('subscribe_area', selectSearchArea),
-    watchResync(() => watchSelector(selectSearch, maintainResult), {isImmediate: isCacheEmpty}),
+    watchResync(() => watchSelector(selectSearch, maintainResult), {isImmediate: isFeedEmpty}),
     watchSelector(
       state => (selectIsResultEmpty(state) ? selectPlanQuery(state) : null),
-      query => watchResync(() => fetchWiderPins(query)),
+      query => watchResync(() => fetchWiderPins(query), {isImmediate: true}),
     ),
     call(throttleMapMovements),
     call(resetViewportOnCityChange),
