@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {migrateDatabase} from '../../server/src/db/migrate';
+import {migrateDatabase} from '../../server/src/migrateDatabase';
 import {seedDemoData} from '../demo/seedDemoData';
 import {TEST_LOGINS} from '../demo/testLogins';
 import {PREVIEW_PATH} from '../preview/urls';

@@ -1,7 +1,7 @@
 // Usage: prepareDatabase.ts <database URL>
 import {loadStreetData} from '../../../dev/map/mapData';
 import {createDatabase} from '../../../server/src/db/database';
-import {migrateDatabase} from '../../../server/src/db/migrate';
+import {migrateDatabase} from '../../../server/src/migrateDatabase';
 import {createPool} from '../../../server/src/db/pool';
 import {upsertPlaces} from '../../../server/src/modules/places/upsertPlaces';
 

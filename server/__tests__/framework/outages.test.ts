@@ -1,7 +1,7 @@
 import {endpoints} from '@nowish/contract';
 import {sql} from 'kysely';
 import {runTransaction} from '../../src/db/transaction';
-import {lockPlan} from '../../src/modules/plans/access';
+import {lockPlan} from '../../src/access/planAccess';
 import {generateEmail} from '../auth/authFlow';
 import {
   countByStatus,

@@ -4,7 +4,7 @@ import {sql} from 'kysely';
 import type pg from 'pg';
 import {createTemporaryDatabase} from '../../../dev/launcher/databaseUrl';
 import {createDatabase, type Database} from '../../src/db/database';
-import {migrateSchema} from '../../src/db/migrate';
+import {migrateSchema} from '../../src/migrateDatabase';
 import {createMigrator} from '../../src/db/migrator';
 import {createPool} from '../../src/db/pool';
 import {setUpTestServer, startTestInstance, TestUser, waitForBlockedBackend} from '../support';

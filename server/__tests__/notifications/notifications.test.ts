@@ -1,5 +1,5 @@
 import {endpoints, HOUR_MS, MINUTE_MS, notificationSchema} from '@nowish/contract';
-import {appendMessages} from '../../src/modules/chat/appendMessages';
+import {appendMessages} from '../../src/modules/messages/appendMessages';
 import {runTransaction} from '../../src/db/transaction';
 import {blockUser, createTestChat, removeAttendee} from '../chat/chatFixture';
 import {connectRecorder} from '../realtime/SocketRecorder';

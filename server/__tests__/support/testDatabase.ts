@@ -7,7 +7,7 @@ import {
   replaceDatabaseName,
   runWithClient,
 } from '../../../dev/launcher/databaseUrl';
-import {migrateSchema} from '../../src/db/migrate';
+import {migrateSchema} from '../../src/migrateDatabase';
 import {createPool} from '../../src/db/pool';
 import {loadPlaceIndex} from '../../src/modules/places/loadPlaceIndex';
 

@@ -1,5 +1,5 @@
 import {loadDatabaseUrl} from '../config';
-import {migrateDatabase} from '../db/migrate';
+import {migrateDatabase} from '../migrateDatabase';
 import {runCommand} from './runCommand';
 
 runCommand(async () => {

@@ -2,8 +2,8 @@ import {addToMultimap} from '../collections';
 import type {Config} from '../config';
 import type {ServerContext} from '../context';
 import type {ServerEventOf} from '../events/serverEvent';
-import {findMessagesInRanges, type DeliverableMessageRow} from '../modules/chat/messageQueries';
-import {serializeMessage} from '../modules/chat/messageView';
+import {findMessagesInRanges, type DeliverableMessageRow} from '../modules/messages/messageQueries';
+import {serializeMessage} from '../modules/messages/messageView';
 import {selectAttendeeIdsByPlan} from './queries';
 import {
   createBroadcast,

@@ -1,7 +1,7 @@
 import type {Coordinates, Language} from '@nowish/contract';
 import {sql} from 'kysely';
 import {defineStatement} from '../db/statement';
-import {isBlocked, isPlanVisible, isUserActive, selectBlockedUserIds} from '../db/visibility';
+import {isBlocked, isPlanVisible, isUserActive, selectBlockedUserIds} from '../access/visibility';
 
 export interface ChangedPlanRow extends Coordinates {
   id: string;

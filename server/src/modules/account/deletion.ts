@@ -4,11 +4,11 @@ import {runTransaction} from '../../db/transaction';
 import {deleteRateLimitCounters, RATE_LIMITS, type RateLimitName} from '../../http/rateLimiter';
 import {consumeChallenge, eraseEmailRecords, verifyChallenge} from '../auth/challenges';
 import {revokeSessions} from '../auth/sessions';
-import {invalidateSenderChatHistories} from '../chat/historyVersion';
-import {replaceUserSearchTerms} from '../people/searchTerms';
+import {invalidateSenderChatHistories} from '../messages/historyVersion';
+import {replaceUserSearchTerms} from '../users/searchTerms';
 import {deleteUserRsvps} from '../plans/attendanceQueries';
 import {withdrawFromLivePlans} from '../plans/transitions';
-import {lockUsers} from '../users/locks';
+import {lockUsers} from '../../access/userLocks';
 import {findAccount, findUserByEmail} from '../users/queries';
 import {anonymizeUser, deleteNotificationState} from './queries';
 

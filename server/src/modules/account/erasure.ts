@@ -2,10 +2,10 @@ import {DAY_MS, LIMITS} from '@nowish/contract';
 import type {OperationContext} from '../../context';
 import {encodeGeohash} from '../../db/geography';
 import {runTransaction} from '../../db/transaction';
-import {invalidateSenderChatHistories} from '../chat/historyVersion';
+import {invalidateSenderChatHistories} from '../messages/historyVersion';
 import {eraseOwnedMedia} from '../media/erasure';
 import {clearPlanContent} from '../moderation/planContent';
-import {lockUsers} from '../users/locks';
+import {lockUsers} from '../../access/userLocks';
 import {
   deleteSentMessages,
   deleteUser,

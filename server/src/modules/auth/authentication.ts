@@ -2,7 +2,7 @@ import type {AccessLevel, Language} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {defineBatchedStatement} from '../../db/batchedStatement';
-import {isUserActive} from '../../db/visibility';
+import {isUserActive} from '../../access/visibility';
 import {ApiError} from '../../errors';
 import {hashToken} from './tokens';
 

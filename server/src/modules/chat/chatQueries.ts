@@ -2,10 +2,10 @@ import type {ChatUpdate} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isGoing, isMessageVisible, isPlanVisible} from '../../db/visibility';
-import {buildOwnPlanPageClauses, type OwnPlanPageParameters} from '../plans/planHistory';
+import {isGoing, isMessageVisible, isPlanVisible} from '../../access/visibility';
+import {buildOwnPlanPageClauses, type OwnPlanPageParameters} from '../../access/planHistory';
 import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
-import {selectHistoryVersion} from './historyVersion';
+import {selectHistoryVersion} from '../messages/historyVersion';
 
 // Bounds the rows that one chat of the list reads.
 const MAX_UNREAD_COUNT = 1000;

@@ -4,7 +4,7 @@ import {createBatchQueue} from '../../batchQueue';
 import {createOperationContext, type ServerContext} from '../../context';
 import {ApiError} from '../../errors';
 import {writeChatNotifications} from '../notifications/chatNotifications';
-import {serializeMessage} from './messageView';
+import {serializeMessage} from '../messages/messageView';
 import {
   getDeduplicationKey,
   storeMessages,

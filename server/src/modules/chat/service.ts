@@ -14,8 +14,12 @@ import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {getViewer, serializePlan} from '../plans/planView';
 import {saveChatState, selectChatAccess, selectChats, type ChatAccess} from './chatQueries';
-import {createSingleMessageRange, findMessagePage, findMessagesInRanges} from './messageQueries';
-import {serializeMessage} from './messageView';
+import {
+  createSingleMessageRange,
+  findMessagePage,
+  findMessagesInRanges,
+} from '../messages/messageQueries';
+import {serializeMessage} from '../messages/messageView';
 
 /** Rejects with NOT_FOUND if the plan is missing or hidden, and NOT_ATTENDEE unless going. */
 export async function getChatAccess(

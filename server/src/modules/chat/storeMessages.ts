@@ -4,17 +4,17 @@ import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
-import {lockPlan} from '../plans/access';
-import type {PlanRow} from '../plans/planRow';
-import {appendMessages, type NewMessage} from './appendMessages';
+import {lockPlan} from '../../access/planAccess';
+import type {PlanRow} from '../../db/planRow';
+import {appendMessages, type NewMessage} from '../messages/appendMessages';
 import {
   createSingleMessageRange,
   findMessagesInRanges,
   findSenderAccess,
   type MessageRange,
   type SenderAccess,
-} from './messageQueries';
-import type {MessageRow} from './messageView';
+} from '../messages/messageQueries';
+import type {MessageRow} from '../messages/messageView';
 
 export interface SendRequest extends OutgoingMessage {
   senderId: string;

@@ -2,7 +2,7 @@ import {sql, type Insertable} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import type {MediaTables} from '../../db/tables/media';
-import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../db/visibility';
+import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../access/visibility';
 
 // OFFSET 0 keeps these as index lookups. The planner would otherwise hash a table for each batch.
 const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id offset 0)`;

@@ -6,7 +6,7 @@ import {ApiError, createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {separateBlockedUsers} from '../plans/transitions';
-import {lockActiveUser, lockUsers} from '../users/locks';
+import {lockActiveUser, lockUsers} from '../../access/userLocks';
 import {saveUserChange} from '../users/userChange';
 import {
   deleteBlock,

@@ -1,7 +1,7 @@
 import {emailSchema, type ModerationLogEntry, type ReportAction} from '@nowish/contract';
 import type {Database, Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
-import {lockUsers} from '../users/locks';
+import {lockUsers} from '../../access/userLocks';
 import {findAccount, findUserByEmail, type AccountRow} from '../users/queries';
 import {saveUserChange} from '../users/userChange';
 import {insertLogEntry} from './reportQueries';

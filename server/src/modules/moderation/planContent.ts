@@ -2,7 +2,7 @@ import {sql, type Updateable} from 'kysely';
 import type {Transaction} from '../../db/database';
 import type {PlansTable} from '../../db/tables/plans';
 import {publishEvent} from '../../events/publishEvent';
-import {invalidateChatHistories} from '../chat/historyVersion';
+import {invalidateChatHistories} from '../messages/historyVersion';
 import {savePlanChange} from '../plans/queries';
 
 /** Clears all that the host wrote or uploaded for a plan, and sets any further `columns`. */

@@ -5,7 +5,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {getViewerMediaUrl} from '../media/urls';
-import {lockActiveUser} from '../users/locks';
+import {lockActiveUser} from '../../access/userLocks';
 import {
   findLogEntries,
   findQueuedReports,

@@ -3,7 +3,7 @@ import type {SelectQueryBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import type {StoredSnapshotEntry} from '../../db/tables/moderation';
-import {isPlanVisible, wasMessageReadable} from '../../db/visibility';
+import {isPlanVisible, wasMessageReadable} from '../../access/visibility';
 import {findUserProfile} from './blockQueries';
 
 const MAX_MESSAGE_COUNT = 200;

@@ -1,6 +1,6 @@
 import type {Transaction} from '../../db/database';
 import {revokeSessions} from '../auth/sessions';
-import {invalidateSenderChatHistories} from '../chat/historyVersion';
+import {invalidateSenderChatHistories} from '../messages/historyVersion';
 import {withdrawFromLivePlans} from '../plans/transitions';
 import {saveUserChange} from '../users/userChange';
 

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {OperationContext} from '../../context';
 import {defineStatement} from '../../db/statement';
 import {runTransaction} from '../../db/transaction';
-import {isMessageVisible} from '../../db/visibility';
+import {isMessageVisible} from '../../access/visibility';
 import {defineNotificationUpsert} from './notificationUpsert';
 import {isChatTimeCritical} from './rules';
 

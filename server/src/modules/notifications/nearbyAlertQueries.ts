@@ -2,7 +2,7 @@ import {LIMITS} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {selectRowsInArea} from '../../db/selectRowsInArea';
-import type {PlanRow} from '../plans/planRow';
+import type {PlanRow} from '../../db/planRow';
 
 interface SubscriberGroup {
   timeZone: string;

@@ -2,7 +2,7 @@ import type {HourCycle, Language, NotificationType} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isGoing} from '../../db/visibility';
+import {isGoing} from '../../access/visibility';
 import {IS_READ, IS_VISIBLE, isObsolete} from './rules';
 
 /** A notification with the current values from which its text is rendered. */

@@ -1,7 +1,7 @@
 import type {NotificationSettings, NotificationType} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
-import {isGoing, isPlanVisible, isUserActive, isUserVisible} from '../../db/visibility';
-import {HAS_REMAINING_CAPACITY, isLiveAt} from '../plans/queries';
+import {isGoing, isPlanVisible, isUserActive, isUserVisible} from '../../access/visibility';
+import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
 
 // The fragments of this file read a `notifications` row, its `plans` row and its recipient's
 // `users` row. IS_READ and isObsolete also read the left-joined `chat_states` row.

@@ -16,8 +16,8 @@ import {
   isUserDiscoverable,
   isUserVisible,
   wasMessageReadable,
-} from '../../db/visibility';
-import {isGoingToLivePlan, selectPlanHistory} from '../plans/planHistory';
+} from '../../access/visibility';
+import {isGoingToLivePlan, selectPlanHistory} from '../../access/planHistory';
 import {
   bindViewer,
   getViewer,
@@ -25,7 +25,7 @@ import {
   type PlanViewRow,
   type Viewer,
 } from '../plans/planView';
-import {isLiveAt} from '../plans/queries';
+import {isLiveAt} from '../../db/planRow';
 import type {UserSummaryRow} from '../users/userSummary';
 
 interface TimestampPage {

@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {isUserDiscoverable} from '../../db/visibility';
+import {isUserDiscoverable} from '../../access/visibility';
 import {findLookupWordIndex} from '../../search/findLookupWordIndex';
 import {isTermMatch, isWordMatch} from '../../search/searchConditions';
 import type {UserSummaryRow} from '../users/userSummary';

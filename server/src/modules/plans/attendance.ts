@@ -18,11 +18,11 @@ import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {createNotifications} from '../notifications/createNotifications';
 import {serializeUserSummary} from '../users/userSummary';
-import {assertPlanVisible, lockPlanAsUser, type PlanAccess} from './access';
+import {assertPlanVisible, lockPlanAsUser, type PlanAccess} from '../../access/planAccess';
 import {findListedAttendees, findRsvpState, updateArrivalStatus} from './attendanceQueries';
 import {deleteCapacityAlerts, insertCapacityAlert} from './capacityAlertQueries';
 import {assertPlanHost, assertPlanLive, runPlanAction} from './planAction';
-import type {PlanRow} from './planRow';
+import type {PlanRow} from '../../db/planRow';
 import {savePlanChange} from './queries';
 import {leaveLockedPlan, removeFromLockedPlan, saveRsvpChange} from './transitions';
 

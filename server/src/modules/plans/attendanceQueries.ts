@@ -2,12 +2,11 @@ import type {ArrivalStatus, RsvpState} from '@nowish/contract';
 import {sql, type Expression, type NotNull} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isAttendeeListed} from '../../db/visibility';
+import {isAttendeeListed} from '../../access/visibility';
 import {selectPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 import type {UserSummaryRow} from '../users/userSummary';
-import {PLAN_COLUMNS, type PlanRow} from './planRow';
-import {isLiveAt} from './queries';
+import {isLiveAt, PLAN_COLUMNS, type PlanRow} from '../../db/planRow';
 
 export interface RsvpChange {
   planId: string;

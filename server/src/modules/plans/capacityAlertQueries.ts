@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
-import {isPlanVisible} from '../../db/visibility';
+import {isPlanVisible} from '../../access/visibility';
 
 export async function insertCapacityAlert(
   transaction: Transaction,

@@ -11,11 +11,11 @@ import type {RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
-import {insertSystemMessage} from '../chat/systemMessages';
+import {insertSystemMessage} from '../messages/systemMessages';
 import {clearArrivalStatuses} from './attendanceQueries';
 import {assertPlanHost, assertPlanLive, runPlanAction} from './planAction';
 import {assertStartAllowed, claimCover, getPlaceColumns} from './planInput';
-import type {PlanRow} from './planRow';
+import type {PlanRow} from '../../db/planRow';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
 import {notifyAttendees, notifySeatFreed} from './transitions';
 

@@ -4,7 +4,7 @@ import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {enqueueNearbyAlerts} from '../notifications/nearbyAlerts';
-import {lockActiveUser} from '../users/locks';
+import {lockActiveUser} from '../../access/userLocks';
 import {assertPlanHost, assertPlanLive, runPlanAction} from './planAction';
 import {getChangedPlan} from './planDetail';
 import {assertStartAllowed, claimCover, getPlaceColumns} from './planInput';

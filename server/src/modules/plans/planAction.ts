@@ -3,9 +3,9 @@ import type {RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
-import {lockPlanAsUser, type PlanAccess} from './access';
+import {lockPlanAsUser, type PlanAccess} from '../../access/planAccess';
 import {getChangedPlan} from './planDetail';
-import type {PlanRow} from './planRow';
+import type {PlanRow} from '../../db/planRow';
 
 /** Runs `action` with the caller and the plan locked, and returns the plan as it is after the commit. */
 export async function runPlanAction(

@@ -3,7 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
 import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
 import type {ParameterBinder} from '../../db/statement';
-import {isBlocked, isGoing, isPlanVisible, isUserVisible} from '../../db/visibility';
+import {isBlocked, isGoing, isPlanVisible, isUserVisible} from '../../access/visibility';
 import {ApiError} from '../../errors';
 import {
   bindViewer,

@@ -5,7 +5,7 @@ import {encodeGeohash} from '../../db/geography';
 import {createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
 import {getTimeZone} from '../places/timeZone';
-import type {PlanRow} from './planRow';
+import type {PlanRow} from '../../db/planRow';
 
 type PlaceColumns = Pick<
   PlanRow,

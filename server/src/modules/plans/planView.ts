@@ -20,7 +20,7 @@ import {
   type JsonFragments,
 } from '../../db/jsonText';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
-import {isAttendeeListed, isPlanVisible} from '../../db/visibility';
+import {isAttendeeListed, isPlanVisible} from '../../access/visibility';
 import {getPublicMediaUrl} from '../media/urls';
 
 const MEDIA_ID_PLACEHOLDER = ':mediaId';

@@ -1,23 +1,17 @@
 import type {OwnPlansQuery} from '@nowish/contract';
-import {
-  sql,
-  type Expression,
-  type Insertable,
-  type RawBuilder,
-  type Selectable,
-  type UpdateObject,
-} from 'kysely';
+import {sql, type Insertable, type RawBuilder, type Selectable, type UpdateObject} from 'kysely';
 import {v7 as generateUuidV7} from 'uuid';
 import type {Database, Transaction} from '../../db/database';
+import {isLiveAt} from '../../db/planRow';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
 import type {Tables} from '../../db/tables';
 import type {PlansTable} from '../../db/tables/plans';
-import {isPlanVisible} from '../../db/visibility';
+import {isPlanVisible} from '../../access/visibility';
 import {
   buildOwnPlanPageClauses,
   FIRST_LIVE_PLAN_ID,
   type OwnPlanPageParameters,
-} from './planHistory';
+} from '../../access/planHistory';
 import {
   bindViewer,
   getViewer,
@@ -28,12 +22,6 @@ import {
 } from './planView';
 
 export const NEXT_CALENDAR_SEQUENCE = sql<number>`calendar_sequence + 1`;
-export const HAS_REMAINING_CAPACITY = sql<boolean>`((plans.going_count < plans.capacity) is not false)`;
-
-/** True when the `plans` row is open, full or started. It can use the partial indexes. */
-export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {
-  return sql`(plans.is_live and plans.end_at > ${now})`;
-}
 
 export function findVisiblePlan(
   database: Database,

@@ -11,10 +11,10 @@ import {
   selectJsonText,
 } from '../../db/jsonText';
 import type {ParameterBinder} from '../../db/statement';
-import {isGoing, isPlanVisible} from '../../db/visibility';
-import {FIRST_LIVE_PLAN_ID} from './planHistory';
+import {isGoing, isPlanVisible} from '../../access/visibility';
+import {FIRST_LIVE_PLAN_ID} from '../../access/planHistory';
 import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from './planView';
-import {HAS_REMAINING_CAPACITY, isLiveAt} from './queries';
+import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
 
 /** The length of the geohash prefix in `plans_live_cell_index`. A cell is 156 km high. */
 export const SEARCH_CELL_LENGTH = 3;

@@ -2,12 +2,12 @@ import {hasRemainingCapacity, isPlanLive} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Transaction} from '../../db/database';
 import {publishEvent} from '../../events/publishEvent';
-import {insertSystemMessage} from '../chat/systemMessages';
+import {insertSystemMessage} from '../messages/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
 import {findAttendeeIds, lockAttendedPlans, upsertRsvp, type RsvpChange} from './attendanceQueries';
 import {deleteCapacityAlerts, findCapacityAlertUserIds} from './capacityAlertQueries';
-import {isGoingToLivePlan} from './planHistory';
-import type {PlanRow} from './planRow';
+import {isGoingToLivePlan} from '../../access/planHistory';
+import type {PlanRow} from '../../db/planRow';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
 
 // State changes with their side effects, shared by requests, blocks, suspension and deletion. The

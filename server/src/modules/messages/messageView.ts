@@ -2,7 +2,7 @@ import type {Message} from '@nowish/contract';
 import {sql, type Selectable} from 'kysely';
 import type {Config} from '../../config';
 import type {MessagesTable} from '../../db/tables/chat';
-import {isUserActive} from '../../db/visibility';
+import {isUserActive} from '../../access/visibility';
 import {getViewerMediaUrl} from '../media/urls';
 import {serializeUserSummary, type UserSummaryRow} from '../users/userSummary';
 

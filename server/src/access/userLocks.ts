@@ -1,8 +1,8 @@
 import {sql, type RawBuilder} from 'kysely';
-import type {Transaction} from '../../db/database';
-import {defineStatement} from '../../db/statement';
-import {isUserActive, type UserIdOperand} from '../../db/visibility';
-import {ApiError} from '../../errors';
+import type {Transaction} from '../db/database';
+import {defineStatement} from '../db/statement';
+import {isUserActive, type UserIdOperand} from './visibility';
+import {ApiError} from '../errors';
 
 /** A query that waits for the user's lock, which is held until the transaction ends. */
 export function selectUserLock(userId: UserIdOperand): RawBuilder<unknown> {

@@ -1,6 +1,6 @@
 import {sql, type Expression, type RawBuilder} from 'kysely';
-import type {ParameterBinder} from '../../db/statement';
-import {isPlanVisible, type UserIdOperand} from '../../db/visibility';
+import type {ParameterBinder} from '../db/statement';
+import {isPlanVisible, type UserIdOperand} from './visibility';
 
 /** An undefined parameter is bound as NULL. */
 export interface OwnPlanPageParameters {

@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
-import {selectBlockedUserIds, type UserIdOperand} from '../../db/visibility';
+import {selectBlockedUserIds, type UserIdOperand} from '../../access/visibility';
 import {selectPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 

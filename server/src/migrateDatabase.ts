@@ -1,10 +1,10 @@
 import type pg from 'pg';
-import {jobs} from '../jobs';
-import {installJobQueues} from '../jobs/jobQueue';
-import {loadPlaceIndex} from '../modules/places/loadPlaceIndex';
-import {createDatabase, createDatabaseUnavailableError} from './database';
-import {applyMigrations} from './migrator';
-import {createPool} from './pool';
+import {jobs} from './jobs';
+import {installJobQueues} from './jobs/jobQueue';
+import {loadPlaceIndex} from './modules/places/loadPlaceIndex';
+import {createDatabase, createDatabaseUnavailableError} from './db/database';
+import {applyMigrations} from './db/migrator';
+import {createPool} from './db/pool';
 
 async function assertUtf8Encoding(pool: pg.Pool): Promise<void> {
   const {rows} = await pool.query<{server_encoding: string}>('show server_encoding');

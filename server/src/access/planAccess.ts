@@ -1,11 +1,11 @@
 import type {RsvpState} from '@nowish/contract';
 import {sql} from 'kysely';
-import type {Database, Transaction} from '../../db/database';
-import {defineStatement} from '../../db/statement';
-import {isPlanVisible, isUserActive} from '../../db/visibility';
-import {ApiError} from '../../errors';
-import {selectUserLock} from '../users/locks';
-import {PLAN_COLUMNS, type PlanRow} from './planRow';
+import type {Database, Transaction} from '../db/database';
+import {defineStatement} from '../db/statement';
+import {isPlanVisible, isUserActive} from './visibility';
+import {ApiError} from '../errors';
+import {selectUserLock} from './userLocks';
+import {PLAN_COLUMNS, type PlanRow} from '../db/planRow';
 
 export interface PlanAccess {
   plan: PlanRow;

@@ -8,7 +8,7 @@ import {
   isPlanVisible,
   isUserActive,
   selectBlockedUserIds,
-} from '../../db/visibility';
+} from '../../access/visibility';
 import {MESSAGE_COLUMNS, type MessageRow} from './messageView';
 
 /** An inclusive range of one plan's messages. */
