@@ -105,21 +105,21 @@ it('names an unreachable PostgreSQL server and gives a DATABASE_URL for each sys
   ]);
 });
 
-it('names a role that PostgreSQL refuses, without printing its password', async () => {
+it('names a role that PostgreSQL rejects, without printing its password', async () => {
   const url = Object.assign(new URL(getDatabaseUrl()), {
     username: DATABASE_PREFIX,
     password: 'secret-value',
   });
 
   const output = await expectLaunchError({DATABASE_URL: url.href}, [
-    `refused the login of role "${DATABASE_PREFIX}"`,
+    `rejected the login of role "${DATABASE_PREFIX}"`,
     'Homebrew',
   ]);
 
   expect(output).not.toContain('secret-value');
 });
 
-it('refuses the database of another application and leaves it unchanged', async () => {
+it('rejects the database of another application and leaves it unchanged', async () => {
   const databaseUrl = await createTemporaryDatabase(DATABASE_PREFIX);
   await queryRows(databaseUrl, 'create table invoices (id int)');
 

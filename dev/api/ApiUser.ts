@@ -57,7 +57,7 @@ export class ApiUser {
         socket.once('disconnect', reason => reject(new Error(`Socket disconnected: ${reason}`)));
         socket.once('message_ack', ack =>
           'error' in ack
-            ? reject(new Error(`Message refused: ${ack.error.code}`))
+            ? reject(new Error(`Message rejected: ${ack.error.code}`))
             : resolve(ack.message),
         );
         const fields = typeof content === 'string' ? {text: content} : content;

@@ -59,7 +59,7 @@ export function openChromium(
     '--window-size=1440,1000',
     // Hides the warning bar about the certificate flag.
     '--test-type',
-    // Chromium refuses to start its sandbox as root.
+    // Chromium rejects to start its sandbox as root.
     ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
   ];
   return spawn(executablePath, [...flags, url], {stdio: 'ignore'}).on('error', error =>

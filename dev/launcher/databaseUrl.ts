@@ -59,10 +59,10 @@ function describeConnectionError(client: pg.Client, error: NodeJS.ErrnoException
   const address = `${client.host}:${client.port}`;
   // pg raises the SASL error itself, without a code, when the URL lacks a required password.
   if (error.message.startsWith('SASL')) {
-    return `PostgreSQL at ${address} refused the login of role "${client.user}": it needs a password.`;
+    return `PostgreSQL at ${address} rejected the login of role "${client.user}": it needs a password.`;
   }
   return error.code?.startsWith(INVALID_AUTHORIZATION_CLASS)
-    ? `PostgreSQL at ${address} refused the login of role "${client.user}": ${error.message}.`
+    ? `PostgreSQL at ${address} rejected the login of role "${client.user}": ${error.message}.`
     : `PostgreSQL is unreachable at ${address}: ${error.message || error.code}.`;
 }
 
@@ -93,7 +93,7 @@ async function runMaintenanceStatement(databaseUrl: string, statement: string): 
   await runWithClient(getMaintenanceUrl(databaseUrl), client =>
     client.query(statement).catch((error: Error) => {
       if (!hasSqlState(error, INSUFFICIENT_PRIVILEGE)) throw error;
-      throw createSetupError(`PostgreSQL refused role "${client.user}": ${error.message}.`, error);
+      throw createSetupError(`PostgreSQL rejected role "${client.user}": ${error.message}.`, error);
     }),
   );
 }

@@ -78,7 +78,7 @@ test('a pasted code with a space, then autofill and Enter, sends one verify requ
   expect(pendingRequests).toHaveLength(1);
 });
 
-test('a wrong code is refused and cleared, and Resend sends a code that works', async ({
+test('a wrong code is rejected and cleared, and Resend sends a code that works', async ({
   server,
   createDevice,
 }) => {

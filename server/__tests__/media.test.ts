@@ -111,7 +111,7 @@ describe('POST /media', () => {
       413,
       () => createTestImage(7100, 7100).flatten().toColourspace('b-w').png().toBuffer(),
     ],
-  ])('refuses %s named photo.jpg with %i', async (_name, expectedStatus, createUpload) => {
+  ])('rejects %s named photo.jpg with %i', async (_name, expectedStatus, createUpload) => {
     expect((await sendPhoto(user, await createUpload())).status).toBe(expectedStatus);
   });
 
@@ -124,7 +124,7 @@ describe('POST /media', () => {
     expect((await sendPhoto(user, upload)).status).toBe(expectedStatus);
   });
 
-  it('refuses a wrong field name, a malformed multipart body and a JSON body', async () => {
+  it('rejects a wrong field name, a malformed multipart body and a JSON body', async () => {
     const responses = [
       await sendPhoto(user, await createTestImage().jpeg().toBuffer(), {fieldName: 'photo'}),
       await user.sendRequest('POST', '/media', {
@@ -138,7 +138,7 @@ describe('POST /media', () => {
 });
 
 describe('photo references', () => {
-  it('refuses a photoUrl of another user or another host', async () => {
+  it('rejects a photoUrl of another user or another host', async () => {
     const url = await uploadTestPhoto(user);
 
     expect((await setAvatar(await createTestUser(server), url)).error.fields).toHaveProperty(

@@ -33,7 +33,7 @@ export class DependencyUnavailableError extends Error {
     readonly dependency: string,
     cause: unknown,
   ) {
-    // The AggregateError of a refused dual-stack connection has a code and an empty message.
+    // The AggregateError of a rejected dual-stack connection has a code and an empty message.
     const {message, code} = cause as NodeJS.ErrnoException;
     super(`${dependency} is unavailable: ${message || code}`, {cause});
   }

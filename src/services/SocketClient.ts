@@ -14,7 +14,7 @@ import ApiError, {createTransportError} from './ApiError';
 
 type SocketClientEvents = {
   connected: undefined;
-  /** `isRejected`: the server refused or closed the connection, so the client does not reconnect by itself. */
+  /** `isRejected`: the server rejected or closed the connection, so the client does not reconnect by itself. */
   disconnected: {isRejected: boolean};
   received: {name: ServerEventName; payload: unknown};
 };

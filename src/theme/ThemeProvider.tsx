@@ -1,6 +1,6 @@
 import {StatusBar, useColorScheme} from 'react-native';
 import type {ThemePreference} from '../types/ColorScheme';
-import {DARK_THEME, LIGHT_THEME, ThemeContext} from './ThemeContext';
+import {DARK_THEME, LIGHT_THEME, ActiveThemeContext} from './ActiveThemeContext';
 
 interface ThemeProviderProps {
   preference: ThemePreference;
@@ -14,9 +14,9 @@ export default function ThemeProvider({
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   return (
-    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+    <ActiveThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </ThemeContext>
+    </ActiveThemeContext>
   );
 }

@@ -2,6 +2,6 @@ export * from './categoryEmoji';
 export * from './colors';
 export * from './MaxFontScaleContext';
 export * from './metrics';
-export * from './ThemeContext';
+export * from './ActiveThemeContext';
 export * from './typography';
 export * from './useThemedStyles';

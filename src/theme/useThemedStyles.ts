@@ -1,4 +1,4 @@
-import {useTheme, type Theme} from './ThemeContext';
+import {useTheme, type Theme} from './ActiveThemeContext';
 
 type StyleFactory<Styles> = (theme: Theme) => Styles;
 

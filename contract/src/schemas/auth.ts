@@ -5,7 +5,7 @@ import {idSchema} from './common';
 import {currentUserSchema} from './users';
 
 const MAX_PASTED_CODE_LENGTH = 100;
-// Zod's default pattern refuses `&` and `=` in the local part, and a Punycode top-level domain.
+// Zod's default pattern rejects `&` and `=` in the local part, and a Punycode top-level domain.
 const EMAIL_PATTERN =
   /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-zA-Z\d][a-zA-Z\d-]*\.)+([a-zA-Z]{2,}|xn--[a-z\d-]+)$/;
 

@@ -1,7 +1,7 @@
 /**
  * The status that each role receives. Requests name the host, the host's plan and a photo in its
  * chat, and carry an unknown code or refresh token. A socket event has the status of its error code,
- * or of its refused handshake. `blocker` blocked the host and `blocked` was blocked by the host;
+ * or of its rejected handshake. `blocker` blocked the host and `blocked` was blocked by the host;
  * they and `suspended` were attendees before.
  */
 const MATRIX = `

@@ -139,7 +139,7 @@ describe('POST /auth/verify', () => {
     expect((await verifyCode(verification)).status).toBe(expectedStatus);
   });
 
-  it('refuses a code with another challenge id', async () => {
+  it('rejects a code with another challenge id', async () => {
     const email = generateEmail();
     const {code} = await requestCode(server, email);
 
@@ -148,7 +148,7 @@ describe('POST /auth/verify', () => {
     }
   });
 
-  it('refuses a code that was sent for account deletion', async () => {
+  it('rejects a code that was sent for account deletion', async () => {
     const {email} = await createTestUser(server);
     const challengeId = await startChallenge(
       {...server.context, now: server.clock.now(), language: 'en'},

@@ -144,7 +144,7 @@ describe('deduplication', () => {
 });
 
 describe('access', () => {
-  it('refuses a user who never joined, left or was removed, on every chat call', async () => {
+  it('rejects a user who never joined, left or was removed, on every chat call', async () => {
     const {host, attendee, otherAttendee, plan, params} = await createTestChat(server);
     await attendee.fetchBody(endpoints.leavePlan, {params});
     await removeAttendee(host, plan, otherAttendee);

@@ -30,12 +30,12 @@ it.each([
   ['PORT', '443', '65536'],
   ['LOG_LEVEL', 'warn', 'verbose'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, ::1', 'true'],
-])('accepts %s=%s and refuses %s', (name, validValue, invalidValue) => {
+])('accepts %s=%s and rejects %s', (name, validValue, invalidValue) => {
   expect(getInvalidVariableNames({[name]: validValue})).not.toContain(name);
   expect(getInvalidVariableNames({[name]: invalidValue})).toContain(name);
 });
 
-it('refuses a TLS file that is not PEM', () => {
+it('rejects a TLS file that is not PEM', () => {
   expect(() => loadConfig({TLS_KEY_FILE: __filename})).toThrow(
     'TLS_KEY_FILE: must be the path of a readable PEM file',
   );

@@ -49,7 +49,7 @@ describe('request parsing', () => {
       ' '.repeat(BODY_LIMIT_BYTES + 1),
     ],
     ['plain text', 415, 'UNSUPPORTED_MEDIA_TYPE', 'text/plain', '{}'],
-  ])('refuses %s with %i %s', async (_name, status, code, contentType, body) => {
+  ])('rejects %s with %i %s', async (_name, status, code, contentType, body) => {
     const response = await user.sendRequest('PATCH', '/me', {
       headers: {'content-type': contentType},
       body,

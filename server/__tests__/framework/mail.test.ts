@@ -51,7 +51,7 @@ it.each([
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       onRcptTo: ({address}, _session, callback) =>
-        callback(Object.assign(new Error(`${address} refused`), {responseCode})),
+        callback(Object.assign(new Error(`${address} rejected`), {responseCode})),
     }).listen(0, '127.0.0.1');
     await once(listener, 'listening');
     const logLines: string[] = [];

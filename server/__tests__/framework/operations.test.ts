@@ -143,7 +143,7 @@ it.each([
   expect(consume.mock.calls).toEqual([['publicRead', address]]);
 });
 
-it('refuses a WebSocket upgrade that completes during shutdown', async () => {
+it('rejects a WebSocket upgrade that completes during shutdown', async () => {
   const instance = await startInstance();
   const connection = await openTlsConnection(instance, server.certificate.ca);
   connection.write(

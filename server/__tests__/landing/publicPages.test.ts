@@ -172,7 +172,7 @@ describe('account deletion page', () => {
     );
   });
 
-  it('refuses a sign-in code', async () => {
+  it('rejects a sign-in code', async () => {
     const {email} = await createTestUser(server);
     const {challengeId} = await server.guest.fetchBody(endpoints.startAuth, {
       body: {email, intent: 'signIn'},

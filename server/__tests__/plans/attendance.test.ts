@@ -160,7 +160,7 @@ describe('leave', () => {
 });
 
 describe('remove', () => {
-  it('frees the seat once, and refuses a rejoin even after a leave', async () => {
+  it('frees the seat once, and rejects a rejoin even after a leave', async () => {
     const plan = await createTestPlan(host, {capacity: 2, attendees: [member]});
 
     await removeAttendee(plan, member);
@@ -178,7 +178,7 @@ describe('remove', () => {
     });
   });
 
-  it('refuses a rejoin by a user who left before the removal', async () => {
+  it('rejects a rejoin by a user who left before the removal', async () => {
     const plan = await createTestPlan(host, {attendees: [member]});
     await member.fetchBody(endpoints.leavePlan, getParams(plan));
 
@@ -186,7 +186,7 @@ describe('remove', () => {
     expect((await member.call(endpoints.joinPlan, getParams(plan))).status).toBe(403);
   });
 
-  it('refuses a caller who is not the host, the host as the target, and a user without an RSVP', async () => {
+  it('rejects a caller who is not the host, the host as the target, and a user without an RSVP', async () => {
     const plan = await createTestPlan(host, {attendees: [member]});
 
     expect((await removeAttendee(plan, host, member)).error?.code).toBe('NOT_HOST');

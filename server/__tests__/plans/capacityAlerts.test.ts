@@ -84,7 +84,7 @@ it('sends nothing for an edit that frees no seat or for a leave after cancellati
   expect(await countAlerts()).toEqual([0, 0]);
 });
 
-it('refuses a subscription by a removed user or to a cancelled plan', async () => {
+it('rejects a subscription by a removed user or to a cancelled plan', async () => {
   await host.fetchBody(endpoints.removeAttendee, {params: {planId: plan.id, userId: attendee.id}});
   expect((await attendee.call(endpoints.createCapacityAlert, getParams(plan))).status).toBe(403);
 

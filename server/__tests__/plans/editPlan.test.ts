@@ -57,7 +57,7 @@ describe('PATCH /plans/:id', () => {
     }
   });
 
-  it('refuses a capacity below goingCount, and accepts an equal or unlimited one', async () => {
+  it('rejects a capacity below goingCount, and accepts an equal or unlimited one', async () => {
     expect((await updatePlan({capacity: 2})).error?.fields).toHaveProperty('capacity');
     expect((await updatePlan({capacity: 3})).body.status).toBe('full');
     expect((await updatePlan({capacity: null})).body).toMatchObject({
@@ -93,7 +93,7 @@ describe('POST /plans/:id/cancel', () => {
     expect((await cancelPlan()).body).toEqual(body);
   });
 
-  it('removes the plan from searches and refuses later edits', async () => {
+  it('removes the plan from searches and rejects later edits', async () => {
     await cancelPlan();
 
     expect(await searchPlans(host, plan.place, {includeFull: true})).toEqual([]);

@@ -119,7 +119,7 @@ describe.each([
   });
 });
 
-it('refuses oversized headers with 431', async () => {
+it('rejects oversized headers with 431', async () => {
   const headers = {cookie: 'a'.repeat(17 * 1024)};
 
   const responses = await runWithinMemoryLimit(50, () =>
@@ -146,7 +146,7 @@ it.each([
     endpoints.markNotificationsRead,
     {notificationIds: Array(100_000).fill(0)},
   ],
-])('refuses %s with a short 400', async (_name, endpoint, body) => {
+])('rejects %s with a short 400', async (_name, endpoint, body) => {
   const responses = await runWithinMemoryLimit(50, () => user.call(endpoint, {body}));
 
   expect(countByStatus(responses)).toEqual({400: 50});
@@ -158,7 +158,7 @@ describe('photos that are small files with many pixels', () => {
   const createPng = (edgePx: number) =>
     createTestImage(edgePx, edgePx).png({progressive: true, compressionLevel: 9}).toBuffer();
 
-  it('are refused above 50 megapixels', async () => {
+  it('are rejected above 50 megapixels', async () => {
     const png = await createPng(7100);
 
     const responses = await runWithinMemoryLimit(50, () => sendPhoto(user, png));

@@ -4,7 +4,7 @@ import type {Database, Transaction} from '../db/database';
 import {defineStatement} from '../db/statement';
 import {isPlanVisible, isUserActive} from './visibility';
 import {ApiError} from '../errors';
-import {selectUserLock} from './userLocks';
+import {buildUserLock} from './userLocks';
 import {PLAN_COLUMNS, type PlanRow} from '../db/planRow';
 
 export interface PlanAccess {
@@ -22,7 +22,7 @@ const selectPlanForUpdateAsUser = defineStatement<{planId: string; userId: strin
   'select_plan_for_update_as_user',
   bind => sql`
     select ${PLAN_COLUMNS} from plans
-    where id = ${bind('planId')} and (${selectUserLock(bind('userId'))}) is not null
+    where id = ${bind('planId')} and (${buildUserLock(bind('userId'))}) is not null
     for no key update`,
 );
 

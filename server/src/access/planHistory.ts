@@ -25,7 +25,7 @@ export function isGoingToLivePlan(userId: UserIdOperand): RawBuilder<boolean> {
  * Selects `rsvp_state` and the columns of `plans_past_index` for each plan to which the user has an
  * RSVP. A past plan costs one index lookup and no table access.
  */
-export function selectPlanHistory(userId: UserIdOperand): RawBuilder<unknown> {
+export function buildPlanHistory(userId: UserIdOperand): RawBuilder<unknown> {
   const columns = sql`host_id, start_at, end_at, cancelled_at`;
   return sql`
     select plan_id as id, state as rsvp_state, plan.* from rsvps, lateral (
@@ -39,7 +39,7 @@ export function selectPlanHistory(userId: UserIdOperand): RawBuilder<unknown> {
 
 /**
  * The clauses from FROM to LIMIT that select `limit + 1` of the visible `plans` to which the user is
- * going, by start. `condition` applies to the columns of `selectPlanHistory`.
+ * going, by start. `condition` applies to the columns of `buildPlanHistory`.
  *
  * The history is sorted first, so that table reads and block checks stop at the LIMIT. OFFSET 0
  * keeps the planner from merging the steps.
@@ -53,7 +53,7 @@ export function buildOwnPlanPageClauses(
   const comparison = direction === 'asc' ? sql`>` : sql`<`;
   return sql`
     from (
-      select id, start_at from (${selectPlanHistory(bind('userId'))}) plans
+      select id, start_at from (${buildPlanHistory(bind('userId'))}) plans
       where rsvp_state = 'going' and ${condition}
         and ((start_at, id) ${comparison} (${bind('afterStartAt')}, ${bind('afterId')})) is not false
       order by start_at ${order}, id ${order}

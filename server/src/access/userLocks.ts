@@ -5,12 +5,12 @@ import {isUserActive, type UserIdOperand} from './visibility';
 import {ApiError} from '../errors';
 
 /** A query that waits for the user's lock, which is held until the transaction ends. */
-export function selectUserLock(userId: UserIdOperand): RawBuilder<unknown> {
+export function buildUserLock(userId: UserIdOperand): RawBuilder<unknown> {
   return sql`select pg_advisory_xact_lock(uuid_hash_extended(${userId}, 0))`;
 }
 
 const acquireUserLock = defineStatement<{userId: string}>('acquire_user_lock', bind =>
-  selectUserLock(bind('userId')),
+  buildUserLock(bind('userId')),
 );
 
 /** Takes the users' advisory locks in id order. A transaction takes them before any row lock. */

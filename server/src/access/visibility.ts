@@ -4,7 +4,7 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 export type UserIdOperand = string | Expression<string | null>;
 
 /** The ids of users who blocked the viewer or whom the viewer blocked, evaluated once per viewer. */
-export function selectBlockedUserIds(viewerId: UserIdOperand): RawBuilder<string[]> {
+export function buildBlockedUserIds(viewerId: UserIdOperand): RawBuilder<string[]> {
   return sql`array(
     select block.blocked_id from blocks block where block.blocker_id = ${viewerId}
     union all
@@ -14,7 +14,7 @@ export function selectBlockedUserIds(viewerId: UserIdOperand): RawBuilder<string
 
 /** True when either user has blocked the other. False when `userId` is null. */
 export function isBlocked(viewerId: UserIdOperand, userId: UserIdOperand): RawBuilder<boolean> {
-  return sql`((${userId} = any(${selectBlockedUserIds(viewerId)})) is true)`;
+  return sql`((${userId} = any(${buildBlockedUserIds(viewerId)})) is true)`;
 }
 
 /** True when the `users` row is neither deleted nor suspended. */
@@ -50,7 +50,7 @@ export function isPlanVisible(viewerId: UserIdOperand, planAlias = 'plans'): Raw
   const plan = sql.table(planAlias);
   // Most viewers have no blocks, and the cardinality check then skips the RSVP lookup.
   return sql`(not exists (
-    select from (select ${selectBlockedUserIds(viewerId)} as ids offset 0) blocked
+    select from (select ${buildBlockedUserIds(viewerId)} as ids offset 0) blocked
     where cardinality(blocked.ids) > 0 and (
       ${plan}.host_id = any(blocked.ids)
       or exists (

@@ -108,7 +108,7 @@ export function getCoveringRanges(area: SearchArea): GeohashRanges {
 }
 
 /** The haversine distance, as `getDistanceKm` computes it outside the database. */
-export function selectDistanceKm(
+export function buildDistanceKm(
   origin: CoordinateOperands,
   destination: CoordinateOperands,
 ): RawBuilder<number> {

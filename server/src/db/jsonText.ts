@@ -33,7 +33,7 @@ export function encodeObject<Shape>(members: Record<keyof Shape, JsonFragments>)
   return ['{', ...encodeMembers(members), '}'];
 }
 
-export function selectJsonText(fragments: JsonFragments): RawBuilder<string> {
+export function buildJsonText(fragments: JsonFragments): RawBuilder<string> {
   const operands: Expression<unknown>[] = [];
   let literal = '';
   for (const fragment of fragments) {
@@ -48,6 +48,6 @@ export function selectJsonText(fragments: JsonFragments): RawBuilder<string> {
 }
 
 /** Formats as `toISOString` does. */
-export function selectIsoTimestamp(timestamp: Expression<unknown>): RawBuilder<string> {
+export function buildIsoTimestamp(timestamp: Expression<unknown>): RawBuilder<string> {
   return sql`to_char(${timestamp} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

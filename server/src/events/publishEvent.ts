@@ -6,13 +6,13 @@ import type {ServerEvent} from './serverEvent';
 export const EVENT_CHANNEL = 'nowish_events';
 
 /** An expression that publishes `event` from within another statement, saving a round trip. */
-export function selectPublication(event: Expression<ServerEvent>): RawBuilder<unknown> {
+export function buildPublication(event: Expression<ServerEvent>): RawBuilder<unknown> {
   return sql`pg_notify(${sql.lit(EVENT_CHANNEL)}, ${event}::text)`;
 }
 
 const notifyChannel = defineStatement<{event: ServerEvent}>(
   'notify_channel',
-  bind => sql`select ${selectPublication(bind('event'))}`,
+  bind => sql`select ${buildPublication(bind('event'))}`,
 );
 
 /** Listeners receive `event` on commit, in commit order. Its JSON must be under 8,000 bytes. */

@@ -14,7 +14,7 @@ const INACTIVITY_TIMEOUT_MS = 75 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 50;
 
-/** HTTP clients send a default content type with an empty body, which Fastify would refuse. */
+/** HTTP clients send a default content type with an empty body, which Fastify would reject. */
 function configureBodyParsers(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();

@@ -53,7 +53,7 @@ export function createRequestContext(request: FastifyRequest): PublicRequestCont
   return context;
 }
 
-/** Creates an `onRequest` hook, so that a request is refused before its body is read. */
+/** Creates an `onRequest` hook, so that a request is rejected before its body is read. */
 export function createAccessHook(
   access: AccessLevel,
   {rateLimit}: EndpointOptions = {},

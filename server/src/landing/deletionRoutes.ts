@@ -18,7 +18,7 @@ import {DELETION_CONFIRMATION_PATH, DELETION_PATH} from './paths';
 
 const emailFormSchema = authStartSchema.omit({intent: true});
 const codeFormSchema = authVerificationSchema.omit({intent: true});
-/** The values of a refused form, which the page shows again. */
+/** The values of a rejected form, which the page shows again. */
 const submittedValuesSchema = z.record(z.string(), z.string()).catch({});
 
 export async function registerDeletionRoutes(app: FastifyInstance): Promise<void> {

@@ -1,7 +1,7 @@
 import type {Coordinates, Language} from '@nowish/contract';
 import {sql} from 'kysely';
 import {defineStatement} from '../db/statement';
-import {isBlocked, isPlanVisible, isUserActive, selectBlockedUserIds} from '../access/visibility';
+import {isBlocked, isPlanVisible, isUserActive, buildBlockedUserIds} from '../access/visibility';
 
 export interface ChangedPlanRow extends Coordinates {
   id: string;
@@ -46,7 +46,7 @@ export const selectChangedPlans = defineStatement<{planIds: string[]}, ChangedPl
         select plans.host_id as user_id
         union select user_id from rsvps where plan_id = plans.id and state = 'going'
       ) participant
-      cross join lateral unnest(${selectBlockedUserIds(sql.ref('participant.userId'))}) viewer_id
+      cross join lateral unnest(${buildBlockedUserIds(sql.ref('participant.userId'))}) viewer_id
       where not ${isPlanVisible(sql.ref('viewerId'))}
     )) as hiding_blocks
     from plans where plans.id = any(${bind('planIds')})`,

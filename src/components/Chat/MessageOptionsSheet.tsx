@@ -12,7 +12,7 @@ import {openExternalUrl} from '../../store/navigation/requests';
 import {noticeShown} from '../../store/notices/slice';
 import {queuedMessageRemoved} from '../../store/sendQueue/slice';
 import {selectCurrentUserId} from '../../store/session/selectors';
-import ReportSheet from '../Moderation/ReportSheet';
+import ReportFormSheet from '../Moderation/ReportFormSheet';
 import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';
 import {isQueuedMessage, type ChatEntry} from './chatRows';
 import {findMessageLinks} from './messageLinks';
@@ -29,7 +29,7 @@ export default function MessageOptionsSheet({
   const dispatch = useAppDispatch();
   const {shareGateway} = usePlatform();
   const opening = useCommand(openExternalUrl);
-  const reportSheet = useSheet();
+  const reportForm = useSheet();
   const userId = useAppSelector(selectCurrentUserId);
   const isQueued = isQueuedMessage(entry);
   const sender = useUser(isQueued ? null : entry.senderId);
@@ -62,7 +62,7 @@ export default function MessageOptionsSheet({
       label: t('chat.report'),
       icon: faFlag,
       isDestructive: true,
-      onSelect: reportSheet.open,
+      onSelect: reportForm.open,
     });
 
   return (
@@ -74,9 +74,9 @@ export default function MessageOptionsSheet({
         options={options}
       />
       {!isQueued && (
-        <ReportSheet
+        <ReportFormSheet
           key={entry.id}
-          {...reportSheet.props}
+          {...reportForm.props}
           targetType="message"
           targetId={entry.id}
           user={sender}

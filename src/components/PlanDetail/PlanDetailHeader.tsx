@@ -10,7 +10,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useUser} from '../../hooks/useUsers';
 import type {StoredPlan} from '../../types/StoredPlan';
 import OfflineBanner from '../AppShell/OfflineBanner';
-import ReportSheet from '../Moderation/ReportSheet';
+import ReportFormSheet from '../Moderation/ReportFormSheet';
 import IconButton from '../shared/IconButton';
 import OptionsSheet from '../shared/OptionsSheet';
 import ScreenHeader from '../shared/ScreenHeader';
@@ -28,7 +28,7 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
   const host = useUser(plan.hostId);
   const {shareLink} = usePlanSharing(plan);
   const optionsSheet = useSheet();
-  const reportSheet = useSheet();
+  const reportForm = useSheet();
 
   return (
     <>
@@ -67,11 +67,11 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
             label: t('planDetail.report'),
             icon: faFlag,
             isDestructive: true,
-            onSelect: reportSheet.open,
+            onSelect: reportForm.open,
           },
         ]}
       />
-      <ReportSheet {...reportSheet.props} targetType="plan" targetId={plan.id} user={host} />
+      <ReportFormSheet {...reportForm.props} targetType="plan" targetId={plan.id} user={host} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useUser} from '../../hooks/useUsers';
 import {SPACING} from '../../theme';
 import BlockSheet from '../Moderation/BlockSheet';
-import ReportSheet from '../Moderation/ReportSheet';
+import ReportFormSheet from '../Moderation/ReportFormSheet';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
@@ -34,7 +34,7 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
   const navigation = useAppNavigation();
   const user = useUser(userId);
   const blockSheet = useSheet();
-  const reportSheet = useSheet();
+  const reportForm = useSheet();
   const profile = query.result;
   // A refetch clears the failure, which must not reveal the stored name and photo again.
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -87,7 +87,7 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
                 label={t('report.action')}
                 icon={faFlag}
                 variant="dangerOutlined"
-                onPress={reportSheet.open}
+                onPress={reportForm.open}
               />
             </ButtonRow>
           )}
@@ -96,8 +96,8 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
       {user && (
         <>
           <BlockSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />
-          <ReportSheet
-            {...reportSheet.props}
+          <ReportFormSheet
+            {...reportForm.props}
             targetType="user"
             targetId={userId}
             user={user}

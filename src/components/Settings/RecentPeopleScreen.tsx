@@ -8,7 +8,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {fetchRecentPeople} from '../../store/people/requests';
 import BlockSheet from '../Moderation/BlockSheet';
-import ReportSheet from '../Moderation/ReportSheet';
+import ReportFormSheet from '../Moderation/ReportFormSheet';
 import Avatar from '../shared/Avatar';
 import EmptyState from '../shared/EmptyState';
 import ListRow from '../shared/ListRow';
@@ -23,7 +23,7 @@ export default function RecentPeopleScreen(): React.JSX.Element {
   const {blockedIds} = useCurrentUser();
   const query = usePagedQuery(fetchRecentPeople, {});
   const {target: selectedUser, ...menu} = useSheet<UserName>();
-  const reportSheet = useSheet();
+  const reportForm = useSheet();
   const blockSheet = useSheet();
   return (
     <Screen header={<StackHeader title={t('settings.recentPeopleTitle')} />}>
@@ -55,7 +55,7 @@ export default function RecentPeopleScreen(): React.JSX.Element {
                 label: t('report.action'),
                 icon: faFlag,
                 isDestructive: true,
-                onSelect: reportSheet.open,
+                onSelect: reportForm.open,
               },
               {
                 label: t('block.action'),
@@ -66,8 +66,8 @@ export default function RecentPeopleScreen(): React.JSX.Element {
               },
             ]}
           />
-          <ReportSheet
-            {...reportSheet.props}
+          <ReportFormSheet
+            {...reportForm.props}
             targetType="user"
             targetId={selectedUser.id}
             user={selectedUser}

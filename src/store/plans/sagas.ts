@@ -61,7 +61,7 @@ export function* plansSaga(): Saga {
       isAnyOf(getServerEventAction('rsvp_changed'), getServerEventAction('plan_cancelled')),
       ({payload}) => refreshOwnPlan(payload.planId),
     ),
-    // A refused join means that the stored plan is out of date.
+    // A rejected join means that the stored plan is out of date.
     takeEvery(joinPlan.failed.match, ({payload}) =>
       refreshPlans(isRetryableFailure(payload.failure) ? [] : [payload.args]),
     ),

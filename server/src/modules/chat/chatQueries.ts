@@ -4,8 +4,8 @@ import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {isGoing, isMessageVisible, isPlanVisible} from '../../access/visibility';
 import {buildOwnPlanPageClauses, type OwnPlanPageParameters} from '../../access/planHistory';
-import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
-import {selectHistoryVersion} from '../messages/historyVersion';
+import {bindViewer, buildPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
+import {buildHistoryVersion} from '../messages/historyVersion';
 
 // Bounds the rows that one chat of the list reads.
 const MAX_UNREAD_COUNT = 1000;
@@ -31,7 +31,7 @@ export const selectChatAccess = defineStatement<{planId: string; userId: string}
   bind => sql`
     select ${isGoing(bind('userId'))} as is_going,
       plans.last_sequence_number as latest_sequence_number,
-      ${selectHistoryVersion(bind('userId'))} as history_version
+      ${buildHistoryVersion(bind('userId'))} as history_version
     from plans where plans.id = ${bind('planId')} and ${isPlanVisible(bind('userId'))}`,
 );
 
@@ -42,9 +42,9 @@ export const selectChats = defineStatement<OwnPlanPageParameters & Viewer, ChatR
     const userId = bind('userId');
     const chatState = sql`chat_states where plan_id = plans.id and user_id = ${userId}`;
     return sql`
-      select plans.id, plans.start_at, ${selectPlanView(bindViewer(bind))},
+      select plans.id, plans.start_at, ${buildPlanView(bindViewer(bind))},
         (select is_muted from ${chatState}) is true as is_muted,
-        ${selectHistoryVersion(userId)} as history_version,
+        ${buildHistoryVersion(userId)} as history_version,
         (
           select sequence_number from messages
           where plan_id = plans.id and ${isMessageVisible(userId)}

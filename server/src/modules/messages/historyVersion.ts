@@ -1,7 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
-import {selectBlockedUserIds, type UserIdOperand} from '../../access/visibility';
-import {selectPublication} from '../../events/publishEvent';
+import {buildBlockedUserIds, type UserIdOperand} from '../../access/visibility';
+import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 
 const EVENT_TYPE: ServerEvent['type'] = 'chat_history_changed';
@@ -10,12 +10,12 @@ const EVENT_TYPE: ServerEvent['type'] = 'chat_history_changed';
  * The viewer's `historyVersion` of the `plans` row: the plan's alteration count, then the first
  * sequence number of each sender whom a block hides. A block that hides nothing leaves it unchanged.
  */
-export function selectHistoryVersion(viewerId: UserIdOperand): RawBuilder<string> {
+export function buildHistoryVersion(viewerId: UserIdOperand): RawBuilder<string> {
   return sql`md5(concat(
     (select version from chat_history_versions where plan_id = plans.id),
     array(
       select min(messages.sequence_number) from messages
-      where messages.sender_id = any(${selectBlockedUserIds(viewerId)})
+      where messages.sender_id = any(${buildBlockedUserIds(viewerId)})
         and messages.plan_id = plans.id
       group by messages.sender_id order by messages.sender_id
     )
@@ -36,7 +36,7 @@ export async function invalidateChatHistories(
       on conflict (plan_id) do update set version = chat_history_versions.version + 1
       returning plan_id
     )
-    select ${selectPublication(event)} from changed`.execute(transaction);
+    select ${buildPublication(event)} from changed`.execute(transaction);
 }
 
 /** Invalidates every chat that has a message whose `senderId` is still `senderId`. */

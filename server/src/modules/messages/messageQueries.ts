@@ -7,7 +7,7 @@ import {
   isMessageVisible,
   isPlanVisible,
   isUserActive,
-  selectBlockedUserIds,
+  buildBlockedUserIds,
 } from '../../access/visibility';
 import {MESSAGE_COLUMNS, type MessageRow} from './messageView';
 
@@ -65,7 +65,7 @@ const selectMessagesInRanges = defineStatement<{rangesJson: string}, Deliverable
   'select_messages_in_ranges',
   bind => sql`
     select ${MESSAGE_COLUMNS},
-      to_json(${selectBlockedUserIds(sql.ref('messages.senderId'))}) as blocked_user_ids
+      to_json(${buildBlockedUserIds(sql.ref('messages.senderId'))}) as blocked_user_ids
     from json_to_recordset(${bind('rangesJson')})
       as range("planId" uuid, "firstSequenceNumber" integer, "lastSequenceNumber" integer)
     cross join lateral (

@@ -8,7 +8,7 @@ export type QueuedReportRow = ReportRow & {reporter: UserName | null; targetUser
 type LogRow = Omit<ModerationLogEntry, 'createdAt'> & {createdAt: Date; sequenceNumber: number};
 
 /** Null for a deleted account. */
-function selectUserName(idColumnName: string): RawBuilder<UserName | null> {
+function buildUserName(idColumnName: string): RawBuilder<UserName | null> {
   return sql`(
     select json_build_object('id', id, 'displayName', display_name) from users
     where id = ${sql.ref(idColumnName)} and display_name is not null
@@ -58,8 +58,8 @@ export function findQueuedReports(
     .selectFrom('reports')
     .selectAll()
     .select([
-      selectUserName('reporterId').as('reporter'),
-      selectUserName('targetUserId').as('targetUser'),
+      buildUserName('reporterId').as('reporter'),
+      buildUserName('targetUserId').as('targetUser'),
     ])
     .where(isInQueue(moderatorId))
     .where(after ? sql<boolean>`(created_at, id) > (${sql.join(after)})` : sql.lit(true))
@@ -113,8 +113,8 @@ export function findLogEntries(
     .selectFrom('moderationLog')
     .select(['id', 'sequenceNumber', 'action', 'targetType', 'createdAt'])
     .select([
-      selectUserName('moderatorId').as('moderator'),
-      selectUserName('targetUserId').as('targetUser'),
+      buildUserName('moderatorId').as('moderator'),
+      buildUserName('targetUserId').as('targetUser'),
     ]);
   if (beforeSequenceNumber !== undefined)
     query = query.where('sequenceNumber', '<', beforeSequenceNumber);

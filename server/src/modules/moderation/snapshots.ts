@@ -21,7 +21,7 @@ type SnapshotCapturer = (
 ) => Promise<Snapshot | undefined>;
 
 /** Selects the messages that the reporter can read or could read before, regardless of blocks. */
-function selectReportableMessages(
+function buildReportableMessages(
   transaction: Transaction,
   reporterId: string,
 ): SelectQueryBuilder<Tables, 'messages' | 'rsvps', object> {
@@ -36,7 +36,7 @@ function selectReportableMessages(
 const captureUser: SnapshotCapturer = async (transaction, reporterId, userId) => {
   const user = await findUserProfile(transaction, userId);
   if (!user) return undefined;
-  const messages = await selectReportableMessages(transaction, reporterId)
+  const messages = await buildReportableMessages(transaction, reporterId)
     .select(['text', 'photoMediaId'])
     .where('senderId', '=', userId)
     .orderBy('sentAt', 'desc')
@@ -76,7 +76,7 @@ const capturePlan: SnapshotCapturer = async (transaction, reporterId, planId) =>
 };
 
 const captureMessage: SnapshotCapturer = async (transaction, reporterId, messageId) => {
-  const message = await selectReportableMessages(transaction, reporterId)
+  const message = await buildReportableMessages(transaction, reporterId)
     .select(['senderId', 'text', 'photoMediaId'])
     .where('messages.id', '=', messageId)
     .forShare('messages')

@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
-import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {buildRowsInArea} from '../../db/buildRowsInArea';
 import type {PlanRow} from '../../db/planRow';
 
 interface SubscriberGroup {
@@ -14,7 +14,7 @@ export async function findSubscribersInRange(
   database: Database,
   {id, lat, lng, category}: PlanRow,
 ): Promise<SubscriberGroup[]> {
-  const alerts = selectRowsInArea(
+  const alerts = buildRowsInArea(
     'nearbyAlerts',
     ['userId', 'timeZone', 'radiusKm'],
     {lat, lng, radius: LIMITS.filterRadiusKm.max},

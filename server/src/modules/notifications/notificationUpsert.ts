@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import {defineStatement, type ParameterBinder, type Statement} from '../../db/statement';
-import {selectPublication} from '../../events/publishEvent';
+import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 import {IS_ENABLED, IS_VISIBLE} from './rules';
 
@@ -56,7 +56,7 @@ export function defineNotificationUpsert<Parameters extends {now: Date}>(
         where (excluded.message_sequence_number <= stored.message_sequence_number) is not true
         returning id, user_id
       )
-      select ${selectPublication(event)}
+      select ${buildPublication(event)}
       from (select id, user_id, row_number() over () from upserted) numbered
       group by row_number / ${sql.lit(NOTIFICATIONS_PER_EVENT)}`;
   });

@@ -22,7 +22,7 @@ const TOGGLES: Record<NotificationType, keyof NotificationSettings | null> = {
 const RECIPIENT_ID = sql.ref<string>('notifications.userId');
 const ACTOR_ID = sql.ref<string>('notifications.actorId');
 
-function selectByType<Value>(
+function buildCaseByType<Value>(
   valuesByType: Record<NotificationType, Value>,
   buildCondition: (value: Value) => RawBuilder<unknown>,
 ): RawBuilder<boolean> {
@@ -39,7 +39,7 @@ export function isToggleEnabled(toggle: keyof NotificationSettings): RawBuilder<
 /** True when the recipient is active and has not turned this type off. */
 export const IS_ENABLED = sql<boolean>`(
   ${isUserActive()}
-  and ${selectByType(TOGGLES, toggle => (toggle ? isToggleEnabled(toggle) : sql`true`))}
+  and ${buildCaseByType(TOGGLES, toggle => (toggle ? isToggleEnabled(toggle) : sql`true`))}
 )`;
 
 /** A removal is visible even when a block hides the plan, so its text shows no plan content. */
@@ -92,7 +92,7 @@ export function isObsolete(now: Date | Expression<Date>): RawBuilder<boolean> {
       sql`exists (select from nearby_alerts where user_id = ${RECIPIENT_ID} offset 0)`,
     ],
   };
-  const isRelevant = selectByType(relevanceConditions, conditions =>
+  const isRelevant = buildCaseByType(relevanceConditions, conditions =>
     sql.join(conditions, sql` and `),
   );
   return sql`(${IS_READ} or not ${IS_ENABLED} or not ${isRelevant})`;

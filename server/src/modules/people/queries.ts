@@ -8,7 +8,7 @@ import {
 } from '@nowish/contract';
 import {sql, type NotNull, type RawBuilder} from 'kysely';
 import type {RequestContext} from '../../context';
-import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {buildRowsInArea} from '../../db/buildRowsInArea';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {
   isGoing,
@@ -17,11 +17,11 @@ import {
   isUserVisible,
   wasMessageReadable,
 } from '../../access/visibility';
-import {isGoingToLivePlan, selectPlanHistory} from '../../access/planHistory';
+import {isGoingToLivePlan, buildPlanHistory} from '../../access/planHistory';
 import {
   bindViewer,
   getViewer,
-  selectPlanView,
+  buildPlanView,
   type PlanViewRow,
   type Viewer,
 } from '../plans/planView';
@@ -69,7 +69,7 @@ function defineLivePlansStatement(
   const selectPlans = defineStatement<ProfileParameters & Viewer, PlanViewRow>(
     statementName,
     bind => sql`
-      select ${selectPlanView(bindViewer(bind))} from plans
+      select ${buildPlanView(bindViewer(bind))} from plans
       where ${buildCondition(bind)} and ${isLiveAt(bind('now'))} and ${isPlanVisible(bind('userId'))}
       order by plans.start_at, plans.id`,
   );
@@ -101,7 +101,7 @@ export function getTrustSignals(
   // One index range, where `isGoing` would be a lookup per plan.
   const viewerPlanIds = sql`select plan_id from rsvps where user_id = ${viewerId} and state = 'going'`;
   return database
-    .selectFrom(sql`(${selectPlanHistory(userId)})`.as('history'))
+    .selectFrom(sql`(${buildPlanHistory(userId)})`.as('history'))
     .select([
       countPlans(sql`host_id = ${userId}`).as('hostedCount'),
       countPlans(sql`host_id is distinct from ${userId}`).as('attendedCount'),
@@ -117,7 +117,7 @@ export async function findNearbyPeople(
   area: SearchArea,
   {after, limit}: TimestampPage,
 ): Promise<NearbyPersonRow[]> {
-  const nearbyPlans = selectRowsInArea('plans', ['id', 'hostId', 'startAt'], area, isLiveAt(now));
+  const nearbyPlans = buildRowsInArea('plans', ['id', 'hostId', 'startAt'], area, isLiveAt(now));
   // OFFSET 0 keeps the subqueries in order, so that users are read only until the page is full.
   const {rows} = await sql<NearbyPersonRow>`
     select person.*, attendee.plan_id, attendee.start_at from (
@@ -155,7 +155,7 @@ export async function findRecentPeople(
   const endedAfter = new Date(now.getTime() - LIMITS.recentPeopleDays * DAY_MS);
   const {rows} = await sql<UserName & {startAt: Date}>`
     select users.id, users.display_name, max(plans.start_at) as start_at
-    from (${selectPlanHistory(viewerId)}) plans
+    from (${buildPlanHistory(viewerId)}) plans
     -- OFFSET 0 keeps this as a lookup per recent plan.
     cross join lateral (select * from rsvps where plan_id = plans.id and user_id = ${viewerId} offset 0) own
     join rsvps other on other.plan_id = own.plan_id and other.user_id <> own.user_id

@@ -16,7 +16,7 @@ interface PeopleSearch {
 
 type MatchRow = UserSummaryRow & {lookupWordIndex: number; tier: number; term: string};
 
-function selectMatchingTerms(word: string): RawBuilder<unknown> {
+function buildMatchingTerms(word: string): RawBuilder<unknown> {
   return sql`
     select from user_search_terms where is_whole_name in (true, false) and ${isTermMatch(word)}
     order by is_whole_name, term`;
@@ -41,7 +41,7 @@ export async function findPeopleByName(
   const words = searchText.split(' ');
   // The order depends on the lookup word, so later pages use that of the first.
   const [
-    lookupWordIndex = await findLookupWordIndex(database, words, selectMatchingTerms),
+    lookupWordIndex = await findLookupWordIndex(database, words, buildMatchingTerms),
     firstTier = 0,
     ...afterKey
   ] = after ?? [];

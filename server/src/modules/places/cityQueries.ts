@@ -4,7 +4,7 @@ import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {isTermMatch} from '../../search/searchConditions';
 import {EXACT_MATCH_WEIGHT} from './citySearchTerms';
-import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {buildRowsInArea} from '../../db/buildRowsInArea';
 
 // Models a city as a disc, so that its outer districts are not attributed to a neighbouring village.
 const INHABITANTS_PER_SQUARE_KM = 10_000;
@@ -31,7 +31,7 @@ export function serializeCity({
   return {id: String(id), name, regionName, countryCode, lat, lng, timeZone};
 }
 
-function selectCityScores(searchText: string): RawBuilder<unknown> {
+function buildCityScores(searchText: string): RawBuilder<unknown> {
   if (searchText === '') return sql`select id, country_code, population as score from cities`;
   // One letter matches up to a fifth of all cities, so it has an index that is ordered by score.
   if (searchText.length === 1) {
@@ -51,7 +51,7 @@ export async function findCities(
 ): Promise<(CityRow & {score: number})[]> {
   const {rows} = await sql<CityRow & {score: number}>`
     select cities.*, score from (
-      select id, score from (${selectCityScores(searchText)}) scores
+      select id, score from (${buildCityScores(searchText)}) scores
       where ${countryCode ? sql`country_code = ${countryCode}` : sql`true`}
         and ${after ? sql`(score, id) < (${sql.join(after)})` : sql`true`}
       order by score desc, id desc
@@ -70,7 +70,7 @@ export async function findNearestCity(
   const area = {...point, radius: LIMITS.radiusKm.max};
   const {rows} = await sql<CityRow>`
     select * from cities where id = (
-      select id from (${selectRowsInArea('cities', ['id', 'population'], area)}) nearby
+      select id from (${buildRowsInArea('cities', ['id', 'population'], area)}) nearby
       where distance_km <= ${area.radius}
       order by distance_km - sqrt(population / (pi() * ${sql.lit(INHABITANTS_PER_SQUARE_KM)})), id
       limit 1

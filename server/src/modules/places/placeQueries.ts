@@ -1,8 +1,8 @@
 import type {Coordinates, Place} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {selectDistanceKm} from '../../db/geography';
-import {selectRowsInArea} from '../../db/selectRowsInArea';
+import {buildDistanceKm} from '../../db/geography';
+import {buildRowsInArea} from '../../db/buildRowsInArea';
 import {defineStatement} from '../../db/statement';
 import {findLookupWordIndex} from '../../search/findLookupWordIndex';
 import {isWordMatch} from '../../search/searchConditions';
@@ -28,12 +28,12 @@ function isPlaceTermMatch(searchText: string, lookupWord: string): RawBuilder<bo
   return sql`${hasIndexKey} and ${isWordMatch(searchText, lookupWord)}`;
 }
 
-function selectCandidates(
+function buildCandidates(
   center: Coordinates,
   searchText: string,
   lookupWord: string,
 ): RawBuilder<unknown> {
-  const distanceKm = selectDistanceKm(center, {lat: sql.ref('lat'), lng: sql.ref('lng')});
+  const distanceKm = buildDistanceKm(center, {lat: sql.ref('lat'), lng: sql.ref('lng')});
   if (searchText === '') {
     return sql`select id, geohash, ${distanceKm} as distance_km, 0 as penalty_km from places`;
   }
@@ -64,9 +64,9 @@ export async function findPlaces(
   const words = searchText.split(' ');
   const wordCountArea = {...search.area, radius: WORD_COUNT_RADIUS_KM};
   const lookupWordIndex = await findLookupWordIndex(database, words, word =>
-    selectRowsInArea('placeSearchTerms', ['placeId'], wordCountArea, isPlaceTermMatch(word, word)),
+    buildRowsInArea('placeSearchTerms', ['placeId'], wordCountArea, isPlaceTermMatch(word, word)),
   );
-  const candidateQuery = selectCandidates(search.area, searchText, words[lookupWordIndex] ?? '');
+  const candidateQuery = buildCandidates(search.area, searchText, words[lookupWordIndex] ?? '');
   const ranks = await findLowestRanks(database, candidateQuery, search);
   return selectRankedPlaces(database, {ranksJson: JSON.stringify(ranks)});
 }

@@ -3,7 +3,7 @@ import {sql, type Expression, type NotNull} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {isAttendeeListed} from '../../access/visibility';
-import {selectPublication} from '../../events/publishEvent';
+import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 import type {UserSummaryRow} from '../users/userSummary';
 import {isLiveAt, PLAN_COLUMNS, type PlanRow} from '../../db/planRow';
@@ -53,7 +53,7 @@ export const upsertRsvp = defineStatement<
     ), deleted_alert as (
       delete from capacity_alerts where plan_id = ${bind('planId')} and user_id = ${bind('userId')}
     )
-    select ${selectPublication(bind('event'))}, not exists (
+    select ${buildPublication(bind('event'))}, not exists (
       select from rsvps where plan_id = changed_plan.id and user_id <> changed_plan.host_id
     ) as is_first_join
     from changed_plan`,

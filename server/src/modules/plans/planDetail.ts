@@ -8,7 +8,7 @@ import {ApiError} from '../../errors';
 import {
   bindViewer,
   getViewer,
-  selectPlanView,
+  buildPlanView,
   serializePlan,
   type PlanViewRow,
   type Viewer,
@@ -30,7 +30,7 @@ const BATCH_OPTIONS: BatchOptions<PlanDetailParameters> = {
 
 function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuilder<unknown> {
   return sql`
-    select ${selectPlanView(bindViewer(bind), {attendeeLimit: LIMITS.attendeeCount.detail})},
+    select ${buildPlanView(bindViewer(bind), {attendeeLimit: LIMITS.attendeeCount.detail})},
       (
         select json_object_agg(users.id, rsvps.arrival_status)
         from rsvps join users on users.id = rsvps.user_id

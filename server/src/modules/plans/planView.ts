@@ -15,8 +15,8 @@ import {
   encodeObject,
   encodeToken,
   encodeValue,
-  selectIsoTimestamp,
-  selectJsonText,
+  buildIsoTimestamp,
+  buildJsonText,
   type JsonFragments,
 } from '../../db/jsonText';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
@@ -53,11 +53,11 @@ interface PlanViewOptions {
 
 const FACTS_JSON = encodeObject<FactMembers>({
   id: encodeToken(sql`plans.id`),
-  startAt: encodeToken(selectIsoTimestamp(sql`plans.start_at`)),
+  startAt: encodeToken(buildIsoTimestamp(sql`plans.start_at`)),
   durationMin: encodeNumber(sql`plans.duration_min`),
   capacity: encodeValue(sql`plans.capacity`),
   goingCount: encodeNumber(sql`plans.going_count`),
-  cancelledAt: encodeValue(selectIsoTimestamp(sql`plans.cancelled_at`)),
+  cancelledAt: encodeValue(buildIsoTimestamp(sql`plans.cancelled_at`)),
 });
 
 const PLACE_JSON = encodeObject<Plan['place']>({
@@ -77,7 +77,7 @@ export function bindViewer(bind: ParameterBinder<Viewer>): Viewer<Expression<str
 }
 
 /** Selects the JSON members that depend on which attendees are listed to the viewer. */
-function selectAttendeeMembers(
+function buildAttendeeMembers(
   {userId, mediaUrlTemplate}: Viewer<string | Expression<string>>,
   attendeeLimit: number,
 ): RawBuilder<string> {
@@ -94,7 +94,7 @@ function selectAttendeeMembers(
   const hostJson = sql`min(attendee.json) filter (where attendee.is_host)`;
   const members = encodeMembers<AttendeeMembers>({
     hostId: [
-      sql`case when ${hostJson} is null then 'null' else ${selectJsonText(encodeToken(sql`plans.host_id`))} end`,
+      sql`case when ${hostJson} is null then 'null' else ${buildJsonText(encodeToken(sql`plans.host_id`))} end`,
     ],
     // The photos of a deleted or suspended account are not served.
     coverUrl: encodeMediaUrl(
@@ -104,8 +104,8 @@ function selectAttendeeMembers(
     attendees: ['[', sql`string_agg(attendee.json, ',')`, ']'],
   });
   return sql`(
-    select ${selectJsonText(members)} from (
-      select ${selectJsonText(attendeeJson)} as json, users.id = plans.host_id as is_host
+    select ${buildJsonText(members)} from (
+      select ${buildJsonText(attendeeJson)} as json, users.id = plans.host_id as is_host
       from rsvps join users on users.id = rsvps.user_id
       where rsvps.plan_id = plans.id and rsvps.state = 'going' and ${isAttendeeListed(userId)}
       order by rsvps.plan_version, rsvps.user_id
@@ -115,7 +115,7 @@ function selectAttendeeMembers(
 }
 
 /** The select list of a `PlanViewRow`, for a query over `plans`. */
-export function selectPlanView(
+export function buildPlanView(
   viewer: Viewer<string | Expression<string>>,
   {attendeeLimit = LIMITS.attendeeCount.list, distanceKm, rsvpState}: PlanViewOptions = {},
 ): RawBuilder<unknown> {
@@ -133,14 +133,14 @@ export function selectPlanView(
     ],
     distanceKm: distanceKm ? encodeNumber(distanceKm) : ['null'],
     version: encodeNumber(sql`plans.version`),
-    createdAt: encodeToken(selectIsoTimestamp(sql`plans.created_at`)),
-    updatedAt: encodeToken(selectIsoTimestamp(sql`plans.updated_at`)),
+    createdAt: encodeToken(buildIsoTimestamp(sql`plans.created_at`)),
+    updatedAt: encodeToken(buildIsoTimestamp(sql`plans.updated_at`)),
     place: PLACE_JSON,
     pitch: encodeValue(sql`plans.pitch`),
   });
-  const contentJson = ['{', ...members, ',', selectAttendeeMembers(viewer, attendeeLimit), '}'];
+  const contentJson = ['{', ...members, ',', buildAttendeeMembers(viewer, attendeeLimit), '}'];
   return sql`
-    ${selectJsonText(FACTS_JSON)} as facts_json, ${selectJsonText(contentJson)} as content_json`;
+    ${buildJsonText(FACTS_JSON)} as facts_json, ${buildJsonText(contentJson)} as content_json`;
 }
 
 export function parsePlanFacts({factsJson}: PlanViewRow): FactMembers {
@@ -160,7 +160,7 @@ export function serializePlan({now}: ViewerContext, row: PlanViewRow): Plan {
 const selectPlansByIds = defineStatement<Viewer & {planIds: readonly string[]}, PlanViewRow>(
   'select_plans_by_ids',
   bind => sql`
-    select ${selectPlanView(bindViewer(bind))} from plans
+    select ${buildPlanView(bindViewer(bind))} from plans
     where plans.id = any((select ${bind('planIds')}::uuid[])::uuid[])
       and ${isPlanVisible(bind('userId'))}
     order by array_position(${bind('planIds')}, plans.id)`,

@@ -15,7 +15,7 @@ import {
 import {
   bindViewer,
   getViewer,
-  selectPlanView,
+  buildPlanView,
   type PlanViewRow,
   type Viewer,
   type ViewerContext,
@@ -106,7 +106,7 @@ const selectUpcomingPlans = defineStatement<OwnPlanParameters, PlanViewRow>(
   bind => {
     const condition = sql<boolean>`
       ${hasRole(bind)} and ${isLiveAt(bind('now'))} and plans.id >= ${FIRST_LIVE_PLAN_ID}`;
-    return sql`select ${selectPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'asc', condition)}`;
+    return sql`select ${buildPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'asc', condition)}`;
   },
 );
 
@@ -115,7 +115,7 @@ const selectLatestPlans = defineStatement<OwnPlanParameters & {isPastOnly: boole
   bind => {
     const condition = sql<boolean>`
       ${hasRole(bind)} and not (${bind('isPastOnly')} and ${isLiveAt(bind('now'))})`;
-    return sql`select ${selectPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'desc', condition)}`;
+    return sql`select ${buildPlanView(bindViewer(bind))} ${buildOwnPlanPageClauses(bind, 'desc', condition)}`;
   },
 );
 

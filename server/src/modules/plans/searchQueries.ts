@@ -2,18 +2,18 @@ import {type PlanFilterQuery, type PlanPin, type RsvpState} from '@nowish/contra
 import {sql, type RawBuilder} from 'kysely';
 import {NIL as NIL_UUID} from 'uuid';
 import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
-import {selectDistanceKm, type CellCover} from '../../db/geography';
+import {buildDistanceKm, type CellCover} from '../../db/geography';
 import {
   encodeNumber,
   encodeObject,
   encodeToken,
-  selectIsoTimestamp,
-  selectJsonText,
+  buildIsoTimestamp,
+  buildJsonText,
 } from '../../db/jsonText';
 import type {ParameterBinder} from '../../db/statement';
 import {isGoing, isPlanVisible} from '../../access/visibility';
 import {FIRST_LIVE_PLAN_ID} from '../../access/planHistory';
-import {bindViewer, selectPlanView, type PlanViewRow, type Viewer} from './planView';
+import {bindViewer, buildPlanView, type PlanViewRow, type Viewer} from './planView';
 import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
 
 /** The length of the geohash prefix in `plans_live_cell_index`. A cell is 156 km high. */
@@ -59,12 +59,12 @@ const PIN_JSON = encodeObject<PlanPin>({
   lat: encodeNumber(sql`plans.lat`),
   lng: encodeNumber(sql`plans.lng`),
   category: encodeToken(sql`plans.category`),
-  endAt: encodeToken(selectIsoTimestamp(sql`plans.end_at`)),
+  endAt: encodeToken(buildIsoTimestamp(sql`plans.end_at`)),
 });
 
 /** Selects the live plans of `cell` that are in the bounding box and pass the filters. */
-function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<unknown> {
-  const distanceKm = selectDistanceKm(
+function buildCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<unknown> {
+  const distanceKm = buildDistanceKm(
     {lat: bind('lat'), lng: bind('lng')},
     {lat: sql.ref('plans.lat'), lng: sql.ref('plans.lng')},
   );
@@ -90,7 +90,7 @@ function selectCandidates(bind: ParameterBinder<SearchParameters>): RawBuilder<u
  * Each cell's candidates are sorted first, so that the capacity and block checks stop at the limit.
  * OFFSET 0 keeps the planner from merging the steps.
  */
-function selectResults(
+function buildResults(
   bind: ParameterBinder<SearchParameters>,
   sortKey: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
@@ -98,7 +98,7 @@ function selectResults(
   return sql`
     select cell_plan.* from unnest(${bind('cells')}) cell,
     lateral (
-      select * from (${selectCandidates(bind)} order by ${sortKey}, id offset 0) plans
+      select * from (${buildCandidates(bind)} order by ${sortKey}, id offset 0) plans
       where distance_km <= ${bind('radius')}
         and (
           ${bind('includeFull')}
@@ -112,7 +112,7 @@ function selectResults(
 }
 
 /** Reads the user's RSVPs once per page. */
-function selectLivePlanRsvpState(userId: RawBuilder<string>): RawBuilder<RsvpState | null> {
+function buildLivePlanRsvpState(userId: RawBuilder<string>): RawBuilder<RsvpState | null> {
   return sql`(
     select jsonb_object_agg(plan_id, state) from rsvps
     where user_id = ${userId} and plan_id >= ${FIRST_LIVE_PLAN_ID}
@@ -123,11 +123,11 @@ export const selectNearbyPlans = defineBatchedStatement<SearchParameters, PlanVi
   'select_nearby_plans',
   BATCH_OPTIONS,
   bind => {
-    const planView = selectPlanView(bindViewer(bind), {
+    const planView = buildPlanView(bindViewer(bind), {
       distanceKm: sql`plans.distance_km`,
-      rsvpState: selectLivePlanRsvpState(bind('userId')),
+      rsvpState: buildLivePlanRsvpState(bind('userId')),
     });
-    return sql`select ${planView} from (${selectResults(bind, sql`start_at`)}) plans`;
+    return sql`select ${planView} from (${buildResults(bind, sql`start_at`)}) plans`;
   },
 );
 
@@ -136,6 +136,6 @@ export const selectPlanPins = defineBatchedStatement<SearchParameters, {pinsJson
   'select_plan_pins',
   BATCH_OPTIONS,
   bind => sql`
-    select string_agg(${selectJsonText(PIN_JSON)}, ',') as pins_json
-    from (${selectResults(bind, sql`distance_km`)}) plans`,
+    select string_agg(${buildJsonText(PIN_JSON)}, ',') as pins_json
+    from (${buildResults(bind, sql`distance_km`)}) plans`,
 );

@@ -10,8 +10,8 @@ export interface Theme {
 export const LIGHT_THEME: Theme = {colorScheme: 'light', colors: LIGHT_COLORS};
 export const DARK_THEME: Theme = {colorScheme: 'dark', colors: DARK_COLORS};
 
-export const ThemeContext = createContext(LIGHT_THEME);
+export const ActiveThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return useContext(ActiveThemeContext);
 }

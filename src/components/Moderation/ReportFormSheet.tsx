@@ -19,7 +19,7 @@ import Sheet, {type SheetProps} from '../shared/Sheet';
 import BlockSheet from './BlockSheet';
 import ReportReasonFields from './ReportReasonFields';
 
-interface ReportSheetProps extends SheetVisibility {
+interface ReportFormSheetProps extends SheetVisibility {
   targetType: ReportTargetType;
   targetId: string;
   /** The reported user or the content's author, whom the sheet offers to block afterwards. */
@@ -31,13 +31,13 @@ type StepProps = Omit<SheetProps, keyof SheetVisibility>;
 
 const resolver = zodResolver(reportCreationSchema.pick({reason: true}));
 
-export default function ReportSheet({
+export default function ReportFormSheet({
   targetType,
   targetId,
   user,
   onBlocked,
   ...visibility
-}: ReportSheetProps): React.JSX.Element {
+}: ReportFormSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
   const report = useCommand(createReport, {scope: targetId, failureDisplay: 'inline'});

@@ -1,6 +1,6 @@
 import {KM_PER_LATITUDE_DEGREE, type SearchArea} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
-import {getCoveringRanges, selectDistanceKm} from './geography';
+import {getCoveringRanges, buildDistanceKm} from './geography';
 import type {Tables} from './tables';
 
 const KM_PER_DEGREE = Math.floor(KM_PER_LATITUDE_DEGREE);
@@ -9,7 +9,7 @@ const KM_PER_DEGREE = Math.floor(KM_PER_LATITUDE_DEGREE);
  * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.
  * The cells extend beyond the circle, so the caller filters on `distance_km`.
  */
-export function selectRowsInArea<
+export function buildRowsInArea<
   TableName extends 'plans' | 'cities' | 'placeSearchTerms' | 'nearbyAlerts',
 >(
   tableName: TableName,
@@ -18,7 +18,7 @@ export function selectRowsInArea<
   condition: RawBuilder<unknown> = sql`true`,
 ): RawBuilder<unknown> {
   const {rangeStarts, rangeEnds} = getCoveringRanges(area);
-  const distanceKm = selectDistanceKm(area, {lat: sql.ref('lat'), lng: sql.ref('lng')});
+  const distanceKm = buildDistanceKm(area, {lat: sql.ref('lat'), lng: sql.ref('lng')});
   const latDelta = area.radius / KM_PER_DEGREE;
   // The latitude band spares most rows of large cells the distance calculation.
   // OFFSET 0 keeps the subquery as one index scan per range.
