@@ -1,7 +1,6 @@
 import {LIMITS} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {act, screen} from '@testing-library/react-native';
-import UserService from '../../src/services/UserService';
 import {createId} from '../support/fixtures';
 import {flushUpdates, renderApp} from '../support/renderApp';
 
@@ -20,13 +19,14 @@ it.each([
       id: createId(100 + index),
       displayName: `User ${index}`,
     }));
-    const listRecentPeople = jest
-      .spyOn(UserService.prototype, 'listRecentPeople')
-      .mockImplementation(async ({cursor = '0', limit = LIMITS.pageSize.default}) => {
-        const endIndex = Number(cursor) + limit;
-        return {items: users.slice(Number(cursor), endIndex), nextCursor: String(endIndex)};
-      });
-    const {emitServerEvent} = await renderApp({name: 'RecentPeople'});
+    const listRecentPeople = jest.fn(({cursor = '0', limit = LIMITS.pageSize.default}) => {
+      const endIndex = Number(cursor) + limit;
+      return {items: users.slice(Number(cursor), endIndex), nextCursor: String(endIndex)};
+    });
+    const {emitServerEvent} = await renderApp(
+      {name: 'RecentPeople'},
+      {responses: {listRecentPeople}},
+    );
     for (let pageIndex = 1; pageIndex < pageCount; pageIndex += 1) {
       act(() => getListProps().onEndReached());
       await flushUpdates();

@@ -60,10 +60,11 @@ export async function selectSheetOption(label) {
 function stubServer(responses) {
   const requestNames = [];
   let socketEvents;
-  jest.spyOn(ApiClient.prototype, 'request').mockImplementation(async endpoint => {
+  jest.spyOn(ApiClient.prototype, 'request').mockImplementation(async (endpoint, args) => {
     const name = Object.keys(endpoints).find(key => endpoints[key] === endpoint);
     requestNames.push(name);
-    return endpoint.response?.parse(responses[name]);
+    const response = responses[name];
+    return endpoint.response?.parse(typeof response === 'function' ? response(args) : response);
   });
   jest.spyOn(HttpTransport.prototype, 'send').mockResolvedValue(undefined);
   jest.spyOn(SocketClient.prototype, 'emit').mockResolvedValue({});

@@ -4,7 +4,7 @@ import {waitUntil} from '../../server/__tests__/support';
 import {createI18n} from '../../src/i18n';
 import {createStore} from '../../src/store/createStore';
 import {commandRequested} from '../../src/store/requests/slice';
-import {startAuth, verifyAuth} from '../../src/store/session/requests';
+import {api} from '../../src/store/requests/api';
 import {selectSessionPhase} from '../../src/store/session/selectors';
 import {selectIsSocketConnected} from '../../src/store/socket/selectors';
 import {startNetworkProxy} from './networkProxy';
@@ -57,9 +57,9 @@ class TestApp {
   /** Signs in as an existing user through the mailed code. */
   async signIn({email}) {
     const afterId = this.server.inbox.getLatestId();
-    const {result} = await this.runRequest(startAuth, {email, intent: 'signIn'});
+    const {result} = await this.runRequest(api.startAuth, {email, intent: 'signIn'});
     const code = extractSignInCode(await this.server.inbox.waitForMail({to: email, afterId}));
-    await this.runRequest(verifyAuth, {challengeId: result.challengeId, code});
+    await this.runRequest(api.verifyAuth, {challengeId: result.challengeId, code});
     await this.waitForState(selectIsSocketConnected);
   }
 

@@ -1,7 +1,7 @@
 import type {ReverseGeocodeResult} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {generatePlaceName} from '../store/planForm/placeRules';
-import {reverseGeocode} from '../store/planForm/requests';
+import {api} from '../store/requests/api';
 import type {PlaceChoice} from '../types/PlanFormValues';
 import {useQuery} from './useQuery';
 
@@ -13,6 +13,6 @@ interface PlaceDescription {
 
 export function usePlaceDescription(place: PlaceChoice | null): PlaceDescription {
   const {t} = useTranslation();
-  const geocode = useQuery(reverseGeocode, place && {lat: place.lat, lng: place.lng}).result;
+  const geocode = useQuery(api.reverseGeocode, place && {lat: place.lat, lng: place.lng}).result;
   return {placeName: place?.name ?? generatePlaceName(geocode?.nearestName ?? null, t), geocode};
 }

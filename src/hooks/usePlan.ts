@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {fetchPlan} from '../store/plans/requests';
+import {api} from '../store/requests/api';
 import {selectPlan} from '../store/plans/selectors';
 import {planUnwatched, planWatched} from '../store/plans/slice';
 import type {RequestFailure} from '../types/RequestFailure';
@@ -25,6 +25,6 @@ export function useWatchedPlan(planId: string): WatchedPlan {
     dispatch(planWatched(planId));
     return () => void dispatch(planUnwatched(planId));
   }, [dispatch, planId]);
-  const {failure, refetch} = useQuery(fetchPlan, planId);
+  const {failure, refetch} = useQuery(api.getPlan, {planId});
   return {plan: usePlan(planId), failure, refetch};
 }

@@ -1,6 +1,6 @@
 import type {CurrentUserUpdate} from '@nowish/contract';
 import {useId} from 'react';
-import {updateCurrentUser} from '../store/session/requests';
+import {api} from '../store/requests/api';
 import type {RequestFailure} from '../types/RequestFailure';
 import {useCloseOnSave} from './useCloseOnSave';
 import {useCommand} from './useCommand';
@@ -15,7 +15,7 @@ export interface SaveAndClose {
 /** Saves an account update, then closes the screen. */
 export function useSaveAndClose(): SaveAndClose {
   const {isSaved, markSaved} = useCloseOnSave();
-  const {run, ...status} = useCommand(updateCurrentUser, {
+  const {run, ...status} = useCommand(api.updateCurrentUser, {
     scope: useId(),
     failureDisplay: 'inline',
   });

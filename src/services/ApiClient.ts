@@ -2,7 +2,7 @@ import {
   buildEndpointPath,
   endpoints,
   type Endpoint,
-  type EndpointRequest,
+  type EndpointArgs,
   type EndpointResponse,
   type SessionTokens,
 } from '@nowish/contract';
@@ -17,10 +17,18 @@ interface Session {
   pendingRefresh?: Promise<void>;
 }
 
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: unknown;
-  body?: unknown;
+/** The members of `args` that are not path parameters form the query or the body. */
+function buildHttpRequest(endpoint: Endpoint, args: Record<string, string> = {}): HttpRequest {
+  const pathSegments = endpoint.path.split('/');
+  const fields = Object.fromEntries(
+    Object.entries(args).filter(([name]) => !pathSegments.includes(`:${name}`)),
+  );
+  return {
+    method: endpoint.method,
+    url: buildEndpointPath(endpoint, args),
+    query: endpoint.query && fields,
+    data: endpoint.body && fields,
+  };
 }
 
 function isUnauthenticated(error: unknown): boolean {
@@ -60,17 +68,10 @@ export default class ApiClient {
 
   async request<E extends Endpoint>(
     endpoint: E,
-    parts: EndpointRequest<E>,
+    args: EndpointArgs<E>,
     overrides?: Pick<HttpRequest, 'data' | 'onUploadProgress'>,
   ): Promise<EndpointResponse<E>> {
-    const {params, query, body} = parts as RequestParts;
-    const request = {
-      method: endpoint.method,
-      url: buildEndpointPath(endpoint, params),
-      query,
-      data: body,
-      ...overrides,
-    };
+    const request = {...buildHttpRequest(endpoint, args as Record<string, string>), ...overrides};
     const response = await (endpoint.access === 'public' || !this.session
       ? this.transport.send(request)
       : this.sendAuthenticated(request, this.session));
@@ -95,7 +96,7 @@ export default class ApiClient {
   private async refreshSession(session: Session): Promise<void> {
     try {
       const {refreshToken} = session.tokens;
-      session.tokens = await this.request(endpoints.refreshSession, {body: {refreshToken}});
+      session.tokens = await this.request(endpoints.refreshSession, {refreshToken});
       if (session === this.session) await this.tokenStore.writeTokens(session.tokens);
     } catch (error) {
       if (isUnauthenticated(error) && session === this.session) {

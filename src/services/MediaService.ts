@@ -13,6 +13,6 @@ export default class MediaService {
     onUploadProgress: (fraction: number) => void,
   ): Promise<UploadedPhoto> {
     const data = await this.fileGateway.createUploadForm('file', uri);
-    return this.apiClient.request(endpoints.uploadPhoto, {}, {data, onUploadProgress});
+    return this.apiClient.request(endpoints.uploadPhoto, undefined, {data, onUploadProgress});
   }
 }

@@ -5,7 +5,7 @@ import {
   setUpTestServer,
   waitUntil,
 } from '../../../server/__tests__/support';
-import {fetchMessages} from '../../../src/store/chat/requests';
+import {api} from '../../../src/store/requests/api';
 import {
   selectChatHistory,
   selectOpenChat,
@@ -55,7 +55,7 @@ it('opens on the newest page, loads older pages, and retains one page across an 
   await openChat(app, planId);
   expect(getMessageTexts(app, planId)).toEqual(texts.slice(20));
 
-  await app.runRequest(fetchMessages, {planId, beforeSequenceNumber: 21});
+  await app.runRequest(api.listMessages, {planId, beforeSequenceNumber: 21});
   expect(getMessageTexts(app, planId)).toEqual(texts);
 
   await waitUntil(() => app.platform.keyValueStore.items.get('state.chat')?.includes('Earlier 20'));

@@ -1,7 +1,7 @@
 import {Manager} from 'socket.io-client';
 import {createTestUser, setUpTestServer, waitUntil} from '../../../server/__tests__/support';
 import {selectIsOffline} from '../../../src/store/connectivity/selectors';
-import {fetchCurrentUser} from '../../../src/store/session/requests';
+import {api} from '../../../src/store/requests/api';
 import {selectIsSocketConnected} from '../../../src/store/socket/selectors';
 import {setUpTestApps} from '../../support/testApp';
 
@@ -18,7 +18,7 @@ it('stays online when the network monitor reports offline while requests succeed
 
   app.platform.device.setState({reportedConnectivity: false});
   await waitUntil(() => app.proxy.requestLog.includes('GET /health/live 200'));
-  await app.runRequest(fetchCurrentUser);
+  await app.runRequest(api.getCurrentUser);
 
   expect([...offlineStates]).toEqual([false]);
 });

@@ -1,16 +1,16 @@
+import {endpoints} from '@nowish/contract';
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {MONTEVIDEO_POSITION} from '../../../dev/fakes/FakeDevice';
 import {createI18n} from '../../../src/i18n';
 import ApiClient from '../../../src/services/ApiClient';
 import HttpTransport from '../../../src/services/HttpTransport';
-import PlanService from '../../../src/services/PlanService';
 import SocketClient from '../../../src/services/SocketClient';
 import {probeFailed} from '../../../src/store/connectivity/slice';
 import {createStore} from '../../../src/store/createStore';
 import {selectSearchArea} from '../../../src/store/explore/selectors';
 import {mapMoved, plansChanged, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
-import {plansReceived} from '../../../src/store/plans/slice';
+import {entitiesReceived} from '../../../src/store/requests/entities';
 import {sessionStarted} from '../../../src/store/session/slice';
 import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
 
@@ -22,12 +22,15 @@ let listPlanPins;
 // Fake timers cannot drive a real server, so requests are recorded and remain pending.
 beforeEach(() => {
   jest.useFakeTimers({now: NOW_MS});
-  jest.spyOn(ApiClient.prototype, 'request').mockReturnValue(new Promise(() => {}));
+  listPlanPins = jest.fn();
+  jest.spyOn(ApiClient.prototype, 'request').mockImplementation((endpoint, args) => {
+    if (endpoint === endpoints.listPlanPins) listPlanPins(args);
+    return new Promise(() => {});
+  });
   jest.spyOn(HttpTransport.prototype, 'send').mockReturnValue(new Promise(() => {}));
   jest.spyOn(SocketClient.prototype, 'reconnect').mockImplementation(function () {
     this.events.emit('connected');
   });
-  listPlanPins = jest.spyOn(PlanService.prototype, 'listPlanPins');
 });
 
 afterEach(() => {
@@ -49,7 +52,7 @@ async function startStore({city = null, lastKnownPosition = null, ...deviceState
   await jest.advanceTimersByTimeAsync(0);
   // With a cached plan, a start searches once.
   const {lat, lng} = city ?? lastKnownPosition ?? MONTEVIDEO_POSITION;
-  store.dispatch(plansReceived([{...PLAN, place: {...PLAN.place, lat, lng}}]));
+  store.dispatch(entitiesReceived([{...PLAN, place: {...PLAN.place, lat, lng}}]));
   store.dispatch(plansChanged([PLAN.id]));
   store.dispatch(sessionStarted({...CURRENT_USER, city}));
   await jest.advanceTimersByTimeAsync(0);

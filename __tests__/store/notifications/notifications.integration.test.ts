@@ -6,7 +6,7 @@ import {
   waitUntil,
 } from '../../../server/__tests__/support';
 import {selectUnreadNotificationCount} from '../../../src/store/notifications/selectors';
-import {joinPlan} from '../../../src/store/plans/requests';
+import {api} from '../../../src/store/requests/api';
 import {getServerEventAction} from '../../../src/store/socket/slice';
 import {sendMessages} from '../../support/chatActions';
 import {setUpTestApps} from '../../support/testApp';
@@ -106,7 +106,7 @@ describe('delivery', () => {
     });
     expect(promptPermission).not.toHaveBeenCalled();
 
-    await app.runRequest(joinPlan, params.planId);
+    await app.runRequest(api.joinPlan, params);
     await waitUntil(() => app.platform.device.state.scheduledNotifications.length === 1);
 
     expect(promptPermission.mock.calls).toEqual([['notifications']]);
@@ -184,7 +184,7 @@ describe('reminders', () => {
       const plan = await createTestPlan(host, {
         startAt: server.clock.getTimestamp(offsetMinutes * MINUTE_MS),
       });
-      await app.runRequest(joinPlan, plan.id);
+      await app.runRequest(api.joinPlan, {planId: plan.id});
     }
     await waitUntil(() => getMinutesUntilReminders().includes(15));
     expect(getMinutesUntilReminders().sort()).toEqual([15, 45]);

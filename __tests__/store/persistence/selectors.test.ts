@@ -1,6 +1,6 @@
 import {DAY_MS} from '@nowish/contract';
 import {selectStorableState} from '../../../src/store/persistence/selectors';
-import {plansReceived} from '../../../src/store/plans/slice';
+import {entitiesReceived} from '../../../src/store/requests/entities';
 import {rootReducer} from '../../../src/store/rootReducer';
 import {createId, NOW_MS, PLAN} from '../../support/fixtures';
 
@@ -11,17 +11,17 @@ it('stores the 200 latest of 500 own plans', () => {
     startAt: new Date(NOW_MS + (index - 500) * DAY_MS).toISOString(),
   }));
 
-  const {byId} = selectStorableState(rootReducer(undefined, plansReceived(plans))).plans;
+  const {byId} = selectStorableState(rootReducer(undefined, entitiesReceived(plans))).plans;
 
   expect(Object.keys(byId).sort()).toEqual(plans.slice(300).map(({id}) => id));
 });
 
 it('changes no stored field when a plan that is not stored arrives', () => {
-  const state = rootReducer(undefined, plansReceived([PLAN]));
+  const state = rootReducer(undefined, entitiesReceived([PLAN]));
   const expectedState = selectStorableState(state);
   const otherPlan = {...PLAN, id: createId(99), rsvpState: null};
 
-  const {plans, users} = selectStorableState(rootReducer(state, plansReceived([otherPlan])));
+  const {plans, users} = selectStorableState(rootReducer(state, entitiesReceived([otherPlan])));
 
   expect(plans.byId).toBe(expectedState.plans.byId);
   expect(users.byId).toBe(expectedState.users.byId);

@@ -5,11 +5,10 @@ import {
   waitUntil,
 } from '../../../server/__tests__/support';
 import {noticeActionPressed} from '../../../src/store/notices/slice';
-import {fetchOwnPlans, joinPlan} from '../../../src/store/plans/requests';
+import {api} from '../../../src/store/requests/api';
 import {selectPlan} from '../../../src/store/plans/selectors';
 import {selectRequestEntry} from '../../../src/store/requests/selectors';
 import {commandRequested, queryRequested} from '../../../src/store/requests/slice';
-import {fetchCurrentUser} from '../../../src/store/session/requests';
 import {setUpTestApps} from '../../support/testApp';
 
 const server = setUpTestServer();
@@ -22,7 +21,7 @@ beforeEach(async () => {
 });
 
 function dispatchJoin(planId) {
-  app.store.dispatch(commandRequested({request: joinPlan, args: planId, key: 'join'}));
+  app.store.dispatch(commandRequested({request: api.joinPlan, args: {planId}, key: 'join'}));
 }
 
 it('sends one request for a command that is dispatched twice', async () => {
@@ -64,7 +63,7 @@ it('repeats a command when Retry is pressed after a network failure', async () =
 });
 
 it('ignores the response of a query that a newer one with the same key superseded', async () => {
-  const query = queryRequested({request: fetchOwnPlans, args: {role: 'hosting'}, key: 'own'});
+  const query = queryRequested({request: api.listOwnPlans, args: {role: 'hosting'}, key: 'own'});
   let releaseResponse;
   app.proxy.interceptResponse = requestLine =>
     requestLine.includes('role=hosting') &&
@@ -77,7 +76,7 @@ it('ignores the response of a query that a newer one with the same key supersede
   await app.waitForState(state => selectRequestEntry(state, 'own').result);
 
   releaseResponse();
-  await app.runRequest(fetchCurrentUser);
+  await app.runRequest(api.getCurrentUser);
 
   expect(app.select(selectRequestEntry, 'own').result.items).toHaveLength(1);
 });

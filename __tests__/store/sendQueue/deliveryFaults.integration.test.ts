@@ -7,7 +7,7 @@ import {
   setUpTestServer,
   waitUntil,
 } from '../../../server/__tests__/support';
-import {fetchMessages} from '../../../src/store/chat/requests';
+import {api} from '../../../src/store/requests/api';
 import {selectChatHistory} from '../../../src/store/chat/selectors';
 import {chatFocused} from '../../../src/store/chat/slice';
 import {
@@ -49,7 +49,7 @@ async function loadWholeHistory(app, planId, messageCount) {
   await waitUntil(async () => {
     const {messages, hasOlderMessages} = app.select(selectChatHistory, planId);
     if (hasOlderMessages)
-      await app.runRequest(fetchMessages, {
+      await app.runRequest(api.listMessages, {
         planId,
         beforeSequenceNumber: messages[0].sequenceNumber,
       });

@@ -7,7 +7,7 @@ import {
 } from '../../../server/__tests__/support';
 import {selectNowMs} from '../../../src/store/device/selectors';
 import {selectPlan} from '../../../src/store/plans/selectors';
-import {fetchCurrentUser} from '../../../src/store/session/requests';
+import {api} from '../../../src/store/requests/api';
 import {
   selectCurrentUser,
   selectIsSessionExpired,
@@ -38,7 +38,7 @@ function getRefreshRequests() {
 
 async function expireSession() {
   server.clock.advance(61 * DAY_MS);
-  await app.runRequest(fetchCurrentUser);
+  await app.runRequest(api.getCurrentUser);
   await app.waitForState(selectIsSessionExpired);
 }
 
@@ -46,7 +46,7 @@ it('refreshes once when five requests receive 401 together', async () => {
   server.clock.advance(HOUR_MS);
 
   const outcomes = await Promise.all(
-    Array.from({length: 5}, () => app.runRequest(fetchCurrentUser)),
+    Array.from({length: 5}, () => app.runRequest(api.getCurrentUser)),
   );
 
   expect(outcomes.map(({result}) => result?.id)).toEqual(Array(5).fill(user.id));
@@ -56,11 +56,11 @@ it('refreshes once when five requests receive 401 together', async () => {
 it('stays signed in when the refresh response is lost and the request is retried', async () => {
   app.proxy.interceptResponse = requestLine => requestLine === 'POST /auth/refresh' && 'drop';
   server.clock.advance(HOUR_MS);
-  expect((await app.runRequest(fetchCurrentUser)).failure.code).toBe('NETWORK_ERROR');
+  expect((await app.runRequest(api.getCurrentUser)).failure.code).toBe('NETWORK_ERROR');
 
   app.proxy.interceptResponse = undefined;
 
-  await waitUntil(async () => (await app.runRequest(fetchCurrentUser)).result);
+  await waitUntil(async () => (await app.runRequest(api.getCurrentUser)).result);
   expect(app.select(selectSessionPhase)).toBe('member');
   expect(new Set(getRefreshRequests())).toEqual(new Set(['POST /auth/refresh 200']));
 });

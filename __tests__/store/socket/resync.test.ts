@@ -11,8 +11,8 @@ import {createStore} from '../../../src/store/createStore';
 import {foregroundChanged} from '../../../src/store/device/slice';
 import {plansChanged} from '../../../src/store/explore/slice';
 import {accountCleared} from '../../../src/store/lifecycleActions';
-import {fetchPlan} from '../../../src/store/plans/requests';
-import {plansReceived} from '../../../src/store/plans/slice';
+import {api} from '../../../src/store/requests/api';
+import {entitiesReceived} from '../../../src/store/requests/entities';
 import {queryRequested} from '../../../src/store/requests/slice';
 import {sessionEnded, sessionStarted} from '../../../src/store/session/slice';
 import {socketConnected, socketDisconnected} from '../../../src/store/socket/slice';
@@ -50,7 +50,11 @@ afterEach(() => {
 });
 
 function getStartActions(cachedPlan) {
-  return [plansReceived([cachedPlan]), plansChanged([cachedPlan.id]), sessionStarted(CURRENT_USER)];
+  return [
+    entitiesReceived([cachedPlan]),
+    plansChanged([cachedPlan.id]),
+    sessionStarted(CURRENT_USER),
+  ];
 }
 
 async function dispatchActions(...actions) {
@@ -117,7 +121,9 @@ describe.each([
 });
 
 it('sends the query of a screen before the socket connects', async () => {
-  await dispatchActions(queryRequested({request: fetchPlan, args: PLAN.id, key: 'plan'}));
+  await dispatchActions(
+    queryRequested({request: api.getPlan, args: {planId: PLAN.id}, key: 'plan'}),
+  );
 
   expect(countRequests(endpoints.getPlan)).toBe(1);
 });

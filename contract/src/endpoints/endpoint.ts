@@ -25,6 +25,16 @@ export type EndpointRequest<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.input<E[Part]>;
 };
 
+type PartInput<E extends Endpoint, Part extends RequestPart> = E[Part] extends z.ZodType
+  ? z.input<E[Part]>
+  : unknown;
+
+/** The path parameters and the query or body of a request, in one object. */
+export type EndpointArgs<E extends Endpoint> = E extends
+  {params: z.ZodType} | {query: z.ZodType} | {body: z.ZodType}
+  ? PartInput<E, 'params'> & PartInput<E, 'query'> & PartInput<E, 'body'>
+  : void;
+
 /** The request after validation, normalisation and defaults. */
 export type ParsedEndpointRequest<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.output<E[Part]>;

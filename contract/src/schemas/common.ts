@@ -46,10 +46,9 @@ export const searchAreaSchema = coordinatesSchema.extend({
 export type SearchArea = z.infer<typeof searchAreaSchema>;
 
 /** Parses a query-string number. Unlike `z.coerce.number`, it rejects an empty string. */
-export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number, number | string> {
-  return z.preprocess(
-    (value: number | string) =>
-      typeof value === 'string' && value.trim() !== '' ? Number(value) : value,
+export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number, number> {
+  return z.preprocess<unknown, z.ZodNumber, number>(
+    (value: unknown) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
     schema,
   );
 }

@@ -8,7 +8,7 @@ import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {setArrivalStatus} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import Chip from '../shared/Chip';
@@ -29,7 +29,7 @@ export default function ArrivalStatusChips({
   const currentUser = useCurrentUser();
   const isOffline = useAppSelector(selectIsOffline);
   const arrivalStatuses = useArrivalStatuses(plan);
-  const update = useCommand(setArrivalStatus, {scope: plan.id});
+  const update = useCommand(api.setArrivalStatus, {scope: plan.id});
   const [requestedStatus, setRequestedStatus] = useState<ArrivalStatus | null>(null);
 
   if (!arrivalStatuses) return null;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {setCapacityAlert} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import Button from '../shared/Button';
 
@@ -19,7 +19,10 @@ export default function CapacityAlertButton({
 }: CapacityAlertButtonProps): React.JSX.Element {
   const {t} = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const update = useCommand(setCapacityAlert, {scope: plan.id});
+  const update = useCommand(
+    plan.hasCapacityAlert ? api.deleteCapacityAlert : api.createCapacityAlert,
+    {scope: plan.id},
+  );
   const action = plan.hasCapacityAlert ? 'disable' : 'enable';
   return (
     <Button
@@ -29,7 +32,7 @@ export default function CapacityAlertButton({
       size={size}
       isBusy={update.isPending}
       isDisabled={isOffline}
-      onPress={() => update.run({planId: plan.id, isEnabled: !plan.hasCapacityAlert})}
+      onPress={() => update.run({planId: plan.id})}
     />
   );
 }

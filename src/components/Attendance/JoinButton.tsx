@@ -7,7 +7,7 @@ import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {joinPlan} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import Button from '../shared/Button';
 import CapacityAlertButton from './CapacityAlertButton';
@@ -27,7 +27,7 @@ export default function JoinButton({
   const role = usePlanRole(plan);
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
-  const join = useCommand(joinPlan, {scope: plan.id});
+  const join = useCommand(api.joinPlan, {scope: plan.id});
 
   if (!isLive || role === 'removed') return null;
   if (role !== 'nonMember')
@@ -48,7 +48,7 @@ export default function JoinButton({
       size={size}
       isBusy={join.isPending}
       isDisabled={isOffline}
-      onPress={() => join.run(plan.id)}
+      onPress={() => join.run({planId: plan.id})}
     />
   );
 }

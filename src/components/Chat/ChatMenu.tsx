@@ -8,7 +8,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
-import {updateChat} from '../../store/chat/requests';
+import {api} from '../../store/requests/api';
 import {selectChatSummary} from '../../store/chat/selectors';
 import IconButton from '../shared/IconButton';
 import OptionsSheet from '../shared/OptionsSheet';
@@ -22,7 +22,7 @@ export default function ChatMenu({planId, onOpenPlan}: ChatMenuProps): React.JSX
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useSheet();
-  const update = useCommand(updateChat, {scope: planId});
+  const update = useCommand(api.updateChat, {scope: planId});
   const isMuted = useAppSelector(state => selectChatSummary(state, planId)?.isMuted ?? false);
   return (
     <>

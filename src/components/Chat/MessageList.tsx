@@ -7,7 +7,7 @@ import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useCommand} from '../../hooks/useCommand';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppSelector} from '../../hooks/useStore';
-import {fetchMessages} from '../../store/chat/requests';
+import {api} from '../../store/requests/api';
 import {selectChatHistory} from '../../store/chat/selectors';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {SIZES, SPACING} from '../../theme';
@@ -54,7 +54,7 @@ export default memo(function MessageList({
   const isMotionReduced = useReducedMotion();
   const isOffline = useAppSelector(selectIsOffline);
   const {messages, hasOlderMessages} = useAppSelector(state => selectChatHistory(state, plan.id));
-  const olderPage = useCommand(fetchMessages, {scope: plan.id});
+  const olderPage = useCommand(api.listMessages, {scope: plan.id});
   const arrivalStatuses = useArrivalStatuses(plan);
   const [isAtBottom, setIsAtBottom] = useState(true);
   const readSequenceNumber = useReadPosition(plan.id, isAtBottom);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {fetchChats} from '../../store/chat/requests';
+import {api} from '../../store/requests/api';
 import {selectChatListItems} from '../../store/chat/selectors';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import Divider from '../shared/Divider';
@@ -18,7 +18,7 @@ import ChatListRow from './ChatListRow';
 export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): React.JSX.Element {
   const {t} = useTranslation();
   // The query loads pages into the chat slice, whose items are live and available offline.
-  const query = usePagedQuery(fetchChats, {});
+  const query = usePagedQuery(api.listChats, {});
   const isFocused = useIsFocused();
   // A covered list retains its items, so the messages of the open chat do not render it.
   const items = useAppSelector(

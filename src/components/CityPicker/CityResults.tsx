@@ -3,7 +3,7 @@ import type {Country} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
-import {searchCities} from '../../store/location/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import EmptyState from '../shared/EmptyState';
 import ErrorNotice from '../shared/ErrorNotice';
@@ -30,12 +30,12 @@ export default function CityResults({
 }: CityResultsProps): React.JSX.Element {
   const {t} = useTranslation();
   const domestic = useQuery(
-    searchCities,
+    api.searchCities,
     {q: query || undefined, countryCode, limit: DOMESTIC_RESULT_COUNT},
     {isSearch: true},
   );
   const worldwide = useQuery(
-    searchCities,
+    api.searchCities,
     query && countryCode ? {q: query, limit: WORLDWIDE_RESULT_COUNT} : null,
     {isSearch: true},
   );

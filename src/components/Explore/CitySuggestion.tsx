@@ -7,7 +7,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectSuggestedCity} from '../../store/location/selectors';
-import {updateCurrentUser} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
@@ -20,7 +20,7 @@ export default function CitySuggestion(): React.JSX.Element | null {
   const city = useAppSelector(selectSuggestedCity);
   const isOffline = useAppSelector(selectIsOffline);
   const [dismissedCityId, setDismissedCityId] = useState<string>();
-  const saveCity = useCommand(updateCurrentUser, {scope: 'city'});
+  const saveCity = useCommand(api.updateCurrentUser, {scope: 'city'});
 
   if (!city || isOffline || city.id === dismissedCityId) return null;
   return (

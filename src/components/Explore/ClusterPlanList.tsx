@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {fetchPlansByIds} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import {selectPlansById} from '../../store/plans/selectors';
 import ProfilePlanRow from '../Profile/ProfilePlanRow';
 import Button from '../shared/Button';
@@ -22,7 +22,7 @@ export default function ClusterPlanList({planIds}: ClusterPlanListProps): React.
   const plansById = useAppSelector(selectPlansById);
   const [isExpanded, setIsExpanded] = useState(false);
   const pageIds = planIds.slice(0, PAGE_SIZE);
-  const query = useQuery(fetchPlansByIds, pageIds);
+  const query = useQuery(api.listPlansByIds, {ids: pageIds.join(',')});
   const plans = pageIds
     .flatMap(planId => plansById[planId] ?? [])
     .sort((first, second) => getPlanStartMs(first) - getPlanStartMs(second));

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import type {ScreenProps} from '../../navigation/routes';
-import {fetchLegalDocument} from '../../store/settings/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import QueryStatus from '../shared/QueryStatus';
@@ -14,7 +14,7 @@ export default function LegalDocumentScreen({
 }: ScreenProps<'LegalDocument'>): React.JSX.Element {
   const {t} = useTranslation();
   const {documentId} = route.params;
-  const query = useQuery(fetchLegalDocument, documentId);
+  const query = useQuery(api.getLegalDocument, {documentId});
   return (
     <Screen
       surface="card"

@@ -10,7 +10,7 @@ import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
 import {resyncRequested} from '../../store/lifecycleActions';
 import {noticeShown} from '../../store/notices/slice';
-import {blockUser} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import IconLine from '../shared/IconLine';
 import SharedPlanList from './SharedPlanList';
@@ -28,7 +28,7 @@ export default function BlockSheet({
 }: BlockSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const block = useCommand(blockUser, {scope: user.id, failureDisplay: 'inline'});
+  const block = useCommand(api.blockUser, {scope: user.id, failureDisplay: 'inline'});
   const hasSucceeded = useRef(false);
 
   function handleSuccess(): void {
@@ -54,7 +54,7 @@ export default function BlockSheet({
       isDestructive
       isBusy={block.isPending}
       error={block.failure?.message}
-      onConfirm={() => block.run(user.id, {onSuccess: handleSuccess})}
+      onConfirm={() => block.run({userId: user.id}, {onSuccess: handleSuccess})}
       onDismissed={handleDismissed}>
       <IconLine icon={faEyeSlash} text={t('block.effectHidden')} />
       <IconLine icon={faUserMinus} text={t('block.effectPlans')} />

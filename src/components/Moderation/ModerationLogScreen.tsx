@@ -8,7 +8,7 @@ import {faUserSlash} from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {fetchModerationLog} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import EmptyState from '../shared/EmptyState';
 import ListRow from '../shared/ListRow';
 import PagedList from '../shared/PagedList';
@@ -27,7 +27,7 @@ const ACTION_ICONS = {
 export default function ModerationLogScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const query = usePagedQuery(fetchModerationLog, {});
+  const query = usePagedQuery(api.listModerationLog, {});
   const formatInstant = (instantMs: number): string =>
     t('format.dayAndTime', {
       day: formatter.formatDate(instantMs, {day: 'numeric', month: 'short', year: 'numeric'}),

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
-import {fetchReports, resolveReport} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';
@@ -12,9 +12,11 @@ import Screen from '../shared/Screen';
 import StackHeader from '../shared/StackHeader';
 import ReportCard from './ReportCard';
 
+const resolveReport = {...api.resolveReport, invalidates: [api.listReports, api.listModerationLog]};
+
 export default function ModerationQueueScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const query = usePagedQuery(fetchReports, {});
+  const query = usePagedQuery(api.listReports, {});
   const {target, ...sheet} = useSheet<{report: Report; action: ReportAction}>();
   const resolution = useCommand(resolveReport, {
     scope: target && `${target.report.id}/${target.action}`,

@@ -11,7 +11,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useFormDraft} from '../../hooks/useFormDraft';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
-import {createReport} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import FailureNotice from '../shared/FailureNotice';
@@ -40,7 +40,7 @@ export default function ReportFormSheet({
 }: ReportFormSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
-  const report = useCommand(createReport, {scope: targetId, failureDisplay: 'inline'});
+  const report = useCommand(api.createReport, {scope: targetId, failureDisplay: 'inline'});
   const form = useForm({resolver, defaultValues: {reason: ''}});
   const [step, setStep] = useState<'editing' | 'sent' | 'blockRequested'>('editing');
   const blockSheet = useSheet();

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {fetchSharedPlans} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import {SPACING} from '../../theme';
@@ -19,7 +19,7 @@ interface SharedPlanListProps {
 export default function SharedPlanList({userId}: SharedPlanListProps): React.JSX.Element {
   const {t} = useTranslation();
   const currentUserId = useAppSelector(selectCurrentUserId);
-  const {result, failure, refetch} = useQuery(fetchSharedPlans, userId);
+  const {result, failure, refetch} = useQuery(api.listSharedPlans, {userId});
   const plans = useAppSelector(selectOwnLivePlans).filter(
     ({id, hostId}) =>
       hostId !== userId && hostId !== currentUserId && result?.items.some(plan => plan.id === id),

@@ -3,7 +3,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
-import {leavePlan} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import {CATEGORY_EMOJI} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import Button from '../shared/Button';
@@ -18,8 +18,8 @@ export default function SharedPlanRow({plan}: SharedPlanRowProps): React.JSX.Ele
   const {t} = useTranslation();
   const formatter = useFormatter();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
-  const leave = useCommand(leavePlan, {scope: plan.id, failureDisplay: 'inline'});
-  const leaveSharedPlan = (): void => leave.run(plan.id);
+  const leave = useCommand(api.leavePlan, {scope: plan.id, failureDisplay: 'inline'});
+  const leaveSharedPlan = (): void => leave.run({planId: plan.id});
   return (
     <>
       <ListRow

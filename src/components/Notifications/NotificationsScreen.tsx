@@ -8,7 +8,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectIsForeground} from '../../store/device/selectors';
-import {fetchNotifications, markNotificationsRead} from '../../store/notifications/requests';
+import {api} from '../../store/requests/api';
 import {queryInvalidated} from '../../store/requests/slice';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';
@@ -21,8 +21,10 @@ export default function NotificationsScreen({
 }: ScreenProps<'Notifications'>): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const query = usePagedQuery(fetchNotifications, {});
-  const {run: markRead, isPending} = useCommand(markNotificationsRead, {failureDisplay: 'inline'});
+  const query = usePagedQuery(api.listNotifications, {});
+  const {run: markRead, isPending} = useCommand(api.markNotificationsRead, {
+    failureDisplay: 'inline',
+  });
   const isFocused = useIsFocused();
   const isVisible = useAppSelector(selectIsForeground) && isFocused;
   // These are read on the server, but stay highlighted until the screen closes.
@@ -35,11 +37,11 @@ export default function NotificationsScreen({
       .map(({id}) => id);
     if (!isVisible || isPending || query.isFetching || unreadIds.length === 0) return;
     setMarkedIds(new Set([...markedIds, ...unreadIds]));
-    markRead(unreadIds);
+    markRead({notificationIds: unreadIds});
   }, [isPending, isVisible, markRead, markedIds, query.isFetching, query.items]);
 
   // The cached page predates the marking, so the next visit would show its rows as unread again.
-  useEffect(() => () => void dispatch(queryInvalidated(fetchNotifications.name)), [dispatch]);
+  useEffect(() => () => void dispatch(queryInvalidated(api.listNotifications.name)), [dispatch]);
 
   return (
     <Screen header={<StackHeader title={t('notifications.title')} />}>

@@ -1,7 +1,7 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {searchPeople} from '../../store/people/requests';
+import {api} from '../../store/requests/api';
 import ListGroup from '../shared/ListGroup';
 import ListRow from '../shared/ListRow';
 import QueryStatus from '../shared/QueryStatus';
@@ -19,7 +19,11 @@ export default function PeopleSearchResults({
   searchText,
 }: PeopleSearchResultsProps): React.JSX.Element {
   const {t} = useTranslation();
-  const query = usePagedQuery(searchPeople, {q: searchText, limit: PAGE_SIZE}, {isSearch: true});
+  const query = usePagedQuery(
+    api.searchPeople,
+    {q: searchText, limit: PAGE_SIZE},
+    {isSearch: true},
+  );
   return (
     <>
       <SectionLabel label={t('people.results')} />

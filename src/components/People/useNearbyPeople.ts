@@ -4,12 +4,12 @@ import {usePagedQuery, type PagedQuery} from '../../hooks/usePagedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectLoadedPlanIds, selectSearchArea} from '../../store/explore/selectors';
-import {fetchNearbyPeople} from '../../store/people/requests';
+import {api} from '../../store/requests/api';
 
 /** Queries the attendees of plans in Explore's search area. */
 export function useNearbyPeople(limit?: number): PagedQuery<Page<NearbyPerson>> {
   const area = useAppSelector(selectSearchArea);
-  const query = usePagedQuery(fetchNearbyPeople, area && {...area, limit}, {isSearch: true});
+  const query = usePagedQuery(api.listNearbyPeople, area && {...area, limit}, {isSearch: true});
   const {refetch} = query;
   useRefetchOnFocus(refetch);
 

@@ -5,7 +5,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useQuery} from '../../hooks/useQuery';
 import {truncatePlaceName} from '../../store/planForm/placeRules';
-import {searchPlaces} from '../../store/planForm/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import ErrorNotice from '../shared/ErrorNotice';
@@ -32,7 +32,7 @@ export default function PlaceResults({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {result, isLoading, failure, refetch} = useQuery(
-    searchPlaces,
+    api.searchPlaces,
     {lat, lng, q: truncatePlaceName(query), limit: RESULT_COUNT},
     {isSearch: true},
   );

@@ -11,7 +11,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser, useUsers} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {fetchAttendees} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import GoingCount from '../Attendance/GoingCount';
@@ -40,7 +40,7 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
   const storedAttendees = useUsers(plan.attendeeIds);
   // The stored plan is live and available offline, but lists only its first attendees.
   const pages = usePagedQuery(
-    fetchAttendees,
+    api.listAttendees,
     plan.goingCount > LIMITS.attendeeCount.detail ? {planId: plan.id} : null,
   );
   const removalSheet = useSheet<UserSummary>();

@@ -2,7 +2,7 @@ import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
-import {cancelPlan} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
@@ -16,7 +16,7 @@ export default function CancelPlanSheet({
   onClose,
 }: CancelPlanSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const cancellation = useCommand(cancelPlan, {scope: plan.id, failureDisplay: 'inline'});
+  const cancellation = useCommand(api.cancelPlan, {scope: plan.id, failureDisplay: 'inline'});
   const attendeeCount = plan.goingCount - 1;
   return (
     <ConfirmSheet
@@ -34,7 +34,7 @@ export default function CancelPlanSheet({
       isBusy={cancellation.isPending}
       error={cancellation.failure?.message}
       onClose={onClose}
-      onConfirm={() => cancellation.run(plan.id, {onSuccess: onClose})}
+      onConfirm={() => cancellation.run({planId: plan.id}, {onSuccess: onClose})}
     />
   );
 }

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {useUser} from '../../hooks/useUsers';
-import {fetchProfile} from '../../store/people/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
@@ -21,7 +21,7 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const host = useUser(hostId);
-  const profile = useQuery(fetchProfile, hostId).result;
+  const profile = useQuery(api.getProfile, hostId ? {userId: hostId} : null).result;
 
   function formatTrustSignal({sharedPlanCount, hostedCount}: Profile): string {
     if (sharedPlanCount > 0) return t('profile.sharedPlans', {count: sharedPlanCount});

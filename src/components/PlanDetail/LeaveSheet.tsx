@@ -2,7 +2,7 @@ import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromB
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
-import {leavePlan} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
@@ -12,7 +12,7 @@ interface LeaveSheetProps extends SheetVisibility {
 
 export default function LeaveSheet({plan, isVisible, onClose}: LeaveSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const leave = useCommand(leavePlan, {scope: plan.id, failureDisplay: 'inline'});
+  const leave = useCommand(api.leavePlan, {scope: plan.id, failureDisplay: 'inline'});
   return (
     <ConfirmSheet
       isDestructive
@@ -27,7 +27,7 @@ export default function LeaveSheet({plan, isVisible, onClose}: LeaveSheetProps):
       isBusy={leave.isPending}
       error={leave.failure?.message}
       onClose={onClose}
-      onConfirm={() => leave.run(plan.id, {onSuccess: onClose})}
+      onConfirm={() => leave.run({planId: plan.id}, {onSuccess: onClose})}
     />
   );
 }

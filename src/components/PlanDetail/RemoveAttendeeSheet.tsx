@@ -3,7 +3,7 @@ import type {UserSummary} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
-import {removeAttendee} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
 interface RemoveAttendeeSheetProps extends SheetVisibility {
@@ -18,7 +18,7 @@ export default function RemoveAttendeeSheet({
   onClose,
 }: RemoveAttendeeSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const removal = useCommand(removeAttendee, {scope: user.id, failureDisplay: 'inline'});
+  const removal = useCommand(api.removeAttendee, {scope: user.id, failureDisplay: 'inline'});
   return (
     <ConfirmSheet
       isDestructive

@@ -6,7 +6,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectViewport} from '../../store/explore/selectors';
 import {selectLastCity} from '../../store/location/selectors';
-import {reverseGeocode} from '../../store/planForm/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Chip from '../shared/Chip';
@@ -24,7 +24,7 @@ export default function AreaQuestion({
   const {t} = useTranslation();
   const viewport = useAppSelector(selectViewport);
   const lastCity = useAppSelector(selectLastCity);
-  const viewportCity = useQuery(reverseGeocode, viewport).result?.city;
+  const viewportCity = useQuery(api.reverseGeocode, viewport).result?.city;
   const city = (viewport ? viewportCity : lastCity)?.name;
   return (
     <View style={styles.container}>

@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppSelector} from '../../hooks/useStore';
-import {fetchOwnPlans} from '../../store/plans/requests';
+import {api} from '../../store/requests/api';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import {SPACING} from '../../theme';
@@ -31,7 +31,7 @@ export default function MyPlans(): React.JSX.Element {
   const livePlans = useAppSelector(selectOwnLivePlans).filter(
     ({hostId}) => (hostId === userId) === isHosting,
   );
-  const pastQuery = usePagedQuery(fetchOwnPlans, {role, period: 'past', limit: PAGE_SIZE});
+  const pastQuery = usePagedQuery(api.listOwnPlans, {role, period: 'past', limit: PAGE_SIZE});
   useRefetchOnFocus(pastQuery.refetch);
   const planIds = [...new Set([...livePlans, ...pastQuery.items].map(({id}) => id))];
 

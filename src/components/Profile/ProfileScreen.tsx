@@ -2,7 +2,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {fetchProfile} from '../../store/people/requests';
+import {api} from '../../store/requests/api';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import OtherProfile from './OtherProfile';
 import OwnProfile from './OwnProfile';
@@ -10,7 +10,7 @@ import OwnProfile from './OwnProfile';
 export default function ProfileScreen({route}: ScreenProps<'Profile'>): React.JSX.Element {
   const {userId} = route.params;
   const isOwnProfile = useAppSelector(selectCurrentUserId) === userId;
-  const query = useQuery(fetchProfile, userId);
+  const query = useQuery(api.getProfile, {userId});
   useRefetchOnFocus(query.refetch);
   return isOwnProfile ? (
     <OwnProfile query={query} />

@@ -3,7 +3,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import {requestLocationPermission} from '../../store/location/requests';
 import {selectLocationPermission} from '../../store/location/selectors';
-import {updateCurrentUser} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import ProfileFields from '../ProfileForm/ProfileFields';
 import {useProfileForm} from '../ProfileForm/useProfileForm';
 import Button from '../shared/Button';
@@ -18,7 +18,7 @@ export default function ProfileSetupScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const permission = useAppSelector(selectLocationPermission);
   const permissionRequest = useCommand(requestLocationPermission);
-  const update = useCommand(updateCurrentUser, {failureDisplay: 'inline'});
+  const update = useCommand(api.updateCurrentUser, {failureDisplay: 'inline'});
   const profileForm = useProfileForm(values => {
     const saveProfile = (): void => update.run(values);
     // Saving the name opens Explore, which needs the permission result.

@@ -13,7 +13,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {usePlatform} from '../../platform/PlatformContext';
-import {fetchOperator} from '../../store/settings/requests';
+import {api} from '../../store/requests/api';
 import {openExternalUrl} from '../../store/navigation/requests';
 import {noticeShown} from '../../store/notices/slice';
 import {SPACING} from '../../theme';
@@ -49,7 +49,7 @@ export default function AboutScreen({navigation}: ScreenProps<'About'>): React.J
   const dispatch = useAppDispatch();
   const {config} = usePlatform();
   const opening = useCommand(openExternalUrl, {scope: 'about', failureDisplay: 'inline'});
-  const operatorQuery = useQuery(fetchOperator, undefined);
+  const operatorQuery = useQuery(api.getOperator, undefined);
   const operator = operatorQuery.result;
 
   function openUrl(url: string): void {

@@ -1,7 +1,7 @@
 import type {CurrentUserUpdate} from '@nowish/contract';
 import {useId, useState} from 'react';
 import {useCommand} from '../../hooks/useCommand';
-import {updateCurrentUser} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import type {ListRowProps} from '../shared/ListRow';
 import SwitchRow from '../shared/SwitchRow';
 
@@ -16,7 +16,7 @@ export default function AccountSwitchRow({
   createUpdate,
   ...rowProps
 }: AccountSwitchRowProps): React.JSX.Element {
-  const update = useCommand(updateCurrentUser, {scope: useId()});
+  const update = useCommand(api.updateCurrentUser, {scope: useId()});
   const [pendingValue, setPendingValue] = useState(isOn);
 
   function saveValue(value: boolean): void {

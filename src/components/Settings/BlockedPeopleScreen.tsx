@@ -6,7 +6,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
 import {resyncRequested} from '../../store/lifecycleActions';
-import {fetchBlockedUsers, unblockUser} from '../../store/moderation/requests';
+import {api} from '../../store/requests/api';
 import Avatar from '../shared/Avatar';
 import Button from '../shared/Button';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -19,9 +19,9 @@ import StackHeader from '../shared/StackHeader';
 export default function BlockedPeopleScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const query = usePagedQuery(fetchBlockedUsers, {});
+  const query = usePagedQuery(api.listBlockedUsers, {});
   const {target: selectedUser, ...sheet} = useSheet<UserName>();
-  const unblock = useCommand(unblockUser, {scope: selectedUser?.id, failureDisplay: 'inline'});
+  const unblock = useCommand(api.unblockUser, {scope: selectedUser?.id, failureDisplay: 'inline'});
 
   function handleUnblocked(): void {
     sheet.props.onClose();
@@ -63,7 +63,7 @@ export default function BlockedPeopleScreen(): React.JSX.Element {
           confirmLabel={t('block.unblock')}
           isBusy={unblock.isPending}
           error={unblock.failure?.message}
-          onConfirm={() => unblock.run(selectedUser.id, {onSuccess: handleUnblocked})}
+          onConfirm={() => unblock.run({userId: selectedUser.id}, {onSuccess: handleUnblocked})}
         />
       )}
     </Screen>

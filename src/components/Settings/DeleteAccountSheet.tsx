@@ -11,7 +11,7 @@ import {StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
-import {deleteAccount} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import {noticeShown} from '../../store/notices/slice';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
@@ -22,7 +22,7 @@ import TextField from '../shared/TextField';
 export default function DeleteAccountSheet(visibility: SheetVisibility): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const deletion = useCommand(deleteAccount, {failureDisplay: 'inline'});
+  const deletion = useCommand(api.deleteAccount, {failureDisplay: 'inline'});
   const [confirmation, setConfirmation] = useState('');
   const confirmationWord = t('deleteAccount.confirmationWord');
   const acceptedWords = [

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
-import {fetchRecentPeople} from '../../store/people/requests';
+import {api} from '../../store/requests/api';
 import BlockSheet from '../Moderation/BlockSheet';
 import ReportFormSheet from '../Moderation/ReportFormSheet';
 import Avatar from '../shared/Avatar';
@@ -21,7 +21,7 @@ import StackHeader from '../shared/StackHeader';
 export default function RecentPeopleScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
-  const query = usePagedQuery(fetchRecentPeople, {});
+  const query = usePagedQuery(api.listRecentPeople, {});
   const {target: selectedUser, ...menu} = useSheet<UserName>();
   const reportForm = useSheet();
   const blockSheet = useSheet();

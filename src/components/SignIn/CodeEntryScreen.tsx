@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCommand} from '../../hooks/useCommand';
 import type {ScreenProps} from '../../navigation/routes';
-import {verifyAuth} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import type {RequestFailure} from '../../types/RequestFailure';
 import AppText from '../shared/AppText';
@@ -29,7 +29,7 @@ export default function CodeEntryScreen({
 }: ScreenProps<'CodeEntry'>): React.JSX.Element {
   const {t} = useTranslation();
   const {email, intent, challengeId} = route.params;
-  const verification = useCommand(verifyAuth, {failureDisplay: 'inline'});
+  const verification = useCommand(api.verifyAuth, {failureDisplay: 'inline'});
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<RequestFailure>();
   const [isAccountMissing, setIsAccountMissing] = useState(false);

@@ -7,7 +7,7 @@ import {Keyboard} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {startAuth} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import {selectCurrentUser, selectIsSessionExpired} from '../../store/session/selectors';
 import Button from '../shared/Button';
 import FailureNotice from '../shared/FailureNotice';
@@ -27,7 +27,7 @@ export default function EmailEntryScreen({
   const {intent} = route.params;
   const isResuming = useAppSelector(selectIsSessionExpired) && intent === 'signIn';
   const previousUser = useAppSelector(selectCurrentUser);
-  const authStart = useCommand(startAuth, {failureDisplay: 'inline'});
+  const authStart = useCommand(api.startAuth, {failureDisplay: 'inline'});
   const {control, handleSubmit} = useForm({
     resolver,
     defaultValues: {email: isResuming && previousUser ? previousUser.email : ''},

@@ -6,7 +6,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectNowMs} from '../../store/device/selectors';
 import {noticeShown} from '../../store/notices/slice';
-import {startAuth} from '../../store/session/requests';
+import {api} from '../../store/requests/api';
 import ListRow from '../shared/ListRow';
 import Spinner from '../shared/Spinner';
 
@@ -17,7 +17,7 @@ interface ResendRowProps extends AuthStart {
 export default function ResendRow({email, intent, onResent}: ResendRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const resend = useCommand(startAuth, {scope: 'resend'});
+  const resend = useCommand(api.startAuth, {scope: 'resend'});
   const nowMs = useAppSelector(selectNowMs);
   const [sentAtMs, setSentAtMs] = useState(nowMs);
   // The first response can move nowMs backwards, when it corrects the device's clock.

@@ -13,15 +13,15 @@ import {
 } from '../sagaEffects';
 import {emitSocketEvent} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
-import {usersReceived} from '../users/slice';
-import {fetchChats, fetchMessages, updateChat} from './requests';
+import {entitiesReceived} from '../requests/entities';
+import {api} from '../requests/api';
 import {selectChatHistory, selectOpenChat, selectReadSequenceNumber} from './selectors';
 import {chatAccessLost, chatRead, chatSyncSettled, messageReceived} from './slice';
 
 const READ_POSITION_DEBOUNCE_MS = SECOND_MS;
 
 function* receiveMessage(message: Message, isContiguous: boolean): Saga {
-  if (message.sender) yield* put(usersReceived([message.sender]));
+  yield* put(entitiesReceived(message));
   yield* put(messageReceived({message, isContiguous}));
 }
 
@@ -33,7 +33,7 @@ function* fetchMissedMessages(planId: string): Saga<RequestFailure | undefined> 
   while (true) {
     const {cursor} = yield* select(selectChatHistory, planId);
     const query = cursor === null ? {} : {afterSequenceNumber: cursor, limit: LIMITS.pageSize.max};
-    const outcome = yield* runRequest(fetchMessages, {planId, ...query});
+    const outcome = yield* runRequest(api.listMessages, {planId, ...query});
     if (outcome.status !== 'succeeded')
       return outcome.status === 'failed' ? outcome.failure : undefined;
     if ((yield* select(selectChatHistory, planId)).cursor === outcome.result.latestSequenceNumber)
@@ -77,12 +77,12 @@ function* saveReadPosition({payload: {planId, sequenceNumber}}: ReturnType<typeo
   // In the background, an unsaved position would cause a mail about read messages.
   yield* delayWhileForeground(READ_POSITION_DEBOUNCE_MS);
   if ((yield* select(selectReadSequenceNumber, planId)) !== sequenceNumber) return;
-  yield* runRequestWithRetry(updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
+  yield* runRequestWithRetry(api.updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
 }
 
 /** Saves the read positions that an earlier process recorded but could not send. */
 function* saveRestoredReadPositions(): Saga {
-  const {payload} = yield* take(fetchChats.succeeded.match);
+  const {payload} = yield* take(api.listChats.succeeded.match);
   for (const {plan, lastMessage, unreadCount} of payload.result.items) {
     const lastReadSequenceNumber = yield* select(selectReadSequenceNumber, plan.id);
     if (
@@ -90,14 +90,14 @@ function* saveRestoredReadPositions(): Saga {
       lastMessage &&
       lastReadSequenceNumber > lastMessage.sequenceNumber - unreadCount
     )
-      yield* runRequestWithRetry(updateChat, {planId: plan.id, lastReadSequenceNumber});
+      yield* runRequestWithRetry(api.updateChat, {planId: plan.id, lastReadSequenceNumber});
   }
 }
 
 function refreshChats(): Saga {
   return repeatOnAction(
     isAnyOf(getServerEventAction('chats_changed'), getServerEventAction('rsvp_changed')),
-    () => runRequestWithRetry(fetchChats, {}),
+    () => runRequestWithRetry(api.listChats, {}),
   );
 }
 

@@ -13,7 +13,7 @@ import {
   trimHistory,
   type ChatHistory,
 } from './history';
-import {fetchChats, fetchMessages, updateChat} from './requests';
+import {api} from '../requests/api';
 
 const MAX_STORED_CHAT_COUNT = 25;
 
@@ -135,14 +135,14 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(fetchMessages.succeeded, (state, {payload: {args, result}}) => {
+      .addCase(api.listMessages.succeeded, (state, {payload: {args, result}}) => {
         updateHistory(state, args.planId, history => applyPage(history, args, result));
       })
-      .addCase(fetchChats.succeeded, (state, {payload: {args, result}}) => {
+      .addCase(api.listChats.succeeded, (state, {payload: {args, result}}) => {
         if (!args.cursor) removeUnlistedChats(state, result);
         for (const summary of result.items) mergeSummary(state, summary);
       })
-      .addCase(updateChat.succeeded, (state, {payload: {args}}) => {
+      .addCase(api.updateChat.succeeded, (state, {payload: {args}}) => {
         const summary = state.byPlanId[args.planId]?.summary;
         if (summary) summary.isMuted = args.isMuted ?? summary.isMuted;
       }),

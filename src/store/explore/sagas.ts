@@ -10,7 +10,7 @@ import {all, call, put, race, select, take, takeEvery, throttle} from 'typed-red
 import {fetchDevicePosition} from '../location/requests';
 import {selectChosenCity} from '../location/selectors';
 import {postPlan} from '../planForm/requests';
-import {fetchPlansByIds} from '../plans/requests';
+import {api} from '../requests/api';
 import {selectPlansById} from '../plans/selectors';
 import {createMultiPageRequest} from '../requests/createMultiPageRequest';
 import {runRequest} from '../requests/sagas';
@@ -19,7 +19,6 @@ import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
 import {maintainSubscription} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
 import {isInStartRange} from './filters';
-import {fetchNearbyPlans, fetchPlanPins} from './requests';
 import {
   selectFeedPlanIds,
   selectIsPageNeeded,
@@ -51,10 +50,13 @@ function* searchPlans({key, query}: Search): Saga {
   const pageCount = yield* select((state: RootState) =>
     selectIsResultCurrent(state) ? state.explore.pageCount : 1,
   );
-  const fetchPages = createMultiPageRequest(fetchNearbyPlans, pageCount * LIMITS.pageSize.default);
+  const fetchPages = createMultiPageRequest(
+    api.listNearbyPlans,
+    pageCount * LIMITS.pageSize.default,
+  );
   yield* put(searchStarted());
   const {pins, pages} = yield* all({
-    pins: call(() => runRequest(fetchPlanPins, query)),
+    pins: call(() => runRequest(api.listPlanPins, query)),
     pages: call(() => runRequest(fetchPages, query)),
   });
   if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
@@ -67,7 +69,7 @@ function* fetchRequestedPages(query: PlanFilterQuery): Saga {
   while (true) {
     yield* waitUntil(selectIsPageNeeded);
     const cursor = yield* select(selectNextCursor);
-    const outcome = yield* runRequest(fetchNearbyPlans, {...query, cursor});
+    const outcome = yield* runRequest(api.listNearbyPlans, {...query, cursor});
     if (outcome.status === 'succeeded') yield* put(pageReceived(outcome.result));
     if (outcome.status === 'failed') yield* put(pageFailed(outcome.failure));
   }
@@ -89,7 +91,7 @@ function* maintainResult(search: Search | null): Saga {
 function* fetchWiderPins(query: PlanFilterQuery | null): Saga {
   const radius = LIMITS.filterRadiusKm.max;
   if (!query || query.radius >= radius) return;
-  const outcome = yield* runRequest(fetchPlanPins, {...query, radius});
+  const outcome = yield* runRequest(api.listPlanPins, {...query, radius});
   if (outcome.status === 'succeeded') yield* put(widerPinsReceived(outcome.result.items));
 }
 
@@ -99,7 +101,7 @@ function* trackChangedPlans(planIds: string[]): Saga {
   const missingIds = planIds.filter(planId => !(planId in plansById));
   while (missingIds.length > 0) {
     const batchIds = missingIds.splice(0, LIMITS.planIdBatchSize);
-    const outcome = yield* runRequest(fetchPlansByIds, batchIds);
+    const outcome = yield* runRequest(api.listPlansByIds, {ids: batchIds.join(',')});
     if (outcome.status !== 'succeeded') return void (yield* put(searchRequested()));
   }
   yield* put(plansChanged(planIds));

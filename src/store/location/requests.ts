@@ -1,9 +1,4 @@
-import {
-  SECOND_MS,
-  type CitySearchQuery,
-  type Coordinates,
-  type PageRequest,
-} from '@nowish/contract';
+import {endpoints, SECOND_MS, type Coordinates} from '@nowish/contract';
 import type {PositionResult} from '../../platform/LocationGateway';
 import {createRequest} from '../requests/createRequest';
 
@@ -26,14 +21,6 @@ export const fetchDevicePosition = createRequest('location/fetchPosition', ({pla
 
 export const fetchNearestCity = createRequest(
   'location/fetchNearestCity',
-  async ({geoService}, position: Coordinates) => (await geoService.reverseGeocode(position)).city,
-);
-
-export const fetchCountries = createRequest('location/fetchCountries', ({geoService}) =>
-  geoService.listCountries(),
-);
-
-export const searchCities = createRequest(
-  'location/searchCities',
-  ({geoService}, query: PageRequest<CitySearchQuery>) => geoService.searchCities(query),
+  async ({apiClient}, {lat, lng}: Coordinates) =>
+    (await apiClient.request(endpoints.reverseGeocode, {lat, lng})).city,
 );

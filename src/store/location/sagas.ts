@@ -4,7 +4,7 @@ import {selectIsForeground} from '../device/selectors';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchSelector, type Saga} from '../sagaEffects';
-import {updateCurrentUser} from '../session/requests';
+import {api} from '../requests/api';
 import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
 import {
   selectChosenCity,
@@ -44,7 +44,7 @@ function* reportPosition(lastLocation: Coordinates | null): Saga {
   yield* waitUntil(state => selectDevicePosition(state) !== null);
   yield* all([
     runRequestWithRetry(fetchNearestCity, lastLocation),
-    runRequestWithRetry(updateCurrentUser, {lastLocation}),
+    runRequestWithRetry(api.updateCurrentUser, {lastLocation}),
   ]);
 }
 

@@ -10,12 +10,11 @@ import {
   takeLeading,
   throttle,
 } from 'typed-redux-saga';
-import {updateChat} from '../chat/requests';
+import {api} from '../requests/api';
 import {chatAccessLost, chatRead} from '../chat/slice';
 import {selectIsForeground} from '../device/selectors';
 import {noticeShown} from '../notices/slice';
 import {postPlan} from '../planForm/requests';
-import {joinPlan, setCapacityAlert} from '../plans/requests';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {queryInvalidated} from '../requests/slice';
 import type {RootState} from '../rootReducer';
@@ -26,7 +25,7 @@ import {selectIsSocketConnected} from '../socket/selectors';
 import {getServerEventAction} from '../socket/slice';
 import {createLocalNotification, getCollapseId} from './localNotifications';
 import {remindersSaga} from './reminderSagas';
-import {fetchNotifications, markNotificationsRead, registerPushToken} from './requests';
+import {registerPushToken} from './requests';
 
 /** A busy chat causes two notifications a second, and a request for each would near the read limit. */
 const UNREAD_COUNT_INTERVAL_MS = 2 * SECOND_MS;
@@ -69,14 +68,17 @@ function* receiveNotifications(): Saga {
 
   yield* all([
     takeEvery(getServerEventAction('notification').match, function* handleEvent({payload}): Saga {
-      yield* put(queryInvalidated(fetchNotifications.name));
+      yield* put(queryInvalidated(api.listNotifications.name));
       yield* handleNotifications([payload]);
     }),
-    takeEvery(fetchNotifications.succeeded.match, ({payload: {args, result}}) =>
+    takeEvery(api.listNotifications.succeeded.match, ({payload: {args, result}}) =>
       handleNotifications(args.unacknowledged ? [...result.items].reverse() : []),
     ),
     watchResync(() =>
-      runRequestWithRetry(fetchNotifications, {unacknowledged: true, limit: LIMITS.pageSize.max}),
+      runRequestWithRetry(api.listNotifications, {
+        unacknowledged: true,
+        limit: LIMITS.pageSize.max,
+      }),
     ),
   ]);
 }
@@ -95,7 +97,7 @@ function* registerDevice(): Saga {
 }
 
 function* refreshUnreadCount(): Saga {
-  yield* runRequest(fetchNotifications, {limit: 1});
+  yield* runRequest(api.listNotifications, {limit: 1});
 }
 
 export function* notificationsSaga(): Saga {
@@ -118,9 +120,12 @@ export function* notificationsSaga(): Saga {
       ),
       refreshUnreadCount,
     ),
-    takeLatest(isAnyOf(markNotificationsRead.succeeded, updateChat.succeeded), refreshUnreadCount),
+    takeLatest(
+      isAnyOf(api.markNotificationsRead.succeeded, api.updateChat.succeeded),
+      refreshUnreadCount,
+    ),
     takeLeading(
-      isAnyOf(joinPlan.succeeded, postPlan.succeeded, setCapacityAlert.succeeded),
+      isAnyOf(api.joinPlan.succeeded, postPlan.succeeded, api.createCapacityAlert.succeeded),
       requestPermissionOnce,
     ),
     takeEvery(chatRead.match, ({payload}) => dismissChatNotification(payload.planId)),

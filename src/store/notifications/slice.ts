@@ -2,7 +2,7 @@ import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {fetchNotificationPermission, requestNotificationPermission} from '../settings/requests';
-import {fetchNotifications} from './requests';
+import {api} from '../requests/api';
 
 const slice = createSlice({
   name: 'notifications',
@@ -10,7 +10,7 @@ const slice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(fetchNotifications.succeeded, (state, {payload}) => {
+      .addCase(api.listNotifications.succeeded, (state, {payload}) => {
         state.unreadCount = payload.result.unreadCount;
       })
       .addCase(requestNotificationPermission.succeeded, state => {

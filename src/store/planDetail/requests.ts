@@ -1,4 +1,4 @@
-import type {Coordinates} from '@nowish/contract';
+import {endpoints, type Coordinates} from '@nowish/contract';
 import {getMapsAppLinks, getWebMapUrl, type DirectionsLink} from '../../utils/directions';
 import {createRequest} from '../requests/createRequest';
 
@@ -21,10 +21,10 @@ export const shareText = createRequest('planDetail/shareText', ({platform}, text
 
 export const addPlanToCalendar = createRequest(
   'planDetail/addToCalendar',
-  async ({planService, platform}, planId: string) =>
+  async ({apiClient, platform}, planId: string) =>
     platform.fileGateway.openTextFile({
       fileName: 'nowish-plan.ics',
       mimeType: 'text/calendar',
-      content: await planService.getPlanCalendar(planId),
+      content: await apiClient.request(endpoints.getPlanCalendar, {planId}),
     }),
 );

@@ -2,7 +2,7 @@ import {getPlanDeepLink} from '@nowish/contract';
 import {put, select, takeLeading} from 'typed-redux-saga';
 import {linkOpened} from '../navigation/slice';
 import {showActionNotice} from '../notices/sagas';
-import {fetchOwnPlans, joinPlan} from '../plans/requests';
+import {api} from '../requests/api';
 import {selectWatchedPlanIds} from '../plans/selectors';
 import {runRequest} from '../requests/sagas';
 import {getServices, type Saga} from '../sagaEffects';
@@ -12,7 +12,7 @@ import {joinRecorded} from './slice';
 function* offerSafetyTips(planId: string): Saga {
   if (yield* select(selectHasJoinedPlan)) return;
   // The account may have joined a plan on another device.
-  const history = yield* runRequest(fetchOwnPlans, {role: 'going', limit: 2});
+  const history = yield* runRequest(api.listOwnPlans, {role: 'going', limit: 2});
   const isFirstJoin = history.status !== 'succeeded' || history.result.items.length < 2;
   yield* put(joinRecorded({planId, isFirstJoin}));
   // An open Plan detail shows the tips itself.
@@ -24,5 +24,7 @@ function* offerSafetyTips(planId: string): Saga {
 }
 
 export function* planDetailSaga(): Saga {
-  yield* takeLeading(joinPlan.succeeded.match, ({payload}) => offerSafetyTips(payload.args));
+  yield* takeLeading(api.joinPlan.succeeded.match, ({payload}) =>
+    offerSafetyTips(payload.args.planId),
+  );
 }

@@ -1,13 +1,6 @@
-import type {
-  Coordinates,
-  PageRequest,
-  PlaceSearchQuery,
-  PlanDetail,
-  ReverseGeocodeResult,
-} from '@nowish/contract';
+import {endpoints, type PlanDetail, type ReverseGeocodeResult} from '@nowish/contract';
 import type {Services} from '../../services/createServices';
 import type {CompletePlanFormValues} from '../../types/PlanFormValues';
-import {PLAN_CHANGE_OPTIONS} from '../plans/requests';
 import {createRequest} from '../requests/createRequest';
 import {
   getChangedFields,
@@ -27,10 +20,12 @@ interface Submission {
 }
 
 async function getSubmissionContext(
-  {geoService, clock, i18n}: Services,
+  {apiClient, clock, i18n}: Services,
   submission: Submission,
 ): Promise<SubmissionContext> {
-  const geocode = submission.geocode ?? (await geoService.reverseGeocode(submission.values.place));
+  const {lat, lng} = submission.values.place;
+  const geocode =
+    submission.geocode ?? (await apiClient.request(endpoints.reverseGeocode, {lat, lng}));
   return {
     generatedPlaceName: generatePlaceName(geocode.nearestName, i18n.t),
     timeZone: geocode.timeZone,
@@ -38,31 +33,25 @@ async function getSubmissionContext(
   };
 }
 
-export const reverseGeocode = createRequest(
-  'planForm/reverseGeocode',
-  ({geoService}, point: Coordinates) => geoService.reverseGeocode(point),
-);
-
-export const searchPlaces = createRequest(
-  'planForm/searchPlaces',
-  ({geoService}, query: PageRequest<PlaceSearchQuery>) => geoService.searchPlaces(query),
-);
-
 /** Results in one live plan with the submitted values, whichever earlier attempts reached the server. */
 export const postPlan = createRequest(
   'planForm/post',
   async (services, submission: Submission & {clientId: string}): Promise<PlanDetail> => {
-    const {planService} = services;
+    const {apiClient} = services;
     const context = await getSubmissionContext(services, submission);
     const fields = resolvePlanFields(submission.values, context);
-    let plan = await planService.createPlan({...fields, clientId: submission.clientId});
+    let plan = await apiClient.request(endpoints.createPlan, {
+      ...fields,
+      clientId: submission.clientId,
+    });
     // An earlier attempt created a plan that has since closed. Its id is a clientId that a retry derives again.
     while (plan.status === 'ended' || plan.status === 'cancelled')
-      plan = await planService.createPlan({...fields, clientId: plan.id});
+      plan = await apiClient.request(endpoints.createPlan, {...fields, clientId: plan.id});
     const edits = getEditsSinceCreation(plan, submission.values, context);
-    return Object.keys(edits).length > 0 ? planService.updatePlan(plan.id, edits) : plan;
+    return Object.keys(edits).length > 0
+      ? apiClient.request(endpoints.updatePlan, {planId: plan.id, ...edits})
+      : plan;
   },
-  PLAN_CHANGE_OPTIONS,
 );
 
 export const savePlanEdit = createRequest(
@@ -72,10 +61,9 @@ export const savePlanEdit = createRequest(
     {plan, ...submission}: Submission & {plan: EditablePlan},
   ): Promise<PlanDetail> => {
     const context = await getSubmissionContext(services, submission);
-    return services.planService.updatePlan(
-      plan.id,
-      getChangedFields(plan, submission.values, context),
-    );
+    return services.apiClient.request(endpoints.updatePlan, {
+      planId: plan.id,
+      ...getChangedFields(plan, submission.values, context),
+    });
   },
-  PLAN_CHANGE_OPTIONS,
 );

@@ -2,12 +2,13 @@ import {LIMITS} from '@nowish/contract';
 import {isAnyOf} from '@reduxjs/toolkit';
 import {all, put, select, takeEvery} from 'typed-redux-saga';
 import {isRetryableFailure} from '../../utils/retry';
+import {postPlan, savePlanEdit} from '../planForm/requests';
 import {runRequestWithRetry} from '../requests/sagas';
 import {queryInvalidated} from '../requests/slice';
 import {watchResync, type Saga} from '../sagaEffects';
 import {maintainSubscription} from '../socket/sagas';
 import {getServerEventAction} from '../socket/slice';
-import {fetchOwnPlans, fetchPlan, fetchPlansByIds, joinPlan} from './requests';
+import {api} from '../requests/api';
 import {
   selectOwnLivePlans,
   selectPlansById,
@@ -22,10 +23,12 @@ function* refreshPlans(planIds: string[]): Saga {
   yield* all(
     planIds
       .filter(planId => watchedIds.includes(planId))
-      .map(planId => runRequestWithRetry(fetchPlan, planId)),
+      .map(planId => runRequestWithRetry(api.getPlan, {planId})),
   );
   while (unwatchedIds.length > 0)
-    yield* runRequestWithRetry(fetchPlansByIds, unwatchedIds.splice(0, LIMITS.planIdBatchSize));
+    yield* runRequestWithRetry(api.listPlansByIds, {
+      ids: unwatchedIds.splice(0, LIMITS.planIdBatchSize).join(','),
+    });
 }
 
 function* refreshStoredPlans(planIds: string[]): Saga {
@@ -35,11 +38,11 @@ function* refreshStoredPlans(planIds: string[]): Saga {
 
 function* refreshOwnPlan(planId: string): Saga {
   yield* refreshPlans([planId]);
-  yield* put(queryInvalidated(fetchOwnPlans.name));
+  yield* put(queryInvalidated(api.listOwnPlans.name));
 }
 
 function* resyncOwnLivePlans(): Saga {
-  const outcome = yield* runRequestWithRetry(fetchOwnPlans, {
+  const outcome = yield* runRequestWithRetry(api.listOwnPlans, {
     period: 'upcoming',
     limit: LIMITS.pageSize.max,
   });
@@ -53,6 +56,17 @@ function* resyncOwnLivePlans(): Saga {
 export function* plansSaga(): Saga {
   yield* all([
     watchResync(resyncOwnLivePlans),
+    takeEvery(
+      isAnyOf(
+        postPlan.succeeded,
+        savePlanEdit.succeeded,
+        api.cancelPlan.succeeded,
+        api.joinPlan.succeeded,
+        api.leavePlan.succeeded,
+        api.removeAttendee.succeeded,
+      ),
+      () => all([api.listOwnPlans, api.listAttendees].map(({name}) => put(queryInvalidated(name)))),
+    ),
     maintainSubscription('subscribe_plans', selectPlanSubscription),
     takeEvery(getServerEventAction('plans_changed').match, ({payload}) =>
       refreshStoredPlans(payload.planIds),
@@ -62,8 +76,8 @@ export function* plansSaga(): Saga {
       ({payload}) => refreshOwnPlan(payload.planId),
     ),
     // A rejected join means that the stored plan is out of date.
-    takeEvery(joinPlan.failed.match, ({payload}) =>
-      refreshPlans(isRetryableFailure(payload.failure) ? [] : [payload.args]),
+    takeEvery(api.joinPlan.failed.match, ({payload}) =>
+      refreshPlans(isRetryableFailure(payload.failure) ? [] : [payload.args.planId]),
     ),
   ]);
 }

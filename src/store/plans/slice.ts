@@ -1,10 +1,10 @@
-import type {Plan} from '@nowish/contract';
-import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, current, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {storedPlanSchema, type StoredPlan} from '../../types/StoredPlan';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {entitiesReceived} from '../requests/entities';
 import {mergePlan} from './mergePlan';
-import {fetchPlan, fetchPlansByIds, setCapacityAlert} from './requests';
+import {api} from '../requests/api';
 
 interface PlansState {
   byId: Record<string, StoredPlan>;
@@ -18,10 +18,6 @@ const slice = createSlice({
   name: 'plans',
   initialState,
   reducers: {
-    plansReceived(state, {payload: plans}: PayloadAction<Plan[]>) {
-      const storedPlans = current(state).byId;
-      for (const plan of plans) state.byId[plan.id] = mergePlan(storedPlans[plan.id], plan);
-    },
     planWatched(state, {payload: planId}: PayloadAction<string>) {
       state.watchedIds.push(planId);
     },
@@ -32,20 +28,28 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(fetchPlan.failed, (state, {payload}) => {
-        if (payload.failure.code === 'NOT_FOUND') delete state.byId[payload.args];
+      .addCase(entitiesReceived, (state, {payload: {plans}}) => {
+        const storedPlans = current(state).byId;
+        for (const plan of plans) state.byId[plan.id] = mergePlan(storedPlans[plan.id], plan);
       })
-      .addCase(fetchPlansByIds.succeeded, (state, {payload}) => {
+      .addCase(api.getPlan.failed, (state, {payload}) => {
+        if (payload.failure.code === 'NOT_FOUND') delete state.byId[payload.args.planId];
+      })
+      .addCase(api.listPlansByIds.succeeded, (state, {payload}) => {
         const visibleIds = new Set(payload.result.items.map(({id}) => id));
-        for (const planId of payload.args) if (!visibleIds.has(planId)) delete state.byId[planId];
+        for (const planId of payload.args.ids.split(','))
+          if (!visibleIds.has(planId)) delete state.byId[planId];
       })
-      .addCase(setCapacityAlert.succeeded, (state, {payload: {args}}) => {
-        const plan = state.byId[args.planId];
-        if (plan) plan.hasCapacityAlert = args.isEnabled;
-      }),
+      .addMatcher(
+        isAnyOf(api.createCapacityAlert.succeeded, api.deleteCapacityAlert.succeeded),
+        (state, action) => {
+          const plan = state.byId[action.payload.args.planId];
+          if (plan) plan.hasCapacityAlert = api.createCapacityAlert.succeeded.match(action);
+        },
+      ),
 });
 
-export const {plansReceived, planWatched, planUnwatched} = slice.actions;
+export const {planWatched, planUnwatched} = slice.actions;
 export default declareAccountSlice(slice, {
   version: 1,
   schema: z.object({byId: z.record(z.string(), storedPlanSchema)}),

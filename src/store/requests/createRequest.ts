@@ -1,17 +1,13 @@
-import type {Plan, UserSummary} from '@nowish/contract';
 import {createAction, type ActionCreatorWithPayload} from '@reduxjs/toolkit';
 import type {Services} from '../../services/createServices';
 import type {RequestFailure} from '../../types/RequestFailure';
 
-interface RequestOptions<Result> {
-  /** Extracts the plans, and with them their users, that are merged into the normalised store. */
-  getPlans?(result: Result): Plan[];
-  getUsers?(result: Result): UserSummary[];
+interface RequestOptions {
   /** The queries that a success makes stale. Mounted ones refetch. */
   invalidates?: readonly {name: string}[];
 }
 
-export interface Request<Args = unknown, Result = unknown> extends RequestOptions<Result> {
+export interface Request<Args = unknown, Result = unknown> extends RequestOptions {
   name: string;
   execute(services: Services, args: Args): Promise<Result>;
   succeeded: ActionCreatorWithPayload<{args: Args; result: Result}>;
@@ -28,7 +24,7 @@ export type RequestOutcome<Result> =
 export function createRequest<Result, Args = void>(
   name: string,
   execute: (services: Services, args: Args) => Promise<Result>,
-  options: RequestOptions<NoInfer<Result>> = {},
+  options: RequestOptions = {},
 ): Request<Args, Result> {
   return {
     name,

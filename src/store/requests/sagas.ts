@@ -8,11 +8,10 @@ import {selectIsOffline} from '../connectivity/selectors';
 import {accountCleared, resyncRequested} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
 import {noticeShown} from '../notices/slice';
-import {plansReceived} from '../plans/slice';
 import {getServices, waitUntil, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from '../socket/selectors';
-import {usersReceived} from '../users/slice';
 import type {Request, RequestOutcome} from './createRequest';
+import {entitiesReceived} from './entities';
 import {selectRequestEntry} from './selectors';
 import {
   commandRequested,
@@ -60,8 +59,7 @@ function* publishOutcome<Args, Result>(
   if (outcome.status === 'failed') yield* put(request.failed({args, failure: outcome.failure}));
   if (outcome.status !== 'succeeded') return;
   const {result} = outcome;
-  if (request.getPlans) yield* put(plansReceived(request.getPlans(result)));
-  if (request.getUsers) yield* put(usersReceived(request.getUsers(result)));
+  yield* put(entitiesReceived(result));
   yield* put(request.succeeded({args, result}));
   for (const {name} of request.invalidates ?? []) yield* put(queryInvalidated(name));
 }

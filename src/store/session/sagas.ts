@@ -16,13 +16,7 @@ import {selectNotificationLocale, type NotificationLocale} from '../preferences/
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {forwardEvents, getServices, watchResync, watchSelector, type Saga} from '../sagaEffects';
 import {getServerEventAction} from '../socket/slice';
-import {
-  deleteAccount,
-  fetchCurrentUser,
-  revokeSession,
-  updateCurrentUser,
-  verifyAuth,
-} from './requests';
+import {api} from '../requests/api';
 import {selectCurrentUser, selectCurrentUserId} from './selectors';
 import {sessionEnded, sessionStarted, signOutRequested} from './slice';
 
@@ -68,29 +62,29 @@ function* startSession({user, ...tokens}: AuthResult): Saga {
 
 /** Signs out on this device even when the server is unreachable. */
 function* signOut(): Saga {
-  yield* race([runRequest(revokeSession, undefined), delay(REVOCATION_TIMEOUT_MS)]);
+  yield* race([runRequest(api.signOut, undefined), delay(REVOCATION_TIMEOUT_MS)]);
   yield* clearAccount();
 }
 
 export function* sessionSaga(): Saga {
   const {apiClient} = yield* getServices();
   yield* all([
-    takeEvery(verifyAuth.succeeded.match, ({payload}) => startSession(payload.result)),
+    takeEvery(api.verifyAuth.succeeded.match, ({payload}) => startSession(payload.result)),
     takeLeading(signOutRequested.match, signOut),
-    takeEvery(deleteAccount.succeeded.match, clearAccount),
+    takeEvery(api.deleteAccount.succeeded.match, clearAccount),
     forwardEvents(apiClient.events, 'sessionExpired', () => sessionEnded()),
   ]);
 }
 
 function* refreshCurrentUser(): Saga {
-  yield* runRequestWithRetry(fetchCurrentUser, undefined);
+  yield* runRequestWithRetry(api.getCurrentUser, undefined);
 }
 
 function* syncCurrentUser(locale: NotificationLocale): Saga {
   yield* refreshCurrentUser();
   const user = yield* select(selectCurrentUser);
   if (user?.language !== locale.language || user.hourCycle !== locale.hourCycle)
-    yield* runRequestWithRetry(updateCurrentUser, locale);
+    yield* runRequestWithRetry(api.updateCurrentUser, locale);
 }
 
 /** Keeps the stored account current, and the locale of its notifications equal to the app's. */

@@ -3,7 +3,7 @@ import {createAction, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/t
 import {z} from 'zod';
 import {accountCleared} from '../lifecycleActions';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
-import {fetchCurrentUser, updateCurrentUser} from './requests';
+import {api} from '../requests/api';
 
 interface SessionState {
   /** An expired session retains `user` and the account's state until someone signs in. */
@@ -33,7 +33,7 @@ const slice = createSlice({
         state.status = 'signedOut';
       })
       .addMatcher(
-        isAnyOf(fetchCurrentUser.succeeded, updateCurrentUser.succeeded),
+        isAnyOf(api.getCurrentUser.succeeded, api.updateCurrentUser.succeeded),
         (state, {payload: {result: user}}) => {
           if (user.id === state.user?.id && user.version >= state.user.version) state.user = user;
         },

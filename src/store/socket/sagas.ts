@@ -12,7 +12,7 @@ import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest, toRequestFailure} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {forwardEvents, getServices, waitUntil, watchSelector, type Saga} from '../sagaEffects';
-import {fetchCurrentUser} from '../session/requests';
+import {api} from '../requests/api';
 import {selectIsSocketConnected} from './selectors';
 import {
   getServerEventAction,
@@ -65,7 +65,7 @@ function* reconnectAfterRejection(): Saga {
     else if (action.payload.isRejected) {
       if (retryCount > 0) yield* delay(getBackoffDelayMs(retryCount));
       retryCount += 1;
-      yield* runRequest(fetchCurrentUser, undefined);
+      yield* runRequest(api.getCurrentUser, undefined);
       if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
     }
   }

@@ -1,8 +1,8 @@
 import {userSummarySchema, type UserSummary} from '@nowish/contract';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
-import {plansReceived} from '../plans/slice';
+import {entitiesReceived} from '../requests/entities';
 
 interface UsersState {
   byId: Record<string, UserSummary>;
@@ -20,19 +20,11 @@ function mergeUsers(state: UsersState, users: UserSummary[]): void {
 const slice = createSlice({
   name: 'users',
   initialState,
-  reducers: {
-    usersReceived: (state, {payload}: PayloadAction<UserSummary[]>) => mergeUsers(state, payload),
-  },
+  reducers: {},
   extraReducers: builder =>
-    builder.addCase(plansReceived, (state, {payload: plans}) =>
-      mergeUsers(
-        state,
-        plans.flatMap(({host, attendees}) => (host ? [host, ...attendees] : attendees)),
-      ),
-    ),
+    builder.addCase(entitiesReceived, (state, {payload}) => mergeUsers(state, payload.users)),
 });
 
-export const {usersReceived} = slice.actions;
 export default declareAccountSlice(slice, {
   version: 1,
   schema: z.object({byId: z.record(z.string(), userSummarySchema)}),
