@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {idSchema, timestampSchema} from './common';
+import {idSchema, opaqueStringSchema, timestampSchema} from './common';
 import {userNameSchema} from './people';
 import {createTextSchema} from './text';
 
@@ -13,6 +13,9 @@ export const reportCreationSchema = z.object({
   reason: createTextSchema(LIMITS.reportReason, 'validation.reportReasonLength', {
     isMultiline: true,
   }),
+  invitationToken: opaqueStringSchema
+    .optional()
+    .describe('Lets the holder of an invitation link report what it shows, without joining'),
 });
 export type ReportCreation = z.infer<typeof reportCreationSchema>;
 

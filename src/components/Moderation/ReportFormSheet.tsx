@@ -2,7 +2,7 @@ import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {reportCreationSchema, type ReportTargetType, type UserName} from '@nowish/contract';
+import {reportCreationSchema} from '@nowish/contract';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +11,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useFormDraft} from '../../hooks/useFormDraft';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
+import type {ReportTarget} from '../../store/report/slice';
 import {api} from '../../store/requests/api';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
@@ -19,13 +20,7 @@ import Sheet, {type SheetProps} from '../shared/Sheet';
 import BlockSheet from './BlockSheet';
 import ReportReasonFields from './ReportReasonFields';
 
-interface ReportFormSheetProps extends SheetVisibility {
-  targetType: ReportTargetType;
-  targetId: string;
-  /** The reported user or the content's author, whom the sheet offers to block afterwards. */
-  user: UserName | null;
-  onBlocked?: () => void;
-}
+interface ReportFormSheetProps extends SheetVisibility, ReportTarget {}
 
 type StepProps = Omit<SheetProps, keyof SheetVisibility>;
 
@@ -35,7 +30,7 @@ export default function ReportFormSheet({
   targetType,
   targetId,
   user,
-  onBlocked,
+  invitationToken,
   ...visibility
 }: ReportFormSheetProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -57,7 +52,7 @@ export default function ReportFormSheet({
 
   function submitReport(): void {
     void form.handleSubmit(({reason}) =>
-      report.run({targetType, targetId, reason}, {onSuccess: handleSent}),
+      report.run({targetType, targetId, invitationToken, reason}, {onSuccess: handleSent}),
     )();
   }
 
@@ -116,7 +111,7 @@ export default function ReportFormSheet({
         onClose={closeUnlessPending}
         onDismissed={handleDismissed}
       />
-      {user && <BlockSheet {...blockSheet.props} user={user} onBlocked={onBlocked} />}
+      {user && <BlockSheet {...blockSheet.props} user={user} />}
     </>
   );
 }

@@ -8,10 +8,11 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Query} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useUser} from '../../hooks/useUsers';
+import {reportOpened} from '../../store/report/slice';
 import {SPACING} from '../../theme';
 import BlockSheet from '../Moderation/BlockSheet';
-import ReportFormSheet from '../Moderation/ReportFormSheet';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
@@ -34,7 +35,7 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
   const navigation = useAppNavigation();
   const user = useUser(userId);
   const blockSheet = useSheet();
-  const reportForm = useSheet();
+  const dispatch = useAppDispatch();
   const profile = query.result;
   // A refetch clears the failure, which must not reveal the stored name and photo again.
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -87,24 +88,13 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
                 label={t('report.action')}
                 icon={faFlag}
                 variant="dangerOutlined"
-                onPress={reportForm.open}
+                onPress={() => dispatch(reportOpened({targetType: 'user', targetId: userId, user}))}
               />
             </ButtonRow>
           )}
         </>
       )}
-      {user && (
-        <>
-          <BlockSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />
-          <ReportFormSheet
-            {...reportForm.props}
-            targetType="user"
-            targetId={userId}
-            user={user}
-            onBlocked={closeProfile}
-          />
-        </>
-      )}
+      {user && <BlockSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />}
     </Screen>
   );
 }
