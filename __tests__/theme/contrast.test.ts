@@ -29,7 +29,7 @@ describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('%s theme', (_name, colors) => {
-  it.each(['text', 'secondary', 'placeholder', 'accentText', 'error', 'success'])(
+  it.each(['text', 'secondary', 'placeholder', 'accentText', 'error', 'success', 'warning'])(
     'gives %s a contrast of 4.5 on every surface',
     name => {
       for (const surface of [colors.background, colors.card, colors.input])

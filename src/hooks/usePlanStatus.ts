@@ -7,6 +7,7 @@ import {
 } from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {selectNowMs} from '../store/device/selectors';
+import type {TimeZoneSource} from '../utils/timeZone';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
 
@@ -15,14 +16,16 @@ export function usePlanStatus(plan: PlanFacts): PlanStatus {
 }
 
 /** Returns the countdown, or the label of a started, ended or cancelled plan. */
-export function usePlanStatusLabel(plan: PlanFacts): string {
+export function usePlanStatusLabel(plan: PlanFacts & TimeZoneSource): string {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const status = usePlanStatus(plan);
+  const startMs = getPlanStartMs(plan);
+  // Whole minutes, so that the caller renders once a minute.
   const remainingMinutes = useAppSelector(state =>
-    Math.max(1, Math.round((getPlanStartMs(plan) - selectNowMs(state)) / MINUTE_MS)),
+    Math.round((startMs - selectNowMs(state)) / MINUTE_MS),
   );
-  return status === 'open' || status === 'full'
-    ? t('planStatus.startsIn', {duration: formatter.formatApproximateDuration(remainingMinutes)})
-    : t(`planStatus.${status}`);
+  if (status !== 'open' && status !== 'full') return t(`planStatus.${status}`);
+  const duration = formatter.formatTimeUntilStart(plan, startMs - remainingMinutes * MINUTE_MS);
+  return t('planStatus.startsIn', {duration});
 }

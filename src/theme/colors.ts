@@ -1,5 +1,6 @@
 const FIXED_COLORS = {
   accent: '#2ECC71',
+  accentTint: '#2ECC711F',
   onAccent: '#1B1F23',
   badge: '#ED0D00',
   white: '#FFFFFF',
@@ -22,6 +23,7 @@ export const LIGHT_COLORS = {
   error: '#C82938',
   onError: '#FFFFFF',
   success: '#1E7B33',
+  warning: '#C2410C',
   inverse: '#1B1F23',
   onInverse: '#FFFFFF',
 };
@@ -42,6 +44,7 @@ export const DARK_COLORS: Colors = {
   error: '#F64F59',
   onError: '#1B1F23',
   success: '#00BA7C',
+  warning: '#FB923C',
   inverse: '#3A3A3A',
   onInverse: '#FFFFFF',
 };

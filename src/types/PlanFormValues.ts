@@ -1,4 +1,4 @@
-import {categorySchema, coordinatesSchema} from '@nowish/contract';
+import {categorySchema, coordinatesSchema, type Category} from '@nowish/contract';
 import {z} from 'zod';
 
 const startChoiceSchema = z.discriminatedUnion('type', [
@@ -32,8 +32,13 @@ export const planFormValuesSchema = z.object({
 export type PlanFormValues = z.infer<typeof planFormValuesSchema>;
 export type CompletePlanFormValues = PlanFormValues & {place: PlaceChoice};
 
-/** `planId` edits a plan; `repostPlanId` prefills a new plan from a past one. */
 export interface PlanFormSource {
+  /** Edits this plan. */
   planId?: string;
+  /** Prefills a new plan from this past one. */
   repostPlanId?: string;
+  /** Posts to this group. */
+  groupId?: string;
+  /** Prefills every required field for an availability match in this category. */
+  suggestedCategory?: Category;
 }

@@ -1,10 +1,14 @@
-import {DAY_MS, getPlanEndMs, getPlanStartMs, type Plan} from '@nowish/contract';
+import {DAY_MS, getPlanEndMs, getPlanStartMs, MINUTE_MS, type PlanFacts} from '@nowish/contract';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
 import {DateTime} from 'luxon';
 import type {DeviceLocale} from '../platform/LocaleProvider';
+import {getSupportedTimeZone, type TimeZoneSource} from './timeZone';
 
-type PlanSchedule = Pick<Plan, 'startAt' | 'durationMin' | 'timeZone'>;
+type PlanStart = Pick<PlanFacts, 'startAt'> & TimeZoneSource;
+type PlanSchedule = PlanStart & Pick<PlanFacts, 'durationMin'>;
+/** A zone name that the device supports, or a plan or city, whose zone it may not. */
+type Zone = string | TimeZoneSource;
 
 const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM'];
 export const KM_PER_MILE = 1.609344;
@@ -56,17 +60,23 @@ export default class Formatter {
       : this.t('format.hoursAndMinutes', {hours, minutes});
   }
 
-  /** One unit: "25 min", "3 h" or "2 days". */
-  formatApproximateDuration(minutes: number): string {
+  /** One unit: "25 min", "3 h" or "2 days". Days are calendar days, as in `formatDay`. */
+  formatTimeUntilStart(plan: PlanStart, nowMs: number): string {
+    const startMs = getPlanStartMs(plan);
+    const minutes = Math.max(1, Math.round((startMs - nowMs) / MINUTE_MS));
     if (minutes === MINUTES_PER_HOUR) return this.formatDuration(minutes);
     if (minutes < 100) return this.t('format.minutes', {minutes});
     if (minutes <= MINUTES_PER_DAY)
       return this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
-    return this.t('format.days', {count: Math.round(minutes / MINUTES_PER_DAY)});
+    return this.t('format.days', {count: Math.max(1, this.getDayOffset(startMs, nowMs, plan))});
+  }
+
+  formatApproximateDuration(minutes: number): string {
+    return this.formatTimeUntilStart({startAt: new Date(minutes * MINUTE_MS), timeZone: 'utc'}, 0);
   }
 
   /** "18:05" or "6:05 PM" */
-  formatTime(instantMs: number, timeZone?: string): string {
+  formatTime(instantMs: number, timeZone?: Zone): string {
     const time = this.toDateTime(instantMs, timeZone);
     if (this.device.uses24HourClock) return time.toFormat('HH:mm');
     // Luxon's day-period token relies on formatToParts, which Hermes on iOS splits at punctuation.
@@ -76,7 +86,7 @@ export default class Formatter {
   }
 
   /** "Today", "Tomorrow", "Yesterday", "Sat" within a week, else "27 Dec", by calendar days in `timeZone`. */
-  formatDay(instantMs: number, nowMs: number, timeZone?: string): string {
+  formatDay(instantMs: number, nowMs: number, timeZone?: Zone): string {
     const dayOffset = this.getDayOffset(instantMs, nowMs, timeZone);
     if (dayOffset === 0) return this.t('format.today');
     if (dayOffset === 1) return this.t('format.tomorrow');
@@ -95,14 +105,14 @@ export default class Formatter {
       : this.formatDay(instantMs, nowMs);
   }
 
-  formatDate(instantMs: number, options: Intl.DateTimeFormatOptions, timeZone?: string): string {
+  formatDate(instantMs: number, options: Intl.DateTimeFormatOptions, timeZone?: Zone): string {
     return this.toDateTime(instantMs, timeZone).toLocaleString(options);
   }
 
   /** "Today, 19:00", in the plan's time zone. */
-  formatPlanStart(plan: Omit<PlanSchedule, 'durationMin'>, nowMs: number): string {
+  formatPlanStart(plan: PlanStart, nowMs: number): string {
     return this.prependDay(
-      this.appendZone(this.formatTime(getPlanStartMs(plan), plan.timeZone), plan),
+      this.appendZone(this.formatTime(getPlanStartMs(plan), plan), plan),
       plan,
       nowMs,
     );
@@ -110,8 +120,8 @@ export default class Formatter {
 
   /** "19:00–21:00", or "19:00–21:00 Lisbon time" on a device whose clock differs from the plan's. */
   formatPlanTimeRange(plan: PlanSchedule): string {
-    const start = this.formatTime(getPlanStartMs(plan), plan.timeZone);
-    const end = this.formatTime(getPlanEndMs(plan), plan.timeZone);
+    const start = this.formatTime(getPlanStartMs(plan), plan);
+    const end = this.formatTime(getPlanEndMs(plan), plan);
     return this.appendZone(this.t('format.timeRange', {start, end}), plan);
   }
 
@@ -120,15 +130,15 @@ export default class Formatter {
     return this.prependDay(this.formatPlanTimeRange(plan), plan, nowMs);
   }
 
-  private prependDay(time: string, plan: Omit<PlanSchedule, 'durationMin'>, nowMs: number): string {
+  private prependDay(time: string, plan: PlanStart, nowMs: number): string {
     return this.t('format.dayAndTime', {
-      day: this.formatDay(getPlanStartMs(plan), nowMs, plan.timeZone),
+      day: this.formatDay(getPlanStartMs(plan), nowMs, plan),
       time,
     });
   }
 
-  private appendZone(time: string, plan: Omit<PlanSchedule, 'durationMin'>): string {
-    const start = this.toDateTime(getPlanStartMs(plan), plan.timeZone);
+  private appendZone(time: string, plan: PlanStart): string {
+    const start = this.toDateTime(getPlanStartMs(plan), plan);
     if (start.offset === start.setZone(this.device.timeZone).offset) return time;
     const city = /^(?!Etc\/).+\/([^/]+)$/.exec(plan.timeZone)?.[1];
     return city
@@ -136,14 +146,15 @@ export default class Formatter {
       : this.t('format.timeWithOffset', {time, offset: start.toFormat('Z')});
   }
 
-  private getDayOffset(instantMs: number, nowMs: number, timeZone?: string): number {
+  private getDayOffset(instantMs: number, nowMs: number, timeZone?: Zone): number {
     return (
       getDayNumber(this.toDateTime(instantMs, timeZone)) -
       getDayNumber(this.toDateTime(nowMs, timeZone))
     );
   }
 
-  private toDateTime(instantMs: number, timeZone = this.device.timeZone): DateTime {
-    return DateTime.fromMillis(instantMs, {zone: timeZone, locale: this.languageTag});
+  private toDateTime(instantMs: number, timeZone: Zone = this.device.timeZone): DateTime {
+    const zone = typeof timeZone === 'string' ? timeZone : getSupportedTimeZone(timeZone);
+    return DateTime.fromMillis(instantMs, {zone, locale: this.languageTag});
   }
 }

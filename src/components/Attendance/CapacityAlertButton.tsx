@@ -10,7 +10,7 @@ import Button from '../shared/Button';
 
 interface CapacityAlertButtonProps {
   plan: StoredPlan;
-  size: 'regular' | 'small';
+  size: 'regular' | 'compact';
 }
 
 export default function CapacityAlertButton({
@@ -26,9 +26,9 @@ export default function CapacityAlertButton({
   const action = plan.hasCapacityAlert ? 'disable' : 'enable';
   return (
     <Button
-      label={size === 'small' ? t(`capacityAlert.${action}Short`) : t(`capacityAlert.${action}`)}
+      label={size === 'compact' ? t(`capacityAlert.${action}Short`) : t(`capacityAlert.${action}`)}
       icon={plan.hasCapacityAlert ? faBellSlash : faBell}
-      variant={plan.hasCapacityAlert || size === 'small' ? 'outlined' : 'filled'}
+      variant={plan.hasCapacityAlert || size === 'compact' ? 'outlined' : 'filled'}
       size={size}
       isBusy={update.isPending}
       isDisabled={isOffline}

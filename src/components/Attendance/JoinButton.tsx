@@ -14,13 +14,13 @@ import CapacityAlertButton from './CapacityAlertButton';
 
 interface JoinButtonProps {
   plan: StoredPlan;
-  size?: 'regular' | 'small';
+  size?: 'regular' | 'compact';
 }
 
 /** Join, or what replaces it: the viewer's role, or the capacity alert. Empty if the plan is closed to the viewer. */
 export default function JoinButton({
   plan,
-  size = 'small',
+  size = 'compact',
 }: JoinButtonProps): React.JSX.Element | null {
   const {t} = useTranslation();
   const navigation = useAppNavigation();

@@ -40,7 +40,7 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
         icon={faClock}
         title={formatter.formatPlanTimeRange(plan)}
         details={[
-          formatter.formatDay(startMs, nowMs, plan.timeZone),
+          formatter.formatDay(startMs, nowMs, plan),
           isLive && elapsedMinutes > 0
             ? t('planDetail.startedAgo', {duration: formatter.formatDuration(elapsedMinutes)})
             : formatter.formatDuration(plan.durationMin),

@@ -34,7 +34,7 @@ export function usePlanSharing(plan: StoredPlan): PlanSharing {
       t(`planShare.${messageKey}`, {
         pitch: plan.pitch,
         place: plan.place.name,
-        date: formatter.formatDate(getPlanStartMs(plan), DATE_FORMAT, plan.timeZone),
+        date: formatter.formatDate(getPlanStartMs(plan), DATE_FORMAT, plan),
         time: formatter.formatPlanTimeRange(plan),
         host: host?.displayName ?? t('common.deletedUser'),
         url,

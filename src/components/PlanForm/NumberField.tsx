@@ -55,6 +55,7 @@ export default function NumberField<Value>({
             icon={faMinus}
             label={t('planForm.decrease')}
             variant="tonal"
+            isRepeatable
             isDisabled={lowerValue === undefined}
             onPress={() => lowerValue !== undefined && onChange(lowerValue)}
           />
@@ -65,6 +66,7 @@ export default function NumberField<Value>({
             icon={faPlus}
             label={t('planForm.increase')}
             variant="tonal"
+            isRepeatable
             isDisabled={higherValue === undefined}
             onPress={() => higherValue !== undefined && onChange(higherValue)}
           />

@@ -1,6 +1,7 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {RADII, SIZES, SPACING, useTheme, type ColorName} from '../../theme';
+import {RADII, SIZES, SPACING, useTheme, type ColorName, type TextVariant} from '../../theme';
 import AppText from './AppText';
+import Badge from './Badge';
 import Icon, {type IconDefinition} from './Icon';
 import Touchable, {type TouchableProps} from './Touchable';
 
@@ -12,22 +13,29 @@ interface ButtonColors {
 
 const VARIANT_COLORS = {
   filled: {label: 'onAccent', fill: 'accent'},
+  tinted: {label: 'accentText', fill: 'accentTint'},
   outlined: {label: 'text', fill: 'card', border: 'border'},
   accentOutlined: {label: 'accentText', fill: 'card', border: 'accent'},
   danger: {label: 'onError', fill: 'error'},
   dangerOutlined: {label: 'error', fill: 'card', border: 'border'},
   text: {label: 'accentText'},
+  secondaryText: {label: 'secondary'},
+  dangerText: {label: 'error'},
 } satisfies Record<string, ButtonColors>;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;
+/** 48, 36 and 32 points high. */
+export type ButtonSize = 'regular' | 'small' | 'compact';
 
 interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled' | 'onPress'> {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  size?: 'regular' | 'small';
+  size?: ButtonSize;
   icon?: IconDefinition;
   trailingIcon?: IconDefinition;
+  /** Include it in `aria-label` or `accessibilityHint`. */
+  badgeCount?: number;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -35,7 +43,14 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled' | 'on
 
 function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
   if (!isDisabled) return VARIANT_COLORS[variant];
-  return variant === 'text' ? {label: 'secondary'} : {label: 'secondary', fill: 'input'};
+  return 'fill' in VARIANT_COLORS[variant]
+    ? {label: 'secondary', fill: 'input'}
+    : {label: 'secondary'};
+}
+
+function getLabelVariant(variant: ButtonVariant, size: ButtonSize): TextVariant {
+  if (size === 'compact') return 'compactButton';
+  return size === 'small' && variant !== 'filled' ? 'chip' : 'button';
 }
 
 export default function Button({
@@ -45,14 +60,14 @@ export default function Button({
   size = 'regular',
   icon,
   trailingIcon,
+  badgeCount = 0,
   isBusy = false,
   isDisabled = false,
   ...touchableProps
 }: ButtonProps): React.JSX.Element {
   const {colors} = useTheme();
   const {label: labelColor, fill, border} = getButtonColors(variant, isDisabled);
-  const isSmall = size === 'small';
-  const iconSize = isSmall ? 13 : 15;
+  const iconSize = size === 'regular' ? 15 : 13;
   return (
     <Touchable
       aria-label={label}
@@ -63,20 +78,21 @@ export default function Button({
       <View
         style={[
           styles.pill,
-          isSmall && styles.smallPill,
+          styles[size],
           fill ? {backgroundColor: colors[fill]} : styles.unfilledPill,
           border && {borderWidth: SIZES.hairline, borderColor: colors[border]},
         ]}>
         <View style={[styles.content, isBusy && styles.hidden]}>
           {icon && <Icon icon={icon} size={iconSize} color={labelColor} />}
           <AppText
-            variant={isSmall && variant !== 'filled' ? 'chip' : 'button'}
+            variant={getLabelVariant(variant, size)}
             color={labelColor}
             isCentered
             style={styles.label}>
             {label}
           </AppText>
           {trailingIcon && <Icon icon={trailingIcon} size={iconSize - 2} color={labelColor} />}
+          <Badge count={badgeCount} />
         </View>
         {isBusy && (
           <ActivityIndicator
@@ -92,13 +108,13 @@ export default function Button({
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: SIZES.control,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
-  smallPill: {minHeight: SIZES.smallControl, minWidth: 76, paddingHorizontal: SPACING.md},
+  regular: {minHeight: SIZES.control, paddingHorizontal: SPACING.md},
+  small: {minHeight: SIZES.smallControl, minWidth: 76, paddingHorizontal: SPACING.md},
+  compact: {minHeight: SIZES.chip, minWidth: 58, paddingHorizontal: 10},
   unfilledPill: {minWidth: 0, paddingHorizontal: 0},
   content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
   label: {flexShrink: 1},

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {
   Animated,
   Easing,
@@ -16,14 +15,13 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
+import {DoubleTapOverlay, PressRecorderContext} from './DoubleTapGuard';
 import FormScrollView from './FormScrollView';
 import SheetHandle from './SheetHandle';
 import SheetHeader, {type SheetHeaderProps} from './SheetHeader';
 
 export interface SheetProps extends SheetHeaderProps {
   isVisible: boolean;
-  /** Requests closing: a backdrop press, Android's back button or the accessibility escape gesture. */
-  onClose: () => void;
   /** Called once the sheet is off screen. iOS cannot present a picker or another modal earlier. */
   onDismissed?: () => void;
   /** Pinned below the scrolling content and above the keyboard. */
@@ -46,7 +44,7 @@ function SheetModal({
   children,
   ...headerProps
 }: SheetProps & {isMotionReduced: boolean}): React.JSX.Element {
-  const {t} = useTranslation();
+  const recordPress = useContext(PressRecorderContext);
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // A Modal is above every screen, so it would cover the one that a link or a notification opens.
@@ -90,9 +88,12 @@ function SheetModal({
           onAccessibilityEscape={onClose}
           style={styles.backdrop}>
           <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={() => onClose()}
+            accessible={false}
+            tabIndex={-1}
+            onPress={event => {
+              recordPress(event);
+              onClose();
+            }}
             style={[styles.closeTarget, {minHeight: insets.top + SIZES.touchTarget}]}
           />
           <Animated.View
@@ -101,12 +102,13 @@ function SheetModal({
               {paddingBottom: insets.bottom + SPACING.md, transform: [{translateY}]},
             ]}>
             <FormScrollView alwaysBounceVertical={false}>
-              <SheetHeader {...headerProps} />
+              <SheetHeader {...headerProps} onClose={onClose} />
               <View style={isPadded && styles.paddedContent}>{children}</View>
             </FormScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
             <SheetHandle translateY={translateY} onClose={onClose} />
           </Animated.View>
+          <DoubleTapOverlay />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -128,11 +130,11 @@ const createStyles = ({colors}: Theme) =>
     closeTarget: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
     panel: {
       flexShrink: 1,
-      paddingTop: 20,
+      paddingTop: SPACING.md,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.card,
     },
-    paddedContent: {gap: SPACING.md, paddingHorizontal: SPACING.gutter},
+    paddedContent: {gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: 14},
     footer: {gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter},
   });

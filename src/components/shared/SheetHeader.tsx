@@ -1,7 +1,10 @@
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SPACING, type Tone} from '../../theme';
+import {SIZES, SPACING, useThemedStyles, type Theme, type Tone} from '../../theme';
 import AppText from './AppText';
 import type {IconDefinition} from './Icon';
+import IconButton from './IconButton';
 import IconTile from './IconTile';
 
 export interface SheetHeaderProps {
@@ -9,6 +12,8 @@ export interface SheetHeaderProps {
   subtitle?: string;
   icon?: IconDefinition;
   tone?: Tone;
+  /** Requests closing: Close, the backdrop, Android's back button or the accessibility escape gesture. */
+  onClose: () => void;
 }
 
 export default function SheetHeader({
@@ -16,28 +21,35 @@ export default function SheetHeader({
   subtitle,
   icon,
   tone,
+  onClose,
 }: SheetHeaderProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant="sheetTitle">
+        <AppText role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
+      <IconButton icon={faXmark} color="secondary" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-  titles: {flex: 1},
-});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingLeft: SPACING.gutter,
+      paddingRight: SPACING.xs,
+      paddingBottom: SPACING.xs,
+      borderBottomWidth: SIZES.hairline,
+      borderBottomColor: colors.border,
+    },
+    titles: {flex: 1, marginRight: -SPACING.md, paddingVertical: SPACING.sm},
+  });

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,21 +7,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {SIZES} from '../../theme';
+import {PressRecorderContext} from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** Accepts each tap of a rapid series, as a stepper does. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a pressed state and a layout box of at least 44 points. */
 export default function Touchable({
   role = 'button',
+  isRepeatable = false,
+  onPress,
   style,
   ...pressableProps
 }: TouchableProps): React.JSX.Element {
+  const recordPress = useContext(PressRecorderContext);
   return (
     <Pressable
       role={role}
       {...pressableProps}
+      onPress={event => {
+        if (!isRepeatable) recordPress(event);
+        onPress?.(event);
+      }}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   );
