@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React, {useState} from 'react';
+import ReportHost from '../components/Moderation/ReportHost';
 import {useAppStore} from '../hooks/useStore';
 import {routesChanged, type SavedRoute} from '../store/navigation/slice';
 import type {RootState} from '../store/rootReducer';
@@ -74,6 +75,7 @@ export default function PhaseNavigator({phase, screens}: PhaseNavigatorProps): R
           />
         ))}
       </Stack.Navigator>
+      {phase === 'member' && <ReportHost />}
     </NavigationContainer>
   );
 }
