@@ -5,6 +5,7 @@ import {usePlatform} from '../../platform/PlatformContext';
 import {savedRoutesDiscarded} from '../../store/navigation/slice';
 import {selectPreferences} from '../../store/preferences/selectors';
 import ThemeProvider from '../../theme/ThemeProvider';
+import DoubleTapGuard from '../shared/DoubleTapGuard';
 import CrashScreen from './CrashScreen';
 import NoticeHost from './NoticeHost';
 
@@ -22,8 +23,10 @@ export default function AppShell(): React.JSX.Element {
   return (
     <ThemeProvider preference={theme}>
       <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
-        <RootNavigator />
-        <NoticeHost />
+        <DoubleTapGuard>
+          <RootNavigator />
+          <NoticeHost />
+        </DoubleTapGuard>
       </ErrorBoundary>
     </ThemeProvider>
   );
