@@ -60,19 +60,21 @@ export default class Formatter {
       : this.t('format.hoursAndMinutes', {hours, minutes});
   }
 
-  /** One unit: "25 min", "3 h" or "2 days". Days are calendar days, as in `formatDay`. */
+  /** One unit: "25 min" or "3 h". */
+  formatApproximateDuration(minutes: number): string {
+    return minutes < 100 && minutes !== MINUTES_PER_HOUR
+      ? this.t('format.minutes', {minutes})
+      : this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
+  }
+
+  /** "3 h", or "2 days" beyond 24 hours. Days are calendar days, as in `formatDay`. */
   formatTimeUntilStart(plan: PlanStart, nowMs: number): string {
     const startMs = getPlanStartMs(plan);
     const minutes = Math.max(1, Math.round((startMs - nowMs) / MINUTE_MS));
-    if (minutes === MINUTES_PER_HOUR) return this.formatDuration(minutes);
-    if (minutes < 100) return this.t('format.minutes', {minutes});
-    if (minutes <= MINUTES_PER_DAY)
-      return this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
-    return this.t('format.days', {count: Math.max(1, this.getDayOffset(startMs, nowMs, plan))});
-  }
-
-  formatApproximateDuration(minutes: number): string {
-    return this.formatTimeUntilStart({startAt: new Date(minutes * MINUTE_MS), timeZone: 'utc'}, 0);
+    const dayCount = minutes > MINUTES_PER_DAY ? this.getDayOffset(startMs, nowMs, plan) : 0;
+    return dayCount > 0
+      ? this.t('format.days', {count: dayCount})
+      : this.formatApproximateDuration(minutes);
   }
 
   /** "18:05" or "6:05 PM" */
