@@ -1,11 +1,12 @@
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
-import type {PlanFacts, PlanStatus} from '@nowish/contract';
+import type {PlanStatus} from '@nowish/contract';
 import {usePlanStatus, usePlanStatusLabel} from '../../hooks/usePlanStatus';
 import type {Tone} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
 import StatusPill from '../shared/StatusPill';
 
 interface CountdownPillProps {
-  plan: PlanFacts;
+  plan: StoredPlan;
   isMuted?: boolean;
 }
 
