@@ -1,28 +1,37 @@
-import {z} from 'zod';
+import type {z} from 'zod';
 import type {ErrorResponse} from './errors';
-import {outgoingMessageSchema, type Message} from './schemas/chat';
-import {planParamsSchema, searchAreaSchema} from './schemas/common';
-import {notificationIdsSchema, type Notification} from './schemas/notifications';
-import {planIdsSchema} from './schemas/plans';
+import {
+  chatClientEventSchemas,
+  type ChatClientEventResults,
+  type ChatSocketEvents,
+} from './events/chat';
+import {
+  notificationClientEventSchemas,
+  type NotificationClientEventResults,
+  type NotificationSocketEvents,
+} from './events/notifications';
+import {planClientEventSchemas, type PlanSocketEvents} from './events/plans';
+import type {CurrentUser} from './schemas/users';
+
+export type * from './events/chat';
+export type * from './events/notifications';
+export type * from './events/plans';
 
 /** The payload schema of every event that a client may emit. */
 export const clientEventSchemas = {
-  join_room: planParamsSchema,
-  leave_room: planParamsSchema,
-  message: outgoingMessageSchema,
-  notification_ack: notificationIdsSchema,
-  /** Replaces the socket's previous area. */
-  subscribe_area: searchAreaSchema,
-  /** Replaces the set of plans that `plans_changed` reports regardless of the area. */
-  subscribe_plans: z.object({planIds: planIdsSchema}),
+  ...chatClientEventSchemas,
+  ...notificationClientEventSchemas,
+  ...planClientEventSchemas,
 };
+
+type ClientEventResults = ChatClientEventResults & NotificationClientEventResults;
 
 export type ClientEventName = keyof typeof clientEventSchemas;
 export type ClientEventPayload<Name extends ClientEventName> = z.output<
   (typeof clientEventSchemas)[Name]
 >;
-export type ClientEventResult<Name extends ClientEventName> = Name extends 'join_room'
-  ? {latestSequenceNumber: number}
+export type ClientEventResult<Name extends ClientEventName> = Name extends keyof ClientEventResults
+  ? ClientEventResults[Name]
   : Record<never, never>;
 
 /** Every client event accepts an optional acknowledgement callback. */
@@ -33,25 +42,20 @@ export type ClientToServerEvents = {
   ) => void;
 };
 
-export type MessageAck = {clientId: string} & ({message: Message} | ErrorResponse);
+export const RESYNC_SCOPES = ['account', 'plans', 'chats', 'notifications'] as const;
+export type ResyncScope = (typeof RESYNC_SCOPES)[number];
 
-export interface ServerToClientEvents {
-  message: (message: Message) => void;
-  message_ack: (ack: MessageAck) => void;
-  plan_cancelled: (payload: {planId: string}) => void;
-  room_revoked: (payload: {planId: string}) => void;
-  notification: (notification: Notification) => void;
-  /** The user marked notifications as read, on any device. */
-  notifications_read: () => void;
-  plans_changed: (payload: {planIds: string[]}) => void;
-  /** The user's RSVP to this plan changed, on any device or by another user's action. */
-  rsvp_changed: (payload: {planId: string}) => void;
-  /** The last message, unread count or mute state of these chats changed. Coalesced. */
-  chats_changed: (payload: {planIds: string[]}) => void;
-  /** The result of `GET /me` changed. */
-  current_user_changed: () => void;
-  /** Events may have been missed, or visibility changed: the client refetches what it holds. */
-  resync: () => void;
+export type SessionEndReason = 'revoked' | 'deleted' | 'suspended';
+
+export interface ServerToClientEvents
+  extends ChatSocketEvents, NotificationSocketEvents, PlanSocketEvents {
+  current_user_changed: (payload: {user: CurrentUser}) => void;
+  /** The name, members or plans of a group changed, or the user's membership or mute state. */
+  group_changed: (payload: {groupId: string}) => void;
+  /** Precedes the disconnection of a socket whose session was revoked. */
+  session_ended: (payload: {reason: SessionEndReason}) => void;
+  /** The client refetches what it holds of `scopes`, after a random delay of up to `maxDelayMs`. */
+  resync: (payload: {scopes: ResyncScope[]; maxDelayMs: number}) => void;
 }
 
 export type ServerEventName = keyof ServerToClientEvents;

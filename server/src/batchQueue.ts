@@ -5,12 +5,12 @@ interface BatchQueueOptions<Item> {
   /** Receives the failure of a batch, which is not retried. */
   onError: (error: unknown, items: Item[]) => void;
   maxBatchSize?: number;
-  /** The minimum time from the end of one batch to the start of the next. */
+  /** The minimum time between the starts of two batches. */
   intervalMs?: number;
 }
 
 export interface BatchQueue<Item> {
-  push(item: Item): void;
+  push(this: void, item: Item): void;
   /** Discards the waiting items, and resolves when the batch in progress has finished. */
   close(): Promise<void>;
 }
@@ -21,6 +21,7 @@ export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQ
   let isClosed = false;
 
   async function runBatch(items: Item[]): Promise<void> {
+    const startMs = performance.now();
     try {
       await processBatch(items);
     } catch (error) {
@@ -28,7 +29,7 @@ export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQ
     }
     if (intervalMs === undefined) return;
     queue.pause();
-    setTimeout(() => queue.resume(), intervalMs).unref();
+    setTimeout(() => queue.resume(), Math.max(0, startMs + intervalMs - performance.now())).unref();
   }
   const queue = cargo<Item>(asyncify(runBatch), maxBatchSize);
 

@@ -1,3 +1,4 @@
+import {RESYNC_SCOPES, type ResyncScope} from '@nowish/contract';
 import {createAction} from '@reduxjs/toolkit';
 
 /** Merges validated stored state, keyed by slice name, into the store. */
@@ -6,5 +7,8 @@ export const stateRestored = createAction<Record<string, object>>('lifecycle/sta
 /** Resets every slice that is not per-device. */
 export const accountCleared = createAction('lifecycle/accountCleared');
 
-/** Server events may have been missed, so every feature refetches what it holds. */
-export const resyncRequested = createAction('lifecycle/resyncRequested');
+/** Server events may have been missed, so each feature refetches what it holds of `scopes`. */
+export const resyncRequested = createAction(
+  'lifecycle/resyncRequested',
+  (scopes: readonly ResyncScope[] = RESYNC_SCOPES) => ({payload: scopes}),
+);

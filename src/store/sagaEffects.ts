@@ -1,3 +1,4 @@
+import type {ResyncScope} from '@nowish/contract';
 import type {Action} from '@reduxjs/toolkit';
 import type {Emitter} from 'mitt';
 import {buffers, eventChannel} from 'redux-saga';
@@ -78,10 +79,14 @@ export function* watchSelector<Value>(
 }
 
 /**
- * Runs `saga`, and restarts it on every resync. Unless `isImmediate`, it waits up to
- * `SOCKET_WAIT_TIMEOUT_MS` for the session's first resync, which would repeat its requests.
+ * Runs `saga`, and restarts it on every resync of `scope`, or of any scope without one. Unless
+ * `isImmediate`, it waits up to `SOCKET_WAIT_TIMEOUT_MS` for the session's first resync,
+ * which would repeat its requests.
  */
-export function* watchResync(saga: () => Saga<unknown>, {isImmediate = false} = {}): Saga {
+export function* watchResync(
+  saga: () => Saga<unknown>,
+  {scope, isImmediate = false}: {scope?: ResyncScope; isImmediate?: boolean} = {},
+): Saga {
   if (!isImmediate)
     yield* race([
       waitUntil(state => state.requests.resyncCount > 0),
@@ -89,7 +94,10 @@ export function* watchResync(saga: () => Saga<unknown>, {isImmediate = false} = 
     ]);
   while (true) {
     const task = yield* fork(saga);
-    yield* take(resyncRequested.match);
+    yield* take(
+      (action: Action) =>
+        resyncRequested.match(action) && (!scope || action.payload.includes(scope)),
+    );
     yield* cancel(task);
   }
 }

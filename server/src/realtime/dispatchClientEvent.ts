@@ -2,7 +2,7 @@ import {clientEventSchemas, opaqueStringSchema, type ClientEventName} from '@now
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
-import type {ClientEventHandlers} from './clientEventHandlers';
+import type {ClientEventHandlers} from './delivery';
 import type {ClientSocket} from './sockets';
 import {disconnectIfExpired} from './socketSessions';
 
@@ -39,7 +39,7 @@ export async function dispatchClientEvent(
     const {data: payload, error} = clientEventSchemas[name].safeParse(input);
     if (error) throw new ApiError('VALIDATION_FAILED', {issues: error.issues});
     // TypeScript cannot correlate the schema and the handler that the same `name` selects.
-    const result = await Promise.resolve(handlers[name](socket, payload as never));
+    const result = await Promise.resolve(handlers[name]?.(socket, payload as never));
     acknowledge?.(result ?? {});
     recordResult({result: 'OK'});
   } catch (cause) {

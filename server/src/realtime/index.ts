@@ -1,9 +1,16 @@
+import {RESYNC_SCOPES} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {createMessageWriter} from '../modules/chat/messageWriter';
-import {createClientEventHandlers} from './clientEventHandlers';
+import {createAccountDelivery} from './accountDelivery';
+import {createAvailabilityDelivery} from './availabilityDelivery';
+import {createChatDelivery} from './chatEvents';
 import {dispatchClientEvent} from './dispatchClientEvent';
 import {createEventListener} from './eventListener';
 import {createEventRouter} from './eventRouter';
+import {createNotificationDelivery} from './notificationDelivery';
+import {createPlanDelivery} from './planDelivery';
+import {requestResync} from './resync';
+import {getAllSockets} from './sockets';
 import {createSocketServer} from './socketServer';
 import {enforceSocketSessions} from './socketSessions';
 
@@ -12,20 +19,26 @@ export function registerRealtime(app: FastifyInstance): void {
   const io = createSocketServer(app.server, context.metrics);
   const sessions = enforceSocketSessions(context, io);
   const messageWriter = createMessageWriter(context);
-  const handlers = createClientEventHandlers(context, messageWriter);
-  const router = createEventRouter(context, io, sessions);
+  const router = createEventRouter(context, io, [
+    createAccountDelivery,
+    createPlanDelivery,
+    deliveryContext => createChatDelivery(deliveryContext, messageWriter),
+    createNotificationDelivery,
+    createAvailabilityDelivery,
+  ]);
   const listener = createEventListener(context, {
     onEvent: router.routeEvent,
     onListening() {
       // The missed events may include revocations.
-      sessions.verifySockets(io.sockets.sockets.values());
-      io.emit('resync');
+      sessions.verifySockets(getAllSockets(io));
+      requestResync(getAllSockets(io), RESYNC_SCOPES);
     },
   });
 
   io.on('connection', socket => {
     socket.onAny(
-      (...packet: unknown[]) => void dispatchClientEvent(context, handlers, socket, packet),
+      (...packet: unknown[]) =>
+        void dispatchClientEvent(context, router.clientEventHandlers, socket, packet),
     );
   });
 

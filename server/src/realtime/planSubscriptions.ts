@@ -10,6 +10,7 @@ import ngeohash from 'ngeohash';
 import {addToMultimap, splitIntoChunks} from '../collections';
 import type {ServerContext} from '../context';
 import {selectChangedPlans, type ChangedPlanRow} from './queries';
+import {requestResync} from './resync';
 import {
   getLatitudeRoom,
   getPlanRoom,
@@ -136,9 +137,10 @@ function emitPlanChanges(socket: ClientSocket, plans: ChangedPlan[]): void {
   const hasNewlyHiddenPlan = plans.some(
     plan => plan.excludedUserIds.has(userId) && !plan.previouslyExcludedUserIds.has(userId),
   );
-  if (hasNewlyHiddenPlan) socket.emit('resync');
+  if (hasNewlyHiddenPlan) requestResync([socket], ['plans']);
   const planIds = plans.filter(plan => !plan.excludedUserIds.has(userId)).map(plan => plan.id);
-  if (planIds.length > 0) socket.emit('plans_changed', {planIds});
+  if (planIds.length > 0)
+    socket.emit('plans_changed', {planIds, pins: [], plans: [], unavailablePlanIds: []});
 }
 
 /** Emits at most one `plans_changed` per socket, with one query whatever the number of sockets. */

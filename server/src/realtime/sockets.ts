@@ -47,6 +47,14 @@ export function getRoomSockets({sockets: namespace}: SocketServer, room: Room): 
     .filter(socket => socket !== undefined);
 }
 
+export function getUserSockets(io: SocketServer, userIds: Iterable<string>): ClientSocket[] {
+  return [...userIds].flatMap(userId => getRoomSockets(io, getUserRoom(userId)));
+}
+
+export function getAllSockets(io: SocketServer): ClientSocket[] {
+  return [...io.sockets.sockets.values()];
+}
+
 export function isUserConnected(io: SocketServer, userId: string): boolean {
   return io.sockets.adapter.rooms.has(getUserRoom(userId));
 }

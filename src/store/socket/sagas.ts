@@ -14,12 +14,7 @@ import type {RootState} from '../rootReducer';
 import {forwardEvents, getServices, waitUntil, watchSelector, type Saga} from '../sagaEffects';
 import {api} from '../requests/api';
 import {selectIsSocketConnected} from './selectors';
-import {
-  getServerEventAction,
-  reconnectRequested,
-  socketConnected,
-  socketDisconnected,
-} from './slice';
+import {reconnectRequested, socketConnected, socketDisconnected} from './slice';
 
 /** Emits an event and returns its acknowledgement. Never throws. */
 export function* emitSocketEvent<Name extends ClientEventName>(
@@ -131,14 +126,8 @@ export function* socketSaga(): Saga {
     yield* all([
       forwardEvents(socketClient.events, 'connected', () => socketConnected()),
       forwardEvents(socketClient.events, 'disconnected', socketDisconnected),
-      forwardEvents(socketClient.events, 'received', ({name, payload}) => ({
-        type: getServerEventAction(name).type,
-        payload,
-      })),
       takeEvery(reconnectRequested.match, () => socketClient.reconnect()),
-      takeEvery(isAnyOf(socketConnected, getServerEventAction('resync')), () =>
-        put(resyncRequested()),
-      ),
+      takeEvery(socketConnected.match, () => put(resyncRequested())),
       call(reconnectAfterRejection),
       call(reconnectInBackground),
       takeEvery(foregroundChanged.match, skipReconnectionBackoff),

@@ -1,0 +1,26 @@
+import type {ErrorResponse} from '../errors';
+import {outgoingMessageSchema, type Message} from '../schemas/chat';
+import {planParamsSchema} from '../schemas/common';
+
+export const chatClientEventSchemas = {
+  join_room: planParamsSchema,
+  leave_room: planParamsSchema,
+  message: outgoingMessageSchema,
+};
+
+export interface ChatClientEventResults {
+  join_room: {latestSequenceNumber: number};
+}
+
+export type MessageAck = {clientId: string} & ({message: Message} | ErrorResponse);
+
+export interface ChatSocketEvents {
+  message: (message: Message) => void;
+  /** A deletion, a reaction or a moderator changed a stored message. */
+  message_updated: (message: Message) => void;
+  message_ack: (ack: MessageAck) => void;
+  plan_cancelled: (payload: {planId: string}) => void;
+  room_revoked: (payload: {planId: string}) => void;
+  /** The last message, unread count or mute state of these chats changed. Coalesced. */
+  chats_changed: (payload: {planIds: string[]}) => void;
+}

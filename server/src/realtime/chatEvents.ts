@@ -1,0 +1,66 @@
+import {SECOND_MS} from '@nowish/contract';
+import type {MessageWriter} from '../modules/chat/messageWriter';
+import {getChatAccess} from '../modules/chat/service';
+import {
+  deliverChatChanges,
+  deliverChatEvents,
+  type ChatChange,
+  type ChatEvent,
+} from './chatDelivery';
+import type {Delivery, DeliveryContext} from './delivery';
+import {getChatRoom, isUserConnected} from './sockets';
+
+const DELIVERY_BATCH_SIZE = 200;
+
+export function createChatDelivery(
+  context: DeliveryContext,
+  messageWriter: MessageWriter,
+): Delivery {
+  const {database, io, createQueue} = context;
+  const chatChanges = createQueue<ChatChange>({
+    scope: 'chats',
+    intervalMs: SECOND_MS,
+    processBatch: changes => deliverChatChanges(io, changes),
+  });
+  const chatEvents = createQueue<ChatEvent>({
+    scope: 'chats',
+    maxBatchSize: DELIVERY_BATCH_SIZE,
+    processBatch: events =>
+      deliverChatEvents(context, io, events, change => chatChanges.push(change)),
+  });
+
+  return {
+    onServerEvent: {
+      messages_created: chatEvents.push,
+      chat_history_changed: chatEvents.push,
+      plan_cancelled: chatEvents.push,
+      chat_state_changed: ({planId, userId}) => chatChanges.push({planId, userIds: [userId]}),
+      rsvp_changed(event) {
+        if (isUserConnected(io, event.userId)) chatEvents.push(event);
+      },
+    },
+    onClientEvent: {
+      async join_room(socket, {planId}) {
+        // Joined before the read, so that every message after `latestSequenceNumber` is delivered.
+        // Delivery checks the RSVP itself, so a non-attendee receives nothing meanwhile.
+        await socket.join(getChatRoom(planId));
+        try {
+          const {latestSequenceNumber} = await getChatAccess(database, planId, socket.data.userId);
+          return {latestSequenceNumber};
+        } catch (error) {
+          await socket.leave(getChatRoom(planId));
+          throw error;
+        }
+      },
+      leave_room: (socket, {planId}) => socket.leave(getChatRoom(planId)),
+      async message(socket, payload) {
+        const message = await messageWriter.sendMessage({
+          ...payload,
+          clientId: payload.clientId.toLowerCase(),
+          senderId: socket.data.userId,
+        });
+        socket.emit('message_ack', {clientId: payload.clientId, message});
+      },
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type {Saga} from '../sagaEffects';
+
+export function* chatSyncSaga(): Saga {}

@@ -1,0 +1,20 @@
+import {availabilitySyncSaga} from './availabilitySync';
+import {chatSyncSaga} from './chatSync';
+import {exploreSyncSaga} from './exploreSync';
+import {groupsSyncSaga} from './groupsSync';
+import {notificationSyncSaga} from './notificationSync';
+import {resyncSaga} from './resync';
+import {forwardServerEvents} from './serverEvents';
+import {sessionSyncSaga} from './sessionSync';
+
+/** The only consumers of socket events. */
+export const SYNC_SAGAS = [
+  forwardServerEvents,
+  resyncSaga,
+  sessionSyncSaga,
+  exploreSyncSaga,
+  availabilitySyncSaga,
+  chatSyncSaga,
+  notificationSyncSaga,
+  groupsSyncSaga,
+];
