@@ -1,4 +1,5 @@
 import type {TextFile} from '../../src/platform/FileGateway';
+import type {HapticEffect} from '../../src/platform/HapticsGateway';
 import type {DeviceLocale} from '../../src/platform/LocaleProvider';
 import type {DevicePosition, LocationPermission} from '../../src/platform/LocationGateway';
 import type {LocalNotification} from '../../src/platform/PushGateway';
@@ -35,6 +36,9 @@ export interface DeviceState {
   displayedNotifications: LocalNotification[];
   scheduledNotifications: ScheduledNotification[];
   handoffs: Handoff[];
+  /** The name of the cached copy of the last file that was handed to the system. */
+  sharedFileName: string | null;
+  hapticEffects: HapticEffect[];
 }
 
 export type PermissionName = 'location' | 'notifications';
@@ -63,6 +67,8 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   displayedNotifications: [],
   scheduledNotifications: [],
   handoffs: [],
+  sharedFileName: null,
+  hapticEffects: [],
 };
 
 /** Holds the state that all fakes of one device share. Tests and the preview panel control it. */

@@ -1,16 +1,19 @@
-import type {FileGateway, TextFile} from '../../src/platform/FileGateway';
+import type {FileGateway} from '../../src/platform/FileGateway';
 import type {FakeDevice} from './FakeDevice';
+import {FakeFileHandoffs} from './FakeFileHandoffs';
 
 /** File contents by URI. */
 export type FakeFileSystem = Map<string, Uint8Array<ArrayBuffer>>;
 
 const STORAGE_PREFIX = 'file:///documents/';
 
-export class FakeFileGateway implements FileGateway {
+export class FakeFileGateway extends FakeFileHandoffs implements FileGateway {
   constructor(
-    private readonly device: FakeDevice,
+    device: FakeDevice,
     readonly files: FakeFileSystem,
-  ) {}
+  ) {
+    super(device);
+  }
 
   storeFile = async (uri: string, fileName: string): Promise<void> => {
     this.files.set(STORAGE_PREFIX + fileName, await this.readFile(uri));
@@ -37,11 +40,6 @@ export class FakeFileGateway implements FileGateway {
     const form = new FormData();
     form.append(fieldName, new Blob([await this.readFile(uri)], {type: 'image/jpeg'}), 'photo.jpg');
     return form;
-  };
-
-  openTextFile = (file: TextFile): Promise<void> => {
-    this.device.recordHandoff({type: 'file', file});
-    return Promise.resolve();
   };
 
   private readFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -56,6 +56,9 @@ export function createFakePlatform({
     linkingGateway: new FakeLinkingGateway(device),
     shareGateway: new FakeShareGateway(device),
     fileGateway: new FakeFileGateway(device, files),
+    hapticsGateway: {
+      play: effect => device.setState({hapticEffects: [...device.state.hapticEffects, effect]}),
+    },
     tokenStore: new FakeTokenStore(),
     keyValueStore: new FakeKeyValueStore(),
     crashReporter: new FakeCrashReporter(),

@@ -15,4 +15,6 @@ export interface FileGateway {
   createUploadForm: (fieldName: string, uri: string) => Promise<FormData>;
   /** Hands a file to the system, which offers the apps that can open or save it. */
   openTextFile: (file: TextFile) => Promise<void>;
+  /** Deletes the cached copies of the files that were handed to the system. */
+  deleteSharedFiles: () => Promise<void>;
 }

@@ -6,6 +6,7 @@ import type {AppStateMonitor} from './AppStateMonitor';
 import type {CrashReporter} from './CrashReporter';
 import type {DateTimePickerProps} from './DateTimePicker';
 import type {FileGateway} from './FileGateway';
+import type {HapticsGateway} from './HapticsGateway';
 import type {KeyValueStore} from './KeyValueStore';
 import type {LinkingGateway} from './LinkingGateway';
 import type {LocaleProvider} from './LocaleProvider';
@@ -30,6 +31,7 @@ export interface PlatformServices {
   linkingGateway: LinkingGateway;
   shareGateway: ShareGateway;
   fileGateway: FileGateway;
+  hapticsGateway: HapticsGateway;
   tokenStore: TokenStore;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;

@@ -13,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
 jest.mock('react-native-blob-util', () => ({fs: {dirs: {}}}));
 jest.mock('react-native-geolocation-service', () => ({}));
+jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-maps', () => ({}));

@@ -1,5 +1,6 @@
-import type {FileGateway, TextFile} from '../../../src/platform/FileGateway';
+import type {FileGateway} from '../../../src/platform/FileGateway';
 import type {FakeDevice} from '../../fakes/FakeDevice';
+import {FakeFileHandoffs} from '../../fakes/FakeFileHandoffs';
 import {readBlob} from './readBlob';
 
 const KEY_PREFIX = `${location.origin}/files/`;
@@ -9,13 +10,15 @@ function getCacheKey(fileName: string): string {
 }
 
 /** Keeps stored files in the Cache API, so that they outlive a restart of the app. */
-export class BrowserFileGateway implements FileGateway {
+export class BrowserFileGateway extends FakeFileHandoffs implements FileGateway {
   private readonly objectUrls = new Map<string, string>();
 
   constructor(
-    private readonly device: FakeDevice,
+    device: FakeDevice,
     private readonly cache: Promise<Cache>,
-  ) {}
+  ) {
+    super(device);
+  }
 
   storeFile = async (uri: string, fileName: string): Promise<void> => {
     await (await this.cache).put(getCacheKey(fileName), new Response(await readBlob(uri)));
@@ -44,10 +47,5 @@ export class BrowserFileGateway implements FileGateway {
     const form = new FormData();
     form.append(fieldName, await readBlob(uri), 'photo.jpg');
     return form;
-  };
-
-  openTextFile = (file: TextFile): Promise<void> => {
-    this.device.recordHandoff({type: 'file', file});
-    return Promise.resolve();
   };
 }

@@ -8,6 +8,7 @@ import {buildSettingsSchema} from './buildSettings';
 import {createCrashReporter} from './crashReporter';
 import {fileGateway} from './fileGateway';
 import GoogleMapView from './GoogleMapView';
+import {hapticsGateway} from './hapticsGateway';
 import {linkingGateway} from './linkingGateway';
 import {localeProvider} from './localeProvider';
 import {locationGateway} from './locationGateway';
@@ -35,6 +36,7 @@ export function createNativePlatform(): PlatformServices {
     linkingGateway,
     shareGateway,
     fileGateway,
+    hapticsGateway,
     tokenStore,
     keyValueStore,
     networkMonitor: createNetworkMonitor(),

@@ -67,4 +67,6 @@ export const fileGateway: FileGateway = {
     await fs.writeFile(path, file.content, 'utf8');
     await (Platform.OS === 'ios' ? BlobUtil.ios.openDocument(path) : openAndroidFile(path, file));
   },
+
+  deleteSharedFiles: () => deletePath(EXPORT_DIRECTORY),
 };

@@ -1,8 +1,11 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {fetchNotificationPermission, requestNotificationPermission} from '../settings/requests';
 import {api} from '../requests/api';
+
+/** Shows the system's permission prompt, unless this account has already seen it. */
+export const notificationPermissionNeeded = createAction('notifications/permissionNeeded');
 
 const slice = createSlice({
   name: 'notifications',
