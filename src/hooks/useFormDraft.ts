@@ -1,13 +1,12 @@
 import {useEffect} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {formDraftChanged, formDraftDiscarded, type FormValues} from '../store/formDrafts/slice';
-import {selectIsSessionExpired} from '../store/session/selectors';
 import {useAppStore} from './useStore';
 
 /**
- * Retains the unsaved values of `form` across an expired session and process death. Any other
- * unmount, and a change of `draftKey`, discards them. A field whose default value has changed since
- * then is not restored, so a draft never replaces a newer saved value.
+ * Retains the unsaved values of `form` across a restart. An unmount, and a change of `draftKey`,
+ * discards them. A field whose default value has changed since then is not restored, so a draft
+ * never replaces a newer saved value.
  */
 export function useFormDraft<Values extends FormValues>(
   {getValues, reset, subscribe}: UseFormReturn<Values>,
@@ -33,7 +32,7 @@ export function useFormDraft<Values extends FormValues>(
     });
     return () => {
       unsubscribe();
-      if (!selectIsSessionExpired(store.getState())) store.dispatch(formDraftDiscarded(draftKey));
+      store.dispatch(formDraftDiscarded(draftKey));
     };
   }, [draftKey, getValues, reset, store, subscribe]);
 }

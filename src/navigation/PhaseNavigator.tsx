@@ -7,7 +7,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React, {useState} from 'react';
 import ReportHost from '../components/Moderation/ReportHost';
-import {useAppStore} from '../hooks/useStore';
+import {useAppSelector, useAppStore} from '../hooks/useStore';
 import {routesChanged, type SavedRoute} from '../store/navigation/slice';
 import type {RootState} from '../store/rootReducer';
 import {
@@ -15,13 +15,13 @@ import {
   selectSessionPhase,
   type SessionPhase,
 } from '../store/session/selectors';
-import type {RootStackParamList, ScreenRegistry} from './routes';
+import type {RootStackParamList} from './routes';
+import {SCREENS_BY_PHASE} from './screens';
 import {useNavigationTheme} from './useNavigationTheme';
 import {usePendingLink} from './usePendingLink';
 
 interface PhaseNavigatorProps {
-  phase: SessionPhase;
-  screens: ScreenRegistry;
+  phase: keyof typeof SCREENS_BY_PHASE;
 }
 
 const Stack = createNativeStackNavigator();
@@ -38,20 +38,22 @@ function getInitialState(state: RootState, phase: SessionPhase): InitialState | 
 }
 
 function getSavedRoutes({routes}: NavigationState): SavedRoute[] {
-  return routes.map(({name, params, state: tabState}) => ({
+  return routes.map(({key, name, params, state: tabState}) => ({
+    key,
     name,
     params: tabState ? {screen: tabState.routes[tabState.index ?? 0]?.name} : params && {...params},
   }));
 }
 
 /** The stack of one session phase. No back gesture can lead from it to another phase. */
-export default function PhaseNavigator({phase, screens}: PhaseNavigatorProps): React.JSX.Element {
+export default function PhaseNavigator({phase}: PhaseNavigatorProps): React.JSX.Element {
   const store = useAppStore();
   const theme = useNavigationTheme();
   const navigator = useNavigationContainerRef<RootStackParamList>();
   const [initialState] = useState(() => getInitialState(store.getState(), phase));
   const [isReady, setIsReady] = useState(false);
-  usePendingLink(navigator, isReady && phase === 'member');
+  const isMember = useAppSelector(state => selectSessionPhase(state) === 'member');
+  usePendingLink(navigator, isReady && isMember);
 
   function saveRoutes(state: NavigationState | undefined): void {
     if (state && selectSessionPhase(store.getState()) === phase)
@@ -63,10 +65,13 @@ export default function PhaseNavigator({phase, screens}: PhaseNavigatorProps): R
       ref={navigator}
       theme={theme}
       initialState={initialState}
-      onReady={() => setIsReady(true)}
+      onReady={() => {
+        setIsReady(true);
+        saveRoutes(navigator.getRootState());
+      }}
       onStateChange={saveRoutes}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {Object.entries(screens).map(([name, {component, options}]) => (
+        {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, {component, options}]) => (
           <Stack.Screen
             key={name}
             name={name}

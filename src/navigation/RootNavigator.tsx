@@ -1,11 +1,24 @@
 import React from 'react';
 import {useAppSelector} from '../hooks/useStore';
-import {selectSessionPhase} from '../store/session/selectors';
+import {
+  selectCurrentUserId,
+  selectSessionPhase,
+  selectSignedInPhase,
+} from '../store/session/selectors';
 import PhaseNavigator from './PhaseNavigator';
-import {SCREENS_BY_PHASE} from './screens';
+import SignedInNavigator from './SignedInNavigator';
 
 export default function RootNavigator(): React.JSX.Element | null {
   const phase = useAppSelector(selectSessionPhase);
+  const signedInPhase = useAppSelector(selectSignedInPhase);
+  const userId = useAppSelector(selectCurrentUserId);
   if (phase === 'restoring') return null;
-  return <PhaseNavigator key={phase} phase={phase} screens={SCREENS_BY_PHASE[phase]} />;
+  return (
+    <>
+      {userId !== undefined && (
+        <SignedInNavigator key={`${userId}:${signedInPhase}`} phase={signedInPhase} />
+      )}
+      {phase === 'guest' && <PhaseNavigator phase="guest" />}
+    </>
+  );
 }

@@ -48,5 +48,11 @@ export type AuthVerification = z.infer<typeof authVerificationSchema>;
 export const sessionTokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
 export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
-export const authResultSchema = sessionTokensSchema.extend({user: currentUserSchema});
+export const authResultSchema = sessionTokensSchema.extend({
+  user: currentUserSchema,
+  deviceToken: z
+    .string()
+    .nullish()
+    .describe('For `deviceTokens` of later sign-ins. Null if the device was already known.'),
+});
 export type AuthResult = z.infer<typeof authResultSchema>;

@@ -18,7 +18,7 @@ import {forwardEvents, getServices, watchResync, watchSelector, type Saga} from 
 import {getServerEventAction} from '../socket/slice';
 import {api} from '../requests/api';
 import {selectCurrentUser, selectCurrentUserId} from './selectors';
-import {sessionEnded, sessionStarted, signOutRequested} from './slice';
+import {sessionExpired, sessionStarted, signOutRequested} from './slice';
 
 const REVOCATION_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -34,7 +34,7 @@ export function* restoreSession(): Saga {
   } catch (error) {
     platform.crashReporter.reportError(error);
   }
-  if (user) yield* put(hasTokens ? sessionStarted(user) : sessionEnded());
+  if (user) yield* put(hasTokens ? sessionStarted(user) : sessionExpired());
 }
 
 function* clearAccount(): Saga {
@@ -72,7 +72,7 @@ export function* sessionSaga(): Saga {
     takeEvery(api.verifyAuth.succeeded.match, ({payload}) => startSession(payload.result)),
     takeLeading(signOutRequested.match, signOut),
     takeEvery(api.deleteAccount.succeeded.match, clearAccount),
-    forwardEvents(apiClient.events, 'sessionExpired', () => sessionEnded()),
+    forwardEvents(apiClient.events, 'sessionExpired', () => sessionExpired()),
   ]);
 }
 

@@ -1,12 +1,18 @@
 import type {CurrentUser} from '@nowish/contract';
 import type {RootState} from '../rootReducer';
 
-export type SessionPhase = 'restoring' | 'guest' | 'profileSetup' | 'member';
+export type SignedInPhase = 'profileSetup' | 'member';
+export type SessionPhase = 'restoring' | 'guest' | SignedInPhase;
 
-export function selectSessionPhase({session}: RootState): SessionPhase {
-  if (session.status === 'restoring') return 'restoring';
-  if (session.status !== 'signedIn') return 'guest';
+/** The phase of the stored user, also while their session is expired. */
+export function selectSignedInPhase({session}: RootState): SignedInPhase {
   return session.user?.displayName ? 'member' : 'profileSetup';
+}
+
+export function selectSessionPhase(state: RootState): SessionPhase {
+  const {status} = state.session;
+  if (status === 'restoring') return 'restoring';
+  return status === 'signedIn' ? selectSignedInPhase(state) : 'guest';
 }
 
 export function selectIsSessionExpired(state: RootState): boolean {

@@ -23,8 +23,8 @@ const slice = createSlice({
       status: 'signedIn',
       user,
     }),
-    sessionEnded(state) {
-      state.status = state.user ? 'expired' : 'signedOut';
+    sessionExpired(state) {
+      if (state.user) state.status = 'expired';
     },
   },
   extraReducers: builder =>
@@ -40,7 +40,7 @@ const slice = createSlice({
       ),
 });
 
-export const {sessionStarted, sessionEnded} = slice.actions;
+export const {sessionStarted, sessionExpired} = slice.actions;
 export default declareAccountSlice(slice, {
   version: 1,
   schema: z.object({user: currentUserSchema.nullable()}),

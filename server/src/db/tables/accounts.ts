@@ -45,10 +45,16 @@ interface NearbyAlertsTable {
 
 interface CodeChallengesTable {
   id: string;
-  email: string;
+  /** Null once the code is used. The row remains, so that a repeated request is recognised. */
+  email: string | null;
   purpose: ChallengePurpose;
   codeHash: string;
   failureCount: Generated<number>;
+  /** A keyed hash of the known device or the network that asked for the code. */
+  clientKey: Generated<string>;
+  isKnownDevice: Generated<boolean>;
+  /** What a browser page's form held when it asked for the code. */
+  formValues: Record<string, string> | null;
   expiresAt: Date;
 }
 
@@ -58,6 +64,8 @@ interface SessionsTable {
   /** The generation of the newest refresh token. */
   refreshGeneration: Generated<number>;
   pushToken: string | null;
+  /** Null for an app's session, which has tokens instead of a cookie. */
+  cookieHash: string | null;
   createdAt: Date;
   expiresAt: Date;
 }
@@ -70,6 +78,14 @@ interface AccessTokensTable {
 
 interface RefreshTokensTable extends AccessTokensTable {
   generation: number;
+}
+
+/** The refresh tokens and cookies that a deletion or a suspension revoked. */
+interface RevokedTokensTable {
+  tokenHash: string;
+  /** Null once the account is erased. */
+  userId: string | null;
+  expiresAt: Date;
 }
 
 interface RateLimitsTable {
@@ -86,5 +102,6 @@ export interface AccountTables {
   sessions: SessionsTable;
   accessTokens: AccessTokensTable;
   refreshTokens: RefreshTokensTable;
+  revokedTokens: RevokedTokensTable;
   rateLimits: RateLimitsTable;
 }
