@@ -13,10 +13,21 @@ export interface MapMarker extends Coordinates {
   /** Must change whenever `content` changes, because a native map draws a snapshot of it. */
   id: string;
   accessibilityLabel: string;
-  /** A view of fixed size with no `Image` children, centred on the coordinates. */
+  /** A view of fixed size with no `Image` children. */
   content: React.ReactElement;
+  /** The point of `content` that is on the coordinates. The default is `center`. */
+  anchor?: 'center' | 'bottom';
+  /** Read when the marker mounts. */
+  fadeInDurationMs?: number;
   zIndex?: number;
   onPress?: () => void;
+}
+
+export interface MapCircle extends Coordinates {
+  id: string;
+  radiusM: number;
+  fillColor: string;
+  strokeColor: string;
 }
 
 export interface MapViewHandle {
@@ -29,6 +40,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   initialRegion: MapRegion;
   markers: readonly MapMarker[];
+  circles?: readonly MapCircle[];
   colorScheme: ColorScheme;
   /** A static map ignores gestures. */
   isStatic?: boolean;

@@ -7,6 +7,9 @@ import {
 } from '@nowish/contract';
 import type {MapRegion} from '../platform/MapView';
 
+/** The circle that stands for a hidden place, around the centre of its geohash-6 cell. */
+export const HIDDEN_PLACE_RADIUS_M = 600;
+
 function getKmPerLongitudeDegree(lat: number): number {
   return KM_PER_LATITUDE_DEGREE * Math.cos(toRadians(lat));
 }

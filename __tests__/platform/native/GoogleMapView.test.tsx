@@ -7,7 +7,8 @@ import {MAP_STYLES} from '../../../src/theme/mapStyle';
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
-  Marker: 'Marker',
+  Circle: 'Circle',
+  MarkerAnimated: require('react-native').Animated.createAnimatedComponent('Marker'),
   PROVIDER_GOOGLE: 'google',
 }));
 jest.useFakeTimers();
@@ -15,24 +16,34 @@ jest.useFakeTimers();
 const REGION = {lat: -34.9, lng: -56.16, latDelta: 0.1, lngDelta: 0.2};
 const NATIVE_REGION = {latitude: -34.9, longitude: -56.16, latitudeDelta: 0.1, longitudeDelta: 0.2};
 
-function renderMap(props) {
-  const animateToRegion = jest.fn();
-  render(
+const MARKER = {id: '1', lat: 1, lng: 2, accessibilityLabel: 'Coffee', content: <Text>☕</Text>};
+
+function createMap(props) {
+  return (
     <GoogleMapView
       accessibilityLabel="Map"
       initialRegion={REGION}
       markers={[]}
       colorScheme="dark"
       {...props}
-    />,
-    {createNodeMock: () => ({animateToRegion})},
+    />
   );
+}
+
+function getMarkerProps() {
+  return screen.getByLabelText('Coffee').props;
+}
+
+function renderMap(props) {
+  const animateToRegion = jest.fn();
+  render(createMap(props), {createNodeMock: () => ({animateToRegion})});
   return {mapProps: screen.getByLabelText('Map').props, animateToRegion};
 }
 
 it('renders a Google map of initialRegion in the style of colorScheme', () => {
   expect(renderMap().mapProps).toMatchObject({
     provider: 'google',
+    moveOnMarkerPress: false,
     initialRegion: NATIVE_REGION,
     customMapStyle: MAP_STYLES.dark,
   });
@@ -70,30 +81,10 @@ it('defers animateToRegion until the map is ready', () => {
   expect(animateToRegion).toHaveBeenLastCalledWith(NATIVE_REGION, 300);
 });
 
-it.each([
-  [false, 1],
-  [true, 0],
-])(
-  'after a movement with isGesture %s, repeats the last command %d times for a reattached map',
-  (isGesture, expectedCount) => {
-    const ref = createRef();
-    const {mapProps, animateToRegion} = renderMap({ref});
-    mapProps.onMapReady();
-    ref.current.animateToRegion(REGION, 300);
-    mapProps.onRegionChangeComplete({...NATIVE_REGION, latitude: 0}, {isGesture});
-    animateToRegion.mockClear();
-
-    mapProps.onMapReady();
-
-    expect(animateToRegion.mock.calls).toEqual(Array(expectedCount).fill([NATIVE_REGION, 0]));
-  },
-);
-
 it('renders a pressable marker and then stops tracking its view', () => {
   const onPress = jest.fn();
-  const content = <Text>☕</Text>;
-  renderMap({markers: [{id: '1', lat: 1, lng: 2, accessibilityLabel: 'Coffee', content, onPress}]});
-  const getMarkerProps = () => screen.getByLabelText('Coffee').props;
+  renderMap({markers: [{...MARKER, onPress}]});
+  expect(getMarkerProps().children.props.collapsable).toBe(false);
   expect(getMarkerProps().coordinate).toEqual({latitude: 1, longitude: 2});
   expect(getMarkerProps().tracksViewChanges).toBe(true);
 
@@ -102,4 +93,36 @@ it('renders a pressable marker and then stops tracking its view', () => {
 
   expect(getMarkerProps().tracksViewChanges).toBe(false);
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['id', {markers: [{...MARKER, id: '2'}]}],
+  ['colour scheme', {markers: [MARKER], colorScheme: 'light'}],
+])('redraws a marker after a change of its %s', (_name, props) => {
+  renderMap({markers: [MARKER]});
+  act(() => jest.runAllTimers());
+
+  screen.rerender(createMap(props));
+
+  expect(getMarkerProps().tracksViewChanges).toBe(true);
+});
+
+it('anchors a marker at its bottom edge and fades it in', () => {
+  renderMap({markers: [{...MARKER, anchor: 'bottom', fadeInDurationMs: 300}]});
+  expect(getMarkerProps()).toMatchObject({anchor: {x: 0.5, y: 1}, opacity: 0});
+
+  act(() => jest.advanceTimersByTime(600));
+
+  expect(getMarkerProps().opacity).toBe(1);
+});
+
+it('draws a circle with its radius in metres', () => {
+  const colors = {fillColor: '#00000014', strokeColor: '#000000'};
+  renderMap({circles: [{id: '1', lat: 1, lng: 2, radiusM: 600, ...colors}]});
+
+  expect(screen.UNSAFE_getByType('Circle').props).toEqual({
+    center: {latitude: 1, longitude: 2},
+    radius: 600,
+    ...colors,
+  });
 });

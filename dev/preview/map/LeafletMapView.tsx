@@ -4,6 +4,7 @@ import {useEffect, useImperativeHandle, useLayoutEffect, useRef, useState} from 
 import {View} from 'react-native';
 import type {MapViewProps} from '../../../src/platform/MapView';
 import {CanvasTileLayer} from './CanvasTileLayer';
+import LeafletCircle from './LeafletCircle';
 import LeafletMarker from './LeafletMarker';
 import './map.css';
 import {MapController} from './MapController';
@@ -56,6 +57,10 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
         style={{bottom: bottomInset, color: palette.labels.town, background: palette.halo}}>
         © OpenStreetMap
       </div>
+      {controller &&
+        props.circles?.map(circle => (
+          <LeafletCircle key={circle.id} controller={controller} circle={circle} />
+        ))}
       {controller &&
         markers.map(marker => (
           <LeafletMarker key={marker.id} controller={controller} marker={marker} />

@@ -19,6 +19,7 @@ export default memo(function LeafletMarker({
 }: LeafletMarkerProps): React.JSX.Element {
   const {lat, lng, zIndex = 0, accessibilityLabel, content, onPress} = marker;
   const [element] = useState(() => document.createElement('div'));
+  const [style] = useState({animationDuration: `${marker.fadeInDurationMs ?? 0}ms`});
   const [layer] = useState(() =>
     createMarker([lat, lng], {
       icon: divIcon({html: element, className: '', iconSize: [0, 0]}),
@@ -44,13 +45,19 @@ export default memo(function LeafletMarker({
     return () => void layer.off('click', handleClick);
   }, [layer, onPress]);
 
+  const attributes = {
+    className: 'map-marker',
+    'aria-label': accessibilityLabel,
+    'data-anchor': marker.anchor,
+    style,
+  };
   return createPortal(
     onPress ? (
-      <button type="button" className="map-marker" aria-label={accessibilityLabel}>
+      <button type="button" {...attributes}>
         {content}
       </button>
     ) : (
-      <div role="img" className="map-marker" aria-label={accessibilityLabel}>
+      <div role="img" {...attributes}>
         {content}
       </div>
     ),

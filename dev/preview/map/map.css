@@ -18,6 +18,17 @@ div.map-marker {
   background: none;
   cursor: pointer;
   translate: -50% -50%;
+  animation-name: map-marker-fade-in;
+}
+
+.map-marker[data-anchor='bottom'] {
+  translate: -50% -100%;
+}
+
+@keyframes map-marker-fade-in {
+  from {
+    opacity: 0;
+  }
 }
 
 .map-credit {

@@ -1,10 +1,10 @@
 import type React from 'react';
 import {memo, useEffect, useState} from 'react';
-import {View} from 'react-native';
-import {Marker} from 'react-native-maps';
+import {Animated, View} from 'react-native';
+import {MarkerAnimated} from 'react-native-maps';
 import type {MapMarker} from '../MapView';
 
-const CENTER_ANCHOR = {x: 0.5, y: 0.5};
+const ANCHORS = {center: {x: 0.5, y: 0.5}, bottom: {x: 0.5, y: 1}};
 const SNAPSHOT_DELAY_MS = 500;
 
 interface GoogleMapMarkerProps {
@@ -19,17 +19,24 @@ function GoogleMapMarker({marker}: GoogleMapMarkerProps): React.JSX.Element {
     return () => clearTimeout(timer);
   }, []);
 
+  const [duration] = useState(marker.fadeInDurationMs);
+  const [opacity] = useState(() => new Animated.Value(duration ? 0 : 1));
+  useEffect(() => {
+    if (duration) Animated.timing(opacity, {toValue: 1, duration, useNativeDriver: false}).start();
+  }, [duration, opacity]);
+
   return (
-    <Marker
+    <MarkerAnimated
       accessibilityLabel={marker.accessibilityLabel}
-      anchor={CENTER_ANCHOR}
+      anchor={ANCHORS[marker.anchor ?? 'center']}
       coordinate={{latitude: marker.lat, longitude: marker.lng}}
       onPress={() => marker.onPress?.()}
+      opacity={opacity}
       stopPropagation
       tracksViewChanges={tracksViewChanges}
       zIndex={marker.zIndex}>
       <View collapsable={false}>{marker.content}</View>
-    </Marker>
+    </MarkerAnimated>
   );
 }
 

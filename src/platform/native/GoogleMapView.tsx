@@ -1,7 +1,7 @@
 import type React from 'react';
 import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import MapView, {PROVIDER_GOOGLE, type LatLng, type Region} from 'react-native-maps';
+import MapView, {Circle, PROVIDER_GOOGLE, type LatLng, type Region} from 'react-native-maps';
 import {MAP_STYLES} from '../../theme/mapStyle';
 import type {MapRegion, MapViewProps} from '../MapView';
 import GoogleMapMarker from './GoogleMapMarker';
@@ -26,6 +26,7 @@ export default function GoogleMapView({
   accessibilityLabel,
   initialRegion,
   markers,
+  circles,
   colorScheme,
   isStatic = false,
   bottomInset = 0,
@@ -35,26 +36,24 @@ export default function GoogleMapView({
 }: MapViewProps): React.JSX.Element {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
-  // The destination of the last camera command, until a gesture moves the map.
-  const targetRegionRef = useRef<Region | null>(null);
+  // The map discards camera commands until it is ready.
+  const pendingRegionRef = useRef<Region | null>(null);
 
   useImperativeHandle(
     ref,
     () => ({
       animateToRegion(region, durationMs) {
         const nativeRegion = convertToNativeRegion(region);
-        targetRegionRef.current = nativeRegion;
         if (isReadyRef.current) mapRef.current?.animateToRegion(nativeRegion, durationMs);
+        else pendingRegionRef.current = nativeRegion;
       },
     }),
     [],
   );
 
-  // The map discards camera commands until it is ready. Android also stops a map that another screen
-  // covers, then restores its earlier state and reports it as ready again.
   function handleMapReady(): void {
     isReadyRef.current = true;
-    if (targetRegionRef.current) mapRef.current?.animateToRegion(targetRegionRef.current, 0);
+    if (pendingRegionRef.current) mapRef.current?.animateToRegion(pendingRegionRef.current, 0);
   }
 
   function handlePress({latitude, longitude}: LatLng): void {
@@ -81,18 +80,27 @@ export default function GoogleMapView({
         showsIndoors={false}
         moveOnMarkerPress={false}
         onMapReady={handleMapReady}
-        onRegionChangeComplete={(region, {isGesture = false}) => {
-          if (isGesture) targetRegionRef.current = null;
-          onRegionChange?.(convertFromNativeRegion(region), {isGesture});
-        }}
+        onRegionChangeComplete={(region, {isGesture = false}) =>
+          onRegionChange?.(convertFromNativeRegion(region), {isGesture})
+        }
         onPress={({nativeEvent}) => {
           // Android also reports a press on a marker to the map.
           if (nativeEvent.action !== 'marker-press') handlePress(nativeEvent.coordinate);
         }}
         onPoiClick={({nativeEvent}) => handlePress(nativeEvent.coordinate)}
         style={StyleSheet.absoluteFill}>
+        {circles?.map(({id, lat, lng, radiusM, fillColor, strokeColor}) => (
+          <Circle
+            key={id}
+            center={{latitude: lat, longitude: lng}}
+            radius={radiusM}
+            fillColor={fillColor}
+            strokeColor={strokeColor}
+          />
+        ))}
         {markers.map(marker => (
-          <GoogleMapMarker key={marker.id} marker={marker} />
+          // The snapshot of a marker holds the theme's colours.
+          <GoogleMapMarker key={marker.id + colorScheme} marker={marker} />
         ))}
       </MapView>
     </View>
