@@ -19,6 +19,7 @@ import {sendQueueSaga} from './sendQueue/sagas';
 import {currentUserSaga, restoreSession, sessionSaga} from './session/sagas';
 import {selectSessionPhase} from './session/selectors';
 import {socketSaga} from './socket/sagas';
+import {SYNC_SAGAS} from './sync/sagas';
 
 const APP_SAGAS = [
   persistenceSaga,
@@ -43,6 +44,7 @@ const MEMBER_SAGAS = [
   chatSaga,
   sendQueueSaga,
   notificationsSaga,
+  ...SYNC_SAGAS,
 ];
 
 /** Reports an uncaught error and restarts the saga, so that a defect in one feature stops no other. */
