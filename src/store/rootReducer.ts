@@ -13,6 +13,7 @@ import planDetail from './planDetail/slice';
 import planForm from './planForm/slice';
 import plans from './plans/slice';
 import preferences from './preferences/slice';
+import report from './report/slice';
 import requests from './requests/slice';
 import sendQueue from './sendQueue/slice';
 import session from './session/slice';
@@ -33,6 +34,7 @@ export const sliceDeclarations = [
   planForm,
   plans,
   preferences,
+  report,
   requests,
   sendQueue,
   session,
