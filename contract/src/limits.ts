@@ -33,6 +33,7 @@ export const LIMITS = {
   planIdBatchSize: 100,
   attendeeCount: {list: 5, detail: 50},
   chatWritableHoursAfterEnd: 24,
+  deletedMessageRetentionDays: 14,
   arrivalStatusLeadMinutes: 60,
   reminderLeadMinutes: 15,
   nearbyAlert: {dailyCount: 3, quietStartHour: 22, quietEndHour: 8},

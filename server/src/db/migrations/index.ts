@@ -11,6 +11,7 @@ import * as planSearch from './009_plan_search';
 import * as historyAndCountries from './010_history_and_countries';
 import * as rsvpStateIndex from './011_rsvp_state_index';
 import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
+import * as chatChanges from './015_chat_changes';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '010_history_and_countries': historyAndCountries,
   '011_rsvp_state_index': rsvpStateIndex,
   '012_drop_rsvp_user_index': dropRsvpUserIndex,
+  '015_chat_changes': chatChanges,
 };
