@@ -12,6 +12,7 @@ export * from './rules/searchText';
 export * from './rules/text';
 export * from './rules/urls';
 export * from './schemas/auth';
+export * from './schemas/availability';
 export * from './schemas/category';
 export * from './schemas/chat';
 export * from './schemas/common';

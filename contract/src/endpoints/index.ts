@@ -1,6 +1,7 @@
 import {accountEndpoints} from './accountEndpoints';
 import {attendanceEndpoints} from './attendanceEndpoints';
 import {authEndpoints} from './authEndpoints';
+import {availabilityEndpoints} from './availabilityEndpoints';
 import {chatEndpoints} from './chatEndpoints';
 import {legalEndpoints} from './legalEndpoints';
 import {mediaEndpoints} from './mediaEndpoints';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...chatEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,
+  ...availabilityEndpoints,
   ...peopleEndpoints,
   ...moderationEndpoints,
   ...placeEndpoints,
