@@ -7,6 +7,8 @@ export const ERROR_STATUSES = {
   PHOTO_UNDECODABLE: 400,
   UNAUTHENTICATED: 401,
   ACCOUNT_SUSPENDED: 403,
+  SIGN_UP_RESTRICTED: 403,
+  ORIGIN_REJECTED: 403,
   PROFILE_INCOMPLETE: 403,
   HOST_LIMIT_REACHED: 403,
   HOST_CANNOT_LEAVE: 403,
@@ -31,8 +33,21 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
+/** Narrows CODE_INVALID and UNAUTHENTICATED. The message is then the translation `errorReasons.<reason>`. */
+const errorReasonSchema = z.enum([
+  'codeFromEarlierMail',
+  'codeFromLaterMail',
+  'codeAttemptsExhausted',
+  'codeExpired',
+  'codeUsed',
+  'accountDeleted',
+  'accountSuspended',
+]);
+export type ErrorReason = z.infer<typeof errorReasonSchema>;
+
 const errorDetailSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+  reason: errorReasonSchema.optional(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });

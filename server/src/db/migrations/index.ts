@@ -12,6 +12,7 @@ import * as historyAndCountries from './010_history_and_countries';
 import * as rsvpStateIndex from './011_rsvp_state_index';
 import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
 import * as chatChanges from './015_chat_changes';
+import * as sessions from './013_sessions';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011_rsvp_state_index': rsvpStateIndex,
   '012_drop_rsvp_user_index': dropRsvpUserIndex,
   '015_chat_changes': chatChanges,
+  '013_sessions': sessions,
 };
