@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {build} from 'esbuild';
@@ -65,8 +65,8 @@ async function writeBundles(): Promise<void> {
   await Promise.all(outputFiles.map(file => writeFileAtomic(file.path, file.text)));
 }
 
+/** Overwrites its own files and deletes nothing: a server that runs here keeps its photos here. */
 async function writePackage(): Promise<void> {
-  await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
   await writeBundles();
   await writeOutputJson('package.json', {
     name: 'nowish-server',
@@ -75,6 +75,7 @@ async function writePackage(): Promise<void> {
     type: 'module',
     engines: rootManifest.engines,
     dependencies,
+    overrides: rootManifest.overrides,
   });
   await writeLockFile();
 }

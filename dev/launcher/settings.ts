@@ -1,6 +1,6 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import path from 'node:path';
-import {parseEnv} from 'node:util';
+import {readEnvFile} from '../../server/src/envFile';
 import {LaunchError} from './LaunchError';
 import {DATA_DIRECTORY, PROJECT_DIRECTORY} from './paths';
 
@@ -13,8 +13,7 @@ const ENV_FILE_PATH = path.join(PROJECT_DIRECTORY, '.env');
 export function readSetting(name: string): string | undefined {
   if (process.env[name]) return process.env[name];
   if (!existsSync(ENV_FILE_PATH)) return undefined;
-  const fileSettings = parseEnv(readFileSync(ENV_FILE_PATH, 'utf8'));
-  return fileSettings[name] || undefined;
+  return readEnvFile(ENV_FILE_PATH)[name] || undefined;
 }
 
 export function readPort(): number {

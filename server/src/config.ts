@@ -1,11 +1,15 @@
 import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {domainToASCII} from 'node:url';
 import addressparser from 'nodemailer/lib/addressparser';
 import {z} from 'zod';
+import {readEnvFile} from './envFile';
 
 const SECRET_MIN_LENGTH = 32;
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+// A "/", "?" or "#" before the "@" ends the authority early. Query parameters may contain an "@".
+const UNENCODED_PASSWORD_PATTERN = /^\w+:\/\/[^/?#]*(?:[/?#][^=]*|%(?![\da-f]{2}).*)@/i;
 
 type Environment = Record<string, string | undefined>;
 
@@ -61,22 +65,54 @@ const secretSchema = z
   .string()
   .min(SECRET_MIN_LENGTH, `must have at least ${SECRET_MIN_LENGTH} characters`);
 
-const databaseVariablesSchema = z.object({
-  // A URL for a Unix socket may have a user and no host, which the WHATWG parser rejects.
-  DATABASE_URL: z
+const credentialUrlSchema = z
+  .string()
+  .refine(
+    url => !UNENCODED_PASSWORD_PATTERN.test(url),
+    'has a reserved character in its password: percent-encode it ("/" as %2F, "?" as %3F, "#" as %23, "%" as %25)',
+  );
+
+// A URL for a Unix socket may have a user and no host, which the WHATWG parser rejects.
+const databaseUrlSchema = credentialUrlSchema.regex(
+  /^postgres(ql)?:\/\//,
+  'must be a URL that starts with postgres://',
+);
+
+const emailDomainSchema = z
+  .string()
+  .overwrite(domain => domainToASCII(domain.replace(/^@/, '')))
+  .regex(/^[a-z\d-]+(\.[a-z\d-]+)*$/, 'must list comma-separated domains, such as example.edu');
+
+const databaseVariablesSchema = z.object({DATABASE_URL: databaseUrlSchema});
+
+const mailVariablesSchema = z.object({
+  PUBLIC_URL: createUrlSchema('https'),
+  SMTP_URL: credentialUrlSchema.pipe(createUrlSchema('smtp', 'smtps')),
+  MAIL_FROM: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://'),
+    .refine(mailbox => /.@./.test(getMailboxAddress(mailbox)), 'must contain an email address'),
 });
+
+export interface MailConfig {
+  /** Has no trailing slash. */
+  publicUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+}
+
+function toMailConfig(variables: z.output<typeof mailVariablesSchema>): MailConfig {
+  return {
+    publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+  };
+}
 
 const configSchema = databaseVariablesSchema
   .extend({
-    PUBLIC_URL: createUrlSchema('https'),
+    ...mailVariablesSchema.shape,
     TLS_CERT_FILE: createPemFileSchema(pem => new X509Certificate(pem)),
     TLS_KEY_FILE: createPemFileSchema(createPrivateKey),
-    SMTP_URL: createUrlSchema('smtp', 'smtps'),
-    MAIL_FROM: z
-      .string()
-      .refine(mailbox => /.@./.test(getMailboxAddress(mailbox)), 'must contain an email address'),
     SECRET_KEY: secretSchema,
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
@@ -85,6 +121,8 @@ const configSchema = databaseVariablesSchema
       .enum(['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'])
       .default('info'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    DATABASE_LISTENER_URL: databaseUrlSchema.optional(),
+    SIGN_UP_EMAIL_DOMAINS: createListSchema(emailDomainSchema),
     TRUSTED_PROXIES: createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
     METRICS_TOKEN: secretSchema.optional(),
     OPERATOR_NAME: z.string().default('Nowish'),
@@ -114,12 +152,13 @@ const configSchema = databaseVariablesSchema
   .transform(variables => ({
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
-    /** Has no trailing slash. */
-    publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    /** Set when `databaseUrl` is a transaction-mode pooler. */
+    databaseListenerUrl: variables.DATABASE_LISTENER_URL,
+    ...toMailConfig(variables),
     tls: {cert: variables.TLS_CERT_FILE.pem, key: variables.TLS_KEY_FILE.pem},
     tlsFilePaths: {cert: variables.TLS_CERT_FILE.filePath, key: variables.TLS_KEY_FILE.filePath},
-    smtpUrl: variables.SMTP_URL,
-    mailFrom: variables.MAIL_FROM,
+    /** Lower-case ASCII. Empty admits every domain. */
+    signUpEmailDomains: variables.SIGN_UP_EMAIL_DOMAINS,
     secretKey: variables.SECRET_KEY,
     host: variables.HOST,
     port: variables.PORT,
@@ -137,9 +176,15 @@ const configSchema = databaseVariablesSchema
 
 export type Config = z.output<typeof configSchema>;
 
-/** Throws one error that names every missing or invalid variable. An empty variable is unset. */
+/**
+ * Throws one error that names every missing or invalid variable. An empty variable is unset, and
+ * the file at `ENV_FILE` supplies those that are unset.
+ */
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const sources = [environment.ENV_FILE ? readEnvFile(environment.ENV_FILE) : {}, environment];
+  const variables = Object.fromEntries(
+    sources.flatMap(source => Object.entries(source)).filter(([, value]) => value),
+  );
   const result = schema.safeParse(variables);
   if (result.success) return result.data;
   const lines = result.error.issues.map(issue => {
@@ -156,6 +201,10 @@ export function loadConfig(environment: Environment): Config {
 /** Reads the only variable that `migrate` and the operator commands require. */
 export function loadDatabaseUrl(environment: Environment): string {
   return parseEnvironment(databaseVariablesSchema, environment).DATABASE_URL;
+}
+
+export function loadMailConfig(environment: Environment): MailConfig {
+  return toMailConfig(parseEnvironment(mailVariablesSchema, environment));
 }
 
 export function isLoopbackUrl(url: string): boolean {

@@ -11,6 +11,12 @@ const countryCodeSchema = z
   .regex(/^[A-Z]{2}$/);
 const placeQuerySchema = createTextSchema(LIMITS.placeQuery, 'validation.placeQueryLength');
 
+const timeZoneShape = {
+  timeZone: z.string(),
+  // Optional, because a device stores cities, and release 1.0.0 stored them without it.
+  utcOffsetMin: z.int().optional().describe('The current offset, for a client that lacks timeZone'),
+};
+
 export const countrySchema = z.object({code: z.string(), name: z.string()});
 export type Country = z.infer<typeof countrySchema>;
 
@@ -22,7 +28,7 @@ export const citySchema = coordinatesSchema.extend({
   name: z.string(),
   regionName: z.string().nullable(),
   countryCode: z.string(),
-  timeZone: z.string(),
+  ...timeZoneShape,
 });
 export type City = z.infer<typeof citySchema>;
 
@@ -50,7 +56,7 @@ export type Place = z.infer<typeof placeSchema>;
 export const reverseGeocodeResultSchema = z.object({
   nearestName: z.string().nullable().describe('The closest place, else the closest city'),
   city: citySchema.nullable(),
-  timeZone: z.string(),
+  ...timeZoneShape,
 });
 export type ReverseGeocodeResult = z.infer<typeof reverseGeocodeResultSchema>;
 

@@ -1,4 +1,7 @@
-import {loadConfig, loadDatabaseUrl} from '../../src/config';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {loadConfig, loadDatabaseUrl, loadMailConfig} from '../../src/config';
 
 function getInvalidVariableNames(environment: Record<string, string>) {
   try {
@@ -13,10 +16,10 @@ it('names every missing or empty required variable in one error', () => {
   expect(getInvalidVariableNames({SECRET_KEY: '', PORT: ''})).toEqual([
     'DATABASE_URL',
     'PUBLIC_URL',
-    'TLS_CERT_FILE',
-    'TLS_KEY_FILE',
     'SMTP_URL',
     'MAIL_FROM',
+    'TLS_CERT_FILE',
+    'TLS_KEY_FILE',
     'SECRET_KEY',
   ]);
 });
@@ -27,6 +30,9 @@ it.each([
   ['SMTP_URL', 'smtps://user:password@mail.test', 'mail.test:25'],
   ['MAIL_FROM', 'Nowish <hello@nowish.test>', 'Nowish'],
   ['SECRET_KEY', 'a'.repeat(32), 'a'.repeat(31)],
+  ['DATABASE_URL', 'postgres://db.test:5432/nowish?user=a@b', 'postgres://a:25/abc@db.test/nowish'],
+  ['DATABASE_LISTENER_URL', 'postgres://db.test/nowish', 'db.test'],
+  ['SIGN_UP_EMAIL_DOMAINS', 'Example.edu, @españa.example', 'ava@example.edu'],
   ['PORT', '443', '65536'],
   ['LOG_LEVEL', 'warn', 'verbose'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, ::1', 'true'],
@@ -44,4 +50,44 @@ it('rejects a TLS file that is not PEM', () => {
 it('requires only DATABASE_URL for commands', () => {
   expect(loadDatabaseUrl({DATABASE_URL: 'postgres:///nowish'})).toBe('postgres:///nowish');
   expect(() => loadDatabaseUrl({})).toThrow('DATABASE_URL: is required');
+});
+
+it.each(['25/abc', 'abc/25', 'a#b', '25?b', '100%'])(
+  'asks to percent-encode the SMTP password %s',
+  password => {
+    const getSmtpUrl = (text: string) => `smtp://mailer:${text}@relay.example`;
+
+    expect(() => loadConfig({SMTP_URL: getSmtpUrl(password)})).toThrow(
+      /SMTP_URL: .*percent-encode/,
+    );
+    expect(
+      getInvalidVariableNames({SMTP_URL: getSmtpUrl(encodeURIComponent(password))}),
+    ).not.toContain('SMTP_URL');
+  },
+);
+
+describe('ENV_FILE', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'nowish-env-'));
+  const ENV_FILE = path.join(directory, '.env');
+  const content =
+    '\ufeffPUBLIC_URL=https://nowish.test\r\n   \n  # Mail\nSMTP_URL=smtp://mail.test\n\tMAIL_FROM=a@nowish.test';
+
+  afterAll(() => rmSync(directory, {recursive: true}));
+
+  it('reads settings after a BOM, a line of spaces, an indented comment and a tab', () => {
+    writeFileSync(ENV_FILE, content);
+
+    expect(loadMailConfig({ENV_FILE})).toEqual({
+      publicUrl: 'https://nowish.test',
+      smtpUrl: 'smtp://mail.test',
+      mailFrom: 'a@nowish.test',
+    });
+    expect(loadMailConfig({ENV_FILE, MAIL_FROM: 'b@nowish.test'}).mailFrom).toBe('b@nowish.test');
+  });
+
+  it('asks for UTF-8 when the file is UTF-16', () => {
+    writeFileSync(ENV_FILE, content, 'utf16le');
+
+    expect(() => loadMailConfig({ENV_FILE})).toThrow('Save it as UTF-8');
+  });
 });

@@ -1,7 +1,20 @@
 import type {Coordinates} from '@nowish/contract';
-import lookUpTimeZone from '@photostructure/tz-lookup';
+import {find as findTimeZones, setCache} from 'geo-tz/all';
+import {LRUCache} from 'lru-cache';
+import {IANAZone} from 'luxon';
+
+const MAX_CACHED_TILE_COUNT = 500;
+
+// The default cache retains the borders of every tile that was ever read.
+setCache({store: new LRUCache<string, object>({max: MAX_CACHED_TILE_COUNT})});
 
 /** Returns the IANA time zone of any point on Earth. At sea it is an `Etc/GMT` zone. */
 export function getTimeZone({lat, lng}: Coordinates): string {
-  return lookUpTimeZone(lat, lng);
+  // Where zones overlap, as in Xinjiang, the first one applies.
+  const [timeZone = 'Etc/GMT'] = findTimeZones(lat, lng);
+  return timeZone;
+}
+
+export function getUtcOffsetMin(timeZone: string, time: Date): number {
+  return IANAZone.create(timeZone).offset(time.getTime());
 }
