@@ -5,17 +5,26 @@ import {
   planParamsSchema,
   userParamsSchema,
 } from '../schemas/common';
-import {arrivalStatusSchema, planDetailSchema} from '../schemas/plans';
+import {joinRequestInputSchema, partySchema} from '../schemas/planInput';
+import {
+  arrivalStatusSchema,
+  attendeeSchema,
+  joinRequestSchema,
+  planDetailSchema,
+} from '../schemas/plans';
 import {userSummarySchema} from '../schemas/users';
 import type {EndpointGroup} from './endpoint';
+
+const planUserParamsSchema = planParamsSchema.extend(userParamsSchema.shape);
 
 export const attendanceEndpoints = {
   joinPlan: {
     method: 'POST',
     path: '/plans/:planId/join',
-    summary: 'Join a plan',
+    summary: 'Join a plan, or change the number of guests',
     access: 'member',
     params: planParamsSchema,
+    body: partySchema,
     response: planDetailSchema,
   },
   leavePlan: {
@@ -33,14 +42,14 @@ export const attendanceEndpoints = {
     access: 'member',
     params: planParamsSchema,
     query: pageQuerySchema,
-    response: createPageSchema(userSummarySchema),
+    response: createPageSchema(attendeeSchema),
   },
   removeAttendee: {
     method: 'DELETE',
     path: '/plans/:planId/attendees/:userId',
     summary: 'Remove an attendee',
     access: 'member',
-    params: planParamsSchema.extend(userParamsSchema.shape),
+    params: planUserParamsSchema,
     response: planDetailSchema,
   },
   setArrivalStatus: {
@@ -64,6 +73,73 @@ export const attendanceEndpoints = {
     method: 'DELETE',
     path: '/plans/:planId/capacity-alert',
     summary: 'Unsubscribe from freed seats',
+    access: 'member',
+    status: 204,
+    params: planParamsSchema,
+  },
+  createJoinRequest: {
+    method: 'PUT',
+    path: '/plans/:planId/join-request',
+    summary: 'Ask to join a plan',
+    access: 'member',
+    params: planParamsSchema,
+    body: joinRequestInputSchema,
+    response: planDetailSchema,
+  },
+  withdrawJoinRequest: {
+    method: 'DELETE',
+    path: '/plans/:planId/join-request',
+    summary: 'Withdraw the join request of the caller',
+    access: 'member',
+    params: planParamsSchema,
+    response: planDetailSchema,
+  },
+  listJoinRequests: {
+    method: 'GET',
+    path: '/plans/:planId/join-requests',
+    summary: 'List pending join requests, oldest first',
+    access: 'member',
+    params: planParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(joinRequestSchema),
+  },
+  approveJoinRequest: {
+    method: 'POST',
+    path: '/plans/:planId/join-requests/:userId/approve',
+    summary: 'Give a requester their seats',
+    access: 'member',
+    params: planUserParamsSchema,
+    response: planDetailSchema,
+  },
+  declineJoinRequest: {
+    method: 'POST',
+    path: '/plans/:planId/join-requests/:userId/decline',
+    summary: 'Decline a join request, with the effect of a removal',
+    access: 'member',
+    params: planUserParamsSchema,
+    response: planDetailSchema,
+  },
+  listInvitees: {
+    method: 'GET',
+    path: '/plans/:planId/invitees',
+    summary: 'List the people whom previousPlanId invited and who are not going',
+    access: 'member',
+    params: planParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(userSummarySchema),
+  },
+  removeInvitee: {
+    method: 'DELETE',
+    path: '/plans/:planId/invitees/:userId',
+    summary: 'Stop inviting a user to a plan and its successors',
+    access: 'member',
+    status: 204,
+    params: planUserParamsSchema,
+  },
+  stopPlanInvitations: {
+    method: 'DELETE',
+    path: '/me/plan-invitations/:planId',
+    summary: 'Stop inviting the caller to a plan and its successors',
     access: 'member',
     status: 204,
     params: planParamsSchema,

@@ -1,15 +1,20 @@
 import {z} from 'zod';
-import {createPageSchema, planParamsSchema} from '../schemas/common';
+import {
+  createPageSchema,
+  createQueryNumberSchema,
+  idSchema,
+  opaqueStringSchema,
+  planParamsSchema,
+} from '../schemas/common';
+import {planCancellationSchema, planCreationSchema, planUpdateSchema} from '../schemas/planInput';
 import {
   nearbyPlansQuerySchema,
   ownPlansQuerySchema,
   planBatchQuerySchema,
-  planCreationSchema,
   planDetailSchema,
   planFilterQuerySchema,
   planPinSchema,
   planSchema,
-  planUpdateSchema,
 } from '../schemas/plans';
 import type {EndpointGroup} from './endpoint';
 
@@ -41,7 +46,7 @@ export const planEndpoints = {
   listOwnPlans: {
     method: 'GET',
     path: '/me/plans',
-    summary: 'List the plans that the caller hosts or is going to',
+    summary: 'List the plans that the caller hosts, is going to or is waiting for',
     access: 'member',
     query: ownPlansQuerySchema,
     response: createPageSchema(planSchema),
@@ -78,6 +83,7 @@ export const planEndpoints = {
     summary: 'Cancel a plan',
     access: 'member',
     params: planParamsSchema,
+    body: planCancellationSchema,
     response: planDetailSchema,
   },
   getPlanCalendar: {
@@ -86,6 +92,27 @@ export const planEndpoints = {
     summary: 'Read a plan as text/calendar',
     access: 'member',
     params: planParamsSchema,
+    response: z.string(),
+  },
+  getPlanCalendarLink: {
+    method: 'GET',
+    path: '/plans/:planId/calendar-link',
+    summary: 'Return a short-lived URL of the calendar file that needs no Authorization header',
+    access: 'member',
+    params: planParamsSchema,
+    response: z.object({url: z.string()}),
+  },
+  getSignedPlanCalendar: {
+    method: 'GET',
+    path: '/plans/:planId/signed-calendar.ics',
+    summary: 'Read a plan as text/calendar, through a calendar link',
+    access: 'public',
+    params: planParamsSchema,
+    query: z.object({
+      userId: idSchema,
+      expiresAtMs: createQueryNumberSchema(z.int().min(0)),
+      signature: opaqueStringSchema,
+    }),
     response: z.string(),
   },
 } as const satisfies EndpointGroup;

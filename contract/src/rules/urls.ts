@@ -16,9 +16,29 @@ export function getLeaveDeepLink(planId: string): string {
   return `${getPlanDeepLink(planId)}?action=leave`;
 }
 
+export function getGroupDeepLink(groupId: string): string {
+  return `${DEEP_LINK_PREFIX}groups/${groupId}`;
+}
+
+export function getInvitationDeepLink(token: string): string {
+  return `${DEEP_LINK_PREFIX}invitations/${token}`;
+}
+
 /** `publicUrl` has no trailing slash. */
 export function getPlanShareUrl(publicUrl: string, planId: string): string {
   return `${publicUrl}/p/${planId}`;
+}
+
+export function getChatShareUrl(publicUrl: string, planId: string): string {
+  return `${getPlanShareUrl(publicUrl, planId)}/chat`;
+}
+
+export function getInvitationUrl(publicUrl: string, token: string): string {
+  return `${publicUrl}/i/${token}`;
+}
+
+export function getGroupShareUrl(publicUrl: string, groupId: string): string {
+  return `${publicUrl}/g/${groupId}`;
 }
 
 /** Returns the URL of a downscaled rendition of any photo URL that the API returned. */

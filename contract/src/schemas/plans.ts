@@ -1,28 +1,16 @@
 import {z} from 'zod';
-import {LIMITS, type Range} from '../limits';
-import {withMessage, type ValidationMessageKey} from '../validationMessages';
+import {LIMITS} from '../limits';
 import {categorySchema} from './category';
 import {
   coordinatesSchema,
   idSchema,
-  opaqueStringSchema,
   pageQuerySchema,
   queryBooleanSchema,
   searchAreaQuerySchema,
   timestampSchema,
 } from './common';
-import {createTextSchema} from './text';
+import {messageSchema} from './messages';
 import {userSummarySchema} from './users';
-
-function createIntegerSchema({min, max}: Range, messageKey: ValidationMessageKey): z.ZodInt {
-  const issue = withMessage(messageKey);
-  return z.int(issue).min(min, issue).max(max, issue);
-}
-
-export const pitchSchema = createTextSchema(LIMITS.pitch, 'validation.pitchLength');
-export const placeNameSchema = createTextSchema(LIMITS.placeName, 'validation.placeNameLength');
-const durationSchema = createIntegerSchema(LIMITS.durationMin, 'validation.durationRange');
-const capacitySchema = createIntegerSchema(LIMITS.capacity, 'validation.capacityRange').nullable();
 
 const planStatusSchema = z.enum(['open', 'full', 'started', 'ended', 'cancelled']);
 export type PlanStatus = z.infer<typeof planStatusSchema>;
@@ -34,27 +22,84 @@ export const ARRIVAL_STATUSES = ['on_my_way', 'running_late', 'arrived'] as cons
 export const arrivalStatusSchema = z.enum(ARRIVAL_STATUSES);
 export type ArrivalStatus = z.infer<typeof arrivalStatusSchema>;
 
+export const AUDIENCES = ['public', 'approval', 'invite'] as const;
+export const audienceSchema = z.enum(AUDIENCES);
+export type Audience = z.infer<typeof audienceSchema>;
+
+const planAccessLevelSchema = z.enum(['summary', 'full']);
+export type PlanAccessLevel = z.infer<typeof planAccessLevelSchema>;
+
+export const attendeeSchema = userSummarySchema.extend({guestCount: z.int()});
+export type Attendee = z.infer<typeof attendeeSchema>;
+
+const groupOfferSchema = z.object({
+  groupId: idSchema.nullable().describe('Null until an attendee has accepted and named the group'),
+  groupName: z.string().nullable(),
+  isAccepted: z.boolean().describe('The caller is a member of that group'),
+});
+export type GroupOffer = z.infer<typeof groupOfferSchema>;
+
+const planViewerFieldsSchema = z.object({
+  rsvpState: rsvpStateSchema.nullable(),
+  guestCount: z.int().describe('The guests of the caller'),
+  isInvited: z.boolean().describe('Through the group of the plan, or through previousPlanId'),
+  hasCapacityAlert: z.boolean(),
+  hasJoinRequest: z.boolean(),
+  joinRequestCount: z.int().describe('0 unless the caller is the host'),
+  canBecomePublic: z.boolean().describe('The caller is the host, and nobody else has ever joined'),
+  groupId: idSchema.nullable().describe('Null unless the caller is a member of the group'),
+  groupName: z.string().nullable(),
+  groupOffer: groupOfferSchema
+    .nullable()
+    .describe('Set if the caller can keep the attendees as a group once the plan has ended'),
+  previousPlanId: idSchema.nullable().describe('Null unless the caller is going or invited'),
+  hasSuccessor: z.boolean().describe('False unless the caller is going or invited'),
+  pinnedMessage: messageSchema.nullable().describe('Null unless the caller is going'),
+});
+export type PlanViewerFields = z.infer<typeof planViewerFieldsSchema>;
+
+/** The values for a viewer who has no RSVP, invitation, request or alert. */
+export const OUTSIDER_FIELDS: PlanViewerFields = {
+  rsvpState: null,
+  guestCount: 0,
+  isInvited: false,
+  hasCapacityAlert: false,
+  hasJoinRequest: false,
+  joinRequestCount: 0,
+  canBecomePublic: false,
+  groupId: null,
+  groupName: null,
+  groupOffer: null,
+  previousPlanId: null,
+  hasSuccessor: false,
+  pinnedMessage: null,
+};
+
 export const planSchema = z.object({
   id: idSchema,
   hostId: idSchema.nullable(),
   host: userSummarySchema.nullable(),
   pitch: z.string().describe('Empty once erased or removed by a moderator'),
+  details: z.string().nullable(),
   category: categorySchema,
-  place: coordinatesSchema.extend({
-    name: z.string(),
-    geohash: z.string(),
-    isApproximate: z.boolean(),
-  }),
+  audience: audienceSchema,
+  accessLevel: planAccessLevelSchema,
+  place: coordinatesSchema
+    .extend({name: z.string(), geohash: z.string(), isApproximate: z.boolean()})
+    .describe('With summary access, the centre of the geohash-6 cell and the name of its area'),
   startAt: timestampSchema,
   timeZone: z.string(),
+  utcOffsetMinutes: z.int().describe('The offset of timeZone at startAt'),
   durationMin: z.int(),
   capacity: z.int().nullable(),
+  minimumCount: z.int().nullable(),
+  maxGuestCount: z.int(),
+  isWeekly: z.boolean(),
   coverUrl: z.string().nullable(),
   status: planStatusSchema,
-  goingCount: z.int(),
-  attendees: z.array(userSummarySchema),
-  rsvpState: rsvpStateSchema.nullable(),
-  hasCapacityAlert: z.boolean(),
+  goingCount: z.int().describe('Attendees and their guests'),
+  attendees: z.array(attendeeSchema).describe('With summary access, only the host'),
+  ...planViewerFieldsSchema.shape,
   distanceKm: z.number().nullable(),
   version: z
     .int()
@@ -73,42 +118,33 @@ export const planDetailSchema = planSchema.extend({
 });
 export type PlanDetail = z.infer<typeof planDetailSchema>;
 
+export const trustSignalsSchema = z.object({
+  joinedMonth: z.string().describe('YYYY-MM'),
+  hostedCount: z.int().describe('Ended plans that this user hosted'),
+  attendedCount: z.int().describe('Ended plans of other hosts that this user was going to'),
+  sharedPlanCount: z.int().describe('Ended plans that both this user and the caller were going to'),
+});
+export type TrustSignals = z.infer<typeof trustSignalsSchema>;
+
+export const joinRequestSchema = trustSignalsSchema.extend({
+  user: userSummarySchema,
+  note: z.string().nullable(),
+  guestCount: z.int(),
+  createdAt: timestampSchema,
+});
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
+
 export const planPinSchema = coordinatesSchema.extend({
   id: idSchema,
   category: categorySchema,
+  startAt: timestampSchema,
   endAt: timestampSchema,
+  goingCount: z.int(),
+  capacity: z.int().nullable(),
+  version: z.int(),
+  isPlaceHidden: z.boolean().describe('The position is the centre of the geohash-6 cell'),
 });
 export type PlanPin = z.infer<typeof planPinSchema>;
-
-const planPlaceInputSchema = coordinatesSchema.extend({
-  name: placeNameSchema,
-  isApproximate: z.boolean().nullish().transform(Boolean),
-});
-export type PlanPlaceInput = z.infer<typeof planPlaceInputSchema>;
-
-// The allowed range of startAt depends on the clock: see isStartTimeAllowed.
-const planFieldsSchema = z.object({
-  pitch: pitchSchema,
-  category: categorySchema,
-  place: planPlaceInputSchema,
-  startAt: timestampSchema,
-  durationMin: durationSchema,
-  capacity: capacitySchema,
-  coverUrl: opaqueStringSchema.nullable(),
-});
-
-export const planCreationSchema = planFieldsSchema.extend({
-  clientId: idSchema,
-  durationMin: durationSchema
-    .nullish()
-    .transform(durationMin => durationMin ?? LIMITS.durationMin.default),
-  capacity: capacitySchema.default(null),
-  coverUrl: planFieldsSchema.shape.coverUrl.default(null),
-});
-export type PlanCreation = z.infer<typeof planCreationSchema>;
-
-export const planUpdateSchema = planFieldsSchema.partial();
-export type PlanUpdate = z.infer<typeof planUpdateSchema>;
 
 export const planFilterQuerySchema = searchAreaQuerySchema.extend({
   category: categorySchema.optional(),
@@ -132,7 +168,12 @@ export const planBatchQuerySchema = z.object({
 });
 
 export const ownPlansQuerySchema = pageQuerySchema.extend({
-  role: z.enum(['hosting', 'going']).optional(),
+  role: z
+    .enum(['hosting', 'going', 'waiting'])
+    .optional()
+    .describe(
+      'waiting: live plans with a join request or a capacity alert; default: the other two',
+    ),
   period: z
     .enum(['upcoming', 'past'])
     .optional()

@@ -6,9 +6,9 @@ export type UserIdOperand = string | Expression<string | null>;
 /** The ids of users who blocked the viewer or whom the viewer blocked, evaluated once per viewer. */
 export function buildBlockedUserIds(viewerId: UserIdOperand): RawBuilder<string[]> {
   return sql`array(
-    select block.blocked_id from blocks block where block.blocker_id = ${viewerId}
+    select block.blocked_id from user_blocks block where block.blocker_id = ${viewerId}
     union all
-    select block.blocker_id from blocks block where block.blocked_id = ${viewerId}
+    select block.blocker_id from user_blocks block where block.blocked_id = ${viewerId}
   )`;
 }
 
