@@ -84,8 +84,7 @@ export default function ListRow({
           {value}
         </AppText>
       )}
-      {trailing}
-      {isSelected && <Icon icon={faCheck} color="accentText" />}
+      {trailing ?? (isSelected && <Icon icon={faCheck} color="accentText" />)}
       {hasChevron && <Icon icon={faChevronRight} size={12} color="secondary" />}
     </>
   );
