@@ -1,4 +1,5 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
+import {useScreenState} from './useScreenState';
 
 export interface SheetVisibility {
   isVisible: boolean;
@@ -12,9 +13,15 @@ interface SheetState<Target> {
   props: SheetVisibility;
 }
 
-export function useSheet<Target = void>(): SheetState<Target> {
-  const [state, setState] = useState<{isVisible: boolean; target?: Target}>({isVisible: false});
-  const open = useCallback((target: Target) => setState({isVisible: true, target}), []);
-  const onClose = useCallback(() => setState(({target}) => ({isVisible: false, target})), []);
+/** With a `name`, an open sheet is restored with its screen after a restart, so `Target` must be JSON. */
+export function useSheet<Target = void>(name?: string): SheetState<Target> {
+  const [state, setState] = useScreenState<{isVisible: boolean; target?: Target}>(name, {
+    isVisible: false,
+  });
+  const open = useCallback((target: Target) => setState({isVisible: true, target}), [setState]);
+  const onClose = useCallback(
+    () => setState(({target}) => ({isVisible: false, target})),
+    [setState],
+  );
   return {target: state.target, open, props: {isVisible: state.isVisible, onClose}};
 }

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {
   Animated,
@@ -13,6 +12,7 @@ import {
 } from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import {DoubleTapOverlay, PressRecorderContext} from './DoubleTapGuard';
@@ -48,7 +48,7 @@ function SheetModal({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // A Modal is above every screen, so it would cover the one that a link or a notification opens.
-  const isVisible = useIsFocused() && isRequested;
+  const isVisible = useIsScreenVisible() && isRequested;
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   const wasVisible = useRef(false);
 
