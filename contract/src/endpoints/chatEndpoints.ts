@@ -3,8 +3,12 @@ import {
   chatUpdateSchema,
   messagePageQuerySchema,
   messagePageSchema,
+  messageParamsSchema,
+  pinnedMessageUpdateSchema,
+  reactionUpdateSchema,
 } from '../schemas/chat';
 import {createPageSchema, pageQuerySchema, planParamsSchema} from '../schemas/common';
+import {planDetailSchema} from '../schemas/plans';
 import type {EndpointGroup} from './endpoint';
 
 export const chatEndpoints = {
@@ -16,6 +20,40 @@ export const chatEndpoints = {
     params: planParamsSchema,
     query: messagePageQuerySchema,
     response: messagePageSchema,
+  },
+  deleteMessage: {
+    method: 'DELETE',
+    path: '/plans/:planId/messages/:messageId',
+    summary: 'Delete a message, as its sender or the host',
+    access: 'member',
+    status: 204,
+    params: messageParamsSchema,
+  },
+  setReaction: {
+    method: 'PUT',
+    path: '/plans/:planId/messages/:messageId/reaction',
+    summary: "Set the caller's reaction to a message",
+    access: 'member',
+    status: 204,
+    params: messageParamsSchema,
+    body: reactionUpdateSchema,
+  },
+  removeReaction: {
+    method: 'DELETE',
+    path: '/plans/:planId/messages/:messageId/reaction',
+    summary: "Remove the caller's reaction to a message",
+    access: 'member',
+    status: 204,
+    params: messageParamsSchema,
+  },
+  pinMessage: {
+    method: 'PUT',
+    path: '/plans/:planId/pinned-message',
+    summary: 'Pin or unpin a message, as the host',
+    access: 'member',
+    params: planParamsSchema,
+    body: pinnedMessageUpdateSchema,
+    response: planDetailSchema,
   },
   listChats: {
     method: 'GET',

@@ -1,6 +1,7 @@
 import type {ErrorResponse} from '../errors';
-import {outgoingMessageSchema, type Message} from '../schemas/chat';
+import {outgoingMessageSchema, type ChatState} from '../schemas/chat';
 import {planParamsSchema} from '../schemas/common';
+import type {Message} from '../schemas/messages';
 
 export const chatClientEventSchemas = {
   join_room: planParamsSchema,
@@ -16,11 +17,11 @@ export type MessageAck = {clientId: string} & ({message: Message} | ErrorRespons
 
 export interface ChatSocketEvents {
   message: (message: Message) => void;
-  /** A deletion, a reaction or a moderator changed a stored message. */
+  /** A deletion, a reaction or a moderator changed a stored message. A removal reaches attendees outside the room too. */
   message_updated: (message: Message) => void;
   message_ack: (ack: MessageAck) => void;
   plan_cancelled: (payload: {planId: string}) => void;
   room_revoked: (payload: {planId: string}) => void;
   /** The last message, unread count or mute state of these chats changed. Coalesced. */
-  chats_changed: (payload: {planIds: string[]}) => void;
+  chats_changed: (payload: {planIds: string[]; chats: ChatState[]}) => void;
 }

@@ -6,49 +6,28 @@ import {
   idSchema,
   opaqueStringSchema,
   pageQuerySchema,
-  timestampSchema,
+  planParamsSchema,
 } from './common';
+import {
+  changeNumberSchema,
+  messageSchema,
+  reactionEmojiSchema,
+  sequenceNumberSchema,
+} from './messages';
 import {planSchema} from './plans';
 import {createTextSchema} from './text';
-import {userSummarySchema} from './users';
 
-const sequenceNumberSchema = z.int32().min(0);
+export * from './messages';
+
 const historyVersionSchema = z
   .string()
   .describe(
-    'Changes when a block, a deletion or a moderator alters messages that the caller may have cached',
+    'Changes when a block, a suspension or an erasure alters messages that the caller may have cached',
   );
 
 export const messageTextSchema = createTextSchema(LIMITS.messageText, 'validation.messageLength', {
   isMultiline: true,
 });
-
-const systemEventSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('time_changed'),
-    params: z.object({startAt: timestampSchema, durationMin: z.int()}),
-  }),
-  z.object({type: z.literal('place_changed'), params: z.object({placeName: z.string()})}),
-  z.object({type: z.literal('details_changed'), params: z.object({})}),
-  z.object({type: z.literal('plan_cancelled'), params: z.object({})}),
-]);
-export type SystemEvent = z.infer<typeof systemEventSchema>;
-
-export const messageSchema = z.object({
-  id: idSchema,
-  planId: idSchema,
-  sequenceNumber: sequenceNumberSchema,
-  messageType: z.enum(['user', 'system', 'removed']),
-  systemEvent: systemEventSchema.nullable(),
-  senderId: idSchema.nullable(),
-  sender: userSummarySchema.nullable(),
-  text: z.string().nullable(),
-  photoUrl: z.string().nullable(),
-  photoSize: z.object({width: z.int(), height: z.int()}).nullable(),
-  sentAt: timestampSchema,
-  clientId: idSchema.nullable(),
-});
-export type Message = z.infer<typeof messageSchema>;
 
 export const outgoingMessageSchema = z
   .object({
@@ -56,6 +35,7 @@ export const outgoingMessageSchema = z
     clientId: z.guid().describe('Case-insensitive; message_ack repeats it as sent'),
     text: messageTextSchema.nullish(),
     photoUrl: opaqueStringSchema.nullish(),
+    replyToMessageId: idSchema.nullish(),
   })
   .refine(({text, photoUrl}) => Boolean(text) || Boolean(photoUrl), {
     ...withMessage('validation.messageEmpty'),
@@ -67,6 +47,9 @@ export const messagePageQuerySchema = z
   .object({
     afterSequenceNumber: createQueryNumberSchema(sequenceNumberSchema).optional(),
     beforeSequenceNumber: createQueryNumberSchema(sequenceNumberSchema).optional(),
+    afterChangeNumber: createQueryNumberSchema(changeNumberSchema)
+      .optional()
+      .describe('The changeNumber of an earlier page; selects changedItems'),
     limit: pageQuerySchema.shape.limit,
   })
   .refine(
@@ -79,22 +62,43 @@ export type MessagePageQuery = z.infer<typeof messagePageQuerySchema>;
 
 export const messagePageSchema = z.object({
   items: z.array(messageSchema),
-  hasMore: z.boolean(),
+  changedItems: z
+    .array(messageSchema)
+    .describe('The messages up to afterSequenceNumber that changed after afterChangeNumber'),
+  hasMore: z.boolean().describe('True if limit truncated items or changedItems'),
   latestSequenceNumber: sequenceNumberSchema,
+  changeNumber: changeNumberSchema.describe('The page reflects every change up to this one'),
   historyVersion: historyVersionSchema,
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-export const chatSummarySchema = z.object({
-  plan: planSchema,
-  lastMessage: messageSchema.nullable(),
+export const chatStateSchema = z.object({
+  planId: idSchema,
+  lastMessage: messageSchema.nullable().describe('Never a join or a leave'),
   unreadCount: z.int(),
+  lastReadSequenceNumber: sequenceNumberSchema,
   isMuted: z.boolean(),
   historyVersion: historyVersionSchema,
+  lastRemovalChangeNumber: changeNumberSchema.describe(
+    'A cache with a lower changeNumber may hold the content of a removed message',
+  ),
+  version: z.int().describe('Never decreases, so that a client can discard a stale copy'),
 });
+export type ChatState = z.infer<typeof chatStateSchema>;
+
+export const chatSummarySchema = chatStateSchema.extend({plan: planSchema});
 export type ChatSummary = z.infer<typeof chatSummarySchema>;
 
 export const chatUpdateSchema = z
   .object({isMuted: z.boolean(), lastReadSequenceNumber: sequenceNumberSchema})
   .partial();
 export type ChatUpdate = z.infer<typeof chatUpdateSchema>;
+
+export const messageParamsSchema = planParamsSchema.extend({messageId: idSchema});
+export type MessageParams = z.infer<typeof messageParamsSchema>;
+
+export const reactionUpdateSchema = z.object({emoji: reactionEmojiSchema});
+
+export const pinnedMessageUpdateSchema = z.object({
+  messageId: idSchema.nullable().describe('Null unpins'),
+});

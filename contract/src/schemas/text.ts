@@ -5,10 +5,13 @@ import {withMessage, type ValidationMessageKey} from '../validationMessages';
 
 // The longest emoji sequence has 15 UTF-16 code units. The cap rejects stacked combining marks.
 const MAX_CODE_UNITS_PER_GRAPHEME = 32;
+// The longest emoji sequence has 35 UTF-8 bytes. Prose in any script averages under 12 per grapheme.
+const MAX_BYTES_PER_GRAPHEME = 36;
+const MAX_FIELD_BYTES = 12_000;
 // Control characters other than tab, line feed and carriage return, and lone surrogates.
 const UNSUPPORTED_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
-/** Creates a schema that normalises user text and limits its length in graphemes. */
+/** Creates a schema that normalises user text and limits its length in graphemes and in bytes. */
 export function createTextSchema(
   {min, max}: Range,
   lengthMessageKey: ValidationMessageKey,
@@ -16,6 +19,7 @@ export function createTextSchema(
 ): z.ZodString {
   const lengthIssue = {...withMessage(lengthMessageKey), abort: true};
   const characterIssue = {...withMessage('validation.unsupportedCharacters'), abort: true};
+  const maxByteCount = Math.min(max * MAX_BYTES_PER_GRAPHEME, MAX_FIELD_BYTES);
   return z
     .string(lengthIssue)
     .max(max * MAX_CODE_UNITS_PER_GRAPHEME, lengthIssue)
@@ -26,8 +30,14 @@ export function createTextSchema(
       characterIssue,
     )
     .refine(text => {
-      const length = getTextLength(text);
+      const length = getTextLength(text, options);
       return length >= min && length <= max;
     }, lengthIssue)
-    .describe(`${min} to ${max} graphemes after trimming and NFC normalisation`);
+    .refine(
+      text => new TextEncoder().encode(text).length <= maxByteCount,
+      withMessage('validation.textTooLarge'),
+    )
+    .describe(
+      `${min} to ${max} graphemes and at most ${maxByteCount} UTF-8 bytes, after trimming and NFC normalisation`,
+    );
 }

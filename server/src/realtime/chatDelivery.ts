@@ -1,143 +1,109 @@
-import {addToMultimap} from '../collections';
-import type {Config} from '../config';
-import type {ServerContext} from '../context';
 import type {ServerEventOf} from '../events/serverEvent';
-import {findMessagesInRanges, type DeliverableMessageRow} from '../modules/messages/messageQueries';
-import {serializeMessage} from '../modules/messages/messageView';
-import {selectAttendeeIdsByPlan} from './queries';
+import {findReaderIds} from '../modules/chat/chatQueries';
 import {
-  createBroadcast,
+  findChangedMessages,
+  findMessagesInRanges,
+  type DeliverableMessageRow,
+} from '../modules/messages/messageQueries';
+import {getMessageVariantKey, serializeMessage} from '../modules/messages/messageView';
+import {emitByVariant} from './chatBroadcast';
+import type {ChatChange} from './chatStateDelivery';
+import type {DeliveryContext} from './delivery';
+import {
   getChatRoom,
   getRoomSockets,
   getUserRoom,
-  isUserConnected,
+  getUserSockets,
+  createBroadcast,
   type ClientSocket,
-  type SocketServer,
 } from './sockets';
 
 /** The events that reach a plan's attendees in commit order. */
 export type ChatEvent = ServerEventOf<
-  'messages_created' | 'rsvp_changed' | 'plan_cancelled' | 'chat_history_changed'
+  'messages_created' | 'messages_changed' | 'rsvp_changed' | 'plan_cancelled'
 >;
 
-/** The chat's entry changed in the chats list of each of `userIds`. */
-export interface ChatChange {
-  planId: string;
-  userIds: string[];
-}
-
 function emitMessage(
-  config: Config,
-  io: SocketServer,
+  {config, io}: DeliveryContext,
+  name: 'message' | 'message_updated',
   row: DeliverableMessageRow,
-  attendeeSockets: ClientSocket[],
+  sockets: ClientSocket[],
 ): void {
-  const sockets = attendeeSockets.filter(({data}) => !row.blockedUserIds.includes(data.userId));
-  if (row.photoMediaId !== null) {
-    for (const socket of sockets)
-      socket.emit('message', serializeMessage(config, row, socket.data.userId));
-  } else if (sockets[0]) {
-    // Without a photo URL, the message is the same for every viewer.
-    const message = serializeMessage(config, row, sockets[0].data.userId);
-    createBroadcast(io, sockets)?.emit('message', message);
-  }
+  emitByVariant(
+    io,
+    sockets.filter(({data}) => !row.blockedUserIds.includes(data.userId)),
+    userId => getMessageVariantKey(row, userId),
+    (broadcast, userId) => broadcast.emit(name, serializeMessage(config, row, userId)),
+  );
 }
 
-/** Returns the plans' current attendees who have a socket on this instance. */
-async function findConnectedAttendeeIds(
-  {database}: ServerContext,
-  io: SocketServer,
-  events: ChatEvent[],
-): Promise<Map<string, Set<string>>> {
-  const planIds = [...new Set(events.map(event => event.planId))];
-  const attendeeIdsByPlanId = new Map<string, Set<string>>();
-  for (const {planId, userIds} of await selectAttendeeIdsByPlan(database, {planIds})) {
-    for (const userId of userIds) {
-      if (isUserConnected(io, userId)) addToMultimap(attendeeIdsByPlanId, planId, userId);
-    }
-  }
-  return attendeeIdsByPlanId;
+function isBetween(value: number, first: number, last: number): boolean {
+  return value >= first && value <= last;
 }
 
 /**
- * Delivers a batch with two queries. Both run after the commits of `events`, so they see every
- * removal and block that preceded a message, whichever instance made it.
+ * Delivers a batch with at most three queries. They run after the commits of `events`, so they see
+ * every removal and block that preceded a message, whichever instance made it.
  */
 export async function deliverChatEvents(
-  context: ServerContext,
-  io: SocketServer,
+  context: DeliveryContext,
   events: ChatEvent[],
   onChatChange: (change: ChatChange) => void,
 ): Promise<void> {
-  const attendeeIdsByPlanId = await findConnectedAttendeeIds(context, io, events);
-  const messageRows = await findMessagesInRanges(
-    context.database,
-    events
-      .filter(event => event.type === 'messages_created')
-      .filter(event => attendeeIdsByPlanId.has(event.planId)),
+  const {database, io} = context;
+  const createdRows = await findMessagesInRanges(
+    database,
+    events.filter(event => event.type === 'messages_created'),
+  );
+  const changedRows = await findChangedMessages(
+    database,
+    events.filter(event => event.type === 'messages_changed'),
+  );
+  const readerIdsByPlanId = await findReaderIds(
+    database,
+    events.map(event => event.planId),
   );
 
-  function deliverMessages(
-    event: ServerEventOf<'messages_created'>,
-    attendeeIds: Set<string>,
-  ): void {
-    const {planId, firstSequenceNumber, lastSequenceNumber} = event;
-    const rows = messageRows.filter(
-      row =>
-        row.sequenceNumber >= firstSequenceNumber &&
-        row.sequenceNumber <= lastSequenceNumber &&
-        row.planId === planId,
-    );
-    const sockets = getRoomSockets(io, getChatRoom(planId)).filter(socket =>
-      attendeeIds.has(socket.data.userId),
-    );
-    for (const row of rows) emitMessage(context.config, io, row, sockets);
-    const userIds = [...attendeeIds].filter(userId =>
-      rows.some(row => !row.blockedUserIds.includes(userId)),
-    );
-    onChatChange({planId, userIds});
-  }
-
-  function deliverRsvpChange(planId: string, userId: string, isGoing: boolean): void {
-    const userSockets = io.to(getUserRoom(userId));
-    if (!isGoing) {
-      userSockets.socketsLeave(getChatRoom(planId));
-      userSockets.emit('room_revoked', {planId});
-    }
-    userSockets.emit('rsvp_changed', {planId});
-  }
-
-  const staleUserIds = new Set<string>();
   for (const event of events) {
     const {planId} = event;
-    const attendeeIds = attendeeIdsByPlanId.get(planId) ?? new Set();
+    const readerIds = readerIdsByPlanId.get(planId) ?? new Set();
+    const getReaderRoomSockets = (): ClientSocket[] =>
+      getRoomSockets(io, getChatRoom(planId)).filter(({data}) => readerIds.has(data.userId));
     switch (event.type) {
       case 'messages_created':
-        deliverMessages(event, attendeeIds);
+        for (const row of createdRows) {
+          if (
+            row.planId === planId &&
+            isBetween(row.sequenceNumber, event.firstSequenceNumber, event.lastSequenceNumber)
+          )
+            emitMessage(context, 'message', row, getReaderRoomSockets());
+        }
+        break;
+      case 'messages_changed':
+        for (const row of changedRows) {
+          if (
+            row.planId !== planId ||
+            !isBetween(row.changeNumber, event.firstChangeNumber, event.lastChangeNumber)
+          )
+            continue;
+          // A device outside the room may have the removed content in its cache.
+          const sockets =
+            row.messageType === 'removed' ? getUserSockets(io, readerIds) : getReaderRoomSockets();
+          emitMessage(context, 'message_updated', row, sockets);
+          if (row.messageType !== 'user') onChatChange({planId});
+        }
         break;
       case 'rsvp_changed':
-        deliverRsvpChange(planId, event.userId, attendeeIds.has(event.userId));
+        if (readerIds.has(event.userId)) {
+          onChatChange(event);
+        } else {
+          io.to(getUserRoom(event.userId)).socketsLeave(getChatRoom(planId));
+          io.to(getUserRoom(event.userId)).emit('room_revoked', {planId});
+        }
         break;
       case 'plan_cancelled':
-        for (const userId of attendeeIds)
-          io.to(getUserRoom(userId)).emit('plan_cancelled', {planId});
-        break;
-      case 'chat_history_changed':
-        for (const userId of attendeeIds) staleUserIds.add(userId);
+        createBroadcast(io, getUserSockets(io, readerIds))?.emit('plan_cancelled', {planId});
         break;
     }
-  }
-  // One deletion alters many chats, and one resync covers them all.
-  for (const userId of staleUserIds) io.to(getUserRoom(userId)).emit('resync');
-}
-
-/** Emits one `chats_changed` per user. */
-export function deliverChatChanges(io: SocketServer, changes: ChatChange[]): void {
-  const planIdsByUserId = new Map<string, Set<string>>();
-  for (const {planId, userIds} of changes) {
-    for (const userId of userIds) addToMultimap(planIdsByUserId, userId, planId);
-  }
-  for (const [userId, planIds] of planIdsByUserId) {
-    io.to(getUserRoom(userId)).emit('chats_changed', {planIds: [...planIds]});
   }
 }

@@ -1,12 +1,8 @@
 import {SECOND_MS} from '@nowish/contract';
 import type {MessageWriter} from '../modules/chat/messageWriter';
 import {getChatAccess} from '../modules/chat/service';
-import {
-  deliverChatChanges,
-  deliverChatEvents,
-  type ChatChange,
-  type ChatEvent,
-} from './chatDelivery';
+import {deliverChatEvents, type ChatEvent} from './chatDelivery';
+import {deliverChatStates, type ChatChange} from './chatStateDelivery';
 import type {Delivery, DeliveryContext} from './delivery';
 import {getChatRoom, isUserConnected} from './sockets';
 
@@ -20,21 +16,24 @@ export function createChatDelivery(
   const chatChanges = createQueue<ChatChange>({
     scope: 'chats',
     intervalMs: SECOND_MS,
-    processBatch: changes => deliverChatChanges(io, changes),
+    processBatch: changes => deliverChatStates(context, changes),
   });
   const chatEvents = createQueue<ChatEvent>({
     scope: 'chats',
     maxBatchSize: DELIVERY_BATCH_SIZE,
-    processBatch: events =>
-      deliverChatEvents(context, io, events, change => chatChanges.push(change)),
+    processBatch: events => deliverChatEvents(context, events, chatChanges.push),
   });
 
   return {
     onServerEvent: {
-      messages_created: chatEvents.push,
-      chat_history_changed: chatEvents.push,
+      messages_created(event) {
+        if (io.sockets.adapter.rooms.has(getChatRoom(event.planId))) chatEvents.push(event);
+        if (!event.isAttendance) chatChanges.push(event);
+      },
+      messages_changed: chatEvents.push,
+      chat_history_changed: chatChanges.push,
       plan_cancelled: chatEvents.push,
-      chat_state_changed: ({planId, userId}) => chatChanges.push({planId, userIds: [userId]}),
+      chat_state_changed: chatChanges.push,
       rsvp_changed(event) {
         if (isUserConnected(io, event.userId)) chatEvents.push(event);
       },

@@ -1,7 +1,7 @@
-import type {Message} from '@nowish/contract';
+import type {Message, OutgoingMessage} from '@nowish/contract';
 import {asyncify, cargo, type QueueObject} from 'async';
 import {createBatchQueue} from '../../batchQueue';
-import {createOperationContext, type ServerContext} from '../../context';
+import {createOperationContext, type RequestContext, type ServerContext} from '../../context';
 import {ApiError} from '../../errors';
 import {writeChatNotifications} from '../notifications/chatNotifications';
 import {serializeMessage} from '../messages/messageView';
@@ -20,6 +20,28 @@ export interface MessageWriter {
   sendMessage(request: SendRequest): Promise<Message>;
   /** Resolves when every accepted request is stored or rejected. */
   close(): Promise<void>;
+}
+
+function getSentMessage(
+  {config}: ServerContext,
+  results: SendResults,
+  request: SendRequest,
+): Message {
+  const result = results.get(getDeduplicationKey(request));
+  if (!result) throw new Error(`storeMessages has no result for clientId ${request.clientId}`);
+  if (result instanceof ApiError) throw result;
+  return serializeMessage(config, result, request.senderId);
+}
+
+/** Sends one message in its own transaction, for a caller that has no socket. */
+export async function sendMessage(
+  context: RequestContext,
+  message: OutgoingMessage,
+): Promise<Message> {
+  const request = {...message, clientId: message.clientId.toLowerCase(), senderId: context.userId};
+  const results = await storeMessages(context, message.planId, [request]);
+  await writeChatNotifications(context);
+  return getSentMessage(context, results, request);
 }
 
 /**
@@ -53,10 +75,7 @@ export function createMessageWriter(context: ServerContext): MessageWriter {
     async sendMessage(request) {
       const queue = queuesByPlanId.get(request.planId) ?? createPlanQueue(request.planId);
       const results = await queue.pushAsync<SendResults>(request);
-      const result = results.get(getDeduplicationKey(request));
-      if (!result) throw new Error(`storeMessages has no result for clientId ${request.clientId}`);
-      if (result instanceof ApiError) throw result;
-      return serializeMessage(context.config, result, request.senderId);
+      return getSentMessage(context, results, request);
     },
     async close() {
       await Promise.all([...queuesByPlanId.values()].map(queue => queue.drain()));

@@ -1,6 +1,7 @@
 import type {
   ChatSummary,
   ChatUpdate,
+  Message,
   MessagePage,
   MessagePageQuery,
   Page,
@@ -8,18 +9,13 @@ import type {
 } from '@nowish/contract';
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
-import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
-import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {getViewer, serializePlan} from '../plans/planView';
-import {saveChatState, selectChatAccess, selectChats, type ChatAccess} from './chatQueries';
-import {
-  createSingleMessageRange,
-  findMessagePage,
-  findMessagesInRanges,
-} from '../messages/messageQueries';
-import {serializeMessage} from '../messages/messageView';
+import {saveChatState, selectChatAccess, selectChatPlans, type ChatAccess} from './chatQueries';
+import {findChatStates, serializeChatState} from './chatStates';
+import {selectChangePage, selectNewestPage, selectOldestPage} from './messagePages';
+import {serializeMessage, type MessageRow} from '../messages/messageView';
 
 /** Rejects with NOT_FOUND if the plan is missing or hidden, and NOT_ATTENDEE unless going. */
 export async function getChatAccess(
@@ -38,17 +34,45 @@ export async function listMessages(
   planId: string,
   query: MessagePageQuery,
 ): Promise<MessagePage> {
-  const {latestSequenceNumber, historyVersion} = await getChatAccess(database, planId, userId);
+  const {
+    afterSequenceNumber,
+    beforeSequenceNumber = Infinity,
+    afterChangeNumber = Infinity,
+    limit,
+  } = query;
+  const {latestSequenceNumber, latestChangeNumber, historyVersion} = await getChatAccess(
+    database,
+    planId,
+    userId,
+  );
   // The bound excludes what is sent after the access check, and so after a concurrent removal.
-  const filter = {...query, planId, viewerId: userId, latestSequenceNumber};
-  const rows = await findMessagePage(database, filter);
+  const maxSequenceNumber = Math.min(latestSequenceNumber, beforeSequenceNumber - 1);
+  const filter = {planId, viewerId: userId, limit};
+  const selectPage = afterSequenceNumber === undefined ? selectNewestPage : selectOldestPage;
+  const rows = await selectPage(database, {
+    ...filter,
+    cursor: afterSequenceNumber ?? 0,
+    maxSequenceNumber,
+  });
+  const changedRows =
+    afterChangeNumber < latestChangeNumber
+      ? await selectChangePage(database, {
+          ...filter,
+          cursor: afterChangeNumber,
+          maxSequenceNumber: Math.min(maxSequenceNumber, afterSequenceNumber ?? Infinity),
+        })
+      : [];
+  const serializePage = (pageRows: MessageRow[]): Message[] =>
+    pageRows.slice(0, limit).map(row => serializeMessage(config, row, userId));
+  const firstOmittedChange = changedRows[limit];
   return {
-    items: rows
-      .slice(0, query.limit)
-      .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-      .map(row => serializeMessage(config, row, userId)),
-    hasMore: rows.length > query.limit,
+    items: serializePage(rows).sort(
+      (first, second) => first.sequenceNumber - second.sequenceNumber,
+    ),
+    changedItems: serializePage(changedRows),
+    hasMore: rows.length > limit || firstOmittedChange !== undefined,
     latestSequenceNumber,
+    changeNumber: firstOmittedChange ? firstOmittedChange.changeNumber - 1 : latestChangeNumber,
     historyVersion,
   };
 }
@@ -59,28 +83,29 @@ export async function listChats(
 ): Promise<Page<ChatSummary>> {
   const {config, database, userId} = context;
   const [afterStartAt, afterId] = decodeCursor(cursor, timestampCursorSchema) ?? [];
-  const chats = await selectChats(database, {...getViewer(context), afterStartAt, afterId, limit});
-  const lastMessages = await findMessagesInRanges(
-    database,
-    chats.flatMap(({id, lastVisibleSequenceNumber: sequenceNumber}) =>
-      sequenceNumber === null ? [] : createSingleMessageRange(id, sequenceNumber),
-    ),
-  );
-  const lastMessagesByPlanId = new Map(
-    lastMessages.map(row => [row.planId, serializeMessage(config, row, userId)]),
-  );
-  return createPage(
-    chats,
+  const rows = await selectChatPlans(database, {
+    ...getViewer(context),
+    afterStartAt,
+    afterId,
     limit,
-    chat => [chat.startAt, chat.id],
-    chat => ({
-      plan: serializePlan(context, chat),
-      lastMessage: lastMessagesByPlanId.get(chat.id) ?? null,
-      unreadCount: chat.unreadCount,
-      isMuted: chat.isMuted,
-      historyVersion: chat.historyVersion,
-    }),
+  });
+  const {items: plans, nextCursor} = createPage(
+    rows,
+    limit,
+    row => [row.startAt, row.id],
+    row => serializePlan(context, row),
   );
+  const states = await findChatStates(
+    database,
+    plans.map(plan => ({planId: plan.id, userIds: [userId]})),
+  );
+  const statesByPlanId = new Map(states.map(state => [state.planId, state]));
+  const items = plans.flatMap(plan => {
+    // A leave between the two queries leaves no state.
+    const state = statesByPlanId.get(plan.id);
+    return state ? {...serializeChatState(config, state), plan} : [];
+  });
+  return {items, nextCursor};
 }
 
 export async function updateChat(
@@ -92,8 +117,6 @@ export async function updateChat(
   if (lastReadSequenceNumber > latestSequenceNumber) {
     throw createFieldError('lastReadSequenceNumber', 'validation.invalid');
   }
-  await runTransaction(database, async transaction => {
-    await saveChatState(transaction, {planId, userId, isMuted, lastReadSequenceNumber});
-    await publishEvent(transaction, {type: 'chat_state_changed', planId, userId});
-  });
+  const event = {type: 'chat_state_changed', planId, userId} as const;
+  await saveChatState(database, {planId, userId, isMuted, lastReadSequenceNumber, event});
 }

@@ -2,7 +2,7 @@ import {getChatReadOnlyReason, type OutgoingMessage} from '@nowish/contract';
 import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
-import {ApiError} from '../../errors';
+import {ApiError, createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
 import {lockPlan} from '../../access/planAccess';
 import type {PlanRow} from '../../db/planRow';
@@ -32,17 +32,19 @@ function assertChatWritable(plan: PlanRow, access: SenderAccess | undefined, now
   if (!access.isPlanVisible) throw new ApiError('NOT_FOUND');
   if (!access.isGoing) throw new ApiError('NOT_ATTENDEE');
   if (getChatReadOnlyReason(plan, now.getTime())) throw new ApiError('CHAT_READ_ONLY');
+  if (!access.isReplyValid)
+    throw createFieldError('replyToMessageId', 'validation.replyUnavailable');
 }
 
 async function buildUserMessage(
   transaction: Transaction,
   context: OperationContext,
-  {senderId, clientId, text, photoUrl}: SendRequest,
+  {senderId, clientId, text, photoUrl, replyToMessageId = null}: SendRequest,
 ): Promise<NewMessage> {
   const photoMediaId = photoUrl
     ? await claimMedia(transaction, {...context, userId: senderId}, photoUrl, 'chat', 'photoUrl')
     : null;
-  return {messageType: 'user', senderId, clientId, text: text || null, photoMediaId};
+  return {senderId, clientId, text: text || null, photoMediaId, replyToMessageId};
 }
 
 /** Stores the requests of one plan in one transaction, in order. A rejection affects no other. */

@@ -21,6 +21,14 @@ export async function eraseOwnedMedia(
   await deleteFiles(mediaStore, await deleteOwnedMedia(transaction, ownerId));
 }
 
+export async function eraseMediaIfUnreferenced(
+  transaction: Transaction,
+  mediaStore: MediaStore,
+  mediaIds: string[],
+): Promise<void> {
+  await deleteFiles(mediaStore, await deleteUnreferencedMedia(transaction, mediaIds));
+}
+
 export async function eraseUnreferencedMedia({
   database,
   mediaStore,
@@ -32,8 +40,8 @@ export async function eraseUnreferencedMedia({
     const rows = await findMediaBatch(database, {afterId, createdBefore, limit: BATCH_SIZE});
     const mediaIds = rows.filter(row => row.isUnreferenced).map(row => row.id);
     if (mediaIds.length > 0) {
-      await runTransaction(database, async transaction =>
-        deleteFiles(mediaStore, await deleteUnreferencedMedia(transaction, mediaIds)),
+      await runTransaction(database, transaction =>
+        eraseMediaIfUnreferenced(transaction, mediaStore, mediaIds),
       );
     }
     afterId = rows.at(-1)?.id;

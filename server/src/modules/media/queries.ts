@@ -8,8 +8,9 @@ import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../acce
 const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id offset 0)`;
 const isCover = sql<boolean>`exists (select from plans where plans.cover_media_id = media.id offset 0)`;
 const isChatPhoto = sql<boolean>`exists (select from messages where messages.photo_media_id = media.id offset 0)`;
+const isDeletedChatPhoto = sql<boolean>`exists (select from deleted_messages where photo_media_id = media.id offset 0)`;
 const isReported = sql<boolean>`exists (select from reports where reports.media_ids @> array[media.id])`;
-const isUnreferenced = sql<boolean>`not (${isChatPhoto} or ${isCover} or ${isAvatar} or ${isReported})`;
+const isUnreferenced = sql<boolean>`not (${isChatPhoto} or ${isDeletedChatPhoto} or ${isCover} or ${isAvatar} or ${isReported})`;
 
 export async function insertMedia(
   database: Database,
@@ -33,7 +34,10 @@ export const selectPublicMedia = defineStatement<{mediaId: string}, object>(
       and (media.usage is null or ${isAvatar} or ${isCover})`,
 );
 
-/** Returns a row for a photo in a chat that the viewer can read, or in a report that they moderate. */
+/**
+ * Returns a row for a photo in a chat that the viewer can read, in a report that they moderate, or
+ * in a deleted message of their own, which their export lists.
+ */
 export const selectViewerMedia = defineStatement<{mediaId: string; viewerId: string}, object>(
   'select_viewer_media',
   bind => sql`
@@ -49,6 +53,7 @@ export const selectViewerMedia = defineStatement<{mediaId: string; viewerId: str
             and ${isPlanVisible(bind('viewerId'))}
             and ${isMessageVisible(bind('viewerId'))}
         )
+        or (media.owner_id = viewer.id and ${isDeletedChatPhoto})
         or (viewer.is_moderator and ${isReported})
       )`,
 );

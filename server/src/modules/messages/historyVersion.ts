@@ -1,21 +1,27 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {Transaction} from '../../db/database';
-import {buildBlockedUserIds, type UserIdOperand} from '../../access/visibility';
 import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 
 const EVENT_TYPE: ServerEvent['type'] = 'chat_history_changed';
 
+export const HISTORY_ALTERATION_COUNT = sql<number | null>`(
+  select version from chat_history_versions where plan_id = plans.id
+)`;
+
 /**
- * The viewer's `historyVersion` of the `plans` row: the plan's alteration count, then the first
+ * A viewer's `historyVersion` of the `plans` row: the plan's alteration count, then the first
  * sequence number of each sender whom a block hides. A block that hides nothing leaves it unchanged.
  */
-export function buildHistoryVersion(viewerId: UserIdOperand): RawBuilder<string> {
+export function buildHistoryVersion(
+  blockedUserIds: Expression<string[]>,
+  alterationCount: Expression<number | null>,
+): RawBuilder<string> {
   return sql`md5(concat(
-    (select version from chat_history_versions where plan_id = plans.id),
+    ${alterationCount},
     array(
       select min(messages.sequence_number) from messages
-      where messages.sender_id = any(${buildBlockedUserIds(viewerId)})
+      where messages.sender_id = any(${blockedUserIds})
         and messages.plan_id = plans.id
       group by messages.sender_id order by messages.sender_id
     )
@@ -39,7 +45,7 @@ export async function invalidateChatHistories(
     select ${buildPublication(event)} from changed`.execute(transaction);
 }
 
-/** Invalidates every chat that has a message whose `senderId` is still `senderId`. */
+/** Invalidates every chat that still has a message, a join, a leave or a reaction of `senderId`. */
 export async function invalidateSenderChatHistories(
   transaction: Transaction,
   senderId: string,
@@ -47,8 +53,14 @@ export async function invalidateSenderChatHistories(
   const rows = await transaction
     .selectFrom('messages')
     .select('planId')
-    .distinct()
     .where('senderId', '=', senderId)
+    .union(eb =>
+      eb
+        .selectFrom('messageReactions')
+        .innerJoin('messages', 'messages.id', 'messageId')
+        .select('planId')
+        .where('userId', '=', senderId),
+    )
     .execute();
   await invalidateChatHistories(
     transaction,

@@ -1,21 +1,21 @@
-import type {MessagePageQuery} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {
-  isGoing,
-  isMessageVisible,
-  isPlanVisible,
-  isUserActive,
-  buildBlockedUserIds,
-} from '../../access/visibility';
-import {MESSAGE_COLUMNS, type MessageRow} from './messageView';
+import {isGoing, isPlanVisible, isUserActive, buildBlockedUserIds} from '../../access/visibility';
+import {buildMessageColumns, type MessageRow} from './messageView';
 
 /** An inclusive range of one plan's messages. */
 export interface MessageRange {
   planId: string;
   firstSequenceNumber: number;
   lastSequenceNumber: number;
+}
+
+/** An inclusive range of one plan's changes. */
+interface ChangeRange {
+  planId: string;
+  firstChangeNumber: number;
+  lastChangeNumber: number;
 }
 
 export interface DeliverableMessageRow extends MessageRow {
@@ -29,6 +29,8 @@ export interface SenderAccess {
   isGoing: boolean;
   /** Of the stored message with the same plan, sender and `clientId`. */
   storedSequenceNumber: number | null;
+  /** False if `replyToMessageId` names a system message or none of this plan. */
+  isReplyValid: boolean;
 }
 
 // The statements take JSON, whose row estimate is constant. With an array parameter, PostgreSQL
@@ -52,20 +54,27 @@ const selectSenderAccess = defineStatement<{planId: string; keysJson: string}, S
           end
           from messages where (sender_id, plan_id, client_id) >= ${deduplicationKey}
           order by sender_id, plan_id, client_id limit 1
-        ) as stored_sequence_number
+        ) as stored_sequence_number,
+        request."replyToMessageId" is null or (
+          select plan_id = plans.id and message_type <> 'system'
+          from messages where id = request."replyToMessageId"
+        ) is true as is_reply_valid
       from plans,
-        rows from (json_to_recordset(${bind('keysJson')}) as ("senderId" uuid, "clientId" uuid))
-          with ordinality request
+        rows from (json_to_recordset(${bind('keysJson')}) as (
+          "senderId" uuid, "clientId" uuid, "replyToMessageId" uuid
+        )) with ordinality request
       where plans.id = ${bind('planId')}
       order by request.ordinality`;
   },
 );
 
+const DELIVERABLE_COLUMNS = sql`${buildMessageColumns()},
+  to_json(${buildBlockedUserIds(sql.ref('messages.senderId'))}) as blocked_user_ids`;
+
 const selectMessagesInRanges = defineStatement<{rangesJson: string}, DeliverableMessageRow>(
   'select_messages_in_ranges',
   bind => sql`
-    select ${MESSAGE_COLUMNS},
-      to_json(${buildBlockedUserIds(sql.ref('messages.senderId'))}) as blocked_user_ids
+    select ${DELIVERABLE_COLUMNS}
     from json_to_recordset(${bind('rangesJson')})
       as range("planId" uuid, "firstSequenceNumber" integer, "lastSequenceNumber" integer)
     cross join lateral (
@@ -77,13 +86,28 @@ const selectMessagesInRanges = defineStatement<{rangesJson: string}, Deliverable
     order by messages.sequence_number`,
 );
 
+const selectChangedMessages = defineStatement<{rangesJson: string}, DeliverableMessageRow>(
+  'select_changed_messages',
+  bind => sql`
+    select ${DELIVERABLE_COLUMNS}
+    from json_to_recordset(${bind('rangesJson')})
+      as range("planId" uuid, "firstChangeNumber" integer, "lastChangeNumber" integer)
+    cross join lateral (
+      select * from messages
+      where plan_id = "planId" and change_number > 0
+        and change_number between "firstChangeNumber" and "lastChangeNumber"
+      offset 0
+    ) messages
+    order by messages.change_number`,
+);
+
 /** Returns one row per element of `keys`, in order. */
 export function findSenderAccess(
   database: Database,
   planId: string,
-  keys: readonly {senderId: string; clientId: string}[],
+  keys: readonly {senderId: string; clientId: string; replyToMessageId?: string | null}[],
 ): Promise<SenderAccess[]> {
-  const keysJson = JSON.stringify(keys, ['senderId', 'clientId']);
+  const keysJson = JSON.stringify(keys, ['senderId', 'clientId', 'replyToMessageId']);
   return selectSenderAccess(database, {planId, keysJson});
 }
 
@@ -100,25 +124,11 @@ export async function findMessagesInRanges(
   return selectMessagesInRanges(database, {rangesJson: JSON.stringify(ranges)});
 }
 
-interface MessagePageFilter extends MessagePageQuery {
-  planId: string;
-  viewerId: string;
-  latestSequenceNumber: number;
-}
-
-/** Returns up to `limit + 1` visible messages, the nearest to the cursor (or the newest) first. */
-export async function findMessagePage(
+/** Omits a message that has changed again since, because a later range has it. No access check. */
+export async function findChangedMessages(
   database: Database,
-  filter: MessagePageFilter,
-): Promise<MessageRow[]> {
-  const {afterSequenceNumber, beforeSequenceNumber = Infinity, latestSequenceNumber} = filter;
-  const {rows} = await sql<MessageRow>`
-    select ${MESSAGE_COLUMNS} from messages
-    where plan_id = ${filter.planId}
-      and sequence_number > ${afterSequenceNumber ?? 0}
-      and sequence_number <= ${Math.min(latestSequenceNumber, beforeSequenceNumber - 1)}
-      and ${isMessageVisible(filter.viewerId)}
-    order by sequence_number ${afterSequenceNumber === undefined ? sql`desc` : sql`asc`}
-    limit ${filter.limit + 1}`.execute(database);
-  return rows;
+  ranges: readonly ChangeRange[],
+): Promise<DeliverableMessageRow[]> {
+  if (ranges.length === 0) return [];
+  return selectChangedMessages(database, {rangesJson: JSON.stringify(ranges)});
 }
