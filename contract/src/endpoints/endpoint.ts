@@ -8,6 +8,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: AccessLevel;
+  /** On a public endpoint: a caller who has a session sends it, and the response depends on it. */
+  isSessionOptional?: true;
   /** Defaults to 200. */
   status?: 201 | 202 | 204;
   params?: z.ZodType;
@@ -20,10 +22,17 @@ export type EndpointGroup = Record<string, Endpoint>;
 
 type RequestPart = 'params' | 'query' | 'body';
 
+/** A body whose fields are all optional can be omitted. */
+type OptionalPart<E extends Endpoint> = E extends {body: z.ZodType}
+  ? object extends z.input<E['body']>
+    ? 'body'
+    : never
+  : never;
+
 /** The request as a client writes it. */
 export type EndpointRequest<E extends Endpoint> = {
-  [Part in RequestPart & keyof E]: z.input<E[Part]>;
-};
+  [Part in Exclude<RequestPart, OptionalPart<E>> & keyof E]: z.input<E[Part]>;
+} & {[Part in OptionalPart<E> & keyof E]?: z.input<E[Part]>};
 
 type PartInput<E extends Endpoint, Part extends RequestPart> = E[Part] extends z.ZodType
   ? z.input<E[Part]>
