@@ -50,6 +50,7 @@ export const currentUserSchema = userSummarySchema.extend({
   hourCycle: hourCycleSchema.describe('The 12-hour or 24-hour clock of notifications and mail'),
   isHiddenFromPeople: z.boolean(),
   isModerator: z.boolean(),
+  waitingReportCount: z.int().default(0).describe('The length of a moderator’s report queue'),
   version: z
     .int()
     .describe('Increases with every change, so that a client can discard a stale copy'),

@@ -51,7 +51,7 @@ export function buildExportQueries(
       .where('userId', '=', userId)
       .orderBy('createdAt'),
     blocks: database
-      .selectFrom('blocks')
+      .selectFrom('userBlocks')
       .select(['blockedId', 'createdAt'])
       .where('blockerId', '=', userId)
       .orderBy('createdAt'),

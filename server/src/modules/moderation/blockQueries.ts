@@ -25,7 +25,7 @@ export function findUserProfile(
 /** Returns false if the block already exists. */
 export async function insertBlock(database: Database, block: Block, now: Date): Promise<boolean> {
   const result = await database
-    .insertInto('blocks')
+    .insertInto('userBlocks')
     .values({...block, createdAt: now})
     .onConflict(conflict => conflict.doNothing())
     .executeTakeFirst();
@@ -35,7 +35,7 @@ export async function insertBlock(database: Database, block: Block, now: Date): 
 /** Returns false if the block does not exist. */
 export async function deleteBlock(database: Database, block: Block): Promise<boolean> {
   const result = await database
-    .deleteFrom('blocks')
+    .deleteFrom('userBlocks')
     .where(eb => eb.and(block))
     .executeTakeFirst();
   return result.numDeletedRows === 1n;
@@ -44,14 +44,14 @@ export async function deleteBlock(database: Database, block: Block): Promise<boo
 export async function findBlockedUsers(
   database: Database,
   blockerId: string,
-  after: [createdAt: Date, userId: string] | undefined,
+  cursorKey: [createdAt: Date, userId: string] | undefined,
   limit: number,
 ): Promise<(UserName & {createdAt: Date})[]> {
   const {rows} = await sql<UserName & {createdAt: Date}>`
-    select id, display_name, blocks.created_at from blocks join users on id = blocked_id
+    select id, display_name, user_blocks.created_at from user_blocks join users on id = blocked_id
     where blocker_id = ${blockerId} and display_name is not null
-      and ${after ? sql`(blocks.created_at, id) < (${sql.join(after)})` : sql`true`}
-    order by blocks.created_at desc, id desc
+      and ${cursorKey ? sql`(user_blocks.created_at, id) < (${sql.join(cursorKey)})` : sql`true`}
+    order by user_blocks.created_at desc, id desc
     limit ${limit}
   `.execute(database);
   return rows;

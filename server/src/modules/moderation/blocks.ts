@@ -51,8 +51,8 @@ export async function listBlockedUsers(
   {database, userId}: RequestContext,
   {cursor, limit}: PageQuery,
 ): Promise<Page<UserName>> {
-  const after = decodeCursor(cursor, timestampCursorSchema);
-  const rows = await findBlockedUsers(database, userId, after, limit + 1);
+  const cursorKey = decodeCursor(cursor, timestampCursorSchema);
+  const rows = await findBlockedUsers(database, userId, cursorKey, limit + 1);
   return createPage(
     rows,
     limit,

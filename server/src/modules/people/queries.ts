@@ -87,7 +87,7 @@ export const findSharedLivePlans = defineLivePlansStatement(
   'select_shared_live_plans',
   bind => sql`
     ${isGoingToLivePlan(bind('profileUserId'))} and ${isGoing(bind('userId'))} and not exists (
-      select from blocks where blocker_id = ${bind('profileUserId')} and blocked_id = ${bind('userId')}
+      select from user_blocks where blocker_id = ${bind('profileUserId')} and blocked_id = ${bind('userId')}
     )`,
 );
 

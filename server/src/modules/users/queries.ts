@@ -1,5 +1,6 @@
 import type {City, NearbyAlert} from '@nowish/contract';
 import {sql, type Insertable, type NotNull, type Selectable} from 'kysely';
+import {buildWaitingReportCount} from '../../access/reportAccess';
 import type {Database} from '../../db/database';
 import type {UsersTable} from '../../db/tables/accounts';
 
@@ -10,6 +11,7 @@ export interface AccountRow extends UserRow {
   city: City | null;
   nearbyAlert: NearbyAlert | null;
   blockedIds: string[];
+  waitingReportCount: number;
 }
 
 export async function insertUserIfAbsent(
@@ -52,8 +54,10 @@ export function findAccount(database: Database, userId: string): Promise<Account
         from nearby_alerts where user_id = users.id
       )`.as('nearbyAlert'),
       sql<string[]>`array(
-        select blocked_id from blocks where blocker_id = users.id order by blocked_id
+        select blocked_id from user_blocks join users blocked on blocked.id = blocked_id
+        where blocker_id = users.id and blocked.deletion_requested_at is null order by blocked_id
       )`.as('blockedIds'),
+      buildWaitingReportCount().as('waitingReportCount'),
     ])
     .where('id', '=', userId)
     .where('email', 'is not', null)

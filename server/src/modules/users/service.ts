@@ -41,6 +41,7 @@ function serializeCurrentUser(config: Config, account: AccountRow): CurrentUser 
     hourCycle: account.hourCycle,
     isHiddenFromPeople: account.isHiddenFromPeople,
     isModerator: account.isModerator,
+    waitingReportCount: account.waitingReportCount,
     version: account.version,
     createdAt: account.createdAt.toISOString(),
   };
