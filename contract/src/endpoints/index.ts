@@ -3,6 +3,8 @@ import {attendanceEndpoints} from './attendanceEndpoints';
 import {authEndpoints} from './authEndpoints';
 import {availabilityEndpoints} from './availabilityEndpoints';
 import {chatEndpoints} from './chatEndpoints';
+import {groupEndpoints} from './groupEndpoints';
+import {invitationEndpoints} from './invitationEndpoints';
 import {legalEndpoints} from './legalEndpoints';
 import {mediaEndpoints} from './mediaEndpoints';
 import {moderationEndpoints} from './moderationEndpoints';
@@ -17,6 +19,8 @@ export const endpoints = {
   ...accountEndpoints,
   ...planEndpoints,
   ...attendanceEndpoints,
+  ...groupEndpoints,
+  ...invitationEndpoints,
   ...chatEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,

@@ -13,6 +13,7 @@ import * as rsvpStateIndex from './011_rsvp_state_index';
 import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
 import * as chatChanges from './015_chat_changes';
 import * as sessions from './013_sessions';
+import * as planAccess from './014_plan_access';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '012_drop_rsvp_user_index': dropRsvpUserIndex,
   '015_chat_changes': chatChanges,
   '013_sessions': sessions,
+  '014_plan_access': planAccess,
 };

@@ -1,5 +1,6 @@
 import type {AccountTables} from './accounts';
 import type {ChatTables} from './chat';
+import type {GroupTables} from './groups';
 import type {MediaTables} from './media';
 import type {ModerationTables} from './moderation';
 import type {NotificationTables} from './notifications';
@@ -14,6 +15,7 @@ export interface Tables
     AccountTables,
     MediaTables,
     PlanTables,
+    GroupTables,
     ChatTables,
     NotificationTables,
     PeopleTables,
