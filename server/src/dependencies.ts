@@ -9,7 +9,7 @@ import {createMediaStore} from './modules/media/mediaStore';
 
 /** Builds the production dependencies. None of them connects before its first use. */
 export function createDependencies(config: Config): ServerDependencies {
-  const pool = createServerPool(config.databaseUrl, config.databasePoolSize);
+  const pool = createServerPool(config);
   return {
     config,
     pool,

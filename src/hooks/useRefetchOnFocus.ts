@@ -8,9 +8,6 @@ export function useRefetchOnFocus(refetch: () => void): void {
   useEffect(() => {
     const hasReturned = isFocused && !wasFocused.current;
     wasFocused.current = isFocused;
-    if (!hasReturned) return;
-    // Keeps the request out of the task that reveals the screen.
-    const timer = setTimeout(refetch, 0);
-    return () => clearTimeout(timer);
+    if (hasReturned) refetch();
   }, [isFocused, refetch]);
 }

@@ -4,6 +4,7 @@ import type {i18n as I18n} from 'i18next';
 import mitt from 'mitt';
 import {REQUEST_TIMEOUT_MS} from '../config/timeouts';
 import type {RequestFailure} from '../types/RequestFailure';
+import {getOverloadDelayMs, MAX_OVERLOAD_RETRY_COUNT} from '../utils/retry';
 import ApiError, {createTransportError} from './ApiError';
 import type ServerClock from './ServerClock';
 
@@ -13,10 +14,11 @@ export interface HttpRequest extends Pick<AxiosRequestConfig<unknown>, 'method' 
   onUploadProgress?: (fraction: number) => void;
 }
 
-/** Sends one HTTP request, and maps every unsuccessful outcome to an `ApiError`. */
+/** Sends HTTP requests, and maps every unsuccessful outcome to an `ApiError`. */
 export default class HttpTransport {
   readonly events = mitt<{requestSettled: {hasResponse: boolean}}>();
   private readonly axios: AxiosInstance;
+  private overloadPause: Promise<void> | null = null;
 
   constructor(
     baseURL: string,
@@ -26,12 +28,25 @@ export default class HttpTransport {
     this.axios = axios.create({baseURL, validateStatus: null, withXSRFToken: false});
   }
 
-  async send(request: HttpRequest): Promise<unknown> {
+  /** After a 503 with `Retry-After`, every request waits for that time, and a rejected GET is repeated. */
+  async send(request: HttpRequest, retryCount = 0): Promise<unknown> {
+    if (this.overloadPause) await this.overloadPause;
     const response = await this.getResponse(request);
     this.clock.synchronize(String(response.headers.date));
     this.events.emit('requestSettled', {hasResponse: true});
-    if (response.status >= 300) throw new ApiError(this.getFailure(response));
-    return response.data;
+    if (response.status < 300) return response.data;
+    const failure = this.getFailure(response);
+    if (failure.code === 'SERVICE_UNAVAILABLE' && failure.retryAfterMs) {
+      this.overloadPause ??= this.pauseRequests(failure.retryAfterMs);
+      if (request.method === 'GET' && retryCount < MAX_OVERLOAD_RETRY_COUNT)
+        return this.send(request, retryCount + 1);
+    }
+    throw new ApiError(failure);
+  }
+
+  private async pauseRequests(retryAfterMs: number): Promise<void> {
+    await new Promise<void>(resolve => setTimeout(resolve, getOverloadDelayMs(retryAfterMs)));
+    this.overloadPause = null;
   }
 
   private async getResponse({

@@ -1,8 +1,10 @@
-import {RESYNC_SCOPES, type ResyncScope} from '@nowish/contract';
+import {RESYNC_SCOPES, type CurrentUser, type ResyncScope} from '@nowish/contract';
 import {createAction} from '@reduxjs/toolkit';
 
 /** Merges validated stored state, keyed by slice name, into the store. */
 export const stateRestored = createAction<Record<string, object>>('lifecycle/stateRestored');
+
+export const sessionStarted = createAction<CurrentUser>('lifecycle/sessionStarted');
 
 /** Resets every slice that is not per-device. */
 export const accountCleared = createAction('lifecycle/accountCleared');

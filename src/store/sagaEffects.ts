@@ -17,8 +17,9 @@ import {
 } from 'typed-redux-saga';
 import {SOCKET_WAIT_TIMEOUT_MS} from '../config/timeouts';
 import type {Unsubscribe} from '../platform/Unsubscribe';
+import ApiError from '../services/ApiError';
 import type {Services} from '../services/createServices';
-import {selectIsForeground} from './device/selectors';
+import type {RequestFailure} from '../types/RequestFailure';
 import {resyncRequested} from './lifecycleActions';
 import type {RootState} from './rootReducer';
 
@@ -26,6 +27,14 @@ export type Saga<Result = void> = SagaGenerator<Result>;
 
 export function* getServices(): Saga<Services> {
   return yield* getContext<Services>('services');
+}
+
+/** Maps a thrown value to a failure. Anything but an `ApiError` is a defect, and is reported. */
+export function* toRequestFailure(error: unknown): Saga<RequestFailure> {
+  if (error instanceof ApiError) return error.failure;
+  const {platform, i18n} = yield* getServices();
+  platform.crashReporter.reportError(error);
+  return {code: 'UNEXPECTED_ERROR', message: i18n.t('request.unexpectedError')};
 }
 
 /** Dispatches every action that a subscription emits, until the calling saga is cancelled. */
@@ -62,7 +71,7 @@ export function* waitUntil<Value>(selector: (state: RootState) => Value): Saga<N
 
 /** A delay that ends early in the background, where timers stop. */
 export function* delayWhileForeground(durationMs: number): Saga {
-  yield* race([delay(durationMs), waitUntil(state => !selectIsForeground(state))]);
+  yield* race([delay(durationMs), waitUntil(state => !state.device.isForeground)]);
 }
 
 /** Runs `saga` with the selected value, and restarts it whenever that value changes. */
@@ -88,10 +97,7 @@ export function* watchResync(
   {scope, isImmediate = false}: {scope?: ResyncScope; isImmediate?: boolean} = {},
 ): Saga {
   if (!isImmediate)
-    yield* race([
-      waitUntil(state => state.requests.resyncCount > 0),
-      delay(SOCKET_WAIT_TIMEOUT_MS),
-    ]);
+    yield* race([waitUntil(state => state.socket.hasResynced), delay(SOCKET_WAIT_TIMEOUT_MS)]);
   while (true) {
     const task = yield* fork(saga);
     yield* take(

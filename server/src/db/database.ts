@@ -26,14 +26,6 @@ function isStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
 }
 
-/**
- * V8 allocates the driver's callbacks in the old generation, so rows that stay reachable from them
- * survive every minor collection. A migration with several statements has an array of results.
- */
-function detachRows(result: pg.QueryResult): pg.QueryResult {
-  return Array.isArray(result) ? result : {...result, rows: result.rows.splice(0)};
-}
-
 /** Checks out a client that names prepared statements and reports outages as such. */
 async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error: unknown) => {
@@ -46,7 +38,7 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     if (connectionError) throw connectionError;
     try {
       const name = getStatementName(text);
-      return detachRows(await client.query(name ? {name, text} : text, values));
+      return await client.query(name ? {name, text} : text, values);
     } catch (error) {
       if (isStatementError(error)) throw error;
       connectionError = createDatabaseUnavailableError(error);

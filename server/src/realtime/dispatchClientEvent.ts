@@ -2,6 +2,7 @@ import {clientEventSchemas, opaqueStringSchema, type ClientEventName} from '@now
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
+import {assertNotOverloaded} from '../http/overload';
 import type {ClientEventHandlers} from './delivery';
 import type {ClientSocket} from './sockets';
 import {disconnectIfExpired} from './socketSessions';
@@ -21,7 +22,7 @@ function isAcknowledgement(argument: unknown): argument is Acknowledgement {
 
 /** Applies the rate limit and the schema, runs the handler and acknowledges. Never rejects. */
 export async function dispatchClientEvent(
-  {clock, logger, metrics, rateLimiter}: ServerContext,
+  {clock, logger, metrics, pool, rateLimiter}: ServerContext,
   handlers: ClientEventHandlers,
   socket: ClientSocket,
   [name, ...eventArguments]: unknown[],
@@ -34,6 +35,7 @@ export async function dispatchClientEvent(
     event: isClientEventName(name) ? name : 'unknown',
   });
   try {
+    assertNotOverloaded(pool);
     await rateLimiter.consume(name === 'message' ? 'message' : 'socketEvent', socket.data.userId);
     if (!isClientEventName(name)) throw new ApiError('NOT_FOUND');
     const {data: payload, error} = clientEventSchemas[name].safeParse(input);

@@ -64,7 +64,7 @@ export function createEventListener(
 
   async function connectClient(): Promise<void> {
     const client = new pg.Client({
-      connectionString: config.databaseUrl,
+      connectionString: config.databaseListenerUrl ?? config.databaseUrl,
       application_name: LISTENER_APPLICATION_NAME,
       connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,

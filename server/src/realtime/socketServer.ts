@@ -3,7 +3,6 @@ import {SECOND_MS} from '@nowish/contract';
 import {Server} from 'socket.io';
 import {BODY_LIMIT_BYTES} from '../http/httpServer';
 import type {Metrics} from '../metrics';
-import {deferTlsHandshakes} from './deferTlsHandshakes';
 import type {ClientSocket, SocketServer} from './sockets';
 
 const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
@@ -35,7 +34,6 @@ function limitCloseHandshake(connection: Connection): void {
 
 /** Attaches Socket.IO to the HTTPS server, with its transport limits and no handlers. */
 export function createSocketServer(httpServer: HttpServer, metrics: Metrics): SocketServer {
-  deferTlsHandshakes(httpServer, HANDSHAKE_TIMEOUT_MS);
   const io: SocketServer = new Server(httpServer, {
     // HTTP long-polling would require sticky sessions.
     transports: ['websocket'],

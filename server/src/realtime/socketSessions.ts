@@ -2,6 +2,7 @@ import {opaqueStringSchema, SECOND_MS} from '@nowish/contract';
 import {createBatchQueue} from '../batchQueue';
 import type {ServerContext} from '../context';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
+import {assertNotOverloaded} from '../http/overload';
 import {getRequestLanguage} from '../http/requestLanguage';
 import {authenticateAccessToken} from '../modules/auth/authentication';
 import {selectActiveSessions} from './queries';
@@ -28,6 +29,7 @@ function joinUserRoom(socket: ClientSocket): void {
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
   try {
+    assertNotOverloaded(context.pool);
     const accessToken = opaqueStringSchema.safeParse(socket.handshake.auth.token).data;
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
     socket.data = await authenticateAccessToken(context, accessToken, 'member');

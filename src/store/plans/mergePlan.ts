@@ -1,12 +1,32 @@
 import {LIMITS, type Plan, type PlanDetail} from '@nowish/contract';
 import type {StoredPlan} from '../../types/StoredPlan';
 
+type AttendeeFields = Pick<StoredPlan, 'attendeeIds' | 'guestCounts'>;
+
+function getAttendeeFields({attendees}: Plan): AttendeeFields {
+  return {
+    attendeeIds: attendees.map(({id}) => id),
+    guestCounts: Object.fromEntries(
+      attendees
+        .filter(({guestCount}) => guestCount > 0)
+        .map(({id, guestCount}) => [id, guestCount]),
+    ),
+  };
+}
+
 /** A list holds only a plan's first attendees, so a longer stored list that starts with them is retained. */
-function mergeAttendeeIds(storedIds: string[], listedIds: string[]): string[] {
+function mergeListedAttendees(storedPlan: StoredPlan, listedPlan: Plan): AttendeeFields {
+  const listed = getAttendeeFields(listedPlan);
   const isPrefix =
-    listedIds.length === LIMITS.attendeeCount.list &&
-    listedIds.every((id, index) => id === storedIds[index]);
-  return isPrefix ? storedIds : listedIds;
+    listed.attendeeIds.length === LIMITS.attendeeCount.list &&
+    listed.attendeeIds.every(
+      (id, index) =>
+        id === storedPlan.attendeeIds[index] &&
+        listed.guestCounts[id] === storedPlan.guestCounts[id],
+    );
+  if (!isPrefix) return listed;
+  const attendeeIds = storedPlan.attendeeIds.slice(0, listedPlan.goingCount);
+  return {attendeeIds, guestCounts: storedPlan.guestCounts};
 }
 
 /** Returns `storedPlan` itself when `receivedPlan` is stale or equal, so that no row re-renders. */
@@ -16,13 +36,12 @@ export function mergePlan(
 ): StoredPlan {
   if (storedPlan && receivedPlan.version < storedPlan.version) return storedPlan;
   const {host, attendees, status, distanceKm, arrivalStatuses, ...fields} = receivedPlan;
-  const receivedIds = attendees.map(({id}) => id);
   const isDetail = arrivalStatuses !== undefined;
   const mergedPlan: StoredPlan = {
     ...fields,
-    attendeeIds: isDetail
-      ? receivedIds
-      : mergeAttendeeIds(storedPlan?.attendeeIds ?? [], receivedIds).slice(0, fields.goingCount),
+    ...(isDetail || !storedPlan
+      ? getAttendeeFields(receivedPlan)
+      : mergeListedAttendees(storedPlan, receivedPlan)),
     arrivalStatuses: arrivalStatuses ?? storedPlan?.arrivalStatuses ?? {},
   };
   return storedPlan && JSON.stringify(storedPlan) === JSON.stringify(mergedPlan)

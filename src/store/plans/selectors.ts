@@ -1,7 +1,7 @@
-import {getPlanStartMs, isPlanLive, LIMITS} from '@nowish/contract';
+import {getPlanStartMs, isPlanLive} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import type {StoredPlan} from '../../types/StoredPlan';
-import {selectNowMs} from '../device/selectors';
+import {selectCurrentMinuteMs, selectNowMs} from '../device/selectors';
 import type {RootState} from '../rootReducer';
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 
@@ -17,25 +17,28 @@ export function selectWatchedPlanIds(state: RootState): string[] {
   return state.plans.watchedIds;
 }
 
+function compareStarts(first: StoredPlan, second: StoredPlan): number {
+  return getPlanStartMs(first) - getPlanStartMs(second);
+}
+
 /** The live plans that the user hosts or is going to, soonest first. */
 export const selectOwnLivePlans = createSelector(
   [selectPlansById, selectNowMs],
   (plansById, nowMs) =>
     Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going' && isPlanLive(plan, nowMs))
-      .sort((first, second) => getPlanStartMs(first) - getPlanStartMs(second)),
+      .sort(compareStarts),
   STABLE_RESULT_OPTIONS,
 );
 
-const selectSubscribedPlanIds = createSelector(
-  [selectWatchedPlanIds, selectOwnLivePlans],
-  (watchedIds, ownPlans) =>
-    [...new Set([...watchedIds, ...ownPlans.map(({id}) => id)])]
-      .slice(0, LIMITS.planIdBatchSize)
-      .sort(),
+/** The live plans that the user is going to or waiting for, soonest first. */
+export const selectFollowedPlanIds = createSelector(
+  [selectPlansById, selectCurrentMinuteMs],
+  (plansById, nowMs) =>
+    Object.values(plansById)
+      .filter(plan => plan.rsvpState === 'going' || plan.hasJoinRequest || plan.hasCapacityAlert)
+      .filter(plan => isPlanLive(plan, nowMs))
+      .sort(compareStarts)
+      .map(({id}) => id),
   STABLE_RESULT_OPTIONS,
 );
-
-export const selectPlanSubscription = createSelector([selectSubscribedPlanIds], planIds => ({
-  planIds,
-}));

@@ -2,9 +2,10 @@ import {createSlice, current, isAnyOf, type PayloadAction} from '@reduxjs/toolki
 import {z} from 'zod';
 import {storedPlanSchema, type StoredPlan} from '../../types/StoredPlan';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {api} from '../requests/api';
 import {entitiesReceived} from '../requests/entities';
 import {mergePlan} from './mergePlan';
-import {api} from '../requests/api';
+import {migratePlans} from './migratePlans';
 
 interface PlansState {
   byId: Record<string, StoredPlan>;
@@ -18,6 +19,10 @@ const slice = createSlice({
   name: 'plans',
   initialState,
   reducers: {
+    /** The user has lost access to these plans. */
+    plansUnavailable(state, {payload: planIds}: PayloadAction<string[]>) {
+      for (const planId of planIds) delete state.byId[planId];
+    },
     planWatched(state, {payload: planId}: PayloadAction<string>) {
       state.watchedIds.push(planId);
     },
@@ -31,9 +36,6 @@ const slice = createSlice({
       .addCase(entitiesReceived, (state, {payload: {plans}}) => {
         const storedPlans = current(state).byId;
         for (const plan of plans) state.byId[plan.id] = mergePlan(storedPlans[plan.id], plan);
-      })
-      .addCase(api.getPlan.failed, (state, {payload}) => {
-        if (payload.failure.code === 'NOT_FOUND') delete state.byId[payload.args.planId];
       })
       .addCase(api.listPlansByIds.succeeded, (state, {payload}) => {
         const visibleIds = new Set(payload.result.items.map(({id}) => id));
@@ -49,8 +51,9 @@ const slice = createSlice({
       ),
 });
 
-export const {planWatched, planUnwatched} = slice.actions;
+export const {plansUnavailable, planWatched, planUnwatched} = slice.actions;
 export default declareAccountSlice(slice, {
-  version: 1,
+  version: 2,
+  migrate: migratePlans,
   schema: z.object({byId: z.record(z.string(), storedPlanSchema)}),
 });

@@ -1,14 +1,12 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {all, call, cancelled, delay, put, race, select, take, takeEvery} from 'typed-redux-saga';
-import ApiError from '../../services/ApiError';
-import type {RequestFailure} from '../../types/RequestFailure';
 import {getFailureMessage} from '../../utils/failureMessage';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
 import {accountCleared, resyncRequested} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
 import {noticeShown} from '../notices/slice';
-import {getServices, waitUntil, type Saga} from '../sagaEffects';
+import {getServices, toRequestFailure, waitUntil, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from '../socket/selectors';
 import type {Request, RequestOutcome} from './createRequest';
 import {entitiesReceived} from './entities';
@@ -26,14 +24,6 @@ import {
 } from './slice';
 
 const MAX_RETRY_COUNT = 6;
-
-/** Maps a thrown value to a failure. Anything but an `ApiError` is a defect, and is reported. */
-export function* toRequestFailure(error: unknown): Saga<RequestFailure> {
-  if (error instanceof ApiError) return error.failure;
-  const {platform, i18n} = yield* getServices();
-  platform.crashReporter.reportError(error);
-  return {code: 'UNEXPECTED_ERROR', message: i18n.t('request.unexpectedError')};
-}
 
 function* executeRequest<Args, Result>(
   request: Request<Args, Result>,

@@ -1,8 +1,7 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {RequestFailure} from '../../types/RequestFailure';
-import {resyncRequested} from '../lifecycleActions';
+import {resyncRequested, sessionStarted} from '../lifecycleActions';
 import {declareTransientSlice} from '../persistence/sliceDeclaration';
-import {sessionStarted} from '../session/slice';
 import type {Request} from './createRequest';
 
 const MAX_UNMOUNTED_ENTRY_COUNT = 30;
@@ -21,7 +20,6 @@ interface RequestsState {
   /** Keys whose results stay cached for the next mount, most recent first. */
   unmountedKeys: string[];
   invalidationCounts: Record<string, number>;
-  /** Counted from the start of the session. */
   resyncCount: number;
 }
 
@@ -107,7 +105,8 @@ const slice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, state => {
-        state.resyncCount = 0;
+        for (const entry of Object.values(state.entries))
+          if (entry.failure?.code === 'UNAUTHENTICATED') delete entry.failure;
       })
       .addCase(resyncRequested, state => {
         state.resyncCount += 1;

@@ -1,26 +1,22 @@
 import type {ClientEventName, ClientEventPayload, ClientEventResult} from '@nowish/contract';
-import {isAnyOf} from '@reduxjs/toolkit';
-import {all, call, delay, fork, put, race, select, take, takeEvery} from 'typed-redux-saga';
-import {SOCKET_WAIT_TIMEOUT_MS} from '../../config/timeouts';
+import {call, delay, put} from 'typed-redux-saga';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
-import {selectIsOffline} from '../connectivity/selectors';
-import {serverResponded, transportFailed} from '../connectivity/slice';
-import {selectIsForeground} from '../device/selectors';
-import {foregroundChanged} from '../device/slice';
-import {resyncRequested} from '../lifecycleActions';
 import type {RequestOutcome} from '../requests/createRequest';
-import {runRequest, toRequestFailure} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
-import {forwardEvents, getServices, waitUntil, watchSelector, type Saga} from '../sagaEffects';
-import {api} from '../requests/api';
+import {getServices, toRequestFailure, watchSelector, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from './selectors';
-import {reconnectRequested, socketConnected, socketDisconnected} from './slice';
+import {reconnectRequested} from './slice';
+
+type EmitOutcome<Name extends ClientEventName> = Exclude<
+  RequestOutcome<ClientEventResult<Name>>,
+  {status: 'superseded'}
+>;
 
 /** Emits an event and returns its acknowledgement. Never throws. */
 export function* emitSocketEvent<Name extends ClientEventName>(
   name: Name,
   payload: ClientEventPayload<Name>,
-): Saga<Exclude<RequestOutcome<ClientEventResult<Name>>, {status: 'superseded'}>> {
+): Saga<EmitOutcome<Name>> {
   const {socketClient} = yield* getServices();
   try {
     return yield* call(async () => ({
@@ -34,109 +30,29 @@ export function* emitSocketEvent<Name extends ClientEventName>(
   }
 }
 
+/** Repeats an idempotent event after each transient failure. */
+export function* emitWithRetry<Name extends ClientEventName>(
+  name: Name,
+  payload: ClientEventPayload<Name>,
+): Saga<EmitOutcome<Name>> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    const outcome = yield* emitSocketEvent(name, payload);
+    if (outcome.status === 'succeeded' || !isRetryableFailure(outcome.failure)) return outcome;
+    yield* delay(getBackoffDelayMs(retryCount));
+  }
+}
+
 /** Keeps a server-side subscription equal to the selected payload, across reconnections. */
-export function* maintainSubscription<Name extends 'subscribe_area' | 'subscribe_plans'>(
+export function* maintainSubscription<Name extends ClientEventName>(
   name: Name,
   selectPayload: (state: RootState) => ClientEventPayload<Name> | null,
+  onResult?: (result: ClientEventResult<Name>) => Saga<unknown>,
 ): Saga {
   yield* watchSelector(
     state => (selectIsSocketConnected(state) ? selectPayload(state) : null),
     function* subscribe(payload): Saga {
-      for (let retryCount = 0; payload; retryCount += 1) {
-        const outcome = yield* emitSocketEvent(name, payload);
-        if (outcome.status === 'succeeded' || !isRetryableFailure(outcome.failure)) return;
-        yield* delay(getBackoffDelayMs(retryCount));
-      }
+      const outcome = payload && (yield* emitWithRetry(name, payload));
+      if (outcome?.status === 'succeeded' && onResult) yield* onResult(outcome.result);
     },
   );
-}
-
-/** The server rejects an expired token. An HTTP call then refreshes the token or ends the session. */
-function* reconnectAfterRejection(): Saga {
-  let retryCount = 0;
-  while (true) {
-    const action = yield* take(isAnyOf(socketConnected, socketDisconnected));
-    if (!socketDisconnected.match(action)) retryCount = 0;
-    else if (action.payload.isRejected) {
-      if (retryCount > 0) yield* delay(getBackoffDelayMs(retryCount));
-      retryCount += 1;
-      yield* runRequest(api.getCurrentUser, undefined);
-      if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
-    }
-  }
-}
-
-/** A connection causes its own resync, so this requests one only when the connection is late. */
-function* resyncAfterConnectionTimeout(): Saga {
-  const {timeout} = yield* race({
-    resync: take(resyncRequested.match),
-    timeout: delay(SOCKET_WAIT_TIMEOUT_MS),
-  });
-  if (timeout) yield* put(resyncRequested());
-}
-
-function* connectAndResync(): Saga {
-  yield* all([call(resyncAfterConnectionTimeout), put(reconnectRequested())]);
-}
-
-function* resyncOnForeground(): Saga {
-  while (true) {
-    yield* waitUntil(state => !selectIsForeground(state));
-    yield* waitUntil(selectIsForeground);
-    if (yield* select(selectIsSocketConnected)) yield* put(resyncRequested());
-    else yield* fork(resyncAfterConnectionTimeout);
-  }
-}
-
-/** A connection that outlives a loss of connectivity appears open until its ping times out. */
-function* reconnectOnConnectivityChange(): Saga {
-  while (true) {
-    yield* waitUntil(selectIsOffline);
-    yield* put(reconnectRequested());
-    let hasConnectedSinceFailure = false;
-    while (yield* select(selectIsOffline)) {
-      const action = yield* take(
-        isAnyOf(socketConnected, socketDisconnected, transportFailed, serverResponded),
-      );
-      if (!serverResponded.match(action)) hasConnectedSinceFailure = socketConnected.match(action);
-    }
-    if (!hasConnectedSinceFailure) yield* fork(connectAndResync);
-  }
-}
-
-function* skipReconnectionBackoff(): Saga {
-  if (!(yield* select(selectIsSocketConnected))) yield* put(reconnectRequested());
-}
-
-/** Android pauses timers in the background, and with them Socket.IO's own reconnection. */
-function* reconnectInBackground(): Saga {
-  while (true) {
-    yield* waitUntil(selectIsSocketConnected);
-    const {payload} = yield* take(socketDisconnected.match);
-    if (payload.isRejected) continue;
-    // A disconnection and a network change each send a probe.
-    yield* take(serverResponded.match);
-    if (!(yield* select(selectIsForeground))) yield* skipReconnectionBackoff();
-  }
-}
-
-export function* socketSaga(): Saga {
-  const {socketClient} = yield* getServices();
-  try {
-    yield* all([
-      forwardEvents(socketClient.events, 'connected', () => socketConnected()),
-      forwardEvents(socketClient.events, 'disconnected', socketDisconnected),
-      takeEvery(reconnectRequested.match, () => socketClient.reconnect()),
-      takeEvery(socketConnected.match, () => put(resyncRequested())),
-      call(reconnectAfterRejection),
-      call(reconnectInBackground),
-      takeEvery(foregroundChanged.match, skipReconnectionBackoff),
-      call(resyncOnForeground),
-      call(reconnectOnConnectivityChange),
-      put(reconnectRequested()),
-    ]);
-  } finally {
-    socketClient.disconnect();
-    yield* put(socketDisconnected({isRejected: false}));
-  }
 }

@@ -1,9 +1,12 @@
 import type {ServerEventName, ServerEventPayload} from '@nowish/contract';
 import {createAction, createSlice, type PayloadActionCreator} from '@reduxjs/toolkit';
+import {resyncRequested} from '../lifecycleActions';
 import {declareTransientSlice} from '../persistence/sliceDeclaration';
 
 export const socketConnected = createAction('socket/connected');
 export const socketDisconnected = createAction<{isRejected: boolean}>('socket/disconnected');
+/** The session has ended, so no connection follows. */
+export const socketStopped = createAction('socket/stopped');
 /** Replaces a connection that appears open but no longer responds. */
 export const reconnectRequested = createAction('socket/reconnectRequested');
 
@@ -14,14 +17,18 @@ export function getServerEventAction<Name extends ServerEventName>(
   return createAction<ServerEventPayload<Name>>(`socket/received/${name}`);
 }
 
+const initialState = {isConnected: false, hasResynced: false};
+
 const slice = createSlice({
   name: 'socket',
-  initialState: {isConnected: false},
+  initialState,
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(socketConnected, () => ({isConnected: true}))
-      .addCase(socketDisconnected, () => ({isConnected: false})),
+      .addCase(socketConnected, state => ({...state, isConnected: true}))
+      .addCase(socketDisconnected, state => ({...state, isConnected: false}))
+      .addCase(resyncRequested, state => ({...state, hasResynced: true}))
+      .addCase(socketStopped, () => initialState),
 });
 
 export default declareTransientSlice(slice);
