@@ -2,6 +2,7 @@ import {
   getFieldErrors,
   type ErrorCode,
   type ErrorDetail,
+  type ErrorReason,
   type Language,
   type ValidationMessageKey,
 } from '@nowish/contract';
@@ -15,6 +16,9 @@ const MAX_REPORTED_ISSUE_COUNT = 50;
 interface ApiErrorDetails {
   issues?: readonly z.core.$ZodIssue[];
   retryAfterSeconds?: number;
+  reason?: ErrorReason;
+  /** Interpolated into the translated message. */
+  messageValues?: Record<string, string>;
 }
 
 /** An expected failure. `errorCode` selects its HTTP status and its translated message. */
@@ -54,11 +58,23 @@ export function toApiError(error: unknown, logger: Pick<BaseLogger, 'error'>): A
   return new ApiError(isUnavailable ? 'SERVICE_UNAVAILABLE' : 'INTERNAL_ERROR');
 }
 
+/** Rounds up, so that a retry after the stated time succeeds. */
+function formatWait(waitSeconds: number | undefined, language: Language): string {
+  const formatter = new Intl.RelativeTimeFormat(language);
+  const minutes = Math.ceil((waitSeconds ?? 1) / 60);
+  return minutes > 60
+    ? formatter.format(Math.ceil(minutes / 60), 'hour')
+    : formatter.format(minutes, 'minute');
+}
+
 export function toErrorDetail({errorCode, details}: ApiError, language: Language): ErrorDetail {
   const t = getTranslator(language);
+  const {reason, messageValues, retryAfterSeconds} = details;
+  const wait = errorCode === 'RATE_LIMITED' ? formatWait(retryAfterSeconds, language) : undefined;
   return {
     code: errorCode,
-    message: t(`errors.${errorCode}`),
+    ...(reason && {reason}),
+    message: t(reason ? `errorReasons.${reason}` : `errors.${errorCode}`, {...messageValues, wait}),
     ...(details.issues && {
       fields: getFieldErrors(details.issues.slice(0, MAX_REPORTED_ISSUE_COUNT), t),
     }),

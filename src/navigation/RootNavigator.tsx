@@ -1,4 +1,5 @@
 import React from 'react';
+import StorageErrorScreen from '../components/AppShell/StorageErrorScreen';
 import {useAppSelector} from '../hooks/useStore';
 import {
   selectCurrentUserId,
@@ -12,7 +13,8 @@ export default function RootNavigator(): React.JSX.Element | null {
   const phase = useAppSelector(selectSessionPhase);
   const signedInPhase = useAppSelector(selectSignedInPhase);
   const userId = useAppSelector(selectCurrentUserId);
-  if (phase === 'restoring') return null;
+  const isStorageUnreadable = useAppSelector(state => state.session.status === 'unreadable');
+  if (phase === 'restoring') return isStorageUnreadable ? <StorageErrorScreen /> : null;
   return (
     <>
       {userId !== undefined && (

@@ -31,14 +31,16 @@ function buildHttpRequest(endpoint: Endpoint, args: Record<string, string> = {})
   };
 }
 
-function isUnauthenticated(error: unknown): boolean {
+function isUnauthenticated(error: unknown): error is ApiError {
   return error instanceof ApiError && error.failure.code === 'UNAUTHENTICATED';
 }
 
 /** Calls the contract's endpoints. It is the only holder of the session's tokens. */
 export default class ApiClient {
-  readonly events = mitt<{sessionExpired: undefined}>();
+  /** `accountClosed` carries the server's explanation of a deletion or a suspension. */
+  readonly events = mitt<{sessionExpired: undefined; accountClosed: string}>();
   private session: Session | null = null;
+  private readonly detachedSessions = new Set<Session>();
 
   constructor(
     private readonly transport: HttpTransport,
@@ -57,9 +59,22 @@ export default class ApiClient {
     return this.tokenStore.writeTokens(tokens);
   }
 
-  endSession(): Promise<void> {
+  /** Stops using the session. Its tokens stay stored until it is revoked, which may be after a restart. */
+  detachSession(): void {
+    if (this.session) this.detachedSessions.add(this.session);
     this.session = null;
-    return this.tokenStore.clearTokens();
+  }
+
+  async revokeDetachedSessions(): Promise<void> {
+    for (const session of this.detachedSessions) {
+      await this.sendAuthenticated(buildHttpRequest(endpoints.signOut), session).catch(
+        (error: unknown) => {
+          if (!isUnauthenticated(error)) throw error;
+        },
+      );
+      if (!this.session) await this.tokenStore.clearTokens();
+      this.detachedSessions.delete(session);
+    }
   }
 
   getSocketCredentials(): {token?: string} {
@@ -72,7 +87,8 @@ export default class ApiClient {
     overrides?: Pick<HttpRequest, 'data' | 'onUploadProgress'>,
   ): Promise<EndpointResponse<E>> {
     const request = {...buildHttpRequest(endpoint, args as Record<string, string>), ...overrides};
-    const response = await (endpoint.access === 'public' || !this.session
+    const isAnonymous = endpoint.access === 'public' && !endpoint.isSessionOptional;
+    const response = await (isAnonymous || !this.session
       ? this.transport.send(request)
       : this.sendAuthenticated(request, this.session));
     return response as EndpointResponse<E>;
@@ -83,7 +99,7 @@ export default class ApiClient {
     try {
       return await this.transport.send({...request, accessToken});
     } catch (error) {
-      if (!isUnauthenticated(error) || session !== this.session) throw error;
+      if (!isUnauthenticated(error)) throw error;
       // A different access token means that a concurrent request has already refreshed the session.
       if (session.tokens.accessToken === accessToken) {
         session.pendingRefresh ??= this.refreshSession(session);
@@ -100,8 +116,10 @@ export default class ApiClient {
       if (session === this.session) await this.tokenStore.writeTokens(session.tokens);
     } catch (error) {
       if (isUnauthenticated(error) && session === this.session) {
-        this.events.emit('sessionExpired');
-        await this.endSession();
+        this.session = null;
+        if (error.failure.reason) this.events.emit('accountClosed', error.failure.message);
+        else this.events.emit('sessionExpired');
+        await this.tokenStore.clearTokens();
       }
       throw error;
     } finally {

@@ -1,27 +1,47 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {withMessage} from '../validationMessages';
-import {idSchema} from './common';
+import {idSchema, opaqueStringSchema} from './common';
 import {currentUserSchema} from './users';
 
 const MAX_PASTED_CODE_LENGTH = 100;
-// Zod's default pattern rejects `&` and `=` in the local part, and a Punycode top-level domain.
+// Zod's default pattern rejects `&` and `=` in the local part, and internationalised domains.
 const EMAIL_PATTERN =
-  /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-zA-Z\d][a-zA-Z\d-]*\.)+([a-zA-Z]{2,}|xn--[a-z\d-]+)$/;
+  /^[\w&'+=-]+(\.[\w&'+=-]+)*@([\p{L}\d][\p{L}\p{M}\d-]*\.)+(\p{L}[\p{L}\p{M}]+|xn--[a-z\d-]+)$/u;
+
+/** Undoes what keyboards and contact cards add: full-width forms, curly apostrophes, direction marks. */
+function normalizeEmail(email: string): string {
+  return email
+    .replace(/[‘’ʼ´]/g, "'")
+    .normalize('NFKC')
+    .replace(/。/g, '.')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
 
 const emailIssue = {...withMessage('validation.email'), abort: true};
 export const emailSchema = z
   .string(emailIssue)
-  // An address that is copied from a contact card may carry invisible direction marks.
-  .overwrite(email => email.replace(/\p{Cf}/gu, ''))
   .trim()
-  .toLowerCase()
   .max(LIMITS.emailMaxLength, emailIssue)
+  .overwrite(normalizeEmail)
   .check(z.email({...emailIssue, pattern: EMAIL_PATTERN}));
 
-/** Converts full-width digits and removes the spaces, dashes and invisible marks of a pasted code. */
+/** Unicode encodes the digits of every script in consecutive runs from 0 to 9. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+/** Converts the digits of any script and removes the spaces, dashes and invisible marks of a pasted code. */
 export function normalizeSignInCode(code: string): string {
-  return code.normalize('NFKC').replace(/[\s\p{Dash}\p{Cf}]/gu, '');
+  return code
+    .normalize('NFKC')
+    .replace(/[\s\p{Dash}\p{Cf}]/gu, '')
+    .replace(/\p{Nd}/gu, toAsciiDigit);
 }
 
 const codeIssue = withMessage('validation.signInCode');
@@ -35,7 +55,17 @@ export const signInCodeSchema = z
 export const authIntentSchema = z.enum(['signUp', 'signIn']);
 export type AuthIntent = z.infer<typeof authIntentSchema>;
 
-export const authStartSchema = z.object({email: emailSchema, intent: authIntentSchema});
+export const authStartSchema = z.object({
+  email: emailSchema,
+  intent: authIntentSchema,
+  deviceTokens: z
+    .array(opaqueStringSchema)
+    .max(LIMITS.signInCode.deviceTokenCount)
+    .nullish()
+    .describe(
+      'From earlier sign-ins. One that belongs to `email` gives the device its own limits.',
+    ),
+});
 export type AuthStart = z.infer<typeof authStartSchema>;
 
 export const authVerificationSchema = z.object({

@@ -19,10 +19,13 @@ export const RATE_LIMITS = {
   export: {points: 10, windowMs: HOUR_MS, store: 'database'},
   message: {points: 400, windowMs: MINUTE_MS, store: 'memory'},
   socketEvent: {points: 600, windowMs: MINUTE_MS, store: 'memory'},
-  // Per email address.
+  // Per mailbox and client, which is a known device or else a network.
   codeRequest: {points: 10, windowMs: HOUR_MS, store: 'database'},
   codeFailure: {points: 15, windowMs: HOUR_MS, store: 'database'},
-  // Per IP address, which a campus or a mobile carrier shares among hundreds of users.
+  // Per mailbox, for all clients but known devices.
+  codeRequestCeiling: {points: 30, windowMs: HOUR_MS, store: 'database'},
+  codeFailureCeiling: {points: 45, windowMs: HOUR_MS, store: 'database'},
+  // Per network, which a campus or a mobile carrier shares among hundreds of users.
   publicRead: {points: 6000, windowMs: MINUTE_MS, store: 'memory'},
   photoRead: {points: 60_000, windowMs: MINUTE_MS, store: 'memory'},
   publicWrite: {points: 6000, windowMs: 10 * MINUTE_MS, store: 'database'},
@@ -73,13 +76,16 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
   };
 }
 
+/** Deletes the counters of `key`, and those of `<key>:<suffix>`. */
 export async function deleteRateLimitCounters(
   database: Database,
   names: RateLimitName[],
   key: string,
 ): Promise<void> {
-  const storedKeys = names.map(name => `${name}:${key}`);
-  await database.deleteFrom('rateLimits').where('key', 'in', storedKeys).execute();
+  await database
+    .deleteFrom('rateLimits')
+    .where(eb => eb.or(names.map(name => eb.between('key', `${name}:${key}`, `${name}:${key};`))))
+    .execute();
 }
 
 export async function deleteExpiredRateLimitCounters(database: Database): Promise<void> {

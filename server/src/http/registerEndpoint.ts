@@ -11,6 +11,7 @@ import {z} from 'zod';
 import type {PublicRequestContext, RequestContext, ServerContext} from '../context';
 import {ApiError} from '../errors';
 import {authenticateAccessToken, type AuthenticatedSession} from '../modules/auth/authentication';
+import {getClientNetwork} from './clientNetwork';
 import type {RateLimitName} from './rateLimiter';
 import {getRequestLanguage} from './requestLanguage';
 
@@ -56,18 +57,25 @@ export function createRequestContext(request: FastifyRequest): PublicRequestCont
 /** Creates an `onRequest` hook, so that a request is rejected before its body is read. */
 export function createAccessHook(
   access: AccessLevel,
-  {rateLimit}: EndpointOptions = {},
+  {rateLimit, isSessionOptional}: EndpointOptions & Pick<Endpoint, 'isSessionOptional'> = {},
 ): (request: FastifyRequest) => Promise<void> {
   return async request => {
     const {serverContext} = request.server;
     const {rateLimiter} = serverContext;
     const isRead = request.method === 'GET' || request.method === 'HEAD';
-    if (access === 'public') {
-      return rateLimiter.consume(rateLimit ?? (isRead ? 'publicRead' : 'publicWrite'), request.ip);
-    }
     const accessToken = BEARER_TOKEN_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    if (access === 'public' && !(isSessionOptional && accessToken)) {
+      return rateLimiter.consume(
+        rateLimit ?? (isRead ? 'publicRead' : 'publicWrite'),
+        getClientNetwork(request),
+      );
+    }
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
-    request.session = await authenticateAccessToken(serverContext, accessToken, access);
+    request.session = await authenticateAccessToken(
+      serverContext,
+      accessToken,
+      access === 'public' ? 'account' : access,
+    );
     return rateLimiter.consume(rateLimit ?? (isRead ? 'read' : 'write'), request.session.userId);
   };
 }
@@ -96,7 +104,7 @@ export function registerEndpoint<E extends Endpoint>(
     url: endpoint.path,
     schema: buildRouteSchema(endpoint, status),
     exposeHeadRoute: false,
-    onRequest: createAccessHook(endpoint.access, options),
+    onRequest: createAccessHook(endpoint.access, {...endpoint, ...options}),
     async handler(request, reply) {
       const {params, query, body} = request;
       const input = {context: createRequestContext(request), params, query, body, request, reply};

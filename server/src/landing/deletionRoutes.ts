@@ -2,6 +2,7 @@ import formbody from '@fastify/formbody';
 import {authStartSchema, authVerificationSchema} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
+import {getClientNetwork} from '../http/clientNetwork';
 import {createRequestContext} from '../http/registerEndpoint';
 import {getRequestTranslator} from '../http/requestLanguage';
 import {deleteAccountByCode} from '../modules/account/deletion';
@@ -38,7 +39,11 @@ export async function registerDeletionRoutes(app: FastifyInstance): Promise<void
     },
     async (request, reply) => {
       const context = createRequestContext(request);
-      const challengeId = await startChallenge(context, request.body.email, 'deleteAccount');
+      const challengeId = await startChallenge(context, {
+        ...request.body,
+        purpose: 'deleteAccount',
+        network: getClientNetwork(request),
+      });
       return sendPage(reply, renderCodePage(getRequestTranslator(request), challengeId));
     },
   );

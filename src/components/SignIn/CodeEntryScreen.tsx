@@ -5,8 +5,11 @@ import {Trans, useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCommand} from '../../hooks/useCommand';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {api} from '../../store/requests/api';
+import {selectCurrentUser} from '../../store/session/selectors';
+import {signOutRequested} from '../../store/session/slice';
 import {SPACING} from '../../theme';
 import type {RequestFailure} from '../../types/RequestFailure';
 import AppText from '../shared/AppText';
@@ -29,6 +32,8 @@ export default function CodeEntryScreen({
 }: ScreenProps<'CodeEntry'>): React.JSX.Element {
   const {t} = useTranslation();
   const {email, intent, challengeId} = route.params;
+  const dispatch = useAppDispatch();
+  const previousUser = useAppSelector(selectCurrentUser);
   const verification = useCommand(api.verifyAuth, {failureDisplay: 'inline'});
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<RequestFailure>();
@@ -36,7 +41,11 @@ export default function CodeEntryScreen({
   useAnnouncement(isAccountMissing ? t('auth.noAccountTitle') : undefined);
 
   function handleFailure(nextFailure: RequestFailure): void {
-    if (nextFailure.code === 'ACCOUNT_NOT_FOUND') return setIsAccountMissing(true);
+    if (nextFailure.code === 'ACCOUNT_NOT_FOUND') {
+      // The account of the expired session has been deleted since.
+      if (email === previousUser?.email) dispatch(signOutRequested());
+      return setIsAccountMissing(true);
+    }
     setFailure(nextFailure);
     if (nextFailure.code !== 'CODE_INVALID') return;
     setCode('');

@@ -40,7 +40,9 @@ export default function CodeInput({code, isInvalid, onChange}: CodeInputProps): 
         aria-label={t('auth.codeLabel')}
         value={code}
         autoFocus
-        caretHidden
+        // With `caretHidden`, Android offers no Paste.
+        cursorColor="transparent"
+        selectionColor="transparent"
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance={colorScheme}

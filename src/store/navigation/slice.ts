@@ -81,6 +81,8 @@ export const {
   linkOpened,
   linkHandled,
   routesChanged,
+  screenValueChanged,
+  screenValueDiscarded,
   savedRoutesDiscarded,
   backgroundTimeRecorded,
 } = slice.actions;

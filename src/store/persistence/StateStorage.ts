@@ -5,6 +5,11 @@ import type {Persistence} from './sliceDeclaration';
 
 type SliceStates = Record<string, object>;
 
+export interface ReadOptions {
+  /** Treats a slice whose read fails as absent. By default the read rejects. */
+  isUnreadableDataDiscarded?: boolean;
+}
+
 interface StoredSlice {
   reducerPath: string;
   persistence?: Persistence<object>;
@@ -47,9 +52,14 @@ export default class StateStorage {
     }
   }
 
-  async readState(): Promise<SliceStates> {
+  async readState({isUnreadableDataDiscarded}: ReadOptions = {}): Promise<SliceStates> {
     const entries = Array.from(this.persistenceBySlice, async ([sliceName, persistence]) => {
-      const json = await this.keyValueStore.getItem(getStorageKey(sliceName)).catch(() => null);
+      const json = await this.keyValueStore
+        .getItem(getStorageKey(sliceName))
+        .catch((error: unknown) => {
+          if (isUnreadableDataDiscarded) return null;
+          throw error;
+        });
       return [sliceName, parseStoredSlice(json, persistence)] as const;
     });
     return Object.fromEntries(await Promise.all(entries));

@@ -1,5 +1,4 @@
-import {resolveLanguage, type CurrentUser, type Language} from '@nowish/contract';
-import {createSelector} from '@reduxjs/toolkit';
+import {resolveLanguage, type Language} from '@nowish/contract';
 import type {RootState} from '../rootReducer';
 import type {Preferences} from './slice';
 
@@ -12,13 +11,3 @@ export function selectLanguage({preferences, device}: RootState): Language {
     ? resolveLanguage(device.locale.languageTags)
     : preferences.language;
 }
-
-export type NotificationLocale = Pick<CurrentUser, 'language' | 'hourCycle'>;
-
-export const selectNotificationLocale = createSelector(
-  [selectLanguage, ({device}: RootState) => device.locale.uses24HourClock],
-  (language, uses24HourClock): NotificationLocale => ({
-    language,
-    hourCycle: uses24HourClock ? 'h23' : 'h12',
-  }),
-);

@@ -1,50 +1,42 @@
 import {SECOND_MS, type AuthResult} from '@nowish/contract';
-import {
-  all,
-  call,
-  delay,
-  put,
-  race,
-  select,
-  takeEvery,
-  takeLatest,
-  takeLeading,
-} from 'typed-redux-saga';
+import {isAnyOf} from '@reduxjs/toolkit';
+import {all, call, delay, put, race, select, take, takeEvery} from 'typed-redux-saga';
+import {getBackoffDelayMs} from '../../utils/retry';
+import {serverResponded} from '../connectivity/slice';
+import {selectIsForeground} from '../device/selectors';
 import {accountCleared} from '../lifecycleActions';
-import {persistState} from '../persistence/sagas';
-import {selectNotificationLocale, type NotificationLocale} from '../preferences/selectors';
-import {runRequest, runRequestWithRetry} from '../requests/sagas';
-import {forwardEvents, getServices, watchResync, watchSelector, type Saga} from '../sagaEffects';
-import {getServerEventAction} from '../socket/slice';
+import {persistState, readWithRetry} from '../persistence/sagas';
 import {api} from '../requests/api';
-import {selectCurrentUser, selectCurrentUserId} from './selectors';
+import {createRequest} from '../requests/createRequest';
+import {runRequest} from '../requests/sagas';
+import {forwardEvents, getServices, watchSelector, type Saga} from '../sagaEffects';
+import {selectCurrentUser, selectCurrentUserId, selectSessionPhase} from './selectors';
+import {accountClosed} from './signInSlice';
 import {sessionExpired, sessionStarted, signOutRequested} from './slice';
 
-const REVOCATION_TIMEOUT_MS = 2 * SECOND_MS;
+const PROFILE_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+const revokeDetachedSessions = createRequest('session/revokeDetachedSessions', ({apiClient}) =>
+  apiClient.revokeDetachedSessions(),
+);
 
 export function* restoreSession(): Saga {
-  const {apiClient, platform} = yield* getServices();
+  const {apiClient} = yield* getServices();
   const user = yield* select(selectCurrentUser);
-  let hasTokens = false;
-  try {
-    // Without a stored user, any account data has no owner: the iOS keychain outlives a reinstall,
-    // and an interrupted sign-out or a corrupt entry leaves the other slices in storage.
-    if (user) hasTokens = yield* call(() => apiClient.restoreSession());
-    else yield* call(clearAccount);
-  } catch (error) {
-    platform.crashReporter.reportError(error);
-  }
-  if (user) yield* put(hasTokens ? sessionStarted(user) : sessionExpired());
+  const hasTokens = yield* readWithRetry(() => apiClient.restoreSession());
+  // Without a stored user, tokens and account data have no owner. They remain after an offline or
+  // interrupted sign-out, a corrupt entry, or a reinstall, which the iOS keychain outlives.
+  if (!user) yield* put(signOutRequested());
+  else yield* put(hasTokens ? sessionStarted(user) : sessionExpired());
 }
 
 function* clearAccount(): Saga {
-  const {apiClient, platform} = yield* getServices();
-  const {fileGateway, pushGateway} = platform;
+  const {fileGateway, pushGateway} = (yield* getServices()).platform;
   yield* put(accountCleared());
   yield* all([
-    call(() => apiClient.endSession()),
     call(persistState),
     call(() => pushGateway.cancelAll()),
+    call(() => fileGateway.deleteSharedFiles()),
     call(async () => {
       const fileNames = await fileGateway.listStoredFiles();
       await Promise.all(fileNames.map(fileName => fileGateway.deleteStoredFile(fileName)));
@@ -52,45 +44,51 @@ function* clearAccount(): Saga {
   ]);
 }
 
-function* startSession({user, ...tokens}: AuthResult): Saga {
+function* startSession({user, accessToken, refreshToken}: AuthResult): Saga {
   const {apiClient} = yield* getServices();
   const previousUserId = yield* select(selectCurrentUserId);
   if (previousUserId && previousUserId !== user.id) yield* clearAccount();
-  yield* all([call(() => apiClient.startSession(tokens)), put(sessionStarted(user))]);
+  yield* all([
+    call(() => apiClient.startSession({accessToken, refreshToken})),
+    put(sessionStarted(user)),
+  ]);
   yield* persistState();
 }
 
-/** Signs out on this device even when the server is unreachable. */
+function* revokeUntilConfirmed(): Saga {
+  let retryCount = 0;
+  while ((yield* runRequest(revokeDetachedSessions, undefined)).status !== 'succeeded') {
+    yield* race([delay(getBackoffDelayMs(retryCount)), take(serverResponded.match)]);
+    retryCount += 1;
+  }
+}
+
+/** Signs out on this device at once, and on the server as soon as it is reachable. */
 function* signOut(): Saga {
-  yield* race([runRequest(api.signOut, undefined), delay(REVOCATION_TIMEOUT_MS)]);
-  yield* clearAccount();
+  (yield* getServices()).apiClient.detachSession();
+  yield* all([call(clearAccount), call(revokeUntilConfirmed)]);
+}
+
+/** Another device can finish Profile setup, and an account without a profile has no socket. */
+function* pollCurrentUser(isEnabled: boolean): Saga {
+  while (isEnabled) {
+    yield* delay(PROFILE_POLL_INTERVAL_MS);
+    yield* runRequest(api.getCurrentUser, undefined);
+  }
 }
 
 export function* sessionSaga(): Saga {
   const {apiClient} = yield* getServices();
   yield* all([
     takeEvery(api.verifyAuth.succeeded.match, ({payload}) => startSession(payload.result)),
-    takeLeading(signOutRequested.match, signOut),
-    takeEvery(api.deleteAccount.succeeded.match, clearAccount),
+    takeEvery(isAnyOf(signOutRequested, accountClosed, api.deleteAccount.succeeded), signOut),
     forwardEvents(apiClient.events, 'sessionExpired', () => sessionExpired()),
+    forwardEvents(apiClient.events, 'accountClosed', accountClosed),
+    watchSelector(
+      state => selectSessionPhase(state) === 'profileSetup' && selectIsForeground(state),
+      pollCurrentUser,
+    ),
   ]);
 }
 
-function* refreshCurrentUser(): Saga {
-  yield* runRequestWithRetry(api.getCurrentUser, undefined);
-}
-
-function* syncCurrentUser(locale: NotificationLocale): Saga {
-  yield* refreshCurrentUser();
-  const user = yield* select(selectCurrentUser);
-  if (user?.language !== locale.language || user.hourCycle !== locale.hourCycle)
-    yield* runRequestWithRetry(api.updateCurrentUser, locale);
-}
-
-/** Keeps the stored account current, and the locale of its notifications equal to the app's. */
-export function* currentUserSaga(): Saga {
-  yield* all([
-    watchSelector(selectNotificationLocale, locale => watchResync(() => syncCurrentUser(locale))),
-    takeLatest(getServerEventAction('current_user_changed').match, refreshCurrentUser),
-  ]);
-}
+export function* currentUserSaga(): Saga {}

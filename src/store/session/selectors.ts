@@ -1,4 +1,6 @@
 import type {CurrentUser} from '@nowish/contract';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectLanguage} from '../preferences/selectors';
 import type {RootState} from '../rootReducer';
 
 export type SignedInPhase = 'profileSetup' | 'member';
@@ -11,7 +13,7 @@ export function selectSignedInPhase({session}: RootState): SignedInPhase {
 
 export function selectSessionPhase(state: RootState): SessionPhase {
   const {status} = state.session;
-  if (status === 'restoring') return 'restoring';
+  if (status === 'restoring' || status === 'unreadable') return 'restoring';
   return status === 'signedIn' ? selectSignedInPhase(state) : 'guest';
 }
 
@@ -26,3 +28,17 @@ export function selectCurrentUser(state: RootState): CurrentUser | null {
 export function selectCurrentUserId(state: RootState): string | undefined {
   return state.session.user?.id;
 }
+
+export type AccountLocale = Partial<Pick<CurrentUser, 'language' | 'hourCycle'>>;
+
+/** A language that the user chose, and a clock format that changed on this device. */
+export const selectUnsavedLocale = createSelector(
+  [
+    (state: RootState) => (state.session.isLanguageUnsaved ? selectLanguage(state) : undefined),
+    ({device, session}: RootState) => {
+      const hourCycle = device.locale.uses24HourClock ? 'h23' : 'h12';
+      return hourCycle === session.savedHourCycle ? undefined : hourCycle;
+    },
+  ],
+  (language, hourCycle): AccountLocale => ({language, hourCycle}),
+);

@@ -1,62 +1,101 @@
-import {sql, type Insertable} from 'kysely';
+import {LIMITS} from '@nowish/contract';
+import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
-import type {ChallengePurpose} from '../../db/tables/accounts';
 
-const MAX_FAILURE_COUNT = 5;
+const {attemptCount: MAX_FAILURE_COUNT} = LIMITS.signInCode;
 
-export interface Challenge {
-  id: string;
-  email: string;
-  purpose: ChallengePurpose;
-}
+export type ChallengeRow = Selectable<Tables['codeChallenges']>;
 
+/** Returns false if an open challenge has the same id. That one then takes only `formValues`. */
 export async function insertChallenge(
   database: Database,
   challenge: Insertable<Tables['codeChallenges']>,
-): Promise<void> {
-  await database.insertInto('codeChallenges').values(challenge).execute();
+  now: Date,
+): Promise<boolean> {
+  const {id, ...columns} = challenge;
+  const inserted = await database
+    .insertInto('codeChallenges')
+    .values(challenge)
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet({...columns, failureCount: 0})
+        .where(eb =>
+          eb.or([
+            eb('codeChallenges.email', 'is', null),
+            eb('codeChallenges.expiresAt', '<=', now),
+            eb('codeChallenges.failureCount', '>=', MAX_FAILURE_COUNT),
+          ]),
+        ),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted) return true;
+  await database
+    .updateTable('codeChallenges')
+    .set({formValues: columns.formValues ?? null})
+    .where('id', '=', id)
+    .where('email', 'is not', null)
+    .execute();
+  return false;
 }
 
-export function findOpenChallenge(
+export function findChallenge(
   database: Database,
   challengeId: string,
-  now: Date,
-): Promise<Challenge | undefined> {
+): Promise<ChallengeRow | undefined> {
   return database
     .selectFrom('codeChallenges')
-    .select(['id', 'email', 'purpose'])
+    .selectAll()
     .where('id', '=', challengeId)
-    .where('expiresAt', '>', now)
-    .where('failureCount', '<', MAX_FAILURE_COUNT)
     .executeTakeFirst();
 }
 
-/** Compares and counts in one statement, so that concurrent attempts cannot exceed the limit. */
-export async function recordCodeAttempt(
+export function findChallengesByEmail(database: Database, email: string): Promise<ChallengeRow[]> {
+  return database.selectFrom('codeChallenges').selectAll().where('email', '=', email).execute();
+}
+
+/**
+ * Compares and counts in one statement, so that concurrent attempts cannot exceed the limit.
+ * Returns undefined once the limit is reached.
+ */
+export function recordCodeAttempt(
   database: Database,
   challengeId: string,
   codeHash: string,
-): Promise<{isCorrect: boolean}> {
-  const attempt = await database
+): Promise<{isCorrect: boolean; failureCount: number} | undefined> {
+  return database
     .updateTable('codeChallenges')
     .set({failureCount: sql`failure_count + (code_hash <> ${codeHash})::integer`})
     .where('id', '=', challengeId)
     .where('failureCount', '<', MAX_FAILURE_COUNT)
-    .returning(sql<boolean>`code_hash = ${codeHash}`.as('isCorrect'))
+    .returning(['failureCount', sql<boolean>`code_hash = ${codeHash}`.as('isCorrect')])
     .executeTakeFirst();
-  return attempt ?? {isCorrect: false};
 }
 
-/** Returns whether the challenge still existed. */
-export async function deleteChallenge(database: Database, challengeId: string): Promise<boolean> {
-  const {numDeletedRows} = await database
-    .deleteFrom('codeChallenges')
+/** Keeps the row for a day, without personal data. Returns whether it was still unused. */
+export async function markChallengeUsed(database: Database, challengeId: string): Promise<boolean> {
+  const {numUpdatedRows} = await database
+    .updateTable('codeChallenges')
+    .set({
+      email: null,
+      clientKey: '',
+      formValues: null,
+      expiresAt: sql`expires_at + interval '1 day'`,
+    })
     .where('id', '=', challengeId)
+    .where('email', 'is not', null)
     .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+  return numUpdatedRows > 0;
 }
 
-export async function deleteChallengesByEmail(database: Database, email: string): Promise<void> {
-  await database.deleteFrom('codeChallenges').where('email', '=', email).execute();
+export async function deleteChallenges(
+  database: Database,
+  filter: {id: string} | {email: string},
+): Promise<void> {
+  await database
+    .deleteFrom('codeChallenges')
+    .where(eb => eb.and(filter))
+    .execute();
 }

@@ -1,24 +1,46 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {LIMITS, MINUTE_MS, type Language} from '@nowish/contract';
+import {setTimeout} from 'node:timers/promises';
+import {LIMITS, MINUTE_MS, SECOND_MS, type ErrorReason, type Language} from '@nowish/contract';
+import {NIL, v5 as createNameBasedUuid} from 'uuid';
 import type {Config} from '../../config';
 import type {OperationContext, PublicRequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import type {ChallengePurpose} from '../../db/tables/accounts';
 import {ApiError, createFieldError} from '../../errors';
-import {deleteRateLimitCounters} from '../../http/rateLimiter';
 import {getTranslator} from '../../i18n';
 import {createKeyedHash} from '../../keyedHash';
 import {RecipientRejectedError, type Mail} from '../../mail/mailer';
 import {
-  deleteChallenge,
-  deleteChallengesByEmail,
-  findOpenChallenge,
+  deleteChallenges,
+  findChallenge,
+  findChallengesByEmail,
   insertChallenge,
+  markChallengeUsed,
   recordCodeAttempt,
-  type Challenge,
+  type ChallengeRow,
 } from './challengeQueries';
+import {
+  consumeCodeLimit,
+  deleteCodeLimitCounters,
+  getCodeLimitSubject,
+  type CodeClient,
+  type CodeLimitSubject,
+} from './codeLimits';
+import {toAsciiEmail} from './emailAddress';
 
-const {length: CODE_LENGTH, validityMinutes: CODE_VALIDITY_MINUTES} = LIMITS.signInCode;
+const {length: CODE_LENGTH, validityMinutes, attemptCount} = LIMITS.signInCode;
+/** A slower relay finishes after the response, which must precede the app's timeout. */
+const MAIL_WAIT_MS = 12.5 * SECOND_MS;
+
+interface ChallengeRequest extends CodeClient {
+  email: string;
+  purpose: ChallengePurpose;
+  /** A repeated request with the same value returns its open challenge, and sends no mail. */
+  clientId?: string;
+  formValues?: Record<string, string>;
+}
+
+export type Challenge = ChallengeRow & {email: string};
 
 function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -28,11 +50,16 @@ function hashCode(config: Config, challengeId: string, code: string): string {
   return createKeyedHash(config.secretKey, 'challenge-code', challengeId, code);
 }
 
-function getRateLimitKey(config: Config, email: string): string {
-  return createKeyedHash(config.secretKey, 'rate-limit', email);
+function createCodeError(reason: ErrorReason | undefined): ApiError {
+  return new ApiError('CODE_INVALID', {reason});
 }
 
-function buildCodeMail({email, purpose}: Challenge, code: string, language: Language): Mail {
+function buildCodeMail(
+  email: string,
+  purpose: ChallengePurpose,
+  code: string,
+  language: Language,
+): Mail {
   const t = getTranslator(language);
   const isDeletion = purpose === 'deleteAccount';
   return {
@@ -46,35 +73,62 @@ function buildCodeMail({email, purpose}: Challenge, code: string, language: Lang
   };
 }
 
-/** Mails a code and returns the challenge id. It never reads whether `email` has an account. */
-export async function startChallenge(
+/** Deletes the challenge if the mail is not sent. */
+async function sendCodeMail(
   context: PublicRequestContext,
-  email: string,
-  purpose: ChallengePurpose,
-): Promise<string> {
-  const {config, database, mailer, rateLimiter, logger, language, now} = context;
-  const rateLimitKey = getRateLimitKey(config, email);
-  await rateLimiter.consume('codeRequest', rateLimitKey);
-
-  const challenge = {id: randomUUID(), email, purpose};
-  const code = generateCode();
+  challenge: CodeLimitSubject & Pick<Challenge, 'id' | 'purpose'>,
+  code: string,
+): Promise<void> {
+  const {database, mailer, logger, language} = context;
+  let refundLimit;
   try {
-    await mailer.sendMail(buildCodeMail(challenge, code, language));
+    refundLimit = await consumeCodeLimit(context, 'codeRequest', challenge);
+    await mailer.sendMail(buildCodeMail(challenge.email, challenge.purpose, code, language));
   } catch (error) {
+    await deleteChallenges(database, {id: challenge.id});
     if (error instanceof RecipientRejectedError) {
       logger.warn({err: error}, 'SMTP server rejected a recipient');
       throw createFieldError('email', 'validation.email');
     }
     // Retries during an SMTP outage must not lock the address out once it is over.
-    await rateLimiter.refund('codeRequest', rateLimitKey);
+    await refundLimit?.();
     throw error;
   }
-  await insertChallenge(database, {
-    ...challenge,
-    codeHash: hashCode(config, challenge.id, code),
-    expiresAt: new Date(now.getTime() + CODE_VALIDITY_MINUTES * MINUTE_MS),
-  });
-  return challenge.id;
+}
+
+/** Mails a code and returns the challenge id. It never reads whether `email` has an account. */
+export async function startChallenge(
+  context: PublicRequestContext,
+  {purpose, formValues, clientId = randomUUID(), ...request}: ChallengeRequest,
+): Promise<string> {
+  const {config, database, logger, now} = context;
+  const email = toAsciiEmail(request.email);
+  const subject = getCodeLimitSubject(config, email, request);
+  const id = createNameBasedUuid(
+    createKeyedHash(config.secretKey, 'challenge-id', clientId, email, purpose),
+    NIL,
+  );
+  const code = generateCode();
+  const expiresAt = new Date(now.getTime() + validityMinutes * MINUTE_MS);
+  const challenge = {...subject, id, purpose, formValues, expiresAt};
+  if (!(await insertChallenge(database, {...challenge, codeHash: hashCode(config, id, code)}, now)))
+    return id;
+
+  const sending = sendCodeMail(context, challenge, code);
+  const isLate = await Promise.race([sending, setTimeout(MAIL_WAIT_MS, true, {ref: false})]);
+  if (isLate) sending.catch((error: unknown) => logger.error({err: error}, 'Code mail failed'));
+  return id;
+}
+
+/** Recognises the code of another mail to the same address. */
+async function findMismatchReason(
+  {config, database}: OperationContext,
+  {email, expiresAt}: Challenge,
+  code: string,
+): Promise<ErrorReason | undefined> {
+  const challenges = await findChallengesByEmail(database, email);
+  const source = challenges.find(({id, codeHash}) => codeHash === hashCode(config, id, code));
+  return source && (source.expiresAt > expiresAt ? 'codeFromLaterMail' : 'codeFromEarlierMail');
 }
 
 /**
@@ -82,21 +136,25 @@ export async function startChallenge(
  * counted. Rejects with CODE_INVALID or RATE_LIMITED.
  */
 export async function verifyChallenge(
-  {config, database, rateLimiter, now}: OperationContext,
+  context: OperationContext,
   {challengeId, code}: {challengeId: string; code: string},
   allowedPurposes: readonly ChallengePurpose[],
 ): Promise<Challenge> {
-  const challenge = await findOpenChallenge(database, challengeId, now);
-  if (!challenge || !allowedPurposes.includes(challenge.purpose))
-    throw new ApiError('CODE_INVALID');
+  const {config, database, now} = context;
+  const row = await findChallenge(database, challengeId);
+  if (!row || !allowedPurposes.includes(row.purpose)) throw createCodeError('codeExpired');
+  if (row.email === null) throw createCodeError('codeUsed');
+  if (row.expiresAt <= now) throw createCodeError('codeExpired');
+  if (row.failureCount >= attemptCount) throw createCodeError('codeAttemptsExhausted');
+  const challenge = {...row, email: row.email};
 
   // Counted before the comparison, so that concurrent attempts cannot exceed the limit.
-  const rateLimitKey = getRateLimitKey(config, challenge.email);
-  await rateLimiter.consume('codeFailure', rateLimitKey);
-  const codeHash = hashCode(config, challengeId, code);
-  const {isCorrect} = await recordCodeAttempt(database, challengeId, codeHash);
-  if (!isCorrect) throw new ApiError('CODE_INVALID');
-  await rateLimiter.refund('codeFailure', rateLimitKey);
+  const refundLimit = await consumeCodeLimit(context, 'codeFailure', challenge);
+  const attempt = await recordCodeAttempt(database, row.id, hashCode(config, row.id, code));
+  if (!attempt || attempt.failureCount >= attemptCount)
+    throw createCodeError('codeAttemptsExhausted');
+  if (!attempt.isCorrect) throw createCodeError(await findMismatchReason(context, challenge, code));
+  await refundLimit();
   return challenge;
 }
 
@@ -105,7 +163,11 @@ export async function consumeChallenge(
   transaction: Transaction,
   challengeId: string,
 ): Promise<void> {
-  if (!(await deleteChallenge(transaction, challengeId))) throw new ApiError('CODE_INVALID');
+  if (!(await markChallengeUsed(transaction, challengeId))) throw createCodeError('codeUsed');
+}
+
+export function isCodeUsedError(error: unknown): boolean {
+  return error instanceof ApiError && error.details.reason === 'codeUsed';
 }
 
 /** Erases `email` from challenges and rate-limit keys. */
@@ -114,10 +176,6 @@ export async function eraseEmailRecords(
   config: Config,
   email: string,
 ): Promise<void> {
-  await deleteChallengesByEmail(transaction, email);
-  await deleteRateLimitCounters(
-    transaction,
-    ['codeRequest', 'codeFailure'],
-    getRateLimitKey(config, email),
-  );
+  await deleteChallenges(transaction, {email});
+  await deleteCodeLimitCounters(transaction, config, email);
 }

@@ -4,7 +4,13 @@ import {deleteExpiredRateLimitCounters} from '../../http/rateLimiter';
 import type {Job} from '../../jobs/jobQueue';
 import {deleteInBatches} from '../../jobs/processInBatches';
 
-const EXPIRING_TABLES = ['codeChallenges', 'accessTokens', 'refreshTokens', 'sessions'] as const;
+const EXPIRING_TABLES = [
+  'codeChallenges',
+  'accessTokens',
+  'refreshTokens',
+  'revokedTokens',
+  'sessions',
+] as const;
 
 async function deleteExpiredCredentials({database, now}: OperationContext): Promise<void> {
   for (const tableName of EXPIRING_TABLES) {

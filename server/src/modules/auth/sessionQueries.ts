@@ -1,4 +1,5 @@
-import type {Transaction} from '../../db/database';
+import {sql} from 'kysely';
+import type {Database, Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 
 interface RefreshableSession {
@@ -59,6 +60,30 @@ export function lockSessionByRefreshToken(
     .where('tokenHash', '=', tokenHash)
     .where('refreshTokens.expiresAt', '>', now)
     .forUpdate('sessions')
+    .executeTakeFirst();
+}
+
+/** Records every refresh token and cookie of the user. */
+export async function insertRevokedTokens(transaction: Transaction, userId: string): Promise<void> {
+  await sql`
+    insert into revoked_tokens (token_hash, user_id, expires_at)
+    select coalesce(token_hash, cookie_hash), user_id, sessions.expires_at + interval '300 days'
+    from sessions
+    -- A device whose last refresh response was lost holds the previous generation.
+    left join refresh_tokens on session_id = sessions.id and generation >= refresh_generation - 1
+    where user_id = ${userId} and coalesce(token_hash, cookie_hash) is not null
+    on conflict do nothing`.execute(transaction);
+}
+
+export function findRevokedTokenOwner(
+  database: Database,
+  tokenHash: string,
+): Promise<{email: string | null; suspendedAt: Date | null} | undefined> {
+  return database
+    .selectFrom('revokedTokens')
+    .leftJoin('users', 'users.id', 'revokedTokens.userId')
+    .select(['email', 'suspendedAt'])
+    .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }
 

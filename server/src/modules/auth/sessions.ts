@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, type SessionTokens} from '@nowish/contract';
+import type {Config} from '../../config';
 import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
@@ -7,7 +8,9 @@ import {publishEvent} from '../../events/publishEvent';
 import {createKeyedHash} from '../../keyedHash';
 import {
   deleteSessions,
+  findRevokedTokenOwner,
   insertAccessToken,
+  insertRevokedTokens,
   insertSession,
   lockSessionByRefreshToken,
   saveRefreshToken,
@@ -58,14 +61,30 @@ export async function revokeSessions(
   userId: string,
   sessionId?: string,
 ): Promise<void> {
+  if (!sessionId) await insertRevokedTokens(transaction, userId);
   await deleteSessions(transaction, userId, sessionId);
   await publishEvent(transaction, {type: 'sessions_revoked', userId, sessionId});
 }
 
+/** Returns UNAUTHENTICATED, with a reason if the token's account is deleted or suspended. */
+export async function createInvalidTokenError(
+  {config, database}: OperationContext,
+  token: string,
+): Promise<ApiError> {
+  const owner = await findRevokedTokenOwner(database, hashToken(token));
+  if (owner?.email === null) return new ApiError('UNAUTHENTICATED', {reason: 'accountDeleted'});
+  return new ApiError('UNAUTHENTICATED', owner?.suspendedAt ? getSuspensionDetails(config) : {});
+}
+
+export function getSuspensionDetails({supportEmail}: Config): ApiError['details'] {
+  return {reason: 'accountSuspended', messageValues: {supportEmail}};
+}
+
 export async function refreshSession(
-  {database, config, now}: OperationContext,
+  context: OperationContext,
   refreshToken: string,
 ): Promise<SessionTokens> {
+  const {database, config, now} = context;
   const tokens = await runTransaction(database, async transaction => {
     const session = await lockSessionByRefreshToken(transaction, hashToken(refreshToken), now);
     if (!session) return null;
@@ -84,6 +103,6 @@ export async function refreshSession(
     );
   });
   // Thrown after the commit, because a rollback would undo the revocation.
-  if (!tokens) throw new ApiError('UNAUTHENTICATED');
+  if (!tokens) throw await createInvalidTokenError(context, refreshToken);
   return tokens;
 }

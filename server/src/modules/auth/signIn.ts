@@ -1,32 +1,53 @@
 import {authIntentSchema, type AuthResult, type AuthVerification} from '@nowish/contract';
+import type {Config} from '../../config';
 import type {PublicRequestContext} from '../../context';
+import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {findUserByEmail, insertUserIfAbsent} from '../users/queries';
 import {getCurrentUser} from '../users/service';
-import {consumeChallenge, verifyChallenge} from './challenges';
-import {createSession} from './sessions';
+import {consumeChallenge, verifyChallenge, type Challenge} from './challenges';
+import {createDeviceToken} from './codeLimits';
+import {createSession, getSuspensionDetails} from './sessions';
 
-export async function signInWithCode(
+function assertSignUpAllowed({signUpEmailDomains: domains}: Config, email: string): void {
+  const isListed = domains.some(domain => email.replace('@', '@.').endsWith(`.${domain}`));
+  if (domains.length > 0 && !isListed)
+    throw new ApiError('SIGN_UP_RESTRICTED', {messageValues: {domains: domains.join(', ')}});
+}
+
+/** Uses up a code, creates its account on a sign-up, and calls `startSession` in that transaction. */
+export async function redeemSignInCode<Result>(
   context: PublicRequestContext,
   verification: AuthVerification,
-): Promise<AuthResult> {
+  startSession: (transaction: Transaction, userId: string, challenge: Challenge) => Promise<Result>,
+): Promise<Result> {
   const {config, database, language, now} = context;
-  const {id, email, purpose} = await verifyChallenge(
-    context,
-    verification,
-    authIntentSchema.options,
-  );
+  const challenge = await verifyChallenge(context, verification, authIntentSchema.options);
+  const {id, email, purpose} = challenge;
   return runTransaction(database, async transaction => {
     // An error below rolls this back, so the code still works after ACCOUNT_NOT_FOUND.
     await consumeChallenge(transaction, id);
-    if ((verification.intent ?? purpose) === 'signUp') {
+    let user = await findUserByEmail(transaction, email);
+    if (!user && (verification.intent ?? purpose) === 'signUp') {
+      assertSignUpAllowed(config, email);
       await insertUserIfAbsent(transaction, {email, language, createdAt: now});
+      user = await findUserByEmail(transaction, email);
     }
-    const user = await findUserByEmail(transaction, email);
     if (!user) throw new ApiError('ACCOUNT_NOT_FOUND');
-    if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED');
-    const tokens = await createSession(transaction, user.id, now);
-    return {...tokens, user: await getCurrentUser(transaction, {config, userId: user.id})};
+    if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', getSuspensionDetails(config));
+    return startSession(transaction, user.id, challenge);
   });
+}
+
+export function signInWithCode(
+  context: PublicRequestContext,
+  verification: AuthVerification,
+): Promise<AuthResult> {
+  const {config, now} = context;
+  return redeemSignInCode(context, verification, async (transaction, userId, challenge) => ({
+    ...(await createSession(transaction, userId, now)),
+    user: await getCurrentUser(transaction, {...context, userId}),
+    deviceToken: challenge.isKnownDevice ? null : createDeviceToken(config, challenge.email),
+  }));
 }

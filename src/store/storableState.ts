@@ -1,10 +1,10 @@
 import {getPlanStartMs, LIMITS} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectCachedSenderIds} from '../chat/selectors';
-import {selectCachedPlanIds} from '../explore/selectors';
-import {selectPlansById} from '../plans/selectors';
-import type {RootState} from '../rootReducer';
-import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
+import {selectCachedSenderIds} from './chat/selectors';
+import {selectCachedPlanIds} from './explore/selectors';
+import {selectPlansById} from './plans/selectors';
+import type {RootState} from './rootReducer';
+import {STABLE_RESULT_OPTIONS} from './selectorOptions';
 
 /** The user's plans with the latest starts are stored, which bounds the history that accumulates. */
 const MAX_STORED_OWN_PLAN_COUNT = LIMITS.pageSize.max;

@@ -1,8 +1,8 @@
 import {DAY_MS} from '@nowish/contract';
-import {selectStorableState} from '../../../src/store/persistence/selectors';
-import {entitiesReceived} from '../../../src/store/requests/entities';
-import {rootReducer} from '../../../src/store/rootReducer';
-import {createId, NOW_MS, PLAN} from '../../support/fixtures';
+import {selectStorableState} from '../../src/store/storableState';
+import {entitiesReceived} from '../../src/store/requests/entities';
+import {rootReducer} from '../../src/store/rootReducer';
+import {createId, NOW_MS, PLAN} from '../support/fixtures';
 
 it('stores the 200 latest of 500 own plans', () => {
   const plans = Array.from({length: 500}, (_, index) => ({
