@@ -6,6 +6,7 @@ import {registerHealthRoutes} from './http/healthRoutes';
 import {closeHttpServer, createHttpServer} from './http/httpServer';
 import {registerMetricsRoute} from './http/metricsRoute';
 import {registerOpenApi} from './http/openApi';
+import {LISTEN_BACKLOG} from './http/overload';
 import {createRateLimiter} from './http/rateLimiter';
 import {registerRequestHooks} from './http/requestHooks';
 import {jobs} from './jobs';
@@ -81,7 +82,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async start() {
       await assertDatabaseMigrated(database);
       await jobQueue.startWorkers(context, jobs);
-      await app.listen({host: config.host, port: config.port});
+      await app.listen({host: config.host, port: config.port, backlog: LISTEN_BACKLOG});
     },
     async close() {
       try {

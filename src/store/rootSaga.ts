@@ -11,14 +11,12 @@ import {persistenceSaga, restoreState} from './persistence/sagas';
 import {photosSaga} from './photos/sagas';
 import {planDetailSaga} from './planDetail/sagas';
 import {planFormSaga} from './planForm/sagas';
-import {plansSaga} from './plans/sagas';
 import {preferencesSaga} from './preferences/sagas';
 import {requestsSaga} from './requests/sagas';
 import {getServices, watchSelector, type Saga} from './sagaEffects';
 import {sendQueueSaga} from './sendQueue/sagas';
 import {currentUserSaga, restoreSession, sessionSaga} from './session/sagas';
 import {selectSessionPhase} from './session/selectors';
-import {socketSaga} from './socket/sagas';
 import {SYNC_SAGAS} from './sync/sagas';
 
 const APP_SAGAS = [
@@ -34,9 +32,7 @@ const APP_SAGAS = [
 
 /** These run while a user with a complete profile is signed in. */
 const MEMBER_SAGAS = [
-  socketSaga,
   currentUserSaga,
-  plansSaga,
   locationSaga,
   exploreSaga,
   planFormSaga,
