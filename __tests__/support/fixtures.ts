@@ -83,6 +83,9 @@ export function createMessage(sequenceNumber, overrides = {}) {
     text: `Message ${sequenceNumber}`,
     photoUrl: null,
     photoSize: null,
+    changeNumber: 0,
+    replyTo: null,
+    reactions: [],
     sentAt: CREATED_AT,
     clientId: createId(2000 + sequenceNumber),
     ...overrides,
@@ -90,7 +93,14 @@ export function createMessage(sequenceNumber, overrides = {}) {
 }
 
 export function createMessagePage(items) {
-  return {items, hasMore: false, latestSequenceNumber: items.length, historyVersion: '0'};
+  return {
+    items,
+    changedItems: [],
+    changeNumber: 0,
+    hasMore: false,
+    latestSequenceNumber: items.length,
+    historyVersion: '0',
+  };
 }
 
 const NO_SENDER = {senderId: null, sender: null};
@@ -142,6 +152,10 @@ export function createResponses(user, plan) {
     listChats: createPage({
       plan,
       lastMessage: MESSAGES.at(-1),
+      planId: PLAN.id,
+      lastReadSequenceNumber: 0,
+      lastRemovalChangeNumber: 0,
+      version: 0,
       unreadCount: 0,
       isMuted: false,
       historyVersion: '0',
@@ -156,6 +170,10 @@ export function createResponses(user, plan) {
         isRead: false,
         createdAt: CREATED_AT,
       }),
+      planId: PLAN.id,
+      lastReadSequenceNumber: 0,
+      lastRemovalChangeNumber: 0,
+      version: 0,
       unreadCount: 1,
     },
     listNearbyPeople: createPage({

@@ -1,5 +1,6 @@
 import {accountJobs} from '../modules/account/jobs';
 import {authJobs} from '../modules/auth/jobs';
+import {chatJobs} from '../modules/chat/jobs';
 import {mediaJobs} from '../modules/media/jobs';
 import {notificationJobs} from '../modules/notifications/jobs';
 import {planJobs} from '../modules/plans/jobs';
@@ -8,6 +9,7 @@ import type {Job} from './jobQueue';
 export const jobs: readonly Job[] = [
   ...authJobs,
   ...planJobs,
+  ...chatJobs,
   ...mediaJobs,
   ...notificationJobs,
   ...accountJobs,
