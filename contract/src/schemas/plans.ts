@@ -89,7 +89,7 @@ export const planSchema = z.object({
     .describe('With summary access, the centre of the geohash-6 cell and the name of its area'),
   startAt: timestampSchema,
   timeZone: z.string(),
-  utcOffsetMinutes: z.int().describe('The offset of timeZone at startAt'),
+  utcOffsetMin: z.int().describe('The offset of timeZone at startAt'),
   durationMin: z.int(),
   capacity: z.int().nullable(),
   minimumCount: z.int().nullable(),

@@ -1,15 +1,24 @@
 import type {RsvpState} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../db/database';
-import {defineStatement} from '../db/statement';
-import {isPlanVisible, isUserActive} from './visibility';
-import {ApiError} from '../errors';
-import {buildUserLock} from './userLocks';
 import {PLAN_COLUMNS, type PlanRow} from '../db/planRow';
+import {defineStatement} from '../db/statement';
+import {ApiError} from '../errors';
+import {buildAccessLevel, isInvited, type AccessLevelOrNone} from './planPolicy';
+import {buildUserLock} from './userLocks';
+import {isUserActive} from './visibility';
 
-export interface PlanAccess {
-  plan: PlanRow;
+/** One user's relation to a plan. */
+export interface UserAccess {
+  accessLevel: AccessLevelOrNone;
   rsvpState: RsvpState | null;
+  guestCount: number;
+  isInvited: boolean;
+  isUserActive: boolean;
+}
+
+export interface PlanAccess extends UserAccess {
+  plan: PlanRow;
 }
 
 const selectPlanForUpdate = defineStatement<{planId: string}, PlanRow>(
@@ -26,17 +35,22 @@ const selectPlanForUpdateAsUser = defineStatement<{planId: string; userId: strin
     for no key update`,
 );
 
-const selectPlanAccess = defineStatement<
-  {planId: string; userId: string},
-  {rsvpState: RsvpState | null; isUserActive: boolean}
->(
+const selectUserAccess = defineStatement<{planId: string; userId: string}, UserAccess>(
   'select_plan_access',
-  bind => sql`
-    select rsvps.state as rsvp_state, ${isUserActive()} as is_user_active
-    from plans
-    join users on users.id = ${bind('userId')}
-    left join rsvps on rsvps.plan_id = plans.id and rsvps.user_id = users.id
-    where plans.id = ${bind('planId')} and ${isPlanVisible(bind('userId'))}`,
+  bind => {
+    const accessLevel = buildAccessLevel(bind('userId'), {
+      rsvpState: sql`rsvps.state`,
+      isInvited: sql`invitation.is_invited`,
+    });
+    return sql`
+      select ${accessLevel} as access_level, rsvps.state as rsvp_state, invitation.is_invited,
+        coalesce(rsvps.guest_count, 0) as guest_count, ${isUserActive()} as is_user_active
+      from plans
+      join users on users.id = ${bind('userId')}
+      left join rsvps on rsvps.plan_id = plans.id and rsvps.user_id = users.id,
+      lateral (select ${isInvited(bind('userId'))} as is_invited offset 0) invitation
+      where plans.id = ${bind('planId')}`;
+  },
 );
 
 /** Locks the plan row, which orders joins, edits and messages. Rejects with NOT_FOUND. */
@@ -46,30 +60,59 @@ export async function lockPlan(transaction: Transaction, planId: string): Promis
   return plan;
 }
 
-/** Returns the user's RSVP state. Rejects with NOT_FOUND if the plan is missing or hidden. */
-async function getRsvpState(
+/** Rejects with NOT_FOUND if the plan or the user does not exist. The level may be `none`. */
+export async function getUserAccess(
   database: Database,
   planId: string,
   userId: string,
-): Promise<RsvpState | null> {
-  const [access] = await selectPlanAccess(database, {planId, userId});
+): Promise<UserAccess> {
+  const [access] = await selectUserAccess(database, {planId, userId});
   if (!access) throw new ApiError('NOT_FOUND');
-  if (!access.isUserActive) throw new ApiError('UNAUTHENTICATED');
-  return access.rsvpState;
+  return access;
+}
+
+function assertCallerHasAccess({accessLevel, isUserActive}: UserAccess): void {
+  if (accessLevel === 'none') throw new ApiError('NOT_FOUND');
+  if (!isUserActive) throw new ApiError('UNAUTHENTICATED');
 }
 
 /**
- * Locks the acting user, then the plan. Access is checked in a later statement, whose snapshot
- * includes any block or deletion that committed while this transaction waited for the locks.
+ * Locks the user, then the plan, without checking access. Access is read by a later statement, whose
+ * snapshot includes any block or deletion that committed while this transaction waited for the locks.
  */
+export async function lockUserAndPlan(
+  transaction: Transaction,
+  planId: string,
+  userId: string,
+): Promise<PlanRow> {
+  const [plan] = await selectPlanForUpdateAsUser(transaction, {planId, userId});
+  if (!plan) throw new ApiError('NOT_FOUND');
+  return plan;
+}
+
+/** Locks the acting user and the plan. Rejects with NOT_FOUND if the plan is missing or hidden. */
 export async function lockPlanAsUser(
   transaction: Transaction,
   planId: string,
   userId: string,
 ): Promise<PlanAccess> {
-  const [plan] = await selectPlanForUpdateAsUser(transaction, {planId, userId});
-  if (!plan) throw new ApiError('NOT_FOUND');
-  return {plan, rsvpState: await getRsvpState(transaction, planId, userId)};
+  const plan = await lockUserAndPlan(transaction, planId, userId);
+  const access = await getUserAccess(transaction, planId, userId);
+  assertCallerHasAccess(access);
+  return {plan, ...access};
+}
+
+/** `lockPlanAsUser` for a join or a join request, the only calls that tell a user of their removal. */
+export async function lockPlanAsJoiner(
+  transaction: Transaction,
+  planId: string,
+  userId: string,
+): Promise<PlanAccess> {
+  const plan = await lockUserAndPlan(transaction, planId, userId);
+  const access = await getUserAccess(transaction, planId, userId);
+  if (access.rsvpState === 'removed') throw new ApiError('REMOVED_FROM_PLAN');
+  assertCallerHasAccess(access);
+  return {plan, ...access};
 }
 
 export async function assertPlanVisible(
@@ -77,5 +120,5 @@ export async function assertPlanVisible(
   planId: string,
   userId: string,
 ): Promise<void> {
-  await getRsvpState(database, planId, userId);
+  assertCallerHasAccess(await getUserAccess(database, planId, userId));
 }

@@ -1,6 +1,8 @@
+import type {TrustSignals} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {ParameterBinder} from '../db/statement';
-import {isPlanVisible, type UserIdOperand} from './visibility';
+import {isPlanVisible} from './planPolicy';
+import type {UserIdOperand} from './visibility';
 
 /** An undefined parameter is bound as NULL. */
 export interface OwnPlanPageParameters {
@@ -35,6 +37,23 @@ export function buildPlanHistory(userId: UserIdOperand): RawBuilder<unknown> {
       limit 1
     ) plan
     where user_id = ${userId}`;
+}
+
+/** Selects one row with the counts of `TrustSignals`, over plans that ended without being cancelled. */
+export function buildTrustCounts(
+  viewerId: UserIdOperand,
+  userId: UserIdOperand,
+  now: Date,
+): RawBuilder<Omit<TrustSignals, 'joinedMonth'>> {
+  // One index range, where `isGoing` would be a lookup per plan.
+  const viewerPlanIds = sql`select plan_id from rsvps where user_id = ${viewerId} and state = 'going'`;
+  return sql`
+    select (count(*) filter (where host_id = ${userId}))::integer as hosted_count,
+      (count(*) filter (where host_id is distinct from ${userId}))::integer as attended_count,
+      (count(*) filter (where ${userId}::uuid <> ${viewerId} and history.id in (${viewerPlanIds})))::integer
+        as shared_plan_count
+    from (${buildPlanHistory(userId)}) history
+    where rsvp_state = 'going' and cancelled_at is null and end_at <= ${now}`;
 }
 
 /**

@@ -1,4 +1,7 @@
+import type {RsvpState} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
+
+export {isAttendeeListed, isPlanVisible} from './planPolicy';
 
 /** A user id as a value, a column (`sql.ref('messages.senderId')`) or a statement parameter. */
 export type UserIdOperand = string | Expression<string | null>;
@@ -33,52 +36,23 @@ export function isUserVisible(viewerId: UserIdOperand, userAlias = 'users'): Raw
   )`;
 }
 
-/** True when the user's RSVP to the `plans` row is `going`. */
-export function isGoing(userId: UserIdOperand, planAlias = 'plans'): RawBuilder<boolean> {
+/** The state of the user's RSVP to the `plans` row, or null. */
+export function buildRsvpState(userId: UserIdOperand): RawBuilder<RsvpState | null> {
   // A scalar subquery is always a primary key lookup. EXISTS may hash the user's whole history.
-  return sql`((
-    select own_rsvp.state = 'going' from rsvps own_rsvp
-    where own_rsvp.plan_id = ${sql.table(planAlias)}.id and own_rsvp.user_id = ${userId}
-  ) is true)`;
-}
-
-/**
- * True when the viewer may see the `plans` row. A block with its host hides it. So does a block
- * with any attendee, unless the viewer is already going.
- */
-export function isPlanVisible(viewerId: UserIdOperand, planAlias = 'plans'): RawBuilder<boolean> {
-  const plan = sql.table(planAlias);
-  // Most viewers have no blocks, and the cardinality check then skips the RSVP lookup.
-  return sql`(not exists (
-    select from (select ${buildBlockedUserIds(viewerId)} as ids offset 0) blocked
-    where cardinality(blocked.ids) > 0 and (
-      ${plan}.host_id = any(blocked.ids)
-      or exists (
-        select from rsvps blocked_rsvp
-        where blocked_rsvp.plan_id = ${plan}.id
-          and blocked_rsvp.user_id = any(blocked.ids)
-          and blocked_rsvp.state = 'going'
-      ) and not ${isGoing(viewerId, planAlias)}
-    )
-    offset 0
-  ))`;
-}
-
-/**
- * True when the `users` row, an attendee of the `plans` row, is listed to the viewer. An attendee
- * who is hidden from People is listed only to other attendees. The host is always public.
- */
-export function isAttendeeListed(viewerId: UserIdOperand): RawBuilder<boolean> {
   return sql`(
-    ${isUserVisible(viewerId)}
-    and (not users.is_hidden_from_people or users.id = plans.host_id or ${isGoing(viewerId)})
+    select own_rsvp.state from rsvps own_rsvp
+    where own_rsvp.plan_id = plans.id and own_rsvp.user_id = ${userId}
   )`;
+}
+
+export function isGoing(userId: UserIdOperand): RawBuilder<boolean> {
+  return sql`(${buildRsvpState(userId)} is not distinct from 'going')`;
 }
 
 /** True when the `messages` row was sent before the owner of the aliased RSVP lost chat access. */
 export function wasMessageReadable(rsvpAlias: string): RawBuilder<boolean> {
   const rsvp = sql.table(rsvpAlias);
-  return sql`(${rsvp}.state = 'going' or messages.sent_at <= ${rsvp}.changed_at)`;
+  return sql`(${rsvp}.state = 'going' or ${rsvp}.has_joined and messages.sent_at <= ${rsvp}.changed_at)`;
 }
 
 /** True when no block hides the `messages` row from the viewer. */

@@ -24,6 +24,7 @@ const PLAN_COLUMN_NAMES = [
   'maxGuestCount',
   'isWeekly',
   'hasSuccessor',
+  'wasJoined',
   'previousPlanId',
   'groupId',
   'pinnedMessageId',

@@ -53,6 +53,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add minimum_warning_at timestamptz,
       add max_guest_count integer not null default 0,
       add is_weekly boolean not null default false,
+      add series_start_at timestamptz,
+      add empty_plan_count integer not null default 0,
+      add was_joined boolean not null default false,
       add has_successor boolean not null default false,
       add previous_plan_id uuid references plans on delete set null,
       add group_id uuid references groups on delete set null,
@@ -64,6 +67,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         generated always as (${buildSearchCoordinate('lat', 180)}) stored,
       add search_lng double precision not null
         generated always as (${buildSearchCoordinate('lng', 360)}) stored;
+    update plans set was_joined = true
+    where is_live and exists (select from rsvps where plan_id = plans.id and user_id <> host_id);
     create index plans_live_cell_index
       on plans (left(geohash, 3), start_at, id, search_lat, search_lng) where is_live;
     create unique index plans_previous_index on plans (previous_plan_id)
@@ -73,13 +78,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       where pinned_message_id is not null;
     create index plans_minimum_warning_index on plans (minimum_warning_at)
       where minimum_warning_at is not null;
-    create index plans_series_end_index on plans (start_at) include (host_id)
-      where is_weekly and not has_successor;
+    create index plans_series_end_index on plans (start_at) where is_weekly and not has_successor;
 
     alter table rsvps
       add guest_count integer not null default 0,
       add has_joined boolean not null default true,
       add is_removed_by_block boolean not null default false,
+      add link_joined_at timestamptz,
       add constraint rsvps_guest_count_check check (guest_count = 0 or guest_count > 0 and state = 'going');
     -- A block and the removals that it causes have the same timestamp.
     update rsvps set is_removed_by_block = true

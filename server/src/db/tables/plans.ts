@@ -36,6 +36,12 @@ export interface PlansTable {
   /** A series continues from its plan that is weekly and has no successor. */
   isWeekly: Generated<boolean>;
   hasSuccessor: Generated<boolean>;
+  /** The start that the host last chose, whose local time later weeks repeat. Null for `startAt`. */
+  seriesStartAt: Date | null;
+  /** The consecutive earlier uncancelled plans of the series that only the host joined. */
+  emptyPlanCount: Generated<number>;
+  /** Someone other than the host has had a seat. */
+  wasJoined: Generated<boolean>;
   previousPlanId: string | null;
   groupId: string | null;
   /** The attendees have had their one `group_invitation`. */
@@ -67,6 +73,8 @@ interface RsvpsTable {
   /** False for a declined requester and a carried-over removal: that user never had a seat. */
   hasJoined: Generated<boolean>;
   isRemovedByBlock: Generated<boolean>;
+  /** When the user joined through the invitation link. */
+  linkJoinedAt: Date | null;
   arrivalStatus: ArrivalStatus | null;
   changedAt: Date;
 }
