@@ -1,3 +1,5 @@
+import {statSync} from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
 import jest from 'eslint-plugin-jest';
 import react from 'eslint-plugin-react';
@@ -46,6 +48,76 @@ function restrictImports(files, restrictionNames) {
   const patterns = restrictionNames.map(name => IMPORT_RESTRICTIONS[name]);
   return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
+
+// Lowest first. A directory imports only from lower layers, types aside.
+const STORE_LAYERS = [
+  ['persistence'],
+  ['device'],
+  ['notices', 'preferences', 'formDrafts', 'socket'],
+  ['connectivity'],
+  ['requests'],
+  ['users'],
+  ['plans'],
+  ['session'],
+  ['navigation', 'photos', 'settings', 'report'],
+  ['location'],
+  ['availability'],
+  ['explore'],
+  ['planForm'],
+  ['planDetail'],
+  ['chat'],
+  ['sendQueue'],
+  ['notifications'],
+  ['sync'],
+];
+const SERVER_LAYERS = [
+  ['db', 'i18n'],
+  ['access', 'events', 'jobs', 'mail', 'search'],
+  ['http'],
+  ['pages'],
+  ['modules'],
+  ['cli', 'landing', 'realtime'],
+];
+const MODULE_LAYERS = [
+  ['media', 'places'],
+  ['users', 'legal'],
+  ['auth'],
+  ['notifications'],
+  ['messages'],
+  ['availability'],
+  ['plans'],
+  ['chat', 'people', 'groups'],
+  ['invitations'],
+  ['moderation'],
+  ['account'],
+];
+
+/** Reports an import between two directories of `root` unless it points to a lower layer. */
+const layersRule = {
+  meta: {schema: false},
+  create(context) {
+    function checkImport({source, importKind, exportKind}) {
+      if (!source?.value.startsWith('.') || (importKind ?? exportKind) === 'type') return;
+      const target = path.resolve(path.dirname(context.filename), source.value);
+      for (const {root, layers} of context.options) {
+        const rootPath = path.join(import.meta.dirname, root);
+        const [from, to] = [context.filename, target].map(
+          file => path.relative(rootPath, file).split(path.sep)[0],
+        );
+        const isDirectory = name =>
+          name !== '..' &&
+          statSync(path.join(rootPath, name), {throwIfNoEntry: false})?.isDirectory();
+        if (from === to || !isDirectory(from) || !isDirectory(to)) continue;
+        const [fromIndex, toIndex] = [from, to].map(name =>
+          layers.findIndex(layer => layer.includes(name)),
+        );
+        if (toIndex < 0 || toIndex >= fromIndex)
+          context.report({node: source, message: `${root}/${to} is not in a layer below ${from}.`});
+      }
+    }
+    return {'ImportDeclaration, ExportAllDeclaration, ExportNamedDeclaration': checkImport};
+  },
+};
 
 const APP_RESTRICTIONS = ['tooling', 'server', 'nativeAdapters', 'nativeLibraries', 'deviceApis'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -113,6 +185,20 @@ export default defineConfig(
   restrictImports(['contract/src/**'], ['tooling', 'server', 'app']),
   restrictImports(['server/src/**'], ['tooling', 'app']),
   restrictImports(['index.js'], ['tooling', 'server']),
+  {
+    files: ['src/store/**', 'server/src/**'],
+    // The list of every module's jobs belongs to the entry points.
+    ignores: ['server/src/jobs/index.ts'],
+    plugins: {nowish: {rules: {layers: layersRule}}},
+    rules: {
+      'nowish/layers': [
+        'error',
+        {root: 'src/store', layers: STORE_LAYERS},
+        {root: 'server/src', layers: SERVER_LAYERS},
+        {root: 'server/src/modules', layers: MODULE_LAYERS},
+      ],
+    },
+  },
 
   {
     // A browser implements all of these, so the preview cannot reveal their use.

@@ -8,7 +8,7 @@ import type {
 import type {i18n as I18n} from 'i18next';
 import mitt from 'mitt';
 import {io, type Socket} from 'socket.io-client';
-import {REQUEST_TIMEOUT_MS} from '../config/timeouts';
+import {RECONNECTION_OPTIONS, REQUEST_TIMEOUT_MS} from '../config/timeouts';
 import type ApiClient from './ApiClient';
 import ApiError, {createTransportError} from './ApiError';
 
@@ -32,6 +32,7 @@ export default class SocketClient {
       transports: ['websocket'],
       autoConnect: false,
       forceNew: true,
+      ...RECONNECTION_OPTIONS,
       auth: setCredentials => setCredentials(apiClient.getSocketCredentials()),
     });
     this.socket

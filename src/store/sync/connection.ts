@@ -1,6 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {all, call, delay, fork, put, race, select, take, takeEvery} from 'typed-redux-saga';
-import {SOCKET_WAIT_TIMEOUT_MS} from '../../config/timeouts';
+import {RECONNECTION_WAIT_TIMEOUT_MS, SOCKET_WAIT_TIMEOUT_MS} from '../../config/timeouts';
 import {getBackoffDelayMs} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
 import {serverResponded, transportFailed} from '../connectivity/slice';
@@ -34,16 +34,19 @@ function* reconnectAfterRejection(): Saga {
 }
 
 /** A connection causes its own resync, so this requests one only when the connection is late. */
-function* resyncAfterConnectionTimeout(): Saga {
+function* resyncAfterConnectionTimeout(timeoutMs: number): Saga {
   const {timeout} = yield* race({
     resync: take(resyncRequested.match),
-    timeout: delay(SOCKET_WAIT_TIMEOUT_MS),
+    timeout: delay(timeoutMs),
   });
   if (timeout) yield* put(resyncRequested());
 }
 
 function* connectAndResync(): Saga {
-  yield* all([call(resyncAfterConnectionTimeout), put(reconnectRequested())]);
+  yield* all([
+    call(resyncAfterConnectionTimeout, RECONNECTION_WAIT_TIMEOUT_MS),
+    put(reconnectRequested()),
+  ]);
 }
 
 function* resyncOnForeground(): Saga {
@@ -51,7 +54,7 @@ function* resyncOnForeground(): Saga {
     yield* waitUntil(state => !selectIsForeground(state));
     yield* waitUntil(selectIsForeground);
     if (yield* select(selectIsSocketConnected)) yield* put(resyncRequested());
-    else yield* fork(resyncAfterConnectionTimeout);
+    else yield* fork(resyncAfterConnectionTimeout, SOCKET_WAIT_TIMEOUT_MS);
   }
 }
 
