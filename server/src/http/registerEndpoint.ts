@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import {
   errorResponseSchema,
   type AccessLevel,
@@ -31,8 +32,8 @@ export type EndpointInput<E extends Endpoint> = ParsedEndpointRequest<E> & {
   reply: FastifyReply;
 };
 
-/** A `Buffer` is the response already encoded as JSON. */
-type HandlerResult<E extends Endpoint> = EndpointResponse<E> | Buffer;
+/** A `Buffer` or a stream is the response already encoded as JSON. */
+type HandlerResult<E extends Endpoint> = EndpointResponse<E> | Buffer | Readable;
 
 interface EndpointOptions {
   /** Replaces the default limit, which follows from the method and the access level. */
@@ -110,7 +111,8 @@ export function registerEndpoint<E extends Endpoint>(
       const input = {context: createRequestContext(request), params, query, body, request, reply};
       reply.code(status).header('cache-control', 'no-store');
       const result = await handler(input as unknown as EndpointInput<E>);
-      if (Buffer.isBuffer(result)) reply.type('application/json; charset=utf-8');
+      if (Buffer.isBuffer(result) || result instanceof Readable)
+        reply.type('application/json; charset=utf-8');
       return reply.send(result);
     },
   });
