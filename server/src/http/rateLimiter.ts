@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@nowish/contract';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@nowish/contract';
 import type pg from 'pg';
 import {RateLimiterMemory, RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {createDatabaseUnavailableError, type Database} from '../db/database';
@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   write: {points: 240, windowMs: MINUTE_MS, store: 'database'},
   upload: {points: 60, windowMs: MINUTE_MS, store: 'database'},
   export: {points: 10, windowMs: HOUR_MS, store: 'database'},
+  report: {points: 100, windowMs: DAY_MS, store: 'database'},
   message: {points: 400, windowMs: MINUTE_MS, store: 'memory'},
   socketEvent: {points: 600, windowMs: MINUTE_MS, store: 'memory'},
   // Per mailbox and client, which is a known device or else a network.

@@ -11,7 +11,7 @@ import type {FastifyInstance, FastifyReply, FastifyRequest, FastifySchema} from 
 import {z} from 'zod';
 import type {PublicRequestContext, RequestContext, ServerContext} from '../context';
 import {ApiError} from '../errors';
-import {authenticateAccessToken, type AuthenticatedSession} from '../modules/auth/authentication';
+import {authenticateAccessToken, type AuthenticatedSession} from '../access/authentication';
 import {getClientNetwork} from './clientNetwork';
 import type {RateLimitName} from './rateLimiter';
 import {getRequestLanguage} from './requestLanguage';

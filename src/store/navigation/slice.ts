@@ -1,8 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {accountCleared} from '../lifecycleActions';
+import {accountCleared, sessionStarted} from '../lifecycleActions';
 import {declareDeviceSlice} from '../persistence/sliceDeclaration';
-import {sessionExpired, sessionStarted} from '../session/slice';
+import {sessionExpired} from '../session/slice';
 
 const routeSchema = z.object({
   key: z.string().optional(),

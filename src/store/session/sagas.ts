@@ -4,7 +4,7 @@ import {all, call, delay, put, race, select, take, takeEvery} from 'typed-redux-
 import {getBackoffDelayMs} from '../../utils/retry';
 import {serverResponded} from '../connectivity/slice';
 import {selectIsForeground} from '../device/selectors';
-import {accountCleared} from '../lifecycleActions';
+import {accountCleared, sessionStarted} from '../lifecycleActions';
 import {persistState, readWithRetry} from '../persistence/sagas';
 import {api} from '../requests/api';
 import {createRequest} from '../requests/createRequest';
@@ -12,7 +12,7 @@ import {runRequest} from '../requests/sagas';
 import {forwardEvents, getServices, watchSelector, type Saga} from '../sagaEffects';
 import {selectCurrentUser, selectCurrentUserId, selectSessionPhase} from './selectors';
 import {accountClosed} from './signInSlice';
-import {sessionExpired, sessionStarted, signOutRequested} from './slice';
+import {sessionExpired, signOutRequested} from './slice';
 
 const PROFILE_POLL_INTERVAL_MS = 3 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import {currentUserSchema, type CurrentUser, type HourCycle} from '@nowish/contract';
 import {createAction, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {accountCleared} from '../lifecycleActions';
+import {accountCleared, sessionStarted} from '../lifecycleActions';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {stateReadFailed, stateReadRequested} from '../persistence/actions';
 import {preferencesChanged} from '../preferences/slice';
@@ -33,10 +33,6 @@ const slice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted(state, {payload: user}: PayloadAction<CurrentUser>) {
-      state.status = 'signedIn';
-      state.user = user;
-    },
     currentUserReceived: (state, {payload: user}: PayloadAction<CurrentUser>) =>
       storeUser(state, user),
     localeSaved(state, {payload}: PayloadAction<{hourCycle?: HourCycle}>) {
@@ -49,6 +45,10 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(sessionStarted, (state, {payload: user}) => {
+        state.status = 'signedIn';
+        state.user = user;
+      })
       .addCase(accountCleared, state => {
         state.status = 'signedOut';
       })
@@ -67,7 +67,7 @@ const slice = createSlice({
       ),
 });
 
-export const {sessionStarted, sessionExpired, currentUserReceived, localeSaved} = slice.actions;
+export const {sessionExpired, currentUserReceived, localeSaved} = slice.actions;
 export default declareAccountSlice(slice, {
   version: 1,
   schema: z.object({

@@ -6,7 +6,7 @@ import {defineStatement} from '../../db/statement';
 import {createKeyedHash} from '../../keyedHash';
 import {isCodeUsedError} from './challenges';
 import {redeemSignInCode} from './signIn';
-import {hashToken} from './tokens';
+import {hashToken} from '../../access/tokens';
 
 export const BROWSER_SESSION_LIFETIME_MS = 60 * DAY_MS;
 

@@ -4,7 +4,7 @@ import type {Transaction} from '../../db/database';
 import {deleteRateLimitCounters, type RateLimitName} from '../../http/rateLimiter';
 import {createKeyedHash, isHashEqual} from '../../keyedHash';
 import {getMailbox} from './emailAddress';
-import {generateToken} from './tokens';
+import {generateToken} from '../../access/tokens';
 
 const CEILING_NAMES = {
   codeRequest: 'codeRequestCeiling',

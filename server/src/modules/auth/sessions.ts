@@ -15,7 +15,7 @@ import {
   lockSessionByRefreshToken,
   saveRefreshToken,
 } from './sessionQueries';
-import {generateToken, hashToken} from './tokens';
+import {generateToken, hashToken} from '../../access/tokens';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 60 * DAY_MS;
