@@ -4,6 +4,7 @@ import Fastify, {LogController, type FastifyBaseLogger, type FastifyInstance} fr
 import type {z} from 'zod';
 import type {ServerContext} from '../context';
 import {ApiError} from '../errors';
+import {createProxyPredicate} from './clientNetwork';
 import {sendError} from './errorHandler';
 
 // Fits the longest valid text field even when every code unit is written as a JSON escape.
@@ -57,7 +58,7 @@ export function createHttpServer(context: ServerContext): FastifyInstance {
     loggerInstance,
     logController: new LogController({disableRequestLogging: true}),
     genReqId: () => randomUUID(),
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    trustProxy: trustedProxies.length > 0 && createProxyPredicate(trustedProxies),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Releases the response of a client that stops reading. WebSockets have their own heartbeat.
