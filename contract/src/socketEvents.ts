@@ -45,15 +45,11 @@ export type ClientToServerEvents = {
 export const RESYNC_SCOPES = ['account', 'plans', 'chats', 'notifications'] as const;
 export type ResyncScope = (typeof RESYNC_SCOPES)[number];
 
-export type SessionEndReason = 'revoked' | 'deleted' | 'suspended';
-
 export interface ServerToClientEvents
   extends ChatSocketEvents, NotificationSocketEvents, PlanSocketEvents {
   current_user_changed: (payload: {user: CurrentUser}) => void;
   /** The name, members or plans of a group changed, or the user's membership or mute state. */
   group_changed: (payload: {groupId: string}) => void;
-  /** Precedes the disconnection of a socket whose session was revoked. */
-  session_ended: (payload: {reason: SessionEndReason}) => void;
   /** The client refetches what it holds of `scopes`, after a random delay of up to `maxDelayMs`. */
   resync: (payload: {scopes: ResyncScope[]; maxDelayMs: number}) => void;
 }

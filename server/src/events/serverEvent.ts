@@ -1,4 +1,4 @@
-import type {ServerEventName, SessionEndReason} from '@nowish/contract';
+import type {Audience, ServerEventName} from '@nowish/contract';
 import type {ChatServerEvent} from './chatEvent';
 import type {NotificationServerEvent} from './notificationEvent';
 
@@ -8,13 +8,12 @@ type PlanServerEvent =
       type: 'plan_changed';
       planId: string;
       previousGeohash?: string;
-      previousAudience?: 'public' | 'approval' | 'invite';
+      previousAudience?: Audience;
     }
   /** Implies `plan_changed`. */
   | {type: 'plan_cancelled'; planId: string}
   /** A join (the host's too, when posting), a leave or a removal. Implies `plan_changed`. */
   | {type: 'rsvp_changed'; planId: string; userId: string}
-  | {type: 'capacity_alert_changed'; planId: string; userId: string}
   /** Only these users' view of the plan changed. Each of them can see it, or could until now. */
   | {type: 'plan_viewers_changed'; planId: string; userIds: string[]};
 
@@ -23,8 +22,8 @@ type AccountServerEvent =
   | {type: 'user_changed'; userId: string}
   /** A block between these users was created or deleted. */
   | {type: 'blocks_changed'; userIds: string[]}
-  /** Without `sessionId`, all of the user's sessions. `reason` defaults to `revoked`. */
-  | {type: 'sessions_revoked'; userId: string; sessionId?: string; reason?: SessionEndReason}
+  /** Without `sessionId`, all of the user's sessions. */
+  | {type: 'sessions_revoked'; userId: string; sessionId?: string}
   /** A socket event that is emitted unchanged to every socket of `userIds`. */
   | {type: 'user_event'; userIds: string[]; name: ServerEventName; payload: unknown};
 

@@ -37,11 +37,9 @@ export function createAccountDelivery(context: DeliveryContext): Delivery {
         if (isUserConnected(io, userId)) changedUserIds.push(userId);
       },
       blocks_changed: ({userIds}) => requestResync(getUserSockets(io, userIds), RESYNC_SCOPES),
-      sessions_revoked({userId, sessionId, reason = 'revoked'}) {
+      sessions_revoked({userId, sessionId}) {
         for (const socket of getUserSockets(io, [userId])) {
-          if (sessionId && sessionId !== socket.data.sessionId) continue;
-          socket.emit('session_ended', {reason});
-          socket.disconnect(true);
+          if (!sessionId || sessionId === socket.data.sessionId) socket.disconnect(true);
         }
       },
       user_event({userIds, name, payload}) {
