@@ -11,7 +11,7 @@ import {selectSearchArea} from '../../../src/store/explore/selectors';
 import {mapMoved, plansChanged, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
 import {entitiesReceived} from '../../../src/store/requests/entities';
-import {sessionStarted} from '../../../src/store/session/slice';
+import {sessionStarted} from '../../../src/store/lifecycleActions';
 import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
 
 const LISBON = {id: '2267057', name: 'Lisbon', lat: 38.725, lng: -9.15, timeZone: 'Europe/Lisbon'};
