@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import {createPageSchema, idSchema, pageQuerySchema, userParamsSchema} from '../schemas/common';
 import {
+  evidenceEntrySchema,
   moderationLogEntrySchema,
-  reportActionSchema,
   reportCreationSchema,
+  reportParamsSchema,
+  reportResolutionSchema,
   reportSchema,
 } from '../schemas/moderation';
 import {userNameSchema} from '../schemas/people';
@@ -37,7 +39,7 @@ export const moderationEndpoints = {
   createReport: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report a user, a plan or a message',
+    summary: 'Report a user, a plan, a message or a group',
     access: 'member',
     status: 201,
     body: reportCreationSchema,
@@ -51,14 +53,31 @@ export const moderationEndpoints = {
     query: pageQuerySchema,
     response: createPageSchema(reportSchema),
   },
+  getReport: {
+    method: 'GET',
+    path: '/moderation/reports/:reportId',
+    summary: 'Read a report',
+    access: 'moderator',
+    params: reportParamsSchema,
+    response: reportSchema,
+  },
+  listReportEvidence: {
+    method: 'GET',
+    path: '/moderation/reports/:reportId/evidence',
+    summary: 'List the content of a report, as it was when reported',
+    access: 'moderator',
+    params: reportParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(evidenceEntrySchema),
+  },
   resolveReport: {
     method: 'POST',
     path: '/moderation/reports/:reportId/resolve',
     summary: 'Resolve a report',
     access: 'moderator',
     status: 204,
-    params: z.object({reportId: idSchema}),
-    body: z.object({action: reportActionSchema}),
+    params: reportParamsSchema,
+    body: reportResolutionSchema,
   },
   listModerationLog: {
     method: 'GET',

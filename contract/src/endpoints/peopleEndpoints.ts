@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {createPageSchema, pageQuerySchema, userParamsSchema} from '../schemas/common';
+import {groupSchema} from '../schemas/groups';
 import {
   nearbyPeopleQuerySchema,
   nearbyPersonSchema,
   peopleSearchQuerySchema,
   profileSchema,
-  userNameSchema,
+  recentPersonSchema,
 } from '../schemas/people';
 import {planSchema} from '../schemas/plans';
 import {userSummarySchema} from '../schemas/users';
@@ -44,12 +45,20 @@ export const peopleEndpoints = {
     params: userParamsSchema,
     response: z.object({items: z.array(planSchema)}),
   },
+  listSharedGroups: {
+    method: 'GET',
+    path: '/people/:userId/shared-groups',
+    summary: 'List the groups of both this user and the caller',
+    access: 'member',
+    params: userParamsSchema,
+    response: z.object({items: z.array(groupSchema)}),
+  },
   listRecentPeople: {
     method: 'GET',
     path: '/me/recent-people',
     summary: 'List people from the recent plans of the caller',
     access: 'member',
     query: pageQuerySchema,
-    response: createPageSchema(userNameSchema),
+    response: createPageSchema(recentPersonSchema),
   },
 } as const satisfies EndpointGroup;

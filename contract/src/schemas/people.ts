@@ -1,18 +1,15 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {categorySchema} from './category';
-import {idSchema, pageQuerySchema, searchAreaQuerySchema} from './common';
-import {planSchema} from './plans';
+import {idSchema, pageQuerySchema, searchAreaQuerySchema, timestampSchema} from './common';
+import {planSchema, trustSignalsSchema} from './plans';
 import {createTextSchema} from './text';
 import {userSummarySchema} from './users';
 
 export const profileSchema = userSummarySchema.extend({
   bio: z.string().nullable(),
   upcomingPlans: z.array(planSchema),
-  joinedMonth: z.string().describe('YYYY-MM'),
-  hostedCount: z.int().describe('Ended plans that this user hosted'),
-  attendedCount: z.int().describe('Ended plans of other hosts that this user was going to'),
-  sharedPlanCount: z.int().describe('Ended plans that both this user and the caller were going to'),
+  ...trustSignalsSchema.shape,
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -26,6 +23,13 @@ export type NearbyPerson = z.infer<typeof nearbyPersonSchema>;
 /** A name without a photo, for lists that may include users whom a block hides. */
 export const userNameSchema = userSummarySchema.omit({photoUrl: true});
 export type UserName = z.infer<typeof userNameSchema>;
+
+export const recentPersonSchema = userSummarySchema.extend({
+  role: z.enum(['host', 'attendee', 'requester']).describe('In the latest shared plan'),
+  planPitch: z.string().nullable().describe('Null if the caller no longer has access to that plan'),
+  sharedAt: timestampSchema.describe('The start of that plan, or when the caller stopped going'),
+});
+export type RecentPerson = z.infer<typeof recentPersonSchema>;
 
 export const peopleSearchQuerySchema = pageQuerySchema.extend({
   q: createTextSchema(LIMITS.peopleQuery, 'validation.peopleQueryLength'),

@@ -13,6 +13,7 @@ import {noticeShown} from '../../store/notices/slice';
 import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import IconLine from '../shared/IconLine';
+import SharedGroupList from './SharedGroupList';
 import SharedPlanList from './SharedPlanList';
 
 interface BlockSheetProps extends SheetVisibility {
@@ -60,6 +61,7 @@ export default function BlockSheet({
       <IconLine icon={faUserMinus} text={t('block.effectPlans')} />
       <IconLine icon={faGear} text={t('block.effectReversible')} />
       <SharedPlanList userId={user.id} />
+      <SharedGroupList user={user} />
     </ConfirmSheet>
   );
 }

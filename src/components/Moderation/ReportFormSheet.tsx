@@ -35,7 +35,8 @@ export default function ReportFormSheet({
 }: ReportFormSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
-  const report = useCommand(api.createReport, {scope: targetId, failureDisplay: 'inline'});
+  const targetKey = targetId ?? invitationToken ?? '';
+  const report = useCommand(api.createReport, {scope: targetKey, failureDisplay: 'inline'});
   const form = useForm({resolver, defaultValues: {reason: ''}});
   const [step, setStep] = useState<'editing' | 'sent' | 'blockRequested'>('editing');
   const blockSheet = useSheet();
@@ -43,7 +44,7 @@ export default function ReportFormSheet({
   useAnnouncement(step === 'sent' ? t('report.sentTitle') : undefined);
 
   // Closing the sheet keeps the typed reason; only another target discards it.
-  useFormDraft(form, `report:${targetId}`);
+  useFormDraft(form, `report:${targetKey}`);
 
   function handleSent(): void {
     setStep('sent');

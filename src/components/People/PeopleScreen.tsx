@@ -1,11 +1,14 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {LIMITS, peopleSearchQuerySchema} from '@nowish/contract';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useScreenState} from '../../hooks/useScreenState';
+import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
+import {selectSearchArea} from '../../store/explore/selectors';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';
+import MissingSearchArea from '../Explore/MissingSearchArea';
 import AppText from '../shared/AppText';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';
@@ -19,9 +22,10 @@ import {useNearbyPeople} from './useNearbyPeople';
 
 export default function PeopleScreen({navigation}: ScreenProps<'People'>): React.JSX.Element {
   const {t} = useTranslation();
-  const [inputText, setInputText] = useState('');
+  const [inputText, setInputText] = useScreenState('searchText', '');
   const searchText = peopleSearchQuerySchema.shape.q.safeParse(inputText).data;
   const nearbyQuery = useNearbyPeople();
+  const hasSearchArea = useAppSelector(state => selectSearchArea(state) !== null);
   return (
     <Screen header={<StackHeader title={t('people.title')} />}>
       <SearchField
@@ -46,16 +50,20 @@ export default function PeopleScreen({navigation}: ScreenProps<'People'>): React
         // Results are in the header, so a search remounts the list at its top.
         key={searchText === undefined ? 'nearby' : 'search'}
         emptyState={
-          <EmptyState
-            icon={faUserGroup}
-            title={t('people.nearbyEmptyTitle')}
-            message={t('people.nearbyEmptyMessage')}
-            action={{
-              label: t('explore.postPlan'),
-              icon: faPlus,
-              onPress: () => navigation.navigate('PlanForm'),
-            }}
-          />
+          !hasSearchArea ? (
+            <MissingSearchArea />
+          ) : (
+            <EmptyState
+              icon={faUserGroup}
+              title={t('people.nearbyEmptyTitle')}
+              message={t('people.nearbyEmptyMessage')}
+              action={{
+                label: t('explore.postPlan'),
+                icon: faPlus,
+                onPress: () => navigation.navigate('PlanForm'),
+              }}
+            />
+          )
         }
         renderItem={person => (
           <PersonRow

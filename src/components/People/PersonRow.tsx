@@ -11,12 +11,14 @@ interface PersonRowProps {
   subtitle?: string;
   /** The search text to highlight in the name. */
   searchText?: string;
+  action?: React.ReactNode;
 }
 
 export default memo(function PersonRow({
   person,
   subtitle,
   searchText,
+  action,
 }: PersonRowProps): React.JSX.Element {
   const navigation = useAppNavigation();
   const [prefix, match, suffix] = searchText
@@ -36,6 +38,7 @@ export default memo(function PersonRow({
       }
       subtitle={subtitle}
       subtitleLineCount={1}
+      action={action}
       onPress={() => navigation.navigate('Profile', {userId: person.id})}
     />
   );

@@ -1,78 +1,80 @@
 import {faCalendarDay} from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useState} from 'react';
+import {LIMITS} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLivePlans} from '../../hooks/useLivePlans';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useQuery} from '../../hooks/useQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppSelector} from '../../hooks/useStore';
-import {api} from '../../store/requests/api';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
-import {selectCurrentUserId} from '../../store/session/selectors';
+import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';
+import Button from '../shared/Button';
 import EmptyState from '../shared/EmptyState';
 import FailureNotice from '../shared/FailureNotice';
 import PlaceholderRows from '../shared/PlaceholderRows';
 import ShowMoreButton from '../shared/ShowMoreButton';
-import PlanRoleChips, {type OwnPlanRole} from './PlanRoleChips';
 import ProfilePlanList from './ProfilePlanList';
 
 const PAGE_SIZE = 20;
 
+function isWaiting(plan: StoredPlan): boolean {
+  return plan.rsvpState !== 'going' && (plan.hasJoinRequest || plan.hasCapacityAlert);
+}
+
 export default function MyPlans(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const userId = useAppSelector(selectCurrentUserId);
-  const [role, setRole] = useState<OwnPlanRole>('hosting');
-  const isHosting = role === 'hosting';
-  // The store holds all of the user's live plans, offline too, so only past plans are fetched.
-  const livePlans = useAppSelector(selectOwnLivePlans).filter(
-    ({hostId}) => (hostId === userId) === isHosting,
-  );
-  const pastQuery = usePagedQuery(api.listOwnPlans, {role, period: 'past', limit: PAGE_SIZE});
+  // The store holds all of the plans that the user is going to, offline too.
+  const upcomingIds = useAppSelector(selectOwnLivePlans).map(({id}) => id);
+  const waitingQuery = useQuery(api.listOwnPlans, {role: 'waiting', limit: LIMITS.pageSize.max});
+  const waitingIds = useLivePlans(isWaiting).map(({id}) => id);
+  const pastQuery = usePagedQuery(api.listOwnPlans, {period: 'past', limit: PAGE_SIZE});
   useRefetchOnFocus(pastQuery.refetch);
-  const planIds = [...new Set([...livePlans, ...pastQuery.items].map(({id}) => id))];
+  const pastIds = pastQuery.items.map(({id}) => id).filter(id => !upcomingIds.includes(id));
+  const isEmpty = upcomingIds.length + waitingIds.length + pastIds.length === 0;
+
+  function refetchPlans(): void {
+    waitingQuery.refetch();
+    pastQuery.refetch();
+  }
 
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="cardTitle">
-          {t('profile.myPlans')}
-        </AppText>
-        <PlanRoleChips value={role} onChange={setRole} />
-      </View>
-      <ProfilePlanList planIds={planIds} />
+      <AppText role="heading" variant="cardTitle">
+        {t('profile.myPlans')}
+      </AppText>
+      <ProfilePlanList planIds={upcomingIds} />
+      <ProfilePlanList label={t('profile.waiting')} planIds={waitingIds} />
+      <ProfilePlanList label={t('profile.past')} planIds={pastIds} />
       {pastQuery.isLoading && <PlaceholderRows rowCount={2} />}
-      <FailureNotice failure={pastQuery.failure} onRetry={pastQuery.refetch} />
+      <FailureNotice failure={pastQuery.failure ?? waitingQuery.failure} onRetry={refetchPlans} />
       <ShowMoreButton query={pastQuery} />
-      {pastQuery.result && planIds.length === 0 && (
+      {pastQuery.result && waitingQuery.result && isEmpty && (
         <EmptyState
           icon={faCalendarDay}
           title={t('profile.noPlansTitle')}
-          message={t(`profile.noPlansMessage.${role}`)}
-          action={
-            isHosting
-              ? {
-                  label: t('explore.postPlan'),
-                  icon: faPlus,
-                  onPress: () => navigation.navigate('PlanForm'),
-                }
-              : {label: t('profile.findPlan'), onPress: () => navigation.popToTop()}
-          }
-        />
+          message={t('profile.noPlansHint')}
+          action={{
+            label: t('explore.postPlan'),
+            icon: faPlus,
+            onPress: () => navigation.navigate('PlanForm'),
+          }}>
+          <Button
+            label={t('profile.findPlan')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.popToTop()}
+          />
+        </EmptyState>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  section: {gap: SPACING.sm},
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});
+const styles = StyleSheet.create({section: {gap: SPACING.sm}});

@@ -10,12 +10,11 @@ import type {Query} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUser} from '../../hooks/useUsers';
-import {reportOpened} from '../../store/report/slice';
-import {SPACING} from '../../theme';
+import {userReportOpened} from '../../store/report/slice';
+import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import BlockSheet from '../Moderation/BlockSheet';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
-import ButtonRow from '../shared/ButtonRow';
 import Card from '../shared/Card';
 import EmptyState from '../shared/EmptyState';
 import Screen from '../shared/Screen';
@@ -32,6 +31,7 @@ interface OtherProfileProps {
 
 export default function OtherProfile({userId, query}: OtherProfileProps): React.JSX.Element {
   const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const user = useUser(userId);
   const blockSheet = useSheet();
@@ -77,20 +77,21 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
             )}
           </View>
           {user && (
-            <ButtonRow>
+            <View style={styles.safetyActions}>
               <Button
                 label={t('block.action')}
                 icon={faBan}
-                variant="dangerOutlined"
+                variant="secondaryText"
                 onPress={blockSheet.open}
               />
+              <View style={styles.separator} />
               <Button
                 label={t('report.action')}
                 icon={faFlag}
-                variant="dangerOutlined"
-                onPress={() => dispatch(reportOpened({targetType: 'user', targetId: userId, user}))}
+                variant="secondaryText"
+                onPress={() => dispatch(userReportOpened(user))}
               />
-            </ButtonRow>
+            </View>
           )}
         </>
       )}
@@ -99,4 +100,15 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
   );
 }
 
-const styles = StyleSheet.create({plans: {flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.xs}});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    plans: {flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.xs},
+    safetyActions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: SPACING.lg,
+    },
+    separator: {width: SIZES.hairline, height: 20, backgroundColor: colors.border},
+  });

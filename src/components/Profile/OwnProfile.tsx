@@ -7,6 +7,7 @@ import type {Query} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
+import MyGroups from '../Groups/MyGroups';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
 import Screen from '../shared/Screen';
@@ -37,11 +38,21 @@ export default function OwnProfile({query}: OwnProfileProps): React.JSX.Element 
         <Button
           label={t('settings.title')}
           icon={faGear}
+          badgeCount={user.waitingReportCount}
+          aria-label={
+            user.waitingReportCount > 0
+              ? t('moderation.waitingLabel', {
+                  label: t('settings.title'),
+                  count: user.waitingReportCount,
+                })
+              : t('settings.title')
+          }
           variant="outlined"
           onPress={() => navigation.navigate('Settings')}
         />
       </ButtonRow>
       {(query.result || !isOffline) && <ProfileStats query={query} />}
+      <MyGroups />
       <MyPlans />
     </Screen>
   );

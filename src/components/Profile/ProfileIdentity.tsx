@@ -1,4 +1,4 @@
-import {faHandshake} from '@fortawesome/free-solid-svg-icons/faHandshake';
+import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -53,7 +53,7 @@ export default function ProfileIdentity({
       {sharedPlanCount > 0 && (
         <StatusPill
           label={t('profile.sharedPlans', {count: sharedPlanCount})}
-          icon={faHandshake}
+          icon={faUserGroup}
           tone="accent"
           style={styles.centered}
         />

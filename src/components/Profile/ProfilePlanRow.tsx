@@ -29,19 +29,26 @@ export default memo(function ProfilePlanRow({plan}: ProfilePlanRowProps): React.
   const isPast = status === 'ended' || status === 'cancelled';
 
   function renderSubtitle(): React.ReactNode {
-    const day = formatter.formatDay(getPlanStartMs(plan), nowMs, plan.timeZone);
+    const day = formatter.formatDay(getPlanStartMs(plan), nowMs, plan);
     if (status === 'cancelled') return `${statusLabel} · ${day}`;
     if (status === 'ended')
-      return `${statusLabel} · ${day} · ${t('profile.wentCount', {count: plan.goingCount})}`;
-    const goingLabel = t('attendance.goingCount', {count: plan.goingCount});
+      return `${statusLabel} · ${day} · ${t('profile.joinedCount', {count: plan.goingCount})}`;
+    const details = [
+      t('attendance.goingCount', {count: plan.goingCount}),
+      isHost && t('attendance.hosting'),
+      plan.hasJoinRequest && t('profile.waitingForHost'),
+      plan.hasCapacityAlert && t('profile.waitingForSpot'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
     if (getPlanStartMs(plan) - nowMs > HOUR_MS)
-      return `${formatter.formatPlanStart(plan, nowMs)} · ${goingLabel}`;
+      return `${formatter.formatPlanStart(plan, nowMs)} · ${details}`;
     return (
       <>
         <AppText variant="chip" color="accentText">
           {statusLabel}
         </AppText>
-        {` · ${goingLabel}`}
+        {` · ${details}`}
       </>
     );
   }

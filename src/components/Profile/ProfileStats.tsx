@@ -1,3 +1,4 @@
+import {faSeedling} from '@fortawesome/free-solid-svg-icons/faSeedling';
 import type {Profile} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +8,8 @@ import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import Card from '../shared/Card';
 import FailureNotice from '../shared/FailureNotice';
+import IconTile from '../shared/IconTile';
+import ListRow from '../shared/ListRow';
 import Placeholder from '../shared/Placeholder';
 import PlaceholderGroup from '../shared/PlaceholderGroup';
 
@@ -28,17 +31,26 @@ export default function ProfileStats({
       </PlaceholderGroup>
     );
   }
+  const month = formatter.formatDate(
+    Date.parse(`${profile.joinedMonth}-01T00:00:00Z`),
+    {month: 'short', year: 'numeric'},
+    'UTC',
+  );
+  if (profile.hostedCount === 0 && profile.attendedCount === 0) {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          leading={<IconTile icon={faSeedling} size={44} />}
+          title={t('profile.newHere')}
+          subtitle={t('profile.joinedMonth', {month})}
+        />
+      </Card>
+    );
+  }
   const stats = [
     {label: t('profile.hosted'), value: profile.hostedCount},
-    {label: t('profile.attended'), value: profile.attendedCount},
-    {
-      label: t('profile.joined'),
-      value: formatter.formatDate(
-        Date.parse(`${profile.joinedMonth}-01T00:00:00Z`),
-        {month: 'short', year: 'numeric'},
-        'UTC',
-      ),
-    },
+    {label: t('profile.joined'), value: profile.attendedCount},
+    {label: t('profile.memberSince'), value: month},
   ];
   return (
     <Card isPadded={false} style={styles.card}>

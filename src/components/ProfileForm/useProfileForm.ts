@@ -3,9 +3,11 @@ import {bioSchema, displayNameSchema} from '@nowish/contract';
 import {useRef} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
+import {useCommand} from '../../hooks/useCommand';
 import {useFormDraft} from '../../hooks/useFormDraft';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {useCurrentUser} from '../../hooks/useUsers';
+import {api} from '../../store/requests/api';
 
 const profileFormSchema = z.object({
   displayName: displayNameSchema,
@@ -34,7 +36,16 @@ export function useProfileForm(onValid: (changes: Partial<ProfileValues>) => voi
   // A save that failed may have committed, so its fields are sent again even if they were reverted.
   const submittedChanges = useRef<Partial<ProfileValues>>({});
 
+  // A retried upload can finish after the form was saved and closed, so it saves its own result.
+  const isSubmittedSinceUpload = useRef(false);
+  const photoUpdate = useCommand(api.updateCurrentUser, {scope: 'photo'});
+  const upload = usePhotoUpload(url => {
+    setPhotoUrl(url);
+    if (isSubmittedSinceUpload.current) photoUpdate.run({photoUrl: url});
+  });
+
   function submitChanges(values: ProfileValues): void {
+    isSubmittedSinceUpload.current = true;
     const changes = Object.entries(values).filter(
       ([name, value]) =>
         name in submittedChanges.current ||
@@ -45,7 +56,11 @@ export function useProfileForm(onValid: (changes: Partial<ProfileValues>) => voi
   }
 
   return {
-    ...usePhotoUpload(setPhotoUrl),
+    ...upload,
+    startUpload(photo) {
+      isSubmittedSinceUpload.current = false;
+      upload.startUpload(photo);
+    },
     form,
     removePhoto: () => setPhotoUrl(null),
     submitForm: () => void form.handleSubmit(submitChanges)(),

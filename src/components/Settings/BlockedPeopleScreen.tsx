@@ -1,12 +1,15 @@
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
 import type {UserName} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
 import {resyncRequested} from '../../store/lifecycleActions';
+import {userReportOpened} from '../../store/report/slice';
 import {api} from '../../store/requests/api';
+import {SPACING} from '../../theme';
 import Avatar from '../shared/Avatar';
 import Button from '../shared/Button';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -44,13 +47,22 @@ export default function BlockedPeopleScreen(): React.JSX.Element {
             title={user.displayName}
             leading={<Avatar user={{...user, photoUrl: null}} isMuted />}
             action={
-              <Button
-                label={t('block.unblock')}
-                aria-label={t('block.unblockWithName', {name: user.displayName})}
-                variant="outlined"
-                size="small"
-                onPress={() => sheet.open(user)}
-              />
+              <View style={styles.actions}>
+                <Button
+                  label={t('report.action')}
+                  aria-label={t('report.actionWithName', {name: user.displayName})}
+                  variant="secondaryText"
+                  size="small"
+                  onPress={() => dispatch(userReportOpened(user))}
+                />
+                <Button
+                  label={t('block.unblock')}
+                  aria-label={t('block.unblockWithName', {name: user.displayName})}
+                  variant="outlined"
+                  size="small"
+                  onPress={() => sheet.open(user)}
+                />
+              </View>
             }
           />
         )}
@@ -69,3 +81,12 @@ export default function BlockedPeopleScreen(): React.JSX.Element {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+});

@@ -5,17 +5,17 @@ import type {UserName} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
+import {userReportOpened} from '../../store/report/slice';
 import {api} from '../../store/requests/api';
 import BlockSheet from '../Moderation/BlockSheet';
-import ReportFormSheet from '../Moderation/ReportFormSheet';
-import Avatar from '../shared/Avatar';
 import EmptyState from '../shared/EmptyState';
-import ListRow from '../shared/ListRow';
 import OptionsSheet from '../shared/OptionsSheet';
 import PagedList from '../shared/PagedList';
 import Screen from '../shared/Screen';
 import StackHeader from '../shared/StackHeader';
+import RecentPersonRow from './RecentPersonRow';
 
 /** Rows open no profile: the list includes people who blocked the user, which a failure would reveal. */
 export default function RecentPeopleScreen(): React.JSX.Element {
@@ -23,7 +23,7 @@ export default function RecentPeopleScreen(): React.JSX.Element {
   const {blockedIds} = useCurrentUser();
   const query = usePagedQuery(api.listRecentPeople, {});
   const {target: selectedUser, ...menu} = useSheet<UserName>();
-  const reportForm = useSheet();
+  const dispatch = useAppDispatch();
   const blockSheet = useSheet();
   return (
     <Screen header={<StackHeader title={t('settings.recentPeopleTitle')} />}>
@@ -37,10 +37,9 @@ export default function RecentPeopleScreen(): React.JSX.Element {
           />
         }
         renderItem={user => (
-          <ListRow
-            title={user.displayName}
-            leading={<Avatar user={{...user, photoUrl: null}} />}
-            value={blockedIds.includes(user.id) ? t('block.blocked') : undefined}
+          <RecentPersonRow
+            person={user}
+            isBlocked={blockedIds.includes(user.id)}
             onPress={() => menu.open(user)}
           />
         )}
@@ -55,7 +54,7 @@ export default function RecentPeopleScreen(): React.JSX.Element {
                 label: t('report.action'),
                 icon: faFlag,
                 isDestructive: true,
-                onSelect: reportForm.open,
+                onSelect: () => dispatch(userReportOpened(selectedUser)),
               },
               {
                 label: t('block.action'),
@@ -66,12 +65,7 @@ export default function RecentPeopleScreen(): React.JSX.Element {
               },
             ]}
           />
-          <ReportFormSheet
-            {...reportForm.props}
-            targetType="user"
-            targetId={selectedUser.id}
-            user={selectedUser}
-          />
+
           <BlockSheet {...blockSheet.props} user={selectedUser} />
         </>
       )}

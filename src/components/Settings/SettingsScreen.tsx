@@ -8,6 +8,7 @@ import {useSheet} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme';
+import Badge from '../shared/Badge';
 import ListGroup from '../shared/ListGroup';
 import ListRow from '../shared/ListRow';
 import Screen from '../shared/Screen';
@@ -21,7 +22,7 @@ import SignOutSheet from './SignOutSheet';
 
 export default function SettingsScreen({navigation}: ScreenProps<'Settings'>): React.JSX.Element {
   const {t} = useTranslation();
-  const {email, isModerator} = useCurrentUser();
+  const {email, isModerator, waitingReportCount} = useCurrentUser();
   const signOutSheet = useSheet();
   const deletionSheet = useSheet();
   return (
@@ -36,6 +37,15 @@ export default function SettingsScreen({navigation}: ScreenProps<'Settings'>): R
             <ListRow
               icon={faFlag}
               title={t('moderation.queueTitle')}
+              aria-label={
+                waitingReportCount > 0
+                  ? t('moderation.waitingLabel', {
+                      label: t('moderation.queueTitle'),
+                      count: waitingReportCount,
+                    })
+                  : undefined
+              }
+              trailing={<Badge count={waitingReportCount} />}
               onPress={() => navigation.navigate('ModerationQueue')}
             />
             <ListRow

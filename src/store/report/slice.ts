@@ -1,4 +1,4 @@
-import {reportCreationSchema, userNameSchema} from '@nowish/contract';
+import {reportCreationSchema, userNameSchema, type UserName} from '@nowish/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
@@ -31,4 +31,9 @@ const slice = createSlice({
 });
 
 export const {reportOpened, reportClosed} = slice.actions;
+
+export function userReportOpened({id, displayName}: UserName): PayloadAction<ReportTarget> {
+  return reportOpened({targetType: 'user', targetId: id, user: {id, displayName}});
+}
+
 export default declareAccountSlice(slice, {version: 1, schema: stateSchema});

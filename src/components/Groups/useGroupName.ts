@@ -1,0 +1,7 @@
+import {useTranslation} from 'react-i18next';
+
+/** Returns the name to show. The stored one is empty after a moderator's removal. */
+export function useGroupName(name: string | null | undefined): string {
+  const {t} = useTranslation();
+  return name || t('groups.unnamed');
+}

@@ -1,0 +1,71 @@
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
+import type {Report, UserName} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import StatusPill from '../shared/StatusPill';
+import Touchable from '../shared/Touchable';
+
+interface ReportSummaryProps {
+  report: Report;
+}
+
+/** Who was reported, by whom, and why. */
+export default function ReportSummary({report}: ReportSummaryProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const {targetUser, isTargetUserSuspended, reporter} = report;
+  const openProfile = (user: UserName | null): void => {
+    if (user) navigation.push('Profile', {userId: user.id});
+  };
+  return (
+    <>
+      <Touchable
+        disabled={!targetUser || isTargetUserSuspended}
+        onPress={() => openProfile(targetUser)}
+        style={styles.header}>
+        <Avatar
+          user={targetUser && {...targetUser, photoUrl: null}}
+          isMuted={isTargetUserSuspended}
+        />
+        <View style={styles.titles}>
+          <AppText variant="row">{targetUser?.displayName ?? t('common.deletedUser')}</AppText>
+          <View style={styles.details}>
+            <StatusPill label={t(`moderation.targetType.${report.targetType}`)} icon={faFlag} />
+            {isTargetUserSuspended && (
+              <StatusPill label={t('moderation.suspended')} tone="danger" />
+            )}
+            {report.resolvedAt !== null && (
+              <StatusPill label={t('moderation.resolved')} tone="accent" />
+            )}
+            <AppText variant="secondary">
+              {formatter.formatTimestamp(Date.parse(report.createdAt), nowMs)}
+            </AppText>
+          </View>
+        </View>
+      </Touchable>
+      <View>
+        <AppText variant="secondary" onPress={() => openProfile(reporter)}>
+          {t('moderation.reportedBy', {name: reporter?.displayName ?? t('common.deletedUser')})}
+        </AppText>
+        <AppText variant="row" selectable>
+          {report.reason}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  titles: {flex: 1, gap: 2},
+  details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
+});
