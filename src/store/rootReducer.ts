@@ -16,6 +16,7 @@ import preferences from './preferences/slice';
 import report from './report/slice';
 import requests from './requests/slice';
 import sendQueue from './sendQueue/slice';
+import signIn from './session/signInSlice';
 import session from './session/slice';
 import socket from './socket/slice';
 import users from './users/slice';
@@ -38,6 +39,7 @@ export const sliceDeclarations = [
   requests,
   sendQueue,
   session,
+  signIn,
   socket,
   users,
 ] as const;

@@ -15,7 +15,7 @@ import {preferencesSaga} from './preferences/sagas';
 import {requestsSaga} from './requests/sagas';
 import {getServices, watchSelector, type Saga} from './sagaEffects';
 import {sendQueueSaga} from './sendQueue/sagas';
-import {currentUserSaga, restoreSession, sessionSaga} from './session/sagas';
+import {restoreSession, sessionSaga} from './session/sagas';
 import {selectSessionPhase} from './session/selectors';
 import {SYNC_SAGAS} from './sync/sagas';
 
@@ -32,7 +32,6 @@ const APP_SAGAS = [
 
 /** These run while a user with a complete profile is signed in. */
 const MEMBER_SAGAS = [
-  currentUserSaga,
   locationSaga,
   exploreSaga,
   planFormSaga,
