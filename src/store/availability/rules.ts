@@ -1,0 +1,31 @@
+import {HOUR_MS, LIMITS, type AvailabilityCounts, type Category} from '@nowish/contract';
+import {DateTime} from 'luxon';
+import {DAY_END_HOUR, getDayEnd} from '../../utils/dayEnd';
+
+export interface PeriodEnds {
+  defaultEndMs: number;
+  longEndMs: number;
+  /** False when the night ends later than the longest period allows. */
+  isTonight: boolean;
+}
+
+export function getPeriodEnds(nowMs: number, timeZone: string): PeriodEnds {
+  const now = DateTime.fromMillis(nowMs, {zone: timeZone});
+  const nightEndMs = getDayEnd(now.hour < DAY_END_HOUR ? now.minus({days: 1}) : now).toMillis();
+  const maxEndMs = nowMs + LIMITS.availability.maxHours * HOUR_MS;
+  return {
+    defaultEndMs: nowMs + LIMITS.availability.defaultHours * HOUR_MS,
+    longEndMs: Math.min(nightEndMs, maxEndMs),
+    isTonight: nightEndMs <= maxEndMs,
+  };
+}
+
+/** Returns the one of `categories` for which the most people are free, if anyone is. */
+export function findTopCategory(
+  counts: AvailabilityCounts | null,
+  categories: readonly Category[],
+): Category | undefined {
+  if (!counts) return undefined;
+  const maxCount = Math.max(1, ...categories.map(category => counts.categoryCounts[category]));
+  return categories.find(category => counts.categoryCounts[category] === maxCount);
+}
