@@ -15,6 +15,8 @@ interface AvatarProps {
   /** Null for a deleted user. */
   user: AvatarUser | null;
   size?: number;
+  /** A group has a tile. */
+  shape?: 'circle' | 'tile';
   /** Greys the avatar out, for cached content. */
   isMuted?: boolean;
 }
@@ -33,19 +35,21 @@ function getInitials(displayName: string, maxCount: number): string {
 export default memo(function Avatar({
   user,
   size = 40,
+  shape = 'circle',
   isMuted = false,
 }: AvatarProps): React.JSX.Element {
   const {colors} = useTheme();
   const isColored = user !== null && !isMuted;
   const foreground = isColored ? 'white' : 'secondary';
   const backgroundColor = isColored ? getAvatarColor(user.id) : colors.input;
+  const borderRadius = size * (shape === 'circle' ? 0.5 : 0.28);
   const initials = getInitials(user?.displayName ?? '', size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2);
   const variant =
     PixelRatio.getPixelSizeForLayoutSize(size) > PHOTO_VARIANT_EDGES_PX.small ? 'medium' : 'small';
   return (
     <View
       aria-hidden
-      style={[styles.circle, {width: size, height: size, borderRadius: size / 2, backgroundColor}]}>
+      style={[styles.circle, {width: size, height: size, borderRadius, backgroundColor}]}>
       {initials === '' ? (
         <Icon icon={faUser} size={size * 0.42} color={foreground} />
       ) : (
