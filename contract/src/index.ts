@@ -11,6 +11,7 @@ export * from './rules/notifications';
 export * from './rules/photoCompression';
 export * from './rules/planAttendance';
 export * from './rules/planStatus';
+export * from './rules/presentation';
 export * from './rules/searchText';
 export * from './rules/text';
 export * from './rules/urls';
