@@ -37,12 +37,15 @@ export type RootStackParamList = {
   People: undefined;
   Profile: {userId: string};
   EditProfile: undefined;
+  Group: {groupId: string};
+  GroupMembers: {groupId: string};
   Settings: undefined;
   NearbyAlerts: undefined;
   BlockedPeople: undefined;
   RecentPeople: undefined;
   About: undefined;
   ModerationQueue: undefined;
+  ModerationReport: {reportId: string};
   ModerationLog: undefined;
 };
 

@@ -2,9 +2,12 @@ import ChatScreen from '../components/Chat/ChatScreen';
 import ChatListScreen from '../components/ChatList/ChatListScreen';
 import CityPickerScreen from '../components/CityPicker/CityPickerScreen';
 import ExploreScreen from '../components/Explore/ExploreScreen';
+import GroupMembersScreen from '../components/Groups/GroupMembersScreen';
+import GroupScreen from '../components/Groups/GroupScreen';
 import LegalDocumentScreen from '../components/Legal/LegalDocumentScreen';
 import ModerationLogScreen from '../components/Moderation/ModerationLogScreen';
 import ModerationQueueScreen from '../components/Moderation/ModerationQueueScreen';
+import ModerationReportScreen from '../components/Moderation/ModerationReportScreen';
 import NotificationsScreen from '../components/Notifications/NotificationsScreen';
 import PeopleScreen from '../components/People/PeopleScreen';
 import PhotoViewerScreen from '../components/Photos/PhotoViewerScreen';
@@ -53,6 +56,8 @@ export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, Screen
     People: {component: PeopleScreen},
     Profile: {component: ProfileScreen},
     EditProfile: {component: EditProfileScreen},
+    Group: {component: GroupScreen},
+    GroupMembers: {component: GroupMembersScreen},
     Settings: {component: SettingsScreen},
     NearbyAlerts: {component: NearbyAlertsScreen},
     BlockedPeople: {component: BlockedPeopleScreen},
@@ -60,6 +65,7 @@ export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, Screen
     About: {component: AboutScreen},
     LegalDocument: {component: LegalDocumentScreen},
     ModerationQueue: {component: ModerationQueueScreen},
+    ModerationReport: {component: ModerationReportScreen},
     ModerationLog: {component: ModerationLogScreen},
   },
 };

@@ -5,6 +5,7 @@ import connectivity from './connectivity/slice';
 import device from './device/slice';
 import explore from './explore/slice';
 import formDrafts from './formDrafts/slice';
+import groups from './groups/slice';
 import location from './location/slice';
 import navigation from './navigation/slice';
 import notices from './notices/slice';
@@ -27,6 +28,7 @@ export const sliceDeclarations = [
   device,
   explore,
   formDrafts,
+  groups,
   location,
   navigation,
   notices,
