@@ -1,8 +1,10 @@
 import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
+import {userInfo} from 'node:os';
 import path from 'node:path';
 import {domainToASCII} from 'node:url';
 import addressparser from 'nodemailer/lib/addressparser';
+import pg from 'pg';
 import {z} from 'zod';
 import {readEnvFile} from './envFile';
 
@@ -72,11 +74,17 @@ const credentialUrlSchema = z
     'has a reserved character in its password: percent-encode it ("/" as %2F, "?" as %3F, "#" as %23, "%" as %25)',
   );
 
+/** As in `psql`, the role defaults to the system user. node-postgres reads only PGUSER and USER. */
+function addDefaultRole(databaseUrl: string): string {
+  if (new pg.Client(databaseUrl).user) return databaseUrl;
+  const parameter = new URLSearchParams({user: userInfo().username}).toString();
+  return `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}${parameter}`;
+}
+
 // A URL for a Unix socket may have a user and no host, which the WHATWG parser rejects.
-const databaseUrlSchema = credentialUrlSchema.regex(
-  /^postgres(ql)?:\/\//,
-  'must be a URL that starts with postgres://',
-);
+const databaseUrlSchema = credentialUrlSchema
+  .regex(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://')
+  .transform(addDefaultRole);
 
 const emailDomainSchema = z
   .string()
