@@ -6,10 +6,10 @@ import {useQuery} from './useQuery';
 const PLACE_COUNT = 20;
 
 /** Returns the venues around `center`, nearest first. */
-export function useNearbyVenues({lat, lng}: Coordinates): {venues: Place[]; isLoading: boolean} {
+export function useNearbyVenues(center: Coordinates | null): {venues: Place[]; isLoading: boolean} {
   const {result, isLoading} = useQuery(
     api.searchPlaces,
-    {lat, lng, limit: PLACE_COUNT},
+    center && {lat: center.lat, lng: center.lng, limit: PLACE_COUNT},
     {isSearch: true},
   );
   return {venues: result?.items.filter(isNearbyVenue) ?? [], isLoading};

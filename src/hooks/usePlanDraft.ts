@@ -8,6 +8,7 @@ import {selectPlan} from '../store/plans/selectors';
 import type {PlanFormSource, PlanFormValues} from '../types/PlanFormValues';
 import type {StoredPlan} from '../types/StoredPlan';
 import {useAppDispatch, useAppSelector} from './useStore';
+import {useSuggestedValues} from './useSuggestedValues';
 
 export interface PlanDraftEditor {
   draftKey: string;
@@ -32,26 +33,32 @@ export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
   const activeCategory = useAppSelector(selectActiveCategory);
   const defaultPlace = useAppSelector(selectDefaultPlace);
   const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const suggestedValues = useSuggestedValues(source.suggestedCategory);
+  const clientId = draft?.clientId;
   const editedPlan = source.planId ? sourcePlan : undefined;
 
   const changeValues = useCallback(
-    (changes: Partial<PlanFormValues>) => dispatch(draftChanged({draftKey, changes})),
-    [dispatch, draftKey],
+    (changes: Partial<PlanFormValues>) => dispatch(draftChanged({draftKey, clientId, changes})),
+    [dispatch, draftKey, clientId],
   );
 
   function getDefaultValues(): PlanFormValues {
     if (editedPlan) return getEditValues(editedPlan);
     return sourcePlan
       ? getRepostValues(sourcePlan, nowMs)
-      : getNewPlanValues(activeCategory, defaultPlace);
+      : {...getNewPlanValues(activeCategory, defaultPlace, source.groupId), ...suggestedValues};
   }
+
+  const values = {...getDefaultValues(), ...draft?.changes};
+  // The source plan can gain a successor after the draft has named it.
+  if (!editedPlan && sourcePlan?.hasSuccessor) values.previousPlanId = null;
 
   return {
     draftKey,
     draft,
     sourcePlan,
     editedPlan,
-    values: {...getDefaultValues(), ...draft?.changes},
+    values,
     changeValues,
   };
 }

@@ -17,6 +17,7 @@ export const TYPOGRAPHY = {
   chip: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
   secondary: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
+  strongCaption: {fontSize: 12, lineHeight: 16, fontWeight: '700'},
   sectionLabel: {
     fontSize: 12,
     lineHeight: 16,

@@ -1,4 +1,4 @@
-import {categorySchema, coordinatesSchema, type Category} from '@nowish/contract';
+import {audienceSchema, categorySchema, coordinatesSchema, type Category} from '@nowish/contract';
 import {z} from 'zod';
 
 const startChoiceSchema = z.discriminatedUnion('type', [
@@ -28,6 +28,14 @@ export const planFormValuesSchema = z.object({
   durationMin: z.int(),
   capacity: z.int().nullable(),
   coverUrl: z.string().nullable(),
+  audience: audienceSchema,
+  groupId: z.string().nullable(),
+  previousPlanId: z.string().nullable(),
+  details: z.string(),
+  minimumCount: z.int().nullable(),
+  maxGuestCount: z.int(),
+  guestCount: z.int(),
+  isWeekly: z.boolean(),
 });
 export type PlanFormValues = z.infer<typeof planFormValuesSchema>;
 export type CompletePlanFormValues = PlanFormValues & {place: PlaceChoice};

@@ -111,13 +111,23 @@ export default class Formatter {
     return this.toDateTime(instantMs, timeZone).toLocaleString(options);
   }
 
+  /** "Oct 2026" for a `month` of "2026-10". */
+  formatMonth(month: string): string {
+    return this.formatDate(
+      Date.parse(`${month}-01T00:00:00Z`),
+      {month: 'short', year: 'numeric'},
+      'utc',
+    );
+  }
+
+  /** "19:00", or "19:00 Lisbon time" on a device whose clock differs from the plan's. */
+  formatPlanTime(instantMs: number, plan: PlanStart): string {
+    return this.appendZone(this.formatTime(instantMs, plan), plan);
+  }
+
   /** "Today, 19:00", in the plan's time zone. */
   formatPlanStart(plan: PlanStart, nowMs: number): string {
-    return this.prependDay(
-      this.appendZone(this.formatTime(getPlanStartMs(plan), plan), plan),
-      plan,
-      nowMs,
-    );
+    return this.prependDay(this.formatPlanTime(getPlanStartMs(plan), plan), plan, nowMs);
   }
 
   /** "19:00–21:00", or "19:00–21:00 Lisbon time" on a device whose clock differs from the plan's. */

@@ -24,10 +24,11 @@ export default function CapacityAlertButton({
     {scope: plan.id},
   );
   const action = plan.hasCapacityAlert ? 'disable' : 'enable';
+  const icon = plan.hasCapacityAlert ? faBellSlash : faBell;
   return (
     <Button
       label={size === 'compact' ? t(`capacityAlert.${action}Short`) : t(`capacityAlert.${action}`)}
-      icon={plan.hasCapacityAlert ? faBellSlash : faBell}
+      icon={size === 'compact' ? undefined : icon}
       variant={plan.hasCapacityAlert || size === 'compact' ? 'outlined' : 'filled'}
       size={size}
       isBusy={update.isPending}

@@ -1,13 +1,22 @@
-import type {PlanFacts} from '@nowish/contract';
+import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import {hasRemainingCapacity} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {SPACING} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';
+import Icon, {type IconDefinition} from '../shared/Icon';
+import {AUDIENCE_ICONS} from './audienceIcons';
+import {formatSpotsLeft} from './formatSpotsLeft';
+import MinimumLabel from './MinimumLabel';
 
 interface GoingCountProps {
-  plan: PlanFacts;
-  /** `card` stacks the count and the capacity; `detail` sets them on one line. */
+  plan: StoredPlan;
+  /**
+   * `detail` sets the count and the capacity on one line. `card` has the count and the minimum above
+   * the group, the audience or the capacity.
+   */
   variant?: 'card' | 'detail';
   isMuted?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -21,28 +30,55 @@ export default function GoingCount({
 }: GoingCountProps): React.JSX.Element {
   const {t} = useTranslation();
   const isLive = useIsPlanLive(plan);
-  const isDetail = variant === 'detail';
+  const spotsLeft = isLive ? formatSpotsLeft(plan, t) : null;
+  const count = (
+    <AppText
+      variant={variant === 'detail' ? 'button' : 'strongCaption'}
+      color={isMuted ? 'secondary' : 'text'}>
+      {t('attendance.goingCount', {count: plan.goingCount})}
+    </AppText>
+  );
 
-  function formatCapacity(capacity: number): string {
-    const count = capacity - plan.goingCount;
-    return count > 0 ? t('attendance.spotsLeft', {count, capacity}) : t('attendance.full');
+  function getSubtitle(): {icon?: IconDefinition; text: string | null} {
+    if (!hasRemainingCapacity(plan)) return {text: spotsLeft};
+    if (plan.groupName) return {icon: faUserGroup, text: plan.groupName};
+    if (plan.audience === 'public') return {text: spotsLeft};
+    return {icon: AUDIENCE_ICONS[plan.audience], text: t(`audience.label.${plan.audience}`)};
   }
 
+  if (variant === 'detail')
+    return (
+      <View style={[styles.shrinking, styles.inline, style]}>
+        {count}
+        {spotsLeft !== null && <AppText variant="secondary">{spotsLeft}</AppText>}
+      </View>
+    );
+  const {icon, text} = getSubtitle();
   return (
-    <View style={[styles.container, isDetail && styles.inline, style]}>
-      <AppText variant={isDetail ? 'row' : 'chip'} color={isMuted ? 'secondary' : 'text'}>
-        {t('attendance.goingCount', {count: plan.goingCount})}
+    <View style={[styles.shrinking, style]}>
+      <AppText variant="strongCaption" color="secondary">
+        {count}
+        {isLive && plan.minimumCount !== null && (
+          <>
+            {' · '}
+            <MinimumLabel plan={plan} isMuted={isMuted} />
+          </>
+        )}
       </AppText>
-      {isLive && plan.capacity !== null && (
-        <AppText variant={isDetail ? 'secondary' : 'caption'}>
-          {formatCapacity(plan.capacity)}
-        </AppText>
+      {text !== null && (
+        <View style={styles.subtitle}>
+          {icon && <Icon icon={icon} size={11} color="secondary" />}
+          <AppText variant="caption" numberOfLines={1} style={styles.shrinking}>
+            {text}
+          </AppText>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flexShrink: 1},
+  shrinking: {flexShrink: 1},
   inline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm},
+  subtitle: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

@@ -1,5 +1,4 @@
-import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {hasRemainingCapacity} from '@nowish/contract';
+import {hasRemainingCapacity, isApprovalRequired} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
@@ -15,12 +14,20 @@ import CapacityAlertButton from './CapacityAlertButton';
 interface JoinButtonProps {
   plan: StoredPlan;
   size?: 'regular' | 'compact';
+  guestCount?: number;
 }
 
-/** Join, or what replaces it: the viewer's role, or the capacity alert. Empty if the plan is closed to the viewer. */
+const STATE_LABEL_KEYS = {
+  host: 'attendance.hosting',
+  attendee: 'attendance.going',
+  nonMember: 'joinRequest.asked',
+} as const;
+
+/** Join, or what replaces it: Ask, the viewer's role or the capacity alert. Empty once the plan is over. */
 export default function JoinButton({
   plan,
   size = 'compact',
+  guestCount,
 }: JoinButtonProps): React.JSX.Element | null {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -28,16 +35,26 @@ export default function JoinButton({
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
   const join = useCommand(api.joinPlan, {scope: plan.id});
+  const isCompact = size === 'compact';
 
-  if (!isLive || role === 'removed') return null;
-  if (role !== 'nonMember')
+  if (!isLive) return null;
+  if (role !== 'nonMember' || plan.hasJoinRequest)
     return (
       <Button
-        label={t(role === 'host' ? 'attendance.hosting' : 'attendance.going')}
-        icon={faCheck}
-        variant="accentOutlined"
+        label={t(STATE_LABEL_KEYS[role])}
+        variant="tinted"
         size={size}
         onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
+      />
+    );
+  if (isApprovalRequired(plan))
+    return (
+      <Button
+        label={t(isCompact ? 'joinRequest.askShort' : 'audience.label.approval')}
+        variant={isCompact ? 'accentOutlined' : 'filled'}
+        size={size}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('PlanDetail', {planId: plan.id, action: 'ask'})}
       />
     );
   if (!hasRemainingCapacity(plan) && !join.isPending)
@@ -48,7 +65,7 @@ export default function JoinButton({
       size={size}
       isBusy={join.isPending}
       isDisabled={isOffline}
-      onPress={() => join.run({planId: plan.id})}
+      onPress={() => join.run({planId: plan.id, guestCount})}
     />
   );
 }

@@ -57,20 +57,15 @@ export default function InvitationLink<Args>({
   const codeSize = Math.min(MAX_CODE_SIZE, useWindowDimensions().height * MAX_CODE_HEIGHT_FRACTION);
   const link = useQuery(linkRequest, args);
   const share = useCommand(shareText, {failureDisplay: 'inline'});
-  const [revokedUrl, setRevokedUrl] = useState<string>();
   const [copiedUrl, setCopiedUrl] = useState<string>();
-  const url = link.failure || link.result?.url === revokedUrl ? undefined : link.result?.url;
+  // A cached URL may have been reset.
+  const url = link.failure || link.isFetching ? undefined : link.result?.url;
   const isCopied = url !== undefined && url === copiedUrl;
   useAnnouncement(isCopied ? t('invite.copied') : null);
 
   function copyUrl(): void {
     if (url) shareGateway.copyText(url);
     setCopiedUrl(url);
-  }
-
-  function replaceUrl(): void {
-    setRevokedUrl(link.result?.url);
-    link.refetch();
   }
 
   return (
@@ -133,7 +128,7 @@ export default function InvitationLink<Args>({
           onPress={() => url && share.run(formatMessage(url))}
         />
       </ButtonRow>
-      {resetRequest && <LinkReset request={resetRequest} args={args} onReset={replaceUrl} />}
+      {resetRequest && <LinkReset request={resetRequest} args={args} onReset={link.refetch} />}
     </>
   );
 }

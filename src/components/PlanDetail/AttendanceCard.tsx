@@ -1,29 +1,26 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
+import {isApprovalRequired} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
-import {useUsers} from '../../hooks/useUsers';
+import {useUser, useUsers} from '../../hooks/useUsers';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ArrivalStatusChips from '../Attendance/ArrivalStatusChips';
 import GoingCount from '../Attendance/GoingCount';
-import AppText from '../shared/AppText';
 import AvatarStack from '../shared/AvatarStack';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
-import Icon from '../shared/Icon';
+import Hint from '../shared/Hint';
 import Touchable from '../shared/Touchable';
-import AttendeeTile from './AttendeeTile';
+import AttendeeTiles from './AttendeeTiles';
 import CapacityBar from './CapacityBar';
 
 interface AttendanceCardProps {
   plan: StoredPlan;
 }
-
-const MAX_TILE_COUNT = 12;
 
 export default function AttendanceCard({plan}: AttendanceCardProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -31,12 +28,44 @@ export default function AttendanceCard({plan}: AttendanceCardProps): React.JSX.E
   const navigation = useAppNavigation();
   const role = usePlanRole(plan);
   const isLive = useIsPlanLive(plan);
+  const host = useUser(plan.hostId);
   const attendees = useUsers(plan.attendeeIds);
-  const arrivalStatuses = useArrivalStatuses(plan);
-  const isGoing = plan.rsvpState === 'going';
+  const isGoing = role !== 'nonMember';
+  const isSummary = plan.accessLevel === 'summary';
+  const canManage = role === 'host' && isLive;
+  const avatars = (
+    <AvatarStack users={attendees} totalCount={plan.goingCount} hasAnonymousAvatars={isSummary} />
+  );
 
   function openAttendeeList(): void {
     navigation.navigate('Attendees', {planId: plan.id});
+  }
+
+  function getHint(): string {
+    if (isApprovalRequired(plan)) return t('planDetail.approvalHint', {name: host?.displayName});
+    return t(isSummary ? 'planDetail.summaryHint' : 'planDetail.joinToChat');
+  }
+
+  function renderListAction(): React.ReactNode {
+    if (isSummary) return avatars;
+    if (!isGoing)
+      return (
+        plan.goingCount > 0 && (
+          <Touchable aria-label={t('attendees.title')} onPress={openAttendeeList}>
+            {avatars}
+          </Touchable>
+        )
+      );
+    return (
+      (plan.goingCount > 1 || (canManage && plan.previousPlanId !== null)) && (
+        <Button
+          label={t(canManage ? 'attendees.manage' : 'attendees.seeAll')}
+          variant="text"
+          size="small"
+          onPress={openAttendeeList}
+        />
+      )
+    );
   }
 
   return (
@@ -44,44 +73,12 @@ export default function AttendanceCard({plan}: AttendanceCardProps): React.JSX.E
       <View style={styles.content}>
         <View style={styles.header}>
           <GoingCount plan={plan} variant="detail" />
-          {isGoing && plan.goingCount > 1 && (
-            <Button
-              label={t(role === 'host' && isLive ? 'attendees.manage' : 'attendees.seeAll')}
-              variant="text"
-              size="small"
-              onPress={openAttendeeList}
-            />
-          )}
-          {!isGoing && plan.goingCount > 0 && (
-            <Touchable aria-label={t('attendees.title')} onPress={openAttendeeList}>
-              <AvatarStack users={attendees} totalCount={plan.goingCount} />
-            </Touchable>
-          )}
+          {renderListAction()}
         </View>
-        {isLive && plan.capacity !== null && (
-          <CapacityBar goingCount={plan.goingCount} capacity={plan.capacity} />
-        )}
-        {isGoing && (
-          <View style={styles.tiles}>
-            {attendees.slice(0, MAX_TILE_COUNT).map(user => (
-              <AttendeeTile
-                key={user.id}
-                user={user}
-                isHost={user.id === plan.hostId}
-                arrivalStatus={arrivalStatuses?.[user.id]}
-              />
-            ))}
-          </View>
-        )}
-        {!isGoing && isLive && (
-          <View style={styles.hint}>
-            <Icon icon={faLock} size={11} color="secondary" />
-            <AppText variant="secondary" style={styles.hintText}>
-              {t('planDetail.joinToChat')}
-            </AppText>
-          </View>
-        )}
+        {isLive && <CapacityBar plan={plan} />}
+        {!isGoing && isLive && <Hint icon={faLock} text={getHint()} style={styles.hint} />}
       </View>
+      {isGoing && <AttendeeTiles plan={plan} />}
       <ArrivalStatusChips plan={plan} style={styles.arrivalChips} />
     </Card>
   );
@@ -97,21 +94,7 @@ const createStyles = ({colors}: Theme) =>
       justifyContent: 'space-between',
       gap: SPACING.sm,
     },
-    tiles: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      rowGap: SPACING.md,
-      paddingTop: 10,
-      paddingBottom: SPACING.md,
-    },
-    hint: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 6,
-      paddingTop: 10,
-      paddingBottom: SPACING.md,
-    },
-    hintText: {flex: 1},
+    hint: {paddingTop: 10, paddingBottom: SPACING.md},
     arrivalChips: {
       paddingHorizontal: 10,
       paddingVertical: SPACING.xs,

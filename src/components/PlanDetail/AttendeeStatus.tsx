@@ -5,14 +5,27 @@ import AppText from '../shared/AppText';
 
 export interface AttendeeStatusProps {
   isHost: boolean;
+  guestCount: number;
   arrivalStatus: ArrivalStatus | undefined;
 }
 
+/** "Host · +2 guests · On my way" */
 export default function AttendeeStatus({
   isHost,
+  guestCount,
   arrivalStatus,
 }: AttendeeStatusProps): React.JSX.Element {
   const {t} = useTranslation();
-  if (arrivalStatus) return <ArrivalLabel status={arrivalStatus} />;
-  return <AppText variant="caption">{t(isHost ? 'attendees.host' : 'attendees.going')}</AppText>;
+  return (
+    <AppText variant="caption">
+      {t(isHost ? 'attendees.host' : 'attendees.going')}
+      {guestCount > 0 && ` · ${t('guests.count', {count: guestCount})}`}
+      {arrivalStatus && (
+        <>
+          {' · '}
+          <ArrivalLabel status={arrivalStatus} />
+        </>
+      )}
+    </AppText>
+  );
 }

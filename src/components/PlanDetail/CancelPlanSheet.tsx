@@ -1,10 +1,14 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
+import {getOtherAttendeeCount} from '../../utils/attendance';
 import ConfirmSheet from '../shared/ConfirmSheet';
+import ListGroup from '../shared/ListGroup';
+import RadioRow from '../shared/RadioRow';
 
 interface CancelPlanSheetProps extends SheetVisibility {
   plan: StoredPlan;
@@ -17,7 +21,8 @@ export default function CancelPlanSheet({
 }: CancelPlanSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const cancellation = useCommand(api.cancelPlan, {scope: plan.id, failureDisplay: 'inline'});
-  const attendeeCount = plan.goingCount - 1;
+  const [isSeriesEnded, setIsSeriesEnded] = useState(false);
+  const attendeeCount = getOtherAttendeeCount(plan);
   return (
     <ConfirmSheet
       isDestructive
@@ -34,7 +39,28 @@ export default function CancelPlanSheet({
       isBusy={cancellation.isPending}
       error={cancellation.failure?.message}
       onClose={onClose}
-      onConfirm={() => cancellation.run({planId: plan.id}, {onSuccess: onClose})}
-    />
+      onConfirm={() =>
+        cancellation.run(
+          {planId: plan.id, isSeriesEnded: isSeriesEnded || !plan.isWeekly},
+          {onSuccess: onClose},
+        )
+      }>
+      {plan.isWeekly && (
+        <ListGroup isInset role="radiogroup" aria-label={t('planDetail.cancelTitle')}>
+          <RadioRow
+            title={t('planDetail.cancelWeek')}
+            subtitle={t('planDetail.cancelWeekHint')}
+            isSelected={!isSeriesEnded}
+            onPress={() => setIsSeriesEnded(false)}
+          />
+          <RadioRow
+            title={t('planDetail.cancelSeries')}
+            subtitle={t('planDetail.cancelSeriesHint')}
+            isSelected={isSeriesEnded}
+            onPress={() => setIsSeriesEnded(true)}
+          />
+        </ListGroup>
+      )}
+    </ConfirmSheet>
   );
 }

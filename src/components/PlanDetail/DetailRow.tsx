@@ -1,5 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SIZES, SPACING} from '../../theme';
+import {SIZES, SPACING, type TextVariant} from '../../theme';
 import AppText from '../shared/AppText';
 import type {IconDefinition} from '../shared/Icon';
 import IconTile from '../shared/IconTile';
@@ -7,8 +7,9 @@ import IconTile from '../shared/IconTile';
 interface DetailRowProps {
   icon: IconDefinition;
   title: string;
+  titleVariant?: TextVariant;
   /** The parts of the subtitle. Absent ones are omitted. */
-  details: (string | false | null)[];
+  details?: (string | false | null)[];
   action?: React.ReactNode;
 }
 
@@ -18,7 +19,8 @@ const MIN_SUMMARY_WIDTH = 136;
 export default function DetailRow({
   icon,
   title,
-  details,
+  titleVariant = 'row',
+  details = [],
   action,
 }: DetailRowProps): React.JSX.Element {
   const {fontScale} = useWindowDimensions();
@@ -28,7 +30,7 @@ export default function DetailRow({
       <View style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}>
         <IconTile icon={icon} />
         <View style={styles.text}>
-          <AppText variant="row" selectable>
+          <AppText variant={titleVariant} selectable>
             {title}
           </AppText>
           {subtitle !== '' && <AppText variant="secondary">{subtitle}</AppText>}

@@ -3,32 +3,34 @@ import {faMapPin} from '@fortawesome/free-solid-svg-icons/faMapPin';
 import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import type {StoredPlan} from '../../types/StoredPlan';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsMinimumPromptDue} from '../../store/planDetail/selectors';
+import {getOtherAttendeeCount} from '../../utils/attendance';
 import Button from '../shared/Button';
+import MinimumPrompt, {type MinimumPromptProps} from './MinimumPrompt';
 import PromptCard from './PromptCard';
-import {usePlanSharing} from './usePlanSharing';
 
-interface HostPromptProps {
-  plan: StoredPlan;
-}
-
-/** Asks the host to share a plan that nobody has joined, then to replace an approximate pin. */
-export default function HostPrompt({plan}: HostPromptProps): React.JSX.Element | null {
+/** The host's next step: deciding on a plan below its minimum, sharing it, or replacing an approximate pin. */
+export default function HostPrompt(props: MinimumPromptProps): React.JSX.Element | null {
+  const {plan, onShare} = props;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {shareLink} = usePlanSharing(plan);
+  const isMinimumPromptDue = useAppSelector(state => selectIsMinimumPromptDue(state, plan));
 
-  if (plan.goingCount === 1)
-    return (
+  if (isMinimumPromptDue) return <MinimumPrompt {...props} />;
+  if (getOtherAttendeeCount(plan) === 0)
+    return plan.joinRequestCount > 0 ? null : (
       <PromptCard
         icon={faUserPlus}
-        title={t('planShare.promptTitle')}
+        title={t(
+          plan.audience === 'invite' ? 'planShare.privatePromptTitle' : 'planShare.promptTitle',
+        )}
         message={t('planShare.promptMessage')}>
         <Button
           label={t('planShare.promptAction')}
           icon={faArrowUpFromBracket}
           size="small"
-          onPress={shareLink}
+          onPress={onShare}
         />
       </PromptCard>
     );

@@ -1,5 +1,4 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import type {Profile} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -11,6 +10,7 @@ import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import TrustLine from './TrustLine';
 
 interface HostRowProps {
   /** Null for a deleted account. */
@@ -23,13 +23,6 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
   const host = useUser(hostId);
   const profile = useQuery(api.getProfile, hostId ? {userId: hostId} : null).result;
 
-  function formatTrustSignal({sharedPlanCount, hostedCount}: Profile): string {
-    if (sharedPlanCount > 0) return t('profile.sharedPlans', {count: sharedPlanCount});
-    return hostedCount > 0
-      ? t('planDetail.hostedCount', {count: hostedCount})
-      : t('planDetail.newHost');
-  }
-
   return (
     <Touchable
       disabled={!hostId}
@@ -40,7 +33,7 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
         <AppText variant="row">
           {t('planDetail.hostedBy', {name: host?.displayName ?? t('common.deletedUser')})}
         </AppText>
-        {profile && <AppText variant="secondary">{formatTrustSignal(profile)}</AppText>}
+        {profile && <TrustLine signals={profile} />}
       </View>
       {hostId !== null && <Icon icon={faChevronRight} size={12} color="secondary" />}
     </Touchable>

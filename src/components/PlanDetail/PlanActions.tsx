@@ -1,18 +1,18 @@
-import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
-import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {faRepeat} from '@fortawesome/free-solid-svg-icons/faRepeat';
-import {hasRemainingCapacity} from '@nowish/contract';
+import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import type {StoredPlan} from '../../types/StoredPlan';
-import JoinButton from '../Attendance/JoinButton';
+import {getOtherAttendeeCount} from '../../utils/attendance';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
+import ChatButton from './ChatButton';
+import JoinActions from './JoinActions';
 
 interface PlanActionsProps {
   plan: StoredPlan;
@@ -31,15 +31,6 @@ export default function PlanActions({
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
 
-  const chatButton = plan.rsvpState === 'going' && (
-    <Button
-      label={t('attendance.openChat')}
-      icon={faComment}
-      variant={isLive && plan.goingCount > 1 ? 'filled' : 'outlined'}
-      onPress={() => navigation.navigate('Chat', {planId: plan.id})}
-    />
-  );
-
   if (!isLive)
     return (
       <>
@@ -47,38 +38,42 @@ export default function PlanActions({
           {t(plan.cancelledAt === null ? 'planDetail.endedNotice' : 'planDetail.cancelledNotice')}
         </AppText>
         <ButtonRow>
-          {chatButton}
+          {role !== 'nonMember' && <ChatButton planId={plan.id} isPrimary={false} />}
           {role === 'host' ? (
             <Button
               label={t('planDetail.postAgain')}
-              icon={faRepeat}
+              icon={faRotateRight}
+              variant={plan.groupOffer || plan.hasSuccessor ? 'outlined' : 'filled'}
               onPress={() => navigation.navigate('PlanForm', {repostPlanId: plan.id})}
             />
           ) : (
-            <Button label={t('planDetail.findOtherPlans')} onPress={() => navigation.popToTop()} />
+            <Button
+              label={t('planDetail.findOtherPlans')}
+              variant={plan.groupOffer ? 'outlined' : 'filled'}
+              onPress={() => navigation.popToTop()}
+            />
           )}
         </ButtonRow>
       </>
     );
   if (role === 'host')
     return (
-      <>
-        {chatButton}
-        <ButtonRow>
-          <Button
-            label={t('common.edit')}
-            icon={faPen}
-            variant="outlined"
-            onPress={() => navigation.navigate('PlanForm', {planId: plan.id})}
-          />
-          <Button
-            label={t('planDetail.cancelPlan')}
-            variant="dangerOutlined"
-            isDisabled={isOffline}
-            onPress={onCancelPlan}
-          />
-        </ButtonRow>
-      </>
+      <View style={styles.hostRow}>
+        <Button
+          label={t('common.edit')}
+          variant="outlined"
+          onPress={() => navigation.navigate('PlanForm', {planId: plan.id})}
+          isStretched
+        />
+        <Button
+          label={t('planDetail.cancelPlan')}
+          variant="dangerOutlined"
+          isDisabled={isOffline}
+          onPress={onCancelPlan}
+          isStretched
+        />
+        <ChatButton planId={plan.id} isPrimary={getOtherAttendeeCount(plan) > 0} isStretched />
+      </View>
     );
   if (role === 'attendee')
     return (
@@ -89,17 +84,12 @@ export default function PlanActions({
           isDisabled={isOffline}
           onPress={onLeave}
         />
-        {chatButton}
+        <ChatButton planId={plan.id} isPrimary />
       </ButtonRow>
     );
-  return (
-    <>
-      {!hasRemainingCapacity(plan) && (
-        <AppText variant="secondary" isCentered>
-          {t(plan.hasCapacityAlert ? 'capacityAlert.enabledHint' : 'capacityAlert.fullHint')}
-        </AppText>
-      )}
-      <JoinButton plan={plan} size="regular" />
-    </>
-  );
+  return <JoinActions plan={plan} />;
 }
+
+const styles = StyleSheet.create({
+  hostRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+});

@@ -1,34 +1,45 @@
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
-import {memo, useEffect, useRef, useState} from 'react';
+import {isApprovalRequired} from '@nowish/contract';
+import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useScreenState} from '../../hooks/useScreenState';
+import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectSafetyTipsPlanId} from '../../store/planDetail/selectors';
-import {SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
+import {hasWrapUp} from '../../utils/attendance';
 import Button from '../shared/Button';
 import Screen from '../shared/Screen';
+import AskSheet from './AskSheet';
 import AttendanceCard from './AttendanceCard';
 import CancelPlanSheet from './CancelPlanSheet';
 import CoverPhoto from './CoverPhoto';
 import HostPrompt from './HostPrompt';
 import HostRow from './HostRow';
+import JoinRequests from './JoinRequests';
 import LeaveSheet from './LeaveSheet';
 import PlanActions from './PlanActions';
 import PlanDetailHeader from './PlanDetailHeader';
 import PlanHeading from './PlanHeading';
+import PlanInviteSheet from './PlanInviteSheet';
 import SafetyTips from './SafetyTips';
+import StopInvitationsButton from './StopInvitationsButton';
 import TimeAndPlaceCard from './TimeAndPlaceCard';
+import WrapUpCard from './WrapUpCard';
 import {usePlanSharing} from './usePlanSharing';
 
 interface PlanDetailProps {
   plan: StoredPlan;
-  /** The action that the link to this screen asked for. */
-  requestedAction: 'leave' | undefined;
+  /** The sheet that the link or the button that led to this screen asked for. */
+  requestedAction: 'leave' | 'ask' | undefined;
 }
+
+type SheetName = 'leave' | 'ask' | 'cancel' | 'invite';
 
 export default memo(function PlanDetail({
   plan,
@@ -40,9 +51,17 @@ export default memo(function PlanDetail({
   const isLive = useIsPlanLive(plan);
   const {shareTimeAndPlace} = usePlanSharing(plan);
   const scrollRef = useRef<ScrollView>(null);
-  const [openSheet, setOpenSheet] = useState<'leave' | 'cancel' | null>(null);
-  const isGoing = isLive && plan.rsvpState === 'going';
+  const [openSheet, setOpenSheet] = useScreenState<SheetName | null>('openSheet', null);
+  const isGoing = isLive && role !== 'nonMember';
+  const isHosting = isLive && role === 'host';
   const hasSafetyTips = useAppSelector(selectSafetyTipsPlanId) === plan.id && isGoing;
+  const isSheetAllowed: Record<SheetName, boolean> = {
+    leave: isGoing && !isHosting,
+    ask: isLive && isApprovalRequired(plan) && !plan.hasJoinRequest,
+    cancel: isHosting,
+    invite: isGoing,
+  };
+  if (openSheet && !isSheetAllowed[openSheet]) setOpenSheet(null);
 
   useEffect(() => {
     if (hasSafetyTips) scrollRef.current?.scrollTo({y: 0, animated: false});
@@ -50,9 +69,46 @@ export default memo(function PlanDetail({
 
   useEffect(() => {
     if (!requestedAction) return;
-    if (isGoing && role === 'attendee') setOpenSheet(requestedAction);
+    setOpenSheet(requestedAction);
     navigation.setParams({action: undefined});
-  }, [isGoing, navigation, requestedAction, role]);
+  }, [navigation, requestedAction, setOpenSheet]);
+
+  const openInviteSheet = (): void => setOpenSheet('invite');
+  const openCancelSheet = (): void => setOpenSheet('cancel');
+
+  function getSheetProps(name: SheetName): SheetVisibility {
+    return {isVisible: openSheet === name, onClose: () => setOpenSheet(null)};
+  }
+
+  function renderSections(): React.JSX.Element {
+    if (!isLive && hasWrapUp(plan))
+      return (
+        <>
+          <WrapUpCard plan={plan} />
+          <TimeAndPlaceCard plan={plan} />
+        </>
+      );
+    if (isHosting)
+      return (
+        <>
+          <PlanHeading plan={plan} hasThumbnail />
+          <JoinRequests plan={plan} />
+          <HostPrompt plan={plan} onShare={openInviteSheet} onCancelPlan={openCancelSheet} />
+          <AttendanceCard plan={plan} />
+          <TimeAndPlaceCard plan={plan} />
+        </>
+      );
+    return (
+      <>
+        {hasSafetyTips && <SafetyTips />}
+        {plan.coverUrl !== null && <CoverPhoto uri={plan.coverUrl} />}
+        <PlanHeading plan={plan} />
+        {role !== 'host' && <HostRow hostId={plan.hostId} />}
+        <TimeAndPlaceCard plan={plan} />
+        <AttendanceCard plan={plan} />
+      </>
+    );
+  }
 
   return (
     <Screen
@@ -60,20 +116,17 @@ export default memo(function PlanDetail({
       isPadded
       scrollRef={scrollRef}
       contentStyle={styles.content}
-      header={<PlanDetailHeader plan={plan} />}
+      header={<PlanDetailHeader plan={plan} onInvite={openInviteSheet} />}
       footer={
-        <PlanActions
-          plan={plan}
-          onLeave={() => setOpenSheet('leave')}
-          onCancelPlan={() => setOpenSheet('cancel')}
-        />
+        <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+          <PlanActions
+            plan={plan}
+            onLeave={() => setOpenSheet('leave')}
+            onCancelPlan={openCancelSheet}
+          />
+        </MaxFontScaleContext>
       }>
-      {hasSafetyTips && <SafetyTips />}
-      {plan.coverUrl !== null && <CoverPhoto uri={plan.coverUrl} />}
-      <PlanHeading plan={plan} />
-      {role === 'host' ? isLive && <HostPrompt plan={plan} /> : <HostRow hostId={plan.hostId} />}
-      <TimeAndPlaceCard plan={plan} />
-      <AttendanceCard plan={plan} />
+      {renderSections()}
       {isGoing && (
         <Button
           label={t('planShare.tellFriend')}
@@ -82,20 +135,17 @@ export default memo(function PlanDetail({
           onPress={shareTimeAndPlace}
         />
       )}
-      <LeaveSheet
-        plan={plan}
-        isVisible={isGoing && openSheet === 'leave'}
-        onClose={() => setOpenSheet(null)}
-      />
-      <CancelPlanSheet
-        plan={plan}
-        isVisible={isGoing && openSheet === 'cancel'}
-        onClose={() => setOpenSheet(null)}
-      />
+      {plan.isInvited && plan.groupId === null && role !== 'host' && (
+        <StopInvitationsButton planId={plan.id} />
+      )}
+      <AskSheet plan={plan} {...getSheetProps('ask')} />
+      <LeaveSheet plan={plan} {...getSheetProps('leave')} />
+      <CancelPlanSheet plan={plan} {...getSheetProps('cancel')} />
+      <PlanInviteSheet plan={plan} {...getSheetProps('invite')} />
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
-  content: {gap: SPACING.md},
+  content: {gap: SPACING.md, paddingTop: 0},
 });

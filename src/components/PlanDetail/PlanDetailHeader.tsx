@@ -7,10 +7,11 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useSheet} from '../../hooks/useSheet';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useUser} from '../../hooks/useUsers';
+import {reportOpened} from '../../store/report/slice';
 import type {StoredPlan} from '../../types/StoredPlan';
 import OfflineBanner from '../AppShell/OfflineBanner';
-import ReportFormSheet from '../Moderation/ReportFormSheet';
 import IconButton from '../shared/IconButton';
 import OptionsSheet from '../shared/OptionsSheet';
 import ScreenHeader from '../shared/ScreenHeader';
@@ -18,17 +19,21 @@ import {usePlanSharing} from './usePlanSharing';
 
 interface PlanDetailHeaderProps {
   plan: StoredPlan;
+  onInvite: () => void;
 }
 
-export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.JSX.Element {
+export default function PlanDetailHeader({
+  plan,
+  onInvite,
+}: PlanDetailHeaderProps): React.JSX.Element {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const role = usePlanRole(plan);
   const isLive = useIsPlanLive(plan);
   const host = useUser(plan.hostId);
   const {shareLink} = usePlanSharing(plan);
   const optionsSheet = useSheet();
-  const reportForm = useSheet();
 
   return (
     <>
@@ -36,11 +41,11 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
         onBack={() => navigation.goBack()}
         actions={
           <>
-            {isLive && (
+            {isLive && (role !== 'nonMember' || plan.audience === 'public') && (
               <IconButton
                 icon={faArrowUpFromBracket}
                 label={t('planShare.share')}
-                onPress={shareLink}
+                onPress={role === 'nonMember' ? shareLink : onInvite}
               />
             )}
             {role !== 'host' && (
@@ -67,11 +72,11 @@ export default function PlanDetailHeader({plan}: PlanDetailHeaderProps): React.J
             label: t('planDetail.report'),
             icon: faFlag,
             isDestructive: true,
-            onSelect: reportForm.open,
+            onSelect: () =>
+              dispatch(reportOpened({targetType: 'plan', targetId: plan.id, user: host})),
           },
         ]}
       />
-      <ReportFormSheet {...reportForm.props} targetType="plan" targetId={plan.id} user={host} />
     </>
   );
 }

@@ -1,12 +1,16 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
+import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useWatchedPlan} from '../../hooks/usePlan';
+import {useAppDispatch} from '../../hooks/useStore';
+import {reportOpened} from '../../store/report/slice';
 import {RADII, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {isRetryableFailure} from '../../utils/retry';
+import Button from '../shared/Button';
 import EmptyState from '../shared/EmptyState';
 import Placeholder from '../shared/Placeholder';
 import PlaceholderGroup from '../shared/PlaceholderGroup';
@@ -21,13 +25,13 @@ interface PlanLoaderProps {
 /** Keeps a plan live for a screen, and replaces that screen while the plan is loading or unavailable. */
 export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): React.JSX.Element {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {plan, failure, refetch} = useWatchedPlan(planId);
-  // A removal is indistinguishable from a block, which hides the plan.
-  if (plan && plan.rsvpState !== 'removed') return renderScreen(plan);
+  if (plan) return renderScreen(plan);
 
   function renderStatus(): React.JSX.Element {
-    if (!plan && !failure)
+    if (!failure)
       return (
         <PlaceholderGroup style={styles.placeholders}>
           <Placeholder width="50%" height={22} />
@@ -37,7 +41,7 @@ export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): Rea
           <Placeholder height={96} radius={RADII.card} />
         </PlaceholderGroup>
       );
-    return !plan && failure && isRetryableFailure(failure) ? (
+    return isRetryableFailure(failure) ? (
       <EmptyState
         icon={faTriangleExclamation}
         tone="muted"
@@ -51,8 +55,15 @@ export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): Rea
         tone="muted"
         title={t('planDetail.unavailableTitle')}
         message={t('planDetail.unavailableMessage')}
-        action={{label: t('planDetail.findOtherPlans'), onPress: () => navigation.popToTop()}}
-      />
+        action={{label: t('planDetail.findOtherPlans'), onPress: () => navigation.popToTop()}}>
+        <Button
+          label={t('planDetail.report')}
+          icon={faFlag}
+          variant="secondaryText"
+          size="small"
+          onPress={() => dispatch(reportOpened({targetType: 'plan', targetId: planId, user: null}))}
+        />
+      </EmptyState>
     );
   }
 

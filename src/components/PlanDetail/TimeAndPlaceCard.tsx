@@ -1,3 +1,4 @@
+import {faAlignLeft} from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {getDistanceKm, getPlanStartMs, MINUTE_MS} from '@nowish/contract';
@@ -8,6 +9,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {selectDevicePosition} from '../../store/location/selectors';
 import type {StoredPlan} from '../../types/StoredPlan';
+import {formatPlaceName} from '../../utils/formatPlaceName';
 import DirectionsButton from '../Attendance/DirectionsButton';
 import ListGroup from '../shared/ListGroup';
 import CalendarButton from './CalendarButton';
@@ -30,12 +32,16 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
   const {place} = plan;
   // Erasure and moderation clear the name of the place.
   const hasPlace = place.name !== '';
+  const isPlaceHidden = plan.accessLevel === 'summary';
   const distanceKm = position ? getDistanceKm(position, place) : 0;
   const startMs = getPlanStartMs(plan);
   const elapsedMinutes = Math.floor((nowMs - startMs) / MINUTE_MS);
 
   return (
     <ListGroup isInset>
+      {plan.details ? (
+        <DetailRow icon={faAlignLeft} title={plan.details} titleVariant="body" />
+      ) : null}
       <DetailRow
         icon={faClock}
         title={formatter.formatPlanTimeRange(plan)}
@@ -47,15 +53,19 @@ export default function TimeAndPlaceCard({plan}: TimeAndPlaceCardProps): React.J
         ]}
         action={isLive && plan.rsvpState === 'going' && <CalendarButton planId={plan.id} />}
       />
-      {hasPlace && <PlaceMap place={place} category={plan.category} />}
+      {hasPlace && (
+        <PlaceMap place={place} category={plan.category} isPlaceHidden={isPlaceHidden} />
+      )}
       {hasPlace && (
         <DetailRow
           icon={faLocationDot}
-          title={place.name}
+          title={formatPlaceName(plan, t)}
           details={[
-            place.isApproximate && t('planDetail.approximatePin'),
+            place.isApproximate && !isPlaceHidden && t('planDetail.approximatePin'),
             distanceKm >= MIN_SHOWN_DISTANCE_KM &&
-              t('planDetail.distance', {distance: formatter.formatDistance(distanceKm)}),
+              t(isPlaceHidden ? 'planDetail.approximateDistance' : 'planDetail.distance', {
+                distance: formatter.formatDistance(distanceKm),
+              }),
           ]}
           action={isLive && <DirectionsButton place={place} />}
         />

@@ -10,6 +10,9 @@ import type {StoredPlan} from '../../types/StoredPlan';
 import {getWebMapUrl} from '../../utils/directions';
 
 interface PlanSharing {
+  /** Names the place only if the plan is public, because the text can be forwarded. */
+  formatInvitation: (url: string) => string;
+  /** Shares the address of a public plan, for a viewer who has no invitation link. */
   shareLink: () => void;
   /** Shares plain text that needs neither the app nor an account. */
   shareTimeAndPlace: () => void;
@@ -26,25 +29,33 @@ export function usePlanSharing(plan: StoredPlan): PlanSharing {
   const host = useUser(plan.hostId);
   const share = useCommand(shareText);
 
-  function shareMessage(
-    messageKey: 'invitation' | 'hostDetails' | 'attendeeDetails',
+  function formatMessage(
+    messageKey: 'invitation' | 'privateInvitation' | 'hostDetails' | 'attendeeDetails',
     url: string,
-  ): void {
-    share.run(
-      t(`planShare.${messageKey}`, {
-        pitch: plan.pitch,
-        place: plan.place.name,
-        date: formatter.formatDate(getPlanStartMs(plan), DATE_FORMAT, plan),
-        time: formatter.formatPlanTimeRange(plan),
-        host: host?.displayName ?? t('common.deletedUser'),
-        url,
-      }),
-    );
+  ): string {
+    return t(`planShare.${messageKey}`, {
+      pitch: plan.pitch,
+      place: plan.place.name,
+      date: formatter.formatDate(getPlanStartMs(plan), DATE_FORMAT, plan),
+      time: formatter.formatPlanTimeRange(plan),
+      host: host?.displayName ?? t('common.deletedUser'),
+      url,
+    });
+  }
+
+  function formatInvitation(url: string): string {
+    return formatMessage(plan.audience === 'public' ? 'invitation' : 'privateInvitation', url);
   }
 
   return {
-    shareLink: () => shareMessage('invitation', getPlanShareUrl(apiUrl, plan.id)),
+    formatInvitation,
+    shareLink: () => share.run(formatInvitation(getPlanShareUrl(apiUrl, plan.id))),
     shareTimeAndPlace: () =>
-      shareMessage(role === 'host' ? 'hostDetails' : 'attendeeDetails', getWebMapUrl(plan.place)),
+      share.run(
+        formatMessage(
+          role === 'host' ? 'hostDetails' : 'attendeeDetails',
+          getWebMapUrl(plan.place),
+        ),
+      ),
   };
 }

@@ -1,4 +1,5 @@
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {faMoon} from '@fortawesome/free-solid-svg-icons/faMoon';
 import type {DateTime} from 'luxon';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,10 +9,16 @@ import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectDeviceLocale} from '../../store/device/selectors';
 import type {TimeContext} from '../../store/planForm/draftRules';
-import {getSelectableDays, getWallClock, setWallClock} from '../../store/planForm/startRules';
+import {
+  getSelectableDays,
+  getTonightStart,
+  getWallClock,
+  setWallClock,
+} from '../../store/planForm/startRules';
 import {useTheme} from '../../theme';
 import type {CustomStart} from '../../types/PlanFormValues';
 import Button from '../shared/Button';
+import Chip from '../shared/Chip';
 import FieldError from '../shared/FieldError';
 import Sheet from '../shared/Sheet';
 import ChoiceGrid, {type Choice} from './ChoiceGrid';
@@ -23,8 +30,8 @@ interface CustomStartSheetProps extends TimeContext, SheetVisibility {
   onChange: (start: CustomStart) => void;
 }
 
-/** Today and tomorrow. Later days show their date, because the last one repeats today's weekday. */
-const NAMED_DAY_COUNT = 2;
+/** Later days show their date, because the last one repeats today's weekday. */
+const DAY_NAME_KEYS = ['format.today', 'format.tomorrow'] as const;
 
 export default function CustomStartSheet({
   value,
@@ -42,17 +49,18 @@ export default function CustomStartSheet({
   const formatter = useFormatter();
   const {uses24HourClock} = useAppSelector(selectDeviceLocale);
   const wallClock = getWallClock(value);
+  const tonight = getTonightStart(timeZone, nowMs);
 
   function createDayChoice(date: DateTime, index: number): Choice {
     const {year, month, day} = date;
+    const nameKey = DAY_NAME_KEYS[index];
     return {
-      label:
-        index < NAMED_DAY_COUNT
-          ? formatter.formatDay(date.toMillis(), nowMs, timeZone)
-          : t('planForm.weekdayAndDay', {
-              weekday: formatter.formatDate(date.toMillis(), {weekday: 'short'}, timeZone),
-              day,
-            }),
+      label: nameKey
+        ? t(nameKey)
+        : t('planForm.weekdayAndDay', {
+            weekday: formatter.formatDate(date.toMillis(), {weekday: 'short'}, 'utc'),
+            day,
+          }),
       isSelected: date.toISODate() === wallClock.toISODate(),
       onSelect: () => onChange(setWallClock(value, {year, month, day})),
     };
@@ -65,6 +73,17 @@ export default function CustomStartSheet({
       isVisible={isVisible}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}>
+      <Chip
+        label={t('planForm.tonight', {
+          time: formatter.formatTime(getWallClock(tonight).toMillis(), 'utc'),
+        })}
+        icon={faMoon}
+        variant="tinted"
+        onPress={() => {
+          onChange(tonight);
+          onClose();
+        }}
+      />
       <ChoiceGrid
         label={t('planForm.day')}
         choices={getSelectableDays(timeZone, nowMs).map(createDayChoice)}

@@ -1,14 +1,10 @@
-import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {StyleSheet} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme';
-import AppText from '../shared/AppText';
 import Button from '../shared/Button';
-import IconButton from '../shared/IconButton';
 import Sheet from '../shared/Sheet';
+import Stepper from '../shared/Stepper';
 import ChoiceGrid from './ChoiceGrid';
 import OptionButton from './OptionButton';
 
@@ -26,7 +22,7 @@ interface NumberFieldProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** An option whose sheet has a stepper and one-tap presets. */
+/** An option whose sheet has a stepper, and presets that close it. */
 export default function NumberField<Value>({
   label,
   description,
@@ -41,7 +37,6 @@ export default function NumberField<Value>({
 }: NumberFieldProps<Value>): React.JSX.Element {
   const {t} = useTranslation();
   const sheet = useSheet();
-  useAnnouncement(sheet.props.isVisible ? formatValue(value) : null);
   return (
     <>
       <OptionButton label={label} value={formatValue(value)} error={error} onPress={sheet.open} />
@@ -50,33 +45,25 @@ export default function NumberField<Value>({
         subtitle={description}
         {...sheet.props}
         footer={<Button label={t('common.done')} onPress={sheet.props.onClose} />}>
-        <View style={styles.stepper}>
-          <IconButton
-            icon={faMinus}
-            label={t('planForm.decrease')}
-            variant="tonal"
-            isRepeatable
-            isDisabled={lowerValue === undefined}
-            onPress={() => lowerValue !== undefined && onChange(lowerValue)}
-          />
-          <AppText variant="heading" isCentered style={styles.value}>
-            {formatValue(value)}
-          </AppText>
-          <IconButton
-            icon={faPlus}
-            label={t('planForm.increase')}
-            variant="tonal"
-            isRepeatable
-            isDisabled={higherValue === undefined}
-            onPress={() => higherValue !== undefined && onChange(higherValue)}
-          />
-        </View>
+        <Stepper
+          label={label}
+          value={value}
+          lowerValue={lowerValue}
+          higherValue={higherValue}
+          formatValue={formatValue}
+          textVariant="heading"
+          onChange={onChange}
+          style={styles.stepper}
+        />
         <ChoiceGrid
           label={label}
           choices={presets.map(preset => ({
             label: formatPreset(preset),
             isSelected: preset === value,
-            onSelect: () => onChange(preset),
+            onSelect() {
+              onChange(preset);
+              sheet.props.onClose();
+            },
           }))}
         />
       </Sheet>
@@ -85,6 +72,5 @@ export default function NumberField<Value>({
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg},
-  value: {flex: 1},
+  stepper: {paddingHorizontal: SPACING.lg},
 });

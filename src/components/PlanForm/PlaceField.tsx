@@ -15,6 +15,7 @@ import ValueButton from './ValueButton';
 interface PlaceFieldProps {
   value: PlaceChoice | null;
   placeName: string;
+  isPublic: boolean;
   error: string | undefined;
   onChange: (place: PlaceChoice) => void;
   onOpenPicker: () => void;
@@ -23,6 +24,7 @@ interface PlaceFieldProps {
 export default memo(function PlaceField({
   value,
   placeName,
+  isPublic,
   error,
   onChange,
   onOpenPicker,
@@ -30,13 +32,14 @@ export default memo(function PlaceField({
   const {t} = useTranslation();
   const devicePlace = useAppSelector(selectDevicePlace);
   const isLocating = useAppSelector(selectPositionStatus) === 'pending';
+  const exactPinKey = isPublic ? 'planForm.exactPin' : 'planForm.privatePin';
 
   function renderValue(): React.JSX.Element {
     if (value)
       return (
         <ValueButton
           value={placeName}
-          description={t(value.isApproximate ? 'planForm.approximatePin' : 'planForm.exactPin')}
+          description={t(value.isApproximate ? 'planForm.approximatePin' : exactPinKey)}
           actionLabel={t('planForm.change')}
           onPress={onOpenPicker}
         />

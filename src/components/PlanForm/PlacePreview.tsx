@@ -13,9 +13,8 @@ interface PlacePreviewProps {
   onPress: () => void;
 }
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 104;
 
-/** Shows the pin as others will see it. */
 export default memo(function PlacePreview({
   value,
   placeName,

@@ -1,5 +1,6 @@
+import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {LIMITS} from '@nowish/contract';
-import {useCallback, useDeferredValue, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -10,19 +11,29 @@ import {useFieldSetter, usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
 import {pickCompressedPhoto} from '../../store/photos/requests';
-import {validatePlanForm, type PlanFormErrorKeys} from '../../store/planForm/draftRules';
-import {planFormOpened} from '../../store/planForm/slice';
+import {
+  getChangedFields,
+  validatePlanForm,
+  type PlanFormErrorKeys,
+} from '../../store/planForm/draftRules';
+import {draftDiscarded, planFormOpened} from '../../store/planForm/slice';
 import {SIZES, SPACING} from '../../theme';
 import type {PlanFormSource} from '../../types/PlanFormValues';
+import {getSupportedTimeZone} from '../../utils/timeZone';
 import OfflineBanner from '../AppShell/OfflineBanner';
+import FreeCountLine from '../Availability/FreeCountLine';
 import CoverPhoto from '../PlanDetail/CoverPhoto';
+import DiscardGuard from '../shared/DiscardGuard';
 import ListGroup from '../shared/ListGroup';
 import Screen from '../shared/Screen';
 import ScreenHeader from '../shared/ScreenHeader';
+import SwitchRow from '../shared/SwitchRow';
+import AudienceField from './AudienceField';
 import CapacityField from './CapacityField';
 import CategoryField from './CategoryField';
 import CoverField from './CoverField';
 import DurationField from './DurationField';
+import MoreOptionsField from './MoreOptionsField';
 import PitchField from './PitchField';
 import PlaceField from './PlaceField';
 import PlacePreview from './PlacePreview';
@@ -41,20 +52,23 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const navigation = useAppNavigation();
   const editor = usePlanDraft(source);
   const {draftKey, sourcePlan, editedPlan, values, changeValues} = editor;
-  const {submitValues, isPending, failure} = usePlanSubmission(editor);
+  const {submitValues, isPending, isSaved, failure} = usePlanSubmission(editor);
   const {placeName, geocode} = usePlaceDescription(values.place);
-  const {startUpload, pendingUpload} = usePhotoUpload(coverUrl => changeValues({coverUrl}));
+  const {startUpload, pendingUpload} = usePhotoUpload(
+    coverUrl => changeValues({coverUrl}),
+    editor.draft?.clientId,
+  );
   const isCompressing = useCommand(pickCompressedPhoto).isPending;
   const isUploading = isCompressing || pendingUpload !== undefined;
   const deviceLocale = useAppSelector(selectDeviceLocale);
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const scrollRef = useRef<ScrollView>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const {timeZone} = geocode ?? sourcePlan ?? deviceLocale;
+  const timeZone = getSupportedTimeZone(geocode ?? sourcePlan ?? deviceLocale);
+  const isEdit = editedPlan !== undefined;
+  const isPrefilled = sourcePlan !== undefined || source.suggestedCategory !== undefined;
   const coverUri = pendingUpload?.uri ?? values.coverUrl;
   const errorKeys = validatePlanForm(values, {timeZone, nowMs}, editedPlan);
-  // A pressed chip paints before the suggestions and the pin of its category.
-  const deferredCategory = useDeferredValue(values.category);
   const setPitch = useFieldSetter(editor, 'pitch');
   const setCategory = useFieldSetter(editor, 'category');
   const setPlace = useFieldSetter(editor, 'place');
@@ -62,7 +76,17 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const setDuration = useFieldSetter(editor, 'durationMin');
   const setCapacity = useFieldSetter(editor, 'capacity');
 
-  useLayoutEffect(() => void dispatch(planFormOpened(draftKey)), [dispatch, draftKey]);
+  useLayoutEffect(() => {
+    dispatch(planFormOpened(draftKey));
+    if (isEdit) return () => void dispatch(draftDiscarded(draftKey));
+  }, [dispatch, draftKey, isEdit]);
+
+  function hasUnsavedEdits(): boolean {
+    const {place} = values;
+    if (!editedPlan || !place || isSaved) return false;
+    const context = {timeZone, nowMs, generatedPlaceName: placeName};
+    return Object.keys(getChangedFields(editedPlan, {...values, place}, context)).length > 0;
+  }
 
   function getError(field: keyof PlanFormErrorKeys): string | undefined {
     const errorKey = errorKeys[field];
@@ -100,7 +124,8 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
       }
       footer={
         <SubmitFooter
-          isEdit={editedPlan !== undefined}
+          isEdit={isEdit}
+          isWeekly={values.isWeekly}
           isPending={isPending}
           isUploading={isUploading}
           failure={failure}
@@ -112,9 +137,10 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
         <View style={styles.pitchSection}>
           <RestoredDraftNotice draftKey={draftKey} draft={editor.draft} />
           <CategoryField value={values.category} onChange={setCategory} />
+          {!isEdit && values.audience !== 'invite' && <FreeCountLine category={values.category} />}
           <PitchField
             value={values.pitch}
-            suggestionCategory={sourcePlan ? null : deferredCategory}
+            suggestionCategory={isPrefilled ? null : values.category}
             isEditable={!isPending}
             error={getError('pitch')}
             onChange={setPitch}
@@ -124,6 +150,7 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
           <PlaceField
             value={values.place}
             placeName={placeName}
+            isPublic={values.audience === 'public'}
             error={getError('place')}
             onChange={setPlace}
             onOpenPicker={openPlacePicker}
@@ -150,6 +177,27 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
               onRemove={() => changeValues({coverUrl: null})}
             />
           </View>
+          <AudienceField
+            audience={values.audience}
+            groupId={values.groupId}
+            editedPlan={editedPlan}
+            onChange={changeValues}
+          />
+          {sourcePlan && !isEdit && !sourcePlan.hasSuccessor && (
+            <SwitchRow
+              icon={faUserGroup}
+              title={t('planForm.inviteSamePeople')}
+              subtitle={t('planForm.inviteSamePeopleHint')}
+              isOn={values.previousPlanId !== null}
+              onChange={isOn => changeValues({previousPlanId: isOn ? sourcePlan.id : null})}
+            />
+          )}
+          <MoreOptionsField
+            editor={editor}
+            errorKeys={errorKeys}
+            timeZone={timeZone}
+            nowMs={nowMs}
+          />
         </ListGroup>
         <View style={styles.previews}>
           {coverUri !== null && (
@@ -158,17 +206,18 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
           <PlacePreview
             value={values.place}
             placeName={placeName}
-            category={deferredCategory}
+            category={values.category}
             onPress={openPlacePicker}
           />
         </View>
       </View>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedEdits()} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  previews: {gap: SPACING.md, padding: SPACING.gutter},
+  previews: {gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md},
   locked: {pointerEvents: 'none'},
   pitchSection: {gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs},
   // Each option draws its top and left hairlines, and the outermost ones overlap the section's edges.

@@ -30,7 +30,7 @@ export default memo(function StartField({
 }: StartFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const sheet = useSheet();
+  const sheet = useSheet('customStart');
   const startAt = new Date(resolveStartMs(value, timeZone, nowMs)).toISOString();
   const startLabel = formatter.formatPlanStart({startAt, timeZone}, nowMs);
   const quickOptions = QUICK_START_OFFSETS_MIN.map(offsetMin => ({

@@ -8,6 +8,7 @@ import FailureNotice from '../shared/FailureNotice';
 
 interface SubmitFooterProps {
   isEdit: boolean;
+  isWeekly: boolean;
   isPending: boolean;
   isUploading: boolean;
   failure: RequestFailure | undefined;
@@ -16,6 +17,7 @@ interface SubmitFooterProps {
 
 export default function SubmitFooter({
   isEdit,
+  isWeekly,
   isPending,
   isUploading,
   failure,
@@ -29,6 +31,11 @@ export default function SubmitFooter({
       {isDisabled && (
         <AppText variant="secondary" isCentered>
           {t(isOffline ? 'planForm.offlineHint' : 'photo.uploadProgress')}
+        </AppText>
+      )}
+      {!isDisabled && isEdit && isWeekly && (
+        <AppText variant="secondary" isCentered>
+          {t('planForm.weeklyEditHint')}
         </AppText>
       )}
       {!isDisabled && <FailureNotice failure={failure} onRetry={onSubmit} />}

@@ -1,5 +1,7 @@
 import type {ReverseGeocodeResult} from '@nowish/contract';
+import {useRef} from 'react';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCloseOnSave} from '../../hooks/useCloseOnSave';
 import {useCommand} from '../../hooks/useCommand';
 import type {PlanDraftEditor} from '../../hooks/usePlanDraft';
 import {useAppStore} from '../../hooks/useStore';
@@ -12,6 +14,7 @@ import type {RequestFailure} from '../../types/RequestFailure';
 interface PlanSubmission {
   submitValues: (values: CompletePlanFormValues, geocode: ReverseGeocodeResult | undefined) => void;
   isPending: boolean;
+  isSaved: boolean;
   failure: RequestFailure | undefined;
 }
 
@@ -19,13 +22,13 @@ interface PlanSubmission {
 export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor): PlanSubmission {
   const store = useAppStore();
   const navigation = useAppNavigation();
+  const {isSaved, markSaved} = useCloseOnSave();
+  const submittedPitches = useRef<string[]>([]);
   const post = useCommand(postPlan, {scope: draftKey, failureDisplay: 'inline'});
   const save = useCommand(savePlanEdit, {scope: draftKey, failureDisplay: 'inline'});
 
   function showPlan({id: planId}: {id: string}): void {
-    if (!navigation.isFocused()) return;
-    if (editedPlan) navigation.goBack();
-    else navigation.replace('PlanDetail', {planId});
+    if (navigation.isFocused()) navigation.replace('PlanDetail', {planId});
   }
 
   function submitValues(
@@ -33,15 +36,19 @@ export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor
     geocode: ReverseGeocodeResult | undefined,
   ): void {
     const submission = {draftKey, values, geocode};
-    if (editedPlan) save.run({...submission, plan: editedPlan}, {onSuccess: showPlan});
+    if (editedPlan) save.run({...submission, plan: editedPlan}, {onSuccess: markSaved});
     else if (draft) {
       store.dispatch(
         draftSubmitted({draftKey, pitch: values.pitch, nowMs: selectNowMs(store.getState())}),
       );
-      post.run({...submission, clientId: draft.clientId}, {onSuccess: showPlan});
+      submittedPitches.current = [...submittedPitches.current, values.pitch];
+      post.run(
+        {...submission, clientId: draft.clientId, submittedPitches: submittedPitches.current},
+        {onSuccess: showPlan},
+      );
     }
   }
 
   const {isPending, failure} = editedPlan ? save : post;
-  return {submitValues, isPending, failure};
+  return {submitValues, isPending, isSaved, failure};
 }

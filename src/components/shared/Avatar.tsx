@@ -1,8 +1,9 @@
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {getGraphemes, getPhotoVariantUrl, PHOTO_VARIANT_EDGES_PX} from '@nowish/contract';
 import {memo} from 'react';
-import {Image, PixelRatio, StyleSheet, Text, View} from 'react-native';
+import {PixelRatio, StyleSheet, Text, View} from 'react-native';
 import {getAvatarColor, useTheme} from '../../theme';
+import RemotePhoto from '../Photos/RemotePhoto';
 import Icon from './Icon';
 
 export interface AvatarUser {
@@ -60,10 +61,8 @@ export default memo(function Avatar({
         </Text>
       )}
       {user?.photoUrl ? (
-        <Image
-          // In a recycled row, iOS would show the previous user's photo until this one loads.
-          key={user.photoUrl}
-          source={{uri: getPhotoVariantUrl(user.photoUrl, variant)}}
+        <RemotePhoto
+          uri={getPhotoVariantUrl(user.photoUrl, variant)}
           style={[StyleSheet.absoluteFill, isMuted && styles.mutedPhoto]}
         />
       ) : null}

@@ -4,9 +4,11 @@ import AppText from './AppText';
 import Avatar, {type AvatarUser} from './Avatar';
 
 interface AvatarStackProps {
-  users: readonly AvatarUser[];
+  users: readonly (AvatarUser | null)[];
   /** Includes users who are counted but not listed. */
   totalCount: number;
+  /** Draws the first unlisted users as silhouettes. */
+  hasAnonymousAvatars?: boolean;
   isMuted?: boolean;
 }
 
@@ -18,16 +20,21 @@ const NARROW_WINDOW_WIDTH = 360;
 export default function AvatarStack({
   users,
   totalCount,
+  hasAnonymousAvatars = false,
   isMuted,
 }: AvatarStackProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const {width} = useWindowDimensions();
-  const visibleUsers = users.slice(0, width < NARROW_WINDOW_WIDTH ? 3 : 5);
+  const maxCount = hasAnonymousAvatars || width < NARROW_WINDOW_WIDTH ? 3 : 5;
+  const visibleUsers = Array.from(
+    {length: Math.min(maxCount, hasAnonymousAvatars ? totalCount : users.length)},
+    (_, index) => users[index] ?? null,
+  );
   const overflowCount = totalCount - visibleUsers.length;
   return (
     <View aria-hidden style={styles.stack}>
-      {visibleUsers.map(user => (
-        <View key={user.id} style={styles.ring}>
+      {visibleUsers.map((user, index) => (
+        <View key={user?.id ?? index} style={styles.ring}>
           <Avatar user={user} size={AVATAR_SIZE - 2 * RING_WIDTH} isMuted={isMuted} />
         </View>
       ))}

@@ -36,6 +36,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled' | 'on
   trailingIcon?: IconDefinition;
   /** Include it in `aria-label` or `accessibilityHint`. */
   badgeCount?: number;
+  /** Shares the spare width of the row, which then supplies the padding. */
+  isStretched?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -61,8 +63,10 @@ export default function Button({
   icon,
   trailingIcon,
   badgeCount = 0,
+  isStretched = false,
   isBusy = false,
   isDisabled = false,
+  style,
   ...touchableProps
 }: ButtonProps): React.JSX.Element {
   const {colors} = useTheme();
@@ -74,11 +78,13 @@ export default function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      {...touchableProps}>
+      {...touchableProps}
+      style={[isStretched && styles.stretchedTarget, style]}>
       <View
         style={[
           styles.pill,
           styles[size],
+          isStretched && styles.stretchedPill,
           fill ? {backgroundColor: colors[fill]} : styles.unfilledPill,
           border && {borderWidth: SIZES.hairline, borderColor: colors[border]},
         ]}>
@@ -115,6 +121,8 @@ const styles = StyleSheet.create({
   regular: {minHeight: SIZES.control, paddingHorizontal: SPACING.md},
   small: {minHeight: SIZES.smallControl, minWidth: 76, paddingHorizontal: SPACING.md},
   compact: {minHeight: SIZES.chip, minWidth: 58, paddingHorizontal: 10},
+  stretchedTarget: {flexGrow: 1, maxWidth: '100%'},
+  stretchedPill: {paddingHorizontal: 6},
   unfilledPill: {minWidth: 0, paddingHorizontal: 0},
   content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
   label: {flexShrink: 1},

@@ -1,7 +1,15 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions, View, type AccessibilityProps} from 'react-native';
-import {getToneBackground, SPACING, useThemedStyles, type ColorName, type Theme} from '../../theme';
+import {
+  getToneBackground,
+  MaxFontScaleContext,
+  SPACING,
+  useThemedStyles,
+  type ColorName,
+  type Theme,
+} from '../../theme';
 import AppText from './AppText';
 import Icon, {type IconDefinition} from './Icon';
 import IconTile from './IconTile';
@@ -18,6 +26,8 @@ export interface ListRowProps extends AccessibilityProps {
   icon?: IconDefinition | string;
   leading?: React.ReactNode;
   value?: string;
+  /** Sets `value` in the accent colour. */
+  isValueProminent?: boolean;
   /** Non-interactive content inside the row's press target. */
   trailing?: React.ReactNode;
   /** A separate control beside the row's press target. */
@@ -41,6 +51,7 @@ export default function ListRow({
   icon,
   leading,
   value,
+  isValueProminent = false,
   trailing,
   action,
   onPress,
@@ -52,13 +63,22 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const maxFontScale = useContext(MaxFontScaleContext) ?? Infinity;
+  const isStacked = Math.min(useWindowDimensions().fontScale, maxFontScale) > MAX_INLINE_FONT_SCALE;
   const tone = isDestructive ? 'danger' : 'accent';
   const contentStyle = [
     styles.content,
     isStacked && styles.stackedContent,
     isSelected && styles.selectedContent,
   ];
+  const valueText = value !== undefined && (
+    <AppText
+      variant={isValueProminent ? 'chip' : 'secondary'}
+      color={isValueProminent ? 'accentText' : 'secondary'}
+      style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon !== undefined && !isStacked && (
@@ -77,13 +97,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {value !== undefined && isStacked && <AppText variant="secondary">{value}</AppText>}
+        {isStacked && valueText}
       </View>
-      {value !== undefined && !isStacked && (
-        <AppText variant="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isStacked && valueText}
       {trailing ?? (isSelected && <Icon icon={faCheck} color="accentText" />)}
       {hasChevron && <Icon icon={faChevronRight} size={12} color="secondary" />}
     </>
@@ -133,6 +149,6 @@ const createStyles = ({colors}: Theme) =>
     stackedContent: {flexBasis: '100%'},
     stackedAction: {flex: 1, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
     titles: {flex: 1, gap: 1},
-    value: {maxWidth: '40%', textAlign: 'right'},
+    value: {maxWidth: '40%', marginHorizontal: -SPACING.xs, textAlign: 'right'},
     action: {maxWidth: '45%', marginLeft: -SPACING.xs, paddingRight: SPACING.md},
   });

@@ -14,12 +14,13 @@ export interface SheetOption {
   onSelect: () => void;
 }
 
-interface OptionsSheetProps extends Omit<SheetProps, 'isPadded' | 'onDismissed' | 'children'> {
+interface OptionsSheetProps extends Omit<SheetProps, 'isPadded' | 'onDismissed'> {
   options: readonly SheetOption[];
 }
 
 export default function OptionsSheet({
   options,
+  children,
   ...sheetProps
 }: OptionsSheetProps): React.JSX.Element {
   const pendingOption = useRef<SheetOption | null>(null);
@@ -32,6 +33,7 @@ export default function OptionsSheet({
 
   return (
     <Sheet {...sheetProps} isPadded={false} onDismissed={handleDismissed}>
+      {children}
       {options.map(option => (
         <ListRow
           key={option.label}

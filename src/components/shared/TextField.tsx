@@ -42,7 +42,9 @@ export default function TextField({
   const containerRef = useRef<View>(null);
   const focusedFieldRef = useContext(FocusedFieldContext);
   const hasCounter = counterMax !== undefined;
-  const textLength = hasCounter ? getTextLength(inputProps.value) : 0;
+  const textLength = hasCounter
+    ? getTextLength(inputProps.value, {isMultiline: inputProps.multiline})
+    : 0;
   return (
     <View ref={containerRef} style={[styles.container, style]}>
       {!isLabelHidden && (

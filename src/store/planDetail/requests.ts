@@ -1,5 +1,13 @@
-import {endpoints, type Coordinates} from '@nowish/contract';
+import {
+  endpoints,
+  type AcceptedInvitation,
+  type Coordinates,
+  type JoinRequestInput,
+} from '@nowish/contract';
+import {Platform} from 'react-native';
+import ApiError from '../../services/ApiError';
 import {getMapsAppLinks, getWebMapUrl, type DirectionsLink} from '../../utils/directions';
+import {api} from '../requests/api';
 import {createRequest} from '../requests/createRequest';
 
 /** Returns a link for each installed maps app, or one for the browser if there is none. */
@@ -21,10 +29,50 @@ export const shareText = createRequest('planDetail/shareText', ({platform}, text
 
 export const addPlanToCalendar = createRequest(
   'planDetail/addToCalendar',
-  async ({apiClient, platform}, planId: string) =>
-    platform.fileGateway.openTextFile({
+  async ({apiClient, platform}, planId: string): Promise<void> => {
+    // The iOS document preview cannot add an event, but the system's handler of a calendar URL can.
+    if (Platform.OS === 'ios') {
+      const {url} = await apiClient.request(endpoints.getPlanCalendarLink, {planId});
+      return platform.linkingGateway.openUrl(url);
+    }
+    return platform.fileGateway.openTextFile({
       fileName: 'nowish-plan.ics',
       mimeType: 'text/calendar',
       content: await apiClient.request(endpoints.getPlanCalendar, {planId}),
-    }),
+    });
+  },
+);
+
+const REMOVAL_ENDPOINTS = {
+  attendee: endpoints.removeAttendee,
+  requester: endpoints.declineJoinRequest,
+  invitee: endpoints.removeInvitee,
+};
+export type ParticipantRelation = keyof typeof REMOVAL_ENDPOINTS;
+
+export const removeParticipant = createRequest(
+  'planDetail/removeParticipant',
+  (
+    {apiClient},
+    {relation, ...args}: {relation: ParticipantRelation; planId: string; userId: string},
+  ) => apiClient.request(REMOVAL_ENDPOINTS[relation], args),
+  {invalidates: [api.listAttendees, api.listJoinRequests, api.listInvitees]},
+);
+
+/** With `alertPlanId`, sets the capacity alert of a full plan, to which the rejected acceptance gives access. */
+export const acceptInvitation = createRequest(
+  'planDetail/acceptInvitation',
+  async (
+    {apiClient},
+    {alertPlanId: planId, ...args}: JoinRequestInput & {token: string; alertPlanId?: string},
+  ): Promise<AcceptedInvitation> => {
+    try {
+      return await apiClient.request(endpoints.acceptInvitation, args);
+    } catch (error) {
+      if (!planId || !(error instanceof ApiError) || error.failure.code !== 'PLAN_FULL')
+        throw error;
+      await apiClient.request(endpoints.createCapacityAlert, {planId});
+      return {plan: await apiClient.request(endpoints.getPlan, {planId}), group: null};
+    }
+  },
 );

@@ -1,8 +1,23 @@
-import {getPlanStartMs, HOUR_MS} from '@nowish/contract';
+import {
+  getMissingCount,
+  getPlanEndMs,
+  getPlanStartMs,
+  HOUR_MS,
+  isGroupOfferPeriod,
+  LIMITS,
+} from '@nowish/contract';
+import {createSelector} from '@reduxjs/toolkit';
 import type {StoredPlan} from '../../types/StoredPlan';
+import {hasWrapUp} from '../../utils/attendance';
 import {selectNowMs} from '../device/selectors';
-import {selectOwnLivePlans} from '../plans/selectors';
+import {selectOwnLivePlans, selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
+import {selectCurrentUserId} from '../session/selectors';
+
+interface Period {
+  startMs: number;
+  endMs: number;
+}
 
 const NEXT_PLAN_LEAD_MS = 3 * HOUR_MS;
 
@@ -12,9 +27,46 @@ export function selectNextPlan(state: RootState): StoredPlan | undefined {
   return plan && getPlanStartMs(plan) - selectNowMs(state) <= NEXT_PLAN_LEAD_MS ? plan : undefined;
 }
 
-export function selectHasJoinedPlan(state: RootState): boolean {
-  return state.planDetail.hasJoinedPlan;
+/** The stored plans include those that the account joined on another device. */
+export function selectIsFirstJoin(state: RootState, planId: string): boolean {
+  return (
+    !state.planDetail.hasJoinedPlan &&
+    Object.values(selectPlansById(state)).every(
+      ({id, hostId, rsvpState}) =>
+        id === planId || rsvpState === null || hostId === selectCurrentUserId(state),
+    )
+  );
 }
+
+/** Returns whether the host has to decide on `plan`, which starts soon and is below its minimum. */
+export function selectIsMinimumPromptDue(state: RootState, plan: StoredPlan): boolean {
+  const remainingMs = getPlanStartMs(plan) - selectNowMs(state);
+  return (
+    Boolean(getMissingCount(plan)) &&
+    remainingMs > 0 &&
+    remainingMs <= LIMITS.minimumWarningLeadHours * HOUR_MS &&
+    !state.planDetail.waivedMinimumPlanIds.includes(plan.id)
+  );
+}
+
+/** Returns the time since the last offer of a wrap-up. */
+export function selectWrapUpPeriod(state: RootState): Period {
+  return {startMs: state.planDetail.wrapUpOfferedAtMs, endMs: selectNowMs(state)};
+}
+
+/** Returns the last plan to end in `period` whose people the user can keep as a group or invite again. */
+export const selectWrapUpPlan = createSelector(
+  [selectPlansById, selectCurrentUserId, (_: RootState, period: Period) => period],
+  (plansById, userId, {startMs, endMs}): StoredPlan | undefined =>
+    Object.values(plansById)
+      .filter(
+        plan => hasWrapUp(plan) && isGroupOfferPeriod(plan, endMs) && getPlanEndMs(plan) > startMs,
+      )
+      .filter(({groupOffer, hostId, hasSuccessor, isWeekly}) =>
+        groupOffer ? !groupOffer.isAccepted : hostId === userId && !hasSuccessor && !isWeekly,
+      )
+      .sort((first, second) => getPlanEndMs(second) - getPlanEndMs(first))[0],
+);
 
 export function selectSafetyTipsPlanId(state: RootState): string | null {
   return state.planDetail.safetyTipsPlanId;

@@ -1,14 +1,26 @@
+import {LIMITS} from '@nowish/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import type {CelebrationType} from './celebrations';
 
-const stateSchema = z.object({
+const storedStateSchema = z.object({
   hasJoinedPlan: z.boolean(),
   /** The user's first joined plan, whose detail shows the safety tips until they are dismissed. */
   safetyTipsPlanId: z.string().nullable(),
+  /** The latest weekly plans whose host chose to go ahead below the minimum. */
+  waivedMinimumPlanIds: z.array(z.string()).default([]),
+  /** No wrap-up is offered for a plan that ended before this time. */
+  wrapUpOfferedAtMs: z.number().default(0),
 });
 
-const initialState: z.infer<typeof stateSchema> = {hasJoinedPlan: false, safetyTipsPlanId: null};
+const initialState: z.infer<typeof storedStateSchema> & {celebration: CelebrationType | null} = {
+  hasJoinedPlan: false,
+  safetyTipsPlanId: null,
+  waivedMinimumPlanIds: [],
+  wrapUpOfferedAtMs: 0,
+  celebration: null,
+};
 
 const slice = createSlice({
   name: 'planDetail',
@@ -21,8 +33,30 @@ const slice = createSlice({
     safetyTipsDismissed(state) {
       state.safetyTipsPlanId = null;
     },
+    minimumPromptDismissed(state, {payload: planId}: PayloadAction<string>) {
+      state.waivedMinimumPlanIds = [planId, ...state.waivedMinimumPlanIds].slice(
+        0,
+        LIMITS.hostedPlanCount,
+      );
+    },
+    wrapUpOffered(state, {payload: nowMs}: PayloadAction<number>) {
+      state.wrapUpOfferedAtMs = nowMs;
+    },
+    celebrationStarted(state, {payload}: PayloadAction<CelebrationType>) {
+      state.celebration = payload;
+    },
+    celebrationEnded(state) {
+      state.celebration = null;
+    },
   },
 });
 
-export const {joinRecorded, safetyTipsDismissed} = slice.actions;
-export default declareAccountSlice(slice, {version: 1, schema: stateSchema});
+export const {
+  joinRecorded,
+  safetyTipsDismissed,
+  minimumPromptDismissed,
+  wrapUpOffered,
+  celebrationStarted,
+  celebrationEnded,
+} = slice.actions;
+export default declareAccountSlice(slice, {version: 1, schema: storedStateSchema});

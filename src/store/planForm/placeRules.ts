@@ -3,8 +3,10 @@ import {
   getDistanceKm,
   getGraphemes,
   LIMITS,
+  type Category,
   type Coordinates,
   type Place,
+  type PlaceType,
   type SearchArea,
 } from '@nowish/contract';
 import type {TFunction} from 'i18next';
@@ -16,6 +18,12 @@ const MAX_POSITION_ERROR_M = 200;
 /** A map reports its centre rounded to a pixel. */
 const POINT_TOLERANCE_KM = 0.002;
 export const VENUE_RADIUS_KM = 1;
+const CATEGORY_PLACE_TYPES: Record<Category, PlaceType[]> = {
+  coffee: ['cafe'],
+  nightlife: ['bar', 'pub', 'nightclub'],
+  sports: ['sports', 'park'],
+  other: ['park', 'square'],
+};
 
 export function truncatePlaceName(name: string): string {
   return getGraphemes(name).slice(0, LIMITS.placeName.max).join('');
@@ -31,6 +39,13 @@ export function createApproximatePlace(position: Coordinates): PlaceChoice {
 
 export function createVenuePlace({name, lat, lng}: Place): PlaceChoice {
   return {name: truncatePlaceName(name), lat, lng, isApproximate: false};
+}
+
+/** Returns the first of `venues` that suits `category`, else the first. */
+export function findSuggestedVenue(venues: Place[], category: Category): Place | undefined {
+  return (
+    venues.find(({placeType}) => CATEGORY_PLACE_TYPES[category].includes(placeType)) ?? venues[0]
+  );
 }
 
 /** Returns the approximate pin of the device, or null if `position` is too inaccurate for one. */
@@ -52,8 +67,8 @@ export function getDefaultPlace(
 /** Returns "Near <the closest place>". */
 export function generatePlaceName(nearestName: string | null, t: TFunction): string {
   return nearestName === null
-    ? t('planForm.unnamedPlace')
-    : truncatePlaceName(t('planForm.nearPlace', {name: nearestName}));
+    ? t('generatedPlace.unnamed')
+    : truncatePlaceName(t('generatedPlace.near', {name: nearestName}));
 }
 
 export function isSamePoint(first: Coordinates, second: Coordinates): boolean {

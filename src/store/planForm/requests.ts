@@ -1,10 +1,12 @@
 import {endpoints, type PlanDetail, type ReverseGeocodeResult} from '@nowish/contract';
 import type {Services} from '../../services/createServices';
 import type {CompletePlanFormValues} from '../../types/PlanFormValues';
+import {getSupportedTimeZone} from '../../utils/timeZone';
 import {createRequest} from '../requests/createRequest';
 import {
   getChangedFields,
   getEditsSinceCreation,
+  isSamePlan,
   resolvePlanFields,
   type EditablePlan,
   type SubmissionContext,
@@ -19,6 +21,12 @@ interface Submission {
   draftKey?: string;
 }
 
+interface PostSubmission extends Submission {
+  clientId: string;
+  /** The pitch of each attempt since the form opened. */
+  submittedPitches: string[];
+}
+
 async function getSubmissionContext(
   {apiClient, clock, i18n}: Services,
   submission: Submission,
@@ -28,7 +36,7 @@ async function getSubmissionContext(
     submission.geocode ?? (await apiClient.request(endpoints.reverseGeocode, {lat, lng}));
   return {
     generatedPlaceName: generatePlaceName(geocode.nearestName, i18n.t),
-    timeZone: geocode.timeZone,
+    timeZone: getSupportedTimeZone(geocode),
     nowMs: clock.getNowMs(),
   };
 }
@@ -36,7 +44,7 @@ async function getSubmissionContext(
 /** Results in one live plan with the submitted values, whichever earlier attempts reached the server. */
 export const postPlan = createRequest(
   'planForm/post',
-  async (services, submission: Submission & {clientId: string}): Promise<PlanDetail> => {
+  async (services, submission: PostSubmission): Promise<PlanDetail> => {
     const {apiClient} = services;
     const context = await getSubmissionContext(services, submission);
     const fields = resolvePlanFields(submission.values, context);
@@ -44,8 +52,13 @@ export const postPlan = createRequest(
       ...fields,
       clientId: submission.clientId,
     });
-    // An earlier attempt created a plan that has since closed. Its id is a clientId that a retry derives again.
-    while (plan.status === 'ended' || plan.status === 'cancelled')
+    // An earlier attempt created a different plan, or one that has since closed. Its id is a clientId
+    // that a retry derives again.
+    while (
+      plan.status === 'ended' ||
+      plan.status === 'cancelled' ||
+      !isSamePlan(plan, fields, submission.submittedPitches)
+    )
       plan = await apiClient.request(endpoints.createPlan, {...fields, clientId: plan.id});
     const edits = getEditsSinceCreation(plan, submission.values, context);
     return Object.keys(edits).length > 0

@@ -13,17 +13,24 @@ import type {PlanDraft} from './slice';
 /** Bounds the error of the app's estimate of the server's time. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-/** Editing or reposting a plan has its own draft, so it never replaces the draft of a new plan. */
-export function getDraftKey({planId, repostPlanId}: PlanFormSource): string {
+/** Each source has its own draft, so a prefilled form never replaces the draft of a new plan. */
+export function getDraftKey({
+  planId,
+  repostPlanId,
+  groupId,
+  suggestedCategory,
+}: PlanFormSource): string {
   if (planId) return `edit:${planId}`;
-  return repostPlanId ? `repost:${repostPlanId}` : 'new';
+  if (repostPlanId) return `repost:${repostPlanId}`;
+  if (groupId) return `group:${groupId}`;
+  return suggestedCategory ? `suggested:${suggestedCategory}` : 'new';
 }
 
 export function selectDraft(state: RootState, draftKey: string): PlanDraft | undefined {
   return state.planForm.drafts[draftKey];
 }
 
-/** Returns whether the server saved `draft` as it stands, although the response never arrived. */
+/** Returns whether the server saved a plan with the pitch of `draft`, although the response never arrived. */
 export function selectIsDraftPosted(
   state: RootState,
   {changes, submittedAtMs}: PlanDraft,

@@ -9,7 +9,7 @@ const draftSchema = z.object({
   clientId: z.string(),
   /** The fields that the host has set. The others follow their defaults. */
   changes: planFormValuesSchema.partial(),
-  /** The server's time when the current `changes` were first submitted. */
+  /** The server's time when the draft was first submitted. */
   submittedAtMs: z.number().nullable(),
 });
 export type PlanDraft = z.infer<typeof draftSchema>;
@@ -31,12 +31,19 @@ const slice = createSlice({
     },
     draftChanged(
       {drafts},
-      {payload}: PayloadAction<{draftKey: string} & Pick<PlanDraft, 'changes'>>,
+      {
+        payload,
+      }: PayloadAction<
+        {draftKey: string; clientId: string | undefined} & Pick<PlanDraft, 'changes'>
+      >,
     ) {
       const draft = drafts[payload.draftKey];
-      if (!draft) return;
-      Object.assign(draft.changes, payload.changes);
-      draft.submittedAtMs = null;
+      // An upload can finish after its draft was discarded or posted.
+      if (draft && draft.clientId === payload.clientId)
+        Object.assign(draft.changes, payload.changes);
+    },
+    draftDiscarded({drafts}, {payload: draftKey}: PayloadAction<string>) {
+      delete drafts[draftKey];
     },
     draftSubmitted(
       {drafts},
@@ -57,5 +64,5 @@ const slice = createSlice({
     ),
 });
 
-export const {draftReset, draftChanged, draftSubmitted} = slice.actions;
+export const {draftReset, draftChanged, draftDiscarded, draftSubmitted} = slice.actions;
 export default declareAccountSlice(slice, {version: 1, schema: stateSchema});

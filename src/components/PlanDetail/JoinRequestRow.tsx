@@ -1,0 +1,97 @@
+import type {JoinRequest} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCommand} from '../../hooks/useCommand';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import {api} from '../../store/requests/api';
+import {SPACING} from '../../theme';
+import AppText from '../shared/AppText';
+import Avatar from '../shared/Avatar';
+import Button from '../shared/Button';
+import Touchable from '../shared/Touchable';
+import TrustLine from './TrustLine';
+
+interface JoinRequestRowProps {
+  planId: string;
+  request: JoinRequest;
+  /** The requester and their guests fit in the plan. */
+  hasRoom: boolean;
+  onDecline: () => void;
+}
+
+const AVATAR_SIZE = 36;
+const AVATAR_GAP = 10;
+const MIN_PERSON_WIDTH = 150;
+
+export default function JoinRequestRow({
+  planId,
+  request,
+  hasRoom,
+  onDecline,
+}: JoinRequestRowProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  const navigation = useAppNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const {user, note, guestCount} = request;
+  const approval = useCommand(api.approveJoinRequest, {scope: `${planId}/${user.id}`});
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable
+          onPress={() => navigation.push('Profile', {userId: user.id})}
+          style={[styles.person, {flexBasis: MIN_PERSON_WIDTH * fontScale}]}>
+          <Avatar user={user} size={AVATAR_SIZE} />
+          <View style={styles.text}>
+            <AppText variant="row">
+              {user.displayName}
+              {guestCount > 0 && (
+                <AppText variant="secondary">{` ${t('guests.count', {count: guestCount})}`}</AppText>
+              )}
+            </AppText>
+            <TrustLine signals={request} />
+          </View>
+        </Touchable>
+        <View style={[styles.row, styles.actions]}>
+          <Button
+            aria-label={t('joinRequest.declineNamed', {name: user.displayName})}
+            label={t('joinRequest.decline')}
+            variant="secondaryText"
+            size="small"
+            isDisabled={isOffline || approval.isPending}
+            onPress={onDecline}
+          />
+          <Button
+            aria-label={t('joinRequest.approveNamed', {name: user.displayName})}
+            label={t('joinRequest.approve')}
+            size="compact"
+            isBusy={approval.isPending}
+            isDisabled={isOffline || !hasRoom}
+            onPress={() => approval.run({planId, userId: user.id})}
+          />
+        </View>
+      </View>
+      {note ? (
+        <AppText variant="secondary" color="text" style={styles.note}>
+          {t('joinRequest.quotedNote', {note})}
+        </AppText>
+      ) : null}
+      {!hasRoom && (
+        <AppText variant="caption" color="warning" style={styles.note}>
+          {t('joinRequest.noRoom')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {paddingHorizontal: 14, paddingTop: 6, paddingBottom: SPACING.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10},
+  person: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP},
+  text: {flex: 1},
+  actions: {maxWidth: '100%', marginLeft: 'auto'},
+  note: {marginLeft: AVATAR_SIZE + AVATAR_GAP},
+});

@@ -1,0 +1,40 @@
+import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
+import type {UserSummary} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {useCommand} from '../../hooks/useCommand';
+import type {SheetVisibility} from '../../hooks/useSheet';
+import {removeParticipant, type ParticipantRelation} from '../../store/planDetail/requests';
+import ConfirmSheet from '../shared/ConfirmSheet';
+
+interface RemovalSheetProps extends SheetVisibility {
+  planId: string;
+  user: UserSummary | undefined;
+  relation: ParticipantRelation;
+}
+
+/** Confirms that the host removes an attendee or an invitee, or declines a request. */
+export default function RemovalSheet({
+  planId,
+  user,
+  relation,
+  isVisible,
+  onClose,
+}: RemovalSheetProps): React.JSX.Element | null {
+  const {t} = useTranslation();
+  const removal = useCommand(removeParticipant, {scope: user?.id, failureDisplay: 'inline'});
+  if (!user) return null;
+  return (
+    <ConfirmSheet
+      isDestructive
+      icon={faUserMinus}
+      title={t(`removal.${relation}.title`, {name: user.displayName})}
+      message={t(`removal.${relation}.message`)}
+      confirmLabel={t(relation === 'requester' ? 'joinRequest.decline' : 'attendees.remove')}
+      isVisible={isVisible}
+      isBusy={removal.isPending}
+      error={removal.failure?.message}
+      onClose={onClose}
+      onConfirm={() => removal.run({relation, planId, userId: user.id}, {onSuccess: onClose})}
+    />
+  );
+}
