@@ -59,7 +59,7 @@ const STORE_LAYERS = [
   ['users'],
   ['plans'],
   ['session'],
-  ['navigation', 'photos', 'settings', 'report'],
+  ['navigation', 'photos', 'settings', 'report', 'groups'],
   ['location'],
   ['availability'],
   ['explore'],

@@ -9,7 +9,7 @@ import {
   type SessionTokens,
 } from '@nowish/contract';
 import {randomUUID} from 'node:crypto';
-import type {CallInput} from './ApiConnection';
+import type {CallInput} from './HttpClient';
 import type {ServerConnection} from './ServerConnection';
 
 type MessageContent = string | Pick<OutgoingMessage, 'text' | 'photoUrl'>;
@@ -38,14 +38,15 @@ export class ApiUser {
     endpoint: E,
     input: CallInput<E> = {},
   ): Promise<EndpointResponse<E>> {
-    return this.connection.call(endpoint, input, await this.getAccessToken());
+    return this.connection.fetchBody(endpoint, {
+      ...input,
+      accessToken: await this.getAccessToken(),
+    });
   }
 
   /** Returns the URL of the stored photo. */
   async uploadPhoto(content: Uint8Array): Promise<string> {
-    const form = new FormData();
-    form.append('file', new Blob([new Uint8Array(content)]), 'photo.jpg');
-    return (await this.call(endpoints.uploadPhoto, {form})).url;
+    return (await this.call(endpoints.uploadPhoto, {file: content})).url;
   }
 
   /** Sends each of `contents` in order over a new socket, and returns the stored messages. */
@@ -77,7 +78,7 @@ export class ApiUser {
     if (nowMs - this.issuedAtMs > TOKEN_REFRESH_AGE_MS) {
       this.issuedAtMs = nowMs;
       this.tokens = this.tokens.then(({refreshToken}) =>
-        this.connection.call(endpoints.refreshSession, {body: {refreshToken}}),
+        this.connection.fetchBody(endpoints.refreshSession, {body: {refreshToken}}),
       );
     }
     return (await this.tokens).accessToken;

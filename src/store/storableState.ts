@@ -2,7 +2,7 @@ import {getPlanStartMs, LIMITS} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCachedSenderIds} from './chat/selectors';
 import {selectCachedPlanIds} from './explore/selectors';
-import {selectPlansById} from './plans/selectors';
+import {selectFollowedPlanIds, selectPlansById} from './plans/selectors';
 import type {RootState} from './rootReducer';
 import {STABLE_RESULT_OPTIONS} from './selectorOptions';
 
@@ -10,14 +10,14 @@ import {STABLE_RESULT_OPTIONS} from './selectorOptions';
 const MAX_STORED_OWN_PLAN_COUNT = LIMITS.pageSize.max;
 
 const selectStoredPlans = createSelector(
-  [selectPlansById, selectCachedPlanIds],
-  (plansById, feedPlanIds) => {
+  [selectPlansById, selectCachedPlanIds, selectFollowedPlanIds],
+  (plansById, feedPlanIds, followedIds) => {
     const ownPlans = Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going')
       .sort((first, second) => getPlanStartMs(second) - getPlanStartMs(first))
       .slice(0, MAX_STORED_OWN_PLAN_COUNT);
-    const feedPlans = feedPlanIds.flatMap(planId => plansById[planId] ?? []);
-    return Object.fromEntries([...ownPlans, ...feedPlans].map(plan => [plan.id, plan]));
+    const otherPlans = [...feedPlanIds, ...followedIds].flatMap(planId => plansById[planId] ?? []);
+    return Object.fromEntries([...ownPlans, ...otherPlans].map(plan => [plan.id, plan]));
   },
   STABLE_RESULT_OPTIONS,
 );

@@ -9,6 +9,6 @@ export const storedPlanSchema = planDetailSchema
     /** By attendee id, for those who bring guests. */
     guestCounts: z.record(z.string(), z.int()),
     /** Null in a plan that was stored in format version 1. */
-    utcOffsetMinutes: z.int().nullable(),
+    utcOffsetMin: z.int().nullable(),
   });
 export type StoredPlan = z.infer<typeof storedPlanSchema>;

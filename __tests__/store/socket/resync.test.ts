@@ -14,7 +14,8 @@ import {accountCleared} from '../../../src/store/lifecycleActions';
 import {api} from '../../../src/store/requests/api';
 import {entitiesReceived} from '../../../src/store/requests/entities';
 import {queryRequested} from '../../../src/store/requests/slice';
-import {sessionEnded, sessionStarted} from '../../../src/store/session/slice';
+import {sessionStarted} from '../../../src/store/lifecycleActions';
+import {sessionExpired} from '../../../src/store/session/slice';
 import {socketConnected, socketDisconnected} from '../../../src/store/socket/slice';
 import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
 
@@ -79,7 +80,7 @@ async function completeStart() {
 
 describe.each([
   ['a start', null],
-  ['a second sign-in', [sessionEnded(), sessionStarted(CURRENT_USER)]],
+  ['a second sign-in', [sessionExpired(), sessionStarted(CURRENT_USER)]],
   ['regained connectivity', [DISCONNECTION, probeFailed(), serverResponded(0)]],
   [
     'a return to the foreground',
@@ -159,7 +160,7 @@ it('fetches at once on a return to the foreground with a connected socket', asyn
 
 it('repeats the requests that failed offline once, after the socket connects', async () => {
   request.mockRejectedValue(new ApiError({code: 'NETWORK_ERROR', message: 'No connection'}));
-  await dispatchActions(sessionEnded(), sessionStarted(CURRENT_USER), probeFailed());
+  await dispatchActions(sessionExpired(), sessionStarted(CURRENT_USER), probeFailed());
   await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
   request.mockClear().mockReturnValue(new Promise(() => {}));
 

@@ -1,11 +1,12 @@
-import {opaqueStringSchema, SECOND_MS} from '@nowish/contract';
+import {opaqueStringSchema, SECOND_MS, type Language} from '@nowish/contract';
+import {sql} from 'kysely';
+import {isUserActive} from '../access/visibility';
 import {createBatchQueue} from '../batchQueue';
 import type {ServerContext} from '../context';
+import {defineStatement} from '../db/statement';
 import {ApiError, toApiError, toErrorDetail} from '../errors';
-import {assertNotOverloaded} from '../http/overload';
 import {getRequestLanguage} from '../http/requestLanguage';
-import {authenticateAccessToken} from '../modules/auth/authentication';
-import {selectActiveSessions} from './queries';
+import {authenticateAccessToken} from '../access/authentication';
 import {getUserRoom, type ClientSocket, type SocketServer} from './sockets';
 
 const EXPIRY_CHECK_INTERVAL_MS = SECOND_MS;
@@ -19,6 +20,16 @@ export interface SocketSessions {
   close(): Promise<void>;
 }
 
+const selectActiveSessions = defineStatement<
+  {sessionIds: string[]},
+  {id: string; language: Language}
+>(
+  'select_active_sessions',
+  bind => sql`
+    select sessions.id, users.language from sessions join users on users.id = sessions.user_id
+    where sessions.id = any(${bind('sessionIds')}) and ${isUserActive()}`,
+);
+
 /** Counts and joins synchronously, so that simultaneous handshakes cannot exceed the limit. */
 function joinUserRoom(socket: ClientSocket): void {
   const room = getUserRoom(socket.data.userId);
@@ -29,7 +40,6 @@ function joinUserRoom(socket: ClientSocket): void {
 
 async function authenticateSocket(context: ServerContext, socket: ClientSocket): Promise<void> {
   try {
-    assertNotOverloaded(context.pool);
     const accessToken = opaqueStringSchema.safeParse(socket.handshake.auth.token).data;
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
     socket.data = await authenticateAccessToken(context, accessToken, 'member');

@@ -9,7 +9,7 @@ const ADDED_FIELDS: Partial<StoredPlan> = {
   details: null,
   audience: 'public',
   accessLevel: 'full',
-  utcOffsetMinutes: null,
+  utcOffsetMin: null,
   minimumCount: null,
   maxGuestCount: 0,
   isWeekly: false,
