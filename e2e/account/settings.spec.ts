@@ -159,8 +159,8 @@ test('About opens the support address and the server’s legal text', async ({
 }) => {
   const device = await createDevice({user: await createUser()});
   const {page} = device;
-  const {supportEmail} = await server.call(endpoints.getOperator);
-  const {sections} = await server.call(endpoints.getLegalDocument, {
+  const {supportEmail} = await server.fetchBody(endpoints.getOperator);
+  const {sections} = await server.fetchBody(endpoints.getLegalDocument, {
     params: {documentId: 'privacy'},
   });
   await openSettings(page);
