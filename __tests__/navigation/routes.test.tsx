@@ -24,8 +24,9 @@ const CASES_BY_PHASE = {
   ],
   profileSetup: [['ProfileSetup', undefined, 'Allow location']],
   member: [
-    ['Explore', {screen: 'Map'}, 'Coffee plan'],
-    ['Explore', {screen: 'Feed'}, /Corner Café.*0\.2 km/],
+    ['Explore', {screen: 'Map'}, 'Coffee plan, Now, 2 going'],
+    ['AvailabilityMatch', {category: 'coffee'}, 'Hosted by Ava T'],
+    ['Explore', {screen: 'Feed'}, /0\.2 km/],
     ['CityPicker', undefined, 'Lisbon District'],
     ['PlanForm', undefined, 'Near Bar do Cais'],
     ['PlanForm', {planId}, 'Today, 18:30'],

@@ -156,7 +156,12 @@ export function createResponses(user, plan) {
     listPlansByIds: createPage(plan),
     listOwnPlans: plan.rsvpState === 'going' ? createPage(plan) : createPage(),
     listSharedPlans: createPage(plan),
-    listPlanPins: createPage({...plan, ...plan.place, endAt: '2027-01-08T20:30:00.000Z'}),
+    listPlanPins: createPage({
+      ...plan,
+      ...plan.place,
+      isPlaceHidden: false,
+      endAt: '2027-01-08T20:30:00.000Z',
+    }),
     listMessages: createMessagePage(MESSAGES),
     listChats: createPage({
       plan,

@@ -17,6 +17,10 @@ const LOCALE = {
   timeZone: CITY.timeZone,
   uses24HourClock: true,
 };
+const NO_FREE_PEOPLE = {
+  totalCount: 0,
+  categoryCounts: {coffee: 0, nightlife: 0, sports: 0, other: 0},
+};
 let platform;
 
 // With an empty Jest cache, the first render transpiles React Native's lazily loaded modules.
@@ -67,7 +71,9 @@ function stubServer(responses) {
     return endpoint.response?.parse(typeof response === 'function' ? response(args) : response);
   });
   jest.spyOn(HttpTransport.prototype, 'send').mockResolvedValue(undefined);
-  jest.spyOn(SocketClient.prototype, 'emit').mockResolvedValue({});
+  jest
+    .spyOn(SocketClient.prototype, 'emit')
+    .mockImplementation(async name => (name === 'subscribe_availability' ? NO_FREE_PEOPLE : {}));
   jest.spyOn(SocketClient.prototype, 'reconnect').mockImplementation(function () {
     socketEvents = this.events;
     socketEvents.emit('connected');

@@ -1,4 +1,4 @@
-import type {AuthIntent, LegalDocumentId} from '@nowish/contract';
+import type {AuthIntent, Category, LegalDocumentId} from '@nowish/contract';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {
   NativeStackNavigationOptions,
@@ -22,6 +22,7 @@ export type RootStackParamList = {
 
   Explore: NavigatorScreenParams<ExploreTabParamList> | undefined;
   CityPicker: undefined;
+  AvailabilityMatch: {category: Category};
 
   PlanForm: PlanFormSource | undefined;
   /** `isMeetingPoint` saves the place to `planId` at once, instead of to the form's draft. */

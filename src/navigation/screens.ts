@@ -1,3 +1,4 @@
+import AvailabilityMatchScreen from '../components/Availability/AvailabilityMatchScreen';
 import ChatScreen from '../components/Chat/ChatScreen';
 import ChatListScreen from '../components/ChatList/ChatListScreen';
 import CityPickerScreen from '../components/CityPicker/CityPickerScreen';
@@ -41,6 +42,7 @@ export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, Screen
   },
   member: {
     Explore: {component: ExploreScreen},
+    AvailabilityMatch: {component: AvailabilityMatchScreen, options: {animation: 'fade'}},
     CityPicker: {component: CityPickerScreen, options: {animation: 'slide_from_bottom'}},
 
     PlanForm: {component: PlanFormScreen, options: {animation: 'fade_from_bottom'}},

@@ -1,5 +1,6 @@
 import {combineSlices, type UnknownAction} from '@reduxjs/toolkit';
 import {accountCleared, stateRestored} from './lifecycleActions';
+import availability from './availability/slice';
 import chat from './chat/slice';
 import connectivity from './connectivity/slice';
 import device from './device/slice';
@@ -23,6 +24,7 @@ import socket from './socket/slice';
 import users from './users/slice';
 
 export const sliceDeclarations = [
+  availability,
   chat,
   connectivity,
   device,
