@@ -27,8 +27,9 @@ export type RootStackParamList = {
   PlanForm: PlanFormSource | undefined;
   /** `isMeetingPoint` saves the place to `planId` at once, instead of to the form's draft. */
   PlacePicker: PlanFormSource & {isMeetingPoint?: boolean};
-  PlanDetail: {planId: string; action?: 'leave'};
+  PlanDetail: {planId: string; action?: 'leave' | 'ask'};
   Attendees: {planId: string};
+  Invitation: {token: string};
 
   Chats: undefined;
   Chat: {planId: string};
