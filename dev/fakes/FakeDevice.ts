@@ -23,6 +23,7 @@ export interface DeviceState {
   /** Only `undetermined` prompts; any other value is the result of a request. */
   locationPermission: LocationPermission | 'undetermined';
   notificationPermission: 'granted' | 'denied' | 'undetermined';
+  canScheduleExactly: boolean;
   isConnected: boolean;
   /** When not null, the network monitor reports this value in place of `isConnected`. */
   reportedConnectivity: boolean | null;
@@ -52,6 +53,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   position: MONTEVIDEO_POSITION,
   locationPermission: 'granted',
   notificationPermission: 'granted',
+  canScheduleExactly: true,
   isConnected: true,
   reportedConnectivity: null,
   isForeground: true,

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@nowish/contract';
 import type {LocalNotification, PushGateway} from '../../src/platform/PushGateway';
 import type {FakeDevice} from './FakeDevice';
 import {UrlChannel} from './UrlChannel';
@@ -26,6 +27,14 @@ export class FakePushGateway implements PushGateway {
     return this.hasPermission();
   };
 
+  canScheduleExactly = (): Promise<boolean> =>
+    Promise.resolve(this.device.state.canScheduleExactly);
+
+  openAlarmSettings = (): Promise<void> => {
+    this.device.recordHandoff({type: 'settings'});
+    return Promise.resolve();
+  };
+
   display = (notification: LocalNotification): Promise<void> => {
     this.removeNotification(notification.id);
     const {notificationPermission, displayedNotifications} = this.device.state;
@@ -44,6 +53,9 @@ export class FakePushGateway implements PushGateway {
     return Promise.resolve();
   };
 
+  getDisplayed = (): Promise<LocalNotification[]> =>
+    Promise.resolve(this.device.state.displayedNotifications);
+
   getScheduledIds = (): Promise<string[]> =>
     Promise.resolve(this.device.state.scheduledNotifications.map(({id}) => id));
 
@@ -57,10 +69,11 @@ export class FakePushGateway implements PushGateway {
     return Promise.resolve();
   };
 
-  /** Displays each scheduled notification whose `fireAtMs` is at most `nowMs`. */
+  /** Displays each scheduled notification that is due at `nowMs`. An inexact alarm is as late as Android allows. */
   fireDueNotifications(nowMs: number): void {
+    const delayMs = this.device.state.canScheduleExactly ? 0 : HOUR_MS;
     for (const {fireAtMs, ...notification} of this.device.state.scheduledNotifications) {
-      if (fireAtMs <= nowMs) void this.display(notification);
+      if (fireAtMs + delayMs <= nowMs) void this.display(notification);
     }
   }
 

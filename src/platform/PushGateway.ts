@@ -1,11 +1,10 @@
+import type {NotificationChannel} from '@nowish/contract';
 import type {Unsubscribe} from './Unsubscribe';
-
-export type NotificationChannelId = 'plans' | 'chat' | 'reminders' | 'alerts';
 
 export interface LocalNotification {
   /** A notification replaces a displayed or scheduled one with the same id. */
   id: string;
-  channel: {id: NotificationChannelId; name: string};
+  channel: {id: NotificationChannel; name: string};
   /** Plain text. */
   title: string;
   /** Plain text. */
@@ -13,6 +12,8 @@ export interface LocalNotification {
   /** The deep link that a tap opens. */
   url: string;
   actions?: {label: string; url: string}[];
+  /** It replaces a displayed notification with no sound or banner. */
+  isSilent?: boolean;
 }
 
 export interface PushGateway {
@@ -20,11 +21,15 @@ export interface PushGateway {
   registerToken: () => Promise<string>;
   hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;
+  /** False while Android may fire a scheduled notification up to an hour late. */
+  canScheduleExactly: () => Promise<boolean>;
+  openAlarmSettings: () => Promise<void>;
   /** Receives the URL of each tapped notification or action, including the one that launched the app. */
   receive: (listener: (url: string) => void) => Unsubscribe;
   display: (notification: LocalNotification) => Promise<void>;
-  /** `fireAtMs` is on the device's clock. */
+  /** `fireAtMs` is on the device's clock. iOS stores it as a time of day in the current time zone. */
   schedule: (notification: LocalNotification, fireAtMs: number) => Promise<void>;
+  getDisplayed: () => Promise<Pick<LocalNotification, 'id' | 'url'>[]>;
   getScheduledIds: () => Promise<string[]>;
   /** Removes a displayed or scheduled notification. */
   cancel: (id: string) => Promise<void>;

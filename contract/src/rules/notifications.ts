@@ -1,6 +1,6 @@
-import type {NotificationType} from '../schemas/notifications';
+import type {Notification} from '../schemas/notifications';
 
-/** A plan has one notification of such a type per attendee, and one of any other type in all. */
-export function isAboutAttendee(type: NotificationType): boolean {
-  return type === 'plan_joined' || type === 'attendee_left';
+/** Chats counts unread messages, so the notification list and its badge omit them. */
+export function isNotificationListed({type}: Pick<Notification, 'type'>): boolean {
+  return type !== 'chat_message';
 }

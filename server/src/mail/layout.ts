@@ -2,7 +2,7 @@ import type {Language} from '@nowish/contract';
 import html from 'html-template-tag';
 import {getTranslator} from '../i18n';
 
-interface MailLink {
+export interface MailLink {
   label: string;
   url: string;
 }

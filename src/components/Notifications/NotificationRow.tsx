@@ -1,41 +1,20 @@
-import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
-import {faChair} from '@fortawesome/free-solid-svg-icons/faChair';
-import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
-import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
-import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
-import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
-import type {Notification, NotificationType} from '@nowish/contract';
+import type {Notification} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {linkOpened} from '../../store/navigation/slice';
-import {SPACING, useThemedStyles, type Theme, type Tone} from '../../theme';
-import {getNotificationLink} from '../../utils/notificationLink';
+import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
-import type {IconDefinition} from '../shared/Icon';
 import IconTile from '../shared/IconTile';
 import ListRow from '../shared/ListRow';
+import {NOTIFICATION_TILES} from './notificationTiles';
 
 interface NotificationRowProps {
   notification: Notification;
   isUnread: boolean;
 }
-
-const TILES: Record<NotificationType, {icon: IconDefinition; tone?: Tone}> = {
-  plan_joined: {icon: faUserPlus},
-  attendee_left: {icon: faUserMinus, tone: 'muted'},
-  chat_message: {icon: faComment},
-  plan_cancelled: {icon: faCalendarXmark, tone: 'danger'},
-  plan_updated: {icon: faPen},
-  removed_from_plan: {icon: faCalendarXmark, tone: 'muted'},
-  plan_reminder: {icon: faClock},
-  capacity_available: {icon: faChair},
-  nearby_plan: {icon: faLocationDot},
-};
 
 export default function NotificationRow({
   notification,
@@ -46,7 +25,7 @@ export default function NotificationRow({
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
-  const {type, title, body, createdAt} = notification;
+  const {type, title, body, url, createdAt} = notification;
   const time = formatter.formatTimestamp(Date.parse(createdAt), nowMs);
   return (
     <ListRow
@@ -57,7 +36,7 @@ export default function NotificationRow({
       titleLineCount={3}
       subtitle={body}
       subtitleLineCount={3}
-      leading={<IconTile {...TILES[type]} size={40} />}
+      leading={<IconTile {...NOTIFICATION_TILES[type]} size={40} />}
       trailing={
         <View style={styles.status}>
           <AppText
@@ -70,7 +49,7 @@ export default function NotificationRow({
         </View>
       }
       hasChevron={false}
-      onPress={() => dispatch(linkOpened(getNotificationLink(notification)))}
+      onPress={() => dispatch(linkOpened(url))}
     />
   );
 }

@@ -1,11 +1,17 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faCity} from '@fortawesome/free-solid-svg-icons/faCity';
 import {CATEGORIES, HOUR_MS, LIMITS, type Category, type NearbyAlert} from '@nowish/contract';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCommand} from '../../hooks/useCommand';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useSaveAndClose} from '../../hooks/useSaveAndClose';
+import {useScreenState} from '../../hooks/useScreenState';
+import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
+import type {ScreenProps} from '../../navigation/routes';
+import {requestLocationPermission} from '../../store/location/requests';
+import {selectHomeCenter} from '../../store/location/selectors';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
 import RadiusControl from '../Explore/RadiusControl';
 import Button from '../shared/Button';
@@ -13,6 +19,7 @@ import DiscardGuard from '../shared/DiscardGuard';
 import ErrorNotice from '../shared/ErrorNotice';
 import FailureNotice from '../shared/FailureNotice';
 import ListGroup from '../shared/ListGroup';
+import ListRow from '../shared/ListRow';
 import Screen from '../shared/Screen';
 import SectionLabel from '../shared/SectionLabel';
 import StackHeader from '../shared/StackHeader';
@@ -21,17 +28,28 @@ import Footnote from './Footnote';
 
 const DEFAULT_ALERT: NearbyAlert = {categories: [...CATEGORIES], radiusKm: LIMITS.radiusKm.default};
 
-export default function NearbyAlertsScreen(): React.JSX.Element {
+export default function NearbyAlertsScreen({
+  navigation,
+}: ScreenProps<'NearbyAlerts'>): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const formatter = useFormatter();
   const {nearbyAlert: savedAlert, city} = useCurrentUser();
   const {saveUpdate, isSaved, isPending, failure} = useSaveAndClose();
-  const [alert, setAlert] = useState(savedAlert);
+  const [alert, setAlert] = useScreenState('alert', savedAlert);
+  const locationRequest = useCommand(requestLocationPermission);
+  const hasCenter = useAppSelector(selectHomeCenter) !== null;
   const hasChanges = JSON.stringify(alert) !== JSON.stringify(savedAlert);
-  const hasNoCategory = alert?.categories.length === 0;
+  const problem =
+    (alert && !hasCenter && t('nearbyAlerts.noCenter')) ||
+    (alert?.categories.length === 0 && t('nearbyAlerts.noCategory'));
   const saveAlert = (): void => saveUpdate({nearbyAlert: alert});
   const formatHour = (hour: number): string => formatter.formatTime(hour * HOUR_MS, 'UTC');
+
+  function setEnabled(isOn: boolean): void {
+    setAlert(isOn ? (savedAlert ?? DEFAULT_ALERT) : null);
+    if (isOn && !hasCenter) locationRequest.run();
+  }
 
   function setCategory(category: Category, isOn: boolean): void {
     if (!alert) return;
@@ -48,15 +66,15 @@ export default function NearbyAlertsScreen(): React.JSX.Element {
       header={<StackHeader title={t('nearbyAlerts.title')} />}
       footer={
         <>
-          {hasNoCategory ? (
-            <ErrorNotice message={t('nearbyAlerts.noCategory')} />
+          {problem ? (
+            <ErrorNotice message={problem} />
           ) : (
             <FailureNotice failure={failure} onRetry={saveAlert} />
           )}
           <Button
             label={t('common.save')}
             isBusy={isPending}
-            isDisabled={!hasChanges || hasNoCategory}
+            isDisabled={!hasChanges || Boolean(problem)}
             onPress={saveAlert}
           />
         </>
@@ -65,13 +83,18 @@ export default function NearbyAlertsScreen(): React.JSX.Element {
         <SwitchRow
           icon={faBell}
           title={t('nearbyAlerts.toggle')}
-          subtitle={
+          isOn={alert !== null}
+          onChange={setEnabled}
+        />
+        <ListRow
+          icon={faCity}
+          title={
             city
               ? t('nearbyAlerts.aroundCity', {city: city.name})
-              : t('nearbyAlerts.aroundLocation')
+              : t(hasCenter ? 'nearbyAlerts.aroundLocation' : 'nearbyAlerts.chooseCenter')
           }
-          isOn={alert !== null}
-          onChange={isOn => setAlert(isOn ? (savedAlert ?? DEFAULT_ALERT) : null)}
+          subtitle={t('nearbyAlerts.followsCity')}
+          onPress={() => navigation.navigate('CityPicker')}
         />
       </ListGroup>
       <Footnote

@@ -9,13 +9,18 @@ interface NotificationAction {
   url: string;
 }
 
+const SILENT_IOS_OPTIONS: Notification['ios'] = {
+  interruptionLevel: 'passive',
+  foregroundPresentationOptions: {alert: false, banner: false, sound: false, list: true},
+};
+
 /** On Android, notifee parses every title and body as HTML. */
 function escapeHtml(text: string): string {
   return text.replace(/[&<>]/g, match => `&#${match.charCodeAt(0)};`).replace(/\n/g, '<br>');
 }
 
 async function prepareAndroidContent(
-  {channel, title, body}: LocalNotification,
+  {channel, title, body, isSilent = false}: LocalNotification,
   actions: NotificationAction[],
 ): Promise<Notification> {
   // Creating an existing channel only updates its name, which follows the app's language.
@@ -29,6 +34,7 @@ async function prepareAndroidContent(
       importance,
       smallIcon: 'ic_notification',
       showTimestamp: true,
+      onlyAlertOnce: isSilent,
       pressAction: {id: 'default'},
       ...(body !== '' && {style: {type: AndroidStyle.BIGTEXT, text: escapeHtml(body)}}),
       actions: actions.map(({id, label}) => ({
@@ -40,10 +46,10 @@ async function prepareAndroidContent(
 }
 
 async function prepareIosContent(
-  {channel, title, body}: LocalNotification,
+  {channel, title, body, isSilent = false}: LocalNotification,
   actions: NotificationAction[],
 ): Promise<Notification> {
-  const ios = {threadId: channel.id, sound: 'default'};
+  const ios = {threadId: channel.id, ...(isSilent ? SILENT_IOS_OPTIONS : {sound: 'default'})};
   if (actions.length === 0) return {title, body, ios};
 
   // This replaces all categories, so every notification that has actions must have the same labels.

@@ -27,12 +27,16 @@ async function loadInstallationId(keyValueStore: KeyValueStore): Promise<string>
   return installationId;
 }
 
+async function canScheduleExactly(): Promise<boolean> {
+  const settings = await notifee.getNotificationSettings();
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 /** notifee discards an exact alarm without an error when Android does not permit one. */
 async function getAlarmType(): Promise<AlarmType> {
-  const settings = await notifee.getNotificationSettings();
-  return settings.android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return (await canScheduleExactly())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
 export function createPushGateway(keyValueStore: KeyValueStore): PushGateway {
@@ -40,6 +44,8 @@ export function createPushGateway(keyValueStore: KeyValueStore): PushGateway {
     registerToken: () => loadInstallationId(keyValueStore),
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    canScheduleExactly,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     receive: observeNotificationPresses(),
     async display(notification) {
       await notifee.cancelTriggerNotification(notification.id);
@@ -51,6 +57,12 @@ export function createPushGateway(keyValueStore: KeyValueStore): PushGateway {
         alarmManager: {type: await getAlarmType()},
         timestamp: Math.max(fireAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),
       });
+    },
+    async getDisplayed() {
+      // Android also lists the summary that it creates for a group, which has no data.
+      return (await notifee.getDisplayedNotifications()).flatMap(({notification: {id, data}}) =>
+        id && typeof data?.default === 'string' ? [{id, url: data.default}] : [],
+      );
     },
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancel: id => notifee.cancelNotification(id),

@@ -2,49 +2,31 @@ import {
   getLeaveDeepLink,
   getPlanDeepLink,
   getPlanStartMs,
-  isAboutAttendee,
+  isolateText,
   type Notification,
-  type NotificationType,
+  type NotificationChannel,
 } from '@nowish/contract';
 import type {TFunction} from 'i18next';
-import type {LocalNotification, NotificationChannelId} from '../../platform/PushGateway';
+import type {LocalNotification} from '../../platform/PushGateway';
 import type {StoredPlan} from '../../types/StoredPlan';
 import type Formatter from '../../utils/Formatter';
-import {getNotificationLink} from '../../utils/notificationLink';
+import {addReadKey, getReadKey} from './readKeys';
 
-const CHANNEL_IDS: Record<NotificationType, NotificationChannelId> = {
-  plan_joined: 'plans',
-  attendee_left: 'plans',
-  plan_cancelled: 'plans',
-  plan_updated: 'plans',
-  removed_from_plan: 'plans',
-  chat_message: 'chat',
-  plan_reminder: 'reminders',
-  capacity_available: 'alerts',
-  nearby_plan: 'alerts',
-};
-
-function getChannel(t: TFunction, type: NotificationType): LocalNotification['channel'] {
-  const id = CHANNEL_IDS[type];
+function getChannel(t: TFunction, id: NotificationChannel): LocalNotification['channel'] {
   return {id, name: t(`notifications.channel.${id}`)};
-}
-
-/** A notification with this id replaces the plan's previous one of the same type. */
-export function getCollapseId(type: NotificationType, planId: string): string {
-  return `${type}:${planId}`;
 }
 
 export function createLocalNotification(
   t: TFunction,
   notification: Notification,
 ): LocalNotification {
-  const {id, type, planId, title, body} = notification;
+  const {collapseId, channel, title, body, url} = notification;
   return {
-    id: isAboutAttendee(type) ? id : getCollapseId(type, planId),
-    channel: getChannel(t, type),
+    id: collapseId,
+    channel: getChannel(t, channel),
     title,
     body,
-    url: getNotificationLink(notification),
+    url: addReadKey(url, getReadKey(notification)),
   };
 }
 
@@ -55,17 +37,16 @@ export function createReminder(
   isHost: boolean,
 ): LocalNotification {
   const startMs = getPlanStartMs(plan);
+  const leaveUrl = addReadKey(getLeaveDeepLink(plan.id), plan.id);
   return {
-    // The start is part of the id, so that moving a plan makes its previous reminder obsolete.
-    id: `${getCollapseId('plan_reminder', plan.id)}:${startMs}`,
-    channel: getChannel(t, 'plan_reminder'),
+    // A new time or place gives a new id, which withdraws the previous reminder.
+    id: ['plan_reminder', plan.id, startMs, plan.place.lat, plan.place.lng].join(':'),
+    channel: getChannel(t, 'reminders'),
     title: t(isHost ? 'notifications.hostReminderTitle' : 'notifications.reminderTitle', {
-      time: formatter.formatTime(startMs, plan.timeZone),
+      time: formatter.formatTime(startMs, plan),
     }),
-    body: `${plan.pitch} · ${plan.place.name}`,
-    url: getPlanDeepLink(plan.id),
-    actions: isHost
-      ? []
-      : [{label: t('notifications.reminderLeave'), url: getLeaveDeepLink(plan.id)}],
+    body: `${isolateText(plan.pitch)} · ${isolateText(plan.place.name)}`,
+    url: addReadKey(getPlanDeepLink(plan.id), plan.id),
+    actions: isHost ? [] : [{label: t('notifications.reminderLeave'), url: leaveUrl}],
   };
 }

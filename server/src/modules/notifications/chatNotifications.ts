@@ -1,3 +1,4 @@
+import {LIMITS} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {OperationContext} from '../../context';
 import {defineStatement} from '../../db/statement';
@@ -6,18 +7,36 @@ import {isMessageVisible} from '../../access/visibility';
 import {defineNotificationUpsert} from './notificationUpsert';
 import {isChatTimeCritical} from './rules';
 
-const OUTBOX_BATCH_SIZE = 200;
+const PLAN_BATCH_SIZE = 100;
+/** A chat above the largest capacity then writes about 40 notifications a second on average. */
+const DELAY_PER_ATTENDEE = sql`interval '25 milliseconds'`;
+const MAX_DELAY = sql`interval '1 minute'`;
 
-const claimOutboxRows = defineStatement<
-  {limit: number},
-  {planId: string; firstSequenceNumber: number}
->(
+const claimOutboxRows = defineStatement<{now: Date}, {planId: string; firstSequenceNumber: number}>(
   'claim_chat_notification_outbox',
   bind => sql`
-    delete from chat_notification_outbox where ctid = any(array(
-      select ctid from chat_notification_outbox limit ${bind('limit')} for update skip locked
-    ))
-    returning plan_id, first_sequence_number`,
+    with claimed as (
+      delete from chat_notification_outbox where ctid = any(array(
+        select ctid from chat_notification_outbox
+        where plan_id = any(array(
+          select plan_id from chat_notification_outbox
+          except select plan_id from chat_notification_delays where ends_at > ${bind('now')}
+          limit ${sql.lit(PLAN_BATCH_SIZE)}
+        ))
+        for update skip locked
+      ))
+      returning plan_id, first_sequence_number
+    ), delayed as (
+      insert into chat_notification_delays
+      select id, ${bind('now')} + least(going_count * ${DELAY_PER_ATTENDEE}, ${MAX_DELAY})
+      from plans
+      where id = any(array(select plan_id from claimed))
+        and going_count > ${sql.lit(LIMITS.capacity.max)}
+      order by id
+      on conflict (plan_id) do update set ends_at = excluded.ends_at
+    )
+    select plan_id, min(first_sequence_number) as first_sequence_number
+    from claimed group by plan_id`,
 );
 
 /** Each attendee is notified of the newest pending message that is visible, unread and not theirs. */
@@ -26,17 +45,12 @@ const upsertChatNotifications = defineNotificationUpsert<{
   sequenceNumbers: number[];
   now: Date;
 }>(
-  'upsert_chat_notifications',
+  'chat_message',
   bind => sql`
-    select 'chat_message' as type, rsvps.plan_id, rsvps.user_id, message.sender_id as actor_id,
-      message.sequence_number as message_sequence_number,
-      ${isChatTimeCritical(sql.ref('message.sentAt'))} as is_time_critical
-    from (
-      select plan_id, min(sequence_number) as first_sequence_number
-      from unnest(${bind('planIds')}::uuid[], ${bind('sequenceNumbers')}::integer[])
-        as claimed(plan_id, sequence_number)
-      group by plan_id
-    ) pending
+    select rsvps.user_id, rsvps.plan_id, null::uuid, message.sender_id, message.sequence_number,
+      null, ${isChatTimeCritical(sql.ref('message.sentAt'))}
+    from unnest((select ${bind('planIds')}::uuid[]), (select ${bind('sequenceNumbers')}::integer[]))
+      as pending(plan_id, first_sequence_number)
     join plans on plans.id = pending.plan_id
     join rsvps on rsvps.plan_id = plans.id and rsvps.state = 'going'
     left join chat_states on chat_states.plan_id = plans.id and chat_states.user_id = rsvps.user_id
@@ -53,12 +67,13 @@ const upsertChatNotifications = defineNotificationUpsert<{
     where chat_states.is_muted is not true`,
 );
 
-/** Empties the outbox. It never locks a plan against senders, so they do not wait for it. */
+/** Writes what is due in the outbox. It never locks a plan against senders, so they do not wait for it. */
 export async function writeChatNotifications({database, now}: OperationContext): Promise<void> {
-  let rowCount: number;
+  let planCount: number;
   do {
-    rowCount = await runTransaction(database, async transaction => {
-      const rows = await claimOutboxRows(transaction, {limit: OUTBOX_BATCH_SIZE});
+    planCount = await runTransaction(database, async transaction => {
+      const rows = await claimOutboxRows(transaction, {now});
+      if (rows.length === 0) return 0;
       await upsertChatNotifications(transaction, {
         planIds: rows.map(row => row.planId),
         sequenceNumbers: rows.map(row => row.firstSequenceNumber),
@@ -66,5 +81,5 @@ export async function writeChatNotifications({database, now}: OperationContext):
       });
       return rows.length;
     });
-  } while (rowCount === OUTBOX_BATCH_SIZE);
+  } while (planCount === PLAN_BATCH_SIZE);
 }

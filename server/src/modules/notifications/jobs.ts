@@ -1,15 +1,16 @@
 import type {Job} from '../../jobs/jobQueue';
 import {writeChatNotifications} from './chatNotifications';
-import {sendDueMail} from './mailFallback';
-import {nearbyAlertsJob} from './nearbyAlerts';
+import {immediateMailJob, sendDueMail} from './mailFallback';
+import {releaseDeferredNotifications} from './notificationUpsert';
 import {writeReminders} from './reminders';
 import {deleteExpiredNotifications} from './retention';
 
 export const notificationJobs: Job[] = [
-  nearbyAlertsJob,
+  immediateMailJob,
+  {name: 'release-deferred-notifications', cron: '* * * * *', run: releaseDeferredNotifications},
   {name: 'write-reminders', cron: '* * * * *', run: writeReminders},
   {name: 'send-notification-mail', cron: '* * * * *', run: sendDueMail},
-  // The instance that stores a message does this at once. The sweep covers its crash.
+  // The instance that stores a message does this at once. The sweep covers a crash and a delay.
   {name: 'write-chat-notifications', cron: '* * * * *', run: writeChatNotifications},
   {name: 'delete-expired-notifications', cron: '40 * * * *', run: deleteExpiredNotifications},
 ];

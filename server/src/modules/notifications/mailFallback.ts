@@ -1,16 +1,24 @@
-import {getPlanShareUrl} from '@nowish/contract';
 import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
 import {getTranslator} from '../../i18n';
+import type {Job} from '../../jobs/jobQueue';
 import {RecipientRejectedError, type Mail} from '../../mail/mailer';
-import {cancelMail, findMailRows, leaseDueMail, recordSentMail, type MailRow} from './mailQueries';
+import {
+  cancelMail,
+  findMailRows,
+  leaseDueMail,
+  recordSentMail,
+  scheduleMailRetry,
+  type MailRow,
+} from './mailQueries';
+import {getMailAction} from './notificationLinks';
 import {serializeNotification} from './notificationView';
-import {getUnsubscribeUrl} from './unsubscribe';
+import {getUnsubscribeLink} from './unsubscribe';
 
 // Also the number of concurrent SMTP connections.
 const MAIL_BATCH_SIZE = 10;
 
-function buildMail(config: Config, row: MailRow): Mail {
+function createMail(config: Config, row: MailRow): Mail {
   const t = getTranslator(row.language);
   const {title, body} = serializeNotification(row);
   return {
@@ -20,24 +28,19 @@ function buildMail(config: Config, row: MailRow): Mail {
       row.type === 'chat_message' ? t('notificationMail.chatSubject', {pitch: title}) : title,
     heading: title,
     paragraphs: [body],
-    action:
-      row.type === 'removed_from_plan'
-        ? undefined
-        : {label: t('notificationMail.open'), url: getPlanShareUrl(config.publicUrl, row.planId)},
-    footnote: t('notificationMail.footnote'),
-    unsubscribe: {
-      label: t('notificationMail.unsubscribe'),
-      url: getUnsubscribeUrl(config, row.userId),
-    },
+    action: getMailAction(config, t, row),
+    footnote: t(row.hasAppSession ? 'notificationMail.footnote' : 'notificationMail.noAppFootnote'),
+    unsubscribe: getUnsubscribeLink(config, t, row.userId),
   };
 }
 
 async function sendNotificationMail(context: ServerContext, row: MailRow): Promise<void> {
   const {config, clock, database, mailer} = context;
   try {
-    await mailer.sendMail(buildMail(config, row));
+    await mailer.sendMail(createMail(config, row));
   } catch (error) {
     if (error instanceof RecipientRejectedError) return cancelMail(database, row.id);
+    await scheduleMailRetry(database, row, clock.now());
     throw error;
   }
   await recordSentMail(database, row, clock.now());
@@ -51,7 +54,7 @@ export async function sendDueMail(context: ServerContext): Promise<void> {
     const now = clock.now();
     const notificationIds = await leaseDueMail(database, MAIL_BATCH_SIZE, now);
     if (notificationIds.length === 0) return;
-    const rows = await findMailRows(database, notificationIds, now);
+    const rows = await findMailRows(database, {notificationIds, now});
     const results = await Promise.allSettled(
       notificationIds.map(notificationId => {
         const row = rows.find(({id}) => id === notificationId);
@@ -64,3 +67,6 @@ export async function sendDueMail(context: ServerContext): Promise<void> {
     if (failures.length === results.length) return;
   }
 }
+
+/** Runs on `notification_mail_due`, so that an account with no app does not wait for the sweep. */
+export const immediateMailJob: Job = {name: 'send-immediate-notification-mail', run: sendDueMail};

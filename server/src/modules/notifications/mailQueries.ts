@@ -1,20 +1,22 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
-import {ACKNOWLEDGEMENT_TIMEOUT} from './notificationUpsert';
-import {NOTIFICATION_COLUMNS, VISIBLE_NOTIFICATIONS, type NotificationRow} from './queries';
-import {isChatTimeCritical, isObsolete, isToggleEnabled} from './rules';
+import {defineStatement} from '../../db/statement';
+import {buildNotificationRows, type NotificationRow} from './queries';
+import {hasAppSession, isChatTimeCritical, isToggleEnabled} from './rules';
 
+// Longer than a send to a relay that answers each command just within its timeout.
+const LEASE_DURATION = sql`interval '10 minutes'`;
 const RETRY_DELAY = sql`interval '2 minutes'`;
-const CHAT_MAIL_INTERVAL = sql`interval '15 minutes'`;
+const REPEAT_INTERVAL = sql`interval '15 minutes'`;
 
 export interface MailRow extends NotificationRow {
   email: string;
-  collapseId: string;
+  hasAppSession: boolean;
 }
 
 /**
- * Leases due notifications by postponing them: no other instance takes them, and a failure or a
- * crash makes them due again. Nearby alerts come last, so that a large fan-out delays nothing else.
+ * Leases due notifications by postponing them: no other instance takes them, and a crash makes
+ * them due again. Nearby alerts come last, so that a large fan-out delays nothing else.
  */
 export async function leaseDueMail(
   database: Database,
@@ -22,7 +24,7 @@ export async function leaseDueMail(
   now: Date,
 ): Promise<string[]> {
   const {rows} = await sql<{id: string}>`
-    update notifications set mail_due_at = ${now}::timestamptz + ${RETRY_DELAY}
+    update notifications set mail_due_at = ${now}::timestamptz + ${LEASE_DURATION}
     where id = any(array(
       select id from notifications where mail_due_at <= ${now}
       order by type = 'nearby_plan', mail_due_at
@@ -33,20 +35,20 @@ export async function leaseDueMail(
 }
 
 /** Returns those of the notifications that still need a mail, and whose recipient accepts mail. */
-export async function findMailRows(
-  database: Database,
-  notificationIds: string[],
-  now: Date,
-): Promise<MailRow[]> {
-  const {rows} = await sql<MailRow>`
-    select ${NOTIFICATION_COLUMNS}, notifications.collapse_id, users.email ${VISIBLE_NOTIFICATIONS}
-      and notifications.id = any(${notificationIds})
-      and not ${isObsolete(now)}
-      and ${isToggleEnabled('email')}
-      and (notifications.type <> 'chat_message' or ${isChatTimeCritical(now)})
-  `.execute(database);
-  return rows;
-}
+export const findMailRows = defineStatement<{notificationIds: string[]; now: Date}, MailRow>(
+  'select_notification_mail',
+  bind => {
+    const source = sql`select * from notifications where id = any(${bind('notificationIds')})`;
+    return sql`
+      select notification.*, users.email,
+        ${hasAppSession(sql.ref('users.id'), bind('now'))} as has_app_session
+      from ${buildNotificationRows(source, bind('now'))} notification
+      join users on users.id = notification.user_id
+      left join plans on plans.id = notification.plan_id
+      where status = 'active' and ${isToggleEnabled('email')}
+        and (type <> 'chat_message' or ${isChatTimeCritical(bind('now'))})`;
+  },
+);
 
 export async function cancelMail(database: Database, notificationId: string): Promise<void> {
   await database
@@ -56,18 +58,27 @@ export async function cancelMail(database: Database, notificationId: string): Pr
     .execute();
 }
 
-/** Matches the collapse key, because a replacement may have changed the id. Its mail stays due. */
+/** Matches the row also after a replacement during the send, which changes its id. */
+function isSameOrReplacement({userId, collapseId}: MailRow): RawBuilder<boolean> {
+  return sql`(user_id = ${userId} and collapse_id = ${collapseId})`;
+}
+
+export async function scheduleMailRetry(
+  database: Database,
+  row: MailRow,
+  now: Date,
+): Promise<void> {
+  await sql`
+    update notifications set mail_due_at = ${now}::timestamptz + ${RETRY_DELAY}
+    where ${isSameOrReplacement(row)} and mail_due_at is not null`.execute(database);
+}
+
+/** The mail of a replacement stays due. */
 export async function recordSentMail(database: Database, row: MailRow, now: Date): Promise<void> {
-  const sentAt = sql`${now}::timestamptz`;
-  const nextMailAllowedAt =
-    row.type === 'chat_message' ? sql`${sentAt} + ${CHAT_MAIL_INTERVAL}` : sentAt;
+  const nextMailAllowedAt = sql`${now}::timestamptz + ${REPEAT_INTERVAL}`;
   await sql`
     update notifications set
       next_mail_allowed_at = ${nextMailAllowedAt},
-      mail_due_at = case when id <> ${row.id} and mail_due_at is not null
-        then greatest(${sentAt} + ${ACKNOWLEDGEMENT_TIMEOUT}, ${nextMailAllowedAt})
-      end
-    where (plan_id, user_id, type, collapse_id)
-      = (${row.planId}, ${row.userId}, ${row.type}, ${row.collapseId})
-  `.execute(database);
+      mail_due_at = case when id <> ${row.id} and mail_due_at is not null then ${nextMailAllowedAt} end
+    where ${isSameOrReplacement(row)}`.execute(database);
 }

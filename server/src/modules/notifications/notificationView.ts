@@ -1,6 +1,8 @@
-import {getPlanEndMs, type Language, type Notification} from '@nowish/contract';
+import {getPlanEndMs, isolateText, type Language, type Notification} from '@nowish/contract';
 import {getTranslator} from '../../i18n';
-import type {NotificationRow} from './queries';
+import {getNotificationDeepLink} from './notificationLinks';
+import {NOTIFICATION_TYPES} from './notificationTypes';
+import type {NotificationRow, PlanTextRow} from './queries';
 
 /** The regional variant in which each language is translated. */
 const LOCALES: Record<Language, string> = {en: 'en', es: 'es-419', pt: 'pt-BR'};
@@ -15,7 +17,7 @@ const DATE_OPTIONS = {
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function formatTime(
-  {language, hourCycle, timeZone}: NotificationRow,
+  {language, hourCycle, timeZone}: PlanTextRow & {timeZone: string},
   timeMs: number,
   format: keyof typeof DATE_OPTIONS,
 ): string {
@@ -33,27 +35,47 @@ function formatTime(
   return formatter.format(timeMs);
 }
 
-/** Renders the text in the recipient's language and hour cycle, and the plan's time zone. */
+/** Returns a plan's values for a text, in the recipient's hour cycle and the plan's time zone. */
+export function getPlanTextValues(row: PlanTextRow): Record<string, string> {
+  const {planStartAt: startAt, durationMin, timeZone} = row;
+  if (startAt === null || durationMin === null || timeZone === null) return {};
+  const t = getTranslator(row.language);
+  const options = {...row, timeZone};
+  return {
+    pitch: isolateText(row.pitch || t('notifications.untitledPlan')),
+    place: isolateText(row.placeName || t('notifications.unnamedPlace')),
+    start: formatTime(options, startAt.getTime(), 'dateTime'),
+    startTime: formatTime(options, startAt.getTime(), 'time'),
+    endTime: formatTime(options, getPlanEndMs({startAt, durationMin}), 'time'),
+  };
+}
+
 export function serializeNotification(row: NotificationRow): Notification {
   const t = getTranslator(row.language);
-  const startMs = row.planStartAt.getTime();
-  const endMs = getPlanEndMs({startAt: row.planStartAt, durationMin: row.durationMin});
   const values = {
-    pitch: row.pitch || t('notifications.untitledPlan'),
-    place: row.placeName || t('notifications.unnamedPlace'),
-    start: formatTime(row, startMs, 'dateTime'),
-    startTime: formatTime(row, startMs, 'time'),
-    endTime: formatTime(row, endMs, 'time'),
-    name: row.actorName,
-    text: row.messageText ?? t('notifications.photo'),
+    ...getPlanTextValues(row),
+    // i18next prefers the key with this suffix.
+    context: row.variant ?? undefined,
+    name: isolateText(row.actorName ?? t('notifications.unnamedPerson')),
+    group: isolateText(row.groupName || (row.groupId ? t('notifications.unnamedGroup') : '')),
+    text: isolateText(row.messageText ?? t('notifications.photo')),
+    goingCount: row.goingCount,
+    minimumCount: row.minimumCount,
   };
   return {
     id: row.id,
+    collapseId: row.collapseId,
     type: row.type,
     planId: row.planId,
+    groupId: row.groupId,
     title: t(`notifications.${row.type}.title`, values),
     body: t(`notifications.${row.type}.body`, values),
-    isRead: row.isRead,
+    url: getNotificationDeepLink(row),
+    channel: NOTIFICATION_TYPES[row.type].channel,
+    isRead: row.status === 'read',
+    isActive: row.status === 'active',
+    isSilent: row.isThrottled,
+    isAcknowledged: row.isAcknowledged,
     createdAt: row.createdAt.toISOString(),
   };
 }

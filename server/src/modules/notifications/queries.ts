@@ -1,126 +1,165 @@
-import type {HourCycle, Language, NotificationType} from '@nowish/contract';
-import {sql, type RawBuilder} from 'kysely';
+import {LIMITS, type HourCycle, type Language, type NotificationType} from '@nowish/contract';
+import {sql, type Expression, type RawBuilder} from 'kysely';
+import {buildVisiblePlaceName} from '../../access/planPolicy';
 import type {Database} from '../../db/database';
-import {defineStatement} from '../../db/statement';
-import {isGoing} from '../../access/visibility';
-import {IS_READ, IS_VISIBLE, isObsolete} from './rules';
+import {defineStatement, type Statement} from '../../db/statement';
+import type {NotificationStatus} from '../../db/tables/notifications';
+import {RECIPIENT_ID} from './notificationTypes';
+import {buildStatus, IS_DEFERRED, IS_LISTED, IS_VISIBLE, NOTIFICATION_TABLES} from './rules';
 
-/** A notification with the current values from which its text is rendered. */
-export interface NotificationRow {
-  id: string;
-  userId: string;
-  type: NotificationType;
-  planId: string;
-  createdAt: Date;
-  isRead: boolean;
+/** What a text may say of a plan, at the recipient's access level. All are null without a plan. */
+export interface PlanTextRow {
   language: Language;
   hourCycle: HourCycle;
-  pitch: string;
-  placeName: string;
-  planStartAt: Date;
-  durationMin: number;
-  timeZone: string;
+  pitch: string | null;
+  placeName: string | null;
+  planStartAt: Date | null;
+  durationMin: number | null;
+  timeZone: string | null;
+}
+
+/** A notification with the current values from which its text is rendered. */
+export interface NotificationRow extends PlanTextRow {
+  id: string;
+  collapseId: string;
+  userId: string;
+  type: NotificationType;
+  variant: string | null;
+  planId: string | null;
+  groupId: string | null;
+  createdAt: Date;
+  status: NotificationStatus;
+  isThrottled: boolean;
+  isDeferred: boolean;
+  isAcknowledged: boolean;
+  goingCount: number | null;
+  minimumCount: number | null;
   actorName: string | null;
+  groupName: string | null;
   messageText: string | null;
 }
 
-/** The select list of a `NotificationRow`, for a query over `VISIBLE_NOTIFICATIONS`. */
-export const NOTIFICATION_COLUMNS = sql`
-  notifications.id, notifications.user_id, notifications.type, notifications.plan_id,
-  notifications.created_at, notifications.plan_start_at, ${IS_READ} as is_read, users.language,
-  users.hour_cycle, plans.pitch, plans.place_name, plans.duration_min, plans.time_zone,
-  messages.text as message_text,
-  (select display_name from users actor where actor.id = notifications.actor_id) as actor_name`;
-
-/** FROM and WHERE clauses. A chat notification quotes a message, so it needs access to the chat. */
-export const VISIBLE_NOTIFICATIONS = sql`
-  from notifications
-  join users on users.id = notifications.user_id
-  join plans on plans.id = notifications.plan_id
-  left join chat_states
-    on chat_states.plan_id = notifications.plan_id and chat_states.user_id = notifications.user_id
-  left join messages
-    on messages.plan_id = notifications.plan_id
-    and messages.sequence_number = notifications.message_sequence_number
-  where ${IS_VISIBLE}
-    and (
-      notifications.type <> 'chat_message'
-      or (messages.message_type = 'user' and ${isGoing(sql.ref('notifications.userId'))})
-    )`;
-
-function isUndelivered(now: Date): RawBuilder<boolean> {
-  return sql`(notifications.acknowledged_at is null and not ${isObsolete(now)})`;
+/** Selects a `NotificationRow` for each row of `source`, hidden ones included, in the same order. */
+export function buildNotificationRows(
+  source: RawBuilder<unknown>,
+  now: Expression<Date>,
+): RawBuilder<unknown> {
+  return sql`(
+    select notifications.id, notifications.collapse_id, notifications.user_id, notifications.type,
+      notifications.variant, notifications.plan_id, notifications.group_id,
+      notifications.created_at, notifications.plan_start_at, notifications.is_throttled,
+      ${IS_DEFERRED} as is_deferred, notifications.acknowledged_at is not null as is_acknowledged,
+      content.*
+    from (${source}) notifications, lateral (
+      select ${buildStatus(now)} as status, users.language, users.hour_cycle, plans.pitch,
+        ${buildVisiblePlaceName(RECIPIENT_ID)} as place_name, plans.duration_min, plans.time_zone,
+        plans.going_count, plans.minimum_count, messages.text as message_text,
+        (select display_name from users actor where actor.id = notifications.actor_id) as actor_name,
+        (select name from groups where groups.id = notifications.group_id) as group_name
+      from (select) unit ${NOTIFICATION_TABLES}
+      offset 0
+    ) content
+  )`;
 }
 
-/** Includes acknowledged rows: a device on another instance may acknowledge before this one emits. */
-export const selectDeliverableNotifications = defineStatement<
+export const selectNotificationsById = defineStatement<
   {notificationIds: string[]; now: Date},
   NotificationRow
->(
-  'select_deliverable_notifications',
-  bind => sql`
-    select ${NOTIFICATION_COLUMNS} ${VISIBLE_NOTIFICATIONS}
-      -- The subquery hides the array's length, so that PostgreSQL reuses one plan.
-      and notifications.id = any(array(select unnest(${bind('notificationIds')}::uuid[])))
-      and not ${isObsolete(bind('now'))}
-    order by notifications.created_at`,
+>('select_notifications_by_id', bind =>
+  buildNotificationRows(
+    // The subquery hides the array's length, so that PostgreSQL reuses one plan.
+    sql`select * from notifications
+      where id = any(array(select unnest(${bind('notificationIds')}::uuid[])))
+      order by created_at`,
+    bind('now'),
+  ),
 );
 
-interface NotificationFilter {
+interface PageParameters {
   userId: string;
-  unacknowledged: boolean;
-  cursor?: [createdAt: Date, id: string];
+  beforeCreatedAt?: Date;
+  beforeId?: string;
   limit: number;
+  isUnacknowledged?: boolean;
   now: Date;
 }
 
-/** Returns up to `limit + 1` rows, newest first. */
-export async function findNotifications(
-  database: Database,
-  {userId, unacknowledged, cursor, limit, now}: NotificationFilter,
-): Promise<NotificationRow[]> {
-  const isAfterCursor = cursor
-    ? sql`(notifications.created_at, notifications.id) < (${sql.join(cursor)})`
-    : true;
-  const {rows} = await sql<NotificationRow>`
-    select ${NOTIFICATION_COLUMNS} ${VISIBLE_NOTIFICATIONS}
-      and notifications.user_id = ${userId}
-      and ${isAfterCursor}
-      and ${unacknowledged ? isUndelivered(now) : true}
-    order by notifications.created_at desc, notifications.id desc
-    limit ${limit + 1}`.execute(database);
-  return rows;
+/** The statement returns up to `limit + 1` rows, newest first. */
+function definePageStatement(
+  statementName: string,
+  storedCondition: RawBuilder<unknown>,
+  statusCondition: RawBuilder<unknown>,
+): Statement<PageParameters, NotificationRow> {
+  return defineStatement(statementName, bind => {
+    // Sorting the stored rows first lets the access checks stop at the LIMIT.
+    const source = sql`
+      select * from notifications
+      where user_id = ${bind('userId')} and ${storedCondition}
+        and ((created_at, id) < (${bind('beforeCreatedAt')}, ${bind('beforeId')})) is not false
+        and (${bind('isUnacknowledged')} and (acknowledged_at is not null or ${IS_DEFERRED})) is not true
+      order by created_at desc, id desc offset 0`;
+    return sql`
+      select * from ${buildNotificationRows(source, bind('now'))} notification
+      where ${statusCondition}
+      order by created_at desc, id desc
+      limit (select ${bind('limit')}::integer + 1)`;
+  });
 }
 
-const selectUnreadCount = defineStatement<{userId: string}, {count: number}>(
-  'select_unread_notification_count',
-  bind => sql`
-    select count(*)::integer ${VISIBLE_NOTIFICATIONS}
-      and notifications.user_id = ${bind('userId')} and not ${IS_READ}`,
+export const selectListedNotifications = definePageStatement(
+  'select_listed_notifications',
+  IS_LISTED,
+  sql`status <> 'hidden'`,
 );
 
+export const selectActiveNotifications = definePageStatement(
+  'select_active_notifications',
+  sql`read_at is null`,
+  sql`status = 'active'`,
+);
+
+const selectUnreadCounts = defineStatement<{userIds: string[]}, {userId: string; count: number}>(
+  'select_unread_notification_counts',
+  bind => sql`
+    select recipient_id as user_id, count(*)::integer
+    from unnest((select ${bind('userIds')}::uuid[])) recipient_id, lateral (
+      select from notifications ${NOTIFICATION_TABLES}
+      where notifications.user_id = recipient_id and notifications.read_at is null
+        and ${IS_LISTED} and ${IS_VISIBLE}
+      limit ${sql.lit(LIMITS.pageSize.max)}
+    ) unread
+    group by recipient_id`,
+);
+
+/** Omits a user with no unread notification. A count stops at `LIMITS.pageSize.max`. */
 export async function countUnreadNotifications(
   database: Database,
-  userId: string,
-): Promise<number> {
-  const [row] = await selectUnreadCount(database, {userId});
-  return row?.count ?? 0;
+  userIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await selectUnreadCounts(database, {userIds});
+  return new Map(rows.map(({userId, count}) => [userId, count]));
 }
 
-/** Records that a device received the notifications, which cancels their mail. */
-export async function setNotificationsAcknowledged(
-  database: Database,
-  userId: string,
-  notificationIds: string[],
-  now: Date,
-): Promise<void> {
-  await sql`
-    update notifications set acknowledged_at = ${now}, mail_due_at = null
-    where id = any(${notificationIds}) and user_id = ${userId} and acknowledged_at is null
-  `.execute(database);
-}
+/** Records that a device received the notifications, which cancels their mail. The arrays are parallel. */
+export const setNotificationsAcknowledged = defineStatement<{
+  notificationIds: string[];
+  userIds: string[];
+  now: Date;
+}>(
+  'set_notifications_acknowledged',
+  bind => sql`
+    update notifications set acknowledged_at = ${bind('now')}, mail_due_at = null
+    where id = any(array(
+      select id
+      from unnest((select ${bind('notificationIds')}::uuid[]), (select ${bind('userIds')}::uuid[]))
+        as acknowledged(id, user_id)
+      join notifications using (id, user_id)
+      where acknowledged_at is null
+      order by plan_id, user_id for no key update of notifications
+    ))`,
+);
 
-/** Without `notificationIds`, applies to all of the user's notifications. */
+/** Without `notificationIds`, applies to all of the user's listed notifications. */
 export async function setNotificationsRead(
   database: Database,
   userId: string,
@@ -130,7 +169,7 @@ export async function setNotificationsRead(
   await sql`
     update notifications set read_at = ${now}, mail_due_at = null
     where user_id = ${userId} and read_at is null
-      and ${notificationIds ? sql`id = any(${notificationIds})` : true}
+      and ${notificationIds ? sql`id = any(${notificationIds})` : IS_LISTED}
   `.execute(database);
 }
 

@@ -3,7 +3,8 @@ import {sql} from 'kysely';
 import type {OperationContext} from '../../context';
 import {deleteInBatches} from '../../jobs/processInBatches';
 
-export function deleteExpiredNotifications({database, now}: OperationContext): Promise<void> {
+export async function deleteExpiredNotifications({database, now}: OperationContext): Promise<void> {
   const createdBefore = new Date(now.getTime() - LIMITS.notificationRetentionDays * DAY_MS);
-  return deleteInBatches(database, 'notifications', sql`created_at <= ${createdBefore}`);
+  await deleteInBatches(database, 'notifications', sql`created_at <= ${createdBefore}`);
+  await deleteInBatches(database, 'chatNotificationDelays', sql`ends_at <= ${now}`);
 }

@@ -1,104 +1,82 @@
-import type {NotificationSettings, NotificationType} from '@nowish/contract';
+import type {NotificationSettings} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
-import {isGoing, isPlanVisible, isUserActive, isUserVisible} from '../../access/visibility';
-import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
+import {isUserActive, isUserVisible, type UserIdOperand} from '../../access/visibility';
+import type {NotificationStatus} from '../../db/tables/notifications';
+import {
+  ACTOR_ID,
+  NOTIFICATION_TYPES,
+  RECIPIENT_ID,
+  type NotificationTypeDeclaration,
+} from './notificationTypes';
 
-// The fragments of this file read a `notifications` row, its `plans` row and its recipient's
-// `users` row. IS_READ and isObsolete also read the left-joined `chat_states` row.
+/** The joins that follow `from notifications` in every query that uses the fragments of this file. */
+export const NOTIFICATION_TABLES = sql`
+  join users on users.id = notifications.user_id
+  left join plans on plans.id = notifications.plan_id
+  left join chat_states
+    on chat_states.plan_id = notifications.plan_id and chat_states.user_id = notifications.user_id
+  left join messages
+    on messages.plan_id = notifications.plan_id
+    and messages.sequence_number = notifications.message_sequence_number`;
 
-/** An alert has no toggle, because the user subscribes to it. */
-const TOGGLES: Record<NotificationType, keyof NotificationSettings | null> = {
-  plan_joined: 'planJoined',
-  attendee_left: 'planJoined',
-  chat_message: 'chatMessage',
-  plan_cancelled: 'planChanged',
-  plan_updated: 'planChanged',
-  removed_from_plan: 'planChanged',
-  plan_reminder: 'planReminder',
-  capacity_available: null,
-  nearby_plan: null,
-};
-
-const RECIPIENT_ID = sql.ref<string>('notifications.userId');
-const ACTOR_ID = sql.ref<string>('notifications.actorId');
-
-function buildCaseByType<Value>(
-  valuesByType: Record<NotificationType, Value>,
-  buildCondition: (value: Value) => RawBuilder<unknown>,
+/** Types that declare the same value share a branch, which keeps the query plan small. */
+function buildCaseByType<Key extends keyof NotificationTypeDeclaration>(
+  key: Key,
+  buildCondition: (value: NotificationTypeDeclaration[Key]) => RawBuilder<unknown>,
 ): RawBuilder<boolean> {
-  const branches = Object.entries(valuesByType).map(
-    ([type, value]) => sql`when ${sql.lit(type)} then ${buildCondition(value)}`,
-  );
-  return sql`(case notifications.type ${sql.join(branches, sql` `)} end)`;
+  const entries = Object.entries(NOTIFICATION_TYPES);
+  const branches = [...new Set(entries.map(([, declaration]) => declaration[key]))].map(value => {
+    const types = entries.filter(([, declaration]) => declaration[key] === value);
+    return sql`when notifications.type in (${sql.join(types.map(([type]) => sql.lit(type)))})
+      then ${buildCondition(value)}`;
+  });
+  return sql`(case ${sql.join(branches, sql` `)} end is true)`;
 }
 
-export function isToggleEnabled(toggle: keyof NotificationSettings): RawBuilder<boolean> {
-  return sql`(users.notification_settings -> ${sql.lit(toggle)})::boolean`;
+/** True when the `users` row is active and has not turned `toggle` off. */
+export function isToggleEnabled(toggle: keyof NotificationSettings | null): RawBuilder<boolean> {
+  if (!toggle) return isUserActive();
+  return sql`(${isUserActive()} and (users.notification_settings -> ${sql.lit(toggle)})::boolean)`;
 }
 
-/** True when the recipient is active and has not turned this type off. */
-export const IS_ENABLED = sql<boolean>`(
-  ${isUserActive()}
-  and ${buildCaseByType(TOGGLES, toggle => (toggle ? isToggleEnabled(toggle) : sql`true`))}
-)`;
+export function hasAppSession(userId: UserIdOperand, now: Expression<Date>): RawBuilder<boolean> {
+  return sql`exists (
+    select from sessions
+    where sessions.user_id = ${userId} and cookie_hash is null and expires_at > ${now} offset 0
+  )`;
+}
 
-/** A removal is visible even when a block hides the plan, so its text shows no plan content. */
+export const IS_ACTOR_VISIBLE = sql<boolean>`((
+  select ${isUserVisible(RECIPIENT_ID, 'actor')} from users actor where actor.id = ${ACTOR_ID}
+) is not false)`;
+
 export const IS_VISIBLE = sql<boolean>`(
-  notifications.type = 'removed_from_plan'
-  or (
-    ${isPlanVisible(RECIPIENT_ID)}
-    and (
-      select ${isUserVisible(RECIPIENT_ID, 'actor')} from users actor where actor.id = ${ACTOR_ID}
-    ) is not false
-  )
+  ${buildCaseByType('visibility', visibility => visibility)} and ${IS_ACTOR_VISIBLE}
 )`;
 
-/** Reading a chat up to the notified message also reads its notification. */
-export const IS_READ = sql<boolean>`(
-  notifications.read_at is not null
-  or (chat_states.last_read_sequence_number >= notifications.message_sequence_number) is true
-)`;
+/** The SQL form of `isNotificationListed`. */
+export const IS_LISTED = sql<boolean>`notifications.type <> 'chat_message'`;
 
-/** True when the notification no longer needs the recipient's attention. It stays in the list. */
-export function isObsolete(now: Date | Expression<Date>): RawBuilder<boolean> {
-  const isBeforeEnd = sql`plans.end_at > ${now}`;
-  const isLive = isLiveAt(now);
-  const isJoinable = [
-    isLive,
-    HAS_REMAINING_CAPACITY,
-    sql`(
-      select state <> 'left' from rsvps where plan_id = plans.id and user_id = ${RECIPIENT_ID}
-    ) is not true`,
-  ];
-  const relevanceConditions = {
-    plan_joined: [isLive, isGoing(ACTOR_ID)],
-    attendee_left: [isLive, sql`not ${isGoing(ACTOR_ID)}`],
-    chat_message: [sql`chat_states.is_muted is not true`],
-    plan_cancelled: [isBeforeEnd],
-    plan_updated: [isLive, isGoing(RECIPIENT_ID)],
-    removed_from_plan: [isBeforeEnd],
-    plan_reminder: [
-      isLive,
-      isGoing(RECIPIENT_ID),
-      sql`plans.start_at > ${now}`,
-      sql`plans.start_at = notifications.plan_start_at`,
-    ],
-    capacity_available: [
-      ...isJoinable,
-      sql`exists (select from capacity_alerts where plan_id = plans.id and user_id = ${RECIPIENT_ID} offset 0)`,
-    ],
-    nearby_plan: [
-      ...isJoinable,
-      sql`exists (select from nearby_alerts where user_id = ${RECIPIENT_ID} offset 0)`,
-    ],
-  };
-  const isRelevant = buildCaseByType(relevanceConditions, conditions =>
-    sql.join(conditions, sql` and `),
+/** A throttled chat message is delivered silently. Any other throttled notification waits. */
+export const IS_DEFERRED = sql<boolean>`(notifications.is_throttled and ${IS_LISTED})`;
+
+/** Reading a chat up to the notified message also reads its `chat_message`. */
+export function buildStatus(now: Expression<Date>): RawBuilder<NotificationStatus> {
+  const isRelevant = buildCaseByType('buildRelevance', buildRelevance =>
+    sql.join([sql`true`, ...buildRelevance(now)], sql` and `),
   );
-  return sql`(${IS_READ} or not ${IS_ENABLED} or not ${isRelevant})`;
+  return sql`case
+    when not ${IS_VISIBLE} then 'hidden'
+    when notifications.read_at is not null
+      or not ${IS_LISTED}
+        and chat_states.last_read_sequence_number >= notifications.message_sequence_number
+      then 'read'
+    when ${buildCaseByType('toggle', isToggleEnabled)} and ${isRelevant} then 'active'
+    else 'obsolete'
+  end`;
 }
 
 /** True from 60 minutes before the plan's start until its end. */
-export function isChatTimeCritical(time: Date | Expression<Date>): RawBuilder<boolean> {
+export function isChatTimeCritical(time: Expression<Date>): RawBuilder<boolean> {
   return sql`(plans.start_at - interval '60 minutes' <= ${time} and plans.end_at > ${time})`;
 }

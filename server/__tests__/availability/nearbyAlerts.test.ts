@@ -1,12 +1,12 @@
 import {endpoints, type Coordinates} from '@nowish/contract';
 import {sql} from 'kysely';
 import {createOperationContext} from '../../src/context';
-import {nearbyAlertsJob} from '../../src/modules/notifications/nearbyAlerts';
+import {nearbyAlertsJob} from '../../src/modules/availability/nearbyAlerts';
 import {blockUser, createRange} from '../chat/chatFixture';
 import {getParams} from '../plans/planRequests';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestPlan, createTestUser, MONTEVIDEO, runJob, setUpTestServer} from '../support';
-import {listNotifications} from './notificationRequests';
+import {listNotifications} from '../notifications/notificationRequests';
 
 const server = setUpTestServer();
 

@@ -1,0 +1,115 @@
+import {KM_PER_LATITUDE_DEGREE, LIMITS, type Category, type Coordinates} from '@nowish/contract';
+import {sql, type Expression, type RawBuilder} from 'kysely';
+import {buildDistanceKm} from '../../db/geography';
+import {defineStatement} from '../../db/statement';
+
+export interface AvailabilityRow extends Coordinates {
+  userId: string;
+  categories: Category[];
+}
+
+/** The number of free people who chose exactly `categories`. */
+export interface CountRow {
+  categories: Category[];
+  userCount: number;
+}
+
+/** True when the row's `lat` and `lng` are in range of `point`. The band holds five rows of cells. */
+export function isCellInRange(
+  point: Record<keyof Coordinates, number | Expression<number>>,
+): RawBuilder<boolean> {
+  const {radiusKm} = LIMITS.availability;
+  const latDelta = sql.lit(radiusKm / KM_PER_LATITUDE_DEGREE);
+  return sql`(
+    lat between ${point.lat}::float8 - ${latDelta} and ${point.lat}::float8 + ${latDelta}
+    and ${buildDistanceKm(point, {lat: sql.ref('lat'), lng: sql.ref('lng')})} <= ${sql.lit(radiusKm)}
+  )`;
+}
+
+/** Reads the stored counts, less the availabilities that expired since the last sweep. */
+export const selectCountsInRange = defineStatement<Coordinates & {now: Date}, CountRow>(
+  'select_availability_counts',
+  bind => {
+    const isInRange = isCellInRange({lat: bind('lat'), lng: bind('lng')});
+    return sql`
+      with counts as (select * from availability_counts where ${isInRange})
+      select categories, sum(user_count)::integer as user_count from (
+        select categories, user_count from counts
+        union all
+        select expired.categories, -1 from (select distinct lat, lng from counts) cell, lateral (
+          select categories from availabilities
+          where lat = cell.lat and lng = cell.lng and ends_at <= ${bind('now')} offset 0
+        ) expired
+      ) terms
+      group by categories`;
+  },
+);
+
+export const selectAvailabilities = defineStatement<
+  {userIds: string[]; now: Date},
+  AvailabilityRow
+>(
+  'select_availabilities',
+  bind => sql`
+    select user_id, categories, lat, lng from availabilities
+    where user_id = any(array(select unnest(${bind('userIds')}::uuid[]))) and ends_at > ${bind('now')}`,
+);
+
+/** Starts a period, or extends the running one. Returns the cell of the replaced availability. */
+export const upsertAvailability = defineStatement<
+  AvailabilityRow & {endsAt: Date; now: Date},
+  Coordinates
+>(
+  'upsert_availability',
+  bind => sql`
+    with period as (
+      insert into availability_periods as stored
+      values (${bind('userId')}, ${bind('now')}, ${bind('endsAt')})
+      on conflict (user_id) do update set
+        started_at = case
+          when stored.ends_at > excluded.started_at then stored.started_at else excluded.started_at
+        end,
+        ends_at = greatest(stored.ends_at, excluded.ends_at)
+      returning user_id, started_at
+    ), availability as (
+      insert into availabilities (user_id, categories, lat, lng, ends_at, is_matched)
+      select user_id, ${bind('categories')}, ${bind('lat')}, ${bind('lng')}, ${bind('endsAt')}, exists (
+        select from notifications
+        where user_id = period.user_id and created_at >= started_at and type = 'availability_match'
+      )
+      from period
+      on conflict (user_id) do update set
+        (categories, lat, lng, ends_at, is_matched)
+          = (excluded.categories, excluded.lat, excluded.lng, excluded.ends_at, excluded.is_matched)
+    )
+    select lat, lng from availabilities where user_id = ${bind('userId')}`,
+);
+
+/**
+ * Marks everyone who overlaps with `categories` around the point as matched, and returns those who
+ * were not. Unmatched people do not overlap with each other, so a crowd holds only a few.
+ */
+export const claimMatches = defineStatement<
+  Coordinates & {categories: Category[]; now: Date},
+  AvailabilityRow
+>(
+  'claim_availability_matches',
+  bind => sql`
+    update availabilities set is_matched = true
+    where user_id = any(array(
+      select user_id from availabilities
+      where not is_matched and ${isCellInRange({lat: bind('lat'), lng: bind('lng')})}
+        and categories && ${bind('categories')} and ends_at > ${bind('now')}
+      order by user_id for no key update
+    ))
+    returning user_id, categories, lat, lng`,
+);
+
+/** With `endsAfter`, keeps an availability that ends by then. */
+export const deleteAvailability = defineStatement<{userId: string; endsAfter?: Date}, Coordinates>(
+  'delete_availability',
+  bind => sql`
+    delete from availabilities
+    where user_id = ${bind('userId')} and (ends_at > ${bind('endsAfter')}) is not false
+    returning lat, lng`,
+);

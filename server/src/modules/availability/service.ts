@@ -1,0 +1,131 @@
+import {
+  CATEGORIES,
+  HOUR_MS,
+  LIMITS,
+  type Availability,
+  type Coordinates,
+  type CurrentUser,
+} from '@nowish/contract';
+import {sql} from 'kysely';
+import {lockActiveUser} from '../../access/userLocks';
+import type {OperationContext, RequestContext} from '../../context';
+import type {Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
+import {createFieldError} from '../../errors';
+import {publishEvent} from '../../events/publishEvent';
+import {deleteInBatches} from '../../jobs/processInBatches';
+import {createNotifications} from '../notifications/createNotifications';
+import {getCurrentUser} from '../users/service';
+import {saveUserChange} from '../users/userChange';
+import {getAvailabilityCell, getAvailabilityCounts} from './counts';
+import {
+  claimMatches,
+  deleteAvailability,
+  upsertAvailability,
+  type AvailabilityRow,
+} from './queries';
+
+const EXPIRY_BATCH_SIZE = 500;
+
+function publishCountChange(transaction: Transaction, {lat, lng}: Coordinates): Promise<void> {
+  return publishEvent(transaction, {type: 'availability_changed', cell: {lat, lng}});
+}
+
+/** Runs after the commit of `availability`, so that the later of two concurrent users sees both. */
+async function notifyMatches(
+  context: RequestContext,
+  availability: AvailabilityRow,
+): Promise<void> {
+  const {database, now} = context;
+  const {categoryCounts} = await getAvailabilityCounts(context, availability);
+  const categories = availability.categories
+    .filter(category => categoryCounts[category] > 0)
+    .sort((first, second) => categoryCounts[second] - categoryCounts[first]);
+  if (categories.length === 0) return;
+  await runTransaction(database, async transaction => {
+    const matches = await claimMatches(transaction, {...availability, categories, now});
+    for (const variant of categories) {
+      const recipientIds = matches
+        .filter(
+          match => categories.find(category => match.categories.includes(category)) === variant,
+        )
+        .map(match => match.userId);
+      await createNotifications(transaction, {
+        type: 'availability_match',
+        variant,
+        recipientIds,
+        now,
+      });
+    }
+  });
+}
+
+export async function setAvailability(
+  context: RequestContext,
+  input: Availability,
+): Promise<CurrentUser> {
+  const {database, userId, now} = context;
+  const endsAt = new Date(input.endsAt);
+  const durationMs = endsAt.getTime() - now.getTime();
+  if (durationMs <= 0 || durationMs > LIMITS.availability.maxHours * HOUR_MS)
+    throw createFieldError('endsAt', 'validation.availabilityEnd');
+  const availability = {
+    ...getAvailabilityCell(input),
+    userId,
+    categories: CATEGORIES.filter(category => input.categories.includes(category)),
+  };
+  await runTransaction(database, async transaction => {
+    await lockActiveUser(transaction, userId);
+    await saveUserChange(transaction, userId);
+    await publishCountChange(transaction, availability);
+    // This comes last, because it locks the cell's count until the commit.
+    const [previousCell] = await upsertAvailability(transaction, {...availability, endsAt, now});
+    if (previousCell) await publishCountChange(transaction, previousCell);
+  });
+  await notifyMatches(context, availability);
+  return getCurrentUser(database, context);
+}
+
+/** Erases the user's availability, unless it ends by `endsAfter`. The period's limits stay. */
+export async function endAvailability(
+  transaction: Transaction,
+  userId: string,
+  endsAfter?: Date,
+): Promise<void> {
+  const [cell] = await deleteAvailability(transaction, {userId, endsAfter});
+  if (!cell) return;
+  await saveUserChange(transaction, userId);
+  await publishCountChange(transaction, cell);
+}
+
+/** A plan that the user posts or joins ends their availability, if it starts before that ends. */
+export function endAvailabilityForPlan(
+  transaction: Transaction,
+  {userId, startAt}: {userId: string; startAt: Date; now?: Date},
+): Promise<void> {
+  return endAvailability(transaction, userId, startAt);
+}
+
+/** Devices know `endsAt`, so only the counts are published. */
+export async function deleteExpiredAvailabilities({
+  database,
+  now,
+}: OperationContext): Promise<void> {
+  let cellCount: number;
+  do {
+    cellCount = await runTransaction(database, async transaction => {
+      const {rows: cells} = await sql<Coordinates>`
+        with expired as (
+          delete from availabilities where user_id = any(array(
+            select user_id from availabilities where ends_at <= ${now}
+            limit ${EXPIRY_BATCH_SIZE} for update skip locked
+          ))
+          returning lat, lng
+        )
+        select distinct lat, lng from expired`.execute(transaction);
+      for (const cell of cells) await publishCountChange(transaction, cell);
+      return cells.length;
+    });
+  } while (cellCount > 0);
+  await deleteInBatches(database, 'availabilityPeriods', sql`ends_at <= ${now}`);
+}
