@@ -2,7 +2,7 @@ import {endpoints, MINUTE_MS, type ErrorCode} from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {randomUUID} from 'node:crypto';
 import type {PlaceRecord} from '../../server/src/modules/places/upsertPlaces';
-import {ResponseError} from '../api/ApiConnection';
+import {ResponseError} from '../api/HttpClient';
 import type {ApiUser} from '../api/ApiUser';
 import type {OffsetClock} from '../launcher/OffsetClock';
 import type {DemoMessage, DemoPlan, DemoStart} from './DemoPlan';
