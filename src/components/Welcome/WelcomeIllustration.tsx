@@ -9,7 +9,6 @@ import {
   useThemedStyles,
   type Theme,
 } from '../../theme';
-import ClusterPin from '../Map/ClusterPin';
 import PlanPin from '../Map/PlanPin';
 import UserDot from '../Map/UserDot';
 import AppText from '../shared/AppText';
@@ -25,7 +24,7 @@ const CALLOUTS = [
 const MARKERS = [
   {pin: <PlanPin category="nightlife" />, position: {top: '11%', right: '7%'}},
   {pin: <PlanPin category="other" />, position: {top: '38%', left: '7%'}},
-  {pin: <ClusterPin planCount={4} isMuted={false} />, position: {bottom: '18%', right: '9%'}},
+  {pin: <PlanPin category="coffee" />, position: {bottom: '18%', right: '9%'}},
   {pin: <UserDot />, position: {top: '50%', left: '25%'}},
 ] as const;
 
