@@ -5,6 +5,7 @@ import {usePlatform} from '../../platform/PlatformContext';
 import {savedRoutesDiscarded} from '../../store/navigation/slice';
 import {selectPreferences} from '../../store/preferences/selectors';
 import ThemeProvider from '../../theme/ThemeProvider';
+import CelebrationHost from '../Celebration/CelebrationHost';
 import DoubleTapGuard from '../shared/DoubleTapGuard';
 import CrashScreen from './CrashScreen';
 import NoticeHost from './NoticeHost';
@@ -25,6 +26,7 @@ export default function AppShell(): React.JSX.Element {
       <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
         <DoubleTapGuard>
           <RootNavigator />
+          <CelebrationHost />
           <NoticeHost />
         </DoubleTapGuard>
       </ErrorBoundary>
