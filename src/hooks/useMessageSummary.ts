@@ -1,3 +1,4 @@
+import {isAttendanceEvent, isolateText} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {selectCurrentMinuteMs} from '../store/device/selectors';
 import {selectPlan} from '../store/plans/selectors';
@@ -7,7 +8,7 @@ import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
 import {useUser} from './useUsers';
 
-/** Formats any message as one sentence: for system lines, the Chats list and screen readers. */
+/** Formats any message but a join or a leave as one sentence: for system lines, the Chats list and screen readers. */
 export function useMessageSummary(message: StoredMessage | null | undefined): string | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -16,7 +17,7 @@ export function useMessageSummary(message: StoredMessage | null | undefined): st
   // Only the host causes system events.
   const authorId = (message?.systemEvent ? plan?.hostId : message?.senderId) ?? null;
   const isOwn = useAppSelector(selectCurrentUserId) === authorId;
-  const name = useUser(authorId)?.displayName ?? t('common.deletedUser');
+  const name = isolateText(useUser(authorId)?.displayName ?? t('common.deletedUser'));
 
   if (!message || !plan) return null;
   if (message.messageType === 'removed') return t('chat.removedMessage');
@@ -24,13 +25,14 @@ export function useMessageSummary(message: StoredMessage | null | undefined): st
   if (!event)
     return t('chat.senderAndText', {
       name: isOwn ? t('common.you') : name,
-      text: message.text || t('chat.photo'),
+      text: isolateText(message.text || t('chat.photo')),
     });
+  if (isAttendanceEvent(event)) return null;
   const schedule =
     event.type === 'time_changed'
       ? formatter.formatPlanSchedule({...plan, ...event.params}, nowMs)
       : '';
-  const placeName = event.type === 'place_changed' ? event.params.placeName : '';
+  const placeName = event.type === 'place_changed' ? isolateText(event.params.placeName) : '';
   return t(`chat.${isOwn ? 'ownSystemEvent' : 'systemEvent'}.${event.type}`, {
     name,
     schedule,

@@ -4,7 +4,12 @@ import {z} from 'zod';
 const storedPhotoSchema = z.object({fileName: z.string(), width: z.number(), height: z.number()});
 export type StoredPhoto = z.infer<typeof storedPhotoSchema>;
 
-export const messageDraftSchema = z.object({text: z.string(), photo: storedPhotoSchema.nullable()});
+export const messageDraftSchema = z.object({
+  text: z.string(),
+  photo: storedPhotoSchema.nullable(),
+  /** Only the id is stored, so that a deleted message's text stays in no draft. */
+  replyToMessageId: z.string().nullable().default(null),
+});
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 export const queuedMessageSchema = messageDraftSchema.extend({

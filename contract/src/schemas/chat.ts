@@ -17,8 +17,6 @@ import {
 import {planSchema} from './plans';
 import {createTextSchema} from './text';
 
-export * from './messages';
-
 const historyVersionSchema = z
   .string()
   .describe(
@@ -67,6 +65,7 @@ export const messagePageSchema = z.object({
     .describe('The messages up to afterSequenceNumber that changed after afterChangeNumber'),
   hasMore: z.boolean().describe('True if limit truncated items or changedItems'),
   latestSequenceNumber: sequenceNumberSchema,
+  lastReadSequenceNumber: sequenceNumberSchema,
   changeNumber: changeNumberSchema.describe('The page reflects every change up to this one'),
   historyVersion: historyVersionSchema,
 });

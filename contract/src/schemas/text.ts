@@ -11,6 +11,10 @@ const MAX_FIELD_BYTES = 12_000;
 // Control characters other than tab, line feed and carriage return, and lone surrogates.
 const UNSUPPORTED_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
+function countUtf8Bytes(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, '.').length;
+}
+
 /** Creates a schema that normalises user text and limits its length in graphemes and in bytes. */
 export function createTextSchema(
   {min, max}: Range,
@@ -33,10 +37,7 @@ export function createTextSchema(
       const length = getTextLength(text, options);
       return length >= min && length <= max;
     }, lengthIssue)
-    .refine(
-      text => new TextEncoder().encode(text).length <= maxByteCount,
-      withMessage('validation.textTooLarge'),
-    )
+    .refine(text => countUtf8Bytes(text) <= maxByteCount, withMessage('validation.textTooLarge'))
     .describe(
       `${min} to ${max} graphemes and at most ${maxByteCount} UTF-8 bytes, after trimming and NFC normalisation`,
     );

@@ -1,10 +1,11 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {getChatReadOnlyReason} from '@nowish/contract';
-import {memo} from 'react';
+import {memo, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector, useAppStore} from '../../hooks/useStore';
 import {selectNowMs} from '../../store/device/selectors';
+import {messageDraftSubmitted} from '../../store/sendQueue/slice';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ArrivalStatusChips from '../Attendance/ArrivalStatusChips';
@@ -18,6 +19,16 @@ interface ChatFooterProps {
 export default memo(function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
   const {t} = useTranslation();
   const readOnlyReason = useAppSelector(state => getChatReadOnlyReason(plan, selectNowMs(state)));
+  const store = useAppStore();
+
+  // Without a composer, a draft stays reachable as an unsent message.
+  useEffect(() => {
+    if (!readOnlyReason) return;
+    store.dispatch(
+      messageDraftSubmitted(plan.id, selectNowMs(store.getState()), t('errors.CHAT_READ_ONLY')),
+    );
+  }, [plan.id, readOnlyReason, store, t]);
+
   if (readOnlyReason) return <IconLine icon={faLock} text={t(`chat.readOnly.${readOnlyReason}`)} />;
   return (
     <>

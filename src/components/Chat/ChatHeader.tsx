@@ -1,3 +1,4 @@
+import {isolateText} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -24,6 +25,10 @@ export default function ChatHeader({plan, onOpenPlan}: ChatHeaderProps): React.J
   const statusLabel = usePlanStatusLabel(plan);
   const isLive = useIsPlanLive(plan);
   const pitch = plan.pitch || t('planDetail.removedPitch');
+  const details = [
+    isolateText(plan.place.name),
+    t('attendance.goingCount', {count: plan.goingCount}),
+  ].filter(Boolean);
   return (
     <>
       <ScreenHeader
@@ -49,7 +54,7 @@ export default function ChatHeader({plan, onOpenPlan}: ChatHeaderProps): React.J
                 style={styles.status}>
                 {statusLabel}
               </AppText>
-              {` · ${plan.place.name} · ${t('attendance.goingCount', {count: plan.goingCount})}`}
+              {details.map(detail => ` · ${detail}`).join('')}
             </AppText>
           </View>
         </Touchable>

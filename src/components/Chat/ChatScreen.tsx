@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectOpenChat} from '../../store/chat/selectors';
@@ -21,12 +21,13 @@ export default function ChatScreen({navigation, route}: ScreenProps<'Chat'>): Re
     return openChat?.planId === planId && openChat.isAccessLost;
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(chatFocused(planId));
-      return () => void dispatch(chatBlurred(planId));
-    }, [dispatch, planId]),
-  );
+  const isVisible = useIsScreenVisible();
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    dispatch(chatFocused(planId));
+    return () => void dispatch(chatBlurred(planId));
+  }, [dispatch, isVisible, planId]);
   useEffect(() => () => void dispatch(chatUnmounted(planId)), [dispatch, planId]);
 
   const openPlan = useCallback(

@@ -1,8 +1,9 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import {getFieldErrors, getTextLength, LIMITS, messageTextSchema} from '@nowish/contract';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
@@ -18,6 +19,7 @@ import AppTextInput from '../shared/AppTextInput';
 import FieldError from '../shared/FieldError';
 import IconButton from '../shared/IconButton';
 import AttachedPhoto from './AttachedPhoto';
+import ReplyPreview from './ReplyPreview';
 
 interface ComposerProps {
   planId: string;
@@ -29,12 +31,19 @@ export default function Composer({planId}: ComposerProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const store = useAppStore();
-  const {text, photo} = useAppSelector(state => selectMessageDraft(state, planId));
+  const {text, photo, replyToMessageId} = useAppSelector(state =>
+    selectMessageDraft(state, planId),
+  );
   const photoSheet = useSheet();
   const photoStorage = useCommand(storePhoto);
-  const textLength = getTextLength(text);
+  const textLength = getTextLength(text, {isMultiline: true});
   const {data: validText, error} = messageTextSchema.safeParse(text);
   const [errorMessage] = Object.values(getFieldErrors(error?.issues ?? [], t));
+
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (replyToMessageId) input.current?.focus();
+  }, [replyToMessageId]);
 
   function updateDraft(changes: Partial<MessageDraft>): void {
     store.dispatch(messageDraftChanged({planId, ...changes}));
@@ -42,6 +51,13 @@ export default function Composer({planId}: ComposerProps): React.JSX.Element {
 
   return (
     <>
+      {replyToMessageId && (
+        <ReplyPreview
+          planId={planId}
+          messageId={replyToMessageId}
+          onRemove={() => updateDraft({replyToMessageId: null})}
+        />
+      )}
       {photo && <AttachedPhoto photo={photo} onRemove={() => updateDraft({photo: null})} />}
       {errorMessage && <FieldError message={errorMessage} />}
       {textLength >= COUNTER_MIN_LENGTH && (
@@ -58,6 +74,7 @@ export default function Composer({planId}: ComposerProps): React.JSX.Element {
         />
         <View style={styles.field}>
           <AppTextInput
+            ref={input}
             multiline
             aria-label={t('chat.composerLabel')}
             placeholder={t('chat.composerLabel')}
@@ -69,6 +86,8 @@ export default function Composer({planId}: ComposerProps): React.JSX.Element {
           icon={faPaperPlane}
           variant="filled"
           label={t('chat.send')}
+          // A second tap finds an empty draft.
+          isRepeatable
           isDisabled={error !== undefined || (!validText && !photo)}
           onPress={() =>
             store.dispatch(messageDraftSubmitted(planId, selectNowMs(store.getState())))

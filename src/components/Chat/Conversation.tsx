@@ -1,27 +1,39 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
+import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
+import {getChatReadOnlyReason} from '@nowish/contract';
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMessageSummary} from '../../hooks/useMessageSummary';
-import {useSheet} from '../../hooks/useSheet';
-import {useAppDispatch, useAppSelector, useAppStore} from '../../hooks/useStore';
+import {useAppSelector, useAppStore} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
-import {selectChatHistory, selectOpenChat} from '../../store/chat/selectors';
+import {selectOpenChat, selectShownHistory} from '../../store/chat/selectors';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectDeviceLocale, selectNowMs} from '../../store/device/selectors';
 import {resyncRequested} from '../../store/lifecycleActions';
-import {selectQueuedMessages} from '../../store/sendQueue/selectors';
-import {SPACING} from '../../theme';
+import {selectPlanQueue} from '../../store/sendQueue/selectors';
+import {
+  MaxFontScaleContext,
+  PINNED_MAX_FONT_SCALE,
+  SIZES,
+  SPACING,
+  useThemedStyles,
+  type Theme,
+} from '../../theme';
+import {isCountedAsUnread} from '../../types/StoredMessage';
 import type {StoredPlan} from '../../types/StoredPlan';
 import EmptyState from '../shared/EmptyState';
 import ErrorNotice from '../shared/ErrorNotice';
 import PlaceholderRows from '../shared/PlaceholderRows';
-import {buildChatRows, type ChatEntry} from './chatRows';
+import ArrivalRow from './ArrivalRow';
+import {buildChatRows} from './chatRows';
+import InfoLine from './InfoLine';
+import MessageActionsProvider from './MessageActionsProvider';
 import MessageList from './MessageList';
-import MessageOptionsSheet from './MessageOptionsSheet';
-import {useNextTaskValue} from './useNextTaskValue';
+import PinnedMessageBar from './PinnedMessageBar';
+import {useScrollTarget} from './useScrollTarget';
+import {useUnreadMarker} from './useUnreadMarker';
 
 interface ConversationProps {
   plan: StoredPlan;
@@ -29,74 +41,89 @@ interface ConversationProps {
 
 export default memo(function Conversation({plan}: ConversationProps): React.JSX.Element {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const styles = useThemedStyles(createStyles);
   const store = useAppStore();
   const userId = useCurrentUser().id;
   const {timeZone} = useAppSelector(selectDeviceLocale);
   const isOffline = useAppSelector(selectIsOffline);
+  const isWritable = useAppSelector(state => !getChatReadOnlyReason(plan, selectNowMs(state)));
   const failure = useAppSelector(state => selectOpenChat(state)?.failure);
-  const {messages, historyVersion, hasOlderMessages} = useAppSelector(state =>
-    selectChatHistory(state, plan.id),
+  const history = useAppSelector(state => selectShownHistory(state, plan.id));
+  const queue = useAppSelector(state => selectPlanQueue(state, plan.id));
+  const marker = useUnreadMarker(plan.id);
+  const {target, setTarget, isLoadingUnread, listKey} = useScrollTarget(plan.id, history, marker);
+  const {messages, excerpt, hasOlderMessages} = history;
+  const isLoaded = history.historyVersion !== null && !isLoadingUnread;
+
+  // Sending a message reveals it, wherever the list was.
+  const [queueLength, setQueueLength] = useState(queue.length);
+  if (queue.length !== queueLength) {
+    setQueueLength(queue.length);
+    if (queue.length > queueLength) setTarget('end');
+  }
+
+  const rows = useMemo(() => {
+    if (excerpt) return buildChatRows(excerpt.messages, [], userId, timeZone);
+    const allRows = buildChatRows(messages, queue, userId, timeZone);
+    // The headings of the oldest message depend on an unloaded one. Omitting its row keeps every
+    // row's height, and so the scroll position, constant when an older page arrives.
+    return hasOlderMessages && !allRows[0]?.attendanceEvents ? allRows.slice(1) : allRows;
+  }, [excerpt, messages, queue, userId, timeZone, hasOlderMessages]);
+
+  const readers = t(`chat.readers.${plan.audience}`);
+  const isStartShown = excerpt ? excerpt.afterSequenceNumber === 0 : !hasOlderMessages;
+  const header = useMemo(
+    () => (isStartShown ? <InfoLine icon={faEye}>{readers}</InfoLine> : null),
+    [isStartShown, readers],
   );
-  const queuedMessages = useAppSelector(
-    state => selectQueuedMessages(state).filter(({planId}) => planId === plan.id),
-    shallowEqual,
-  );
-  // The cleared composer paints before the list renders the message that was sent.
-  const listedQueue = useNextTaskValue(queuedMessages);
-  // The id outlives its queue entry, which an early acknowledgement removes before it is listed.
-  const [submittedId, setSubmittedId] = useState<string>();
-  const lastQueuedId = queuedMessages.at(-1)?.clientId;
-  if (lastQueuedId && lastQueuedId !== submittedId) setSubmittedId(lastQueuedId);
-  const listedSubmittedId = useNextTaskValue(submittedId);
-  // The headings of the oldest message depend on an unloaded one. Omitting its row keeps every row's
-  // height, and so the scroll position, constant when an older page arrives.
-  const rows = useMemo(
-    () => buildChatRows(messages, listedQueue, userId, timeZone).slice(hasOlderMessages ? 1 : 0),
-    [messages, listedQueue, userId, timeZone, hasOlderMessages],
-  );
-  const optionsSheet = useSheet<ChatEntry>();
-  const isLoaded = historyVersion !== null;
 
   const [openedAtMs] = useState(() => selectNowMs(store.getState()));
   const lastMessage = messages.at(-1);
   const isIncoming =
-    lastMessage && lastMessage.senderId !== userId && Date.parse(lastMessage.sentAt) > openedAtMs;
+    lastMessage &&
+    isCountedAsUnread(lastMessage, userId) &&
+    Date.parse(lastMessage.sentAt) > openedAtMs;
   useAnnouncement(useMessageSummary(isIncoming ? lastMessage : null));
 
   return (
-    <>
+    <MessageActionsProvider isWritable={isWritable} revealMessage={setTarget}>
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <PinnedMessageBar plan={plan} onPress={setTarget} style={styles.pin} />
+        <ArrivalRow plan={plan} />
+      </MaxFontScaleContext>
       {failure && !(isOffline && isLoaded) && (
         <ErrorNotice
           message={failure.message}
-          onRetry={() => dispatch(resyncRequested())}
+          onRetry={() => store.dispatch(resyncRequested(['chats']))}
           style={styles.failure}
         />
       )}
-      {rows.length > 0 ? (
+      {rows.length > 0 && !isLoadingUnread ? (
         <MessageList
-          plan={plan}
+          key={listKey}
+          planId={plan.id}
           rows={rows}
-          submittedId={listedSubmittedId}
-          onOpenOptions={optionsSheet.open}
+          header={header}
+          isExcerpt={excerpt !== undefined}
+          marker={marker}
+          target={target}
+          setTarget={setTarget}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.status}>
           {isLoaded && (
-            <EmptyState
-              icon={faComments}
-              title={t('chatList.noMessages')}
-              message={t('chat.emptyMessage')}
-            />
+            <EmptyState icon={faComments} title={t('chatList.noMessages')} message={readers} />
           )}
           {!isLoaded && !failure && <PlaceholderRows />}
         </ScrollView>
       )}
-      {optionsSheet.target && (
-        <MessageOptionsSheet {...optionsSheet.props} entry={optionsSheet.target} />
-      )}
-    </>
+    </MessageActionsProvider>
   );
 });
 
-const styles = StyleSheet.create({failure: {margin: SPACING.md}, status: {flexGrow: 1}});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    pin: {borderBottomWidth: SIZES.hairline, borderBottomColor: colors.border},
+    failure: {margin: SPACING.md},
+    status: {flexGrow: 1},
+  });

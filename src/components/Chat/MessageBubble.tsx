@@ -1,32 +1,64 @@
+import {use} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {getTint, RADII, SIZES, useThemedStyles, type Theme} from '../../theme';
+import AppText from '../shared/AppText';
+import Touchable from '../shared/Touchable';
+import {isQueuedMessage, type ChatEntry} from './chatRows';
+import {MessageActionsContext, useOptionProps} from './messageActions';
 import MessageText from './MessageText';
+import QuoteBlock from './QuoteBlock';
 
 interface MessageBubbleProps {
-  text: string;
-  variant: 'received' | 'sent' | 'queued';
-  onOpenOptions: () => void;
+  entry: ChatEntry;
+  isOwn: boolean;
 }
 
 const TAIL_RADIUS = 6;
 
+/** The quote and the text of a message. Empty for a photo that has neither. */
 export default function MessageBubble({
-  text,
-  variant,
-  onOpenOptions,
-}: MessageBubbleProps): React.JSX.Element {
+  entry,
+  isOwn,
+}: MessageBubbleProps): React.JSX.Element | null {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const {revealMessage} = use(MessageActionsContext);
+  const optionProps = useOptionProps(entry);
+  const isQueued = isQueuedMessage(entry);
+  const isSent = isOwn && !isQueued;
+  const shape = [styles.bubble, isOwn ? styles.ownTail : styles.receivedTail];
+  const quoteSource = isQueued ? entry.replyToMessageId : entry.replyTo;
+  const quotedNumber = isQueued ? null : entry.replyTo?.sequenceNumber;
+
+  if (!isQueued && entry.messageType === 'removed') {
+    return (
+      <View style={[shape, styles.text]}>
+        <AppText color="secondary" style={styles.removed}>
+          {t('chat.removedMessage')}
+        </AppText>
+      </View>
+    );
+  }
+  if (!entry.text && !quoteSource) return null;
   return (
-    // The bubble has no button role, because its text can contain links.
-    <Pressable
-      accessibilityActions={[{name: 'longpress', label: t('chat.messageOptions')}]}
-      onAccessibilityAction={onOpenOptions}
-      onLongPress={onOpenOptions}
-      style={({pressed}) => [styles.bubble, styles[variant], pressed && styles.pressed]}>
-      <MessageText text={text} color={variant === 'sent' ? 'onAccent' : 'text'} />
-    </Pressable>
+    <View style={[shape, styles.received, isSent && styles.sent, isQueued && styles.queued]}>
+      {quoteSource && (
+        <Touchable
+          {...optionProps}
+          accessibilityHint={quotedNumber ? t('chat.showQuoted') : undefined}
+          onPress={() => quotedNumber && revealMessage?.(quotedNumber)}
+          style={[styles.quote, !entry.text && styles.onlyQuote]}>
+          <QuoteBlock planId={entry.planId} source={quoteSource} style={isOwn && styles.received} />
+        </Touchable>
+      )}
+      {entry.text ? (
+        // The text has no button role, because it can contain links.
+        <Pressable {...optionProps} style={({pressed}) => [styles.text, pressed && styles.pressed]}>
+          <MessageText text={entry.text} color={isSent ? 'onAccent' : 'text'} />
+        </Pressable>
+      ) : null}
+    </View>
   );
 }
 
@@ -34,18 +66,18 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     bubble: {
       maxWidth: '100%',
-      paddingHorizontal: 14,
-      paddingVertical: 9,
       borderRadius: RADII.bubble,
       borderWidth: SIZES.hairline,
-      borderColor: colors.accent,
-    },
-    received: {
-      borderBottomLeftRadius: TAIL_RADIUS,
       borderColor: colors.border,
-      backgroundColor: colors.card,
     },
-    sent: {borderBottomRightRadius: TAIL_RADIUS, backgroundColor: colors.accent},
-    queued: {borderBottomRightRadius: TAIL_RADIUS, backgroundColor: getTint(colors.accent)},
-    pressed: {opacity: 0.8},
+    receivedTail: {borderBottomLeftRadius: TAIL_RADIUS},
+    ownTail: {borderBottomRightRadius: TAIL_RADIUS},
+    received: {backgroundColor: colors.card},
+    sent: {borderColor: colors.accent, backgroundColor: colors.accent},
+    queued: {borderColor: colors.accent, backgroundColor: getTint(colors.accent)},
+    quote: {marginTop: 6, marginHorizontal: 6, marginBottom: -2},
+    onlyQuote: {marginBottom: 6},
+    text: {paddingHorizontal: 14, paddingVertical: 9},
+    removed: {fontStyle: 'italic'},
+    pressed: {opacity: 0.6},
   });

@@ -1,23 +1,17 @@
-import type {ArrivalStatus} from '@nowish/contract';
+import {isolateText} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUsers';
 import {SPACING} from '../../theme';
-import ArrivalLabel from '../Attendance/ArrivalLabel';
 import AppText from '../shared/AppText';
 
 interface MessageHeaderProps {
   senderId: string | null;
   time: string;
-  arrivalStatus: ArrivalStatus | undefined;
 }
 
-export default function MessageHeader({
-  senderId,
-  time,
-  arrivalStatus,
-}: MessageHeaderProps): React.JSX.Element {
+export default function MessageHeader({senderId, time}: MessageHeaderProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sender = useUser(senderId);
@@ -27,15 +21,9 @@ export default function MessageHeader({
         variant="caption"
         onPress={senderId ? () => navigation.push('Profile', {userId: senderId}) : undefined}
         style={styles.name}>
-        {sender?.displayName ?? t('common.deletedUser')}
+        {sender ? isolateText(sender.displayName) : t('common.deletedUser')}
       </AppText>
       {` · ${time}`}
-      {arrivalStatus && (
-        <>
-          {' · '}
-          <ArrivalLabel status={arrivalStatus} />
-        </>
-      )}
     </AppText>
   );
 }

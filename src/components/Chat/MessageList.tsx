@@ -1,139 +1,188 @@
-import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
-import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
-import {useCommand} from '../../hooks/useCommand';
-import {useReducedMotion} from '../../hooks/useReducedMotion';
-import {useAppSelector} from '../../hooks/useStore';
-import {api} from '../../store/requests/api';
-import {selectChatHistory} from '../../store/chat/selectors';
+import {useAppSelector, useAppStore} from '../../hooks/useStore';
+import {selectOpenChat, selectReadSequenceNumber} from '../../store/chat/selectors';
+import {chatRead} from '../../store/chat/slice';
 import {selectIsOffline} from '../../store/connectivity/selectors';
+import {selectIsForeground} from '../../store/device/selectors';
 import {SIZES, SPACING} from '../../theme';
-import type {StoredPlan} from '../../types/StoredPlan';
-import Button from '../shared/Button';
-import IconButton from '../shared/IconButton';
 import Spinner from '../shared/Spinner';
-import {isQueuedMessage, type ChatEntry, type ChatRow} from './chatRows';
+import {getSequenceNumber, type ChatRow} from './chatRows';
 import MessageRow from './MessageRow';
-import {useReadPosition} from './useReadPosition';
+import {isFollowingAfterScroll, type ScrollPosition} from './scrollPosition';
+import ScrollToEndButton from './ScrollToEndButton';
+import {useAdjacentPages} from './useAdjacentPages';
+import type {ScrollRequest} from './useScrollTarget';
+import type {UnreadMarkerState} from './useUnreadMarker';
 
-interface MessageListProps {
-  plan: StoredPlan;
+interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
+  planId: string;
   rows: ChatRow[];
-  /** The `clientId` of the last message that was submitted on this device. */
-  submittedId: string | undefined;
-  onOpenOptions: (entry: ChatEntry) => void;
+  /** Shown above the chat's first message. Null while there are older messages. */
+  header: React.JSX.Element | null;
+  /** True while `rows` end before the chat's newest messages. */
+  isExcerpt: boolean;
+  marker: UnreadMarkerState;
 }
 
-/** Within this fraction of the viewport from the end, the list follows new messages. */
-const BOTTOM_THRESHOLD = 0.2;
-const POSITION_OPTIONS = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+const POSITION_OPTIONS = {startRenderingFromBottom: true};
+const HIGHLIGHT_DURATION_MS = 1500;
 
-function isScrolledToBottom({
-  contentOffset,
-  contentSize,
-  layoutMeasurement: {height},
-}: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y - height <= BOTTOM_THRESHOLD * height;
+function isIncoming(row: ChatRow): boolean {
+  return !row.isOwn && !row.attendanceEvents;
+}
+
+function getRowId(row: ChatRow): string {
+  return row.id;
+}
+
+function getRowType(row: ChatRow): string {
+  if (row.attendanceEvents) return 'attendance';
+  return row.isOwn ? 'own' : 'received';
 }
 
 export default memo(function MessageList({
-  plan,
+  planId,
   rows,
-  submittedId,
-  onOpenOptions,
+  header,
+  isExcerpt,
+  marker,
+  target,
+  setTarget,
 }: MessageListProps): React.JSX.Element {
   const {t} = useTranslation();
+  const store = useAppStore();
   const list = useRef<FlashListRef<ChatRow>>(null);
-  const isMotionReduced = useReducedMotion();
+  const scrollPosition = useRef<ScrollPosition>(null);
+  const isLoaded = useRef(false);
+  const pages = useAdjacentPages(planId, rows);
   const isOffline = useAppSelector(selectIsOffline);
-  const {messages, hasOlderMessages} = useAppSelector(state => selectChatHistory(state, plan.id));
-  const olderPage = useCommand(api.listMessages, {scope: plan.id});
-  const arrivalStatuses = useArrivalStatuses(plan);
-  const [isAtBottom, setIsAtBottom] = useState(true);
-  const readSequenceNumber = useReadPosition(plan.id, isAtBottom);
-  const unreadCount = rows.filter(
-    ({entry, isOwn}) =>
-      !isOwn && !isQueuedMessage(entry) && entry.sequenceNumber > readSequenceNumber,
-  ).length;
-
-  // Sending a message reveals it, wherever the list was.
-  useEffect(() => {
-    if (submittedId) list.current?.scrollToEnd({animated: false});
-  }, [submittedId]);
-
-  const renderRow = useCallback<ListRenderItem<ChatRow>>(
-    ({item: row}) => {
-      const senderId = isQueuedMessage(row.entry) ? null : row.entry.senderId;
-      return (
-        <MessageRow
-          {...row}
-          arrivalStatus={arrivalStatuses?.[senderId ?? '']}
-          onOpenOptions={onOpenOptions}
-        />
-      );
-    },
-    [arrivalStatuses, onOpenOptions],
+  const isReading = useAppSelector(
+    state =>
+      marker.isFinal && selectIsForeground(state) && selectOpenChat(state)?.planId === planId,
   );
 
-  function fetchOlderPage(): void {
-    if (hasOlderMessages && !isOffline)
-      olderPage.run({planId: plan.id, beforeSequenceNumber: messages[0]?.sequenceNumber});
+  const unreadIndex =
+    marker.unreadCount > 0
+      ? rows.findIndex(row => isIncoming(row) && getSequenceNumber(row) > marker.readSequenceNumber)
+      : -1;
+  const messageIndex =
+    typeof target === 'number' ? rows.findIndex(row => getSequenceNumber(row) >= target) : -1;
+  const targetIndex = target === 'unread' ? unreadIndex : messageIndex;
+  const [initialIndex] = useState(targetIndex < 0 ? undefined : targetIndex);
+  const [isAtEnd, setIsAtEnd] = useState(initialIndex === undefined);
+  const [highlightedId, setHighlightedId] = useState<string>();
+  const isFollowing = isAtEnd && !isExcerpt && targetIndex < 0;
+
+  function followEnd(): void {
+    if (isFollowing && isLoaded.current) list.current?.scrollToEnd({animated: false});
   }
 
-  function scrollToLatest(): void {
-    list.current?.scrollToEnd({animated: !isMotionReduced});
+  function handleVisibleRows(): void {
+    if (!isLoaded.current || !list.current || targetIndex >= 0) return;
+    const visibleRange = list.current.computeVisibleIndices();
+    pages.fetchNear(visibleRange);
+    const lastSeenRow = rows
+      .slice(0, isFollowing ? undefined : visibleRange.endIndex + 1)
+      .filter(isIncoming)
+      .at(-1);
+    const sequenceNumber = lastSeenRow ? getSequenceNumber(lastSeenRow) : 0;
+    if (isReading && sequenceNumber > selectReadSequenceNumber(store.getState(), planId))
+      store.dispatch(chatRead({planId, sequenceNumber}));
   }
 
-  // The keyboard and a growing composer shrink the list, which must not hide the latest message.
-  function handleLayout(): void {
-    if (isAtBottom) list.current?.scrollToEnd({animated: false});
+  function completeScroll(): void {
+    setIsAtEnd(list.current?.computeVisibleIndices().endIndex === rows.length - 1);
+    setHighlightedId(rows[messageIndex]?.id);
+    setTarget(null);
   }
+
+  function handleLoad(): void {
+    isLoaded.current = true;
+    if (initialIndex === undefined) scrollToTarget();
+    else completeScroll();
+    handleVisibleRows();
+  }
+
+  function scrollToTarget(): void {
+    if (!isLoaded.current) return;
+    if (target === 'end') {
+      setIsAtEnd(true);
+      setTarget(null);
+    } else if (targetIndex >= 0) {
+      void list.current
+        ?.scrollToIndex({index: targetIndex, viewPosition: target === 'unread' ? 0 : 0.3})
+        .then(completeScroll);
+    }
+  }
+
+  function handleScroll({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent): void {
+    const position = {
+      offset: contentOffset.y,
+      contentHeight: contentSize.height,
+      viewportHeight: layoutMeasurement.height,
+    };
+    setIsAtEnd(
+      isFollowingAfterScroll(isAtEnd, scrollPosition.current ?? position, position) && !isExcerpt,
+    );
+    scrollPosition.current = position;
+    handleVisibleRows();
+  }
+
+  const handleTargetChange = useEffectEvent(scrollToTarget);
+  useEffect(() => handleTargetChange(), [target, targetIndex]);
+
+  const handleRowsChange = useEffectEvent(() => {
+    followEnd();
+    handleVisibleRows();
+  });
+  useEffect(() => handleRowsChange(), [rows, isFollowing, isOffline, isReading, target]);
+
+  useEffect(() => {
+    if (!highlightedId) return undefined;
+    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  const unreadId = rows[unreadIndex]?.id;
+  const {unreadCount} = marker;
+  const renderRow = useCallback<ListRenderItem<ChatRow>>(
+    ({item: row}) => (
+      <MessageRow
+        {...row}
+        unreadCount={row.id === unreadId ? unreadCount : undefined}
+        isHighlighted={row.id === highlightedId}
+      />
+    ),
+    [highlightedId, unreadCount, unreadId],
+  );
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    // The keyboard and a growing composer shrink the list, which must not hide the latest message.
+    <View onLayout={followEnd} style={styles.container}>
       <FlashList
         ref={list}
         role="log"
         aria-label={t('chat.messages')}
         data={rows}
-        keyExtractor={row => row.id}
-        getItemType={row => (row.isOwn ? 'own' : 'received')}
+        keyExtractor={getRowId}
+        getItemType={getRowType}
         renderItem={renderRow}
+        initialScrollIndex={initialIndex}
         ListHeaderComponent={
-          <View style={styles.header}>{olderPage.isPending && <Spinner />}</View>
+          <View style={styles.header}>{header ?? (pages.isPending && <Spinner />)}</View>
         }
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
-        onStartReached={fetchOlderPage}
-        onStartReachedThreshold={0.5}
-        onScroll={({nativeEvent}) => setIsAtBottom(isScrolledToBottom(nativeEvent))}
+        onLoad={handleLoad}
+        onContentSizeChange={followEnd}
+        onScroll={({nativeEvent}) => handleScroll(nativeEvent)}
       />
-      {!isAtBottom && (
-        <View style={styles.scrollButton}>
-          {unreadCount > 0 ? (
-            <Button
-              size="small"
-              icon={faArrowDown}
-              label={t('chat.newMessages', {count: unreadCount})}
-              onPress={scrollToLatest}
-            />
-          ) : (
-            <IconButton
-              variant="overlay"
-              icon={faArrowDown}
-              label={t('chat.scrollToLatest')}
-              onPress={scrollToLatest}
-            />
-          )}
-        </View>
+      {!isFollowing && targetIndex < 0 && (
+        <ScrollToEndButton planId={planId} onPress={() => setTarget('end')} />
       )}
     </View>
   );
@@ -141,7 +190,6 @@ export default memo(function MessageList({
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  header: {height: SIZES.chip, justifyContent: 'flex-end'},
+  header: {minHeight: SIZES.touchTarget, justifyContent: 'flex-end'},
   content: {paddingBottom: SPACING.md},
-  scrollButton: {position: 'absolute', right: SPACING.md, bottom: SPACING.md},
 });

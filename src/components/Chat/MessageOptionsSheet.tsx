@@ -1,87 +1,75 @@
-import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
-import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
-import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {use} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
+import {StyleSheet} from 'react-native';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useUser} from '../../hooks/useUsers';
-import {usePlatform} from '../../platform/PlatformContext';
-import {openExternalUrl} from '../../store/navigation/requests';
-import {noticeShown} from '../../store/notices/slice';
-import {queuedMessageRemoved} from '../../store/sendQueue/slice';
-import {selectCurrentUserId} from '../../store/session/selectors';
-import ReportFormSheet from '../Moderation/ReportFormSheet';
-import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';
+import {findMessage, selectShownHistory} from '../../store/chat/selectors';
+import {messageChangeRequested} from '../../store/chat/slice';
+import {SPACING} from '../../theme';
+import ConfirmSheet from '../shared/ConfirmSheet';
+import OptionsSheet from '../shared/OptionsSheet';
 import {isQueuedMessage, type ChatEntry} from './chatRows';
-import {findMessageLinks} from './messageLinks';
+import {MessageActionsContext} from './messageActions';
+import QuoteBlock from './QuoteBlock';
+import ReactionPicker from './ReactionPicker';
+import {useMessageOptions} from './useMessageOptions';
 
 interface MessageOptionsSheetProps extends SheetVisibility {
   entry: ChatEntry;
 }
 
 export default function MessageOptionsSheet({
-  entry,
+  entry: pressedEntry,
   ...sheetProps
 }: MessageOptionsSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {shareGateway} = usePlatform();
-  const opening = useCommand(openExternalUrl);
-  const reportForm = useSheet();
-  const userId = useAppSelector(selectCurrentUserId);
-  const isQueued = isQueuedMessage(entry);
-  const sender = useUser(isQueued ? null : entry.senderId);
-  const rejectionReason = isQueued ? entry.rejectionReason : null;
-  const text = entry.text ?? '';
+  const {isWritable} = use(MessageActionsContext);
+  const {planId} = pressedEntry;
+  // While the sheet is open, a queued message can be sent and a sent one can be deleted.
+  const sentMessage = useAppSelector(state => {
+    const history = selectShownHistory(state, planId);
+    return isQueuedMessage(pressedEntry)
+      ? history.messages.find(({clientId}) => clientId === pressedEntry.clientId)
+      : findMessage(history, pressedEntry.id);
+  });
+  const entry = sentMessage ?? pressedEntry;
+  const confirmation = useSheet();
+  const options = useMessageOptions(entry, confirmation.open);
 
-  function copyText(): void {
-    shareGateway.copyText(text);
-    dispatch(noticeShown({message: t('chat.copied')}));
-  }
-
-  // A screen reader cannot reach a link inside a bubble, so each one is also an option.
-  const linkUrls = new Map(findMessageLinks(text).map(({value, href}) => [value, href]));
-  const options = Array.from(linkUrls, ([link, url]): SheetOption => ({
-    label: t('chat.openLink', {link}),
-    icon: faArrowUpRightFromSquare,
-    onSelect: () => opening.run(url),
-  }));
-  if (text) options.unshift({label: t('chat.copy'), icon: faCopy, onSelect: copyText});
-  if (isQueued && rejectionReason) {
-    options.push({
-      label: t('chat.delete'),
-      icon: faTrash,
-      isDestructive: true,
-      onSelect: () => dispatch(queuedMessageRemoved(entry.clientId)),
-    });
-  }
-  if (!isQueued && entry.senderId !== userId)
-    options.push({
-      label: t('chat.report'),
-      icon: faFlag,
-      isDestructive: true,
-      onSelect: reportForm.open,
-    });
-
-  return (
-    <>
+  if (isQueuedMessage(entry)) {
+    return (
       <OptionsSheet
         {...sheetProps}
-        title={t(rejectionReason ? 'chat.notSent' : 'chat.messageOptions')}
-        subtitle={rejectionReason ?? undefined}
+        title={t(entry.rejectionReason ? 'chat.notSent' : 'chat.messageOptions')}
+        subtitle={entry.rejectionReason ?? undefined}
         options={options}
       />
-      {!isQueued && (
-        <ReportFormSheet
-          key={entry.id}
-          {...reportForm.props}
-          targetType="message"
-          targetId={entry.id}
-          user={sender}
-        />
-      )}
+    );
+  }
+  return (
+    <>
+      <OptionsSheet {...sheetProps} title={t('chat.messageOptions')} options={options}>
+        <QuoteBlock planId={planId} source={entry.id} style={styles.preview} />
+        {isWritable && entry.messageType === 'user' && (
+          <ReactionPicker message={entry} onPicked={sheetProps.onClose} />
+        )}
+      </OptionsSheet>
+      <ConfirmSheet
+        {...confirmation.props}
+        isDestructive
+        icon={faTrash}
+        title={t('chat.deleteTitle')}
+        message={t('chat.deleteMessage')}
+        confirmLabel={t('chat.deleteConfirm')}
+        onConfirm={() => {
+          dispatch(messageChangeRequested({planId, messageId: entry.id, change: 'deleted'}));
+          confirmation.props.onClose();
+        }}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({preview: {marginTop: 14, marginHorizontal: SPACING.gutter}});

@@ -1,42 +1,37 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {getPhotoVariantUrl} from '@nowish/contract';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectUploadFraction} from '../../store/sendQueue/selectors';
 import {RADII, useThemedStyles, type Theme} from '../../theme';
+import RemotePhoto from '../Photos/RemotePhoto';
 import UploadProgress from '../Photos/UploadProgress';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
 import {isQueuedMessage, type ChatEntry} from './chatRows';
+import {useOptionProps} from './messageActions';
 import {useStoredPhotoUri} from './useStoredPhotoUri';
 
 interface MessagePhotoProps {
   entry: ChatEntry;
-  onLongPress?: () => void;
 }
 
 const PHOTO_WIDTH = 230;
 const MIN_ASPECT_RATIO = 0.75;
 const MAX_ASPECT_RATIO = 2.5;
 
-export default function MessagePhoto({entry, onLongPress}: MessagePhotoProps): React.JSX.Element {
+export default function MessagePhoto({entry}: MessagePhotoProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
+  const optionProps = useOptionProps(entry);
   const isQueued = isQueuedMessage(entry);
   const localUri = useStoredPhotoUri(isQueued ? entry.photo : null);
   const uploadFraction = useAppSelector(state =>
     isQueued && !entry.rejectionReason ? selectUploadFraction(state, entry.clientId) : null,
   );
-
-  // An image that failed to load offline is mounted again on reconnection.
-  const isOffline = useAppSelector(selectIsOffline);
-  const [failedOffline, setFailedOffline] = useState(false);
-  if (failedOffline && !isOffline) setFailedOffline(false);
 
   const uri = isQueued ? localUri : entry.photoUrl;
   const {width, height} = (isQueued ? entry.photo : entry.photoSize) ?? {width: 1, height: 1};
@@ -46,14 +41,12 @@ export default function MessagePhoto({entry, onLongPress}: MessagePhotoProps): R
     <Touchable
       aria-label={t('chat.openPhoto')}
       onPress={() => uri && navigation.navigate('PhotoViewer', {uri})}
-      onLongPress={onLongPress}
+      {...optionProps}
       style={[styles.frame, {height: Math.round(PHOTO_WIDTH / aspectRatio)}]}>
       <Icon icon={faImage} size={28} color="secondary" />
       {uri && (
-        <Image
-          key={`${uri}:${failedOffline}`}
-          source={{uri: isQueued ? uri : getPhotoVariantUrl(uri, 'medium')}}
-          onError={() => setFailedOffline(isOffline)}
+        <RemotePhoto
+          uri={isQueued ? uri : getPhotoVariantUrl(uri, 'medium')}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,3 +1,4 @@
+import {ATTENDANCE_OUTCOMES, summarizeAttendance} from '@nowish/contract';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -5,14 +6,34 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
+import AttendanceLine from './AttendanceLine';
 import {isQueuedMessage} from './chatRows';
 import SystemLine from './SystemLine';
+import UnreadMarker from './UnreadMarker';
 import UserMessage, {type UserMessageProps} from './UserMessage';
 
-export default memo(function MessageRow(props: UserMessageProps): React.JSX.Element {
-  const {entry, timeMs, startsDay} = props;
+interface MessageRowProps extends UserMessageProps {
+  /** Set on the first message that was unread when the chat opened. */
+  unreadCount: number | undefined;
+}
+
+export default memo(function MessageRow({
+  unreadCount,
+  ...props
+}: MessageRowProps): React.JSX.Element {
+  const {id, entry, timeMs, startsDay, attendanceEvents} = props;
   const formatter = useFormatter();
   const nowMs = useAppSelector(state => (startsDay ? selectCurrentMinuteMs(state) : 0));
+
+  function renderContent(): React.ReactNode {
+    if (isQueuedMessage(entry) || entry.messageType !== 'system') return <UserMessage {...props} />;
+    if (!attendanceEvents) return <SystemLine message={entry} />;
+    const summary = summarizeAttendance(attendanceEvents);
+    return ATTENDANCE_OUTCOMES.filter(outcome => summary[outcome].length > 0).map(outcome => (
+      <AttendanceLine key={id + outcome} outcome={outcome} users={summary[outcome]} />
+    ));
+  }
+
   return (
     <>
       {startsDay && (
@@ -20,13 +41,10 @@ export default memo(function MessageRow(props: UserMessageProps): React.JSX.Elem
           {formatter.formatDay(timeMs, nowMs)}
         </AppText>
       )}
-      {isQueuedMessage(entry) || entry.messageType === 'user' ? (
-        <UserMessage {...props} />
-      ) : (
-        <SystemLine message={entry} />
-      )}
+      {unreadCount !== undefined && <UnreadMarker count={unreadCount} />}
+      {renderContent()}
     </>
   );
 });
 
-const styles = StyleSheet.create({day: {paddingTop: SPACING.lg}});
+const styles = StyleSheet.create({day: {paddingTop: SPACING.gutter}});

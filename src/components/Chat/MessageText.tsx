@@ -1,32 +1,37 @@
-import {Fragment} from 'react';
+import {splitLinks} from '@nowish/contract';
+import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {openExternalUrl} from '../../store/navigation/requests';
 import type {ColorName} from '../../theme';
 import AppText from '../shared/AppText';
-import {findMessageLinks} from './messageLinks';
 
 interface MessageTextProps {
   text: string;
   color: ColorName;
 }
 
-export default function MessageText({text, color}: MessageTextProps): React.JSX.Element {
-  const opening = useCommand(openExternalUrl);
-  const links = findMessageLinks(text);
+function MessageLink({text, url}: {text: string; url: string}): React.JSX.Element {
+  const openUrl = useCommand(openExternalUrl);
   return (
-    <AppText color={color}>
-      {links.map(({value, href, start}, index) => (
-        <Fragment key={start}>
-          {text.slice(links[index - 1]?.end, start)}
-          <Text role="link" onPress={() => opening.run(href)} style={styles.link}>
-            {value}
-          </Text>
-        </Fragment>
-      ))}
-      {text.slice(links.at(-1)?.end)}
-    </AppText>
+    <Text role="link" onPress={() => openUrl.run(url)} style={styles.link}>
+      {text}
+    </Text>
   );
 }
+
+export default memo(function MessageText({text, color}: MessageTextProps): React.JSX.Element {
+  return (
+    <AppText color={color}>
+      {splitLinks(text).map((segment, index) =>
+        segment.url ? (
+          <MessageLink key={index} text={segment.text} url={segment.url} />
+        ) : (
+          segment.text
+        ),
+      )}
+    </AppText>
+  );
+});
 
 const styles = StyleSheet.create({link: {textDecorationLine: 'underline', fontWeight: '600'}});

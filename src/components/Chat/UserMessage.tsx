@@ -1,18 +1,20 @@
-import type {ArrivalStatus} from '@nowish/contract';
+import {use} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
-import {SIZES, SPACING} from '../../theme';
+import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
-import {isQueuedMessage, type ChatEntry, type ChatRow} from './chatRows';
+import {isQueuedMessage, type ChatRow} from './chatRows';
 import DeliveryStatus from './DeliveryStatus';
+import {MessageActionsContext} from './messageActions';
 import MessageBubble from './MessageBubble';
 import MessageHeader from './MessageHeader';
 import MessagePhoto from './MessagePhoto';
+import ReactionPills from './ReactionPills';
 import SenderAvatar from './SenderAvatar';
+import SwipeToReply from './SwipeToReply';
 
 export interface UserMessageProps extends ChatRow {
-  arrivalStatus: ArrivalStatus | undefined;
-  onOpenOptions: (entry: ChatEntry) => void;
+  isHighlighted?: boolean;
 }
 
 export default function UserMessage({
@@ -21,61 +23,64 @@ export default function UserMessage({
   isOwn,
   startsGroup,
   endsGroup,
-  arrivalStatus,
-  onOpenOptions,
+  isHighlighted,
 }: UserMessageProps): React.JSX.Element {
+  const styles = useThemedStyles(createStyles);
   const formatter = useFormatter();
+  const {isWritable} = use(MessageActionsContext);
   const isQueued = isQueuedMessage(entry);
   const isReceived = !isQueued && !isOwn;
-  const ownVariant = isQueued ? 'queued' : 'sent';
-  const hasOptions = isReceived || !!entry.text || (isQueued && entry.rejectionReason !== null);
-  const openOptions = (): void => onOpenOptions(entry);
 
   return (
-    <View style={[styles.row, isOwn && styles.ownRow, startsGroup && styles.groupStart]}>
-      {isReceived && (
-        <View style={styles.avatarColumn}>
-          {endsGroup && <SenderAvatar senderId={entry.senderId} />}
+    <SwipeToReply
+      planId={entry.planId}
+      messageId={isWritable && !isQueued && entry.messageType === 'user' ? entry.id : null}
+      style={[
+        styles.row,
+        isOwn && styles.ownRow,
+        startsGroup && styles.groupStart,
+        isHighlighted && styles.highlighted,
+      ]}>
+      <View style={[styles.line, isOwn && styles.ownLine]}>
+        {isReceived && (
+          <View style={styles.avatarColumn}>
+            {endsGroup && <SenderAvatar senderId={entry.senderId} />}
+          </View>
+        )}
+        <View style={[styles.content, isOwn && styles.ownRow]}>
+          {isReceived && startsGroup && (
+            <MessageHeader senderId={entry.senderId} time={formatter.formatTime(timeMs)} />
+          )}
+          {(isQueued ? entry.photo : entry.photoUrl) ? <MessagePhoto entry={entry} /> : null}
+          <MessageBubble entry={entry} isOwn={isOwn} />
+        </View>
+      </View>
+      {!isQueued && entry.reactions.length > 0 && (
+        <View style={[styles.line, styles.reactions, isOwn && styles.ownLine]}>
+          <ReactionPills message={entry} />
         </View>
       )}
-      <View style={[styles.content, isOwn && styles.ownContent]}>
-        {isReceived && startsGroup && (
-          <MessageHeader
-            senderId={entry.senderId}
-            time={formatter.formatTime(timeMs)}
-            arrivalStatus={arrivalStatus}
-          />
-        )}
-        {(isQueued ? entry.photo : entry.photoUrl) ? (
-          <MessagePhoto entry={entry} onLongPress={hasOptions ? openOptions : undefined} />
-        ) : null}
-        {entry.text ? (
-          <MessageBubble
-            text={entry.text}
-            variant={isOwn ? ownVariant : 'received'}
-            onOpenOptions={openOptions}
-          />
-        ) : null}
-        {isQueued && (
-          <DeliveryStatus rejectionReason={entry.rejectionReason} onOpenOptions={openOptions} />
-        )}
-        {!isQueued && isOwn && endsGroup && (
-          <AppText variant="caption" style={styles.time}>
-            {formatter.formatTime(timeMs)}
-          </AppText>
-        )}
-      </View>
-    </View>
+      {isQueued && <DeliveryStatus message={entry} />}
+      {!isQueued && isOwn && endsGroup && (
+        <AppText variant="caption" style={styles.time}>
+          {formatter.formatTime(timeMs)}
+        </AppText>
+      )}
+    </SwipeToReply>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 2, paddingTop: 3, paddingLeft: 6, paddingRight: SPACING.md},
-  ownRow: {justifyContent: 'flex-end'},
-  groupStart: {paddingTop: SPACING.md},
-  // The avatar's 44-point target extends upwards, so that it does not make a one-line row taller.
-  avatarColumn: {width: SIZES.touchTarget, marginTop: -SPACING.xs, justifyContent: 'flex-end'},
-  content: {maxWidth: '78%', alignItems: 'flex-start', gap: 3},
-  ownContent: {alignItems: 'flex-end'},
-  time: {paddingHorizontal: SPACING.sm},
-});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    row: {paddingTop: 2, paddingBottom: 1, paddingLeft: 6, paddingRight: SPACING.md},
+    ownRow: {alignItems: 'flex-end'},
+    groupStart: {marginTop: 9},
+    highlighted: {backgroundColor: colors.accentTint},
+    line: {alignSelf: 'stretch', flexDirection: 'row', gap: 2},
+    ownLine: {justifyContent: 'flex-end'},
+    // The avatar's 44-point target extends upwards, so that it does not make a one-line row taller.
+    avatarColumn: {width: SIZES.touchTarget, marginTop: -SPACING.xs, justifyContent: 'flex-end'},
+    content: {maxWidth: '78%', alignItems: 'flex-start', gap: 3},
+    reactions: {paddingLeft: SIZES.touchTarget + 2},
+    time: {paddingTop: 3, paddingHorizontal: SPACING.sm},
+  });

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@nowish/contract';
+import {isAttendanceEvent, MINUTE_MS, type AttendanceEvent} from '@nowish/contract';
 import {lruMemoize} from '@reduxjs/toolkit';
 import {DateTime} from 'luxon';
 import {shallowEqual} from 'react-redux';
@@ -18,16 +18,23 @@ export interface ChatRow {
   startsDay: boolean;
   startsGroup: boolean;
   endsGroup: boolean;
+  /** The consecutive joins and leaves that this row collapses. `entry` is the first of them. */
+  attendanceEvents?: AttendanceEvent[];
 }
 
 export function isQueuedMessage(entry: ChatEntry): entry is QueuedMessage {
   return 'queuedAtMs' in entry;
 }
 
+/** A queued message follows every sent one. */
+export function getSequenceNumber({entry}: ChatRow): number {
+  return isQueuedMessage(entry) ? Infinity : entry.sequenceNumber;
+}
+
 /** Returns a key that consecutive messages of one group share, or null for an entry that stands alone. */
 function getGroupKey(entry: ChatEntry, userId: string): string | null {
   if (isQueuedMessage(entry)) return userId;
-  return entry.messageType === 'user' ? entry.senderId : null;
+  return entry.senderId;
 }
 
 const getDayEndMs = lruMemoize(
@@ -41,7 +48,12 @@ const rowsByEntry = new WeakMap<ChatEntry, ChatRow>();
 /** Returns the entry's previous row while it equals `row`, because FlashList compares items by identity. */
 function internRow(row: ChatRow): ChatRow {
   const previousRow = rowsByEntry.get(row.entry);
-  if (previousRow && shallowEqual(previousRow, row)) return previousRow;
+  if (
+    previousRow &&
+    shallowEqual(previousRow.attendanceEvents, row.attendanceEvents) &&
+    shallowEqual(previousRow, {...row, attendanceEvents: previousRow.attendanceEvents})
+  )
+    return previousRow;
   rowsByEntry.set(row.entry, row);
   return row;
 }
@@ -65,10 +77,17 @@ export function buildChatRows(
     const isQueued = isQueuedMessage(entry);
     const isOwn = isQueued || entry.senderId === userId;
     const timeMs = isQueued ? entry.queuedAtMs : Date.parse(entry.sentAt);
-    const startsDay = timeMs > dayEndMs;
+    const previousRow = rows.at(-1);
+    const attendanceEvents =
+      !isQueued && isAttendanceEvent(entry.systemEvent) ? [entry.systemEvent] : undefined;
+    if (attendanceEvents && previousRow?.attendanceEvents) {
+      previousRow.attendanceEvents.push(...attendanceEvents);
+      continue;
+    }
+    // The joins that open a chat can span several days.
+    const startsDay = timeMs > dayEndMs && !(attendanceEvents && !previousRow);
     if (startsDay) dayEndMs = getDayEndMs(timeMs, timeZone);
 
-    const previousRow = rows.at(-1);
     const groupKey = getGroupKey(entry, userId);
     const continuesGroup =
       previousRow !== undefined &&
@@ -79,7 +98,16 @@ export function buildChatRows(
     if (continuesGroup) previousRow.endsGroup = false;
     // An own message keeps its row when it changes from queued to sent.
     const id = isQueued ? entry.clientId : (isOwn && entry.clientId) || entry.id;
-    rows.push({id, entry, timeMs, isOwn, startsDay, startsGroup: !continuesGroup, endsGroup: true});
+    rows.push({
+      id,
+      entry,
+      timeMs,
+      isOwn,
+      startsDay,
+      startsGroup: !continuesGroup,
+      endsGroup: true,
+      attendanceEvents,
+    });
   }
   return rows.map(internRow);
 }

@@ -1,7 +1,10 @@
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
@@ -9,23 +12,27 @@ import {useMessageSummary} from '../../hooks/useMessageSummary';
 import {useAppSelector} from '../../hooks/useStore';
 import type {StoredChatSummary} from '../../store/chat/slice';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {selectPlanQueue} from '../../store/sendQueue/selectors';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Icon from '../shared/Icon';
 import IconTile from '../shared/IconTile';
+import StatusPill from '../shared/StatusPill';
 import Touchable from '../shared/Touchable';
 import ChatStatusPill from './ChatStatusPill';
 
 interface ChatListRowProps {
   plan: StoredPlan;
-  summary: StoredChatSummary;
+  summary: StoredChatSummary | null;
+  unreadCount: number;
 }
 
 export default memo(function ChatListRow({
   plan,
-  summary: {lastMessage, unreadCount, isMuted},
+  summary,
+  unreadCount,
 }: ChatListRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
@@ -33,13 +40,22 @@ export default memo(function ChatListRow({
   const formatter = useFormatter();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const isLive = useIsPlanLive(plan);
-  const preview = useMessageSummary(lastMessage) ?? t('chatList.noMessages');
+  const {lastMessage, isMuted} = summary ?? {};
+  const preview =
+    useMessageSummary(lastMessage) ?? t(summary ? 'chatList.noMessages' : 'chatList.openChat');
+  const queue = useAppSelector(state => selectPlanQueue(state, plan.id), shallowEqual);
+  const rejectedCount = queue.filter(message => message.rejectionReason !== null).length;
+  const queueLabel =
+    rejectedCount > 0
+      ? t('chatList.rejectedCount', {count: rejectedCount})
+      : queue.length > 0 && t('chatList.waitingCount', {count: queue.length});
   const pitch = plan.pitch || t('planDetail.removedPitch');
   const isHighlighted = unreadCount > 0 && !isMuted;
   const labelParts = [
     pitch,
     preview,
     unreadCount > 0 && t('chatList.unread', {count: unreadCount}),
+    queueLabel,
     isMuted && t('chat.muted'),
   ];
 
@@ -77,7 +93,16 @@ export default memo(function ChatListRow({
             <Badge count={unreadCount} />
           )}
         </View>
-        <ChatStatusPill plan={plan} />
+        <View style={styles.pills}>
+          <ChatStatusPill plan={plan} />
+          {queueLabel && (
+            <StatusPill
+              tone={rejectedCount > 0 ? 'danger' : 'neutral'}
+              icon={rejectedCount > 0 ? faCircleExclamation : faClock}
+              label={queueLabel}
+            />
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -95,5 +120,6 @@ const createStyles = ({colors}: Theme) =>
     },
     content: {flex: 1, gap: SPACING.xs},
     line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+    pills: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
     text: {flex: 1},
   });

@@ -1,11 +1,10 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {api} from '../../store/requests/api';
-import {selectChatListItems} from '../../store/chat/selectors';
+import {selectChatListItems, selectChatListStatus} from '../../store/chat/selectors';
+import {chatsRequested} from '../../store/chat/slice';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import Divider from '../shared/Divider';
 import EmptyState from '../shared/EmptyState';
@@ -14,11 +13,12 @@ import Screen from '../shared/Screen';
 import SectionLabel from '../shared/SectionLabel';
 import StackHeader from '../shared/StackHeader';
 import ChatListRow from './ChatListRow';
+import UnsentMessages from './UnsentMessages';
 
 export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): React.JSX.Element {
   const {t} = useTranslation();
-  // The query loads pages into the chat slice, whose items are live and available offline.
-  const query = usePagedQuery(api.listChats, {});
+  const dispatch = useAppDispatch();
+  const {nextCursor, isFetching, failure} = useAppSelector(selectChatListStatus);
   const isFocused = useIsFocused();
   // A covered list retains its items, so the messages of the open chat do not render it.
   const items = useAppSelector(
@@ -32,14 +32,20 @@ export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): Reac
     <Screen header={<StackHeader title={t('chatList.title')} />}>
       <PagedList
         query={{
-          ...query,
+          key: 'chats',
           items,
           result: undefined,
-          isLoading: query.isLoading && !hasItems,
-          failure: isOffline && hasItems ? undefined : query.failure,
+          isFetching,
+          isLoading: isFetching && !hasItems,
+          failure: isOffline && hasItems ? undefined : failure,
+          hasNextPage: Boolean(nextCursor),
+          refetch: () => dispatch(chatsRequested({})),
+          fetchNextPage: () =>
+            nextCursor && !isFetching && dispatch(chatsRequested({cursor: nextCursor})),
         }}
+        header={<UnsentMessages />}
         hasTopDivider={false}
-        renderItem={({plan, summary, section}) => (
+        renderItem={({plan, summary, unreadCount, section}) => (
           <>
             {section && (
               <>
@@ -47,7 +53,7 @@ export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): Reac
                 <Divider />
               </>
             )}
-            <ChatListRow plan={plan} summary={summary} />
+            <ChatListRow plan={plan} summary={summary} unreadCount={unreadCount} />
           </>
         )}
         emptyState={

@@ -1,15 +1,16 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
-import {getChatExpiryMs, MINUTE_MS, type PlanFacts} from '@nowish/contract';
+import {getChatExpiryMs, MINUTE_MS} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanStatus} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectNowMs} from '../../store/device/selectors';
+import type {StoredPlan} from '../../types/StoredPlan';
 import CountdownPill from '../PlanCard/CountdownPill';
 import StatusPill from '../shared/StatusPill';
 
 interface ChatStatusPillProps {
-  plan: PlanFacts;
+  plan: StoredPlan;
 }
 
 export default function ChatStatusPill({plan}: ChatStatusPillProps): React.JSX.Element {

@@ -1,6 +1,7 @@
 import {LIMITS, type Message, type MessagePage, type MessagePageQuery} from '@nowish/contract';
 import {z} from 'zod';
-import {storedMessageSchema, type StoredMessage} from '../../types/StoredMessage';
+import {storedMessageSchema, toStoredMessage, type StoredMessage} from '../../types/StoredMessage';
+import {clearRemovedContent} from './messageChanges';
 
 /** Beyond this backlog, the newest page replaces the history and the rest loads on scroll. */
 const MAX_BACKLOG_MESSAGE_COUNT = 2 * LIMITS.pageSize.max;
@@ -10,33 +11,79 @@ export const chatHistorySchema = z.object({
   messages: z.array(storedMessageSchema),
   /** Null when the next fetch must be the newest page. */
   cursor: z.number().nullable(),
+  /** The messages reflect every change up to this one. Only a fetched page advances it. */
+  changeNumber: z.number().default(0),
   hasOlderMessages: z.boolean(),
   historyVersion: z.string().nullable(),
 });
-export type ChatHistory = z.infer<typeof chatHistorySchema>;
+
+export interface ChatHistory extends z.infer<typeof chatHistorySchema> {
+  /** Consecutive messages from further back than `messages`, shown instead of them until the two meet. */
+  excerpt?: {messages: StoredMessage[]; afterSequenceNumber: number};
+  /** The changed messages by id, held or not: a page that was read before a change can arrive after it. */
+  updatesById?: Record<string, StoredMessage>;
+}
 
 export const EMPTY_HISTORY: ChatHistory = {
   messages: [],
   cursor: null,
+  changeNumber: 0,
   hasOlderMessages: false,
   historyVersion: null,
 };
 
-export function toStoredMessage({sender, ...message}: Message): StoredMessage {
-  return message;
+function getLatestVersion(message: StoredMessage, other: StoredMessage | undefined): StoredMessage {
+  if (!other || message.messageType === 'removed') return message;
+  return other.messageType === 'removed' || other.changeNumber > message.changeNumber
+    ? other
+    : message;
 }
 
-/** A stored message keeps its identity, so that its row does not re-render. */
+function updateMessage({updatesById = {}}: ChatHistory, message: StoredMessage): StoredMessage {
+  return clearRemovedContent(
+    getLatestVersion(message, updatesById[message.id]),
+    messageId => updatesById[messageId]?.messageType === 'removed',
+  );
+}
+
+/** An unchanged message keeps its identity, so that its row does not re-render. */
 function mergeMessages(
+  history: ChatHistory,
   storedMessages: StoredMessage[],
-  receivedMessages: Message[],
+  receivedMessages: StoredMessage[],
 ): StoredMessage[] {
-  const storedIds = new Set(storedMessages.map(({id}) => id));
-  const addedMessages = receivedMessages.filter(({id}) => !storedIds.has(id)).map(toStoredMessage);
-  if (addedMessages.length === 0) return storedMessages;
-  return [...storedMessages, ...addedMessages].sort(
+  const messagesById = new Map(storedMessages.map(message => [message.id, message]));
+  const changedMessages = receivedMessages.filter(message => {
+    const storedMessage = messagesById.get(message.id);
+    return !storedMessage || getLatestVersion(storedMessage, message) !== storedMessage;
+  });
+  if (changedMessages.length === 0) return storedMessages;
+  for (const message of changedMessages)
+    messagesById.set(message.id, updateMessage(history, message));
+  return [...messagesById.values()].sort(
     (first, second) => first.sequenceNumber - second.sequenceNumber,
   );
+}
+
+export function mapMessages(
+  history: ChatHistory,
+  mapMessage: (message: StoredMessage) => StoredMessage,
+): ChatHistory {
+  const {messages, excerpt} = history;
+  return {
+    ...history,
+    messages: messages.map(mapMessage),
+    excerpt: excerpt && {...excerpt, messages: excerpt.messages.map(mapMessage)},
+  };
+}
+
+export function applyUpdates(history: ChatHistory, updates: StoredMessage[]): ChatHistory {
+  if (updates.length === 0) return history;
+  const updatesById = {...history.updatesById};
+  for (const update of updates)
+    updatesById[update.id] = getLatestVersion(update, updatesById[update.id]);
+  const updatedHistory = {...history, updatesById};
+  return mapMessages(updatedHistory, message => updateMessage(updatedHistory, message));
 }
 
 /** `isContiguous`: every earlier visible message has been received, so the cursor may advance. */
@@ -46,57 +93,99 @@ export function applyMessage(
   isContiguous: boolean,
 ): ChatHistory {
   const {cursor} = history;
+  // A repeated acknowledgement can name a message from before the loaded range.
+  if (message.sequenceNumber <= (cursor ?? 0)) return history;
   return {
     ...history,
-    // A repeated acknowledgement can name a message from before the loaded range.
-    messages:
-      message.sequenceNumber <= (cursor ?? 0)
-        ? history.messages
-        : mergeMessages(history.messages, [message]),
-    cursor: isContiguous && cursor !== null ? Math.max(cursor, message.sequenceNumber) : cursor,
+    messages: mergeMessages(history, history.messages, [toStoredMessage(message)]),
+    cursor: isContiguous && cursor !== null ? message.sequenceNumber : cursor,
+  };
+}
+
+function applyOlderPage(
+  history: ChatHistory,
+  beforeSequenceNumber: number,
+  items: StoredMessage[],
+  hasMore: boolean,
+): ChatHistory {
+  const {messages: shownMessages} = history.excerpt ?? history;
+  if (beforeSequenceNumber !== shownMessages[0]?.sequenceNumber) return history;
+  const messages = mergeMessages(history, shownMessages, items);
+  if (!history.excerpt) return {...history, messages, hasOlderMessages: hasMore};
+  return {
+    ...history,
+    excerpt: {messages, afterSequenceNumber: hasMore && items[0] ? items[0].sequenceNumber - 1 : 0},
+  };
+}
+
+/** Extends the excerpt with the page that follows it, and replaces it with any other page. */
+function applyExcerptPage(
+  history: ChatHistory,
+  afterSequenceNumber: number,
+  items: StoredMessage[],
+  hasMore: boolean,
+): ChatHistory {
+  const excerpt =
+    history.excerpt?.messages.at(-1)?.sequenceNumber === afterSequenceNumber
+      ? history.excerpt
+      : {messages: [], afterSequenceNumber};
+  const firstHeldNumber = history.messages[0]?.sequenceNumber ?? Infinity;
+  const olderItems = items.filter(message => message.sequenceNumber < firstHeldNumber);
+  const messages = mergeMessages(history, excerpt.messages, olderItems);
+  if (hasMore && olderItems.length === items.length)
+    return {...history, excerpt: {...excerpt, messages}};
+  return {
+    ...history,
+    messages: [...messages, ...history.messages],
+    hasOlderMessages: history.hasOlderMessages && excerpt.afterSequenceNumber > 0,
+    excerpt: undefined,
   };
 }
 
 export function applyPage(
-  history: ChatHistory,
-  {afterSequenceNumber, beforeSequenceNumber}: Omit<MessagePageQuery, 'limit'>,
-  {items, hasMore, latestSequenceNumber, historyVersion}: MessagePage,
+  storedHistory: ChatHistory,
+  {afterSequenceNumber, beforeSequenceNumber, afterChangeNumber}: Omit<MessagePageQuery, 'limit'>,
+  page: MessagePage,
 ): ChatHistory {
-  if (afterSequenceNumber === undefined && beforeSequenceNumber === undefined) {
+  const {hasMore, latestSequenceNumber, changeNumber, historyVersion} = page;
+  const items = page.items.map(toStoredMessage);
+  // A reply that an acknowledgement delivered can quote a message that is removed in `items`.
+  const history = applyUpdates(storedHistory, [
+    ...page.changedItems.map(toStoredMessage),
+    ...items.filter(message => message.messageType === 'removed'),
+  ]);
+  const isSameVersion = historyVersion === history.historyVersion;
+  if (beforeSequenceNumber !== undefined)
+    return isSameVersion ? applyOlderPage(history, beforeSequenceNumber, items, hasMore) : history;
+  if (afterSequenceNumber === undefined) {
     const laterMessages = history.messages.filter(
       message => message.sequenceNumber > latestSequenceNumber,
     );
     return {
-      messages: mergeMessages(laterMessages, items),
+      messages: mergeMessages(history, laterMessages, items),
       cursor: latestSequenceNumber,
+      changeNumber,
       hasOlderMessages: hasMore,
       historyVersion,
+      updatesById: history.updatesById,
     };
   }
-  const isSameVersion = historyVersion === history.historyVersion;
-  if (afterSequenceNumber === undefined) {
-    if (!isSameVersion || beforeSequenceNumber !== history.messages[0]?.sequenceNumber)
-      return history;
-    return {
-      ...history,
-      messages: mergeMessages(history.messages, items),
-      hasOlderMessages: hasMore,
-    };
-  }
+  if (afterChangeNumber === undefined)
+    return isSameVersion ? applyExcerptPage(history, afterSequenceNumber, items, hasMore) : history;
   const backlogCount = latestSequenceNumber - afterSequenceNumber;
-  // A negative backlog means that the server was restored from a backup.
-  if (!isSameVersion || backlogCount < 0 || backlogCount > MAX_BACKLOG_MESSAGE_COUNT)
-    return {...history, cursor: null};
-  const lastItem = items.at(-1);
+  // The numbers decrease when the server is restored from a backup.
+  if (backlogCount < 0 || changeNumber < afterChangeNumber) return EMPTY_HISTORY;
+  if (!isSameVersion || backlogCount > MAX_BACKLOG_MESSAGE_COUNT) return {...history, cursor: null};
   return {
     ...history,
-    messages: mergeMessages(history.messages, items),
-    cursor: hasMore && lastItem ? lastItem.sequenceNumber : latestSequenceNumber,
+    messages: mergeMessages(history, history.messages, items),
+    cursor: hasMore ? (items.at(-1)?.sequenceNumber ?? afterSequenceNumber) : latestSequenceNumber,
+    changeNumber,
   };
 }
 
 /** Retains one page up to the cursor, and every later message. */
-export function trimHistory(history: ChatHistory): ChatHistory {
+export function trimHistory({excerpt, updatesById, ...history}: ChatHistory): ChatHistory {
   const completeCount = history.messages.filter(
     message => message.sequenceNumber <= (history.cursor ?? Infinity),
   ).length;

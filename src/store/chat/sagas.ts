@@ -1,117 +1,99 @@
-import {LIMITS, SECOND_MS, type Message, type MessageAck} from '@nowish/contract';
-import {isAnyOf} from '@reduxjs/toolkit';
-import {all, delay, put, select, spawn, take, takeEvery} from 'typed-redux-saga';
-import type {RequestFailure} from '../../types/RequestFailure';
-import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
-import {runRequest, runRequestWithRetry} from '../requests/sagas';
-import {
-  delayWhileForeground,
-  repeatOnAction,
-  watchResync,
-  watchSelector,
-  type Saga,
-} from '../sagaEffects';
-import {emitSocketEvent} from '../socket/sagas';
-import {getServerEventAction} from '../socket/slice';
-import {entitiesReceived} from '../requests/entities';
+import {SECOND_MS, type MessageParams} from '@nowish/contract';
+import {all, put, race, select, takeEvery} from 'typed-redux-saga';
+import {getFailureMessage} from '../../utils/failureMessage';
+import {noticeShown} from '../notices/slice';
 import {api} from '../requests/api';
-import {selectChatHistory, selectOpenChat, selectReadSequenceNumber} from './selectors';
-import {chatAccessLost, chatRead, chatSyncSettled, messageReceived} from './slice';
+import type {RequestOutcome} from '../requests/createRequest';
+import {runRequest, runRequestWithRetry} from '../requests/sagas';
+import {delayWhileForeground, getServices, waitUntil, type Saga} from '../sagaEffects';
+import {applyChange, type MessageChange} from './messageChanges';
+import {
+  findMessage,
+  selectChatHistory,
+  selectChatsByPlanId,
+  selectOpenChat,
+  selectPendingChanges,
+} from './selectors';
+import {chatRead, messageChangeRequested, messageChangeSettled, messageUpdated} from './slice';
 
-const READ_POSITION_DEBOUNCE_MS = SECOND_MS;
+const FIRST_SAVE_DELAY_MS = SECOND_MS;
+/** Every reader of a busy chat saves at this interval. */
+const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 
-function* receiveMessage(message: Message, isContiguous: boolean): Saga {
-  yield* put(entitiesReceived(message));
-  yield* put(messageReceived({message, isContiguous}));
+/** Returns a function that runs a saga unless it is already running one for the same key. */
+function createExclusiveRunner(): (key: string, saga: () => Saga) => Saga {
+  const runningKeys = new Set<string>();
+  return function* runExclusively(key, saga): Saga {
+    if (runningKeys.has(key)) return;
+    runningKeys.add(key);
+    yield* saga();
+    runningKeys.delete(key);
+  };
 }
 
-function* receiveAcknowledgement(ack: MessageAck): Saga {
-  if ('message' in ack) yield* receiveMessage(ack.message, false);
+/** Returns whether there was an unsaved position and the server has accepted it. */
+export function* saveReadPosition(planId: string): Saga<boolean> {
+  const {readSequenceNumber = 0, savedSequenceNumber = 0} =
+    (yield* select(selectChatsByPlanId))[planId] ?? {};
+  if (readSequenceNumber <= savedSequenceNumber) return false;
+  const outcome = yield* runRequestWithRetry(api.updateChat, {
+    planId,
+    lastReadSequenceNumber: readSequenceNumber,
+  });
+  return outcome.status === 'succeeded';
 }
 
-function* fetchMissedMessages(planId: string): Saga<RequestFailure | undefined> {
+/** Leaving the chat or the app saves at once: an unsaved position would cause mail about read messages. */
+function* throttleReadPosition(planId: string): Saga {
+  let delayMs = FIRST_SAVE_DELAY_MS;
+  do {
+    yield* race([
+      delayWhileForeground(delayMs),
+      waitUntil(state => selectOpenChat(state)?.planId !== planId),
+    ]);
+    delayMs = SAVE_INTERVAL_MS;
+  } while (yield* saveReadPosition(planId));
+}
+
+function sendChange(params: MessageParams, change: MessageChange): Saga<RequestOutcome<void>> {
+  if (change === 'deleted') return runRequest(api.deleteMessage, params);
+  return change
+    ? runRequest(api.setReaction, {...params, emoji: change})
+    : runRequest(api.removeReaction, params);
+}
+
+/** Sends a message's pending changes one at a time, so that the last one that the user made wins. */
+function* sendPendingChanges({planId, messageId}: MessageParams): Saga {
+  const {i18n} = yield* getServices();
   while (true) {
-    const {cursor} = yield* select(selectChatHistory, planId);
-    const query = cursor === null ? {} : {afterSequenceNumber: cursor, limit: LIMITS.pageSize.max};
-    const outcome = yield* runRequest(api.listMessages, {planId, ...query});
-    if (outcome.status !== 'succeeded')
-      return outcome.status === 'failed' ? outcome.failure : undefined;
-    if ((yield* select(selectChatHistory, planId)).cursor === outcome.result.latestSequenceNumber)
-      return undefined;
+    const change = (yield* select(selectPendingChanges))[messageId];
+    if (change === undefined) return;
+    const message = findMessage(yield* select(selectChatHistory, planId), messageId);
+    const outcome = yield* sendChange({planId, messageId}, change);
+    const acceptedMessage = outcome.status === 'succeeded' ? message : undefined;
+    if (acceptedMessage && change === 'deleted')
+      yield* put(messageUpdated(applyChange(acceptedMessage, change)));
+    yield* put(messageChangeSettled({planId, messageId, change, acceptedMessage}));
+    if (outcome.status !== 'failed') continue;
+    const reason = getFailureMessage(outcome.failure);
+    yield* put(
+      noticeShown({
+        message: i18n.t(change === 'deleted' ? 'chat.deletionFailed' : 'chat.reactionFailed', {
+          reason,
+        }),
+      }),
+    );
   }
-}
-
-/** Joins the room before fetching, so that every message is in a fetched page or in a room event. */
-function* synchronizeChat(planId: string): Saga {
-  let isSynchronized = false;
-  yield* takeEvery(
-    getServerEventAction('message').match,
-    function* receiveRoomMessage({payload: message}): Saga {
-      if (message.planId === planId) yield* receiveMessage(message, isSynchronized);
-    },
-  );
-  for (let retryCount = 0; ; retryCount += 1) {
-    const join = yield* emitSocketEvent('join_room', {planId});
-    const failure = yield* fetchMissedMessages(planId);
-    if (failure && !isRetryableFailure(failure)) {
-      yield* put(chatAccessLost(planId));
-      return;
-    }
-    isSynchronized = join.status === 'succeeded' && !failure;
-    yield* put(chatSyncSettled(failure));
-    if (isSynchronized) return;
-    yield* delay(getBackoffDelayMs(retryCount));
-  }
-}
-
-function* followOpenChat(planId: string | undefined): Saga {
-  if (!planId) return;
-  try {
-    yield* watchResync(() => synchronizeChat(planId), {isImmediate: true});
-  } finally {
-    yield* spawn(() => emitSocketEvent('leave_room', {planId}));
-  }
-}
-
-function* saveReadPosition({payload: {planId, sequenceNumber}}: ReturnType<typeof chatRead>): Saga {
-  // In the background, an unsaved position would cause a mail about read messages.
-  yield* delayWhileForeground(READ_POSITION_DEBOUNCE_MS);
-  if ((yield* select(selectReadSequenceNumber, planId)) !== sequenceNumber) return;
-  yield* runRequestWithRetry(api.updateChat, {planId, lastReadSequenceNumber: sequenceNumber});
-}
-
-/** Saves the read positions that an earlier process recorded but could not send. */
-function* saveRestoredReadPositions(): Saga {
-  const {payload} = yield* take(api.listChats.succeeded.match);
-  for (const {plan, lastMessage, unreadCount} of payload.result.items) {
-    const lastReadSequenceNumber = yield* select(selectReadSequenceNumber, plan.id);
-    if (
-      unreadCount > 0 &&
-      lastMessage &&
-      lastReadSequenceNumber > lastMessage.sequenceNumber - unreadCount
-    )
-      yield* runRequestWithRetry(api.updateChat, {planId: plan.id, lastReadSequenceNumber});
-  }
-}
-
-function refreshChats(): Saga {
-  return repeatOnAction(
-    isAnyOf(getServerEventAction('chats_changed'), getServerEventAction('rsvp_changed')),
-    () => runRequestWithRetry(api.listChats, {}),
-  );
 }
 
 export function* chatSaga(): Saga {
+  const runExclusively = createExclusiveRunner();
   yield* all([
-    watchSelector(state => selectOpenChat(state)?.planId, followOpenChat),
-    watchResync(refreshChats),
-    saveRestoredReadPositions(),
-    takeEvery(getServerEventAction('message_ack').match, ({payload}) =>
-      receiveAcknowledgement(payload),
+    takeEvery(chatRead.match, ({payload: {planId}}) =>
+      runExclusively(planId, () => throttleReadPosition(planId)),
     ),
-    takeEvery(getServerEventAction('room_revoked').match, ({payload}) =>
-      put(chatAccessLost(payload.planId)),
+    takeEvery(messageChangeRequested.match, ({payload}) =>
+      runExclusively(payload.messageId, () => sendPendingChanges(payload)),
     ),
-    takeEvery(chatRead.match, saveReadPosition),
   ]);
 }

@@ -1,50 +1,79 @@
-import {chatSummarySchema, type ChatSummary, type Message, type Page} from '@nowish/contract';
-import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {chatStateSchema, type ChatState, type Message, type MessageParams} from '@nowish/contract';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {RequestFailure} from '../../types/RequestFailure';
-import {storedMessageSchema} from '../../types/StoredMessage';
+import {storedMessageSchema, toStoredMessage, type StoredMessage} from '../../types/StoredMessage';
+import {resyncRequested} from '../lifecycleActions';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {api} from '../requests/api';
 import {
   applyMessage,
   applyPage,
+  applyUpdates,
   chatHistorySchema,
   EMPTY_HISTORY,
-  toStoredMessage,
+  mapMessages,
   trimHistory,
   type ChatHistory,
 } from './history';
-import {api} from '../requests/api';
+import {applyChange, clearRemovedContent, type MessageChange} from './messageChanges';
 
 const MAX_STORED_CHAT_COUNT = 25;
 
-const storedSummarySchema = chatSummarySchema
+const storedSummarySchema = chatStateSchema
   .pick({unreadCount: true, isMuted: true})
-  .extend({lastMessage: storedMessageSchema.nullable(), planStartAt: z.string()});
+  .extend({lastMessage: storedMessageSchema.nullable()});
 export type StoredChatSummary = z.infer<typeof storedSummarySchema>;
 
 const storedChatSchema = z.object({
   history: chatHistorySchema,
   summary: storedSummarySchema.nullable(),
-  /** The latest position read on this device, which the server may not have yet. */
+  /** The latest position that the user has read, on any device. */
   readSequenceNumber: z.number(),
 });
-export type StoredChat = z.infer<typeof storedChatSchema>;
+
+export interface StoredChat extends z.infer<typeof storedChatSchema> {
+  history: ChatHistory;
+  /** The read position that the server is known to have. */
+  savedSequenceNumber?: number;
+}
 
 export interface OpenChat {
   planId: string;
   isAccessLost?: boolean;
+  /** True once a fetch of missed messages has succeeded or failed. */
+  isSettled?: boolean;
   /** Why the latest fetch of missed messages failed. */
   failure?: RequestFailure;
 }
 
-interface ChatState {
-  byPlanId: Record<string, StoredChat>;
-  openChat: OpenChat | null;
+export interface ChatListStatus {
+  /** Undefined until the first page has loaded. */
+  nextCursor?: string | null;
+  isFetching: boolean;
+  failure?: RequestFailure;
 }
 
-const initialState: ChatState = {byPlanId: {}, openChat: null};
+interface ChatSliceState {
+  byPlanId: Record<string, StoredChat>;
+  summaryVersionsByPlanId: Record<string, number>;
+  /** By message id. They are shown over the stored messages until the server has answered. */
+  pendingChanges: Record<string, MessageChange>;
+  openChat: OpenChat | null;
+  list: ChatListStatus;
+}
 
-function getChat(state: ChatState, planId: string): StoredChat {
+type ChangePayload = MessageParams & {change: MessageChange};
+
+const initialState: ChatSliceState = {
+  byPlanId: {},
+  summaryVersionsByPlanId: {},
+  pendingChanges: {},
+  openChat: null,
+  list: {isFetching: true},
+};
+
+function getChat(state: ChatSliceState, planId: string): StoredChat {
   return (state.byPlanId[planId] ??= {
     history: EMPTY_HISTORY,
     summary: null,
@@ -52,52 +81,46 @@ function getChat(state: ChatState, planId: string): StoredChat {
   });
 }
 
+/** `update` receives the history from before this action, which is a plain object and not a draft. */
 function updateHistory(
-  state: ChatState,
+  state: ChatSliceState,
   planId: string,
   update: (history: ChatHistory) => ChatHistory,
 ): void {
-  const history = update(current(state).byPlanId[planId]?.history ?? EMPTY_HISTORY);
-  getChat(state, planId).history = history;
+  getChat(state, planId).history = update(
+    original(state)?.byPlanId[planId]?.history ?? EMPTY_HISTORY,
+  );
 }
 
-function mergeSummary(
-  state: ChatState,
-  {plan, lastMessage, unreadCount, isMuted, historyVersion}: ChatSummary,
-): void {
-  const chat = getChat(state, plan.id);
-  const isRead = chat.readSequenceNumber >= (lastMessage?.sequenceNumber ?? 0);
-  chat.summary = {
-    lastMessage: lastMessage && toStoredMessage(lastMessage),
-    unreadCount: isRead ? 0 : unreadCount,
-    isMuted,
-    planStartAt: plan.startAt,
-  };
+function mergeSavedPosition(chat: StoredChat, sequenceNumber: number): void {
+  chat.savedSequenceNumber = Math.max(chat.savedSequenceNumber ?? 0, sequenceNumber);
+  chat.readSequenceNumber = Math.max(chat.readSequenceNumber, sequenceNumber);
+}
+
+function mergeChatState(state: ChatSliceState, chatState: ChatState): void {
+  const {planId, version, lastMessage, unreadCount, isMuted, historyVersion} = chatState;
+  if (version < (state.summaryVersionsByPlanId[planId] ?? 0)) return;
+  state.summaryVersionsByPlanId[planId] = version;
+  const chat = getChat(state, planId);
+  chat.summary = {lastMessage: lastMessage && toStoredMessage(lastMessage), unreadCount, isMuted};
+  mergeSavedPosition(chat, chatState.lastReadSequenceNumber);
   // The open chat replaces its own history, without showing an empty list in between.
-  const isAltered =
-    chat.history.historyVersion !== null && chat.history.historyVersion !== historyVersion;
-  if (isAltered && state.openChat?.planId !== plan.id) chat.history = EMPTY_HISTORY;
+  if (chat.history.historyVersion !== historyVersion && state.openChat?.planId !== planId)
+    chat.history = EMPTY_HISTORY;
 }
 
-/** Removes the chats that belong on the first page of the list but are absent from it. */
-function removeUnlistedChats(state: ChatState, {items, nextCursor}: Page<ChatSummary>): void {
-  const retainedIds = new Set([state.openChat?.planId, ...items.map(({plan}) => plan.id)]);
-  const earliestStartAt = (nextCursor && items.at(-1)?.plan.startAt) ?? '';
-  for (const [planId, {summary}] of Object.entries(state.byPlanId)) {
-    if (summary && summary.planStartAt > earliestStartAt && !retainedIds.has(planId))
-      delete state.byPlanId[planId];
-  }
-}
-
-/** Retains the recent messages of the chats whose plans start latest. */
-function trimChats(chatsByPlanId: ChatState['byPlanId']): ChatState['byPlanId'] {
-  const getStartMs = ({summary}: StoredChat): number =>
-    summary ? Date.parse(summary.planStartAt) : Number.MAX_SAFE_INTEGER;
+/** Retains the recent messages of the chats that were active last. */
+function trimChats(chatsByPlanId: ChatSliceState['byPlanId']): ChatSliceState['byPlanId'] {
+  const getActivityMs = ({summary, history}: StoredChat): number =>
+    new Date((summary?.lastMessage ?? history.messages.at(-1))?.sentAt ?? 0).getTime();
   return Object.fromEntries(
     Object.entries(chatsByPlanId)
-      .sort(([, first], [, second]) => getStartMs(second) - getStartMs(first))
+      .sort(([, first], [, second]) => getActivityMs(second) - getActivityMs(first))
       .slice(0, MAX_STORED_CHAT_COUNT)
-      .map(([planId, chat]) => [planId, {...chat, history: trimHistory(chat.history)}]),
+      .map(([planId, {history, summary, readSequenceNumber}]) => [
+        planId,
+        {history: trimHistory(history), summary, readSequenceNumber},
+      ]),
   );
 }
 
@@ -115,16 +138,23 @@ const slice = createSlice({
       if (planId in state.byPlanId) updateHistory(state, planId, trimHistory);
     },
     chatSyncSettled(state, {payload: failure}: PayloadAction<RequestFailure | undefined>) {
-      if (state.openChat) state.openChat.failure = failure;
+      if (state.openChat) Object.assign(state.openChat, {isSettled: true, failure});
     },
     chatAccessLost(state, {payload: planId}: PayloadAction<string>) {
       delete state.byPlanId[planId];
       if (state.openChat?.planId === planId) state.openChat.isAccessLost = true;
     },
     chatRead(state, {payload}: PayloadAction<{planId: string; sequenceNumber: number}>) {
-      const chat = getChat(state, payload.planId);
-      chat.readSequenceNumber = payload.sequenceNumber;
-      if (chat.summary) chat.summary.unreadCount = 0;
+      getChat(state, payload.planId).readSequenceNumber = payload.sequenceNumber;
+    },
+    chatsRequested(state, _action: PayloadAction<{cursor?: string}>) {
+      state.list.isFetching = true;
+    },
+    chatStatesReceived(state, {payload: chatStates}: PayloadAction<ChatState[]>) {
+      for (const chatState of chatStates) mergeChatState(state, chatState);
+    },
+    excerptClosed(state, {payload: planId}: PayloadAction<string>) {
+      delete state.byPlanId[planId]?.history.excerpt;
     },
     messageReceived(
       state,
@@ -132,19 +162,57 @@ const slice = createSlice({
     ) {
       updateHistory(state, message.planId, history => applyMessage(history, message, isContiguous));
     },
+    messageUpdated(state, {payload: message}: PayloadAction<StoredMessage>) {
+      updateHistory(state, message.planId, history => applyUpdates(history, [message]));
+      const {summary} = getChat(state, message.planId);
+      if (summary?.lastMessage && message.messageType === 'removed')
+        summary.lastMessage = clearRemovedContent(summary.lastMessage, id => id === message.id);
+    },
+    messageChangeRequested(state, {payload}: PayloadAction<ChangePayload>) {
+      state.pendingChanges[payload.messageId] = payload.change;
+    },
+    /** `acceptedMessage` is the message as it was held before a change that the server accepted. */
+    messageChangeSettled(
+      state,
+      {
+        payload: {planId, messageId, change, acceptedMessage},
+      }: PayloadAction<ChangePayload & {acceptedMessage?: StoredMessage}>,
+    ) {
+      if (state.pendingChanges[messageId] === change) delete state.pendingChanges[messageId];
+      if (!acceptedMessage) return;
+      // A message that was updated meanwhile may already have a later change from another device.
+      updateHistory(state, planId, history =>
+        mapMessages(history, message =>
+          message === acceptedMessage ? applyChange(message, change) : message,
+        ),
+      );
+    },
   },
   extraReducers: builder =>
     builder
+      // Versions start lower again when the server is restored from a backup.
+      .addCase(resyncRequested, (state, {payload: scopes}) => {
+        if (scopes.includes('chats')) state.summaryVersionsByPlanId = {};
+      })
       .addCase(api.listMessages.succeeded, (state, {payload: {args, result}}) => {
         updateHistory(state, args.planId, history => applyPage(history, args, result));
+        const chat = getChat(state, args.planId);
+        if (result.latestSequenceNumber < (args.afterSequenceNumber ?? 0))
+          chat.readSequenceNumber = chat.savedSequenceNumber = 0;
+        mergeSavedPosition(chat, result.lastReadSequenceNumber);
       })
-      .addCase(api.listChats.succeeded, (state, {payload: {args, result}}) => {
-        if (!args.cursor) removeUnlistedChats(state, result);
-        for (const summary of result.items) mergeSummary(state, summary);
+      .addCase(api.listChats.succeeded, (state, {payload: {result}}) => {
+        state.list = {nextCursor: result.nextCursor, isFetching: false};
+        for (const summary of result.items) mergeChatState(state, summary);
+      })
+      .addCase(api.listChats.failed, (state, {payload: {failure}}) => {
+        state.list = {...state.list, isFetching: false, failure};
       })
       .addCase(api.updateChat.succeeded, (state, {payload: {args}}) => {
-        const summary = state.byPlanId[args.planId]?.summary;
-        if (summary) summary.isMuted = args.isMuted ?? summary.isMuted;
+        const chat = state.byPlanId[args.planId];
+        if (chat?.summary) chat.summary.isMuted = args.isMuted ?? chat.summary.isMuted;
+        if (chat && args.lastReadSequenceNumber)
+          mergeSavedPosition(chat, args.lastReadSequenceNumber);
       }),
 });
 
@@ -155,7 +223,13 @@ export const {
   chatSyncSettled,
   chatAccessLost,
   chatRead,
+  chatsRequested,
+  chatStatesReceived,
+  excerptClosed,
   messageReceived,
+  messageUpdated,
+  messageChangeRequested,
+  messageChangeSettled,
 } = slice.actions;
 
 export default declareAccountSlice(slice, {

@@ -18,14 +18,17 @@ const storedSchema = z.object({
 
 interface SendQueueState extends z.infer<typeof storedSchema> {
   uploadFractionsByClientId: Record<string, number>;
+  /** The user-facing reason why the last attempt at a message failed, while it is retried. */
+  stallReasonsByClientId: Record<string, string>;
 }
 
-export const EMPTY_DRAFT: MessageDraft = {text: '', photo: null};
+export const EMPTY_DRAFT: MessageDraft = {text: '', photo: null, replyToMessageId: null};
 
 const initialState: SendQueueState = {
   draftsByPlanId: {},
   messages: [],
   uploadFractionsByClientId: {},
+  stallReasonsByClientId: {},
 };
 
 const slice = createSlice({
@@ -37,27 +40,26 @@ const slice = createSlice({
       {payload: {planId, ...changes}}: PayloadAction<{planId: string} & Partial<MessageDraft>>,
     ) {
       const draft = {...EMPTY_DRAFT, ...state.draftsByPlanId[planId], ...changes};
-      if (draft.text || draft.photo) state.draftsByPlanId[planId] = draft;
+      if (draft.text || draft.photo || draft.replyToMessageId) state.draftsByPlanId[planId] = draft;
       else delete state.draftsByPlanId[planId];
     },
+    /** With a `rejectionReason`, the draft of a chat that accepts no messages becomes an unsent message. */
     messageDraftSubmitted: {
-      prepare: (planId: string, queuedAtMs: number) => ({
-        payload: {planId, queuedAtMs, clientId: generateUuid()},
+      prepare: (planId: string, queuedAtMs: number, rejectionReason: string | null = null) => ({
+        payload: {planId, queuedAtMs, rejectionReason, clientId: generateUuid()},
       }),
       reducer(
         state,
-        {payload}: PayloadAction<Pick<QueuedMessage, 'planId' | 'queuedAtMs' | 'clientId'>>,
+        {
+          payload,
+        }: PayloadAction<
+          Pick<QueuedMessage, 'planId' | 'queuedAtMs' | 'rejectionReason' | 'clientId'>
+        >,
       ) {
         const draft = state.draftsByPlanId[payload.planId] ?? EMPTY_DRAFT;
         const text = normalizeText(draft.text, {isMultiline: true});
         if (!text && !draft.photo) return;
-        state.messages.push({
-          ...payload,
-          text,
-          photo: draft.photo,
-          photoUrl: null,
-          rejectionReason: null,
-        });
+        state.messages.push({...draft, ...payload, text, photoUrl: null});
         delete state.draftsByPlanId[payload.planId];
       },
     },
@@ -71,6 +73,10 @@ const slice = createSlice({
     queuedMessageRemoved(state, {payload: clientId}: PayloadAction<string>) {
       state.messages = state.messages.filter(message => message.clientId !== clientId);
       delete state.uploadFractionsByClientId[clientId];
+      delete state.stallReasonsByClientId[clientId];
+    },
+    queuedMessageStalled(state, {payload}: PayloadAction<{clientId: string; reason: string}>) {
+      state.stallReasonsByClientId[payload.clientId] = payload.reason;
     },
     uploadProgressed(state, {payload}: PayloadAction<{clientId: string; fraction: number}>) {
       state.uploadFractionsByClientId[payload.clientId] = payload.fraction;
@@ -83,6 +89,7 @@ export const {
   messageDraftSubmitted,
   queuedMessageUpdated,
   queuedMessageRemoved,
+  queuedMessageStalled,
   uploadProgressed,
 } = slice.actions;
 export default declareAccountSlice(slice, {version: 1, schema: storedSchema});

@@ -36,5 +36,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     drop index media_owner_index;
     create index media_owner_index on media (owner_id, created_at);
+
+    update users set bio = regexp_replace(bio, '\\n\\s*\\n', e'\\n\\n', 'g'), version = version + 1
+    where bio ~ '\\n\\s+\\n';
   `.execute(database);
 }

@@ -1,7 +1,8 @@
 import type {ChatUpdate} from '@nowish/contract';
 import {sql} from 'kysely';
 import {buildOwnPlanPageClauses, type OwnPlanPageParameters} from '../../access/planHistory';
-import {buildBlockedUserIds, isBlocked, isGoing, isPlanVisible} from '../../access/visibility';
+import {isPlanVisible} from '../../access/planPolicy';
+import {buildBlockedUserIds, isBlocked, isGoing} from '../../access/visibility';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {buildPublication} from '../../events/publishEvent';
@@ -18,6 +19,7 @@ export interface ChatAccess {
   isGoing: boolean;
   latestSequenceNumber: number;
   latestChangeNumber: number;
+  lastReadSequenceNumber: number;
   historyVersion: string;
 }
 
@@ -28,6 +30,10 @@ export const selectChatAccess = defineStatement<ChatKey, ChatAccess>(
     select ${isGoing(bind('userId'))} as is_going,
       plans.last_sequence_number as latest_sequence_number,
       plans.last_change_number as latest_change_number,
+      coalesce((
+        select last_read_sequence_number from chat_states
+        where plan_id = plans.id and user_id = ${bind('userId')}
+      ), 0) as last_read_sequence_number,
       ${buildHistoryVersion(buildBlockedUserIds(bind('userId')), HISTORY_ALTERATION_COUNT)} as history_version
     from plans where plans.id = ${bind('planId')} and ${isPlanVisible(bind('userId'))}`,
 );

@@ -40,11 +40,8 @@ export async function listMessages(
     afterChangeNumber = Infinity,
     limit,
   } = query;
-  const {latestSequenceNumber, latestChangeNumber, historyVersion} = await getChatAccess(
-    database,
-    planId,
-    userId,
-  );
+  const {latestSequenceNumber, latestChangeNumber, lastReadSequenceNumber, historyVersion} =
+    await getChatAccess(database, planId, userId);
   // The bound excludes what is sent after the access check, and so after a concurrent removal.
   const maxSequenceNumber = Math.min(latestSequenceNumber, beforeSequenceNumber - 1);
   const filter = {planId, viewerId: userId, limit};
@@ -72,6 +69,7 @@ export async function listMessages(
     changedItems: serializePage(changedRows),
     hasMore: rows.length > limit || firstOmittedChange !== undefined,
     latestSequenceNumber,
+    lastReadSequenceNumber,
     changeNumber: firstOmittedChange ? firstOmittedChange.changeNumber - 1 : latestChangeNumber,
     historyVersion,
   };

@@ -2,7 +2,8 @@ import {sql, type Insertable} from 'kysely';
 import type {Database, Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import type {MediaTables} from '../../db/tables/media';
-import {isGoing, isMessageVisible, isPlanVisible, isUserActive} from '../../access/visibility';
+import {isGoing, isMessageVisible, isUserActive} from '../../access/visibility';
+import {isPlanVisible} from '../../access/planPolicy';
 
 // OFFSET 0 keeps these as index lookups. The planner would otherwise hash a table for each batch.
 const isAvatar = sql<boolean>`exists (select from users where users.photo_media_id = media.id offset 0)`;
@@ -22,6 +23,23 @@ export async function insertMedia(
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/** Returns the time of the owner's upload that has `offset` newer ones. */
+export async function findUploadTime(
+  database: Database,
+  ownerId: string,
+  offset: number,
+): Promise<Date | undefined> {
+  const row = await database
+    .selectFrom('media')
+    .select('createdAt')
+    .where('ownerId', '=', ownerId)
+    .orderBy('createdAt', 'desc')
+    .offset(offset)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.createdAt;
 }
 
 /** Returns a row for an active user's avatar, cover or not yet used upload. */

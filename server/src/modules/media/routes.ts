@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import {
-  DAY_MS,
   endpoints,
+  HOUR_MS,
   idSchema,
   opaqueStringSchema,
   photoVariantSchema,
@@ -14,9 +14,10 @@ import {createDecodeQueue} from './decodeQueue';
 import {createHeicDecoder} from './heicDecoder';
 import {normalizePhoto} from './normalizePhoto';
 import {readUpload} from './readUpload';
-import {readPhoto, storePhoto} from './service';
+import {assertUploadQuota, readPhoto, storePhoto} from './service';
 
-const PUBLIC_CACHE_SECONDS = (7 * DAY_MS) / SECOND_MS;
+// Bounds how long a cache shows a photo that was replaced or removed by a moderator.
+const PUBLIC_CACHE_SECONDS = HOUR_MS / SECOND_MS;
 
 const photoParamsSchema = z.object({mediaId: idSchema});
 const photoQuerySchema = z
@@ -32,11 +33,11 @@ export async function registerMediaRoutes(app: FastifyInstance): Promise<void> {
   registerEndpoint(
     app,
     endpoints.uploadPhoto,
-    async ({context, request}) =>
-      storePhoto(
-        context,
-        await normalizePhoto(await readUpload(request), decodeQueue, heicDecoder),
-      ),
+    async ({context, request}) => {
+      const upload = await readUpload(request);
+      await assertUploadQuota(context);
+      return storePhoto(context, await normalizePhoto(upload, decodeQueue, heicDecoder));
+    },
     {rateLimit: 'upload'},
   );
 
@@ -63,7 +64,7 @@ export async function registerMediaRoutes(app: FastifyInstance): Promise<void> {
         etag,
         'cache-control': query.viewerId
           ? 'private, no-cache'
-          : `public, max-age=${PUBLIC_CACHE_SECONDS}, immutable`,
+          : `public, max-age=${PUBLIC_CACHE_SECONDS}`,
       });
       return headers['if-none-match'] === etag
         ? reply.code(304).send()

@@ -1,16 +1,26 @@
-import type {PhotoVariant, UploadedPhoto} from '@nowish/contract';
+import {DAY_MS, SECOND_MS, type PhotoVariant, type UploadedPhoto} from '@nowish/contract';
 import type {RequestContext, ServerContext} from '../../context';
 import {ApiError} from '../../errors';
 import {isHashEqual} from '../../keyedHash';
 import type {NormalizedPhoto} from './normalizePhoto';
-import {insertMedia, selectPublicMedia, selectViewerMedia} from './queries';
+import {findUploadTime, insertMedia, selectPublicMedia, selectViewerMedia} from './queries';
 import {getPublicMediaUrl, signMediaViewer} from './urls';
+
+export const MAX_DAILY_UPLOAD_COUNT = 200;
 
 export interface PhotoRequest {
   mediaId: string;
   variant?: PhotoVariant;
   viewerId?: string;
   signature?: string;
+}
+
+/** Rejects with RATE_LIMITED while the caller has stored the daily maximum in the last 24 hours. */
+export async function assertUploadQuota({database, userId, now}: RequestContext): Promise<void> {
+  const oldestCountedAt = await findUploadTime(database, userId, MAX_DAILY_UPLOAD_COUNT - 1);
+  const waitMs = oldestCountedAt ? oldestCountedAt.getTime() + DAY_MS - now.getTime() : 0;
+  if (waitMs > 0)
+    throw new ApiError('RATE_LIMITED', {retryAfterSeconds: Math.ceil(waitMs / SECOND_MS)});
 }
 
 export async function storePhoto(

@@ -1,7 +1,8 @@
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {defineStatement} from '../../db/statement';
-import {isGoing, isPlanVisible, isUserActive, buildBlockedUserIds} from '../../access/visibility';
+import {isPlanVisible} from '../../access/planPolicy';
+import {isGoing, isUserActive, buildBlockedUserIds} from '../../access/visibility';
 import {buildMessageColumns, type MessageRow} from './messageView';
 
 /** An inclusive range of one plan's messages. */

@@ -1,0 +1,44 @@
+import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectUnreadCount} from '../../store/chat/selectors';
+import {SPACING} from '../../theme';
+import Button from '../shared/Button';
+import IconButton from '../shared/IconButton';
+
+interface ScrollToEndButtonProps {
+  planId: string;
+  onPress: () => void;
+}
+
+export default function ScrollToEndButton({
+  planId,
+  onPress,
+}: ScrollToEndButtonProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const count = useAppSelector(state => selectUnreadCount(state, planId));
+  return (
+    <View style={styles.button}>
+      {count > 0 ? (
+        <Button
+          size="small"
+          icon={faArrowDown}
+          label={t('chat.newMessages', {count})}
+          onPress={onPress}
+        />
+      ) : (
+        <IconButton
+          variant="overlay"
+          icon={faArrowDown}
+          label={t('chat.scrollToLatest')}
+          onPress={onPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {position: 'absolute', right: SPACING.md, bottom: SPACING.md},
+});

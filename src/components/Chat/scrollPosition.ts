@@ -1,0 +1,23 @@
+export interface ScrollPosition {
+  offset: number;
+  contentHeight: number;
+  viewportHeight: number;
+}
+
+/** Within this fraction of the viewport from the end, the list follows new messages. */
+const END_THRESHOLD = 0.2;
+
+/**
+ * Returns whether the list follows new messages after a scroll event. Only scrolling up stops it: a
+ * burst of messages also moves the end away, and measuring rows also lowers the offset slightly.
+ */
+export function isFollowingAfterScroll(
+  wasFollowing: boolean,
+  previous: ScrollPosition,
+  current: ScrollPosition,
+): boolean {
+  const {offset, contentHeight, viewportHeight} = current;
+  if (contentHeight - offset - viewportHeight <= END_THRESHOLD * viewportHeight) return true;
+  const tolerance = contentHeight === previous.contentHeight ? 0 : viewportHeight;
+  return wasFollowing && previous.offset - offset <= tolerance;
+}

@@ -1,0 +1,79 @@
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useCommand} from '../../hooks/useCommand';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {ChatHistory} from '../../store/chat/history';
+import {excerptClosed} from '../../store/chat/slice';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import {api} from '../../store/requests/api';
+import type {UnreadMarkerState} from './useUnreadMarker';
+
+/** A sequence number, the first unread message or the end of the chat. */
+export type ScrollTarget = number | 'unread' | 'end';
+
+export interface ScrollRequest {
+  /** Null while its messages load, and once the list has reached it. */
+  target: ScrollTarget | null;
+  isLoadingUnread: boolean;
+  /** Changes when the shown messages are replaced by others that are not adjacent to them. */
+  listKey: number;
+  setTarget: (target: ScrollTarget | null) => void;
+}
+
+const CONTEXT_MESSAGE_COUNT = 20;
+
+/** Tracks where the list must scroll to, starting with the first unread message, and loads it. */
+export function useScrollTarget(
+  planId: string,
+  history: ChatHistory,
+  marker: UnreadMarkerState,
+): ScrollRequest {
+  const dispatch = useAppDispatch();
+  const excerptPage = useCommand(api.listMessages, {scope: `${planId}/excerpt`});
+  const isOffline = useAppSelector(selectIsOffline);
+  const [{target, isFetched, listKey}, setRequest] = useState({
+    target: 'unread' as ScrollTarget | null,
+    isFetched: false,
+    listKey: 0,
+  });
+  const setTarget = useCallback(
+    (newTarget: ScrollTarget | null) =>
+      setRequest(request => ({...request, target: newTarget, isFetched: false})),
+    [],
+  );
+
+  const {messages, hasOlderMessages, excerpt} = history;
+  const isUnreadFetchable =
+    target === 'unread' && marker.isFinal && marker.unreadCount > 0 && !isOffline;
+  const unreadNumber = isUnreadFetchable ? marker.readSequenceNumber + 1 : Infinity;
+  const sequenceNumber = typeof target === 'number' ? target : unreadNumber;
+  const isInHistory = !hasOlderMessages || sequenceNumber > (messages[0]?.sequenceNumber ?? 0);
+  const isShown = excerpt
+    ? sequenceNumber > excerpt.afterSequenceNumber &&
+      sequenceNumber <= (excerpt.messages.at(-1)?.sequenceNumber ?? 0)
+    : isInHistory;
+  const isMissing = target !== null && !isShown && !isFetched;
+
+  const loadTarget = useEffectEvent(() => {
+    const replaceList = (): void =>
+      setRequest(request => ({...request, isFetched: true, listKey: request.listKey + 1}));
+    if (isInHistory) {
+      dispatch(excerptClosed(planId));
+      replaceList();
+    } else {
+      excerptPage.run(
+        {planId, afterSequenceNumber: Math.max(0, sequenceNumber - CONTEXT_MESSAGE_COUNT)},
+        {onSuccess: replaceList, onFailure: () => setTarget(null)},
+      );
+    }
+  });
+  useEffect(() => {
+    if (isMissing) loadTarget();
+  }, [isMissing]);
+
+  return {
+    target: isMissing ? null : target,
+    isLoadingUnread: isMissing && target === 'unread',
+    listKey,
+    setTarget,
+  };
+}

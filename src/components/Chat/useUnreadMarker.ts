@@ -1,0 +1,33 @@
+import {useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {useAppSelector} from '../../hooks/useStore';
+import {
+  selectOpenChat,
+  selectReadSequenceNumber,
+  selectUnreadCount,
+} from '../../store/chat/selectors';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+
+export interface UnreadMarkerState {
+  readSequenceNumber: number;
+  unreadCount: number;
+  /** False while the values come from the cache alone. Nothing is marked as read until then. */
+  isFinal: boolean;
+}
+
+/** Returns what was unread when the chat opened. */
+export function useUnreadMarker(planId: string): UnreadMarkerState {
+  const [finalMarker, setFinalMarker] = useState<UnreadMarkerState>();
+  const marker = useAppSelector(state => {
+    const openChat = selectOpenChat(state);
+    return (
+      finalMarker ?? {
+        readSequenceNumber: selectReadSequenceNumber(state, planId),
+        unreadCount: selectUnreadCount(state, planId),
+        isFinal: (openChat?.planId === planId && openChat.isSettled) || selectIsOffline(state),
+      }
+    );
+  }, shallowEqual);
+  if (marker.isFinal && !finalMarker) setFinalMarker(marker);
+  return marker;
+}
