@@ -4,10 +4,8 @@ import {authStartSchema} from '@nowish/contract';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {api} from '../../store/requests/api';
 import {selectCurrentUser, selectIsSessionExpired} from '../../store/session/selectors';
 import Button from '../shared/Button';
 import FailureNotice from '../shared/FailureNotice';
@@ -16,6 +14,7 @@ import Screen from '../shared/Screen';
 import ScreenHeader from '../shared/ScreenHeader';
 import LegalNotice from '../Welcome/LegalNotice';
 import StepHeading from '../Welcome/StepHeading';
+import {useCodeRequest} from './useCodeRequest';
 
 const resolver = zodResolver(authStartSchema.pick({email: true}));
 
@@ -27,7 +26,7 @@ export default function EmailEntryScreen({
   const {intent} = route.params;
   const isResuming = useAppSelector(selectIsSessionExpired) && intent === 'signIn';
   const previousUser = useAppSelector(selectCurrentUser);
-  const authStart = useCommand(api.startAuth, {failureDisplay: 'inline'});
+  const authStart = useCodeRequest({failureDisplay: 'inline'});
   const {control, handleSubmit} = useForm({
     resolver,
     defaultValues: {email: isResuming && previousUser ? previousUser.email : ''},

@@ -2,13 +2,12 @@ import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {LIMITS, SECOND_MS, type AuthStart} from '@nowish/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectNowMs} from '../../store/device/selectors';
 import {noticeShown} from '../../store/notices/slice';
-import {api} from '../../store/requests/api';
 import ListRow from '../shared/ListRow';
 import Spinner from '../shared/Spinner';
+import {useCodeRequest} from './useCodeRequest';
 
 interface ResendRowProps extends AuthStart {
   onResent: (challengeId: string) => void;
@@ -17,7 +16,7 @@ interface ResendRowProps extends AuthStart {
 export default function ResendRow({email, intent, onResent}: ResendRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const resend = useCommand(api.startAuth, {scope: 'resend'});
+  const resend = useCodeRequest({scope: 'resend'});
   const nowMs = useAppSelector(selectNowMs);
   const [sentAtMs, setSentAtMs] = useState(nowMs);
   // The first response can move nowMs backwards, when it corrects the device's clock.

@@ -1,11 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
+import ErrorNotice from '../shared/ErrorNotice';
 import Screen from '../shared/Screen';
+import InvitationHeading from './InvitationHeading';
 import LegalNotice from './LegalNotice';
+import {usePendingInvitation} from './usePendingInvitation';
 import WelcomeIllustration from './WelcomeIllustration';
 import Wordmark from './Wordmark';
 
@@ -14,17 +18,27 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 export default function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): React.JSX.Element {
   const {t} = useTranslation();
   const {height, fontScale} = useWindowDimensions();
+  const invitation = usePendingInvitation();
+  const accountClosedMessage = useAppSelector(state => state.signIn.accountClosedMessage);
   return (
     <Screen surface="card" isScrollable isPadded contentStyle={styles.content}>
       <Wordmark />
+      {accountClosedMessage !== null && <ErrorNotice message={accountClosedMessage} />}
       {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
       <View style={styles.introduction}>
-        <AppText role="heading" variant="headline" isCentered>
-          {t('welcome.headline')}
-        </AppText>
-        <AppText color="secondary" isCentered>
-          {t('welcome.purpose')}
-        </AppText>
+        {invitation ? (
+          <InvitationHeading {...invitation} />
+        ) : (
+          <>
+            {' '}
+            <AppText role="heading" variant="headline" isCentered>
+              {t('welcome.headline')}
+            </AppText>
+            <AppText color="secondary" isCentered>
+              {t('welcome.purpose')}
+            </AppText>
+          </>
+        )}
       </View>
       <View style={styles.actions}>
         <Button
