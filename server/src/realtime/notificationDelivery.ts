@@ -120,7 +120,6 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
         recheckUsers(userIds, planId);
         rechecks.push({planId, type: 'join_requested'});
       },
-      capacity_alert_changed: ({planId, userId}) => recheckUsers([userId], planId),
       chat_state_changed: ({planId, userId}) => recheckUsers([userId], planId),
       user_changed: ({userId}) => recheckUsers([userId]),
       blocks_changed: ({userIds}) => recheckUsers(userIds),
