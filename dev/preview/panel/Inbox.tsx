@@ -2,7 +2,7 @@ import {SECOND_MS} from '@nowish/contract';
 import type React from 'react';
 import {useEffect, useState} from 'react';
 import type {ReceivedMail} from '../../launcher/mailInbox';
-import {connection} from './connection';
+import {listMail} from './connection';
 import Section from './Section';
 
 const MAX_VISIBLE_MAIL_COUNT = 30;
@@ -15,7 +15,7 @@ function useMail(): ReceivedMail[] {
     let isCurrent = true;
     async function fetchNewMail(): Promise<void> {
       // The request fails while the dev server is stopped, and the next one retries it.
-      const newMails = await connection.listMail({afterId}).catch(() => []);
+      const newMails = await listMail({afterId}).catch(() => []);
       if (!isCurrent || newMails.length === 0) return;
       isCurrent = false;
       setMails(current => [...newMails.toReversed(), ...current].slice(0, MAX_VISIBLE_MAIL_COUNT));

@@ -1,8 +1,9 @@
+import type {ErrorResponse} from '@nowish/contract';
+import {isAxiosError} from 'axios';
 import type React from 'react';
 import {useState} from 'react';
-import {ResponseError} from '../../api/ApiConnection';
 import {getDemoEmail, TEST_LOGINS} from '../../demo/testLogins';
-import {connection} from './connection';
+import {signInByMail} from './connection';
 import {FRESH_INSTALL} from './presets';
 import Section from './Section';
 import type {PhoneHandle} from './usePhones';
@@ -25,12 +26,12 @@ export default function TestLogins({phone}: {phone: PhoneHandle}): React.JSX.Ele
     setIsPending(true);
     setErrorMessage(null);
     try {
-      const session = await connection.signIn(
-        email ?? getDemoEmail(`new-${Date.now().toString(36)}`),
-      );
+      const session = await signInByMail(email ?? getDemoEmail(`new-${Date.now().toString(36)}`));
       phone.launch({...FRESH_INSTALL, ...(email && {state: RETURNING_USER_STATE}), session});
     } catch (error) {
-      const serverMessage = error instanceof ResponseError ? error.detail?.message : null;
+      const serverMessage = isAxiosError<Partial<ErrorResponse>>(error)
+        ? error.response?.data.error?.message
+        : null;
       setErrorMessage(serverMessage ?? 'The server did not respond. Is npm run dev still running?');
     } finally {
       setIsPending(false);
