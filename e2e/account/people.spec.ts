@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@nowish/contract';
+import {endpoints, HOUR_MS} from '@nowish/contract';
 import {expect, getButton, getVisibleText, pressButtons, pressSheetButton, test} from '../support';
 
 test('People search needs 2 characters and ignores case and accents in any script', async ({
@@ -67,11 +67,11 @@ test('a profile counts ended plans and the plans shared with the viewer', async 
 
   await pressButtons(page, 'People', /^Mateo R/);
 
-  await expect(getVisibleText(page, 'You met at 1 plan')).toBeVisible();
+  await expect(getVisibleText(page, '1 plan together')).toBeVisible();
   await expect(getVisibleText(page, /^2\s*Hosted$/)).toBeVisible();
 });
 
-test('My plans separates hosting from going, and Post again prefills the form', async ({
+test('My plans lists hosted, joined, waiting and past plans, and Post again prefills the form', async ({
   server,
   createUser,
   createPlan,
@@ -82,14 +82,21 @@ test('My plans separates hosting from going, and Post again prefills the form', 
   await server.advanceClock(4 * HOUR_MS);
   await createPlan(user, {pitch: 'Cake and a chat'});
   await createPlan(await createUser(), {pitch: 'Pub quiz tonight', attendees: [user]});
+  const {id: planId} = await createPlan(await createUser(), {
+    pitch: 'Supper club at mine',
+    audience: 'approval',
+  });
+  await user.call(endpoints.createJoinRequest, {params: {planId}, body: {}});
   const {page} = await createDevice({user});
-  const planRows = getButton(page, /\d (going|went)$/);
+  const planRows = getButton(page, /\d (going|joined)/);
   await pressButtons(page, 'Your profile');
 
-  await page.getByRole('radio', {name: 'Going'}).click();
-  await expect(planRows).toHaveText([/Pub quiz tonight.*2 going/]);
-  await page.getByRole('radio', {name: 'Hosting'}).click();
-  await expect(planRows).toHaveText([/Cake and a chat/, /Doubles, any level.*Ended/]);
+  await expect(planRows).toHaveText([
+    /Cake and a chat.*Hosting/,
+    /Pub quiz tonight.*2 going/,
+    /Supper club.*You asked to join/,
+    /Doubles, any level.*Ended/,
+  ]);
 
   await pressButtons(page, 'Post again');
   await expect(page.getByRole('textbox', {name: 'Pitch'})).toHaveValue('Doubles, any level');
