@@ -22,6 +22,18 @@ export interface AccessFacts {
   hasLink: Expression<boolean>;
 }
 
+/**
+ * The `plan_id` and `user_id` of every row that can change a user's level or own fields. Apart from
+ * these and from group members and blocks, all users see a plan alike.
+ */
+export const PLAN_RELATIONS = sql`(
+  select plan_id, user_id from rsvps
+  union all select plan_id, user_id from capacity_alerts
+  union all select plan_id, user_id from join_requests
+  union all select plan_id, user_id from plan_invitees
+  union all select plan_id, user_id from link_holders
+)`;
+
 /** OFFSET 0 keeps this a primary key lookup. The planner could hash the user's whole history. */
 function hasPlanRow(
   tableName: string,
@@ -53,7 +65,7 @@ export function isInvited(userId: UserIdOperand): RawBuilder<boolean> {
 }
 
 /** A block with the host hides a plan. So does one with an attendee, unless the viewer is going. */
-function isHiddenByBlock(viewerId: UserIdOperand): RawBuilder<boolean> {
+export function isHiddenByBlock(viewerId: UserIdOperand): RawBuilder<boolean> {
   // Most viewers have no blocks, and the cardinality check then skips the RSVP lookup.
   return sql`exists (
     select from (select ${buildBlockedUserIds(viewerId)} as ids offset 0) blocked

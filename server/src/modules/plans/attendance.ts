@@ -1,62 +1,57 @@
 import {
-  getPlanStartMs,
-  hasRemainingCapacity,
-  HOUR_MS,
+  getGuestLimit,
+  isApprovalRequired,
   isArrivalWindowOpen,
-  isPlanLive,
   type ArrivalStatus,
+  type Attendee,
   type Page,
   type PageQuery,
+  type Party,
   type PlanDetail,
-  type UserSummary,
 } from '@nowish/contract';
 import {z} from 'zod';
+import {assertPlanVisible, getUserAccess} from '../../access/planAccess';
 import type {RequestContext} from '../../context';
-import {runTransaction} from '../../db/transaction';
-import {ApiError} from '../../errors';
-import {publishEvent} from '../../events/publishEvent';
+import {ApiError, createFieldError} from '../../errors';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {createNotifications} from '../notifications/createNotifications';
-import {serializeUserSummary} from '../users/userSummary';
-import {assertPlanVisible, lockPlanAsUser, type PlanAccess} from '../../access/planAccess';
-import {findListedAttendees, findRsvpState, updateArrivalStatus} from './attendanceQueries';
-import {deleteCapacityAlerts, insertCapacityAlert} from './capacityAlertQueries';
-import {assertPlanHost, assertPlanLive, runPlanAction} from './planAction';
-import type {PlanRow} from '../../db/planRow';
-import {savePlanChange} from './queries';
-import {leaveLockedPlan, removeFromLockedPlan, saveRsvpChange} from './transitions';
+import {findListedAttendees, updateRsvp} from './attendanceQueries';
+import {assertPlanHost, assertPlanLive, runJoinAction, runPlanAction} from './planAction';
+import {publishPlanChange} from './queries';
+import {serializeAttendee} from './serialization';
+import {
+  getHostIds,
+  joinLockedPlan,
+  leaveLockedPlan,
+  notifyLateLeave,
+  removeFromLockedPlan,
+} from './transitions';
 
-const LATE_LEAVE_LEAD_MS = 3 * HOUR_MS;
 const attendeeCursorSchema = z.int32();
 
-function assertMayAttend({plan, rsvpState}: PlanAccess, now: Date): void {
-  if (rsvpState === 'removed') throw new ApiError('REMOVED_FROM_PLAN');
-  assertPlanLive(plan, now);
-}
-
-function isLateLeave(plan: PlanRow, now: Date): boolean {
-  return (
-    isPlanLive(plan, now.getTime()) && now.getTime() >= getPlanStartMs(plan) - LATE_LEAVE_LEAD_MS
-  );
-}
-
-function getHostIds({hostId}: PlanRow): string[] {
-  return hostId === null ? [] : [hostId];
-}
-
-export function joinPlan(context: RequestContext, planId: string): Promise<PlanDetail> {
+export function joinPlan(
+  context: RequestContext,
+  planId: string,
+  party: Party = {},
+): Promise<PlanDetail> {
   const {userId, now} = context;
-  return runPlanAction(context, planId, async (transaction, access) => {
-    assertMayAttend(access, now);
-    if (access.rsvpState === 'going') return;
-    if (!hasRemainingCapacity(access.plan)) throw new ApiError('PLAN_FULL');
-    const {isFirstJoin} = await saveRsvpChange(transaction, {planId, userId, state: 'going', now});
+  return runJoinAction(context, planId, async (transaction, access) => {
+    const {plan, rsvpState, isInvited} = access;
+    if (isApprovalRequired({audience: plan.audience, rsvpState, isInvited}))
+      throw new ApiError('APPROVAL_REQUIRED');
+    const guestCount = party.guestCount ?? access.guestCount;
+    if (rsvpState === 'going' && guestCount === access.guestCount) return;
+    // Guests who had a seat before the host lowered the limit keep it.
+    if (guestCount > Math.max(getGuestLimit(plan, userId), access.guestCount))
+      throw createFieldError('guestCount', 'validation.guestCountLimit');
+    await joinLockedPlan(transaction, access, {userId, guestCount}, now);
+    if (rsvpState === 'going') return;
     await createNotifications(transaction, {
       type: 'plan_joined',
       planId,
-      recipientIds: getHostIds(access.plan),
+      recipientIds: getHostIds(plan),
       actorId: userId,
-      isFirstJoin,
+      isFirstJoin: !plan.wasJoined,
       now,
     });
   });
@@ -68,14 +63,7 @@ export function leavePlan(context: RequestContext, planId: string): Promise<Plan
     if (plan.hostId === userId) throw new ApiError('HOST_CANNOT_LEAVE');
     if (rsvpState !== 'going') return;
     await leaveLockedPlan(transaction, plan, userId, now);
-    if (!isLateLeave(plan, now)) return;
-    await createNotifications(transaction, {
-      type: 'attendee_left',
-      planId,
-      recipientIds: getHostIds(plan),
-      actorId: userId,
-      now,
-    });
+    await notifyLateLeave(transaction, plan, {actorId: userId, now});
   });
 }
 
@@ -88,13 +76,18 @@ export function removeAttendee(
   return runPlanAction(context, planId, async (transaction, {plan}) => {
     assertPlanHost(plan, userId);
     if (attendeeId === userId) throw new ApiError('HOST_CANNOT_LEAVE');
-    const rsvpState = await findRsvpState(transaction, planId, attendeeId);
-    if (!rsvpState) throw new ApiError('NOT_FOUND');
-    if (rsvpState === 'going') {
-      await removeFromLockedPlan(transaction, plan, attendeeId, now);
-    } else if (rsvpState === 'left') {
+    const {rsvpState} = await getUserAccess(transaction, planId, attendeeId);
+    if (rsvpState === null) throw new ApiError('NOT_FOUND');
+    if (rsvpState === 'removed') {
+      await updateRsvp(transaction, planId, attendeeId, {isRemovedByBlock: false});
+    } else {
       // A user who left just before the removal must not be able to rejoin.
-      await saveRsvpChange(transaction, {planId, userId: attendeeId, state: 'removed', now});
+      await removeFromLockedPlan(
+        transaction,
+        plan,
+        {userId: attendeeId, previousState: rsvpState},
+        now,
+      );
     }
   });
 }
@@ -109,9 +102,8 @@ export function setArrivalStatus(
     if (rsvpState !== 'going') throw new ApiError('NOT_ATTENDEE');
     assertPlanLive(plan, now);
     if (!isArrivalWindowOpen(plan, now.getTime())) throw new ApiError('ARRIVAL_WINDOW_NOT_OPEN');
-    await updateArrivalStatus(transaction, planId, userId, arrivalStatus);
-    await savePlanChange(transaction, planId, {}, now);
-    await publishEvent(transaction, {type: 'plan_changed', planId});
+    await updateRsvp(transaction, planId, userId, {arrivalStatus});
+    await publishPlanChange(transaction, planId, {}, now);
   });
 }
 
@@ -119,7 +111,7 @@ export async function listAttendees(
   {config, database, userId}: RequestContext,
   planId: string,
   {cursor, limit}: PageQuery,
-): Promise<Page<UserSummary>> {
+): Promise<Page<Attendee>> {
   const afterPlanVersion = decodeCursor(cursor, attendeeCursorSchema);
   await assertPlanVisible(database, planId, userId);
   const rows = await findListedAttendees(database, {
@@ -132,30 +124,6 @@ export async function listAttendees(
     rows,
     limit,
     row => row.planVersion,
-    row => serializeUserSummary(config, row),
+    row => serializeAttendee(config, row),
   );
-}
-
-export function createCapacityAlert(
-  {database, userId, now}: RequestContext,
-  planId: string,
-): Promise<void> {
-  return runTransaction(database, async transaction => {
-    const access = await lockPlanAsUser(transaction, planId, userId);
-    assertMayAttend(access, now);
-    if (access.rsvpState === 'going') return;
-    await insertCapacityAlert(transaction, {planId, userId, createdAt: now});
-    await publishEvent(transaction, {type: 'capacity_alert_changed', planId, userId});
-  });
-}
-
-export async function deleteCapacityAlert(
-  {database, userId}: RequestContext,
-  planId: string,
-): Promise<void> {
-  await assertPlanVisible(database, planId, userId);
-  await runTransaction(database, async transaction => {
-    await deleteCapacityAlerts(transaction, userId, planId);
-    await publishEvent(transaction, {type: 'capacity_alert_changed', planId, userId});
-  });
 }

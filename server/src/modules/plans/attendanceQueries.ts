@@ -1,19 +1,9 @@
-import type {ArrivalStatus, RsvpState} from '@nowish/contract';
-import {sql, type Expression, type NotNull} from 'kysely';
+import {sql, type Expression, type NotNull, type Updateable} from 'kysely';
+import {isAttendeeListed} from '../../access/planPolicy';
 import type {Database, Transaction} from '../../db/database';
-import {defineStatement} from '../../db/statement';
-import {isAttendeeListed} from '../../access/visibility';
-import {buildPublication} from '../../events/publishEvent';
-import type {ServerEvent} from '../../events/serverEvent';
-import type {UserSummaryRow} from '../users/userSummary';
 import {isLiveAt, PLAN_COLUMNS, type PlanRow} from '../../db/planRow';
-
-export interface RsvpChange {
-  planId: string;
-  userId: string;
-  state: RsvpState;
-  now: Date;
-}
+import type {Tables} from '../../db/tables';
+import type {AttendeeRow} from './viewQueries';
 
 interface AttendeePageQuery {
   planId: string;
@@ -21,43 +11,6 @@ interface AttendeePageQuery {
   afterPlanVersion: number | undefined;
   limit: number;
 }
-
-type AttendedPlanRow = PlanRow & {attendeeId: string};
-
-/** Writes an RSVP and the plan's `going_count`, and publishes `event`. Requires the plan lock. */
-export const upsertRsvp = defineStatement<
-  RsvpChange & {event: ServerEvent},
-  {isFirstJoin: boolean}
->(
-  'upsert_rsvp',
-  // Every subquery reads the snapshot from before this statement's writes.
-  bind => sql`
-    with changed_plan as (
-      update plans set
-        going_count = going_count + (${bind('state')} = 'going')::integer - (
-          select count(*) from rsvps
-          where plan_id = plans.id and user_id = ${bind('userId')} and state = 'going'
-        ),
-        version = version + 1,
-        updated_at = ${bind('now')}
-      where id = ${bind('planId')}
-      returning id, host_id, version
-    ), changed_rsvp as (
-      insert into rsvps (plan_id, user_id, plan_version, state, changed_at)
-      select id, ${bind('userId')}, version, ${bind('state')}, ${bind('now')} from changed_plan
-      on conflict (plan_id, user_id) do update set
-        plan_version = excluded.plan_version,
-        state = excluded.state,
-        arrival_status = null,
-        changed_at = excluded.changed_at
-    ), deleted_alert as (
-      delete from capacity_alerts where plan_id = ${bind('planId')} and user_id = ${bind('userId')}
-    )
-    select ${buildPublication(bind('event'))}, not exists (
-      select from rsvps where plan_id = changed_plan.id and user_id <> changed_plan.host_id
-    ) as is_first_join
-    from changed_plan`,
-);
 
 export async function findAttendeeIds(database: Database, planId: string): Promise<string[]> {
   const rsvps = await database
@@ -69,29 +22,15 @@ export async function findAttendeeIds(database: Database, planId: string): Promi
   return rsvps.map(rsvp => rsvp.userId);
 }
 
-export async function findRsvpState(
-  database: Database,
-  planId: string,
-  userId: string,
-): Promise<RsvpState | undefined> {
-  const rsvp = await database
-    .selectFrom('rsvps')
-    .select('state')
-    .where('planId', '=', planId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return rsvp?.state;
-}
-
 export function findListedAttendees(
   database: Database,
   {planId, viewerId, afterPlanVersion = -1, limit}: AttendeePageQuery,
-): Promise<(UserSummaryRow & {planVersion: number})[]> {
+): Promise<(AttendeeRow & {planVersion: number})[]> {
   return database
     .selectFrom('plans')
     .innerJoin('rsvps', 'rsvps.planId', 'plans.id')
     .innerJoin('users', 'users.id', 'rsvps.userId')
-    .select(['users.id', 'displayName', 'photoMediaId', 'planVersion'])
+    .select(['users.id', 'displayName', 'photoMediaId', 'guestCount', 'planVersion'])
     .where('plans.id', '=', planId)
     .where('state', '=', 'going')
     .where('planVersion', '>', afterPlanVersion)
@@ -102,15 +41,15 @@ export function findListedAttendees(
     .execute();
 }
 
-export async function updateArrivalStatus(
+export async function updateRsvp(
   transaction: Transaction,
   planId: string,
   userId: string,
-  arrivalStatus: ArrivalStatus | null,
+  columns: Pick<Updateable<Tables['rsvps']>, 'arrivalStatus' | 'isRemovedByBlock'>,
 ): Promise<void> {
   await transaction
     .updateTable('rsvps')
-    .set({arrivalStatus})
+    .set(columns)
     .where('planId', '=', planId)
     .where('userId', '=', userId)
     .execute();
@@ -136,9 +75,9 @@ export async function lockAttendedPlans(
   transaction: Transaction,
   condition: Expression<boolean>,
   now: Date,
-): Promise<AttendedPlanRow[]> {
-  const query = sql<AttendedPlanRow>`
-    select ${PLAN_COLUMNS}, rsvps.user_id as attendee_id
+): Promise<PlanRow[]> {
+  const query = sql<PlanRow>`
+    select ${PLAN_COLUMNS}
     from plans join rsvps on rsvps.plan_id = plans.id
     where rsvps.state = 'going' and ${isLiveAt(now)} and (${condition})
     order by plans.id`;
@@ -147,18 +86,40 @@ export async function lockAttendedPlans(
   return (await query.execute(transaction)).rows;
 }
 
-/** Deletes every RSVP of a user who has withdrawn from live plans, and corrects the counts. */
-export async function deleteUserRsvps(
+/** Returns the ids of the plans concerned, in order. A user who had a seat counts as having left. */
+export async function revertBlockRemovals(
+  transaction: Transaction,
+  {blockerId, blockedId}: {blockerId: string; blockedId: string},
+): Promise<string[]> {
+  const isRemovedByBlock = sql`
+    user_id = ${blockedId} and state = 'removed' and is_removed_by_block
+    and (select host_id from plans where id = plan_id) = ${blockerId}`;
+  const {rows} = await sql<{planId: string}>`
+    with updated as (
+      update rsvps set state = 'left', is_removed_by_block = false
+      where ${isRemovedByBlock} and has_joined returning plan_id
+    ), deleted as (
+      delete from rsvps where ${isRemovedByBlock} and not has_joined returning plan_id
+    )
+    select plan_id from updated union all select plan_id from deleted order by plan_id`.execute(
+    transaction,
+  );
+  return rows.map(row => row.planId);
+}
+
+/** Deletes the RSVPs and invitations of a user who has withdrawn from live plans, and corrects past counts. */
+export async function deleteUserAttendance(
   transaction: Transaction,
   userId: string,
   now: Date,
 ): Promise<void> {
-  const attendedPlanIds = sql`select plan_id from rsvps where user_id = ${userId} and state = 'going'`;
-  await sql`select from plans where id in (${attendedPlanIds}) order by id for no key update`.execute(
+  const isAttended = sql`plan_id = plans.id and user_id = ${userId} and state = 'going'`;
+  await sql`select from plans, rsvps where ${isAttended} order by id for no key update of plans`.execute(
     transaction,
   );
   await sql`
-    update plans set going_count = going_count - 1, version = version + 1, updated_at = ${now}
-    where id in (${attendedPlanIds})`.execute(transaction);
-  await transaction.deleteFrom('rsvps').where('userId', '=', userId).execute();
+    update plans set going_count = going_count - 1 - guest_count, version = version + 1, updated_at = ${now}
+    from rsvps where ${isAttended}`.execute(transaction);
+  for (const tableName of ['rsvps', 'planInvitees', 'linkHolders'] as const)
+    await transaction.deleteFrom(tableName).where('userId', '=', userId).execute();
 }

@@ -1,73 +1,61 @@
-import {LIMITS, type PlanDetail} from '@nowish/contract';
-import {sql, type RawBuilder} from 'kysely';
-import type {RequestContext} from '../../context';
-import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
-import type {ParameterBinder} from '../../db/statement';
-import {isBlocked, isGoing, isPlanVisible, isUserVisible} from '../../access/visibility';
+import type {Page, Plan, PlanDetail} from '@nowish/contract';
 import {ApiError} from '../../errors';
+import {createPage} from '../../http/pagination';
+import type {PlanSortKey} from './queries';
+import {serializePlan, serializePlanDetail, type ViewerContext} from './serialization';
 import {
-  bindViewer,
-  getViewer,
-  buildPlanView,
-  serializePlan,
-  type PlanViewRow,
-  type Viewer,
-  type ViewerContext,
-} from './planView';
+  selectChangedPlan,
+  selectLinkedPlan,
+  selectPlansByIds,
+  selectVisiblePlan,
+  type PlanDetailStatement,
+} from './viewQueries';
 
-interface PlanDetailParameters extends Viewer {
-  planId: string;
-}
-
-interface PlanDetailRow extends PlanViewRow {
-  arrivalStatuses: PlanDetail['arrivalStatuses'] | null;
-}
-
-const BATCH_OPTIONS: BatchOptions<PlanDetailParameters> = {
-  maxBatchSize: 32,
-  parameterTypes: {planId: 'uuid', userId: 'uuid', mediaUrlTemplate: 'text'},
-};
-
-function buildDetailQuery(bind: ParameterBinder<PlanDetailParameters>): RawBuilder<unknown> {
-  return sql`
-    select ${buildPlanView(bindViewer(bind), {attendeeLimit: LIMITS.attendeeCount.detail})},
-      (
-        select json_object_agg(users.id, rsvps.arrival_status)
-        from rsvps join users on users.id = rsvps.user_id
-        where rsvps.plan_id = plans.id and rsvps.arrival_status is not null
-          and ${isUserVisible(bind('userId'))} and ${isGoing(bind('userId'))}
-      ) as arrival_statuses
-    from plans where plans.id = ${bind('planId')}`;
-}
-
-const selectPlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
-  'select_plan_detail',
-  BATCH_OPTIONS,
-  bind =>
-    sql`${buildDetailQuery(bind)} and not ${isBlocked(bind('userId'), sql.ref('plans.hostId'))}`,
-);
-
-const selectVisiblePlanDetail = defineBatchedStatement<PlanDetailParameters, PlanDetailRow>(
-  'select_visible_plan_detail',
-  BATCH_OPTIONS,
-  bind => sql`${buildDetailQuery(bind)} and ${isPlanVisible(bind('userId'))}`,
-);
-
-function serializePlanDetail(context: ViewerContext, row: PlanDetailRow | undefined): PlanDetail {
+async function getPlanDetail(
+  selectPlan: PlanDetailStatement,
+  context: ViewerContext,
+  planId: string,
+): Promise<PlanDetail> {
+  const [row] = await selectPlan(context.database, {userId: context.userId, planId});
   if (!row) throw new ApiError('NOT_FOUND');
-  return {...serializePlan(context, row), arrivalStatuses: row.arrivalStatuses ?? {}};
-}
-
-export async function getVisiblePlan(context: RequestContext, planId: string): Promise<PlanDetail> {
-  const [row] = await selectVisiblePlanDetail(context.database, {...getViewer(context), planId});
   return serializePlanDetail(context, row);
 }
 
-/**
- * Reads the result of a committed action. Only a block with the host hides it, because the user may
- * just have left a plan that a blocked user is going to.
- */
-export async function getChangedPlan(context: RequestContext, planId: string): Promise<PlanDetail> {
-  const [row] = await selectPlanDetail(context.database, {...getViewer(context), planId});
-  return serializePlanDetail(context, row);
+export function getVisiblePlan(context: ViewerContext, planId: string): Promise<PlanDetail> {
+  return getPlanDetail(selectVisiblePlan, context, planId);
+}
+
+/** Reads a plan for a viewer who has presented its invitation link. */
+export function getLinkedPlan(context: ViewerContext, planId: string): Promise<PlanDetail> {
+  return getPlanDetail(selectLinkedPlan, context, planId);
+}
+
+/** Reads the result of the viewer's committed action. */
+export function getChangedPlan(context: ViewerContext, planId: string): Promise<PlanDetail> {
+  return getPlanDetail(selectChangedPlan, context, planId);
+}
+
+/** Returns the plans in the order of `planIds`, without those that are missing or hidden. */
+export async function findPlansByIds(
+  context: ViewerContext,
+  planIds: readonly string[],
+): Promise<Plan[]> {
+  if (planIds.length === 0) return [];
+  const rows = await selectPlansByIds(context.database, {userId: context.userId, planIds});
+  return rows.map(row => serializePlan(context, row));
+}
+
+/** Reads the plans of a query for `limit + 1` sort keys. */
+export async function findPlanPage(
+  context: ViewerContext,
+  sortKeys: readonly PlanSortKey[],
+  limit: number,
+): Promise<Page<Plan>> {
+  const page = createPage(
+    sortKeys,
+    limit,
+    ({startAt, id}) => [startAt, id],
+    ({id}) => id,
+  );
+  return {...page, items: await findPlansByIds(context, page.items)};
 }

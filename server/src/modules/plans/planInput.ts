@@ -1,11 +1,21 @@
-import {getApproximatePin, isStartTimeAllowed, type PlanPlaceInput} from '@nowish/contract';
+import {
+  getApproximatePin,
+  getHiddenPlacePosition,
+  HOUR_MS,
+  isOverCapacity,
+  isStartTimeAllowed,
+  LIMITS,
+  type PlanPlaceInput,
+} from '@nowish/contract';
+import {assertLinksAllowed} from '../../access/newAccounts';
 import type {RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {encodeGeohash} from '../../db/geography';
+import type {PlanRow} from '../../db/planRow';
 import {createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
+import {findAreaNames} from '../places/areaName';
 import {getTimeZone} from '../places/timeZone';
-import type {PlanRow} from '../../db/planRow';
 
 type PlaceColumns = Pick<
   PlanRow,
@@ -23,6 +33,48 @@ export function getPlaceColumns(place: PlanPlaceInput): PlaceColumns {
     isApproximate: place.isApproximate,
     timeZone: getTimeZone(pin),
   };
+}
+
+/** The name depends only on the cell, so it does not narrow the place down. */
+export async function findAreaName(
+  transaction: Transaction,
+  plan: Pick<PlanRow, 'audience' | 'lat' | 'lng'>,
+): Promise<string> {
+  if (plan.audience === 'public') return '';
+  return (await findAreaNames(transaction, getHiddenPlacePosition(plan))).areaName ?? '';
+}
+
+/** Null if that time has passed: a host who has only just set the minimum or the start knows the count. */
+export function getMinimumWarningTime(
+  {startAt, minimumCount}: Pick<PlanRow, 'startAt' | 'minimumCount'>,
+  now: Date,
+): Date | null {
+  const warningAt = new Date(startAt.getTime() - LIMITS.minimumWarningLeadHours * HOUR_MS);
+  return minimumCount !== null && warningAt > now ? warningAt : null;
+}
+
+export function assertCountsAllowed(
+  plan: Pick<PlanRow, 'capacity' | 'goingCount' | 'minimumCount'>,
+): void {
+  if (isOverCapacity(plan))
+    throw createFieldError('capacity', 'validation.capacityBelowGoingCount');
+  if (plan.minimumCount !== null && plan.capacity !== null && plan.minimumCount > plan.capacity)
+    throw createFieldError('minimumCount', 'validation.minimumAboveCapacity');
+}
+
+/** Checks the text of a plan that Explore lists to strangers. */
+export async function assertListedTextAllowed(
+  transaction: Transaction,
+  context: RequestContext,
+  {
+    audience,
+    pitch,
+    details,
+    placeName,
+  }: Pick<PlanRow, 'audience' | 'pitch' | 'details' | 'placeName'>,
+): Promise<void> {
+  if (audience !== 'invite')
+    await assertLinksAllowed(transaction, context, {pitch, details, 'place.name': placeName});
 }
 
 export function assertStartAllowed(startAt: Date, now: Date): void {

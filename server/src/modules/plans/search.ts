@@ -1,28 +1,70 @@
 import {
+  getDistanceKm,
+  getPlanStatus,
   LIMITS,
+  type Coordinates,
   type NearbyPlansQuery,
-  type OwnPlansQuery,
+  type Plan,
+  type PlanFacts,
   type PlanFilterQuery,
 } from '@nowish/contract';
 import type {RequestContext} from '../../context';
 import {getCellCover} from '../../db/geography';
-import {createPage, decodeCursor, encodePage, timestampCursorSchema} from '../../http/pagination';
-import {formatPlanJson, getViewer, parsePlanFacts, type PlanViewRow} from './planView';
-import {findOwnPlans} from './queries';
+import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
+import {findPlansByIds} from './planDetail';
+import {createResultReader, encodeLatin1Json, type EncodedResult} from './searchCache';
 import {
   SEARCH_CELL_LENGTH,
-  selectNearbyPlans,
-  selectPlanPins,
+  selectPinsByIds,
+  selectResultsByDistance,
+  selectResultsByStart,
   type SearchParameters,
 } from './searchQueries';
+import {serializePin, type ViewerContext} from './serialization';
 
-/** Returns the JSON of a `Page<Plan>`. */
-function encodePlanPage(context: RequestContext, rows: PlanViewRow[], limit: number): Buffer {
-  function getSortKey(row: PlanViewRow): unknown {
-    const {startAt, id} = parsePlanFacts(row);
-    return [startAt, id];
-  }
-  return encodePage(createPage(rows, limit, getSortKey, row => formatPlanJson(row, context.now)));
+const MAX_PLAN_CACHE_BYTES = 48 * 2 ** 20;
+const MAX_PIN_CACHE_BYTES = 24 * 2 ** 20;
+
+/** `latin1Json` omits `status` and `distanceKm`, which depend on the request, and the opening brace. */
+interface EncodedPlan extends EncodedResult, PlanFacts, Coordinates {}
+
+export interface PlanSearch {
+  /** Returns the JSON of a `Page<Plan>`. */
+  listNearbyPlans(context: RequestContext, query: NearbyPlansQuery): Promise<Buffer>;
+  /** Returns the JSON of `{items: PlanPin[]}`, nearest first. */
+  listPlanPins(context: RequestContext, query: PlanFilterQuery): Promise<Buffer>;
+}
+
+function encodePlan({status, distanceKm, ...plan}: Plan): EncodedPlan {
+  const {id, version, durationMin, capacity, goingCount, cancelledAt, place} = plan;
+  return {
+    id,
+    version,
+    latin1Json: encodeLatin1Json(plan).slice(1),
+    startAt: new Date(plan.startAt),
+    durationMin,
+    capacity,
+    goingCount,
+    cancelledAt,
+    lat: place.lat,
+    lng: place.lng,
+  };
+}
+
+async function findEncodedPlans(context: ViewerContext, planIds: string[]): Promise<EncodedPlan[]> {
+  return (await findPlansByIds(context, planIds)).map(encodePlan);
+}
+
+async function findEncodedPins(
+  {database, userId}: ViewerContext,
+  planIds: string[],
+): Promise<EncodedResult[]> {
+  const rows = await selectPinsByIds(database, {userId, planIds});
+  return rows.map(row => ({
+    id: row.id,
+    version: row.version,
+    latin1Json: encodeLatin1Json(serializePin(row)),
+  }));
 }
 
 function parseTimestamp(timestamp: string | undefined): Date | undefined {
@@ -30,45 +72,51 @@ function parseTimestamp(timestamp: string | undefined): Date | undefined {
 }
 
 function getSearchParameters(
-  context: RequestContext,
+  {userId, now}: RequestContext,
   query: PlanFilterQuery & {cursor?: string},
   rowLimit: number,
 ): SearchParameters {
   const [afterStartAt, afterId] = decodeCursor(query.cursor, timestampCursorSchema) ?? [];
   return {
-    now: context.now,
+    userId,
+    now,
     rowLimit,
     afterStartAt,
     afterId,
     ...query,
-    ...getViewer(context),
     ...getCellCover(query, SEARCH_CELL_LENGTH),
     startsFrom: parseTimestamp(query.startsFrom),
     startsBefore: parseTimestamp(query.startsBefore),
   };
 }
 
-export async function listNearbyPlans(
-  context: RequestContext,
-  query: NearbyPlansQuery,
-): Promise<Buffer> {
-  const parameters = getSearchParameters(context, query, query.limit + 1);
-  const rows = await selectNearbyPlans(context.database, parameters);
-  return encodePlanPage(context, rows, query.limit);
-}
+/** Creates the nearby search of one server instance, with its caches. */
+export function createPlanSearch(): PlanSearch {
+  const readPlans = createResultReader(MAX_PLAN_CACHE_BYTES, findEncodedPlans);
+  const readPins = createResultReader(MAX_PIN_CACHE_BYTES, findEncodedPins);
+  return {
+    async listNearbyPlans(context, query) {
+      const parameters = getSearchParameters(context, query, query.limit + 1);
+      const [row] = await selectResultsByStart(context.database, parameters);
+      const page = createPage(
+        row?.results ?? [],
+        query.limit,
+        ([id]) => [row?.cursorStartAt, id],
+        result => result,
+      );
+      const items = (await readPlans(context, page.items)).map(plan => {
+        const status = getPlanStatus(plan, context.now.getTime());
+        return `{"status":"${status}","distanceKm":${getDistanceKm(query, plan)},${plan.latin1Json}`;
+      });
+      const nextCursor = JSON.stringify(page.nextCursor);
+      return Buffer.from(`{"items":[${items.join()}],"nextCursor":${nextCursor}}`, 'latin1');
+    },
 
-/** Returns the JSON of `{items: PlanPin[]}`. */
-export async function listPlanPins(
-  context: RequestContext,
-  query: PlanFilterQuery,
-): Promise<Buffer> {
-  const parameters = getSearchParameters(context, query, LIMITS.pinCount);
-  const [row] = await selectPlanPins(context.database, parameters);
-  return Buffer.from(`{"items":[${row?.pinsJson ?? ''}]}`);
-}
-
-export async function listOwnPlans(context: RequestContext, query: OwnPlansQuery): Promise<Buffer> {
-  const cursor = decodeCursor(query.cursor, timestampCursorSchema);
-  const rows = await findOwnPlans(context.database, context, query, cursor);
-  return encodePlanPage(context, rows, query.limit);
+    async listPlanPins(context, query) {
+      const parameters = getSearchParameters(context, query, LIMITS.pinCount);
+      const [row] = await selectResultsByDistance(context.database, parameters);
+      const pins = await readPins(context, row?.results ?? []);
+      return Buffer.from(`{"items":[${pins.map(pin => pin.latin1Json).join()}]}`, 'latin1');
+    },
+  };
 }

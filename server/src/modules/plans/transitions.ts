@@ -1,56 +1,47 @@
-import {hasRemainingCapacity, isPlanLive} from '@nowish/contract';
-import {sql} from 'kysely';
+import {getPlanStartMs, HOUR_MS, isOverCapacity, isPlanLive} from '@nowish/contract';
+import type {PlanAccess} from '../../access/planAccess';
 import type {Transaction} from '../../db/database';
+import type {PlanRow} from '../../db/planRow';
+import {ApiError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
+import {endAvailabilityForPlan} from '../availability/service';
 import {insertSystemMessage} from '../messages/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
-import {findAttendeeIds, lockAttendedPlans, upsertRsvp, type RsvpChange} from './attendanceQueries';
-import {deleteCapacityAlerts, findCapacityAlertUserIds} from './capacityAlertQueries';
-import {isGoingToLivePlan} from '../../access/planHistory';
-import type {PlanRow} from '../../db/planRow';
-import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
+import {publishAccessLoss} from './accessLoss';
+import {findAttendeeIds} from './attendanceQueries';
+import {stopInvitations} from './invitees';
+import {
+  deletePlanLink,
+  findWeeklyPlanIds,
+  NEXT_CALENDAR_SEQUENCE,
+  publishPlanChange,
+  savePlanChange,
+} from './queries';
+import {changeSeats, type SeatChange} from './seats';
+import {findWaitingUserIds} from './waitingQueries';
 
 // State changes with their side effects, shared by requests, blocks, suspension and deletion. The
 // caller has authorised the change. A `plan` parameter is the locked row from before the change.
 
-export async function saveRsvpChange(
-  transaction: Transaction,
-  change: RsvpChange,
-): Promise<{isFirstJoin: boolean}> {
-  const {planId, userId} = change;
-  const [result] = await upsertRsvp(transaction, {
-    ...change,
-    event: {type: 'rsvp_changed', planId, userId},
-  });
-  return {isFirstJoin: result?.isFirstJoin ?? false};
+const LATE_LEAVE_LEAD_MS = 3 * HOUR_MS;
+
+export function getHostIds({hostId}: PlanRow): string[] {
+  return hostId === null ? [] : [hostId];
 }
 
-/** Notifies every attendee but the host. */
-export async function notifyAttendees(
+/** Gives the user and all of their guests a seat, or rejects with PLAN_FULL. */
+export async function joinLockedPlan(
   transaction: Transaction,
-  plan: PlanRow,
-  type: 'plan_cancelled' | 'plan_updated',
+  {plan, rsvpState: previousState, guestCount: previousGuestCount}: PlanAccess,
+  {userId, guestCount}: {userId: string; guestCount: number},
   now: Date,
 ): Promise<void> {
-  const attendeeIds = await findAttendeeIds(transaction, plan.id);
-  const recipientIds = attendeeIds.filter(userId => userId !== plan.hostId);
-  await createNotifications(transaction, {type, planId: plan.id, recipientIds, now});
-}
-
-/** Fires the capacity alerts, if `plan` was full before a seat was freed. */
-export async function notifySeatFreed(
-  transaction: Transaction,
-  plan: PlanRow,
-  now: Date,
-): Promise<void> {
-  if (hasRemainingCapacity(plan) || !isPlanLive(plan, now.getTime())) return;
-  const recipientIds = await findCapacityAlertUserIds(transaction, plan.id);
-  await createNotifications(transaction, {
-    type: 'capacity_available',
-    planId: plan.id,
-    recipientIds,
-    now,
-  });
+  const addedSeatCount = Number(previousState !== 'going') + guestCount - previousGuestCount;
+  if (isOverCapacity({capacity: plan.capacity, goingCount: plan.goingCount + addedSeatCount}))
+    throw new ApiError('PLAN_FULL');
+  await changeSeats(transaction, plan, {userId, previousState, state: 'going', guestCount}, now);
+  if (previousState !== 'going')
+    await endAvailabilityForPlan(transaction, {userId, startAt: plan.startAt});
 }
 
 /** `userId` is going and is not the host. */
@@ -60,25 +51,61 @@ export async function leaveLockedPlan(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await saveRsvpChange(transaction, {planId: plan.id, userId, state: 'left', now});
-  await notifySeatFreed(transaction, plan, now);
+  await changeSeats(transaction, plan, {userId, previousState: 'going', state: 'left'}, now);
 }
 
-/** `userId` is going and is not the host. */
+/** Tells the host of a leave shortly before the start. Without `actorId`, it names nobody. */
+export async function notifyLateLeave(
+  transaction: Transaction,
+  plan: PlanRow,
+  {actorId, now}: {actorId?: string; now: Date},
+): Promise<void> {
+  const nowMs = now.getTime();
+  if (!isPlanLive(plan, nowMs) || nowMs < getPlanStartMs(plan) - LATE_LEAVE_LEAD_MS) return;
+  const recipientIds = getHostIds(plan);
+  await createNotifications(transaction, {
+    type: 'attendee_left',
+    planId: plan.id,
+    recipientIds,
+    actorId,
+    now,
+  });
+}
+
+/** Revokes the invitation link, and the access of its holders. Returns false if there was none. */
+export async function resetLockedPlanLink(
+  transaction: Transaction,
+  planId: string,
+  now: Date,
+): Promise<boolean> {
+  const holderIds = await deletePlanLink(transaction, planId);
+  if (holderIds) await publishAccessLoss(transaction, planId, holderIds, now);
+  return holderIds !== undefined;
+}
+
+/** Removes an attendee, a user who has left, or a requester. `userId` is not the host. */
 export async function removeFromLockedPlan(
   transaction: Transaction,
   plan: PlanRow,
-  userId: string,
+  removal: Pick<SeatChange, 'userId' | 'previousState' | 'isRemovedByBlock'>,
   now: Date,
 ): Promise<void> {
-  await saveRsvpChange(transaction, {planId: plan.id, userId, state: 'removed', now});
-  await createNotifications(transaction, {
-    type: 'removed_from_plan',
-    planId: plan.id,
-    recipientIds: [userId],
-    now,
-  });
-  await notifySeatFreed(transaction, plan, now);
+  const planId = plan.id;
+  const {userId, previousState} = removal;
+  await changeSeats(transaction, plan, {...removal, state: 'removed'}, now);
+  if (previousState !== 'left')
+    await createNotifications(transaction, {
+      type: 'removed_from_plan',
+      planId,
+      recipientIds: [userId],
+      now,
+    });
+  if (plan.hasSuccessor) await stopInvitations(transaction, {planId, userId}, now);
+  // The removed user could otherwise return with another account.
+  if (plan.audience === 'invite' && (await resetLockedPlanLink(transaction, planId, now))) {
+    const recipientIds = getHostIds(plan);
+    await createNotifications(transaction, {type: 'plan_link_reset', planId, recipientIds, now});
+  }
 }
 
 /** Does nothing unless `plan` is live. */
@@ -86,42 +113,33 @@ export async function cancelLockedPlan(
   transaction: Transaction,
   plan: PlanRow,
   now: Date,
+  {isSeriesEnded} = {isSeriesEnded: true},
 ): Promise<void> {
   if (!isPlanLive(plan, now.getTime())) return;
-  const columns = {cancelledAt: now, isLive: false, calendarSequence: NEXT_CALENDAR_SEQUENCE};
-  await savePlanChange(transaction, plan.id, columns, now);
-  await insertSystemMessage(transaction, plan.id, {type: 'plan_cancelled', params: {}}, now);
-  await notifyAttendees(transaction, plan, 'plan_cancelled', now);
-  await publishEvent(transaction, {type: 'plan_cancelled', planId: plan.id});
+  const planId = plan.id;
+  const isWeekly = plan.isWeekly && !isSeriesEnded;
+  const columns = {
+    cancelledAt: now,
+    isLive: false,
+    isWeekly,
+    calendarSequence: NEXT_CALENDAR_SEQUENCE,
+  };
+  await savePlanChange(transaction, planId, columns, now);
+  await insertSystemMessage(transaction, planId, {type: 'plan_cancelled', params: {}}, now);
+  const recipientIds = [
+    ...(await findAttendeeIds(transaction, planId)),
+    ...(await findWaitingUserIds(transaction, planId)),
+  ].filter(userId => userId !== plan.hostId);
+  await createNotifications(transaction, {type: 'plan_cancelled', planId, recipientIds, now});
+  await publishEvent(transaction, {type: 'plan_cancelled', planId});
 }
 
-/**
- * Removes the blocked user from the blocker's live plans, and makes the blocker leave theirs. The
- * caller holds both user locks and has inserted the block.
- */
-export async function separateBlockedUsers(
+/** Ends the weekly series of a plan, which may have successors already. */
+export async function endSeries(
   transaction: Transaction,
-  {blockerId, blockedId}: {blockerId: string; blockedId: string},
+  planId: string,
   now: Date,
 ): Promise<void> {
-  const condition = sql<boolean>`
-    (plans.host_id, rsvps.user_id) in ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`;
-  for (const plan of await lockAttendedPlans(transaction, condition, now)) {
-    const endAttendance = plan.hostId === blockerId ? removeFromLockedPlan : leaveLockedPlan;
-    await endAttendance(transaction, plan, plan.attendeeId, now);
-  }
-}
-
-/** Cancels the live plans that the user hosts and leaves the others. The caller holds the user lock. */
-export async function withdrawFromLivePlans(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  const condition = sql<boolean>`rsvps.user_id = ${userId} and ${isGoingToLivePlan(userId)}`;
-  for (const plan of await lockAttendedPlans(transaction, condition, now)) {
-    if (plan.hostId === userId) await cancelLockedPlan(transaction, plan, now);
-    else await leaveLockedPlan(transaction, plan, userId, now);
-  }
-  await deleteCapacityAlerts(transaction, userId);
+  for (const weeklyPlanId of await findWeeklyPlanIds(transaction, planId))
+    await publishPlanChange(transaction, weeklyPlanId, {isWeekly: false}, now);
 }

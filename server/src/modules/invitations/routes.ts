@@ -1,0 +1,31 @@
+import {endpoints} from '@nowish/contract';
+import type {FastifyInstance} from 'fastify';
+import {registerEndpoint} from '../../http/registerEndpoint';
+import {createGroupLink, createPlanLink, resetGroupLink, resetPlanLink} from './links';
+import {acceptInvitation, getInvitation} from './service';
+
+export function registerInvitationRoutes(app: FastifyInstance): void {
+  registerEndpoint(app, endpoints.createPlanLink, ({context, params}) =>
+    createPlanLink(context, params.planId),
+  );
+
+  registerEndpoint(app, endpoints.resetPlanLink, ({context, params}) =>
+    resetPlanLink(context, params.planId),
+  );
+
+  registerEndpoint(app, endpoints.createGroupLink, ({context, params}) =>
+    createGroupLink(context, params.groupId),
+  );
+
+  registerEndpoint(app, endpoints.resetGroupLink, ({context, params}) =>
+    resetGroupLink(context, params.groupId),
+  );
+
+  registerEndpoint(app, endpoints.getInvitation, ({context, params}) =>
+    getInvitation(context, params.token),
+  );
+
+  registerEndpoint(app, endpoints.acceptInvitation, ({context, params, body}) =>
+    acceptInvitation(context, params.token, body),
+  );
+}
