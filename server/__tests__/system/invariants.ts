@@ -1,6 +1,6 @@
 import {endpoints} from '@nowish/contract';
 import {extractSignInCode} from '../../../dev/launcher/mailInbox';
-import {nearbyAlertsJob} from '../../src/modules/notifications/nearbyAlerts';
+import {nearbyAlertsJob} from '../../src/modules/availability/nearbyAlerts';
 import {findTasks, waitUntil} from '../support';
 import {CONTENDED_CAPACITY, type Workload} from './Workload';
 
