@@ -8,7 +8,7 @@ export const planClientEventSchemas = {
   /** Replaces the plans that `plans_changed` carries whole, wherever they are. */
   subscribe_plans: z.object({
     planIds: planIdsSchema,
-    /** By plan id; 0 for a plan that the client does not hold. An added plan is sent if its version differs. */
+    /** By plan id; 0 for a plan that the client does not hold. Each is sent if its version differs. */
     versions: z.record(z.string(), z.int()).optional(),
   }),
 };

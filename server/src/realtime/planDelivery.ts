@@ -1,42 +1,158 @@
 import {SECOND_MS} from '@nowish/contract';
+import {addToMultimap} from '../collections';
+import {createOperationContext} from '../context';
+import {findPlanViews, type PlanViews} from '../modules/plans/planViews';
 import type {Delivery, DeliveryContext} from './delivery';
 import {
-  deliverPlanChanges,
+  getSubscribedPlans,
+  groupChangesByPlan,
+  indexPlansByRoom,
   subscribeToArea,
   subscribeToPlans,
+  type ChangedPlan,
   type PlanChange,
 } from './planSubscriptions';
-import {getUserRoom, getUserSockets} from './sockets';
+import {emitPlanUpdates, type PlanUpdate} from './planUpdates';
+import {getRoomSockets, getUserSockets, type ClientSocket} from './sockets';
+import {spreadSends} from './spreadSends';
+
+const VIEW_REQUEST_INTERVAL_MS = 100;
+const VIEW_REQUEST_BATCH_SIZE = 2000;
+
+/** One socket needs its user's current view of one plan. */
+interface ViewRequest {
+  socket: ClientSocket;
+  planId: string;
+  isRsvpChange?: boolean;
+  /** The version that the client holds, which is not sent again. */
+  heldVersion?: number;
+}
+
+/** What changed while a batch was being sent, and so reaches its user in a newer event. */
+interface SupersededViews {
+  userIdsByPlanId: Map<string, Set<string>>;
+  resyncedUserIds: Set<string>;
+}
+
+function loadPlanViews(
+  context: DeliveryContext,
+  items: {planId: string}[],
+  userIds?: string[],
+): Promise<PlanViews[]> {
+  const planIds = [...new Set(items.map(({planId}) => planId))];
+  return findPlanViews(createOperationContext(context), planIds, userIds);
+}
+
+/** Naming a plan that the user could not see before either would reveal it. */
+function hadAccess({data}: ClientSocket, plan: ChangedPlan): boolean {
+  const {views, previousAudiences, rsvpUserIds} = plan;
+  return (
+    data.subscribedPlans?.get(views.id) === true ||
+    [undefined, ...previousAudiences].some(previousAudience =>
+      views.wasVisible(data.userId, {previousAudience, joinedUserIds: rsvpUserIds}),
+    )
+  );
+}
+
+/** Emits at most one `plans_changed` per socket. The number of sockets adds no query. */
+async function deliverPlanChanges(
+  context: DeliveryContext,
+  changes: PlanChange[],
+  {userIdsByPlanId, resyncedUserIds}: SupersededViews,
+): Promise<void> {
+  const {io} = context;
+  const planViews = await loadPlanViews(context, changes);
+  const plansByRoom = indexPlansByRoom(groupChangesByPlan(changes, planViews));
+
+  function getUpdates(socket: ClientSocket): PlanUpdate[] {
+    const {userId, subscribedPlans} = socket.data;
+    const updates: PlanUpdate[] = [];
+    if (resyncedUserIds.has(userId)) return updates;
+    for (const plan of getSubscribedPlans(socket, plansByRoom)) {
+      const planId = plan.views.id;
+      if (userIdsByPlanId.get(planId)?.has(userId)) continue;
+      const view = plan.views.getView(userId);
+      if (view || hadAccess(socket, plan))
+        updates.push({planId, view, isWhole: subscribedPlans?.has(planId) ?? false});
+    }
+    return updates;
+  }
+
+  const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
+  await spreadSends([...candidates], sockets =>
+    emitPlanUpdates(
+      io,
+      sockets.map(socket => [socket, getUpdates(socket)]),
+    ),
+  );
+}
+
+/** A missing plan and a hidden one get the same answer. */
+async function deliverViews(context: DeliveryContext, requests: ViewRequest[]): Promise<void> {
+  const userIds = [...new Set(requests.map(({socket}) => socket.data.userId))];
+  const planViews = await loadPlanViews(context, requests, userIds);
+  const viewsByPlanId = new Map(planViews.map(views => [views.id, views]));
+  const updatesBySocket = new Map<ClientSocket, PlanUpdate[]>();
+  for (const {socket, planId, isRsvpChange, heldVersion} of requests) {
+    const {userId, subscribedPlans} = socket.data;
+    const view = viewsByPlanId.get(planId)?.getView(userId) ?? null;
+    const updates = updatesBySocket.get(socket) ?? [];
+    if (subscribedPlans?.has(planId)) subscribedPlans.set(planId, view !== null);
+    if (isRsvpChange) socket.emit('rsvp_changed', {planId, plan: view?.plan ?? null});
+    else if (view && view.plan.version === heldVersion) continue;
+    else if (!updates.some(update => update.planId === planId))
+      updatesBySocket.set(socket, [...updates, {planId, view, isWhole: true}]);
+  }
+  emitPlanUpdates(context.io, updatesBySocket);
+}
 
 export function createPlanDelivery(context: DeliveryContext): Delivery {
   const {io, createQueue} = context;
+  let superseded: SupersededViews | null = null;
   const planChanges = createQueue<PlanChange>({
     scope: 'plans',
     intervalMs: SECOND_MS,
-    processBatch: changes => deliverPlanChanges(context, io, changes),
+    async processBatch(changes) {
+      superseded = {userIdsByPlanId: new Map(), resyncedUserIds: new Set()};
+      await deliverPlanChanges(context, changes, superseded).finally(() => (superseded = null));
+    },
   });
+  const viewRequests = createQueue<ViewRequest>({
+    scope: 'plans',
+    intervalMs: VIEW_REQUEST_INTERVAL_MS,
+    maxBatchSize: VIEW_REQUEST_BATCH_SIZE,
+    processBatch: requests => deliverViews(context, requests),
+  });
+
+  function requestViews(planId: string, userIds: string[], isRsvpChange: boolean): void {
+    for (const socket of getUserSockets(io, userIds)) {
+      if (superseded) addToMultimap(superseded.userIdsByPlanId, planId, socket.data.userId);
+      viewRequests.push({socket, planId, isRsvpChange});
+    }
+  }
 
   return {
     onServerEvent: {
       plan_changed: planChanges.push,
       plan_cancelled: planChanges.push,
       rsvp_changed({planId, userId}) {
-        io.to(getUserRoom(userId)).emit('rsvp_changed', {planId, plan: null});
+        requestViews(planId, [userId], true);
         planChanges.push({planId, userId});
       },
-      plan_viewers_changed({planId, userIds}) {
-        for (const socket of getUserSockets(io, userIds))
-          socket.emit('plans_changed', {
-            planIds: [planId],
-            pins: [],
-            plans: [],
-            unavailablePlanIds: [],
-          });
+      plan_viewers_changed: ({planId, userIds}) => requestViews(planId, userIds, false),
+      blocks_changed({userIds}) {
+        for (const userId of userIds) superseded?.resyncedUserIds.add(userId);
       },
     },
     onClientEvent: {
       subscribe_area: subscribeToArea,
-      subscribe_plans: (socket, {planIds}) => subscribeToPlans(socket, planIds),
+      subscribe_plans(socket, {planIds, versions = {}}) {
+        subscribeToPlans(socket, planIds, userIds);
+        for (const planId of new Set(planIds)) {
+          const heldVersion = versions[planId];
+          if (heldVersion !== undefined) viewRequests.push({socket, planId, heldVersion});
+        }
+      },
     },
   };
 }

@@ -1,50 +1,38 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
   getDistanceKm,
   KM_PER_LATITUDE_DEGREE,
   LIMITS,
+  type Audience,
   type Coordinates,
   type SearchArea,
 } from '@nowish/contract';
 import ngeohash from 'ngeohash';
-import {addToMultimap, splitIntoChunks} from '../collections';
-import type {ServerContext} from '../context';
-import {selectChangedPlans, type ChangedPlanRow} from './queries';
-import {requestResync} from './resync';
-import {
-  getLatitudeRoom,
-  getPlanRoom,
-  getRoomSockets,
-  type ClientSocket,
-  type Room,
-  type SocketServer,
-} from './sockets';
+import {addToMultimap} from '../collections';
+import type {PlanViews} from '../modules/plans/planViews';
+import {getLatitudeRoom, getPlanRoom, type ClientSocket, type Room} from './sockets';
 
 const MAX_RADIUS_DEGREES = Math.ceil(LIMITS.radiusKm.max / KM_PER_LATITUDE_DEGREE);
 // A position that is decoded from a 9-character geohash is up to 4 m from the original.
 const GEOHASH_ERROR_KM = 0.004;
-// Bounds the time for which one delivery blocks the event loop.
-const SOCKET_BATCH_SIZE = 200;
 
 export interface PlanChange {
   planId: string;
   previousGeohash?: string;
+  previousAudience?: Audience;
   /** The user whose RSVP changed. */
   userId?: string;
 }
 
-interface PlanExclusions {
-  /** The users from whom a block hides the plan. */
-  excludedUserIds: Set<string>;
-  /** Those of them who could not see it before the RSVP changes either. */
-  previouslyExcludedUserIds: Set<string>;
-}
-
-interface ChangedPlan extends PlanExclusions {
-  id: string;
+/** One plan with all of its changes of a batch. */
+export interface ChangedPlan {
+  views: PlanViews;
   /** The current position, and each one that the plan was moved from. */
   positions: Coordinates[];
+  previousAudiences: Audience[];
+  rsvpUserIds: Set<string>;
 }
+
+export type PlansByRoom = Map<Room, Set<ChangedPlan>>;
 
 export function subscribeToArea(socket: ClientSocket, area: SearchArea): void {
   if (socket.data.area) void socket.leave(getLatitudeRoom(socket.data.area.lat));
@@ -53,50 +41,37 @@ export function subscribeToArea(socket: ClientSocket, area: SearchArea): void {
 }
 
 export function subscribeToPlans(socket: ClientSocket, planIds: string[]): void {
-  for (const planId of socket.data.subscribedPlanIds ?? []) void socket.leave(getPlanRoom(planId));
+  const previousPlans = socket.data.subscribedPlans ?? new Map<string, boolean>();
+  const plans = new Map(planIds.map(planId => [planId, previousPlans.get(planId) ?? false]));
+  for (const planId of previousPlans.keys())
+    if (!plans.has(planId)) void socket.leave(getPlanRoom(planId));
   void socket.join(planIds.map(getPlanRoom));
-  socket.data.subscribedPlanIds = planIds;
+  socket.data.subscribedPlans = plans;
 }
 
-function getPlanExclusions(
-  {hostId, hidingBlocks}: ChangedPlanRow,
-  rsvpUserIds: Set<string> | undefined,
-): PlanExclusions {
-  const previousBlocks = hidingBlocks.filter(
-    ([, participantId]) => participantId === hostId || !rsvpUserIds?.has(participantId),
+export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]): ChangedPlan[] {
+  const plansById = new Map<string, ChangedPlan>(
+    planViews.map(views => [
+      views.id,
+      {views, positions: [views.position], previousAudiences: [], rsvpUserIds: new Set()},
+    ]),
   );
-  return {
-    excludedUserIds: new Set(hidingBlocks.map(([viewerId]) => viewerId)),
-    previouslyExcludedUserIds: new Set(previousBlocks.map(([viewerId]) => viewerId)),
-  };
-}
-
-async function loadChangedPlans(
-  {database}: ServerContext,
-  changes: PlanChange[],
-): Promise<ChangedPlan[]> {
-  const previousPositions = new Map<string, Set<Coordinates>>();
-  const rsvpUserIds = new Map<string, Set<string>>();
-  for (const {planId, previousGeohash, userId} of changes) {
-    if (userId !== undefined) addToMultimap(rsvpUserIds, planId, userId);
-    if (previousGeohash === undefined) continue;
+  for (const {planId, previousGeohash, previousAudience, userId} of changes) {
+    const plan = plansById.get(planId);
+    if (userId) plan?.rsvpUserIds.add(userId);
+    if (previousAudience) plan?.previousAudiences.push(previousAudience);
+    if (!previousGeohash) continue;
     const {latitude, longitude} = ngeohash.decode(previousGeohash);
-    addToMultimap(previousPositions, planId, {lat: latitude, lng: longitude});
+    plan?.positions.push({lat: latitude, lng: longitude});
   }
-  const planIds = [...new Set(changes.map(change => change.planId))];
-  const rows = await selectChangedPlans(database, {planIds});
-  return rows.map(row => ({
-    id: row.id,
-    positions: [{lat: row.lat, lng: row.lng}, ...(previousPositions.get(row.id) ?? [])],
-    ...getPlanExclusions(row, rsvpUserIds.get(row.id)),
-  }));
+  return [...plansById.values()];
 }
 
 /** Bands of latitude need no special case at the antimeridian or the poles. */
-function indexPlansByRoom(plans: ChangedPlan[]): Map<Room, Set<ChangedPlan>> {
-  const plansByRoom = new Map<Room, Set<ChangedPlan>>();
+export function indexPlansByRoom(plans: ChangedPlan[]): PlansByRoom {
+  const plansByRoom: PlansByRoom = new Map();
   for (const plan of plans) {
-    addToMultimap(plansByRoom, getPlanRoom(plan.id), plan);
+    addToMultimap(plansByRoom, getPlanRoom(plan.views.id), plan);
     for (const {lat} of plan.positions) {
       for (let offset = -MAX_RADIUS_DEGREES; offset <= MAX_RADIUS_DEGREES; offset++) {
         addToMultimap(plansByRoom, getLatitudeRoom(lat + offset), plan);
@@ -112,47 +87,17 @@ function isPlanInArea({positions}: ChangedPlan, area: SearchArea): boolean {
   );
 }
 
-function getSubscribedPlans(
-  socket: ClientSocket,
-  plansByRoom: Map<Room, Set<ChangedPlan>>,
-): ChangedPlan[] {
-  const {area, subscribedPlanIds = []} = socket.data;
-  const plans = new Set(
-    subscribedPlanIds.flatMap(planId => [...(plansByRoom.get(getPlanRoom(planId)) ?? [])]),
-  );
-  if (area) {
-    for (const plan of plansByRoom.get(getLatitudeRoom(area.lat)) ?? []) {
-      if (isPlanInArea(plan, area)) plans.add(plan);
-    }
+/** Returns the changed plans that are in the socket's area or among its subscribed plans. */
+export function getSubscribedPlans(
+  {data}: ClientSocket,
+  plansByRoom: PlansByRoom,
+): Set<ChangedPlan> {
+  const plans = new Set<ChangedPlan>();
+  if (data.area) {
+    for (const plan of plansByRoom.get(getLatitudeRoom(data.area.lat)) ?? [])
+      if (isPlanInArea(plan, data.area)) plans.add(plan);
   }
-  return [...plans];
-}
-
-/**
- * A plan that a join has just hidden must not be named, so `resync` removes it from the client. One
- * that was already hidden causes no event, which would reveal that it is in the subscribed area.
- */
-function emitPlanChanges(socket: ClientSocket, plans: ChangedPlan[]): void {
-  const {userId} = socket.data;
-  const hasNewlyHiddenPlan = plans.some(
-    plan => plan.excludedUserIds.has(userId) && !plan.previouslyExcludedUserIds.has(userId),
-  );
-  if (hasNewlyHiddenPlan) requestResync([socket], ['plans']);
-  const planIds = plans.filter(plan => !plan.excludedUserIds.has(userId)).map(plan => plan.id);
-  if (planIds.length > 0)
-    socket.emit('plans_changed', {planIds, pins: [], plans: [], unavailablePlanIds: []});
-}
-
-/** Emits at most one `plans_changed` per socket, with one query whatever the number of sockets. */
-export async function deliverPlanChanges(
-  context: ServerContext,
-  io: SocketServer,
-  changes: PlanChange[],
-): Promise<void> {
-  const plansByRoom = indexPlansByRoom(await loadChangedPlans(context, changes));
-  const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
-  for (const sockets of splitIntoChunks([...candidates], SOCKET_BATCH_SIZE)) {
-    for (const socket of sockets) emitPlanChanges(socket, getSubscribedPlans(socket, plansByRoom));
-    await yieldToEventLoop();
-  }
+  for (const planId of data.subscribedPlans?.keys() ?? [])
+    for (const plan of plansByRoom.get(getPlanRoom(planId)) ?? []) plans.add(plan);
+  return plans;
 }

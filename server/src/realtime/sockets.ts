@@ -1,10 +1,11 @@
 import type {SearchArea, ServerToClientEvents} from '@nowish/contract';
 import type {DefaultEventsMap, Server, Socket} from 'socket.io';
-import type {AuthenticatedSession} from '../modules/auth/authentication';
+import type {AuthenticatedSession} from '../access/authentication';
 
 interface SocketData extends AuthenticatedSession {
   area?: SearchArea;
-  subscribedPlanIds?: string[];
+  /** By plan id: whether the user had access when it was last checked. */
+  subscribedPlans?: Map<string, boolean>;
 }
 
 // Client events are untyped here, because their payloads are unknown until validated.
