@@ -16,6 +16,8 @@ import {createMetrics} from './metrics';
 import {registerAccountRoutes} from './modules/account/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerChatRoutes} from './modules/chat/routes';
+import {registerGroupRoutes} from './modules/groups/routes';
+import {registerInvitationRoutes} from './modules/invitations/routes';
 import {registerLegalRoutes} from './modules/legal/routes';
 import {registerMediaRoutes} from './modules/media/routes';
 import {registerModerationRoutes} from './modules/moderation/routes';
@@ -31,6 +33,8 @@ const MODULES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   registerUserRoutes,
   registerAccountRoutes,
   registerPlanRoutes,
+  registerGroupRoutes,
+  registerInvitationRoutes,
   registerChatRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
