@@ -34,6 +34,7 @@ const CASES_BY_PHASE = {
     ['PlacePicker', {}, 'Bar do Cais'],
     ['PlanDetail', {planId}, 'Hosted by Ava T'],
     ['Attendees', {planId}, 'Running late'],
+    ['Invitation', {token: 'k7Qm2xVb'}, 'You’re invited'],
     ['Chats', undefined, 'Ava T: The menu is at example.com'],
     ['Chat', {planId}, 'The menu is at example.com'],
     ['Notifications', undefined, 'Plan moved'],

@@ -151,6 +151,7 @@ export function createResponses(user, plan) {
   return {
     getCurrentUser: user,
     updateCurrentUser: user,
+    getInvitation: {plan: {...plan, ...OUTSIDER_FIELDS}, group: null},
     getPlan: plan,
     listNearbyPlans: createPage(plan),
     listPlansByIds: createPage(plan),

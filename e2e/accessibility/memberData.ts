@@ -12,6 +12,8 @@ export interface MemberData {
   hostedPlan: PlanDetail;
   /** A plan that `user` has not joined, with text close to the length limits. */
   otherPlan: PlanDetail;
+  /** The link of an Ask to join plan outside the search area. */
+  invitationUrl: string;
 }
 
 export const test = baseTest.extend<{memberData: MemberData}>({
@@ -50,6 +52,12 @@ export const test = baseTest.extend<{memberData: MemberData}>({
       body: {targetType: 'plan', targetId: otherPlan.id, reason: 'Spam or scam'},
     });
     await user.call(endpoints.blockUser, {params: {userId: blockedUser.id}});
-    await use({user, hostedPlan, otherPlan});
+    const {id: planId} = await createPlan(attendee, {
+      audience: 'approval',
+      maxGuestCount: 2,
+      place: {...createPlace(city, 60), name: LONG_PLACE_NAME},
+    });
+    const link = await attendee.call(endpoints.createPlanLink, {params: {planId}});
+    await use({user, hostedPlan, otherPlan, invitationUrl: link.url});
   },
 });

@@ -110,6 +110,8 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
       expectedText: 'Pick a start',
     },
     {route: 'PlanForm', steps: [closeSheet, /^Capacity/i], expectedText: 'How many people'},
+    {route: 'PlanForm', steps: [closeSheet, /^Who can join/], expectedText: 'Invite only'},
+    {route: 'PlanForm', steps: [closeSheet, /^More options/], expectedText: 'Hold spots'},
     {route: 'PlanForm', steps: [closeSheet, /^Cover photo/i], expectedText: 'Take a photo'},
     {route: 'PlacePicker', steps: [closeSheet, /Approximate pin/], expectedText: 'Use this place'},
     {route: 'PlacePicker', steps: [createSearchStep('brasilero')], expectedText: 'Café Brasilero'},
@@ -130,12 +132,22 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
       ],
       expectedText: 'You’re hosting',
     },
-    {route: 'Attendees', steps: ['Manage'], expectedText: 'Remove'},
+    {route: 'PlanDetail', steps: ['Share'], expectedText: '/i/'},
+    {route: 'Attendees', steps: [closeSheet, 'Manage'], expectedText: 'Remove'},
     {
       route: 'PlanDetail',
       steps: ['Back', 'Cancel plan', ({page}) => pressSheetButton(page, 'Cancel plan')],
       expectedText: 'This plan was cancelled',
     },
+  ],
+  invitation: [
+    {
+      route: 'Invitation',
+      steps: [({device, invitationUrl}) => device.openDeepLink(invitationUrl)],
+      expectedText: 'Join for the exact place',
+    },
+    {route: 'PlanDetail', steps: ['Ask to join'], expectedText: 'Waiting for the host'},
+    {route: 'PlanDetail', steps: ['Withdraw request', 'Ask to join'], expectedText: 'Send request'},
   ],
   chat: [
     {route: 'Notifications', steps: [/^Notifications/], expectedText: 'joined your plan'},

@@ -5,6 +5,7 @@ import CityPickerScreen from '../components/CityPicker/CityPickerScreen';
 import ExploreScreen from '../components/Explore/ExploreScreen';
 import GroupMembersScreen from '../components/Groups/GroupMembersScreen';
 import GroupScreen from '../components/Groups/GroupScreen';
+import InvitationScreen from '../components/Invitation/InvitationScreen';
 import LegalDocumentScreen from '../components/Legal/LegalDocumentScreen';
 import ModerationLogScreen from '../components/Moderation/ModerationLogScreen';
 import ModerationQueueScreen from '../components/Moderation/ModerationQueueScreen';
@@ -49,6 +50,7 @@ export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, Screen
     PlacePicker: {component: PlacePickerScreen},
     PlanDetail: {component: PlanDetailScreen},
     Attendees: {component: AttendeesScreen},
+    Invitation: {component: InvitationScreen},
 
     Chats: {component: ChatListScreen},
     Chat: {component: ChatScreen},
