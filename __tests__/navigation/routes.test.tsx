@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {SCREENS_BY_PHASE} from '../../src/navigation/screens';
-import {createId, CURRENT_USER, HOST, PHOTO_URL, PLAN} from '../support/fixtures';
+import {createId, CURRENT_USER, HOST, PHOTO_URL, PLAN, GROUP, REPORT} from '../support/fixtures';
 
 const planId = PLAN.id;
 const USERS_BY_PHASE = {
@@ -50,6 +50,9 @@ const CASES_BY_PHASE = {
     ['About', undefined, 'help@example.com'],
     ['LegalDocument', {documentId: 'privacy'}, 'Who we are'],
     ['ModerationQueue', undefined, 'Buy followers'],
+    ['Group', {groupId: GROUP.id}, 'Thursday football'],
+    ['GroupMembers', {groupId: GROUP.id}, 'Ava T'],
+    ['ModerationReport', {reportId: REPORT.id}, 'Buy followers'],
     ['ModerationLog', undefined, 'Suspended Ava T'],
   ],
 };

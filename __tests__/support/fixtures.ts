@@ -146,6 +146,34 @@ const MODERATION_FIELDS = {
   createdAt: CREATED_AT,
 };
 
+export const REPORT = {
+  ...MODERATION_FIELDS,
+  targetId: MESSAGES[4].id,
+  reason: '',
+  reporter: null,
+  isTargetUserSuspended: false,
+  snapshot: [
+    {
+      id: '1',
+      contentType: 'message',
+      text: 'Buy followers',
+      photoUrl: PHOTO_URL,
+      createdAt: CREATED_AT,
+    },
+  ],
+  evidenceEntryCount: 1,
+  evidenceCounts: {message: 1},
+  resolvedAt: null,
+};
+export const GROUP = {
+  id: createId(6),
+  name: 'Thursday football',
+  ownerId: HOST.id,
+  memberCount: 2,
+  isMuted: false,
+  version: 0,
+};
+
 /** Returns a response body for each endpoint name. Empty strings and zeros expose `value && <View />`. */
 export function createResponses(user, plan) {
   return {
@@ -203,15 +231,22 @@ export function createResponses(user, plan) {
       sharedPlanCount: 0,
     },
     listBlockedUsers: createPage(HOST),
-    listRecentPeople: createPage(HOST),
-    listReports: createPage({
+    listRecentPeople: createPage({...HOST, role: 'host', planPitch: '', sharedAt: CREATED_AT}),
+    listReports: createPage(REPORT),
+    getReport: REPORT,
+    listReportEvidence: createPage(...REPORT.snapshot),
+    listModerationLog: createPage({
       ...MODERATION_FIELDS,
-      targetId: MESSAGES[4].id,
-      reason: '',
-      reporter: null,
-      snapshot: [{contentType: 'message', text: 'Buy followers', photoUrl: PHOTO_URL}],
+      action: 'suspend',
+      moderator: null,
+      removedCounts: {message: 1},
+      report: {...REPORT, excerpt: ''},
     }),
-    listModerationLog: createPage({...MODERATION_FIELDS, action: 'suspend', moderator: null}),
+    getGroup: GROUP,
+    listOwnGroups: createPage(GROUP),
+    listSharedGroups: createPage(GROUP),
+    listGroupMembers: createPage(HOST, VIEWER),
+    listGroupPlans: createPage({...plan, groupId: GROUP.id}),
     listCountries: createPage({code: 'PT', name: 'Portugal'}),
     searchCities: createPage(CITY),
     searchPlaces: createPage(VENUE),

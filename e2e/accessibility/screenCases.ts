@@ -178,13 +178,26 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
     {route: 'Profile', steps: [closeSheet, 'Report'], expectedText: 'Report this person'},
     {
       route: 'Profile',
-      steps: [closeSheet, 'Back', 'Back', 'Your profile'],
+      steps: [closeSheet, 'Back', 'Back', /^Your profile/],
       expectedText: 'Post again',
     },
     {route: 'EditProfile', steps: ['Edit'], expectedText: 'Edit profile'},
   ],
+  groups: [
+    {
+      route: 'Profile',
+      steps: [
+        /^Your profile/,
+        /^New group/,
+        ({page}) => page.getByRole('textbox').fill('Thursday football'),
+      ],
+      expectedText: 'Create group',
+    },
+    {route: 'Group', steps: ['Create group'], expectedText: 'Nothing planned yet'},
+    {route: 'GroupMembers', steps: ['See all'], expectedText: 'Owner'},
+  ],
   settings: [
-    {route: 'Settings', steps: ['Your profile', 'Settings'], expectedText: 'New chat messages'},
+    {route: 'Settings', steps: [/^Your profile/, /^Settings/], expectedText: 'New chat messages'},
     {
       route: 'NearbyAlerts',
       steps: [/^Nearby alerts/, ({page}) => page.getByRole('switch').click()],
@@ -199,12 +212,23 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
       steps: [closeSheet, 'Delete my account'],
       expectedText: 'Delete your account?',
     },
-    {route: 'ModerationQueue', steps: [closeSheet, 'Reports'], expectedText: 'Reported by'},
+    {route: 'ModerationQueue', steps: [closeSheet, /^Reports/], expectedText: 'Reported by'},
+    {
+      route: 'ModerationReport',
+      steps: [
+        ({page}) =>
+          getButton(page, /^See all/)
+            .first()
+            .click(),
+      ],
+      expectedText: 'Reported by',
+    },
     {
       route: 'ModerationLog',
       steps: [
         ({page}) => getButton(page, 'Dismiss report').first().click(),
         ({page}) => pressSheetButton(page, 'Dismiss report'),
+        'Back',
         'Back',
         'Moderation log',
       ],
