@@ -37,19 +37,3 @@ export function createPage<Row, Item>(
         : Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url'),
   };
 }
-
-/** Encodes a page whose items are JSON texts. */
-export function encodePage({items, nextCursor}: Page<string>): Buffer {
-  const parts = [
-    '{"items":[',
-    ...items.map((item, index) => (index > 0 ? `,${item}` : item)),
-    `],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  ];
-  // Joining first is slower: one emoji makes V8 store the whole string with 2 bytes per character.
-  const body = Buffer.alloc(
-    parts.reduce((byteCount, part) => byteCount + Buffer.byteLength(part), 0),
-  );
-  let offset = 0;
-  for (const part of parts) offset += body.write(part, offset);
-  return body;
-}

@@ -147,7 +147,7 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
     onClientEvent: {
       subscribe_area: subscribeToArea,
       subscribe_plans(socket, {planIds, versions = {}}) {
-        subscribeToPlans(socket, planIds, userIds);
+        subscribeToPlans(socket, planIds);
         for (const planId of new Set(planIds)) {
           const heldVersion = versions[planId];
           if (heldVersion !== undefined) viewRequests.push({socket, planId, heldVersion});
