@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import {
+  bioSchema,
   displayNameSchema,
   emailSchema,
   foldSearchText,
   getTextLength,
+  isolateText,
   messageTextSchema,
   normalizeText,
   pitchSchema,
@@ -52,6 +54,25 @@ describe('text schemas', () => {
     );
   });
 
+  it('collapses blank lines, also those of spaces or invisible characters, to one', () => {
+    expect(bioSchema.parse(`a${'\n'.repeat(150)}b\n \n\u200b\n\u2800\nc\nd`)).toBe(
+      'a\n\nb\n\nc\nd',
+    );
+  });
+
+  it.each(['👍🏽', '🇺🇾', '東', 'क्षि', 'ที่'])('accepts a message of 1,000 times %s', grapheme => {
+    expect(messageTextSchema.safeParse(grapheme.repeat(1000)).success).toBe(true);
+  });
+
+  it('rejects text above its byte limit', () => {
+    expect(getIssueMessage(messageTextSchema, `x${'\u20dd'.repeat(31)}`.repeat(128))).toBe(
+      'validation.textTooLarge',
+    );
+    expect(getIssueMessage(displayNameSchema, `x${'\u20dd'.repeat(31)}`.repeat(30))).toBe(
+      'validation.textTooLarge',
+    );
+  });
+
   it('normalises idempotently', () => {
     fc.assert(
       fc.property(fc.string({unit: 'binary'}), text => {
@@ -60,6 +81,17 @@ describe('text schemas', () => {
       {seed: 2},
     );
   });
+});
+
+it.each([
+  ['Ava T', 'Ava T'],
+  ['José 👨‍👩‍👧‍👦 東京', 'José 👨‍👩‍👧‍👦 東京'],
+  ['נועה כהן', '\u2068נועה כהן\u2069'],
+  ['علي', '\u2068علي\u2069'],
+  ['Ava\u202eT', '\u2068AvaT\u2069'],
+  ['\u2069\u2067Ava', '\u2068Ava\u2069'],
+])('isolates %j as %j', (text, expectedText) => {
+  expect(isolateText(text)).toBe(expectedText);
 });
 
 describe('sign-in schemas', () => {

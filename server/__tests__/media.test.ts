@@ -2,6 +2,7 @@ import {createCipheriv} from 'node:crypto';
 import {DAY_MS, endpoints, getPhotoVariantUrl} from '@nowish/contract';
 import {sql} from 'kysely';
 import sharp from 'sharp';
+import {MAX_DAILY_UPLOAD_COUNT} from '../src/modules/media/service';
 import {createTestUser, runJob, setUpTestServer} from './support';
 import {
   createTestImage,
@@ -191,4 +192,23 @@ describe('photo references', () => {
     const unusedId = /([^/]+)\.jpg$/.exec(unusedUrl)[1];
     await expect(server.context.mediaStore.readPhoto(unusedId, 'full')).rejects.toThrow('ENOENT');
   });
+});
+
+it('returns 429 for an upload above the daily quota, until the oldest counted one is a day old', async () => {
+  const row = {ownerId: user.id, width: 1, height: 1, createdAt: server.clock.now()};
+  await server.database
+    .insertInto('media')
+    .values(Array(MAX_DAILY_UPLOAD_COUNT - 1).fill(row))
+    .execute();
+  const photo = await createTestImage().jpeg().toBuffer();
+
+  expect((await sendPhoto(user, photo)).status).toBe(201);
+  expect(await sendPhoto(user, photo)).toMatchObject({
+    status: 429,
+    headers: {'retry-after': '86400'},
+  });
+  expect((await sendPhoto(await createTestUser(server), photo)).status).toBe(201);
+
+  server.clock.advance(DAY_MS);
+  expect((await sendPhoto(user, photo)).status).toBe(201);
 });

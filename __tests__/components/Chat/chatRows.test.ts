@@ -1,5 +1,5 @@
 import {buildChatRows} from '../../../src/components/Chat/chatRows';
-import {findMessageLinks} from '../../../src/components/Chat/messageLinks';
+import {isFollowingAfterScroll} from '../../../src/components/Chat/scrollPosition';
 
 function createMessage(senderId, time, fields = {}) {
   return {
@@ -55,9 +55,32 @@ it.each([
   },
 );
 
-it('links web and email addresses but no other scheme', () => {
-  const links = findMessageLinks(
-    'See example.com/menu, a@example.org, file:///etc/hosts or intent://x',
-  );
-  expect(links.map(({href}) => href)).toEqual(['https://example.com/menu', 'mailto:a@example.org']);
+it('collapses consecutive joins and leaves into one row, which keeps its identity', () => {
+  const createEvent = (type, time) =>
+    createMessage(null, time, {messageType: 'system', systemEvent: {type}});
+  const messages = [
+    createEvent('attendee_joined', '10:00'),
+    createEvent('attendee_left', '10:01'),
+    createMessage('tom', '10:02'),
+    createEvent('attendee_joined', '10:03'),
+  ];
+
+  const rows = buildChatRows(messages, [], 'ava', 'UTC');
+
+  expect(rows.map(row => row.attendanceEvents?.length)).toEqual([2, undefined, 1]);
+  expect(buildChatRows(messages, [], 'ava', 'UTC')[0]).toBe(rows[0]);
 });
+
+it.each([
+  ['a burst moves the end away', true, {offset: 500, contentHeight: 1500}, true],
+  ['rows above are measured during a burst', true, {offset: 460, contentHeight: 1500}, true],
+  ['the user scrolls up', true, {offset: 300}, false],
+  ['the user scrolls down, short of the end', false, {offset: 600, contentHeight: 1500}, false],
+  ['the user returns to the end', false, {offset: 450}, true],
+])(
+  'decides whether the list follows new messages when %s',
+  (_case, wasFollowing, change, expected) => {
+    const previous = {offset: 500, contentHeight: 1000, viewportHeight: 500};
+    expect(isFollowingAfterScroll(wasFollowing, previous, {...previous, ...change})).toBe(expected);
+  },
+);

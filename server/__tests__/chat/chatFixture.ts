@@ -2,6 +2,9 @@ import {endpoints, type Message} from '@nowish/contract';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestPlan, createTestUser, type TestServer, type TestUser} from '../support';
 
+/** The joins of `createTestChat` take the sequence numbers up to this one. */
+export const JOIN_COUNT = 2;
+
 /** A plan with a host and two attendees. The host's socket is in its room. */
 export async function createTestChat(
   server: TestServer,
@@ -13,6 +16,16 @@ export async function createTestChat(
   const plan = await createTestPlan(host, {attendees: [attendee, otherAttendee], ...overrides});
   const hostSocket = await connectRecorder(host, plan);
   return {host, attendee, otherAttendee, plan, hostSocket, params: {planId: plan.id}};
+}
+
+/** Returns the messages of a test chat that follow its joins. */
+export async function fetchMessages(user: TestUser, params: {planId: string}) {
+  const query = {afterSequenceNumber: JOIN_COUNT};
+  return (await user.fetchBody(endpoints.listMessages, {params, query})).items;
+}
+
+export function getMessageParams({planId, id}: Message) {
+  return {planId, messageId: id};
 }
 
 export function getTexts(messages: Message[]) {

@@ -2,7 +2,13 @@ import {endpoints, HOUR_MS} from '@nowish/contract';
 import fc from 'fast-check';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestPlan, createTestUser, setUpTestServer, type TestUser} from '../support';
-import {blockUser, createRange, createTestChat, getSequenceNumbers} from './chatFixture';
+import {
+  blockUser,
+  createRange,
+  createTestChat,
+  getSequenceNumbers,
+  JOIN_COUNT,
+} from './chatFixture';
 
 const server = setUpTestServer();
 
@@ -21,15 +27,17 @@ describe('GET /plans/:planId/messages', () => {
       ),
     );
 
-    expect(getSequenceNumbers(pages.flatMap(page => page.items))).toEqual(createRange(1, 120));
+    expect(getSequenceNumbers(pages.flatMap(page => page.items))).toEqual(
+      createRange(1, JOIN_COUNT + 120),
+    );
     expect(pages.map(page => page.hasMore)).toEqual([true, true, false]);
   });
 
   it('returns the expected slice of the visible messages for any cursor and limit', async () => {
     const {attendee, otherAttendee, plan, hostSocket, params} = await createTestChat(server);
     const blockedSocket = await connectRecorder(otherAttendee);
-    const visible = createRange(1, 21).filter(sequenceNumber => sequenceNumber % 3 !== 0);
-    for (const sequenceNumber of createRange(1, 21)) {
+    const visible = createRange(1, 21).filter(sequenceNumber => sequenceNumber % 3 !== 2);
+    for (const sequenceNumber of createRange(JOIN_COUNT + 1, 21)) {
       await (visible.includes(sequenceNumber) ? hostSocket : blockedSocket).sendText(plan, 'Hi');
     }
     await blockUser(attendee, otherAttendee);
@@ -89,17 +97,24 @@ describe('historyVersion', () => {
     expect((await getFirstChat(attendee)).historyVersion).toBe(blockedVersion);
   });
 
-  it('changes, with a resync, when the account of a sender is deleted', async () => {
+  it('changes, with chats_changed, when the account of a sender is deleted', async () => {
     const {host, attendee, plan, hostSocket, params} = await createTestChat(server);
     await (await connectRecorder(attendee)).sendText(plan, 'Hi');
+    await hostSocket.waitForEvents('chats_changed');
     const {historyVersion} = await host.fetchBody(endpoints.listMessages, {params});
 
     await attendee.fetchBody(endpoints.deleteAccount);
 
-    await hostSocket.waitForEvents('resync');
+    const [{chats}] = (await hostSocket.waitForEvents('chats_changed', 2)).slice(1);
     const page = await host.fetchBody(endpoints.listMessages, {params});
     expect(page.historyVersion).not.toBe(historyVersion);
-    expect(page.items).toMatchObject([{messageType: 'user', senderId: null, sender: null}]);
+    expect(chats[0].historyVersion).toBe(page.historyVersion);
+    expect(page.items[JOIN_COUNT]).toMatchObject({
+      messageType: 'user',
+      senderId: null,
+      sender: null,
+    });
+    expect(JSON.stringify(page)).not.toMatch(new RegExp(`Ava|${attendee.id}`));
   });
 });
 
@@ -146,8 +161,8 @@ describe('PATCH /me/chats/:planId', () => {
 
     for (const body of [
       {isMuted: true},
-      {lastReadSequenceNumber: 2},
-      {lastReadSequenceNumber: 1},
+      {lastReadSequenceNumber: JOIN_COUNT + 2},
+      {lastReadSequenceNumber: JOIN_COUNT + 1},
       {},
     ]) {
       await attendee.fetchBody(endpoints.updateChat, {params, body});
@@ -165,7 +180,9 @@ describe('PATCH /me/chats/:planId', () => {
 
     await attendee.fetchBody(endpoints.updateChat, {params, body: {isMuted: true}});
 
-    expect(await otherDevice.waitForEvents('chats_changed')).toEqual([{planIds: [plan.id]}]);
+    expect(await otherDevice.waitForEvents('chats_changed')).toMatchObject([
+      {planIds: [plan.id], chats: [{isMuted: true}]},
+    ]);
   });
 
   it('returns 400 for a read position above latestSequenceNumber', async () => {
@@ -173,7 +190,7 @@ describe('PATCH /me/chats/:planId', () => {
 
     const {error} = await attendee.call(endpoints.updateChat, {
       params,
-      body: {lastReadSequenceNumber: 1},
+      body: {lastReadSequenceNumber: JOIN_COUNT + 1},
     });
 
     expect(error?.fields).toHaveProperty('lastReadSequenceNumber');

@@ -8,7 +8,6 @@ import {defineStatement} from '../../db/statement';
 import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 import {buildHistoryVersion, HISTORY_ALTERATION_COUNT} from '../messages/historyVersion';
-import {bindViewer, buildPlanView, type PlanViewRow, type Viewer} from '../plans/planView';
 
 interface ChatKey {
   planId: string;
@@ -39,14 +38,9 @@ export const selectChatAccess = defineStatement<ChatKey, ChatAccess>(
 );
 
 /** Returns up to `limit + 1` of the plans whose chats the user can read, latest start first. */
-export const selectChatPlans = defineStatement<
-  OwnPlanPageParameters & Viewer,
-  PlanViewRow & {id: string; startAt: Date}
->(
+export const selectChatPlans = defineStatement<OwnPlanPageParameters, {id: string; startAt: Date}>(
   'select_chat_plans',
-  bind => sql`
-    select plans.id, plans.start_at, ${buildPlanView(bindViewer(bind))}
-    ${buildOwnPlanPageClauses(bind, 'desc')}`,
+  bind => sql`select plans.id, plans.start_at ${buildOwnPlanPageClauses(bind, 'desc')}`,
 );
 
 /** A block with the host hides an ended plan, whose chat is still writable, but changes no RSVP. */

@@ -8,8 +8,9 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {eraseMediaIfUnreferenced} from '../media/erasure';
 import {recordMessageChanges} from '../messages/messageChanges';
+import {recheckNotifications} from '../notifications/recheckNotifications';
+import {publishPlanChange} from '../plans/queries';
 import {lockMessageAsUser} from './messageAccess';
-import {savePinnedMessage} from './pinning';
 
 /** Clears those of `candidateIds` that are user messages of `plan`, which the caller has locked. */
 async function clearMessages(
@@ -34,7 +35,8 @@ async function clearMessages(
     .execute();
   await recordMessageChanges(transaction, {planId: plan.id, messageIds, isRemoval: true});
   if (rows.some(row => row.id === plan.pinnedMessageId))
-    await savePinnedMessage(transaction, plan.id, null, now);
+    await publishPlanChange(transaction, plan.id, {pinnedMessageId: null}, now);
+  await recheckNotifications(transaction, {planId: plan.id});
 }
 
 /** A moderator's removal. It locks the messages' plans, and retains no content. */

@@ -10,8 +10,8 @@ import type {
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
 import {ApiError, createFieldError} from '../../errors';
-import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
-import {getViewer, serializePlan} from '../plans/planView';
+import {decodeCursor, timestampCursorSchema} from '../../http/pagination';
+import {findPlanPage} from '../plans/planDetail';
 import {saveChatState, selectChatAccess, selectChatPlans, type ChatAccess} from './chatQueries';
 import {findChatStates, serializeChatState} from './chatStates';
 import {selectChangePage, selectNewestPage, selectOldestPage} from './messagePages';
@@ -82,17 +82,12 @@ export async function listChats(
   const {config, database, userId} = context;
   const [afterStartAt, afterId] = decodeCursor(cursor, timestampCursorSchema) ?? [];
   const rows = await selectChatPlans(database, {
-    ...getViewer(context),
+    userId,
     afterStartAt,
     afterId,
     limit,
   });
-  const {items: plans, nextCursor} = createPage(
-    rows,
-    limit,
-    row => [row.startAt, row.id],
-    row => serializePlan(context, row),
-  );
+  const {items: plans, nextCursor} = await findPlanPage(context, rows, limit);
   const states = await findChatStates(
     database,
     plans.map(plan => ({planId: plan.id, userIds: [userId]})),
