@@ -8,6 +8,7 @@ export * from './rules/attendance';
 export * from './rules/geography';
 export * from './rules/links';
 export * from './rules/notifications';
+export * from './rules/pastedPlace';
 export * from './rules/photoCompression';
 export * from './rules/planAttendance';
 export * from './rules/planStatus';

@@ -1,8 +1,11 @@
 import {createHash} from 'node:crypto';
 import {existsSync, mkdirSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import type {Coordinates} from '@nowish/contract';
 import writeFileAtomic from 'write-file-atomic';
-import {parseVenue} from '../../server/src/modules/places/osm/parseVenue';
+import type {Database} from '../../server/src/db/database';
+import {importFeatures} from '../../server/src/modules/places/osm/importPlaces';
+import {parseFeature, type Feature} from '../../server/src/modules/places/osm/parseFeature';
 import type {PlaceRecord} from '../../server/src/modules/places/upsertPlaces';
 import {DATA_DIRECTORY, DEV_DIRECTORY} from '../launcher/paths';
 import type {LabelSource} from './labelLayout';
@@ -13,10 +16,15 @@ import {createStreetFeatures, type LayerFeature} from './streetLayers';
 import {TileSource} from './TileSource';
 import {readCityLabels, readCountryFeatures} from './world';
 
+interface LocatedFeature extends Coordinates {
+  id: string;
+  feature: Feature;
+}
+
 interface StreetData {
   features: LayerFeature[];
   labels: LabelSource[];
-  venues: PlaceRecord[];
+  placeFeatures: LocatedFeature[];
 }
 
 const SOURCE_DIRECTORY = path.join(DEV_DIRECTORY, 'map');
@@ -30,16 +38,16 @@ function hashSourceFiles(): string {
   return hash.digest('hex');
 }
 
-function createVenues(osmFeatures: OsmFeature[]): PlaceRecord[] {
+function locateFeatures(osmFeatures: OsmFeature[]): LocatedFeature[] {
   // A feature that crosses a tile boundary occurs once per tile.
-  const venuesById = new Map<string, PlaceRecord>();
+  const featuresById = new Map<string, LocatedFeature>();
   for (const {tags, rings} of osmFeatures) {
-    const venue = parseVenue(tags);
+    const feature = parseFeature(tags);
     const id = `osm:${tags['@type']}/${tags['@id']}`;
     const center = interpolatePoint(...getBounds(rings.flat()), 0.5);
-    if (venue) venuesById.set(id, {id, ...venue, ...unprojectPoint(center)});
+    if (feature) featuresById.set(id, {id, feature, ...unprojectPoint(center)});
   }
-  return [...venuesById.values()];
+  return [...featuresById.values()];
 }
 
 function buildStreetData(): StreetData {
@@ -47,12 +55,12 @@ function buildStreetData(): StreetData {
   return {
     features: createStreetFeatures(osmFeatures),
     labels: osmFeatures.flatMap(createOsmLabels),
-    venues: createVenues(osmFeatures),
+    placeFeatures: locateFeatures(osmFeatures),
   };
 }
 
 /** Returns the streets and venues of Montevideo, cached until the extraction code changes. */
-export function loadStreetData(): StreetData {
+function loadStreetData(): StreetData {
   const sourceHash = hashSourceFiles();
   if (existsSync(CACHE_PATH)) {
     const cachedData = JSON.parse(readFileSync(CACHE_PATH, 'utf8')) as StreetData & {
@@ -64,6 +72,18 @@ export function loadStreetData(): StreetData {
   mkdirSync(DATA_DIRECTORY, {recursive: true});
   writeFileAtomic.sync(CACHE_PATH, JSON.stringify({sourceHash, ...streetData}));
   return streetData;
+}
+
+/** Imports Montevideo's places, streets and districts, and returns its venues. */
+export async function importDemoPlaces(database: Database): Promise<PlaceRecord[]> {
+  const {placeFeatures} = loadStreetData();
+  await importFeatures(database, staging => {
+    for (const row of placeFeatures) staging.addRow('osm_features', row);
+    return staging.flushFullBatches();
+  });
+  return placeFeatures.flatMap(({feature: {venue}, ...place}) =>
+    venue ? {...place, ...venue} : [],
+  );
 }
 
 export async function createTileSource(): Promise<TileSource> {

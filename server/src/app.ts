@@ -15,6 +15,7 @@ import {registerLandingRoutes} from './landing/routes';
 import {createMetrics} from './metrics';
 import {registerAccountRoutes} from './modules/account/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
+import {registerAvailabilityRoutes} from './modules/availability/routes';
 import {registerChatRoutes} from './modules/chat/routes';
 import {registerGroupRoutes} from './modules/groups/routes';
 import {registerInvitationRoutes} from './modules/invitations/routes';
@@ -38,6 +39,7 @@ const MODULES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   registerChatRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
+  registerAvailabilityRoutes,
   registerPeopleRoutes,
   registerModerationRoutes,
   registerPlaceRoutes,

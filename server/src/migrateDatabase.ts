@@ -1,7 +1,9 @@
 import type pg from 'pg';
 import {jobs} from './jobs';
 import {installJobQueues} from './jobs/jobQueue';
+import {correctTimeZones} from './modules/places/correctTimeZones';
 import {loadPlaceIndex} from './modules/places/loadPlaceIndex';
+import {rebuildUserSearchTerms} from './modules/users/searchTerms';
 import {createDatabase, createDatabaseUnavailableError} from './db/database';
 import {applyMigrations} from './db/migrator';
 import {createPool} from './db/pool';
@@ -24,7 +26,7 @@ export async function migrateSchema(pool: pg.Pool): Promise<void> {
   await installJobQueues(pool, jobs);
 }
 
-/** Migrates the schema and loads the bundled index. Idempotent; concurrent calls run serially. */
+/** Migrates the schema and updates the derived data. Idempotent; concurrent calls run serially. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl);
   const lockClient = await pool.connect().catch((error: unknown) => {
@@ -35,6 +37,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     await lockClient.query(`select pg_advisory_lock(hashtext('nowish'), hashtext('migrate'))`);
     await migrateSchema(pool);
     await loadPlaceIndex(pool);
+    await rebuildUserSearchTerms(createDatabase(pool));
+    await correctTimeZones(createDatabase(pool));
   } finally {
     lockClient.release();
     await pool.end();

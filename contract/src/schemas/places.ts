@@ -17,7 +17,11 @@ const timeZoneShape = {
   utcOffsetMin: z.int().optional().describe('The current offset, for a client that lacks timeZone'),
 };
 
-export const countrySchema = z.object({code: z.string(), name: z.string()});
+export const countrySchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  alternateNames: z.array(z.string()).describe('For search only'),
+});
 export type Country = z.infer<typeof countrySchema>;
 
 /** A GeoNames id. */
@@ -41,7 +45,23 @@ export const placeTypeSchema = z.enum([
   'park',
   'square',
   'sports',
+  'hostel',
+  'hotel',
+  'station',
+  'beach',
+  'viewpoint',
+  'landmark',
+  'museum',
+  'library',
+  'cinema',
+  'market',
+  'university',
+  'coworking',
+  'meetingPoint',
+  'address',
+  'street',
   'neighbourhood',
+  'town',
 ]);
 export type PlaceType = z.infer<typeof placeTypeSchema>;
 
@@ -49,6 +69,8 @@ export const placeSchema = coordinatesSchema.extend({
   id: z.string(),
   name: z.string(),
   placeType: placeTypeSchema,
+  address: z.string().nullable().describe('The street and house number of a venue'),
+  areaName: z.string().nullable().describe('The district, town or region around the place'),
   distanceKm: z.number(),
 });
 export type Place = z.infer<typeof placeSchema>;

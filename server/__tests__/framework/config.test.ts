@@ -48,7 +48,7 @@ it('rejects a TLS file that is not PEM', () => {
 });
 
 it('requires only DATABASE_URL for commands', () => {
-  expect(loadDatabaseUrl({DATABASE_URL: 'postgres:///nowish'})).toBe('postgres:///nowish');
+  expect(loadDatabaseUrl({DATABASE_URL: 'postgres://ava@/nowish'})).toBe('postgres://ava@/nowish');
   expect(() => loadDatabaseUrl({})).toThrow('DATABASE_URL: is required');
 });
 

@@ -14,6 +14,11 @@ const DISPLAY_NAMES = [
   'مُحَمَّد',
   '🌸dj_kim',
   'José Luis López',
+  'Jürgen Müller',
+  "Carl O'Brien",
+  'علی رضایی',
+  'مصطفى سالم',
+  'Nina Mueller',
   'Avalon',
   'Zoe Ava',
   'Ava T',
@@ -45,6 +50,15 @@ it.each([
   ['kim', ['🌸dj_kim']],
   ['jose lo', ['José Luis López']],
   ['lopez jose', ['José Luis López']],
+  ['mueller', ['Nina Mueller', 'Jürgen Müller']],
+  ['müller', ['Jürgen Müller', 'Nina Mueller']],
+  ['mueller jurgen', ['Jürgen Müller']],
+  ['brien', ["Carl O'Brien"]],
+  ['o brien', ["Carl O'Brien"]],
+  ['علي', ['علی رضایی']],
+  ['مصطفي', ['مصطفى سالم']],
+  ['joseluis', ['José Luis López']],
+  ['lukazs', ['Łukasz Ødegård']],
   ['%%', []],
   ['__', []],
   ['\\\\', []],
@@ -87,7 +101,7 @@ it('indexes and pages names whose folded form exceeds the size of a cursor', asy
   expect(await searchNames(displayName, 1)).toEqual([displayName, displayName]);
 });
 
-it('returns exactly the names in which every query word starts a word', async () => {
+it('returns first exactly the names in which every query word starts a word', async () => {
   const texts = fc
     .array(fc.stringMatching(/^[xy]{2,3}$/), {minLength: 1, maxLength: 3})
     .map(words => words.join(' '));
@@ -100,7 +114,13 @@ it('returns exactly the names in which every query word starts a word', async ()
         q.split(' ').every(word => ` ${name}`.includes(` ${word}`)),
       );
 
-      expect((await searchNames(q, 3)).sort()).toEqual(expectedNames.sort());
+      const people = await fetchAllPages(viewer, endpoints.searchPeople, {q, limit: 3});
+
+      const leadingNames = people
+        .slice(0, expectedNames.length)
+        .map(({displayName}) => displayName);
+      expect(leadingNames.sort()).toEqual(expectedNames.sort());
+      expect(new Set(people.map(({id}) => id)).size).toBe(people.length);
     }),
     {seed: 6, numRuns: 40},
   );

@@ -16,7 +16,7 @@ beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'nowish-osm-'));
 });
 afterAll(() => rm(directory, {recursive: true}));
-beforeEach(() => sql`truncate places, place_search_terms`.execute(server.database));
+beforeEach(() => sql`truncate addresses, places, place_search_terms`.execute(server.database));
 
 async function importFile(content: Buffer | string, onProgress = jest.fn()) {
   const filePath = path.join(directory, 'extract.osm.pbf');
@@ -32,10 +32,13 @@ function listStoredPlaces() {
     .execute();
 }
 
-async function searchPlaceNames(q: string) {
+async function searchPlaces(q: string) {
   const user = await createTestUser(server);
-  const {items} = await user.fetchBody(endpoints.searchPlaces, {query: {lat: 60.1, lng: 24.9, q}});
-  return items.map(({name}) => name);
+  return (await user.fetchBody(endpoints.searchPlaces, {query: {lat: 60.1, lng: 24.9, q}})).items;
+}
+
+async function searchPlaceNames(q: string) {
+  return (await searchPlaces(q)).map(({name}) => name);
 }
 
 it('imports nodes, and ways and relations at the centre of the nodes that the file has', async () => {
@@ -72,18 +75,14 @@ it('imports nodes, and ways and relations at the centre of the nodes that the fi
     ],
   ]);
 
-  expect(await importFile(file, onProgress)).toEqual({importedCount: 3, skippedCount: 1});
+  expect(await importFile(file, onProgress)).toEqual({places: 3, streets: 0, addresses: 0});
 
   expect(await listStoredPlaces()).toEqual([
     {id: 'osm:node/1', name: 'Café Aalto', placeType: 'cafe', lat: 60.1, lng: 24.9},
     {id: 'osm:relation/1', name: 'Senaatintori', placeType: 'square', lat: 13, lng: 23},
     {id: 'osm:way/1', name: 'Esplanadi', placeType: 'park', lat: 11, lng: 21},
   ]);
-  expect(onProgress).toHaveBeenCalledWith({
-    phase: 'reading',
-    completedCount: 3 * file.length,
-    totalCount: 3 * file.length,
-  });
+  expect(onProgress).toHaveBeenCalledWith('reading', 3 * file.length, 3 * file.length);
 });
 
 it('centres a way that crosses the antimeridian', async () => {
@@ -136,16 +135,101 @@ it('is idempotent, and replaces the search terms of a renamed venue', async () =
   expect(await searchPlaceNames('')).toEqual(['Kahvila Meri', 'Kaarle']);
 });
 
+it('imports a file with uncompressed blocks', async () => {
+  await importFile(encodeOsmFile([[CAFE]], {compression: 'none'}));
+
+  expect(await searchPlaceNames('aalto')).toEqual(['Café Aalto']);
+});
+
+it.each([
+  ['name:en', 'Dam Square'],
+  ['short_name', 'DS'],
+  ['official_name', 'Damplein te Amsterdam'],
+  ['name:zh-Hant', '水壩廣場'],
+])('finds a venue by its %s', async (key, alternateName) => {
+  const tags = {place: 'square', name: 'Dam', [key]: alternateName};
+  await importFile(encodeOsmFile([[createNode(1, 60.1, 24.9, tags)]]));
+
+  expect(await searchPlaceNames(alternateName)).toEqual(['Dam']);
+});
+
+describe('streets, addresses and districts', () => {
+  const createAddress = (street: string, houseNumber: string) => ({
+    'addr:street': street,
+    'addr:housenumber': houseNumber,
+  });
+  const street = {highway: 'residential', name: 'Rua Augusta', 'name:en': 'August Lane'};
+  const chain = {amenity: 'cafe', name: 'Delta'};
+
+  beforeEach(() =>
+    importFile(
+      encodeOsmFile([
+        [
+          createNode(1, 60.1, 24.9, createAddress('Rua Augusta', '20')),
+          createNode(2, 60.1001, 24.9, createAddress('Rua Augusta', '20 B')),
+          createNode(3, 60.1002, 24.9, createAddress('Rua Augusta', '22-24')),
+          createNode(4, 60.31, 24.9, createAddress('Rua Augusta', '20')),
+          createNode(5, 60.101, 24.9, {...chain, ...createAddress('Avenida 18 de Julio', '1234')}),
+          createNode(6, 60.311, 24.9, chain),
+          createNode(7, 60.105, 24.9, {place: 'suburb', name: 'Baixa'}),
+          createNode(8, 60.315, 24.9, {place: 'quarter', name: 'Vila Nova'}),
+          createNode(9, 60.102, 24.9, createAddress('Calle 42', '7')),
+          {type: 'way', id: 1, refs: [1, 2], tags: street},
+          {type: 'way', id: 2, refs: [2, 3], tags: street},
+        ],
+      ]),
+    ),
+  );
+
+  it.each([
+    ['Rua Augusta 20', 'Rua Augusta 20', 60.1],
+    ['20 rua augusta', 'Rua Augusta 20', 60.1],
+    ['R. Augusta, nº 20b', 'Rua Augusta 20 B', 60.1001],
+    ['August Lane 24', 'Rua Augusta 22-24', 60.1002],
+    ['Rua Agusta 20', 'Rua Augusta 20', 60.1],
+    ['Rua Augusta 20 Vila Nova', 'Rua Augusta 20', 60.31],
+    ['20 Rua Augusta, 1100-053 Vila Nova, Portugal', 'Rua Augusta 20', 60.31],
+    ['Rua Augusta 20, Unknown Town', 'Rua Augusta 20', 60.1],
+    ['av 18 de julio 1234', 'Avenida 18 de Julio 1234', 60.101],
+    ['calle 42 7', 'Calle 42 7', 60.102],
+  ])('returns for q=%j first %s at latitude %d', async (q, name, lat) => {
+    expect((await searchPlaces(q))[0]).toMatchObject({name, lat, placeType: 'address'});
+  });
+
+  it('returns a street of several ways once', async () => {
+    expect(await searchPlaces('augusta')).toMatchObject([{placeType: 'street', areaName: 'Baixa'}]);
+  });
+
+  it('tells the branches of a chain apart by street and district', async () => {
+    expect(await searchPlaces('delta')).toMatchObject([
+      {address: 'Avenida 18 de Julio 1234', areaName: 'Baixa'},
+      {address: null, areaName: 'Vila Nova'},
+    ]);
+    expect((await searchPlaces('delta vila nova'))[0].areaName).toBe('Vila Nova');
+  });
+
+  it('names a pin on a house after a venue, and not after its number', async () => {
+    const user = await createTestUser(server);
+
+    const {nearestName} = await user.fetchBody(endpoints.reverseGeocode, {
+      query: {lat: 60.1, lng: 24.9},
+    });
+
+    expect(nearestName).toBe('Delta');
+  });
+});
+
 const VALID_FILE = encodeOsmFile([[BAR], [createNode(3, 1, 1, {amenity: 'pub', name: 'Last'})]]);
 
 it.each([
   ['an empty file', '', /is not an OpenStreetMap PBF file/],
   ['OSM XML', '<?xml version="1.0"?><osm version="0.6"></osm>', /is not an OpenStreetMap PBF file/],
+  ['LZ4 blocks', encodeOsmFile([[BAR]], {compression: 'lz4'}), /LZ4 compression.*osmium cat/],
   ['a truncated file', VALID_FILE.subarray(0, -10), /is truncated/],
   ['a corrupt block', Buffer.from(VALID_FILE).fill(0, VALID_FILE.length - 10), /cannot be decoded/],
   [
     'a history file',
-    encodeOsmFile([[BAR]], 'HistoricalInformation'),
+    encodeOsmFile([[BAR]], {requiredFeature: 'HistoricalInformation'}),
     /unsupported feature HistoricalInformation/,
   ],
 ])('rejects %s and changes nothing', async (_description, content, expectedMessage) => {

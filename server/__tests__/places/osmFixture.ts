@@ -5,6 +5,10 @@ import type {OsmElement} from '../../src/modules/places/osm/readOsmFile';
 // Field numbers are those of fileformat.proto and osmformat.proto.
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const GROUP_FIELD_NUMBERS = {node: 1, way: 3, relation: 4};
+const BLOB_FIELD_NUMBERS = {none: 1, zlib: 3, lz4: 6};
+
+/** An `lz4` block is only marked as such. */
+type Compression = keyof typeof BLOB_FIELD_NUMBERS;
 
 function encodeMessage(writeFields: (pbf: Pbf) => void) {
   const pbf = new Pbf();
@@ -12,10 +16,13 @@ function encodeMessage(writeFields: (pbf: Pbf) => void) {
   return Buffer.from(pbf.finish());
 }
 
-function encodeBlock(type: string, content: Buffer) {
+function encodeBlock(type: string, content: Buffer, compression: Compression) {
   const blob = encodeMessage(pbf => {
     pbf.writeVarintField(2, content.length);
-    pbf.writeBytesField(3, deflateSync(content));
+    pbf.writeBytesField(
+      BLOB_FIELD_NUMBERS[compression],
+      compression === 'zlib' ? deflateSync(content) : content,
+    );
   });
   const header = encodeMessage(pbf => {
     pbf.writeStringField(1, type);
@@ -67,17 +74,22 @@ function encodeDataBlock(elements: OsmElement[]) {
   const stringTable = encodeMessage(pbf =>
     strings.forEach(value => pbf.writeStringField(1, value)),
   );
-  const content = encodeMessage(pbf => {
+  return encodeMessage(pbf => {
     pbf.writeBytesField(1, stringTable);
     groups.forEach(group => pbf.writeBytesField(2, group));
   });
-  return encodeBlock('OSMData', content);
 }
 
 /** Encodes an OSM PBF file with one data block per item of `blocks`. */
-export function encodeOsmFile(blocks: OsmElement[][], requiredFeature = 'OsmSchema-V0.6') {
+export function encodeOsmFile(
+  blocks: OsmElement[][],
+  {requiredFeature = 'OsmSchema-V0.6', compression = 'zlib' as Compression} = {},
+) {
   const header = encodeMessage(pbf => pbf.writeStringField(4, requiredFeature));
-  return Buffer.concat([encodeBlock('OSMHeader', header), ...blocks.map(encodeDataBlock)]);
+  return Buffer.concat([
+    encodeBlock('OSMHeader', header, compression),
+    ...blocks.map(block => encodeBlock('OSMData', encodeDataBlock(block), compression)),
+  ]);
 }
 
 export function createNode(

@@ -7,7 +7,7 @@ import {
 } from '@nowish/contract';
 import fc from 'fast-check';
 import {sql} from 'kysely';
-import {searchPlaces} from '../../src/modules/places/service';
+import {searchPlaces} from '../../src/modules/places/placeSearch';
 import {upsertPlaces} from '../../src/modules/places/upsertPlaces';
 import {createTestUser, MONTEVIDEO, setUpTestServer, type TestUser} from '../support';
 import {countRowsRead} from '../support/countRowsRead';
@@ -66,6 +66,40 @@ it.each([
   });
 
   expect(await searchPlaceNames(q)).toEqual(expectedNames);
+});
+
+it.each([
+  ['Kaemp', 'Kämp Brasserie & Bar'],
+  ['bar kaemp', 'Kämp Brasserie & Bar'],
+  ['Müllers', 'Muellers'],
+  ['Frans and Amelie', 'Frans & Amélie'],
+  ['frans y amelie', 'Frans & Amélie'],
+  ['fish & chips', 'Fish and Chips'],
+  ['Harry´s Bar', "Harry's Bar"],
+  ['mollymalones', "Molly Malone's"],
+  ['Esplanadin puisto', 'Esplanadinpuisto'],
+  ['Esplandainpuisto', 'Esplanadinpuisto'],
+  ['Mc Fit', 'McFit'],
+])('returns for q=%j only %j', async (q, expectedName) => {
+  const names = [
+    'Kämp Brasserie & Bar',
+    'Muellers',
+    'Frans & Amélie',
+    'Fish and Chips',
+    "Harry's Bar",
+    "Molly Malone's",
+    'Esplanadinpuisto',
+    'McFit',
+  ];
+  await replacePlacesByDistance(Object.fromEntries(names.map(name => [name, 1])));
+
+  expect(await searchPlaceNames(q)).toEqual([expectedName]);
+});
+
+it('ranks a distant prefix before a nearby respelling, and adds no corrected typo', async () => {
+  await replacePlacesByDistance({Kaemi: 0.1, Kämp: 0.2, 'Kae Mp': 0.3, Kaempfer: 90});
+
+  expect(await searchPlaceNames('kaemp')).toEqual(['Kaempfer', 'Kämp', 'Kae Mp']);
 });
 
 it('ranks nearby places by match and distant ones by distance, up to 100 km', async () => {
@@ -132,7 +166,7 @@ it('equals a brute-force scan of dense clusters, with and without q', async () =
     fc.record({
       latOffset: createDegrees(0.6),
       lngOffset: createDegrees(0.6),
-      // With 0, one cell of every size holds more places than a scan reads.
+      // With 0, more places than a page holds are equally far.
       spread: fc.constantFrom(0, 0.002, 0.03, 0.5),
     }),
     {minLength: 1, maxLength: 3},
@@ -156,8 +190,8 @@ it('equals a brute-force scan of dense clusters, with and without q', async () =
         const getRankKm = (place: Coordinates & {name: string}) =>
           getDistanceKm(center, place) + (q ? penaltiesKm[place.name as 'Sol' | 'Solano'] : 0);
         const expectedRanks = places
+          .filter(place => getDistanceKm(center, place) <= 100)
           .map(getRankKm)
-          .filter(rankKm => rankKm <= 100)
           .sort((first, second) => first - second)
           .slice(0, 10);
 
@@ -176,7 +210,7 @@ it('equals a brute-force scan of dense clusters, with and without q', async () =
   );
 });
 
-it('reads under half of the 6,400 places of a city that is 55 km away', async () => {
+it.each([undefined, 'pl'])('reads under half of 6,400 places 55 km away for q=%j', async q => {
   await replacePlaces(
     Array.from({length: 6400}, (_value, index) => ({
       name: 'Place',
@@ -184,8 +218,8 @@ it('reads under half of the 6,400 places of a city that is 55 km away', async ()
     })),
   );
 
-  const rowCount = await countRowsRead(server, ['places'], database =>
-    searchPlaces(database, {...addOffset(MONTEVIDEO, 0.5, 0.5), limit: 50}),
+  const rowCount = await countRowsRead(server, ['places', 'place_search_terms'], database =>
+    searchPlaces(database, {...addOffset(MONTEVIDEO, 0.5, 0.5), q, limit: 50}),
   );
 
   expect(rowCount).toBeGreaterThan(50);

@@ -1,6 +1,7 @@
 import {foldSearchText} from '@nowish/contract';
 import fc from 'fast-check';
-import {assignMinQueryLengths, getWordSuffixes, toSearchText} from '../../src/search/searchTerms';
+import {assignMinQueryLengths, getWordSuffixes} from '../../src/search/searchTerms';
+import {toSearchText} from '../../src/search/spellings';
 
 it('folds short text exactly as foldSearchText does', () => {
   const texts = fc.oneof(

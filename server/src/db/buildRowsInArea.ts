@@ -9,9 +9,7 @@ const KM_PER_DEGREE = Math.floor(KM_PER_LATITUDE_DEGREE);
  * Selects `columnNames` and `distance_km` of the rows in the geohash cells that cover `area`.
  * The cells extend beyond the circle, so the caller filters on `distance_km`.
  */
-export function buildRowsInArea<
-  TableName extends 'plans' | 'cities' | 'placeSearchTerms' | 'nearbyAlerts',
->(
+export function buildRowsInArea<TableName extends 'plans' | 'nearbyAlerts'>(
   tableName: TableName,
   columnNames: (keyof Tables[TableName] & string)[],
   area: SearchArea,

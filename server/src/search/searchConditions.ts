@@ -1,30 +1,23 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import {hasUnspacedScript} from './searchTerms';
 
 const MAX_CODE_POINT = '\u{10FFFF}';
 
-// These conditions apply to a table of `NameSearchTerm` rows. They take text from `toSearchText`
-// and use no LIKE pattern, so `%`, `_` and `\` are ordinary characters.
+// These conditions apply to a table of `NameTerm` rows. They take text from `toSearchText` and use
+// no LIKE pattern, so `%`, `_` and `\` are ordinary characters.
 
-/** An index range condition that is true for the best term of each entity that matches `prefix`. */
-export function isTermMatch(prefix: string): RawBuilder<boolean> {
-  return sql`(
-    term >= ${prefix} and term < ${prefix + MAX_CODE_POINT} and min_query_length <= ${prefix.length}
-  )`;
+/** An index range condition. */
+export function hasTermPrefix(prefix: string | Expression<string>): RawBuilder<boolean> {
+  return sql`(term >= ${prefix} and term < ${prefix}::text || ${MAX_CODE_POINT})`;
 }
 
-/**
- * True for one term of each name in which every word of `searchText` starts a word, in any order.
- * `lookupWord` is the one of those words that selects the index range.
- */
-export function isWordMatch(searchText: string, lookupWord: string): RawBuilder<boolean> {
-  const otherWordConditions = searchText
+/** True when every word of `searchText` starts a word of `name`, in any order. */
+export function hasWordPrefixes(
+  searchText: string,
+  name: Expression<string> = sql`search_name`,
+): RawBuilder<boolean> {
+  const conditions = searchText
     .split(' ')
-    .filter(word => word !== lookupWord)
-    .map(word =>
-      hasUnspacedScript(word)
-        ? sql`strpos(search_name, ${word}) > 0`
-        : sql`(starts_with(search_name, ${word}) or strpos(search_name, ${` ${word}`}) > 0)`,
-    );
-  return sql`(${sql.join([isTermMatch(lookupWord), ...otherWordConditions], sql` and `)})`;
+    .map(word => sql`strpos(' ' || ${name}, ${hasUnspacedScript(word) ? word : ` ${word}`}) > 0`);
+  return sql`(${sql.join(conditions, sql` and `)})`;
 }

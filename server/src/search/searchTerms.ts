@@ -1,8 +1,5 @@
-import {foldSearchText} from '@nowish/contract';
+import {getSpellings, removeSpaces} from './spellings';
 
-// Keeps a term within a B-tree entry and a page cursor, however far NFKD expands a name.
-const MAX_SEARCH_TEXT_BYTES = 280;
-const ASCII_WORDS_PATTERN = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 const UNSPACED_SCRIPTS = ['Han', 'Hira', 'Kana', 'Hang', 'Thai', 'Laoo', 'Khmr', 'Mymr', 'Tibt'];
 const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS.map(script => `\\p{sc=${script}}`).join('')}]`;
 // A word starts after a space, at a letter or digit that follows a symbol ("🌸ava", "dj_ava"), and
@@ -15,15 +12,6 @@ const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u');
 
 export function hasUnspacedScript(text: string): boolean {
   return UNSPACED_CHARACTER_PATTERN.test(text);
-}
-
-/** Returns the form in which names are indexed and queries are compared. */
-export function toSearchText(text: string): string {
-  // Most of the million names in the city index need only the case fold.
-  const foldedText = ASCII_WORDS_PATTERN.test(text) ? text.toLowerCase() : foldSearchText(text);
-  if (Buffer.byteLength(foldedText) <= MAX_SEARCH_TEXT_BYTES) return foldedText;
-  const {read} = new TextEncoder().encodeInto(foldedText, new Uint8Array(MAX_SEARCH_TEXT_BYTES));
-  return foldedText.slice(0, read).trimEnd();
 }
 
 /** Returns the suffix of `searchName` at each word start but the first: "a b c" gives "b c", "c". */
@@ -43,11 +31,34 @@ function getCommonPrefixLength(first: string, second: string): number {
   return length;
 }
 
+export interface NameTerm {
+  /** A spelling of the name from one of its words to its end, without spaces. */
+  term: string;
+  /** The whole folded name. */
+  searchName: string;
+  /** The words that only its other spellings have. */
+  respelledWords: string;
+}
+
+/** Returns the terms that find `name` by a prefix of any word in any spelling, best first. */
+export function buildNameTerms(name: string): (NameTerm & {isLaterWord: boolean})[] {
+  const spellings = getSpellings(name);
+  const [searchName] = spellings;
+  const nameWords = searchName.split(' ');
+  const respelledWords = [...new Set(spellings.flatMap(spelling => spelling.split(' ')))]
+    .filter(word => !nameWords.includes(word))
+    .join(' ');
+  const wholeNames = spellings.map(removeSpaces);
+  const suffixes = spellings.flatMap(getWordSuffixes).map(removeSpaces).sort();
+  return [...new Set([...wholeNames, ...suffixes])]
+    .filter(Boolean)
+    .map(term => ({term, searchName, respelledWords, isLaterWord: !wholeNames.includes(term)}));
+}
+
 /**
  * Takes the terms of one entity, best first, and gives each the shortest query length (in UTF-16
  * code units) at which no better term matches too. A prefix scan that filters on `minQueryLength`
- * therefore returns each entity once, by its best term, with no GROUP BY. Terms that can never be
- * the best match are omitted.
+ * therefore returns each entity once, by its best term, with no GROUP BY.
  */
 export function assignMinQueryLengths<Candidate extends {term: string}>(
   candidates: Candidate[],
@@ -58,29 +69,8 @@ export function assignMinQueryLengths<Candidate extends {term: string}>(
     for (const {term} of terms) {
       sharedLength = Math.max(sharedLength, getCommonPrefixLength(candidate.term, term));
     }
-    if (sharedLength < candidate.term.length) {
-      terms.push(Object.assign(candidate, {minQueryLength: sharedLength + 1}));
-    }
+    terms.push(Object.assign(candidate, {minQueryLength: sharedLength + 1}));
   }
   return terms;
 }
-
-export interface NameSearchTerm {
-  term: string;
-  /** The whole folded name of which `term` is a suffix. */
-  searchName: string;
-  minQueryLength: number;
-}
-
-/** Returns the terms that find an entity by a prefix of any word of any of its `names`. */
-export function buildNameSearchTerms(names: string[]): NameSearchTerm[] {
-  const searchNames = names.map(toSearchText);
-  return assignMinQueryLengths([
-    ...searchNames.map(searchName => ({term: searchName, searchName})),
-    ...searchNames.flatMap(searchName =>
-      getWordSuffixes(searchName)
-        .sort()
-        .map(term => ({term, searchName})),
-    ),
-  ]);
-}
+export {toSearchText} from './spellings';

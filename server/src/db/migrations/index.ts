@@ -14,6 +14,8 @@ import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
 import * as chatChanges from './015_chat_changes';
 import * as sessions from './013_sessions';
 import * as planAccess from './014_plan_access';
+import * as placeSearch from './018_place_search';
+import * as notificationTypes from './016_notification_types';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +34,6 @@ export const migrations: Record<string, Migration> = {
   '015_chat_changes': chatChanges,
   '013_sessions': sessions,
   '014_plan_access': planAccess,
+  '018_place_search': placeSearch,
+  '016_notification_types': notificationTypes,
 };

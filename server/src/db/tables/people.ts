@@ -1,8 +1,9 @@
 import type {GeneratedAlways} from 'kysely';
-import type {NameSearchTerm} from '../../search/searchTerms';
+import type {NameTerm} from '../../search/searchTerms';
 
-interface UserSearchTermsTable extends NameSearchTerm {
+interface UserSearchTermsTable extends NameTerm {
   userId: string;
+  minQueryLength: number;
   isWholeName: GeneratedAlways<boolean>;
 }
 

@@ -1,36 +1,47 @@
-import type {PlaceType} from '@nowish/contract';
-import type {NameSearchTerm} from '../../search/searchTerms';
+import type {Coordinates, PlaceType} from '@nowish/contract';
+import type {NameTerm} from '../../search/searchTerms';
 
-interface PositionColumns {
-  lat: number;
-  lng: number;
-  geohash: string;
-}
-
-interface CitiesTable extends PositionColumns {
+interface CitiesTable extends Coordinates {
   id: number;
   name: string;
   regionName: string | null;
+  regionCode: string | null;
   countryCode: string;
   timeZone: string;
   population: number;
 }
 
-interface CitySearchTermsTable extends Omit<NameSearchTerm, 'searchName'> {
+interface CitySearchTermsTable extends NameTerm {
   cityId: number;
-  countryCode: string;
   score: number;
+  completeScore: number;
+  minQueryLength: number;
+  countryCode: string;
+  cell: string;
 }
 
-interface PlacesTable extends PositionColumns {
+interface PlacesTable extends Coordinates {
   id: string;
   name: string;
   alternateNames: string[];
   placeType: PlaceType;
+  address: string | null;
+  /** The place's terms, each preceded by a space. */
+  searchTerms: string | null;
+  /** The plans that made a place of type `meetingPoint` searchable. */
+  sourcePlanIds: string[] | null;
 }
 
-interface PlaceSearchTermsTable extends NameSearchTerm, PositionColumns {
+interface PlaceSearchTermsTable extends NameTerm, Coordinates {
   placeId: string;
+  placeType: PlaceType;
+  cell: string;
+}
+
+interface AddressesTable extends Coordinates {
+  streetName: string;
+  houseNumber: string;
+  number: number;
 }
 
 export interface PlaceTables {
@@ -39,4 +50,5 @@ export interface PlaceTables {
   citySearchTerms: CitySearchTermsTable;
   places: PlacesTable;
   placeSearchTerms: PlaceSearchTermsTable;
+  addresses: AddressesTable;
 }

@@ -1,29 +1,49 @@
-import {assignMinQueryLengths, getWordSuffixes, toSearchText} from '../../search/searchTerms';
+import {assignMinQueryLengths, buildNameTerms, type NameTerm} from '../../search/searchTerms';
+import {removeSpaces, toSearchText} from '../../search/spellings';
 import type {GeoNamesRecord} from './geoNames';
 
-// The score of a primary name is the population. Other terms score these fractions of it.
-const MATCH_WEIGHTS = {laterWord: 0.1, alternateName: 0.02};
-/** Multiplies the score of a term that equals the query, so "München" outranks Münchenstein. */
-export const EXACT_MATCH_WEIGHT = 50;
+/** A query this short can match a fifth of all cities, so it has an index that is ordered by score. */
+export const MAX_INITIAL_QUERY_LENGTH = 3;
+
+// A score is the population times one of these. A complete term weighs more, so that "München"
+// outranks Münchenstein, and "Geneva" finds Genève before Geneva, Illinois.
+const WEIGHTS = {
+  primaryName: {prefix: 1, complete: 50},
+  laterWord: {prefix: 0.1, complete: 5},
+  alternateName: {prefix: 0.02, complete: 8},
+};
 // GeoNames gives some administrative seats a population of 0.
 const MIN_POPULATION = 500;
 
-interface CitySearchTerm {
-  term: string;
-  minQueryLength: number;
+interface CitySearchTerm extends NameTerm {
   score: number;
+  completeScore: number;
 }
 
-function scoreTerms(terms: string[], score: number): {term: string; score: number}[] {
-  return terms.sort().map(term => ({term, score: Math.round(score)}));
-}
-
-export function buildCitySearchTerms(city: GeoNamesRecord): CitySearchTerm[] {
+export function buildCitySearchTerms(
+  city: GeoNamesRecord,
+): (CitySearchTerm & {minQueryLength: number})[] {
   const population = Math.max(city.population, MIN_POPULATION);
-  const searchName = toSearchText(city.name);
+  const scoreTerm = (
+    {term, searchName, respelledWords}: NameTerm,
+    kind: keyof typeof WEIGHTS,
+  ): CitySearchTerm => ({
+    term,
+    searchName,
+    respelledWords,
+    score: Math.round(population * WEIGHTS[kind].prefix),
+    completeScore: Math.round(population * WEIGHTS[kind].complete),
+  });
+  const primaryName = toSearchText(city.name);
+  const alternateNames = [...new Set(city.alternateNames.map(toSearchText))]
+    .filter(searchName => searchName !== '' && searchName !== primaryName)
+    .sort();
   return assignMinQueryLengths([
-    {term: searchName, score: population},
-    ...scoreTerms(getWordSuffixes(searchName), population * MATCH_WEIGHTS.laterWord),
-    ...scoreTerms(city.alternateNames.map(toSearchText), population * MATCH_WEIGHTS.alternateName),
+    ...buildNameTerms(city.name).map(term =>
+      scoreTerm(term, term.isLaterWord ? 'laterWord' : 'primaryName'),
+    ),
+    ...alternateNames.map(searchName =>
+      scoreTerm({term: removeSpaces(searchName), searchName, respelledWords: ''}, 'alternateName'),
+    ),
   ]);
 }

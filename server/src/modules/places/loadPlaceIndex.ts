@@ -1,12 +1,13 @@
 import type pg from 'pg';
-import {createDatabase} from '../../db/database';
-import {encodeGeohash} from '../../db/geography';
+import {createDatabase, type Database} from '../../db/database';
 import {bulkLoadTable, escapeCopyText, type BulkTable} from './bulkLoadTable';
-import {buildCitySearchTerms} from './citySearchTerms';
+import {buildCitySearchTerms, MAX_INITIAL_QUERY_LENGTH} from './citySearchTerms';
 import {readGeoNames, type GeoNamesRecord} from './geoNames';
+import {getTermCell} from './termCells';
 import {upsertPlaces, type PlaceRecord} from './upsertPlaces';
 
 const NEIGHBOURHOOD_ID_PREFIX = 'geonames:';
+const REBUILD_BATCH_SIZE = 5000;
 
 const CITIES_TABLE: BulkTable<GeoNamesRecord> = {
   tableName: 'cities',
@@ -17,35 +18,47 @@ const CITIES_TABLE: BulkTable<GeoNamesRecord> = {
     'country_code',
     'lat',
     'lng',
-    'geohash',
+    'region_code',
     'time_zone',
     'population',
   ],
   indexes: {
     cities_population_index: '(population, id)',
     cities_country_index: '(country_code, population, id)',
-    cities_geohash_index: '(geohash) include (id, lat, lng, population)',
+    cities_position_index: 'using gist (to_earth_point(lat, lng))',
   },
   formatRows: city =>
     `${city.id}\t${escapeCopyText(city.name)}\t${escapeCopyText(city.regionName)}\t${city.countryCode}\t` +
-    `${city.lat}\t${city.lng}\t${encodeGeohash(city)}\t${city.timeZone}\t${city.population}\n`,
+    `${city.lat}\t${city.lng}\t${city.regionCode}\t${city.timeZone}\t${city.population}\n`,
 };
 
 const CITY_SEARCH_TERMS_TABLE: BulkTable<GeoNamesRecord> = {
   tableName: 'city_search_terms',
-  columnNames: ['city_id', 'score', 'min_query_length', 'country_code', 'term'],
+  columnNames: [
+    'city_id',
+    'country_code',
+    'cell',
+    'score',
+    'complete_score',
+    'min_query_length',
+    'term',
+    'search_name',
+    'respelled_words',
+  ],
   indexes: {
-    city_search_terms_initial_index:
-      '(ascii(term), score, city_id, country_code) include (term) where min_query_length = 1',
-    city_search_terms_index: '(term, min_query_length, country_code) include (city_id, score)',
+    city_search_terms_initial_index: `(ascii(term), score, city_id) where min_query_length <= ${MAX_INITIAL_QUERY_LENGTH}`,
+    city_search_terms_index: '(term, country_code)',
+    city_search_terms_cell_index: '(cell, term)',
   },
-  formatRows: city =>
-    buildCitySearchTerms(city)
-      .map(
-        ({term, minQueryLength, score}) =>
-          `${city.id}\t${score}\t${minQueryLength}\t${city.countryCode}\t${escapeCopyText(term)}\n`,
-      )
-      .join(''),
+  formatRows(city) {
+    const cityValues = `${city.id}\t${city.countryCode}\t${getTermCell(city)}`;
+    return buildCitySearchTerms(city)
+      .map(({score, completeScore, minQueryLength, term, searchName, respelledWords}) => {
+        const textValues = [term, searchName, respelledWords].map(escapeCopyText).join('\t');
+        return `${cityValues}\t${score}\t${completeScore}\t${minQueryLength}\t${textValues}\n`;
+      })
+      .join('');
+  },
 };
 
 function toNeighbourhood(record: GeoNamesRecord): PlaceRecord {
@@ -73,8 +86,21 @@ async function loadGeoNames(pool: pg.Pool): Promise<void> {
   ]);
 }
 
+/** Indexes every place that has no terms, as after a migration that cleared them. */
+async function rebuildPlaceSearchTerms(database: Database): Promise<void> {
+  const query = database
+    .selectFrom('places')
+    .selectAll()
+    .where('searchTerms', 'is', null)
+    .orderBy('id')
+    .limit(REBUILD_BATCH_SIZE);
+  for (let places = await query.execute(); places.length > 0; places = await query.execute())
+    await upsertPlaces(database, places);
+}
+
 /** Loads the GeoNames cities and neighbourhoods. After an interrupted load, it starts again. */
 export async function loadPlaceIndex(pool: pg.Pool): Promise<void> {
   if (!(await isPlaceIndexLoaded(pool))) await loadGeoNames(pool);
+  await rebuildPlaceSearchTerms(createDatabase(pool));
   await pool.query('refresh materialized view countries');
 }

@@ -2,105 +2,104 @@ import {stat} from 'node:fs/promises';
 import {coordinatesSchema} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../../db/database';
-import {upsertPlaces} from '../upsertPlaces';
 import {createIdFilter} from './idFilter';
-import {parseVenue, VENUE_TAG_KEYS} from './parseVenue';
+import {parseFeature, type Feature} from './parseFeature';
 import {readOsmFile, type OsmElement} from './readOsmFile';
+import {saveFeatures, type FeatureKind} from './saveFeatures';
 import {createStagingTables, type StagingTables} from './stagingTables';
 
 // A relation refers to ways, and a way to nodes, but a file stores them in the opposite order.
 const PASS_ELEMENT_TYPES = ['relation', 'way', 'node'] as const;
 
-interface ImportProgress {
-  /** `reading` counts bytes over all passes, and `saving` counts venues. */
-  phase: 'reading' | 'saving';
-  completedCount: number;
-  totalCount: number;
+/** `reading` counts bytes over all passes, and the other phases count saved rows. */
+type ProgressListener = (
+  phase: 'reading' | FeatureKind,
+  completedCount: number,
+  totalCount: number,
+) => void;
+
+/** Returns what locates a way or a relation. The centre of a curved street's box is not on it. */
+function listMembers(
+  element: Exclude<OsmElement, {type: 'node'}>,
+  feature: Feature,
+): {type: string; ref: number}[] {
+  if (element.type === 'relation') return element.members;
+  const middleNodeId = feature.streetAlternateNames && element.refs[element.refs.length >> 1];
+  return (middleNodeId ? [middleNodeId] : element.refs).map(ref => ({type: 'node', ref}));
 }
 
-export interface ImportResult {
-  importedCount: number;
-  /** Ways and relations with none of their nodes in the file. */
-  skippedCount: number;
-}
-
-type ProgressListener = (progress: ImportProgress) => void;
-
-/** Stages every venue of the file with the ways and nodes that locate it. Returns the venue count. */
-async function stageVenues(
+/** Stages every feature of the file with the ways and nodes that locate it. */
+async function stageFile(
   staging: StagingTables,
   filePath: string,
   onProgress: ProgressListener,
-): Promise<number> {
+): Promise<void> {
   const requiredWayIds = createIdFilter();
   const requiredNodeIds = createIdFilter();
   const totalCount = (await stat(filePath)).size * PASS_ELEMENT_TYPES.length;
   let completedCount = 0;
-  let venueCount = 0;
 
-  function stageVenue(element: OsmElement): void {
-    const venue = element.tags && parseVenue(element.tags);
-    if (!venue) return;
+  function stageElement(element: OsmElement): void {
+    const feature = element.tags && parseFeature(element.tags);
+    const requiredIds = element.type === 'node' ? requiredNodeIds : requiredWayIds;
+    const isRequired = requiredIds.has(element.id);
+    if (!feature && !isRequired) return;
     const id = `osm:${element.type}/${element.id}`;
-    staging.addRow('osm_venues', {id, venue});
-    venueCount++;
-    const members =
-      element.type === 'relation' ? element.members : [{type: element.type, ref: element.id}];
-    for (const {type, ref} of members) {
+    if (element.type === 'node') {
+      const {data: position} = coordinatesSchema.safeParse({lat: element.lat, lng: element.lon});
+      if (position && feature) staging.addRow('osm_features', {id, feature, ...position});
+      if (position && isRequired) staging.addRow('osm_nodes', {node_id: element.id, ...position});
+      return;
+    }
+    for (const nodeId of element.type === 'way' && isRequired ? element.refs : []) {
+      requiredNodeIds.add(nodeId);
+      staging.addRow('osm_way_nodes', {way_id: element.id, node_id: nodeId});
+    }
+    if (!feature) return;
+    staging.addRow('osm_elements', {id, feature});
+    for (const {type, ref} of listMembers(element, feature)) {
       if (type === 'way') {
         requiredWayIds.add(ref);
-        staging.addRow('osm_venue_ways', {venue_id: id, way_id: ref});
+        staging.addRow('osm_element_ways', {id, way_id: ref});
       } else if (type === 'node') {
         requiredNodeIds.add(ref);
-        staging.addRow('osm_venue_nodes', {venue_id: id, node_id: ref});
+        staging.addRow('osm_element_nodes', {id, node_id: ref});
       }
-    }
-  }
-
-  function stageGeometry(element: OsmElement): void {
-    if (element.type === 'way' && requiredWayIds.has(element.id)) {
-      for (const nodeId of element.refs) {
-        requiredNodeIds.add(nodeId);
-        staging.addRow('osm_way_nodes', {way_id: element.id, node_id: nodeId});
-      }
-    } else if (element.type === 'node' && requiredNodeIds.has(element.id)) {
-      const {data: coordinates} = coordinatesSchema.safeParse({lat: element.lat, lng: element.lon});
-      if (coordinates) staging.addRow('osm_nodes', {node_id: element.id, ...coordinates});
     }
   }
 
   for (const elementType of PASS_ELEMENT_TYPES) {
-    for await (const {elements, byteCount} of readOsmFile(filePath, elementType, VENUE_TAG_KEYS)) {
-      for (const element of elements) {
-        stageVenue(element);
-        stageGeometry(element);
-      }
+    for await (const {elements, byteCount} of readOsmFile(filePath, elementType)) {
+      elements.forEach(stageElement);
       await staging.flushFullBatches();
       completedCount += byteCount;
-      onProgress({phase: 'reading', completedCount, totalCount});
+      onProgress('reading', completedCount, totalCount);
     }
   }
-  return venueCount;
 }
 
-/** Adds or updates the venues of an OpenStreetMap extract, in one transaction. */
-export async function importPlaces(
+/** Adds or updates the features that `stageFeatures` stages, in one transaction. */
+export async function importFeatures(
+  database: Database,
+  stageFeatures: (staging: StagingTables) => Promise<void>,
+  onProgress: ProgressListener = () => {},
+): Promise<Record<FeatureKind, number>> {
+  const counts = await database.transaction().execute(async transaction => {
+    const staging = await createStagingTables(transaction);
+    await stageFeatures(staging);
+    await staging.locateElements();
+    return saveFeatures(transaction, onProgress);
+  });
+  // Searches are index-only scans, which depend on the visibility map.
+  await sql`vacuum analyze places, place_search_terms, addresses`.execute(database);
+  return counts;
+}
+
+/** Adds or updates the places, streets and addresses of an OpenStreetMap extract. */
+export function importPlaces(
   database: Database,
   filePath: string,
   onProgress: ProgressListener,
-): Promise<ImportResult> {
-  const result = await database.transaction().execute(async transaction => {
-    const staging = await createStagingTables(transaction);
-    const totalCount = await stageVenues(staging, filePath, onProgress);
-    let completedCount = 0;
-    for await (const places of staging.readPlaces()) {
-      await upsertPlaces(transaction, places);
-      completedCount += places.length;
-      onProgress({phase: 'saving', completedCount, totalCount});
-    }
-    return {importedCount: completedCount, skippedCount: totalCount - completedCount};
-  });
-  // Searches are index-only scans, which depend on the visibility map.
-  await sql`vacuum analyze places, place_search_terms`.execute(database);
-  return result;
+): Promise<Record<FeatureKind, number>> {
+  return importFeatures(database, staging => stageFile(staging, filePath, onProgress), onProgress);
 }

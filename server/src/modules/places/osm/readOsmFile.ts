@@ -1,14 +1,22 @@
-import {createReadStream} from 'node:fs';
-import {buffer} from 'node:stream/consumers';
-import {finished} from 'node:stream/promises';
-import {OSMTransform} from 'osm-pbf-parser-node';
+import {open, type FileHandle} from 'node:fs/promises';
+import {inflateSync} from 'node:zlib';
+import {OSMTransform, parse} from 'osm-pbf-parser-node';
+import Pbf from 'pbf';
 
 // A file starts with a 4-byte length and a BlobHeader whose first field is the type "OSMHeader".
+const LENGTH_BYTES = 4;
 const SIGNATURE = Buffer.from('\x0a\x09OSMHeader');
-const SIGNATURE_OFFSET = 4;
-// The format limits a block to 32 MiB. A corrupt length would make the parser buffer the whole file.
-const MAX_BUFFERED_BYTES = 34 * 2 ** 20;
+const MAX_BLOCK_BYTES = 32 * 2 ** 20;
 const SUPPORTED_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
+
+// Field numbers of fileformat.proto and osmformat.proto.
+const FIELDS = {blobSize: 3, rawData: 1, zlibData: 3, requiredFeature: 4};
+const UNSUPPORTED_COMPRESSIONS: Record<number, string> = {
+  4: 'LZMA',
+  5: 'bzip2',
+  6: 'LZ4',
+  7: 'Zstandard',
+};
 
 export type OsmTags = Partial<Record<string, string>>;
 type OsmElementType = 'node' | 'way' | 'relation';
@@ -19,72 +27,83 @@ export type OsmElement = {id: number; tags?: OsmTags} & (
   | {type: 'relation'; members: {type: OsmElementType; ref: number}[]}
 );
 
-interface OsmHeader {
-  required_features: string[];
+/** Calls `readField` for each field of a message, and skips the value unless it reads it. */
+function readMessage(bytes: Uint8Array, readField: (fieldNumber: number, pbf: Pbf) => void): void {
+  const pbf = new Pbf(bytes);
+  pbf.readFields(fieldNumber => readField(fieldNumber, pbf));
 }
 
-// OSMTransform throws from _transform instead of passing the error to its callback. Inside a
-// pipeline that is an uncaught exception, so the chunks are written here, where it can be caught.
-function parseChunk(parser: OSMTransform, chunk: Buffer): OsmElement[] {
-  const elements: OsmElement[] = [];
-  parser.write(chunk);
-  for (let block: unknown = parser.read(); block !== null; block = parser.read()) {
-    for (const item of block as (OsmElement | OsmHeader)[]) {
-      if ('type' in item) elements.push(item);
-      else assertSupportedFeatures(item);
+async function readBytes(file: FileHandle, byteCount: number): Promise<Buffer> {
+  if (byteCount > MAX_BLOCK_BYTES) throw new Error('a block exceeds the limit of 32 MiB');
+  const {buffer, bytesRead} = await file.read(Buffer.alloc(byteCount), 0, byteCount);
+  if (bytesRead < byteCount) throw new Error('the file is truncated');
+  return buffer;
+}
+
+// The parser's own stream rejects uncompressed blocks, so it is given the decompressed ones.
+function decompressBlob(blob: Buffer): Buffer {
+  let content = Buffer.alloc(0);
+  readMessage(blob, (fieldNumber, pbf) => {
+    if (fieldNumber === FIELDS.rawData) content = Buffer.from(pbf.readBytes());
+    if (fieldNumber === FIELDS.zlibData)
+      content = inflateSync(pbf.readBytes(), {maxOutputLength: MAX_BLOCK_BYTES});
+    if (fieldNumber in UNSUPPORTED_COMPRESSIONS) {
+      throw new Error(
+        `its blocks use ${UNSUPPORTED_COMPRESSIONS[fieldNumber]} compression. Convert it with: ` +
+          'osmium cat <file> -f pbf,pbf_compression=zlib -o converted.osm.pbf',
+      );
     }
-  }
-  return elements;
+  });
+  return content;
 }
 
-function assertSupportedFeatures(header: OsmHeader): void {
-  const feature = header.required_features.find(name => !SUPPORTED_FEATURES.includes(name));
-  if (feature) throw new Error(`it requires the unsupported feature ${feature}`);
+async function readBlock(file: FileHandle): Promise<{content: Buffer; byteCount: number}> {
+  const header = await readBytes(file, (await readBytes(file, LENGTH_BYTES)).readUInt32BE());
+  let blobSize = 0;
+  readMessage(header, (fieldNumber, pbf) => {
+    if (fieldNumber === FIELDS.blobSize) blobSize = pbf.readVarint();
+  });
+  const content = decompressBlob(await readBytes(file, blobSize));
+  return {content, byteCount: LENGTH_BYTES + header.length + blobSize};
 }
 
-/** Yields the elements of `elementType`, with only `tagKeys`, that each chunk of the file completes. */
+function assertSupportedFeatures(headerBlock: Buffer): void {
+  readMessage(headerBlock, (fieldNumber, pbf) => {
+    const feature = fieldNumber === FIELDS.requiredFeature && pbf.readString();
+    if (feature && !SUPPORTED_FEATURES.includes(feature))
+      throw new Error(`it requires the unsupported feature ${feature}`);
+  });
+}
+
+/** Yields the elements of `elementType` in each block of the file. */
 export async function* readOsmFile(
   filePath: string,
   elementType: OsmElementType,
-  tagKeys: string[],
 ): AsyncGenerator<{elements: OsmElement[]; byteCount: number}> {
-  await assertSignature(filePath);
-  const parser = new OSMTransform({
-    withTags: {node: false, way: false, relation: false, [elementType]: tagKeys},
+  const parserOptions = new OSMTransform({
+    withTags: {node: false, way: false, relation: false, [elementType]: true},
   });
+  const file = await open(filePath);
   let byteOffset = 0;
-  let lastElementOffset = 0;
   try {
-    for await (const chunk of createReadStream(filePath) as AsyncIterable<Buffer>) {
-      byteOffset += chunk.length;
-      const elements = parseChunk(parser, chunk);
-      if (elements.length > 0) lastElementOffset = byteOffset;
-      if (byteOffset - lastElementOffset > MAX_BUFFERED_BYTES) {
-        throw new Error('a block exceeds the limit of 32 MiB');
-      }
-      yield {elements: elements.filter(({type}) => type === elementType), byteCount: chunk.length};
+    const signature = Buffer.alloc(SIGNATURE.length);
+    await file.read(signature, 0, signature.length, LENGTH_BYTES);
+    if (!signature.equals(SIGNATURE))
+      throw new Error('it is not an OpenStreetMap PBF file (.osm.pbf)');
+    const {size} = await file.stat();
+    while (byteOffset < size) {
+      const {content, byteCount} = await readBlock(file);
+      if (byteOffset === 0) assertSupportedFeatures(content);
+      const elements = byteOffset === 0 ? [] : (parse(content, parserOptions) as OsmElement[]);
+      byteOffset += byteCount;
+      yield {elements: elements.filter(({type}) => type === elementType), byteCount};
     }
   } catch (cause) {
     throw new Error(
-      `${filePath} cannot be decoded before byte ${byteOffset}: ${(cause as Error).message}`,
+      `${filePath} cannot be decoded at byte ${byteOffset}: ${(cause as Error).message}`,
       {cause},
     );
-  }
-  await finished(parser.end().resume()).catch((cause: unknown) => {
-    throw new Error(`${filePath} is truncated: it ends inside a block, at byte ${byteOffset}`, {
-      cause,
-    });
-  });
-}
-
-async function assertSignature(filePath: string): Promise<void> {
-  const signature = await buffer(
-    createReadStream(filePath, {
-      start: SIGNATURE_OFFSET,
-      end: SIGNATURE_OFFSET + SIGNATURE.length - 1,
-    }),
-  );
-  if (!signature.equals(SIGNATURE)) {
-    throw new Error(`${filePath} is not an OpenStreetMap PBF file (.osm.pbf)`);
+  } finally {
+    await file.close();
   }
 }

@@ -1,17 +1,18 @@
 import {sql} from 'kysely';
 import type {Transaction} from '../../../db/database';
-import type {PlaceRecord} from '../upsertPlaces';
-import type {Venue} from './parseVenue';
+import type {Feature} from './parseFeature';
 
 const BATCH_SIZE = 5000;
 
 // Rows are inserted as JSON, so their keys are the column names.
 interface StagingRows {
-  osm_venues: {id: string; venue: Venue};
-  osm_venue_ways: {venue_id: string; way_id: number};
-  osm_venue_nodes: {venue_id: string; node_id: number};
+  osm_elements: {id: string; feature: Feature};
+  osm_element_ways: {id: string; way_id: number};
+  osm_element_nodes: {id: string; node_id: number};
   osm_way_nodes: {way_id: number; node_id: number};
   osm_nodes: {node_id: number; lat: number; lng: number};
+  /** The result: each feature with its position. */
+  osm_features: {id: string; feature: Feature; lat: number; lng: number};
 }
 
 /** Temporary tables that hold what an import would otherwise accumulate in memory. */
@@ -22,40 +23,43 @@ export interface StagingTables {
   ): void;
   /** Writes the buffered rows of each table that has a full batch. */
   flushFullBatches(): Promise<void>;
-  /** Yields the venues that have at least one node in the file, at their bounding box centre. */
-  readPlaces(): AsyncGenerator<PlaceRecord[]>;
+  /** Adds to `osm_features` each element with a node in the file, at its bounding box centre. */
+  locateElements(): Promise<void>;
 }
 
 const CREATE_TABLES = sql`
-  create temporary table osm_venues (id text collate "C", venue jsonb) on commit drop;
-  create temporary table osm_venue_ways (venue_id text collate "C", way_id int8) on commit drop;
-  create temporary table osm_venue_nodes (venue_id text collate "C", node_id int8) on commit drop;
+  create temporary table osm_elements (id text collate "C", feature jsonb) on commit drop;
+  create temporary table osm_element_ways (id text collate "C", way_id int8) on commit drop;
+  create temporary table osm_element_nodes (id text collate "C", node_id int8) on commit drop;
   create temporary table osm_way_nodes (way_id int8, node_id int8) on commit drop;
-  create temporary table osm_nodes (node_id int8, lat float8, lng float8) on commit drop`;
+  create temporary table osm_nodes (node_id int8, lat float8, lng float8) on commit drop;
+  create temporary table osm_features (like osm_elements, lat float8, lng float8) on commit drop`;
 
 // Longitudes are combined as unit vectors, which is also correct across the antimeridian.
-const DECLARE_CURSOR = sql`
-  analyze osm_venues, osm_venue_ways, osm_venue_nodes, osm_way_nodes, osm_nodes;
-  declare osm_places no scroll cursor for
-  select distinct on (id) id, venue, lat, lng from osm_venues join (
-    select venue_id as id, (min(lat) + max(lat)) / 2 as lat,
+const LOCATE_ELEMENTS = sql`
+  analyze osm_elements, osm_element_ways, osm_element_nodes, osm_way_nodes, osm_nodes;
+  insert into osm_features
+  select id, feature, lat, lng from osm_elements join (
+    select id, (min(lat) + max(lat)) / 2 as lat,
       round(atan2d(min(sind(lng)) + max(sind(lng)), min(cosd(lng)) + max(cosd(lng))) * 1e7) / 1e7 as lng
     from (
-      select venue_id, node_id from osm_venue_nodes
+      select id, node_id from osm_element_nodes
       union all
-      select venue_id, node_id from osm_venue_ways join osm_way_nodes using (way_id)
+      select id, node_id from osm_element_ways join osm_way_nodes using (way_id)
     ) members join osm_nodes using (node_id)
-    group by venue_id
-  ) centers using (id)`;
+    group by id
+  ) centers using (id);
+  analyze osm_features`;
 
 export async function createStagingTables(transaction: Transaction): Promise<StagingTables> {
   await CREATE_TABLES.execute(transaction);
   const buffers: {[TableName in keyof StagingRows]: StagingRows[TableName][]} = {
-    osm_venues: [],
-    osm_venue_ways: [],
-    osm_venue_nodes: [],
+    osm_elements: [],
+    osm_element_ways: [],
+    osm_element_nodes: [],
     osm_way_nodes: [],
     osm_nodes: [],
+    osm_features: [],
   };
 
   async function flushBuffers(minRowCount: number): Promise<void> {
@@ -72,16 +76,9 @@ export async function createStagingTables(transaction: Transaction): Promise<Sta
   return {
     addRow: (tableName, row) => buffers[tableName].push(row),
     flushFullBatches: () => flushBuffers(BATCH_SIZE),
-    async *readPlaces() {
+    async locateElements() {
       await flushBuffers(1);
-      await DECLARE_CURSOR.execute(transaction);
-      for (;;) {
-        const {rows} = await sql<{id: string; venue: Venue; lat: number; lng: number}>`
-          fetch ${sql.lit(BATCH_SIZE)} from osm_places
-        `.execute(transaction);
-        if (rows.length === 0) return;
-        yield rows.map(({venue, ...place}) => ({...place, ...venue}));
-      }
+      await LOCATE_ELEMENTS.execute(transaction);
     },
   };
 }
