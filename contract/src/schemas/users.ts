@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {languageSchema} from '../languages';
 import {LIMITS} from '../limits';
+import {availabilitySchema} from './availability';
 import {CATEGORIES, categorySchema} from './category';
 import {coordinatesSchema, idSchema, opaqueStringSchema, timestampSchema} from './common';
 import {cityIdSchema, citySchema} from './places';
@@ -46,6 +47,7 @@ export const currentUserSchema = userSummarySchema.extend({
   blockedIds: z.array(idSchema),
   notificationSettings: notificationSettingsSchema,
   nearbyAlert: nearbyAlertSchema.nullable(),
+  availability: availabilitySchema.nullable().default(null),
   language: languageSchema.describe('The language of notifications and mail'),
   hourCycle: hourCycleSchema.describe('The 12-hour or 24-hour clock of notifications and mail'),
   isHiddenFromPeople: z.boolean(),

@@ -4,7 +4,9 @@ import {DAY_MS, endpoints, LIMITS, MINUTE_MS} from '@nowish/contract';
 import {encodeGeohash} from '../../src/db/geography';
 import {
   blockUser,
+  createGroupWithMembers,
   createReport,
+  fetchLinkToken,
   postMessage,
   resolveReport,
 } from '../moderation/moderationRequests';
@@ -15,6 +17,7 @@ import {
   runJob,
   setUpTestServer,
   type TestServer,
+  type TestUser,
 } from '../support';
 import {uploadTestPhoto} from '../support/testPhoto';
 
@@ -26,10 +29,41 @@ const TEXTS = {
   placeName: 'Inkwell Terrace',
   message: 'I will wear a yellow scarf',
   reportReason: 'Posted a referral link',
+  details: 'Bring your own nib',
+  joinNote: 'I write left-handed',
+  deletedMessage: 'Sent to the wrong chat',
+  groupName: 'Society of Quills',
+  reaction: '🙏',
   pushToken: 'installation-zq',
 };
 const PLACE_POSITION = {lat: -34.912345, lng: -56.167891};
 const LAST_LOCATION = {lat: -34.87, lng: -56.23};
+
+async function addPrivatePlanData(server: TestServer, user: TestUser) {
+  const [host, attendee] = await createTestUsers(server, 2);
+  const {id: previousPlanId} = await createTestPlan(host, {attendees: [user]});
+  await host.fetchBody(endpoints.cancelPlan, {params: {planId: previousPlanId}});
+  await createTestPlan(host, {previousPlanId});
+
+  const params = {planId: (await createTestPlan(host, {audience: 'approval'})).id};
+  await user.fetchBody(endpoints.createJoinRequest, {params, body: {note: TEXTS.joinNote}});
+
+  const fullPlan = await createTestPlan(host, {audience: 'invite', capacity: 2});
+  const token = await fetchLinkToken(host, {planId: fullPlan.id});
+  for (const linkHolder of [attendee, user])
+    await linkHolder.call(endpoints.acceptInvitation, {params: {token}});
+
+  await createGroupWithMembers(user, [], TEXTS.groupName);
+  const {id: groupId} = await createGroupWithMembers(host, [user]);
+  await host.fetchBody(endpoints.removeGroupMember, {params: {groupId, userId: user.id}});
+  await user.fetchBody(endpoints.setAvailability, {
+    body: {
+      ...LAST_LOCATION,
+      categories: ['sports'],
+      endsAt: server.clock.getTimestamp(10 * MINUTE_MS),
+    },
+  });
+}
 
 /** Creates a user with a row in every table that can hold personal data. */
 async function createPopulatedAccount(server: TestServer) {
@@ -49,7 +83,12 @@ async function createPopulatedAccount(server: TestServer) {
   await user.fetchBody(endpoints.setPushToken, {body: {token: pushToken}});
   await server.guest.fetchBody(endpoints.startAuth, {body: {email, intent: 'signIn'}});
 
-  const {id: planId} = await createTestPlan(user, {pitch, coverUrl, attendees: [attendee]});
+  const {id: planId} = await createTestPlan(user, {
+    pitch,
+    details: TEXTS.details,
+    coverUrl,
+    attendees: [attendee],
+  });
   const params = {planId};
   await user.fetchBody(endpoints.updatePlan, {
     params,
@@ -58,13 +97,25 @@ async function createPopulatedAccount(server: TestServer) {
   await user.fetchBody(endpoints.setArrivalStatus, {params, body: {arrivalStatus: 'running_late'}});
   await user.fetchBody(endpoints.updateChat, {params, body: {isMuted: true}});
   const {id: messageId} = await postMessage(user, planId, message, chatPhotoUrl);
-  await postMessage(attendee, planId, 'See you there', await uploadTestPhoto(attendee));
+  const reply = await postMessage(
+    attendee,
+    planId,
+    'See you there',
+    await uploadTestPhoto(attendee),
+  );
+  await user.fetchBody(endpoints.setReaction, {
+    params: {planId, messageId: reply.id},
+    body: {emoji: TEXTS.reaction},
+  });
+  const deletedMessage = await postMessage(user, planId, TEXTS.deletedMessage);
+  await user.fetchBody(endpoints.deleteMessage, {params: {planId, messageId: deletedMessage.id}});
 
   const joinedPlan = await createTestPlan(host, {attendees: [user]});
   await postMessage(user, joinedPlan.id, message);
   const fullPlan = await createTestPlan(host, {capacity: 2, attendees: [attendee]});
   await user.fetchBody(endpoints.createCapacityAlert, {params: {planId: fullPlan.id}});
 
+  await addPrivatePlanData(server, user);
   await resolveReport(user, await createReport(user, 'user', blocked.id, reportReason), 'dismiss');
   await blockUser(user, blocked);
   await blockUser(blocker, user);
@@ -97,8 +148,13 @@ describe('erasure', () => {
 
   it('erases the identity at once and all content after 14 days, and keeps the chats of others', async () => {
     const {user, attendee, planId, mediaIds} = await createPopulatedAccount(server);
-    const {email, pushToken, ...contentTexts} = TEXTS;
-    const identityValues = [email, pushToken, ...Object.values(LAST_LOCATION).map(String)];
+    const {email, pushToken, groupName, ...contentTexts} = TEXTS;
+    const identityValues = [
+      email,
+      pushToken,
+      groupName,
+      ...Object.values(LAST_LOCATION).map(String),
+    ];
     // Report snapshots retain the name and the bio until the erasure.
     const contentValues = [
       user.id,
@@ -145,24 +201,35 @@ describe('GET /me/export', () => {
   });
 
   it('has a list for every column that refers to a user', async () => {
-    // Null marks a row that belongs to another user, or that derives from the display name.
+    // Null marks a credential, a row that belongs to another user, or one that derives from the display name.
     const listNamesByColumn = {
-      'blocks.blocked_id': null,
-      'blocks.blocker_id': 'blocks',
+      'availabilities.user_id': 'availabilities',
+      'availability_periods.user_id': 'availabilityPeriods',
       'capacity_alerts.user_id': 'capacityAlerts',
       'chat_states.user_id': 'chatStates',
+      'group_members.user_id': 'groups',
+      'group_removals.blocker_id': 'blocks',
+      'group_removals.user_id': 'groupRemovals',
+      'groups.owner_id': 'groups',
+      'join_requests.user_id': 'joinRequests',
+      'link_holders.user_id': 'heldLinks',
       'media.owner_id': 'photos',
+      'message_reactions.user_id': 'reactions',
       'messages.sender_id': 'messages',
       'moderation_log.moderator_id': 'moderatorActions',
       'moderation_log.target_user_id': null,
       'nearby_alerts.user_id': 'nearbyAlerts',
       'notifications.actor_id': null,
       'notifications.user_id': 'notifications',
+      'plan_invitees.user_id': 'planInvitations',
       'plans.host_id': 'hostedPlans',
       'reports.reporter_id': 'reports',
       'reports.target_user_id': null,
+      'revoked_tokens.user_id': null,
       'rsvps.user_id': 'rsvps',
       'sessions.user_id': 'sessions',
+      'user_blocks.blocked_id': null,
+      'user_blocks.blocker_id': 'blocks',
       'user_search_terms.user_id': null,
     };
     const {rows} = await server.context.pool.query(`
@@ -188,6 +255,40 @@ describe('GET /me/export', () => {
       expect(JSON.stringify(exportedData)).toContain(String(value));
     for (const {url} of exportedData.photos)
       expect((await server.guest.sendRequest('GET', url)).status).toBe(200);
+  });
+
+  it('names a joined plan while the user has access, and gives no URL for a replaced photo', async () => {
+    const [host, user] = await createTestUsers(server, 2);
+    const {id: joinedPlanId, pitch} = await createTestPlan(host, {attendees: [user]});
+    const {id: planId} = await createTestPlan(host, {attendees: [user]});
+    await host.fetchBody(endpoints.removeAttendee, {params: {planId, userId: user.id}});
+    for (const photoUrl of [await uploadTestPhoto(user), null])
+      await user.fetchBody(endpoints.updateCurrentUser, {body: {photoUrl}});
+
+    const {rsvps, photos} = await user.fetchBody(endpoints.exportAccount);
+
+    expect(Object.fromEntries(rsvps.map(rsvp => [rsvp.planId, rsvp.plan]))).toMatchObject({
+      [joinedPlanId]: {pitch},
+      [planId]: null,
+    });
+    expect(photos).toMatchObject([{url: null}]);
+  });
+
+  it('streams a list of several batches, with each row once and in order', async () => {
+    const user = await createTestUser(server);
+    const plan = await createTestPlan(user);
+    await server.context.pool.query(
+      `insert into messages (plan_id, sender_id, sequence_number, text, message_type, sent_at)
+      select $1, $2, index, index, 'user', now() from generate_series(1, 2500) index`,
+      [plan.id, user.id],
+    );
+
+    const {headers, body} = await user.call(endpoints.exportAccount);
+
+    expect(headers['content-length']).toBeUndefined();
+    expect(body.messages.map(({text}) => Number(text))).toEqual(
+      Array.from({length: 2500}, (_, index) => index + 1),
+    );
   });
 
   it("omits credentials and other people's blocks, reports, messages and addresses", () => {

@@ -3,9 +3,10 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {endpoints} from '@nowish/contract';
+import {DAY_MS, endpoints} from '@nowish/contract';
 import {createNode, encodeOsmFile} from '../places/osmFixture';
-import {createTestUser, setUpTestServer} from '../support';
+import {createTestPlan, createTestUser, MONTEVIDEO, setUpTestServer} from '../support';
+import {fetchLinkToken} from './moderationRequests';
 
 const server = setUpTestServer();
 let directory: string;
@@ -48,4 +49,26 @@ it('imports a file whose path is relative to INIT_CWD', async () => {
 
   expect(stdout).toBe('Venues added or updated: 1\n');
   expect(stderr).toContain('100%');
+});
+
+it('prints weekly totals by city', async () => {
+  await server.context.pool.query(`
+    insert into cities (id, name, country_code, lat, lng, geohash, time_zone, population)
+    values (1, 'Montevideo', 'UY', -34.9, -56.2, '6cb134', 'America/Montevideo', 1000000)`);
+  server.clock.advance(7 * DAY_MS);
+  const host = await createTestUser(server, {lastLocation: MONTEVIDEO});
+  const friend = await createTestUser(server);
+  await createTestPlan(host);
+  const token = await fetchLinkToken(host, {planId: (await createTestPlan(host)).id});
+  await friend.fetchBody(endpoints.acceptInvitation, {params: {token}});
+
+  const {stdout} = await runAdmin('stats');
+
+  const rows = stdout.split('\n').map(line => line.split(/ {2,}/).slice(1));
+  expect(rows.slice(0, 4)).toEqual([
+    ['City', 'New members', 'Active members', 'Plans', 'With a joiner', 'Joins by link'],
+    ['All', '2', '2', '2', '50%', '1'],
+    ['Montevideo, UY', '1', '2', '2', '50%', '1'],
+    ['Unknown', '1', '0', '0', '-', '0'],
+  ]);
 });

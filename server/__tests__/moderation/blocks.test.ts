@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
 import {createTestPlan, createTestUsers, setUpTestServer, type TestUser} from '../support';
 import {fetchAllPages} from '../support/fetchAllPages';
-import {blockUser, postMessage} from './moderationRequests';
+import {blockUser, createGroupWithMembers, fetchLinkToken, postMessage} from './moderationRequests';
 
 const server = setUpTestServer();
 
@@ -84,6 +84,40 @@ it('makes the blocker leave the live plans of a blocked host, who is not notifie
   expect((await getPlan(blocker, plan.id)).body.rsvpState).toBe('left');
 });
 
+it('lifts on unblocking the removal that the block caused, and no other', async () => {
+  const [host, blocked, removed] = await createTestUsers(server, 3);
+  const {id: planId} = await createTestPlan(host, {attendees: [blocked, removed]});
+  const {id: groupId} = await createGroupWithMembers(host, [blocked, removed]);
+  const params = {planId, groupId, userId: removed.id};
+  await host.fetchBody(endpoints.removeAttendee, {params});
+  await host.fetchBody(endpoints.removeGroupMember, {params});
+  const statuses = [];
+
+  for (const user of [blocked, removed]) {
+    await blockUser(host, user);
+    await host.fetchBody(endpoints.unblockUser, {params: {userId: user.id}});
+    const token = await fetchLinkToken(host, {groupId});
+    for (const endpoint of [endpoints.getGroup, endpoints.acceptInvitation, endpoints.joinPlan])
+      statuses.push((await user.call(endpoint, {params: {...params, token}})).status);
+  }
+
+  expect(statuses).toEqual([404, 200, 200, 404, 404, 403]);
+});
+
+it('omits a deleted account from blockedIds, as from the list', async () => {
+  const [blocker, blocked] = await createTestUsers(server, 2);
+  await blockUser(blocker, blocked);
+  const {version} = await blocker.fetchBody(endpoints.getCurrentUser);
+
+  await blocked.fetchBody(endpoints.deleteAccount);
+
+  expect(await blocker.fetchBody(endpoints.getCurrentUser)).toMatchObject({
+    blockedIds: [],
+    version: version + 1,
+  });
+  expect(await fetchAllPages(blocker, endpoints.listBlockedUsers)).toEqual([]);
+});
+
 it("hides a third party's plan from one user while the other is going", async () => {
   const [host, blocker, blocked] = await createTestUsers(server, 3);
   const params = {planId: (await createTestPlan(host, {attendees: [blocker]})).id};
@@ -110,6 +144,7 @@ it("keeps both users in a third party's plan with a true count, hidden from each
       attendees: [{id: host.id}, {id: user.id}],
     });
     expect((await user.fetchBody(endpoints.listMessages, {params: {planId}})).items).toMatchObject([
+      {systemEvent: {type: 'attendee_joined', params: {user: {id: user.id}}}},
       {senderId: user.id},
     ]);
   }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {endpoints, type Message, type ReportAction, type ReportTargetType} from '@nowish/contract';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import type {TestUser} from '../support';
@@ -32,4 +33,22 @@ export async function postMessage(
   recorder.socket.disconnect();
   if ('error' in ack) throw new Error(`message was rejected with ${ack.error.code}`);
   return ack.message;
+}
+
+export async function fetchLinkToken(user: TestUser, params: {planId: string} | {groupId: string}) {
+  const endpoint = 'planId' in params ? endpoints.createPlanLink : endpoints.createGroupLink;
+  return (await user.fetchBody(endpoint, {params})).url.split('/').at(-1)!;
+}
+
+export async function createGroupWithMembers(
+  owner: TestUser,
+  members: TestUser[],
+  name = 'Thursday football',
+) {
+  const group = await owner.fetchBody(endpoints.createGroup, {
+    body: {clientId: randomUUID(), name},
+  });
+  const params = {token: await fetchLinkToken(owner, {groupId: group.id})};
+  for (const member of members) await member.fetchBody(endpoints.acceptInvitation, {params});
+  return group;
 }

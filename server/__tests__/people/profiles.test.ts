@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, endpoints, HOUR_MS, LIMITS, MINUTE_MS} from '@nowish/contract';
-import {blockUser, postMessage} from '../moderation/moderationRequests';
+import {blockUser, createGroupWithMembers, postMessage} from '../moderation/moderationRequests';
 import {
   createTestPlan,
   createTestUser,
@@ -91,6 +91,15 @@ describe('GET /people/nearby', () => {
     });
   });
 
+  it('lists the attendees of a plan only with full access to it', async () => {
+    const [member, outsider, host] = await createTestUsers(server, 3);
+    const {id: groupId} = await createGroupWithMembers(host, [member]);
+    await createTestPlan(host, {audience: 'approval', groupId});
+
+    expect(await listNearbyPeople(member)).toMatchObject([{id: host.id}]);
+    expect(await listNearbyPeople(outsider)).toEqual([]);
+  });
+
   it('omits hidden users, plans that a block hides, and ended plans', async () => {
     const [viewer, host, otherHost, blocker] = await createTestUsers(server, 4);
     await createTestPlan(host, {
@@ -121,6 +130,19 @@ it('lists shared live plans to the blocker but not to the blocked user', async (
   expect(await listSharedPlanIds(blocked, blocker)).toEqual([]);
 });
 
+it('lists shared groups to the blocker but not to the blocked user', async () => {
+  const [owner, blocker, blocked] = await createTestUsers(server, 3);
+  const {id} = await createGroupWithMembers(owner, [blocker, blocked]);
+  for (const user of [blocker, blocked]) await createGroupWithMembers(owner, [user]);
+  const listSharedGroups = (viewer: TestUser, user: TestUser) =>
+    viewer.fetchBody(endpoints.listSharedGroups, {params: {userId: user.id}});
+
+  await blockUser(blocker, blocked);
+
+  expect(await listSharedGroups(blocker, blocked)).toMatchObject({items: [{id, memberCount: 3}]});
+  expect(await listSharedGroups(blocked, blocker)).toEqual({items: []});
+});
+
 describe('GET /me/recent-people', () => {
   const listRecentPeople = (viewer: TestUser) =>
     fetchAllPages(viewer, endpoints.listRecentPeople, {limit: 1});
@@ -131,11 +153,34 @@ describe('GET /me/recent-people', () => {
     await createTestPlan(host, {attendees: [viewer]});
     await createTestPlan(host, {attendees: [viewer]});
     await blockUser(host, viewer);
+    const sharedAt = server.clock.getTimestamp();
 
     server.clock.advance(LIMITS.recentPeopleDays * DAY_MS);
-    expect(await listRecentPeople(viewer)).toEqual([{id: host.id, displayName: 'Hugo'}]);
+    expect(await listRecentPeople(viewer)).toEqual([
+      {id: host.id, displayName: 'Hugo', photoUrl: null, role: 'host', planPitch: null, sharedAt},
+    ]);
     server.clock.advance(DAY_MS);
     expect(await listRecentPeople(viewer)).toEqual([]);
+  });
+
+  it('tells namesakes apart by their role and plan, and lists a withdrawn request to the host only', async () => {
+    const host = await createTestUser(server);
+    const attendee = await createTestUser(server, {displayName: 'Sam'});
+    const requester = await createTestUser(server, {displayName: 'Sam'});
+    await createTestPlan(host, {pitch: 'Morning coffee', attendees: [attendee]});
+    const {id: planId, startAt} = await createTestPlan(host, {
+      pitch: 'Evening football',
+      audience: 'approval',
+      startAt: server.clock.getTimestamp(HOUR_MS),
+    });
+    await requester.fetchBody(endpoints.createJoinRequest, {params: {planId}});
+    await requester.fetchBody(endpoints.withdrawJoinRequest, {params: {planId}});
+
+    expect(await listRecentPeople(host)).toMatchObject([
+      {id: requester.id, role: 'requester', planPitch: 'Evening football', sharedAt: startAt},
+      {id: attendee.id, role: 'attendee', planPitch: 'Morning coffee'},
+    ]);
+    expect(await listRecentPeople(attendee)).toMatchObject([{id: host.id, role: 'host'}]);
   });
 
   it('lists only people whose attendance overlapped or whose messages the caller could read', async () => {
@@ -152,6 +197,8 @@ describe('GET /me/recent-people', () => {
     await lateJoiner.fetchBody(endpoints.joinPlan, {params: {planId}});
     await postMessage(lateJoiner, planId, 'Hello');
 
+    expect(getSortedIds(await listRecentPeople(viewer))).not.toContain(lateJoiner.id);
+    await lateJoiner.fetchBody(endpoints.leavePlan, {params: {planId}});
     expect(getSortedIds(await listRecentPeople(viewer))).not.toContain(lateJoiner.id);
   });
 });

@@ -1,5 +1,14 @@
-import {currentUserSchema, endpoints} from '@nowish/contract';
-import {createTestUser, MONTEVIDEO, setUpTestServer, type TestUser} from '../support';
+import {currentUserSchema, endpoints, HOUR_MS, LIMITS} from '@nowish/contract';
+import {createReport, resolveReport} from '../moderation/moderationRequests';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  MONTEVIDEO,
+  setUpTestServer,
+  type TestUser,
+} from '../support';
+import {uploadTestPhoto} from '../support/testPhoto';
 
 const LISBON = {
   id: '2267057',
@@ -128,4 +137,41 @@ it.each([
 
   expect(Object.keys(error?.fields ?? {})).toEqual([fieldPath]);
   expect((await user.fetchBody(endpoints.getCurrentUser)).language).toBe('en');
+});
+
+it('rejects a link in the profile of an account under 24 hours old', async () => {
+  const user = await createTestUser(server);
+  const body = {bio: 'Offers at https://example.org'};
+
+  expect((await user.call(endpoints.updateCurrentUser, {body})).error?.fields).toHaveProperty(
+    'bio',
+  );
+  server.clock.advance(LIMITS.newAccountHours * HOUR_MS);
+  expect(await user.fetchBody(endpoints.updateCurrentUser, {body})).toMatchObject(body);
+});
+
+it('shows each change of an attendee in a search whose result was cached', async () => {
+  const [host, viewer, renamed, hidden, suspended, deleted] = await createTestUsers(server, 6);
+  const moderator = await createTestUser(server, {isModerator: true});
+  const {id} = await createTestPlan(host, {attendees: [renamed, hidden, suspended, deleted]});
+  const photoUrl = await uploadTestPhoto(renamed);
+  const changes = [
+    () => renamed.fetchBody(endpoints.updateCurrentUser, {body: {displayName: 'Renamed'}}),
+    () => renamed.fetchBody(endpoints.updateCurrentUser, {body: {photoUrl}}),
+    async () =>
+      resolveReport(moderator, await createReport(host, 'user', renamed.id), 'remove_content'),
+    () => hidden.fetchBody(endpoints.updateCurrentUser, {body: {isHiddenFromPeople: true}}),
+    async () => resolveReport(moderator, await createReport(host, 'user', suspended.id), 'suspend'),
+    () => deleted.fetchBody(endpoints.deleteAccount),
+  ];
+  const searchAttendees = async () =>
+    (await viewer.fetchBody(endpoints.listNearbyPlans, {query: MONTEVIDEO})).items.find(
+      plan => plan.id === id,
+    )!.attendees;
+
+  for (const applyChange of changes) {
+    const previousAttendees = await searchAttendees();
+    await applyChange();
+    expect(await searchAttendees()).not.toEqual(previousAttendees);
+  }
 });

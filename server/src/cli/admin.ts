@@ -1,12 +1,16 @@
-import {program} from 'commander';
+import {InvalidArgumentError, program} from 'commander';
 import {systemClock} from '../clock';
 import {loadDatabaseUrl} from '../config';
 import {createDatabase, type Database} from '../db/database';
 import {assertDatabaseMigrated} from '../db/migrator';
 import {createPool} from '../db/pool';
 import {applyOperatorAction, type OperatorAction} from '../modules/moderation/operatorActions';
+import {printStats} from './printStats';
 import {runPlaceImport} from './runPlaceImport';
 import {runCommand} from './runCommand';
+import {sendTestMail} from './sendTestMail';
+
+const MAX_WEEK_COUNT = 520;
 
 const ACCOUNT_COMMANDS: {action: OperatorAction; description: string; finalState: string}[] = [
   {
@@ -37,9 +41,16 @@ async function runWithDatabase(callback: (database: Database) => Promise<void>):
   }
 }
 
+function parseWeekCount(text: string): number {
+  const weekCount = Number(text);
+  if (!Number.isInteger(weekCount) || weekCount < 1 || weekCount > MAX_WEEK_COUNT)
+    throw new InvalidArgumentError(`It must be an integer from 1 to ${MAX_WEEK_COUNT}.`);
+  return weekCount;
+}
+
 program
   .name('admin')
-  .description('Operator commands. Each needs only DATABASE_URL.')
+  .description('Operator commands. Each but send-test-mail needs only DATABASE_URL.')
   .showHelpAfterError();
 
 program
@@ -47,6 +58,22 @@ program
   .description('add or update venues from an OpenStreetMap extract')
   .argument('<file>', 'path of an .osm.pbf file')
   .action((filePath: string) => runWithDatabase(database => runPlaceImport(database, filePath)));
+
+program
+  .command('stats')
+  .description('print weekly totals of members, plans and joins, by city too')
+  .option('--weeks <count>', 'number of weeks, the current one included', parseWeekCount, 8)
+  .action(({weeks}: {weeks: number}) =>
+    runWithDatabase(database => printStats(database, weeks, systemClock.now())),
+  );
+
+program
+  .command('send-test-mail')
+  .description(
+    'send a mail and print the reply of the relay; needs SMTP_URL, MAIL_FROM and PUBLIC_URL',
+  )
+  .argument('<address>', 'email address of the recipient')
+  .action(sendTestMail);
 
 for (const {action, description, finalState} of ACCOUNT_COMMANDS) {
   program

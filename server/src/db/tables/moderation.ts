@@ -1,14 +1,16 @@
-import type {ModerationLogEntry, ReportTargetType, SnapshotEntry} from '@nowish/contract';
-import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
+import type {
+  EvidenceCounts,
+  EvidenceEntry,
+  EvidenceSourceType,
+  ModerationLogEntry,
+  ReportTargetType,
+} from '@nowish/contract';
+import type {Generated, GeneratedAlways} from 'kysely';
 
-interface BlocksTable {
+interface UserBlocksTable {
   blockerId: string;
   blockedId: string;
   createdAt: Date;
-}
-
-export interface StoredSnapshotEntry extends Omit<SnapshotEntry, 'photoUrl'> {
-  photoMediaId: string | null;
 }
 
 interface ReportsTable {
@@ -17,12 +19,24 @@ interface ReportsTable {
   targetType: ReportTargetType;
   targetId: string;
   targetUserId: string | null;
-  reason: string;
-  snapshot: JSONColumnType<StoredSnapshotEntry[]>;
-  /** The photos of `snapshot`. They are retained, and served to moderators. */
+  reasons: string[];
+  /** The photos of the evidence. They are retained, and served to moderators. */
   mediaIds: Generated<string[]>;
   createdAt: Date;
+  mailedAt: Date | null;
   resolvedAt: Date | null;
+}
+
+interface ReportEvidenceTable {
+  id: GeneratedAlways<number>;
+  reportId: string;
+  sourceType: EvidenceSourceType;
+  /** For a join note, the id of its plan. Null if the original no longer exists. */
+  sourceId: string | null;
+  contentType: EvidenceEntry['contentType'];
+  text: string | null;
+  photoMediaId: string | null;
+  createdAt: Date | null;
 }
 
 interface ModerationLogTable {
@@ -32,11 +46,14 @@ interface ModerationLogTable {
   moderatorId: string | null;
   targetType: ReportTargetType;
   targetUserId: string | null;
+  reportId: string | null;
+  removedCounts: Generated<EvidenceCounts>;
   createdAt: Date;
 }
 
 export interface ModerationTables {
-  blocks: BlocksTable;
+  userBlocks: UserBlocksTable;
   reports: ReportsTable;
+  reportEvidence: ReportEvidenceTable;
   moderationLog: ModerationLogTable;
 }

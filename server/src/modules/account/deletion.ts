@@ -1,16 +1,19 @@
 import type {OperationContext, RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
+import {ApiError} from '../../errors';
 import {deleteRateLimitCounters, RATE_LIMITS, type RateLimitName} from '../../http/rateLimiter';
 import {consumeChallenge, eraseEmailRecords, verifyChallenge} from '../auth/challenges';
 import {revokeSessions} from '../auth/sessions';
 import {invalidateSenderChatHistories} from '../messages/historyVersion';
 import {replaceUserSearchTerms} from '../users/searchTerms';
-import {deleteUserRsvps} from '../plans/attendanceQueries';
-import {withdrawFromLivePlans} from '../plans/transitions';
+import {endAvailability} from '../availability/service';
+import {leaveAllGroups} from '../groups/userTransitions';
+import {deleteUserAttendance, withdrawFromLivePlans} from '../plans/userTransitions';
 import {lockUsers} from '../../access/userLocks';
 import {findAccount, findUserByEmail} from '../users/queries';
-import {anonymizeUser, deleteNotificationState} from './queries';
+import {saveUserChange} from '../users/userChange';
+import {anonymizeUser, deleteNotificationState, findBlockerIds} from './queries';
 
 /**
  * Applies the immediate effects of a deletion. Blocks last until the erasure, so that messages
@@ -24,8 +27,10 @@ async function deleteLockedAccount(
   const account = await findAccount(transaction, userId);
   // A concurrent request deleted the account first.
   if (!account) return;
+  await leaveAllGroups(transaction, userId, now);
   await withdrawFromLivePlans(transaction, userId, now);
-  await deleteUserRsvps(transaction, userId, now);
+  await deleteUserAttendance(transaction, userId, now);
+  await endAvailability(transaction, userId);
   await revokeSessions(transaction, userId);
   await deleteNotificationState(transaction, userId);
   await eraseEmailRecords(transaction, config, account.email);
@@ -33,6 +38,9 @@ async function deleteLockedAccount(
   await replaceUserSearchTerms(transaction, userId, null);
   await invalidateSenderChatHistories(transaction, userId);
   await anonymizeUser(transaction, userId, now);
+  // Their `blockedIds` no longer lists this account.
+  for (const blockerId of await findBlockerIds(transaction, userId))
+    await saveUserChange(transaction, blockerId);
 }
 
 export function deleteOwnAccount(context: RequestContext): Promise<void> {
@@ -42,17 +50,18 @@ export function deleteOwnAccount(context: RequestContext): Promise<void> {
   });
 }
 
-/** Deletes the account of the address that received `code`. Returns false if it has none. */
+/** Deletes the account of the address that received `code`. Rejects with ACCOUNT_NOT_FOUND if it has none. */
 export async function deleteAccountByCode(
   context: OperationContext,
   verification: {challengeId: string; code: string},
-): Promise<boolean> {
+): Promise<void> {
   const challenge = await verifyChallenge(context, verification, ['deleteAccount']);
   return runTransaction(context.database, async transaction => {
     const user = await findUserByEmail(transaction, challenge.email);
     if (user) await lockUsers(transaction, [user.id]);
     await consumeChallenge(transaction, challenge.id);
-    if (user) await deleteLockedAccount(transaction, context, user.id);
-    return user !== undefined;
+    // The rollback leaves the code unused, so a used code always means a completed deletion.
+    if (!user) throw new ApiError('ACCOUNT_NOT_FOUND');
+    await deleteLockedAccount(transaction, context, user.id);
   });
 }

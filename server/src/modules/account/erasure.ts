@@ -4,6 +4,7 @@ import {encodeGeohash} from '../../db/geography';
 import {runTransaction} from '../../db/transaction';
 import {invalidateSenderChatHistories} from '../messages/historyVersion';
 import {eraseOwnedMedia} from '../media/erasure';
+import {publishQueueChange} from '../moderation/moderatorAlerts';
 import {clearPlanContent} from '../moderation/planContent';
 import {lockUsers} from '../../access/userLocks';
 import {
@@ -15,7 +16,12 @@ import {
 } from './queries';
 
 const ORIGIN = {lat: 0, lng: 0};
-const ERASED_PLACE_COLUMNS = {...ORIGIN, geohash: encodeGeohash(ORIGIN), isApproximate: false};
+const ERASED_PLACE_COLUMNS = {
+  ...ORIGIN,
+  geohash: encodeGeohash(ORIGIN),
+  isApproximate: false,
+  areaName: '',
+};
 
 function eraseAccount(
   {database, mediaStore, now}: OperationContext,
@@ -32,6 +38,7 @@ function eraseAccount(
     await eraseFiledReports(transaction, userId);
     await eraseOwnedMedia(transaction, mediaStore, userId);
     await deleteUser(transaction, userId);
+    await publishQueueChange(transaction, userId);
   });
 }
 

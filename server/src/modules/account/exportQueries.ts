@@ -1,81 +1,173 @@
-import type {Selectable} from 'kysely';
+import {sql, type RawBuilder, type Selectable, type SelectQueryBuilder} from 'kysely';
+import {isPlanVisible} from '../../access/planPolicy';
 import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 
-interface ExportQuery {
-  execute(): Promise<object[]>;
+const BATCH_SIZE = 1000;
+
+export type RowBatches<Row = object> = AsyncIterable<Row[]>;
+
+/** `keyColumn` is unique in the result. No connection is held between batches. */
+async function* readInBatches<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  keyColumn: keyof Row & string,
+): RowBatches<Row> {
+  const key = sql.ref(keyColumn);
+  const batchQuery = query.orderBy(key).limit(BATCH_SIZE);
+  let rows: Row[] = [];
+  do {
+    const lastKey = rows.at(-1)?.[keyColumn];
+    const nextQuery = lastKey === undefined ? batchQuery : batchQuery.where(key, '>', lastKey);
+    rows = (await nextQuery.execute()) as Row[];
+    if (rows.length > 0) yield rows;
+  } while (rows.length === BATCH_SIZE);
+}
+
+/** Includes the retained content of deleted messages. */
+async function* readMessages(database: Database, userId: string): RowBatches {
+  const ownMessages = database.selectFrom('messages').where('senderId', '=', userId);
+  for (const {planId} of await ownMessages
+    .select('planId')
+    .distinct()
+    .orderBy('planId')
+    .execute()) {
+    const query = ownMessages
+      .leftJoin('deletedMessages', 'messageId', 'id')
+      .select(['id', 'planId', 'sequenceNumber', 'messageType', 'replyToMessageId'])
+      .select(({fn}) => [
+        fn.coalesce('messages.text', 'deletedMessages.text').as('text'),
+        fn.coalesce('messages.photoMediaId', 'deletedMessages.photoMediaId').as('photoMediaId'),
+        'sentAt',
+        'deletedAt',
+      ])
+      .where('planId', '=', planId)
+      .where('messageType', '<>', 'system');
+    yield* readInBatches(query, 'sequenceNumber');
+  }
+}
+
+/** Names the plan of the `own` row. Null if the user has no access to it. */
+function buildPlanLabel(userId: string): RawBuilder<unknown> {
+  return sql`(
+    select json_build_object('pitch', pitch, 'startAt', start_at) from plans
+    where plans.id = own.plan_id and ${isPlanVisible(userId)}
+  )`;
 }
 
 /**
- * Returns the query of each list in the export. Omitted on purpose: token hashes, other people's
- * blocks of and reports about the user, and the copies of other people's content in reports.
+ * Returns each list of the export, which is read when it is iterated. Omitted on purpose: token
+ * hashes, other people's blocks of and reports about the user, the cause of a removal, and the
+ * copies of other people's content in reports.
  */
-export function buildExportQueries(
-  database: Database,
-  userId: string,
-): Record<string, ExportQuery> {
+export function readExportLists(database: Database, userId: string): Record<string, RowBatches> {
+  function readList<Name extends keyof Tables>(
+    tableName: Name,
+    userColumn: keyof Tables[Name] & string,
+    columns: [key: keyof Tables[Name] & string, ...(keyof Tables[Name] & string)[]],
+  ): RowBatches {
+    const keyColumn: string = columns[0];
+    const query = database
+      .selectFrom(sql<Record<string, unknown>>`${sql.table(tableName)}`.as('own'))
+      .select(columns.map((column: string) => sql.ref(column).as(column)))
+      .$if(keyColumn === 'planId', builder => builder.select(buildPlanLabel(userId).as('plan')))
+      .where(sql.ref(userColumn), '=', userId);
+    return readInBatches(query, keyColumn);
+  }
+
   return {
-    sessions: database
-      .selectFrom('sessions')
-      .select(['id', 'pushToken', 'createdAt', 'expiresAt'])
-      .where('userId', '=', userId)
-      .orderBy('createdAt'),
-    hostedPlans: database
-      .selectFrom('plans')
-      .select(['id', 'pitch', 'category', 'capacity', 'coverMediaId'])
-      .select(['placeName', 'lat', 'lng', 'isApproximate'])
-      .select(['startAt', 'durationMin', 'timeZone', 'cancelledAt', 'createdAt', 'updatedAt'])
-      .where('hostId', '=', userId)
-      .orderBy('createdAt'),
-    rsvps: database
-      .selectFrom('rsvps')
-      .select(['planId', 'state', 'arrivalStatus', 'changedAt'])
-      .where('userId', '=', userId)
-      .orderBy('changedAt'),
-    messages: database
-      .selectFrom('messages')
-      .select(['id', 'planId', 'messageType', 'text', 'photoMediaId', 'sentAt'])
-      .where('senderId', '=', userId)
-      .orderBy('sentAt')
-      .orderBy('sequenceNumber'),
-    chatStates: database.selectFrom('chatStates').selectAll().where('userId', '=', userId),
-    nearbyAlerts: database.selectFrom('nearbyAlerts').selectAll().where('userId', '=', userId),
-    capacityAlerts: database
-      .selectFrom('capacityAlerts')
-      .select(['planId', 'createdAt'])
-      .where('userId', '=', userId)
-      .orderBy('createdAt'),
-    notifications: database
-      .selectFrom('notifications')
-      .select(['id', 'type', 'planId', 'createdAt', 'acknowledgedAt', 'readAt'])
-      .where('userId', '=', userId)
-      .orderBy('createdAt'),
-    blocks: database
-      .selectFrom('userBlocks')
-      .select(['blockedId', 'createdAt'])
-      .where('blockerId', '=', userId)
-      .orderBy('createdAt'),
-    reports: database
-      .selectFrom('reports')
-      .select(['id', 'targetType', 'targetId', 'reason', 'createdAt', 'resolvedAt'])
-      .where('reporterId', '=', userId)
-      .orderBy('createdAt'),
-    moderatorActions: database
-      .selectFrom('moderationLog')
-      .select(['action', 'targetType', 'createdAt'])
-      .where('moderatorId', '=', userId)
-      .orderBy('sequenceNumber'),
+    sessions: readList('sessions', 'userId', ['id', 'pushToken', 'createdAt', 'expiresAt']),
+    hostedPlans: readList('plans', 'hostId', [
+      'id',
+      ...(['pitch', 'details', 'category', 'audience', 'coverMediaId'] as const),
+      ...([
+        'capacity',
+        'minimumCount',
+        'maxGuestCount',
+        'isWeekly',
+        'previousPlanId',
+        'groupId',
+      ] as const),
+      ...(['placeName', 'lat', 'lng', 'isApproximate'] as const),
+      ...(['startAt', 'durationMin', 'timeZone', 'cancelledAt', 'createdAt', 'updatedAt'] as const),
+    ]),
+    rsvps: readList('rsvps', 'userId', [
+      'planId',
+      'state',
+      'guestCount',
+      'arrivalStatus',
+      'changedAt',
+    ]),
+    joinRequests: readList('joinRequests', 'userId', [
+      'id',
+      'planId',
+      'note',
+      'guestCount',
+      'createdAt',
+    ]),
+    planInvitations: readList('planInvitees', 'userId', ['planId', 'missedCount', 'isStopped']),
+    heldLinks: readList('linkHolders', 'userId', ['planId']),
+    capacityAlerts: readList('capacityAlerts', 'userId', ['planId', 'createdAt']),
+    groups: readInBatches(
+      database
+        .selectFrom('groupMembers')
+        .innerJoin('groups', 'id', 'groupId')
+        .select(eb => [
+          'id',
+          'name',
+          eb('ownerId', '=', userId).as('isOwner'),
+          'isMuted',
+          'joinedAt',
+        ])
+        .where('userId', '=', userId),
+      'id',
+    ),
+    groupRemovals: readList('groupRemovals', 'userId', ['groupId']),
+    messages: readMessages(database, userId),
+    reactions: readList('messageReactions', 'userId', ['messageId', 'emoji']),
+    chatStates: readList('chatStates', 'userId', ['planId', 'lastReadSequenceNumber', 'isMuted']),
+    nearbyAlerts: readList('nearbyAlerts', 'userId', [
+      'userId',
+      'categories',
+      'radiusKm',
+      'lat',
+      'lng',
+      'timeZone',
+    ]),
+    availabilities: readList('availabilities', 'userId', ['endsAt', 'categories', 'lat', 'lng']),
+    availabilityPeriods: readList('availabilityPeriods', 'userId', ['startedAt', 'endsAt']),
+    notifications: readList('notifications', 'userId', [
+      'id',
+      'type',
+      'planId',
+      'groupId',
+      'createdAt',
+      'acknowledgedAt',
+      'readAt',
+    ]),
+    blocks: readList('userBlocks', 'blockerId', ['blockedId', 'createdAt']),
+    reports: readList('reports', 'reporterId', [
+      'id',
+      'targetType',
+      'targetId',
+      'reasons',
+      'createdAt',
+      'resolvedAt',
+    ]),
+    moderatorActions: readList('moderationLog', 'moderatorId', [
+      'sequenceNumber',
+      'action',
+      'targetType',
+      'createdAt',
+    ]),
   };
 }
 
-export function findOwnedMedia(
+export function readOwnedMedia(
   database: Database,
   ownerId: string,
-): Promise<Selectable<Tables['media']>[]> {
-  return database
-    .selectFrom('media')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .orderBy('createdAt')
-    .execute();
+): RowBatches<Selectable<Tables['media']>> {
+  return readInBatches(
+    database.selectFrom('media').selectAll().where('ownerId', '=', ownerId),
+    'id',
+  );
 }

@@ -37,6 +37,16 @@ export async function deleteNotificationState(
     .execute();
 }
 
+export async function findBlockerIds(database: Database, blockedId: string): Promise<string[]> {
+  const blocks = await database
+    .selectFrom('userBlocks')
+    .select('blockerId')
+    .where('blockedId', '=', blockedId)
+    .orderBy('blockerId')
+    .execute();
+  return blocks.map(({blockerId}) => blockerId);
+}
+
 export async function findDeletedUserIds(
   database: Database,
   deletedBefore: Date,
@@ -74,7 +84,7 @@ export async function eraseFiledReports(
 ): Promise<void> {
   await transaction
     .updateTable('reports')
-    .set({reason: '', reporterId: null})
+    .set({reasons: [], reporterId: null})
     .where('reporterId', '=', reporterId)
     .execute();
 }

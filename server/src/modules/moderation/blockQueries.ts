@@ -1,12 +1,8 @@
 import type {UserName} from '@nowish/contract';
 import {sql, type NotNull} from 'kysely';
 import type {Database} from '../../db/database';
+import type {Block} from '../plans/userTransitions';
 import type {UserSummaryRow} from '../users/userSummary';
-
-export interface Block {
-  blockerId: string;
-  blockedId: string;
-}
 
 /** Ignores blocks and suspension. Returns undefined for a deleted account, which has no name. */
 export function findUserProfile(

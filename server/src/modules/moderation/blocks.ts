@@ -5,16 +5,11 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
-import {separateBlockedUsers} from '../plans/transitions';
+import {liftGroupBlockRemovals, separateBlockedMembers} from '../groups/userTransitions';
+import {liftBlockRemovals, separateBlockedUsers, type Block} from '../plans/userTransitions';
 import {lockActiveUser, lockUsers} from '../../access/userLocks';
 import {saveUserChange} from '../users/userChange';
-import {
-  deleteBlock,
-  findBlockedUsers,
-  findUserProfile,
-  insertBlock,
-  type Block,
-} from './blockQueries';
+import {deleteBlock, findBlockedUsers, findUserProfile, insertBlock} from './blockQueries';
 
 /** Runs `applyChange` under both users' locks and, if it returns true, updates their devices. */
 async function changeBlock(
@@ -37,14 +32,20 @@ async function changeBlock(
 export function blockUser(context: RequestContext, blockedId: string): Promise<void> {
   return changeBlock(context, blockedId, async (transaction, block) => {
     if (!(await findUserProfile(transaction, blockedId))) throw new ApiError('NOT_FOUND');
-    const isInserted = await insertBlock(transaction, block, context.now);
-    if (isInserted) await separateBlockedUsers(transaction, block, context.now);
-    return isInserted;
+    if (!(await insertBlock(transaction, block, context.now))) return false;
+    await separateBlockedMembers(transaction, block, context.now);
+    await separateBlockedUsers(transaction, block, context.now);
+    return true;
   });
 }
 
 export function unblockUser(context: RequestContext, blockedId: string): Promise<void> {
-  return changeBlock(context, blockedId, deleteBlock);
+  return changeBlock(context, blockedId, async (transaction, block) => {
+    if (!(await deleteBlock(transaction, block))) return false;
+    await liftBlockRemovals(transaction, block, context.now);
+    await liftGroupBlockRemovals(transaction, block);
+    return true;
+  });
 }
 
 export async function listBlockedUsers(

@@ -4,7 +4,7 @@ import {runTransaction} from '../../db/transaction';
 import {lockUsers} from '../../access/userLocks';
 import {findAccount, findUserByEmail, type AccountRow} from '../users/queries';
 import {saveUserChange} from '../users/userChange';
-import {insertLogEntry} from './reportQueries';
+import {insertLogEntry} from './moderationLog';
 import {liftSuspension} from './suspension';
 
 export type OperatorAction = Exclude<ModerationLogEntry['action'], ReportAction>;

@@ -15,7 +15,7 @@ export async function clearPlanContent(
   await savePlanChange(
     transaction,
     planId,
-    {pitch: '', placeName: '', coverMediaId: null, ...columns},
+    {pitch: '', details: null, placeName: '', coverMediaId: null, ...columns},
     now,
   );
   // These system messages quote the plan's place names.

@@ -1,30 +1,61 @@
-import type {ModerationLogEntry, UserName} from '@nowish/contract';
-import {sql, type Insertable, type RawBuilder, type Selectable} from 'kysely';
+import type {EvidenceCounts, UserName} from '@nowish/contract';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
+import {isReportVisible} from '../../access/reportAccess';
 import type {Database, Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 
-export type ReportRow = Selectable<Tables['reports']>;
-export type QueuedReportRow = ReportRow & {reporter: UserName | null; targetUser: UserName | null};
-type LogRow = Omit<ModerationLogEntry, 'createdAt'> & {createdAt: Date; sequenceNumber: number};
+export interface ReportRow extends Selectable<Tables['reports']> {
+  reason: string;
+  reporter: UserName | null;
+  targetUser: UserName | null;
+  isTargetUserSuspended: boolean;
+  evidenceEntryCount: number;
+  evidenceCounts: EvidenceCounts;
+}
+
+export const REPORT_REASON = sql<string>`array_to_string(reports.reasons, repeat(chr(10), 2))`;
 
 /** Null for a deleted account. */
-function buildUserName(idColumnName: string): RawBuilder<UserName | null> {
+export function buildUserName(idColumnName: string): RawBuilder<UserName | null> {
   return sql`(
     select json_build_object('id', id, 'displayName', display_name) from users
     where id = ${sql.ref(idColumnName)} and display_name is not null
   )`;
 }
 
-/** A report names its reporter, so a moderator has no access to reports about themselves. */
-function isInQueue(moderatorId: string): RawBuilder<boolean> {
-  return sql`(resolved_at is null and target_user_id is distinct from ${moderatorId})`;
+function buildVisibleReports(
+  database: Database,
+  moderatorId: string,
+): SelectQueryBuilder<Tables, 'reports', ReportRow> {
+  const evidence = sql`report_evidence where report_id = reports.id`;
+  return database
+    .selectFrom('reports')
+    .selectAll()
+    .select([
+      REPORT_REASON.as('reason'),
+      buildUserName('reporterId').as('reporter'),
+      buildUserName('targetUserId').as('targetUser'),
+      sql<boolean>`exists (
+        select from users where id = target_user_id and suspended_at is not null
+      )`.as('isTargetUserSuspended'),
+      sql<number>`(select count(*)::integer from ${evidence})`.as('evidenceEntryCount'),
+      sql<EvidenceCounts>`(
+        select coalesce(json_object_agg(source_type, count), '{}') from (
+          select source_type, count(distinct source_id) from ${evidence} group by source_type
+        ) counts where count > 0
+      )`.as('evidenceCounts'),
+    ])
+    .where(isReportVisible(moderatorId));
 }
 
-/**
- * If the reporter has an unresolved report with this target and reason, adds the new snapshot
- * entries to that report and returns its id.
- */
-export async function insertReport(
+/** If the reporter has an unresolved report of this target, adds to that one and returns its id. */
+export async function upsertReport(
   transaction: Transaction,
   report: Insertable<Tables['reports']>,
 ): Promise<string> {
@@ -33,13 +64,12 @@ export async function insertReport(
     .values(report)
     .onConflict(conflict =>
       conflict
-        .expression(sql`target_id, reporter_id, md5(reason)`)
+        .columns(['targetId', 'reporterId'])
         .where('resolvedAt', 'is', null)
         .doUpdateSet({
-          snapshot: sql`reports.snapshot || to_jsonb(array(
-            select entry from jsonb_array_elements(excluded.snapshot) entry
-            where not reports.snapshot @> jsonb_build_array(entry)
-          ))`,
+          reasons: sql`reports.reasons || array(
+            select unnest(excluded.reasons) except select unnest(reports.reasons)
+          )`,
           mediaIds: sql`array(select distinct unnest(reports.media_ids || excluded.media_ids))`,
         }),
     )
@@ -51,35 +81,24 @@ export async function insertReport(
 export function findQueuedReports(
   database: Database,
   moderatorId: string,
-  after: [createdAt: Date, id: string] | undefined,
+  cursorKey: [createdAt: Date, id: string] | undefined,
   limit: number,
-): Promise<QueuedReportRow[]> {
-  return database
-    .selectFrom('reports')
-    .selectAll()
-    .select([
-      buildUserName('reporterId').as('reporter'),
-      buildUserName('targetUserId').as('targetUser'),
-    ])
-    .where(isInQueue(moderatorId))
-    .where(after ? sql<boolean>`(created_at, id) > (${sql.join(after)})` : sql.lit(true))
+): Promise<ReportRow[]> {
+  return buildVisibleReports(database, moderatorId)
+    .where('resolvedAt', 'is', null)
+    .where(cursorKey ? sql<boolean>`(created_at, id) > (${sql.join(cursorKey)})` : sql.lit(true))
     .orderBy('createdAt')
     .orderBy('id')
     .limit(limit)
     .execute();
 }
 
-export function findQueuedReport(
+export function findReport(
   database: Database,
   moderatorId: string,
   reportId: string,
 ): Promise<ReportRow | undefined> {
-  return database
-    .selectFrom('reports')
-    .selectAll()
-    .where('id', '=', reportId)
-    .where(isInQueue(moderatorId))
-    .executeTakeFirst();
+  return buildVisibleReports(database, moderatorId).where('id', '=', reportId).executeTakeFirst();
 }
 
 /** Returns false if no unresolved report matches `filter`. */
@@ -95,28 +114,4 @@ export async function setReportsResolved(
     .where('resolvedAt', 'is', null)
     .executeTakeFirst();
   return result.numUpdatedRows > 0n;
-}
-
-export async function insertLogEntry(
-  transaction: Transaction,
-  entry: Insertable<Tables['moderationLog']>,
-): Promise<void> {
-  await transaction.insertInto('moderationLog').values(entry).execute();
-}
-
-export function findLogEntries(
-  database: Database,
-  beforeSequenceNumber: number | undefined,
-  limit: number,
-): Promise<LogRow[]> {
-  let query = database
-    .selectFrom('moderationLog')
-    .select(['id', 'sequenceNumber', 'action', 'targetType', 'createdAt'])
-    .select([
-      buildUserName('moderatorId').as('moderator'),
-      buildUserName('targetUserId').as('targetUser'),
-    ]);
-  if (beforeSequenceNumber !== undefined)
-    query = query.where('sequenceNumber', '<', beforeSequenceNumber);
-  return query.orderBy('sequenceNumber', 'desc').limit(limit).execute();
 }

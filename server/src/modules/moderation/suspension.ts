@@ -1,7 +1,10 @@
 import type {Transaction} from '../../db/database';
 import {revokeSessions} from '../auth/sessions';
+import {endAvailability} from '../availability/service';
+import {leaveAllGroups} from '../groups/userTransitions';
 import {invalidateSenderChatHistories} from '../messages/historyVersion';
-import {withdrawFromLivePlans} from '../plans/transitions';
+import {recheckNotifications} from '../notifications/recheckNotifications';
+import {withdrawFromLivePlans} from '../plans/userTransitions';
 import {saveUserChange} from '../users/userChange';
 
 /** The caller holds the user lock. */
@@ -10,13 +13,16 @@ export async function suspendUser(
   userId: string,
   now: Date,
 ): Promise<void> {
+  await leaveAllGroups(transaction, userId, now);
   await withdrawFromLivePlans(transaction, userId, now);
+  await endAvailability(transaction, userId);
   await revokeSessions(transaction, userId);
   await invalidateSenderChatHistories(transaction, userId);
   await saveUserChange(transaction, userId, {suspendedAt: now});
+  await recheckNotifications(transaction, {actorId: userId});
 }
 
-/** Restores sign-in and the profile. Plans that the suspension cancelled stay cancelled. */
+/** Restores sign-in and the profile. Plans, seats and group memberships are not restored. */
 export async function liftSuspension(transaction: Transaction, userId: string): Promise<void> {
   await invalidateSenderChatHistories(transaction, userId);
   await saveUserChange(transaction, userId, {suspendedAt: null});

@@ -1,35 +1,17 @@
-import {
-  DAY_MS,
-  LIMITS,
-  type Category,
-  type Profile,
-  type SearchArea,
-  type UserName,
-} from '@nowish/contract';
+import type {Category, Group, SearchArea, TrustSignals} from '@nowish/contract';
 import {sql, type NotNull, type RawBuilder} from 'kysely';
+import {isGroupMember} from '../../access/groupPolicy';
+import {buildTrustCounts, isGoingToLivePlan} from '../../access/planHistory';
+import {hasFullAccess} from '../../access/planPolicy';
+import {isGoing, isUserDiscoverable, isUserVisible} from '../../access/visibility';
 import type {RequestContext} from '../../context';
-import {buildRowsInArea} from '../../db/buildRowsInArea';
-import {defineStatement, type ParameterBinder} from '../../db/statement';
-import {
-  isGoing,
-  isPlanVisible,
-  isUserDiscoverable,
-  isUserVisible,
-  wasMessageReadable,
-} from '../../access/visibility';
-import {isGoingToLivePlan, buildPlanHistory} from '../../access/planHistory';
-import {
-  bindViewer,
-  getViewer,
-  buildPlanView,
-  type PlanViewRow,
-  type Viewer,
-} from '../plans/planView';
 import {isLiveAt} from '../../db/planRow';
+import {findOwnGroups} from '../groups/queries';
+import {buildLivePlansInArea} from '../plans/searchQueries';
 import type {UserSummaryRow} from '../users/userSummary';
 
-interface TimestampPage {
-  after: [startAt: Date, userId: string] | undefined;
+export interface TimestampPage {
+  cursorKey: [startAt: Date, userId: string] | undefined;
   limit: number;
 }
 
@@ -40,12 +22,17 @@ interface NearbyPersonRow extends UserSummaryRow {
   startAt: Date;
 }
 
-type TrustSignals = Pick<Profile, 'hostedCount' | 'attendedCount' | 'sharedPlanCount'>;
+type TrustCounts = Omit<TrustSignals, 'joinedMonth'>;
+
+interface ProfileRow extends UserSummaryRow {
+  bio: string | null;
+  createdAt: Date;
+}
 
 export function findVisibleUser(
   {database, userId: viewerId}: RequestContext,
   userId: string,
-): Promise<(UserSummaryRow & {bio: string | null; createdAt: Date}) | undefined> {
+): Promise<ProfileRow | undefined> {
   return database
     .selectFrom('users')
     .select(['id', 'displayName', 'photoMediaId', 'bio', 'createdAt'])
@@ -55,59 +42,53 @@ export function findVisibleUser(
     .executeTakeFirst();
 }
 
-/** `userId` is the viewer. */
-interface ProfileParameters {
-  userId: string;
-  profileUserId: string;
-  now: Date;
+async function findLivePlanIds(
+  {database, now}: RequestContext,
+  condition: RawBuilder<boolean>,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('plans')
+    .select('id')
+    .where(condition)
+    .where(isLiveAt(now))
+    .orderBy('startAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(({id}) => id);
 }
 
-function defineLivePlansStatement(
-  statementName: string,
-  buildCondition: (bind: ParameterBinder<ProfileParameters>) => RawBuilder<unknown>,
-): (context: RequestContext, profileUserId: string) => Promise<PlanViewRow[]> {
-  const selectPlans = defineStatement<ProfileParameters & Viewer, PlanViewRow>(
-    statementName,
-    bind => sql`
-      select ${buildPlanView(bindViewer(bind))} from plans
-      where ${buildCondition(bind)} and ${isLiveAt(bind('now'))} and ${isPlanVisible(bind('userId'))}
-      order by plans.start_at, plans.id`,
+export function findHostedLivePlanIds(context: RequestContext, userId: string): Promise<string[]> {
+  return findLivePlanIds(context, sql`plans.host_id = ${userId}`);
+}
+
+/** What the two share is hidden from a viewer whom the user has blocked, who could otherwise track it. */
+function hasBlocked(userId: string, viewerId: string): RawBuilder<boolean> {
+  return sql`exists (select from user_blocks where blocker_id = ${userId} and blocked_id = ${viewerId})`;
+}
+
+export function findSharedLivePlanIds(context: RequestContext, userId: string): Promise<string[]> {
+  const viewerId = context.userId;
+  return findLivePlanIds(
+    context,
+    sql`${isGoingToLivePlan(userId)} and ${isGoing(viewerId)} and not ${hasBlocked(userId, viewerId)}`,
   );
-  return (context, profileUserId) =>
-    selectPlans(context.database, {...getViewer(context), profileUserId, now: context.now});
 }
 
-export const findHostedLivePlans = defineLivePlansStatement(
-  'select_hosted_live_plans',
-  bind => sql`plans.host_id = ${bind('profileUserId')}`,
-);
+export async function findSharedGroups(
+  {database, userId: viewerId}: RequestContext,
+  userId: string,
+): Promise<Group[]> {
+  const isShared = sql<boolean>`${isGroupMember(userId)} and not ${hasBlocked(userId, viewerId)}`;
+  return (await findOwnGroups(database, viewerId, isShared)).map(({joinOrder, ...group}) => group);
+}
 
-/** Empty if the user has blocked the viewer, who could otherwise check whether they still attend. */
-export const findSharedLivePlans = defineLivePlansStatement(
-  'select_shared_live_plans',
-  bind => sql`
-    ${isGoingToLivePlan(bind('profileUserId'))} and ${isGoing(bind('userId'))} and not exists (
-      select from user_blocks where blocker_id = ${bind('profileUserId')} and blocked_id = ${bind('userId')}
-    )`,
-);
-
-/** Counts only plans that ended without being cancelled. */
-export function getTrustSignals(
+export function getTrustCounts(
   {database, userId: viewerId, now}: RequestContext,
   userId: string,
-): Promise<TrustSignals> {
-  const countPlans = (condition: RawBuilder<unknown>): RawBuilder<number> =>
-    sql`(count(*) filter (where ${condition}))::integer`;
-  // One index range, where `isGoing` would be a lookup per plan.
-  const viewerPlanIds = sql`select plan_id from rsvps where user_id = ${viewerId} and state = 'going'`;
+): Promise<TrustCounts> {
   return database
-    .selectFrom(sql`(${buildPlanHistory(userId)})`.as('history'))
-    .select([
-      countPlans(sql`host_id = ${userId}`).as('hostedCount'),
-      countPlans(sql`host_id is distinct from ${userId}`).as('attendedCount'),
-      countPlans(sql`${userId !== viewerId} and id in (${viewerPlanIds})`).as('sharedPlanCount'),
-    ])
-    .where(sql<boolean>`rsvp_state = 'going' and cancelled_at is null and end_at <= ${now}`)
+    .selectFrom(sql<TrustCounts>`(${buildTrustCounts(viewerId, userId, now)})`.as('counts'))
+    .selectAll()
     .executeTakeFirstOrThrow();
 }
 
@@ -115,9 +96,9 @@ export function getTrustSignals(
 export async function findNearbyPeople(
   {database, userId: viewerId, now}: RequestContext,
   area: SearchArea,
-  {after, limit}: TimestampPage,
+  {cursorKey, limit}: TimestampPage,
 ): Promise<NearbyPersonRow[]> {
-  const nearbyPlans = buildRowsInArea('plans', ['id', 'hostId', 'startAt'], area, isLiveAt(now));
+  const nearbyPlans = buildLivePlansInArea(area, now);
   // OFFSET 0 keeps the subqueries in order, so that users are read only until the page is full.
   const {rows} = await sql<NearbyPersonRow>`
     select person.*, attendee.plan_id, attendee.start_at from (
@@ -125,10 +106,10 @@ export async function findNearbyPeople(
         select distinct on (user_id) user_id, plans.id as plan_id, start_at
         from (${nearbyPlans}) plans,
           lateral (select user_id from rsvps where plan_id = plans.id and state = 'going' offset 0) rsvp
-        where distance_km <= ${area.radius} and ${isPlanVisible(viewerId)}
+        where ${hasFullAccess(viewerId)}
         order by user_id, start_at, plans.id
       ) soonest
-      where ${after ? sql`(start_at, user_id) > (${sql.join(after)})` : sql`true`}
+      where ${cursorKey ? sql`(start_at, user_id) > (${sql.join(cursorKey)})` : sql`true`}
       order by start_at, user_id
       offset 0
     ) attendee, lateral (
@@ -138,43 +119,6 @@ export async function findNearbyPeople(
       offset 0
     ) person
     order by attendee.start_at, attendee.user_id
-    limit ${limit}
-  `.execute(database);
-  return rows;
-}
-
-/**
- * Lists the people with whom the viewer recently shared a plan, latest plan first. It ignores
- * blocks, so it omits anyone who joined only after the viewer had left: their name would reveal
- * where they are going.
- */
-export async function findRecentPeople(
-  {database, userId: viewerId, now}: RequestContext,
-  {after, limit}: TimestampPage,
-): Promise<(UserName & {startAt: Date})[]> {
-  const endedAfter = new Date(now.getTime() - LIMITS.recentPeopleDays * DAY_MS);
-  const {rows} = await sql<UserName & {startAt: Date}>`
-    select users.id, users.display_name, max(plans.start_at) as start_at
-    from (${buildPlanHistory(viewerId)}) plans
-    -- OFFSET 0 keeps this as a lookup per recent plan.
-    cross join lateral (select * from rsvps where plan_id = plans.id and user_id = ${viewerId} offset 0) own
-    join rsvps other on other.plan_id = own.plan_id and other.user_id <> own.user_id
-    join users on users.id = other.user_id
-    where plans.end_at >= ${endedAfter}
-      and (
-        case
-          when (own.state = 'going') = (other.state = 'going') then true
-          when own.state = 'going' then own.plan_version < other.plan_version
-          else other.plan_version < own.plan_version
-        end
-        or exists (
-          select from messages
-          where sender_id = other.user_id and messages.plan_id = own.plan_id and ${wasMessageReadable('own')}
-        )
-      )
-    group by users.id
-    having ${after ? sql`(max(plans.start_at), users.id) < (${sql.join(after)})` : sql`true`}
-    order by max(plans.start_at) desc, users.id desc
     limit ${limit}
   `.execute(database);
   return rows;

@@ -1,6 +1,7 @@
 import {endpoints} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {registerEndpoint} from '../../http/registerEndpoint';
+import {findSharedGroups} from './queries';
 import {
   getProfile,
   listNearbyPeople,
@@ -22,5 +23,8 @@ export function registerPeopleRoutes(app: FastifyInstance): void {
   );
   registerEndpoint(app, endpoints.listSharedPlans, async ({context, params}) => ({
     items: await listSharedPlans(context, params.userId),
+  }));
+  registerEndpoint(app, endpoints.listSharedGroups, async ({context, params}) => ({
+    items: await findSharedGroups(context, params.userId),
   }));
 }

@@ -7,7 +7,7 @@ import {
   type PeopleSearchQuery,
   type Plan,
   type Profile,
-  type UserName,
+  type RecentPerson,
   type UserSummary,
 } from '@nowish/contract';
 import {z} from 'zod';
@@ -15,16 +15,16 @@ import type {RequestContext} from '../../context';
 import {ApiError} from '../../errors';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {toSearchText} from '../../search/searchTerms';
-import {serializePlan} from '../plans/planView';
+import {findPlansByIds} from '../plans/planDetail';
 import {serializeUserSummary} from '../users/userSummary';
 import {
-  findHostedLivePlans,
+  findHostedLivePlanIds,
   findNearbyPeople,
-  findRecentPeople,
-  findSharedLivePlans,
+  findSharedLivePlanIds,
   findVisibleUser,
-  getTrustSignals,
+  getTrustCounts,
 } from './queries';
+import {findRecentPeople} from './recentPeopleQueries';
 import {findPeopleByName} from './searchQueries';
 
 const searchCursorSchema = z.tuple([
@@ -55,50 +55,60 @@ export async function searchPeople(
   );
 }
 
-function getTimestampSortKey({startAt, id}: {startAt: Date; id: string}): unknown {
-  return [startAt, id];
-}
-
 export async function listNearbyPeople(
   context: RequestContext,
   {cursor, limit, ...area}: NearbyPeopleQuery,
 ): Promise<Page<NearbyPerson>> {
-  const after = decodeCursor(cursor, timestampCursorSchema);
-  const rows = await findNearbyPeople(context, area, {after, limit: limit + 1});
-  return createPage(rows, limit, getTimestampSortKey, row => ({
-    ...serializeUserSummary(context.config, row),
-    planId: row.planId,
-    planPitch: row.pitch,
-    planCategory: row.category,
-  }));
+  const cursorKey = decodeCursor(cursor, timestampCursorSchema);
+  const rows = await findNearbyPeople(context, area, {cursorKey, limit: limit + 1});
+  return createPage(
+    rows,
+    limit,
+    ({startAt, id}) => [startAt, id],
+    row => ({
+      ...serializeUserSummary(context.config, row),
+      planId: row.planId,
+      planPitch: row.pitch,
+      planCategory: row.category,
+    }),
+  );
 }
 
 export async function listRecentPeople(
   context: RequestContext,
   {cursor, limit}: PageQuery,
-): Promise<Page<UserName>> {
-  const after = decodeCursor(cursor, timestampCursorSchema);
-  const rows = await findRecentPeople(context, {after, limit: limit + 1});
-  return createPage(rows, limit, getTimestampSortKey, ({id, displayName}) => ({id, displayName}));
+): Promise<Page<RecentPerson>> {
+  const cursorKey = decodeCursor(cursor, timestampCursorSchema);
+  const rows = await findRecentPeople(context, {cursorKey, limit: limit + 1});
+  return createPage(
+    rows,
+    limit,
+    ({sharedAt, id}) => [sharedAt, id],
+    row => ({
+      ...serializeUserSummary(context.config, row),
+      role: row.role,
+      planPitch: row.planPitch,
+      sharedAt: row.sharedAt.toISOString(),
+    }),
+  );
 }
 
 export async function getProfile(context: RequestContext, userId: string): Promise<Profile> {
   const user = await findVisibleUser(context, userId);
   if (!user) throw new ApiError('NOT_FOUND');
-  const [plans, trustSignals] = await Promise.all([
-    findHostedLivePlans(context, userId),
-    getTrustSignals(context, userId),
+  const [plans, trustCounts] = await Promise.all([
+    findHostedLivePlanIds(context, userId).then(planIds => findPlansByIds(context, planIds)),
+    getTrustCounts(context, userId),
   ]);
   return {
     ...serializeUserSummary(context.config, user),
-    ...trustSignals,
+    ...trustCounts,
     bio: user.bio,
     joinedMonth: user.createdAt.toISOString().slice(0, 'YYYY-MM'.length),
-    upcomingPlans: plans.map(plan => serializePlan(context, plan)),
+    upcomingPlans: plans,
   };
 }
 
 export async function listSharedPlans(context: RequestContext, userId: string): Promise<Plan[]> {
-  const plans = await findSharedLivePlans(context, userId);
-  return plans.map(plan => serializePlan(context, plan));
+  return findPlansByIds(context, await findSharedLivePlanIds(context, userId));
 }

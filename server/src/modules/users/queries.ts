@@ -1,4 +1,4 @@
-import type {City, NearbyAlert} from '@nowish/contract';
+import type {Availability, City, NearbyAlert} from '@nowish/contract';
 import {sql, type Insertable, type NotNull, type Selectable} from 'kysely';
 import {buildWaitingReportCount} from '../../access/reportAccess';
 import type {Database} from '../../db/database';
@@ -10,6 +10,8 @@ export interface AccountRow extends UserRow {
   email: string;
   city: City | null;
   nearbyAlert: NearbyAlert | null;
+  /** It may have expired since the last sweep. */
+  availability: Availability | null;
   blockedIds: string[];
   waitingReportCount: number;
 }
@@ -53,6 +55,10 @@ export function findAccount(database: Database, userId: string): Promise<Account
         select json_build_object('categories', categories, 'radiusKm', radius_km)
         from nearby_alerts where user_id = users.id
       )`.as('nearbyAlert'),
+      sql<Availability | null>`(
+        select json_build_object('categories', categories, 'endsAt', ends_at, 'lat', lat, 'lng', lng)
+        from availabilities where user_id = users.id
+      )`.as('availability'),
       sql<string[]>`array(
         select blocked_id from user_blocks join users blocked on blocked.id = blocked_id
         where blocker_id = users.id and blocked.deletion_requested_at is null order by blocked_id

@@ -5,7 +5,6 @@ import {
   type CurrentUserUpdate,
 } from '@nowish/contract';
 import {sql, type Updateable} from 'kysely';
-import type {Config} from '../../config';
 import type {RequestContext} from '../../context';
 import type {Database} from '../../db/database';
 import type {UsersTable} from '../../db/tables/accounts';
@@ -14,6 +13,8 @@ import {ApiError, createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
 import {getPublicMediaUrl} from '../media/urls';
 import {replaceUserSearchTerms} from './searchTerms';
+import {assertLinksAllowed} from '../../access/newAccounts';
+import {raiseLivePlanVersions} from '../../access/planVersions';
 import {lockActiveUser} from '../../access/userLocks';
 import {replaceNearbyAlert, updateNearbyAlertCenter} from './nearbyAlert';
 import {findAccount, type AccountRow} from './queries';
@@ -25,7 +26,11 @@ export async function getAccount(database: Database, userId: string): Promise<Ac
   return account;
 }
 
-function serializeCurrentUser(config: Config, account: AccountRow): CurrentUser {
+function serializeCurrentUser(
+  {config, clock}: Pick<RequestContext, 'config' | 'clock'>,
+  account: AccountRow,
+): CurrentUser {
+  const {availability} = account;
   return {
     id: account.id,
     displayName: account.displayName,
@@ -37,6 +42,10 @@ function serializeCurrentUser(config: Config, account: AccountRow): CurrentUser 
     blockedIds: account.blockedIds,
     notificationSettings: account.notificationSettings,
     nearbyAlert: account.nearbyAlert,
+    availability:
+      availability && new Date(availability.endsAt) > clock.now()
+        ? {...availability, endsAt: new Date(availability.endsAt).toISOString()}
+        : null,
     language: account.language,
     hourCycle: account.hourCycle,
     isHiddenFromPeople: account.isHiddenFromPeople,
@@ -55,20 +64,23 @@ function getLastLocationColumns(position: Coordinates | null, now: Date): Update
 
 export async function getCurrentUser(
   database: Database,
-  {config, userId}: Pick<RequestContext, 'config' | 'userId'>,
+  context: Pick<RequestContext, 'config' | 'clock' | 'userId'>,
 ): Promise<CurrentUser> {
-  return serializeCurrentUser(config, await getAccount(database, userId));
+  return serializeCurrentUser(context, await getAccount(database, context.userId));
 }
 
 export function updateCurrentUser(
   context: RequestContext,
   update: CurrentUserUpdate,
 ): Promise<CurrentUser> {
-  const {config, database, userId, now} = context;
+  const {database, userId, now} = context;
   const {displayName, bio, photoUrl, cityId, lastLocation, notificationSettings, nearbyAlert} =
     update;
   return runTransaction(database, async transaction => {
     await lockActiveUser(transaction, userId);
+    await assertLinksAllowed(transaction, context, {displayName, bio});
+    if ([displayName, photoUrl, update.isHiddenFromPeople].some(value => value !== undefined))
+      await raiseLivePlanVersions(transaction, userId, now);
     // An undefined column is left unchanged.
     await saveUserChange(transaction, userId, {
       ...(lastLocation !== undefined && getLastLocationColumns(lastLocation, now)),
@@ -89,6 +101,6 @@ export function updateCurrentUser(
     const account = await getAccount(transaction, userId);
     if (cityId && !account.city) throw createFieldError('cityId', 'validation.cityId');
     if (account.nearbyAlert) await updateNearbyAlertCenter(transaction, account);
-    return serializeCurrentUser(config, account);
+    return serializeCurrentUser(context, account);
   });
 }
