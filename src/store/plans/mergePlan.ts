@@ -42,6 +42,8 @@ export function mergePlan(
     ...(isDetail || !storedPlan
       ? getAttendeeFields(receivedPlan)
       : mergeListedAttendees(storedPlan, receivedPlan)),
+    // No event updates this copy when the message that it quotes is deleted.
+    pinnedMessage: fields.pinnedMessage && {...fields.pinnedMessage, replyTo: null},
     arrivalStatuses: arrivalStatuses ?? storedPlan?.arrivalStatuses ?? {},
   };
   return storedPlan && JSON.stringify(storedPlan) === JSON.stringify(mergedPlan)

@@ -23,6 +23,11 @@ const slice = createSlice({
     plansUnavailable(state, {payload: planIds}: PayloadAction<string[]>) {
       for (const planId of planIds) delete state.byId[planId];
     },
+    /** A past plan has no subscription, through which it would learn of this. */
+    pinnedMessageDeleted(state, {payload: planId}: PayloadAction<string>) {
+      const plan = state.byId[planId];
+      if (plan) plan.pinnedMessage = null;
+    },
     planWatched(state, {payload: planId}: PayloadAction<string>) {
       state.watchedIds.push(planId);
     },
@@ -51,7 +56,7 @@ const slice = createSlice({
       ),
 });
 
-export const {plansUnavailable, planWatched, planUnwatched} = slice.actions;
+export const {pinnedMessageDeleted, plansUnavailable, planWatched, planUnwatched} = slice.actions;
 export default declareAccountSlice(slice, {
   version: 2,
   migrate: migratePlans,
