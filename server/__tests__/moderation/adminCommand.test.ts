@@ -53,8 +53,8 @@ it('imports a file whose path is relative to INIT_CWD', async () => {
 
 it('prints weekly totals by city', async () => {
   await server.context.pool.query(`
-    insert into cities (id, name, country_code, lat, lng, geohash, time_zone, population)
-    values (1, 'Montevideo', 'UY', -34.9, -56.2, '6cb134', 'America/Montevideo', 1000000)`);
+    insert into cities (id, name, country_code, lat, lng, time_zone, population)
+    values (1, 'Montevideo', 'UY', -34.9, -56.2, 'America/Montevideo', 1000000)`);
   server.clock.advance(7 * DAY_MS);
   const host = await createTestUser(server, {lastLocation: MONTEVIDEO});
   const friend = await createTestUser(server);

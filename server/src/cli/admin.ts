@@ -5,8 +5,8 @@ import {createDatabase, type Database} from '../db/database';
 import {assertDatabaseMigrated} from '../db/migrator';
 import {createPool} from '../db/pool';
 import {applyOperatorAction, type OperatorAction} from '../modules/moderation/operatorActions';
+import {registerPlaceCommands} from './placeCommands';
 import {printStats} from './printStats';
-import {runPlaceImport} from './runPlaceImport';
 import {runCommand} from './runCommand';
 import {sendTestMail} from './sendTestMail';
 
@@ -53,11 +53,7 @@ program
   .description('Operator commands. Each but send-test-mail needs only DATABASE_URL.')
   .showHelpAfterError();
 
-program
-  .command('import-places')
-  .description('add or update venues from an OpenStreetMap extract')
-  .argument('<file>', 'path of an .osm.pbf file')
-  .action((filePath: string) => runWithDatabase(database => runPlaceImport(database, filePath)));
+registerPlaceCommands(program, runWithDatabase);
 
 program
   .command('stats')

@@ -2,7 +2,7 @@ import type {Coordinates} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {DateTime} from 'luxon';
 import type {Database} from '../db/database';
-import {findNearestCity} from '../modules/places/cityQueries';
+import {findNearestCity} from '../modules/places/nearestCity';
 
 interface WeeklyTotals {
   week: string;

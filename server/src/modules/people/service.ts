@@ -14,7 +14,6 @@ import {z} from 'zod';
 import type {RequestContext} from '../../context';
 import {ApiError} from '../../errors';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
-import {toSearchText} from '../../search/searchTerms';
 import {findPlansByIds} from '../plans/planDetail';
 import {serializeUserSummary} from '../users/userSummary';
 import {
@@ -38,19 +37,16 @@ export async function searchPeople(
   {database, config, userId}: RequestContext,
   {q, cursor, limit}: PeopleSearchQuery,
 ): Promise<Page<UserSummary>> {
-  const searchText = toSearchText(q);
-  // A query of punctuation folds to the empty prefix, which would list every user.
-  if (searchText === '') return {items: [], nextCursor: null};
   const rows = await findPeopleByName(database, {
     viewerId: userId,
-    searchText,
-    after: decodeCursor(cursor, searchCursorSchema),
+    name: q,
+    cursor: decodeCursor(cursor, searchCursorSchema),
     limit: limit + 1,
   });
   return createPage(
     rows,
     limit,
-    ({lookupWordIndex, tier, term, id}) => [lookupWordIndex, tier, term, id],
+    ({attemptIndex, tier, term, id}) => [attemptIndex, tier, term, id],
     row => serializeUserSummary(config, row),
   );
 }

@@ -12,6 +12,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
 import {getPublicMediaUrl} from '../media/urls';
+import {serializeCity} from '../places/cityView';
 import {replaceUserSearchTerms} from './searchTerms';
 import {assertLinksAllowed} from '../../access/newAccounts';
 import {raiseLivePlanVersions} from '../../access/planVersions';
@@ -38,7 +39,7 @@ function serializeCurrentUser(
     email: account.email,
     bio: account.bio,
     cityId: account.city?.id ?? null,
-    city: account.city,
+    city: account.city && serializeCity(account.city, clock.now()),
     blockedIds: account.blockedIds,
     notificationSettings: account.notificationSettings,
     nearbyAlert: account.nearbyAlert,
