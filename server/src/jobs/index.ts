@@ -3,6 +3,7 @@ import {authJobs} from '../modules/auth/jobs';
 import {availabilityJobs} from '../modules/availability/jobs';
 import {chatJobs} from '../modules/chat/jobs';
 import {mediaJobs} from '../modules/media/jobs';
+import {moderationJobs} from '../modules/moderation/jobs';
 import {notificationJobs} from '../modules/notifications/jobs';
 import {placeJobs} from '../modules/places/meetingPoints';
 import {planJobs} from '../modules/plans/jobs';
@@ -16,5 +17,6 @@ export const jobs: readonly Job[] = [
   ...mediaJobs,
   ...notificationJobs,
   ...availabilityJobs,
+  ...moderationJobs,
   ...accountJobs,
 ];

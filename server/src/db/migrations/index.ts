@@ -16,6 +16,7 @@ import * as sessions from './013_sessions';
 import * as planAccess from './014_plan_access';
 import * as placeSearch from './018_place_search';
 import * as notificationTypes from './016_notification_types';
+import * as reportEvidence from './017_report_evidence';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '014_plan_access': planAccess,
   '018_place_search': placeSearch,
   '016_notification_types': notificationTypes,
+  '017_report_evidence': reportEvidence,
 };
