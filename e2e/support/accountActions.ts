@@ -4,7 +4,7 @@ import {getCodeField} from './locators';
 import type {TestServer} from './TestServer';
 
 export function openSettings(page: Page) {
-  return pressButtons(page, 'Your profile', 'Settings');
+  return pressButtons(page, /^Your profile/, /^Settings/);
 }
 
 export async function requestCode(page: Page, email: string) {
