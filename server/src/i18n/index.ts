@@ -6,6 +6,9 @@ import pt from './translations/pt.json';
 
 export type Translator = (key: string, values?: Record<string, unknown>) => string;
 
+/** The regional variant in which each language formats dates. */
+export const LOCALES: Record<Language, string> = {en: 'en', es: 'es-419', pt: 'pt-BR'};
+
 export const i18n = createInstance();
 void i18n.init(createI18nOptions({en, es, pt}));
 

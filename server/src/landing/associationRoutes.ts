@@ -1,4 +1,9 @@
-import {APPLICATION_ID, getPlanShareUrl} from '@nowish/contract';
+import {
+  APPLICATION_ID,
+  getGroupShareUrl,
+  getInvitationUrl,
+  getPlanShareUrl,
+} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 
 /** Serves the files with which Android and iOS verify that the app may open this site's links. */
@@ -16,7 +21,9 @@ export function registerAssociationRoutes(app: FastifyInstance): void {
   });
 
   app.get('/.well-known/apple-app-site-association', () => {
-    const components = [{'/': getPlanShareUrl('', '*')}];
+    const components = [getPlanShareUrl, getInvitationUrl, getGroupShareUrl].map(getUrl => ({
+      '/': getUrl('', '*'),
+    }));
     const details = appleTeamId ? [{appIDs: [`${appleTeamId}.${APPLICATION_ID}`], components}] : [];
     return {applinks: {details}};
   });

@@ -1,66 +1,65 @@
-import formbody from '@fastify/formbody';
-import {authStartSchema, authVerificationSchema} from '@nowish/contract';
+import {authVerificationSchema, emailSchema, idSchema} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
+import {ApiError} from '../errors';
 import {getClientNetwork} from '../http/clientNetwork';
-import {createRequestContext} from '../http/registerEndpoint';
-import {getRequestTranslator} from '../http/requestLanguage';
 import {deleteAccountByCode} from '../modules/account/deletion';
-import {startChallenge} from '../modules/auth/challenges';
+import {isCodeUsedError, startChallenge} from '../modules/auth/challenges';
+import {DELETION_PATH} from '../modules/legal/documents';
 import {
-  renderCodePage,
+  DELETION_CONFIRMATION_PATH,
   renderDeletedPage,
-  renderEmailPage,
+  renderDeletionCodePage,
+  renderDeletionPage,
   renderNoAccountPage,
 } from './deletionPages';
 import {sendPage} from './layout';
-import {createPageErrorHandler} from './pageErrorHandler';
-import {DELETION_CONFIRMATION_PATH, DELETION_PATH} from './paths';
+import {createPageContext, parseForm} from './pageContext';
+import {applyErrorStatus} from './pageErrorHandler';
 
-const emailFormSchema = authStartSchema.omit({intent: true});
+const emailFormSchema = z.object({email: emailSchema, clientId: idSchema.optional()});
 const codeFormSchema = authVerificationSchema.omit({intent: true});
-/** The values of a rejected form, which the page shows again. */
-const submittedValuesSchema = z.record(z.string(), z.string()).catch({});
 
-export async function registerDeletionRoutes(app: FastifyInstance): Promise<void> {
-  await app.register(formbody);
+export function registerDeletionRoutes(app: FastifyInstance): void {
+  app.get(DELETION_PATH, (request, reply) => {
+    const context = createPageContext(request, DELETION_PATH);
+    return sendPage(reply, context, renderDeletionPage(context));
+  });
 
-  app.get(DELETION_PATH, (request, reply) =>
-    sendPage(reply, renderEmailPage(getRequestTranslator(request))),
-  );
-
-  app.post<{Body: z.infer<typeof emailFormSchema>}>(
-    DELETION_PATH,
-    {
-      schema: {body: emailFormSchema},
-      errorHandler: createPageErrorHandler((t, message, {body}) =>
-        renderEmailPage(t, submittedValuesSchema.parse(body).email, message),
-      ),
-    },
-    async (request, reply) => {
-      const context = createRequestContext(request);
+  app.post(DELETION_PATH, async (request, reply) => {
+    const context = createPageContext(request, DELETION_PATH);
+    try {
+      const form = parseForm(context, emailFormSchema);
+      const network = getClientNetwork(request);
       const challengeId = await startChallenge(context, {
-        ...request.body,
+        ...form,
+        network,
         purpose: 'deleteAccount',
-        network: getClientNetwork(request),
       });
-      return sendPage(reply, renderCodePage(getRequestTranslator(request), challengeId));
-    },
-  );
+      context.values = {email: form.email, challengeId};
+    } catch (error) {
+      context.error = applyErrorStatus(reply, error);
+      return sendPage(reply, context, renderDeletionPage(context));
+    }
+    return sendPage(reply, context, renderDeletionCodePage(context));
+  });
 
-  app.post<{Body: z.infer<typeof codeFormSchema>}>(
-    DELETION_CONFIRMATION_PATH,
-    {
-      schema: {body: codeFormSchema},
-      errorHandler: createPageErrorHandler((t, message, {body}) => {
-        const {challengeId = '', code} = submittedValuesSchema.parse(body);
-        return renderCodePage(t, challengeId, code, message);
-      }),
-    },
-    async (request, reply) => {
-      const t = getRequestTranslator(request);
-      const hadAccount = await deleteAccountByCode(createRequestContext(request), request.body);
-      return sendPage(reply, hadAccount ? renderDeletedPage(t) : renderNoAccountPage(t));
-    },
-  );
+  app.post(DELETION_CONFIRMATION_PATH, async (request, reply) => {
+    const context = createPageContext(request, DELETION_PATH);
+    try {
+      await deleteAccountByCode(context, parseForm(context, codeFormSchema));
+    } catch (error) {
+      if (error instanceof ApiError && error.errorCode === 'ACCOUNT_NOT_FOUND')
+        return sendPage(reply, context, renderNoAccountPage(context));
+      // A used code means that an earlier submission of this form deleted the account.
+      if (!isCodeUsedError(error)) {
+        context.error = applyErrorStatus(reply, error);
+        return sendPage(reply, context, renderDeletionCodePage(context));
+      }
+    }
+    return sendPage(reply, context, renderDeletedPage(context));
+  });
+
+  // A restored tab requests the confirmation's URL with GET.
+  app.get(DELETION_CONFIRMATION_PATH, (_request, reply) => reply.redirect(DELETION_PATH));
 }

@@ -1,30 +1,23 @@
-import {ERROR_STATUSES} from '@nowish/contract';
+import {ERROR_STATUSES, type ErrorDetail} from '@nowish/contract';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {toApiError, toErrorDetail} from '../errors';
 import {mapFrameworkError} from '../http/errorHandler';
 import {getRequestLanguage} from '../http/requestLanguage';
-import {getTranslator, type Translator} from '../i18n';
-import {renderCardPage, type PublicPage} from './components';
+import {renderCardPage} from './components';
 import {sendPage} from './layout';
+import {createPageContext} from './pageContext';
 
-type ErrorPageRenderer = (t: Translator, message: string, request: FastifyRequest) => PublicPage;
-
-function renderErrorPage(t: Translator, message: string): PublicPage {
-  return renderCardPage(t('errorPage.title'), message);
+/** Gives `reply` the status that the API has for `error`, and returns the API's message. */
+export function applyErrorStatus(reply: FastifyReply, error: unknown): ErrorDetail {
+  const apiError = toApiError(mapFrameworkError(error), reply.log);
+  const {retryAfterSeconds} = apiError.details;
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(ERROR_STATUSES[apiError.errorCode]);
+  return toErrorDetail(apiError, getRequestLanguage(reply.request));
 }
 
-/** Creates an error handler that responds with the API's status and message, as a page. */
-export function createPageErrorHandler(
-  renderPage: ErrorPageRenderer = renderErrorPage,
-): (error: unknown, request: FastifyRequest, reply: FastifyReply) => void {
-  return (error, request, reply) => {
-    const language = getRequestLanguage(request);
-    const apiError = toApiError(mapFrameworkError(error), request.log);
-    const {code, message, fields = {}} = toErrorDetail(apiError, language);
-    const [fieldMessage] = Object.values(fields);
-    const {retryAfterSeconds} = apiError.details;
-    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-    reply.code(ERROR_STATUSES[code]);
-    sendPage(reply, renderPage(getTranslator(language), fieldMessage ?? message, request));
-  };
+export function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const context = createPageContext(request);
+  const {message} = applyErrorStatus(reply, error);
+  sendPage(reply, context, renderCardPage(context.t('errorPage.title'), message));
 }

@@ -4,22 +4,22 @@ import {faFutbol} from '@fortawesome/free-solid-svg-icons/faFutbol';
 import {faMartiniGlass} from '@fortawesome/free-solid-svg-icons/faMartiniGlass';
 import {faMugHot} from '@fortawesome/free-solid-svg-icons/faMugHot';
 import {faShieldHeart} from '@fortawesome/free-solid-svg-icons/faShieldHeart';
-import {getPlanDeepLink, type LegalDocument} from '@nowish/contract';
-import html from 'html-template-tag';
-import type {Config} from '../config';
-import type {Translator} from '../i18n';
-import {renderCardPage, renderLink, renderStoreLinks, type PublicPage} from './components';
+import type {LegalDocument} from '@nowish/contract';
+import {html} from '../html';
+import {renderStoreLinks, type PublicPage} from './components';
 import {MAP_SVG, renderIcon} from './graphics';
+import type {PageContext} from './pageContext';
 
 const EXAMPLE_ICONS = {coffee: faMugHot, sports: faFutbol, nightlife: faMartiniGlass};
 const FEATURE_ICONS = {post: faBolt, chat: faComments, privacy: faShieldHeart};
 
-export function renderHomePage(config: Config, t: Translator): PublicPage {
+export function renderHomePage(context: PageContext): PublicPage {
+  const {t} = context;
   const title = t('landing.tagline');
   const examples = Object.entries(EXAMPLE_ICONS).map(
     ([category, icon]) =>
       html`<div class="example ${category}">
-        <span class="tile">$${renderIcon(icon)}</span>
+        <span class="tile">${renderIcon(icon)}</span>
         <div>
           <b>${t(`landing.examples.${category}.pitch`)}</b>
           <small>${t(`landing.examples.${category}.status`)}</small>
@@ -29,7 +29,7 @@ export function renderHomePage(config: Config, t: Translator): PublicPage {
   const features = Object.entries(FEATURE_ICONS).map(
     ([feature, icon]) =>
       html`<section>
-        <span class="tile" aria-hidden="true">$${renderIcon(icon)}</span>
+        <span class="tile" aria-hidden="true">${renderIcon(icon)}</span>
         <h2>${t(`landing.features.${feature}.title`)}</h2>
         <p class="secondary">${t(`landing.features.${feature}.body`)}</p>
       </section>`,
@@ -38,12 +38,12 @@ export function renderHomePage(config: Config, t: Translator): PublicPage {
       <div class="hero-text">
         <h1>${title}</h1>
         <p class="secondary">${t('landing.description')}</p>
-        $${renderStoreLinks(config, t, 'button')}
+        ${renderStoreLinks(context, 'button')}
       </div>
-      <div class="illustration" aria-hidden="true">$${MAP_SVG}${examples}</div>
+      <div class="illustration" aria-hidden="true">${MAP_SVG}${examples}</div>
     </div>
     <div class="features">${features}</div>`;
-  return {title, content};
+  return {title, content, layout: 'wide'};
 }
 
 export function renderLegalPage({title, sections}: LegalDocument): PublicPage {
@@ -54,22 +54,9 @@ export function renderLegalPage({title, sections}: LegalDocument): PublicPage {
         ${paragraphs.map(paragraph => html`<p>${paragraph}</p>`)}
       </section>`,
   );
-  const content = html`<article class="card document">
+  const content = html`<article class="card padded document">
     <h1>${title}</h1>
     ${renderedSections}
   </article>`;
-  return {title, content};
-}
-
-/** Reads nothing about the plan, so the page does not reveal whether it exists. */
-export function renderSharedPlanPage(config: Config, t: Translator, planId: string): PublicPage {
-  const storeLinks = renderStoreLinks(config, t, 'button outlined');
-  return renderCardPage(
-    t('sharedPlan.title'),
-    t('sharedPlan.body'),
-    renderLink(getPlanDeepLink(planId), t('sharedPlan.open'), 'button'),
-    storeLinks &&
-      html`<p class="secondary">${t('sharedPlan.install')}</p>
-        $${storeLinks}`,
-  );
+  return {title, content, layout: 'wide'};
 }

@@ -1,38 +1,48 @@
-import {getPlanShareUrl, LEGAL_DOCUMENT_IDS, planParamsSchema} from '@nowish/contract';
+import cookie from '@fastify/cookie';
+import formbody from '@fastify/formbody';
+import {LEGAL_DOCUMENT_IDS} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
-import {createAccessHook, createRequestContext} from '../http/registerEndpoint';
-import {getRequestTranslator} from '../http/requestLanguage';
+import {createAccessHook} from '../http/registerEndpoint';
 import {getLegalDocument} from '../modules/legal/documents';
 import {registerAssociationRoutes} from './associationRoutes';
+import {registerCoverArtRoutes} from './coverArt';
 import {registerDeletionRoutes} from './deletionRoutes';
+import {registerGroupPage} from './groupPage';
+import {registerInvitationPage} from './invitationPage';
 import {sendPage} from './layout';
-import {createPageErrorHandler} from './pageErrorHandler';
-import {renderHomePage, renderLegalPage, renderSharedPlanPage} from './pages';
+import {createPageContext} from './pageContext';
+import {sendErrorPage} from './pageErrorHandler';
+import {renderHomePage, renderLegalPage} from './pages';
+import {registerPlanPage} from './plan/planPage';
+import {registerUnsubscribeRoutes} from './unsubscribeRoutes';
 
-export async function registerLandingRoutes(app: FastifyInstance): Promise<void> {
-  const {config} = app.serverContext;
+async function registerAnonymousPages(app: FastifyInstance): Promise<void> {
   app.addHook('onRequest', createAccessHook('public'));
-  app.setErrorHandler(createPageErrorHandler());
 
-  app.get('/', (request, reply) =>
-    sendPage(reply, renderHomePage(config, getRequestTranslator(request))),
-  );
+  app.get('/', (request, reply) => {
+    const context = createPageContext(request);
+    return sendPage(reply, context, renderHomePage(context));
+  });
 
   for (const documentId of LEGAL_DOCUMENT_IDS) {
-    app.get(`/${documentId}`, (request, reply) =>
-      sendPage(reply, renderLegalPage(getLegalDocument(createRequestContext(request), documentId))),
-    );
+    app.get(`/${documentId}`, (request, reply) => {
+      const context = createPageContext(request);
+      return sendPage(reply, context, renderLegalPage(getLegalDocument(context, documentId)));
+    });
   }
 
-  app.get<{Params: {planId: string}}>(
-    getPlanShareUrl('', ':planId'),
-    {schema: {params: planParamsSchema}},
-    (request, reply) => {
-      const t = getRequestTranslator(request);
-      return sendPage(reply, renderSharedPlanPage(config, t, request.params.planId));
-    },
-  );
-
   registerAssociationRoutes(app);
-  await registerDeletionRoutes(app);
+  registerCoverArtRoutes(app);
+  registerDeletionRoutes(app);
+  await app.register(registerUnsubscribeRoutes);
+}
+
+export async function registerLandingRoutes(app: FastifyInstance): Promise<void> {
+  app.setErrorHandler(sendErrorPage);
+  await app.register(formbody);
+  await app.register(cookie);
+  await app.register(registerAnonymousPages);
+  registerInvitationPage(app);
+  registerPlanPage(app);
+  registerGroupPage(app);
 }

@@ -1,7 +1,8 @@
 import {legalDocumentSchema, type LegalDocument, type LegalDocumentId} from '@nowish/contract';
 import type {PublicRequestContext} from '../../context';
 import {i18n} from '../../i18n';
-import {DELETION_PATH} from '../../landing/paths';
+
+export const DELETION_PATH = '/delete-account';
 
 /** The single source of a legal text, for the app and for the public page. */
 export function getLegalDocument(

@@ -1,0 +1,122 @@
+import {
+  arrivalStatusSchema,
+  createQueryNumberSchema,
+  getGroupShareUrl,
+  groupCreationSchema,
+  groupParamsSchema,
+  idSchema,
+  isApprovalRequired,
+  joinRequestInputSchema,
+  outgoingMessageSchema,
+  reactionEmojiSchema,
+  sequenceNumberSchema,
+  userParamsSchema,
+} from '@nowish/contract';
+import {NIL, v5 as createNameBasedUuid} from 'uuid';
+import {z} from 'zod';
+import {deleteMessage} from '../../modules/chat/messageRemoval';
+import {sendMessage} from '../../modules/chat/messageWriter';
+import {pinMessage} from '../../modules/chat/pinning';
+import {setReaction} from '../../modules/chat/reactions';
+import {updateChat} from '../../modules/chat/service';
+import {createGroup, joinGroup} from '../../modules/groups/service';
+import {joinPlan, leavePlan, setArrivalStatus} from '../../modules/plans/attendance';
+import {createCapacityAlert, deleteCapacityAlert} from '../../modules/plans/capacityAlerts';
+import {stopOwnInvitations} from '../../modules/plans/invitees';
+import {
+  approveJoinRequest,
+  createJoinRequest,
+  declineJoinRequest,
+  withdrawJoinRequest,
+} from '../../modules/plans/joinRequests';
+import {getVisiblePlan} from '../../modules/plans/planDetail';
+import {parseForm} from '../pageContext';
+import {SAFETY_ACTIONS} from '../safetyControls';
+import type {PageAction} from '../sessionPage';
+import {confirmJoin} from './joinConfirmation';
+
+export const joinFormSchema = joinRequestInputSchema.extend({
+  guestCount: z.preprocess(
+    value => value && Number(value),
+    joinRequestInputSchema.shape.guestCount,
+  ),
+});
+const messageFormSchema = z.object({messageId: idSchema});
+const reactionFormSchema = messageFormSchema.extend({emoji: reactionEmojiSchema.optional()});
+const arrivalFormSchema = z.object({arrivalStatus: arrivalStatusSchema.optional()});
+const readFormSchema = z.object({
+  lastReadSequenceNumber: createQueryNumberSchema(sequenceNumberSchema),
+});
+
+const ATTENDANCE_ACTIONS: Record<string, PageAction> = {
+  async join(context, planId) {
+    const input = parseForm(context, joinFormSchema);
+    const respond = isApprovalRequired(await getVisiblePlan(context, planId))
+      ? createJoinRequest
+      : joinPlan;
+    return confirmJoin(context, await respond(context, planId, input));
+  },
+  changeGuests: (context, planId) => joinPlan(context, planId, parseForm(context, joinFormSchema)),
+  async leave(context, planId) {
+    await leavePlan(context, planId);
+    return `${context.path}?notice=left`;
+  },
+  withdraw: withdrawJoinRequest,
+  createAlert: createCapacityAlert,
+  deleteAlert: deleteCapacityAlert,
+  approve: (context, planId) =>
+    approveJoinRequest(context, planId, parseForm(context, userParamsSchema).userId),
+  decline: (context, planId) =>
+    declineJoinRequest(context, planId, parseForm(context, userParamsSchema).userId),
+  async stopInvitations(context, planId) {
+    await stopOwnInvitations(context, planId);
+    return `${context.path}?notice=invitationsStopped`;
+  },
+  async createGroup(context, sourcePlanId) {
+    const creation = {...parseForm(context, groupCreationSchema), sourcePlanId};
+    return getGroupShareUrl('', (await createGroup(context, creation)).group.id);
+  },
+  async joinGroup(context) {
+    const group = await joinGroup(context, parseForm(context, groupParamsSchema).groupId);
+    return getGroupShareUrl('', group.id);
+  },
+};
+
+const CHAT_ACTIONS: Record<string, PageAction> = {
+  async send(context, planId) {
+    const message = parseForm(
+      {...context, values: {...context.values, planId}},
+      outgoingMessageSchema,
+    );
+    // Back restores a form that was already sent, in which another text is another message.
+    const clientId = createNameBasedUuid(`${message.clientId}:${message.text}`, NIL);
+    const {sequenceNumber} = await sendMessage(context, {...message, clientId});
+    await updateChat(context, planId, {lastReadSequenceNumber: sequenceNumber});
+  },
+  react(context, planId) {
+    const {messageId, emoji = null} = parseForm(context, reactionFormSchema);
+    return setReaction(context, {planId, messageId}, emoji);
+  },
+  deleteMessage: (context, planId) =>
+    deleteMessage(context, {planId, ...parseForm(context, messageFormSchema)}),
+  pin: (context, planId) =>
+    pinMessage(context, planId, parseForm(context, messageFormSchema.partial()).messageId ?? null),
+  markRead: (context, planId) => updateChat(context, planId, parseForm(context, readFormSchema)),
+  setArrival: (context, planId) =>
+    setArrivalStatus(context, planId, parseForm(context, arrivalFormSchema).arrivalStatus ?? null),
+};
+
+function returnToComposer(action: PageAction): PageAction {
+  return async (context, planId) => {
+    await action(context, planId);
+    return `${context.path}#composer`;
+  };
+}
+
+export const PLAN_ACTIONS: Record<string, PageAction> = {
+  ...SAFETY_ACTIONS,
+  ...ATTENDANCE_ACTIONS,
+  ...Object.fromEntries(
+    Object.entries(CHAT_ACTIONS).map(([intent, action]) => [intent, returnToComposer(action)]),
+  ),
+};
