@@ -18,7 +18,7 @@ import {publishPlanViewerChange} from '../../events/publishEvent';
 import {addMember, lockGroupAsUser} from '../groups/membership';
 import {findGroupAccess} from '../groups/queries';
 import {getGroup} from '../groups/service';
-import {findNearestCity} from '../places/cityQueries';
+import {findNearestCity} from '../places/nearestCity';
 import {joinPlan} from '../plans/attendance';
 import {createJoinRequest} from '../plans/joinRequests';
 import {assertPlanLive} from '../plans/planAction';
