@@ -1,11 +1,9 @@
-import {resolveLanguage} from '@nowish/contract';
 import {useEffect, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import AppShell from './src/components/AppShell/AppShell';
-import {createI18n} from './src/i18n';
 import {PlatformContext} from './src/platform/PlatformContext';
 import type {PlatformServices} from './src/platform/PlatformServices';
 import {createStore} from './src/store/createStore';
@@ -15,10 +13,7 @@ interface AppProps {
 }
 
 export default function App({platform}: AppProps): React.JSX.Element {
-  const [i18n] = useState(() =>
-    createI18n(resolveLanguage(platform.localeProvider.getLocale().languageTags)),
-  );
-  const [{store, startSagas}] = useState(() => createStore(platform, i18n));
+  const [{store, i18n, startSagas}] = useState(() => createStore(platform));
   useEffect(() => startSagas(), [startSagas]);
 
   return (

@@ -6,9 +6,11 @@ import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
 import {createNativePlatform} from './src/platform/native/createNativePlatform';
+import {runBackgroundRefresh} from './src/store/createStore';
 
-// This registers notifee's background handler, which Android can run without mounting a component.
+// The system can run notifee's handler and the background task without mounting a component.
 const platform = createNativePlatform();
+platform.backgroundRefreshGateway.registerTask(() => runBackgroundRefresh(platform));
 
 function Root() {
   return createElement(App, {platform});

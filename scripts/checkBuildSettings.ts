@@ -1,7 +1,7 @@
 // Gradle and Xcode run this before each build: checkBuildSettings.ts <android|ios> <settings file>
 import {existsSync, readFileSync} from 'node:fs';
-import {parseEnv} from 'node:util';
 import {z} from 'zod';
+import {readEnvFile} from '../server/src/envFile';
 import {buildSettingsSchema} from '../src/platform/native/buildSettings';
 
 const [platform, filePath] = z
@@ -22,7 +22,10 @@ const fileSchema = z.strictObject({
 
 function findErrorMessages(): string[] {
   if (!existsSync(filePath)) return ['the file is missing; create it from .env.example'];
-  const {error} = fileSchema.safeParse(parseEnv(readFileSync(filePath, 'utf8')));
+  const {error} = fileSchema.safeParse(readEnvFile(filePath));
+  // react-native-config skips such a line on iOS. The class includes a byte order mark.
+  const skippedName = /^[^\S\r\n]+(\w+)\s*=/m.exec(readFileSync(filePath, 'utf8'))?.[1];
+  if (skippedName) return [`${skippedName} must start its line, with no indent or byte order mark`];
   return error?.issues.map(issue => [...issue.path, issue.message].join(' ')) ?? [];
 }
 

@@ -28,6 +28,8 @@ export interface DeviceState {
   /** When not null, the network monitor reports this value in place of `isConnected`. */
   reportedConnectivity: boolean | null;
   isForeground: boolean;
+  /** In the background only. The browser preview then cuts the app's network. */
+  isSuspended: boolean;
   locale: DeviceLocale;
   /** The system text size, as a multiplier. Only the browser preview applies it. */
   fontScale: number;
@@ -57,6 +59,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   isConnected: true,
   reportedConnectivity: null,
   isForeground: true,
+  isSuspended: false,
   locale: {
     languageTags: ['en-UY'],
     countryCode: 'UY',
@@ -90,6 +93,7 @@ export class FakeDevice {
   setState(changes: Partial<DeviceState>): void {
     const previousState = this.state;
     const state = {...previousState, ...changes};
+    state.isSuspended &&= !state.isForeground;
     this.state = state;
     for (const listener of [...this.listeners]) listener(state, previousState);
   }

@@ -11,6 +11,8 @@ export class FakeFileHandoffs {
     return Promise.resolve();
   };
 
+  shareTextFile = this.openTextFile;
+
   deleteSharedFiles = (): Promise<void> => {
     this.device.setState({sharedFileName: null});
     return Promise.resolve();

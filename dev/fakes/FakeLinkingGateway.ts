@@ -1,6 +1,6 @@
 import type {LinkingGateway} from '../../src/platform/LinkingGateway';
 import type {FakeDevice} from './FakeDevice';
-import {UrlChannel} from './UrlChannel';
+import {UrlChannel} from '../../src/platform/UrlChannel';
 
 export class FakeLinkingGateway implements LinkingGateway {
   private readonly incomingLinks = new UrlChannel();

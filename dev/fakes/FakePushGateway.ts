@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@nowish/contract';
 import type {LocalNotification, PushGateway} from '../../src/platform/PushGateway';
 import type {FakeDevice} from './FakeDevice';
-import {UrlChannel} from './UrlChannel';
+import {UrlChannel} from '../../src/platform/UrlChannel';
 
 export class FakePushGateway implements PushGateway {
   private readonly taps = new UrlChannel();

@@ -1,6 +1,7 @@
 import type {AppConfig} from '../../src/config/AppConfig';
 import type {PlatformServices} from '../../src/platform/PlatformServices';
 import {FakeAppearanceGateway} from './FakeAppearanceGateway';
+import {FakeBackgroundRefreshGateway} from './FakeBackgroundRefreshGateway';
 import {FakeDateTimePicker, FakeMapView, FakeRefreshControl} from './fakeComponents';
 import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeDevice, type DeviceState, type PermissionPrompt} from './FakeDevice';
@@ -18,6 +19,7 @@ export interface FakePlatform extends PlatformServices {
   locationGateway: FakeLocationGateway;
   photoGateway: FakePhotoGateway;
   pushGateway: FakePushGateway;
+  backgroundRefreshGateway: FakeBackgroundRefreshGateway;
   linkingGateway: FakeLinkingGateway;
   fileGateway: FakeFileGateway;
   tokenStore: FakeTokenStore;
@@ -53,6 +55,7 @@ export function createFakePlatform({
     locationGateway: new FakeLocationGateway(device),
     photoGateway: new FakePhotoGateway(files),
     pushGateway: new FakePushGateway(device),
+    backgroundRefreshGateway: new FakeBackgroundRefreshGateway(device),
     linkingGateway: new FakeLinkingGateway(device),
     shareGateway: new FakeShareGateway(device),
     fileGateway: new FakeFileGateway(device, files),

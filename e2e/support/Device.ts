@@ -31,6 +31,15 @@ export class Device {
     return this.setState({isForeground: !isBackground});
   }
 
+  /** The app learns nothing until a background refresh or its return to the foreground. */
+  suspendApp() {
+    return this.setState({isForeground: false, isSuspended: true});
+  }
+
+  runBackgroundRefresh() {
+    return this.page.evaluate(() => window.platform.backgroundRefreshGateway.runTask());
+  }
+
   async setColorScheme(colorScheme: 'light' | 'dark') {
     await this.page.emulateMedia({colorScheme});
     await this.waitForPaint();

@@ -67,11 +67,19 @@ it('excludes app data from backups and device transfers', () => {
   expect(excludedDomains).toEqual(['root', 'file', 'database', 'sharedpref']);
 });
 
-it('opens deep links and verified plan links in the running activity', () => {
+it('opens deep links and verified plan, invitation and group links in the running activity', () => {
   expect(activity.launchMode).toBe('singleTask');
   expect(activity['intent-filter'].filter(({data}) => data)).toMatchObject([
     {data: [{scheme: DEEP_LINK_PREFIX.replace('://', '')}]},
-    {autoVerify: 'true', data: [{scheme: 'https', host: '${appLinkHost}', pathPrefix: '/p/'}]},
+    {
+      autoVerify: 'true',
+      data: [
+        {scheme: 'https', host: '${appLinkHost}'},
+        {pathPrefix: '/p/'},
+        {pathPrefix: '/i/'},
+        {pathPrefix: '/g/'},
+      ],
+    },
   ]);
 });
 
@@ -98,6 +106,11 @@ it('has the small icon that notifications name', () => {
   const adapterSource = readProjectFile('src/platform/native/notifeeNotification.ts');
   const [, iconName] = adapterSource.match(/smallIcon: '(\w+)'/);
   expect(listResourceReferences()).toContain(`@drawable/${iconName}`);
+});
+
+it('declares the Maven repository that holds app.notifee:core', () => {
+  const [, directory] = readProjectFile('android/build.gradle').match(/uri\("\$rootDir\/(.+)"\)/);
+  expect(listProjectFiles(`android/${directory}`)).toContain('app/notifee/core/maven-metadata.xml');
 });
 
 it.each([

@@ -22,6 +22,7 @@ it("accepts .env.example once it has the platform's Maps key", () => {
 it.each([
   ['DATABASE_URL=postgres://localhost/nowish', 'Unrecognized key: "DATABASE_URL"'],
   ['API_URL=http://nowish.example', 'API_URL must be an https:// origin'],
+  ['\tBUILD_NUMBER=2', 'BUILD_NUMBER must start its line'],
   ['BUILD_NUMBER=1.5', 'BUILD_NUMBER must be a positive integer'],
 ])('rejects %s', (line, expectedMessage) => {
   expect(() => checkExampleSettings('android', line)).toThrow(expectedMessage);

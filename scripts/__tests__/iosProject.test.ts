@@ -71,6 +71,11 @@ it('installs the Google Maps pod before autolinking', () => {
   );
 });
 
+it('permits the task of react-native-background-fetch, and no other background mode', () => {
+  expect(info.UIBackgroundModes).toEqual(['fetch']);
+  expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.transistorsoft.fetch']);
+});
+
 it('adopts the scene life cycle', () => {
   const {UISceneConfigurations} = info.UIApplicationSceneManifest;
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([

@@ -13,8 +13,10 @@ export interface FileGateway {
   deleteStoredFile: (fileName: string) => Promise<void>;
   /** Builds a multipart body whose field `fieldName` holds the JPEG at `uri`. */
   createUploadForm: (fieldName: string, uri: string) => Promise<FormData>;
-  /** Hands a file to the system, which offers the apps that can open or save it. */
+  /** Opens a file in an app that handles its type, or shares it if there is none. */
   openTextFile: (file: TextFile) => Promise<void>;
+  /** Offers the apps that can send or save a file. */
+  shareTextFile: (file: TextFile) => Promise<void>;
   /** Deletes the cached copies of the files that were handed to the system. */
   deleteSharedFiles: () => Promise<void>;
 }

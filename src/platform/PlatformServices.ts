@@ -3,6 +3,7 @@ import type {RefreshControlProps} from 'react-native';
 import type {AppConfig} from '../config/AppConfig';
 import type {AppearanceGateway} from './AppearanceGateway';
 import type {AppStateMonitor} from './AppStateMonitor';
+import type {BackgroundRefreshGateway} from './BackgroundRefreshGateway';
 import type {CrashReporter} from './CrashReporter';
 import type {DateTimePickerProps} from './DateTimePicker';
 import type {FileGateway} from './FileGateway';
@@ -28,6 +29,7 @@ export interface PlatformServices {
   locationGateway: LocationGateway;
   photoGateway: PhotoGateway;
   pushGateway: PushGateway;
+  backgroundRefreshGateway: BackgroundRefreshGateway;
   linkingGateway: LinkingGateway;
   shareGateway: ShareGateway;
   fileGateway: FileGateway;

@@ -1,8 +1,11 @@
+import {resolveLanguage} from '@nowish/contract';
 import {configureStore, Tuple, type Store} from '@reduxjs/toolkit';
 import type {i18n as I18n} from 'i18next';
 import createSagaMiddleware from 'redux-saga';
+import {createI18n} from '../i18n';
 import type {PlatformServices} from '../platform/PlatformServices';
 import {createServices} from '../services/createServices';
+import {backgroundRefreshSaga} from './backgroundRefresh';
 import StateStorage from './persistence/StateStorage';
 import {rootReducer, sliceDeclarations, type RootState} from './rootReducer';
 import {rootSaga} from './rootSaga';
@@ -11,11 +14,23 @@ export type AppStore = Store<RootState>;
 
 export interface StoreRuntime {
   store: AppStore;
+  i18n: I18n;
   /** Restores stored state and runs the sagas. Returns a function that stops them. */
   startSagas: () => () => void;
 }
 
-export function createStore(platform: PlatformServices, i18n: I18n): StoreRuntime {
+interface RunningStore {
+  refresh: () => Promise<void>;
+  stop: () => void;
+}
+
+/** One store at a time writes a device's storage and tray. */
+const runningStores = new WeakMap<PlatformServices, RunningStore>();
+
+export function createStore(
+  platform: PlatformServices,
+  i18n = createI18n(resolveLanguage(platform.localeProvider.getLocale().languageTags)),
+): StoreRuntime {
   const sagaMiddleware = createSagaMiddleware({
     context: {
       services: createServices(platform, i18n),
@@ -25,9 +40,25 @@ export function createStore(platform: PlatformServices, i18n: I18n): StoreRuntim
   });
   return {
     store: configureStore({reducer: rootReducer, middleware: () => new Tuple(sagaMiddleware)}),
+    i18n,
     startSagas() {
+      runningStores.get(platform)?.stop();
       const task = sagaMiddleware.run(rootSaga);
-      return () => task.cancel();
+      const runningStore: RunningStore = {
+        refresh: () => sagaMiddleware.run(backgroundRefreshSaga).toPromise(),
+        stop() {
+          task.cancel();
+          if (runningStores.get(platform) === runningStore) runningStores.delete(platform);
+        },
+      };
+      runningStores.set(platform, runningStore);
+      return runningStore.stop;
     },
   };
+}
+
+/** Uses the mounted app's store or, with no component mounted, one of its own. */
+export async function runBackgroundRefresh(platform: PlatformServices): Promise<void> {
+  const stopOwnSagas = runningStores.has(platform) ? undefined : createStore(platform).startSagas();
+  await runningStores.get(platform)?.refresh().finally(stopOwnSagas);
 }

@@ -11,12 +11,14 @@ jest.mock('@bugsnag/react-native', () => ({}));
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
+jest.mock('react-native-background-fetch', () => ({}));
 jest.mock('react-native-blob-util', () => ({fs: {dirs: {}}}));
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-share', () => ({}));
 
 beforeEach(() => {
   Config.API_URL = 'https://nowish.example';

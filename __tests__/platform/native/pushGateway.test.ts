@@ -14,6 +14,8 @@ const nativeModule = {
       'createTriggerNotification',
       'getInitialNotification',
       'getNotificationSettings',
+      'getDisplayedNotifications',
+      'openAlarmPermissionSettings',
       'requestPermission',
       'cancelTriggerNotification',
       'cancelAllNotificationsWithIds',
@@ -153,4 +155,29 @@ it.each([
   await flushPromises();
 
   expect(listener.mock.calls).toEqual([['nowish://p/1']]);
+});
+
+it('lists the displayed notifications, without a summary that the system added', async () => {
+  nativeModule.getDisplayedNotifications.mockResolvedValue([
+    {id: REMINDER.id, notification: await displayReminder()},
+    {id: '2147483647', notification: {id: '2147483647'}},
+  ]);
+  expect(await gateway.getDisplayed()).toEqual([{id: REMINDER.id, url: REMINDER.url}]);
+});
+
+it('replaces a notification without a sound when isSilent', async () => {
+  await gateway.display({...REMINDER, isSilent: true});
+  const [{android, ios}] = nativeModule.displayNotification.mock.lastCall;
+  expect(Platform.select({android: android?.onlyAlertOnce, ios: ios?.sound === undefined})).toBe(
+    true,
+  );
+});
+
+it('cannot schedule exactly only on Android with the alarm setting off', async () => {
+  nativeModule.getNotificationSettings.mockResolvedValue({android: {alarm: 0}});
+  await gateway.openAlarmSettings();
+  expect(await gateway.canScheduleExactly()).toBe(Platform.OS === 'ios');
+  expect(nativeModule.openAlarmPermissionSettings).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
 });

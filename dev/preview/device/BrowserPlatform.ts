@@ -1,4 +1,5 @@
 import type {PlatformServices} from '../../../src/platform/PlatformServices';
+import type {FakeBackgroundRefreshGateway} from '../../fakes/FakeBackgroundRefreshGateway';
 import type {FakeDevice} from '../../fakes/FakeDevice';
 import type {FakeLinkingGateway} from '../../fakes/FakeLinkingGateway';
 import type {FakePushGateway} from '../../fakes/FakePushGateway';
@@ -7,6 +8,7 @@ import type {BrowserPhotoGateway} from './BrowserPhotoGateway';
 export interface BrowserPlatform extends PlatformServices {
   device: FakeDevice;
   pushGateway: FakePushGateway;
+  backgroundRefreshGateway: FakeBackgroundRefreshGateway;
   linkingGateway: FakeLinkingGateway;
   photoGateway: BrowserPhotoGateway;
 }

@@ -24,6 +24,8 @@ const FRESH_INSTALL_STATE: Partial<DeviceState> = {
   displayedNotifications: [],
   scheduledNotifications: [],
   handoffs: [],
+  sharedFileName: null,
+  hapticEffects: [],
 };
 
 async function openFileCache(cacheName: string, isFreshInstall = false): Promise<Cache> {

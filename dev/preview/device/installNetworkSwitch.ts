@@ -1,14 +1,18 @@
-import type {FakeDevice} from '../../fakes/FakeDevice';
+import type {DeviceState, FakeDevice} from '../../fakes/FakeDevice';
 
-/** Makes this page's `XMLHttpRequest` and `WebSocket`, which the app uses, fail while `device` is offline. */
+function hasNetwork({isConnected, isSuspended}: DeviceState): boolean {
+  return isConnected && !isSuspended;
+}
+
+/** Makes this page's `XMLHttpRequest` and `WebSocket`, which the app uses, fail while `device` is offline or suspended. */
 export function installNetworkSwitch(device: FakeDevice): void {
   function failOnDisconnect(
     connection: EventTarget,
     endEventName: string,
     onDisconnect: () => void,
   ): void {
-    const unsubscribe = device.subscribe(({isConnected}) => {
-      if (!isConnected) onDisconnect();
+    const unsubscribe = device.subscribe(state => {
+      if (!hasNetwork(state)) onDisconnect();
     });
     connection.addEventListener(endEventName, unsubscribe);
   }
@@ -19,7 +23,7 @@ export function installNetworkSwitch(device: FakeDevice): void {
         this.dispatchEvent(new ProgressEvent('error'));
         this.abort();
       };
-      if (!device.state.isConnected) {
+      if (!hasNetwork(device.state)) {
         setTimeout(failRequest);
         return;
       }
@@ -31,7 +35,7 @@ export function installNetworkSwitch(device: FakeDevice): void {
   window.WebSocket = class extends WebSocket {
     constructor(url: string | URL, protocols?: string | string[]) {
       super(url, protocols);
-      if (device.state.isConnected) failOnDisconnect(this, 'close', () => this.close());
+      if (hasNetwork(device.state)) failOnDisconnect(this, 'close', () => this.close());
       else this.close();
     }
   };

@@ -4,9 +4,10 @@ import {options, platform} from './pagePlatform';
 import type {AuthResult} from '@nowish/contract';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
+import {runBackgroundRefresh} from '../../../src/store/createStore';
 import StateStorage from '../../../src/store/persistence/StateStorage';
 import {rootReducer, sliceDeclarations} from '../../../src/store/rootReducer';
-import {sessionStarted} from '../../../src/store/session/slice';
+import {sessionStarted} from '../../../src/store/lifecycleActions';
 import {installFonts} from '../fonts';
 import {cancelClickAfterDrag} from './cancelClickAfterDrag';
 import {installFontScale} from './installFontScale';
@@ -27,6 +28,7 @@ async function startApp(): Promise<void> {
   createRoot(document.getElementById('app') as HTMLElement).render(<App platform={platform} />);
 }
 
+platform.backgroundRefreshGateway.registerTask(() => runBackgroundRefresh(platform));
 installFonts();
 installFontScale(platform.device);
 cancelClickAfterDrag();

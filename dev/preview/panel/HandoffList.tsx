@@ -1,7 +1,14 @@
 import type React from 'react';
 import type {FakeDevice, Handoff} from '../../fakes/FakeDevice';
 import {useDeviceState} from '../deviceHooks';
+import LinkButtons from './LinkButtons';
 import Section from './Section';
+import type {PhoneHandle} from './usePhones';
+
+interface HandoffListProps {
+  device: FakeDevice;
+  phones: PhoneHandle[];
+}
 
 const HANDOFF_TITLES: Record<Handoff['type'], string> = {
   share: 'Shared',
@@ -11,7 +18,7 @@ const HANDOFF_TITLES: Record<Handoff['type'], string> = {
   settings: 'Opened system settings',
 };
 
-function renderContent(handoff: Handoff): React.JSX.Element {
+function renderContent(handoff: Handoff, phones: PhoneHandle[]): React.JSX.Element {
   switch (handoff.type) {
     case 'url':
       return (
@@ -32,17 +39,24 @@ function renderContent(handoff: Handoff): React.JSX.Element {
     }
     case 'settings':
       return <span>Change permissions in the panel on the left.</span>;
-    default:
-      return <span>{handoff.text}</span>;
+    default: {
+      const url = handoff.text.match(/https:\/\/\S+/g)?.at(-1);
+      return (
+        <>
+          <span>{handoff.text}</span>
+          {url && <LinkButtons url={url} phones={phones} />}
+        </>
+      );
+    }
   }
 }
 
-export default function HandoffList({device}: {device: FakeDevice}): React.JSX.Element {
+export default function HandoffList({device, phones}: HandoffListProps): React.JSX.Element {
   const {handoffs} = useDeviceState(device);
   const entries = handoffs.map((handoff, index) => (
     <div key={index} className="entry">
       <small>{HANDOFF_TITLES[handoff.type]}</small>
-      {renderContent(handoff)}
+      {renderContent(handoff, phones)}
     </div>
   ));
   return (

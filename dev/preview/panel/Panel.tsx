@@ -40,7 +40,7 @@ export default function Panel(): React.JSX.Element | null {
       <aside className="sidebar" aria-label="Output">
         <Inbox />
         {platform && <NotificationTray platform={platform} />}
-        {platform && <HandoffList device={platform.device} />}
+        {platform && <HandoffList device={platform.device} phones={phones} />}
       </aside>
     </>
   );

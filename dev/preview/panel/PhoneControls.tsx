@@ -2,7 +2,7 @@ import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {getPlanDeepLink} from '@nowish/contract';
 import type React from 'react';
-import {useState} from 'react';
+import {useState, useTransition} from 'react';
 import type {BrowserPlatform} from '../device/BrowserPlatform';
 import {useDeviceState} from '../deviceHooks';
 import Icon from '../Icon';
@@ -26,9 +26,10 @@ interface PhoneControlsProps {
 }
 
 export default function PhoneControls({phone, platform}: PhoneControlsProps): React.JSX.Element {
-  const {device, linkingGateway} = platform;
+  const {device, linkingGateway, backgroundRefreshGateway} = platform;
   const state = useDeviceState(device);
   const [deepLink, setDeepLink] = useState('');
+  const [isRefreshing, startRefresh] = useTransition();
   return (
     <>
       <Section title="Location and permissions">
@@ -50,6 +51,11 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           value={state.notificationPermission}
           onChange={notificationPermission => device.setState({notificationPermission})}
         />
+        <SwitchRow
+          label="Exact alarms"
+          isOn={state.canScheduleExactly}
+          onChange={canScheduleExactly => device.setState({canScheduleExactly})}
+        />
         <p className="hint">Streets are drawn for Montevideo only.</p>
       </Section>
       <Section title="System">
@@ -62,6 +68,11 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           label="App in background"
           isOn={!state.isForeground}
           onChange={isOn => device.setState({isForeground: !isOn})}
+        />
+        <SwitchRow
+          label="Suspended"
+          isOn={state.isSuspended}
+          onChange={isSuspended => device.setState({isForeground: false, isSuspended})}
         />
         <SwitchRow
           label="Dark mode"
@@ -105,6 +116,14 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           </button>
           <button className="pill" onClick={() => phone.launch(FRESH_INSTALL)}>
             <Icon icon={faTrashCan} /> Fresh install
+          </button>
+        </div>
+        <div className="button-row">
+          <button
+            className="pill"
+            disabled={state.isForeground || isRefreshing}
+            onClick={() => startRefresh(() => backgroundRefreshGateway.runTask())}>
+            Run background refresh
           </button>
         </div>
       </Section>

@@ -17,7 +17,9 @@ export default function SystemOverlay({
   const [seenNotifications, setSeenNotifications] = useState(displayedNotifications);
 
   if (isForeground) {
-    const notification = displayedNotifications.findLast(item => !seenNotifications.includes(item));
+    const notification = displayedNotifications.findLast(
+      item => !item.isSilent && !seenNotifications.includes(item),
+    );
     return notification ? (
       <div
         key={notification.id}

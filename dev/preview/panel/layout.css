@@ -108,6 +108,10 @@ body {
   > * {
     flex: auto;
   }
+
+  &.wrapping {
+    flex-wrap: wrap;
+  }
 }
 
 .entries {

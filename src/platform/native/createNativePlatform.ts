@@ -4,12 +4,13 @@ import Config from 'react-native-config';
 import type {PlatformServices} from '../PlatformServices';
 import {appearanceGateway} from './appearanceGateway';
 import {appStateMonitor} from './appStateMonitor';
+import {backgroundRefreshGateway} from './backgroundRefreshGateway';
 import {buildSettingsSchema} from './buildSettings';
 import {createCrashReporter} from './crashReporter';
 import {fileGateway} from './fileGateway';
 import GoogleMapView from './GoogleMapView';
 import {hapticsGateway} from './hapticsGateway';
-import {linkingGateway} from './linkingGateway';
+import {createLinkingGateway} from './linkingGateway';
 import {localeProvider} from './localeProvider';
 import {locationGateway} from './locationGateway';
 import {createNetworkMonitor} from './networkMonitor';
@@ -33,7 +34,8 @@ export function createNativePlatform(): PlatformServices {
     locationGateway,
     photoGateway,
     pushGateway: createPushGateway(keyValueStore),
-    linkingGateway,
+    backgroundRefreshGateway,
+    linkingGateway: createLinkingGateway(),
     shareGateway,
     fileGateway,
     hapticsGateway,

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
 import type {FileGateway, TextFile} from '../FileGateway';
-import {shareGateway} from './shareGateway';
 
 const {fs} = BlobUtil;
 const STORAGE_DIRECTORY = `${fs.dirs.DocumentDir}/stored-files`;
@@ -9,6 +9,10 @@ const EXPORT_DIRECTORY = `${fs.dirs.CacheDir}/exports`;
 
 function getStoredFilePath(fileName: string): string {
   return `${STORAGE_DIRECTORY}/${fileName}`;
+}
+
+function toFileUri(path: string): string {
+  return `file://${encodeURI(path)}`;
 }
 
 async function deletePath(path: string): Promise<void> {
@@ -25,14 +29,29 @@ async function createDirectory(path: string): Promise<void> {
   });
 }
 
+async function shareAndroidFile(path: string, file: TextFile): Promise<void> {
+  await Share.open({url: toFileUri(path), type: file.mimeType, failOnCancel: false});
+}
+
 async function openAndroidFile(path: string, file: TextFile): Promise<void> {
   try {
     await BlobUtil.android.actionViewIntent(path, file.mimeType);
   } catch (error) {
     if (!hasErrorCode(error, 'ENOAPP')) throw error;
-    // Many devices have no viewer for JSON.
-    await shareGateway.shareText(file.content);
+    await shareAndroidFile(path, file);
   }
+}
+
+/** On iOS, the document preview both shows and shares a file. */
+async function handOverFile(
+  file: TextFile,
+  handleOnAndroid: typeof openAndroidFile,
+): Promise<void> {
+  const path = `${EXPORT_DIRECTORY}/${file.fileName}`;
+  await deletePath(EXPORT_DIRECTORY);
+  await createDirectory(EXPORT_DIRECTORY);
+  await fs.writeFile(path, file.content, 'utf8');
+  await (Platform.OS === 'ios' ? BlobUtil.ios.openDocument(path) : handleOnAndroid(path, file));
 }
 
 export const fileGateway: FileGateway = {
@@ -46,7 +65,7 @@ export const fileGateway: FileGateway = {
 
   async getStoredFileUri(fileName) {
     const path = getStoredFilePath(fileName);
-    return (await fs.exists(path)) ? `file://${encodeURI(path)}` : null;
+    return (await fs.exists(path)) ? toFileUri(path) : null;
   },
 
   listStoredFiles: async () =>
@@ -60,13 +79,9 @@ export const fileGateway: FileGateway = {
     return Promise.resolve(form);
   },
 
-  async openTextFile(file) {
-    const path = `${EXPORT_DIRECTORY}/${file.fileName}`;
-    await deletePath(EXPORT_DIRECTORY);
-    await createDirectory(EXPORT_DIRECTORY);
-    await fs.writeFile(path, file.content, 'utf8');
-    await (Platform.OS === 'ios' ? BlobUtil.ios.openDocument(path) : openAndroidFile(path, file));
-  },
+  openTextFile: file => handOverFile(file, openAndroidFile),
+
+  shareTextFile: file => handOverFile(file, shareAndroidFile),
 
   deleteSharedFiles: () => deletePath(EXPORT_DIRECTORY),
 };

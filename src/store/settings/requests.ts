@@ -9,7 +9,7 @@ export const exportAccount = createRequest(
       null,
       2,
     );
-    await platform.fileGateway.openTextFile({
+    await platform.fileGateway.shareTextFile({
       fileName: 'nowish-export.json',
       mimeType: 'application/json',
       content,

@@ -85,7 +85,10 @@
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
-                <data android:scheme="https" android:host="${appLinkHost}" android:pathPrefix="/p/" />
+                <data android:scheme="https" android:host="${appLinkHost}" />
+                <data android:pathPrefix="/p/" />
+                <data android:pathPrefix="/i/" />
+                <data android:pathPrefix="/g/" />
             </intent-filter>
         </activity>
 

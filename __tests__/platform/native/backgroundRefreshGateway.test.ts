@@ -1,0 +1,53 @@
+import {setImmediate as flushPromises} from 'node:timers/promises';
+import {AppRegistry, DeviceEventEmitter, NativeModules} from 'react-native';
+
+// The library's real JavaScript layer runs above this native module.
+const nativeModule = {
+  configure: jest.fn(),
+  finish: jest.fn(),
+  addListener() {},
+  removeListeners() {},
+};
+NativeModules.RNBackgroundFetch = nativeModule;
+const {backgroundRefreshGateway} = jest.requireActual(
+  '../../../src/platform/native/backgroundRefreshGateway',
+);
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+let task, completeTask;
+
+beforeEach(() => {
+  nativeModule.finish.mockClear();
+  nativeModule.configure.mockResolvedValue(2);
+  task = jest.fn(() => new Promise(resolve => (completeTask = resolve)));
+  backgroundRefreshGateway.registerTask(task);
+});
+
+describe.each([
+  ['a running app', event => DeviceEventEmitter.emit('fetch', event)],
+  ['a headless process', event => void registerHeadlessTask.mock.lastCall[1]()(event)],
+])('in %s', (_name, emitEvent) => {
+  it('finishes when the task has completed', async () => {
+    emitEvent({taskId: 'fetch-1', timeout: false});
+    await flushPromises();
+    expect(nativeModule.finish).not.toHaveBeenCalled();
+
+    completeTask();
+    await flushPromises();
+    expect(nativeModule.finish.mock.calls).toEqual([['fetch-1']]);
+  });
+
+  it('finishes at once on a timeout', () => {
+    emitEvent({taskId: 'fetch-1', timeout: true});
+    expect(nativeModule.finish.mock.calls).toEqual([['fetch-1']]);
+    expect(task).not.toHaveBeenCalled();
+  });
+});
+
+it('keeps the schedule after the app is closed and after a reboot', () => {
+  expect(nativeModule.configure).toHaveBeenLastCalledWith({
+    minimumFetchInterval: 15,
+    enableHeadless: true,
+    stopOnTerminate: false,
+    startOnBoot: true,
+  });
+});
