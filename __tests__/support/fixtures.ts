@@ -250,7 +250,7 @@ export function createResponses(user, plan) {
     listGroupMembers: createPage(HOST, VIEWER),
     listGroupPlans: createPage({...plan, groupId: GROUP.id}),
     listCountries: createPage({code: 'PT', name: 'Portugal', alternateNames: []}),
-    searchCities: createPage(CITY),
+    searchCities: {...createPage(CITY), correctionRank: 0},
     searchPlaces: createPage(VENUE),
     reverseGeocode: {nearestName: VENUE.name, city: CITY, timeZone: CITY.timeZone},
     getLegalDocument: {title: 'Terms', sections: [{heading: 'Who we are', paragraphs: ['Nowish']}]},

@@ -1,4 +1,4 @@
-import {getApproximatePin, getDistanceKm} from '@nowish/contract';
+import {endpoints, getApproximatePin, getDistanceKm} from '@nowish/contract';
 import type {Page} from '@playwright/test';
 import {
   expect,
@@ -93,6 +93,8 @@ test('with an inaccurate position in a town without venues, the host names and d
   await page.getByRole('searchbox').fill("Joe's & Co #2");
   await expect(getExactText(page, /^We don’t know a place/)).toBeVisible();
   await getButton(page, /^Use this name and drop a pin/).click();
+  await page.getByRole('switch').click();
+  await expect(getButton(page, 'Use this place')).toBeDisabled();
   await device.dragElement(getMap(page), {x: -120, y: 0});
   await expect(page.getByRole('switch')).not.toBeChecked();
   await getButton(page, 'Use this place').click();
@@ -101,6 +103,72 @@ test('with an inaccurate position in a town without venues, the host names and d
   expect(place).toMatchObject({name: "Joe's & Co #2", isApproximate: false});
   expect(place.lng).toBeGreaterThan(getApproximatePin(city).lng);
   expect(getDistanceKm(place, city)).toBeLessThan(5);
+});
+
+test('a venue survives the approximate switch, and its name survives a drag and a reopening', async ({
+  host,
+  createDevice,
+}) => {
+  const device = await createDevice({user: host, position: MONTEVIDEO_POSITION});
+  const {page} = device;
+  const query = {...MONTEVIDEO_POSITION, q: 'Escaramuza'};
+  const [venue] = (await host.call(endpoints.searchPlaces, {query})).items;
+  await startDraft(page);
+  await getButton(page, /Change$/).click();
+  await page.getByRole('searchbox').fill(query.q);
+  await getButton(page, /^Escaramuza Café/).click();
+
+  await page.getByRole('switch').check();
+  await page.getByRole('switch').uncheck();
+  await expect(getRadio(page, 'Escaramuza')).toBeChecked();
+  await pressButtons(page, 'Use this place', /Change$/);
+  await device.dragElement(getMap(page), {x: -150, y: 0});
+  await expect(
+    getRadio(page, 'Escaramuza').and(page.getByRole('radio', {checked: true})),
+  ).toBeHidden();
+  await getButton(page, 'Use this place').click();
+
+  const {place} = await postDraft(page, host);
+  expect(place).toMatchObject({name: 'Escaramuza', isApproximate: false});
+  expect(getDistanceKm(place, venue)).toBeGreaterThan(0.1);
+});
+
+test('a pasted link sets its marked point and name, and a short link says what to do', async ({
+  host,
+  createDevice,
+}) => {
+  const {page} = await createDevice({user: host});
+  await startDraft(page);
+  await getButton(page, /Change$/).click();
+
+  await page.getByRole('searchbox').fill('https://maps.app.goo.gl/abc123');
+  await expect(page.getByRole('alert')).toContainText('paste its coordinates here');
+  await expect(getButton(page, /^Use this name/)).toBeHidden();
+  await page
+    .getByRole('searchbox')
+    .fill(
+      'Here! https://www.google.com/maps/place/A+Brasileira/@38.72,-9.15,17z/data=!3m1!4b1!4m6!3m5!1s0x1:0x2!8m2!3d38.7107!4d-9.1421',
+    );
+  await pressButtons(page, /^A Brasileira/, 'Use this place');
+
+  expect((await postDraft(page, host)).place).toMatchObject({
+    name: 'A Brasileira',
+    lat: 38.7107,
+    lng: -9.1421,
+    isApproximate: false,
+  });
+});
+
+test('with no import, a nearby town moves the map there', async ({host, createDevice}) => {
+  const {page} = await createDevice({user: host, position: {lat: 38.71, lng: -9.14}});
+  await startDraft(page);
+  await getButton(page, /Change$/).click();
+
+  await page.getByRole('searchbox').fill('sintra');
+  await pressButtons(page, /^Sintra Town/, 'Use this place');
+
+  const {place} = await postDraft(page, host);
+  expect(place).toMatchObject({name: 'Near Sintra', isApproximate: true});
 });
 
 test('a device in New York picks 19:00 Lisbon time, and changing the place retains that time', async ({

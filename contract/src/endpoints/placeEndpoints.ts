@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {coordinatesQuerySchema, createPageSchema} from '../schemas/common';
 import {
-  citySchema,
+  cityPageSchema,
   citySearchQuerySchema,
   countrySchema,
   placeSchema,
@@ -24,7 +24,7 @@ export const placeEndpoints = {
     summary: 'Search cities',
     access: 'member',
     query: citySearchQuerySchema,
-    response: createPageSchema(citySchema),
+    response: cityPageSchema,
   },
   searchPlaces: {
     method: 'GET',

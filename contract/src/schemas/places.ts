@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {withMessage} from '../validationMessages';
-import {coordinatesQuerySchema, coordinatesSchema, pageQuerySchema} from './common';
+import {
+  coordinatesQuerySchema,
+  coordinatesSchema,
+  createPageSchema,
+  pageQuerySchema,
+} from './common';
 import {createTextSchema} from './text';
 
 const countryCodeSchema = z
@@ -35,6 +40,13 @@ export const citySchema = coordinatesSchema.extend({
   ...timeZoneShape,
 });
 export type City = z.infer<typeof citySchema>;
+
+export const cityPageSchema = createPageSchema(citySchema).extend({
+  correctionRank: z
+    .int()
+    .describe('For one query, results with a lower rank match it more closely'),
+});
+export type CityPage = z.infer<typeof cityPageSchema>;
 
 export const placeTypeSchema = z.enum([
   'cafe',

@@ -73,4 +73,3 @@ export function assignMinQueryLengths<Candidate extends {term: string}>(
   }
   return terms;
 }
-export {toSearchText} from './spellings';

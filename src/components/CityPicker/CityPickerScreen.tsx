@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useQuery} from '../../hooks/useQuery';
+import {useScreenState} from '../../hooks/useScreenState';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {viewportReset} from '../../store/explore/slice';
@@ -37,7 +38,7 @@ export default function CityPickerScreen({
   const {run: saveCity, isPending: isSaving} = useCommand(api.updateCurrentUser, {scope: 'city'});
   const [countryCode, setCountryCode] = useState(lastCity?.countryCode ?? suggestedCodes[0]);
   const [isCountryListOpen, setIsCountryListOpen] = useState(false);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useScreenState('query', '');
   const [submittedCityId, setSubmittedCityId] = useState<string | null>();
 
   const countries = countryQuery.result?.items ?? [];

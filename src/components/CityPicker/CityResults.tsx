@@ -39,7 +39,10 @@ export default function CityResults({
     query && countryCode ? {q: query, limit: WORLDWIDE_RESULT_COUNT} : null,
     {isSearch: true},
   );
-  const domesticCities = domestic.result?.items ?? [];
+  // A corrected typo in this country does not come before the name as typed in another.
+  const hasCloserForeignMatch =
+    (domestic.result?.correctionRank ?? 0) > (worldwide.result?.correctionRank ?? Infinity);
+  const domesticCities = hasCloserForeignMatch ? [] : (domestic.result?.items ?? []);
   const foreignCities =
     worldwide.result?.items.filter(city => city.countryCode !== countryCode) ?? [];
 

@@ -21,9 +21,18 @@ interface CountryListProps {
   onBack: () => void;
 }
 
-/** Matches the start of any word of the name, or the country code. */
-function isCountryMatch({code, name}: Country, foldedQuery: string): boolean {
-  return ` ${foldSearchText(`${name} ${code}`)}`.includes(` ${foldedQuery}`);
+/** 0 for the code or a whole name, 1 for a word's start in the shown name, 2 in another, else -1. */
+function getMatchRank({code, name, alternateNames}: Country, foldedQuery: string): number {
+  const hasWordPrefix = (text: string): boolean =>
+    ` ${foldSearchText(text)}`.includes(` ${foldedQuery}`);
+  const compactQuery = foldedQuery.replace(/ /g, '');
+  return [
+    [code, name, ...alternateNames].some(
+      text => foldSearchText(text).replace(/ /g, '') === compactQuery,
+    ),
+    hasWordPrefix(name),
+    alternateNames.some(hasWordPrefix),
+  ].indexOf(true);
 }
 
 export default function CountryList({
@@ -39,7 +48,11 @@ export default function CountryList({
   const matches = [
     ...countries.filter(({code}) => code === deviceCode),
     ...countries.filter(({code}) => code !== deviceCode),
-  ].filter(country => isCountryMatch(country, foldedQuery));
+  ]
+    .map(country => ({country, rank: getMatchRank(country, foldedQuery)}))
+    .filter(({rank}) => rank >= 0)
+    .sort((first, second) => first.rank - second.rank)
+    .map(({country}) => country);
 
   return (
     <Screen header={<ScreenHeader title={t('cityPicker.countriesTitle')} onBack={onBack} />}>

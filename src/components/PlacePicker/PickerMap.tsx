@@ -20,6 +20,8 @@ import VenueMarker from './VenueMarker';
 export interface PickerMapHandle {
   /** Centres the map on `point`, at street level or closer. */
   showPoint: (point: Coordinates) => void;
+  /** Shows the streets of the town or district around `center`. */
+  showArea: (center: Coordinates) => void;
 }
 
 interface PickerMapProps {
@@ -37,6 +39,7 @@ interface PickerMapProps {
 }
 
 const STREET_RADIUS_KM = 0.25;
+const AREA_RADIUS_KM = 0.8;
 const WORLD_RADIUS_KM = 6000;
 const ANIMATION_DURATION_MS = 300;
 /** The minimum distance between markers, as a fraction of the map's width. */
@@ -80,14 +83,15 @@ export default function PickerMap({
   );
   const [region, setRegion] = useState(initialRegion);
 
+  const showRegion = (nextRegion: MapRegion): void =>
+    mapRef.current?.animateToRegion(nextRegion, isMotionReduced ? 0 : ANIMATION_DURATION_MS);
+
   useImperativeHandle(ref, () => ({
     showPoint({lat, lng}) {
       const streetRegion = getRegionAround({lat, lng}, STREET_RADIUS_KM);
-      mapRef.current?.animateToRegion(
-        region.lngDelta > streetRegion.lngDelta ? streetRegion : {...region, lat, lng},
-        isMotionReduced ? 0 : ANIMATION_DURATION_MS,
-      );
+      showRegion(region.lngDelta > streetRegion.lngDelta ? streetRegion : {...region, lat, lng});
     },
+    showArea: ({lat, lng}) => showRegion(getRegionAround({lat, lng}, AREA_RADIUS_KM)),
   }));
 
   const venueMarkers = filterOverlappingVenues(venues, place, region).map((venue): MapMarker => ({

@@ -13,6 +13,7 @@ import TextField from '../shared/TextField';
 interface PlacePanelProps {
   name: string;
   isApproximate: boolean;
+  isPlacementRequired: boolean;
   isMeetingPoint: boolean;
   isCompact: boolean;
   isSaving: boolean;
@@ -25,6 +26,7 @@ interface PlacePanelProps {
 export default function PlacePanel({
   name,
   isApproximate,
+  isPlacementRequired,
   isMeetingPoint,
   isCompact,
   isSaving,
@@ -38,6 +40,7 @@ export default function PlacePanel({
   const [nameError] = Object.values(
     getFieldErrors(placeNameSchema.safeParse(name).error?.issues ?? [], t),
   );
+  const precisionHintKey = isApproximate ? 'placePicker.approximateHint' : 'placePicker.exactHint';
   return (
     <View style={styles.panel}>
       <Divider />
@@ -46,7 +49,7 @@ export default function PlacePanel({
           label={t('placePicker.name')}
           isLabelHidden={isCompact}
           icon={faPen}
-          hint={t(isApproximate ? 'placePicker.approximateHint' : 'placePicker.exactHint')}
+          hint={t(isPlacementRequired ? 'placePicker.pinRequiredHint' : precisionHintKey)}
           error={isErrorVisible ? nameError : undefined}
           enterKeyHint="done"
           selectTextOnFocus

@@ -1,10 +1,21 @@
-import {getApproximatePin, normalizeText, type Coordinates, type Place} from '@nowish/contract';
-import {useRef, useState} from 'react';
+import {
+  normalizeText,
+  parsePastedPlace,
+  type Coordinates,
+  type Place,
+  type PlaceType,
+} from '@nowish/contract';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNearbyVenues} from '../../hooks/useNearbyVenues';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
-import {createVenuePlace, isSamePoint} from '../../store/planForm/placeRules';
+import {useScreenState} from '../../hooks/useScreenState';
+import {
+  createApproximatePlace,
+  createVenuePlace,
+  isSamePoint,
+} from '../../store/planForm/placeRules';
 import {
   MaxFontScaleContext,
   PINNED_MAX_FONT_SCALE,
@@ -20,6 +31,7 @@ import DiscardGuard from '../shared/DiscardGuard';
 import Screen from '../shared/Screen';
 import ScreenHeader from '../shared/ScreenHeader';
 import SearchField from '../shared/SearchField';
+import PastedPlaceResult from './PastedPlaceResult';
 import PickerMap, {type PickerMapHandle} from './PickerMap';
 import PlacePanel from './PlacePanel';
 import PlaceResults from './PlaceResults';
@@ -39,7 +51,9 @@ interface PlacePickerProps {
 
 /** In a shorter window, the venue chips and the full panel would cover the pin. */
 const MIN_REGULAR_HEIGHT = 720;
-const WORLD_CENTER: PlaceChoice = {lat: 0, lng: 0, name: null, isApproximate: true};
+const WORLD_CENTER = createApproximatePlace({lat: 0, lng: 0});
+/** Choosing one of these moves the map, and the host then places the pin. */
+const AREA_TYPES: PlaceType[] = ['town', 'neighbourhood', 'street'];
 
 export default function PlacePicker({
   initialPlace,
@@ -54,30 +68,35 @@ export default function PlacePicker({
   const {height, fontScale} = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const mapRef = useRef<PickerMapHandle>(null);
-  const [searchText, setSearchText] = useState('');
-  const {place, hasTypedName, selectPlace, movePin, renamePlace} = usePinSelection(
+  const [searchText, setSearchText] = useScreenState('searchText', '');
+  const {place, hasTypedName, isPlacementRequired, ...pin} = usePinSelection(
     initialPlace ?? WORLD_CENTER,
   );
   const {placeName} = usePlaceDescription(place);
   const {venues} = useNearbyVenues(place);
   const query = normalizeText(searchText);
   const isSearching = query !== '';
+  const search = parsePastedPlace(query) ?? {status: 'named', name: query};
 
   function closeSearch(): void {
     setSearchText('');
     Keyboard.dismiss();
   }
 
-  function selectVenue(venue: Place): void {
-    closeSearch();
-    selectPlace(createVenuePlace(venue));
-    mapRef.current?.showPoint(venue);
+  function showPoint(point: Coordinates): void {
+    mapRef.current?.showPoint(point);
   }
 
-  function selectPoint(point: Coordinates, isApproximate: boolean): void {
-    const pin = isApproximate ? getApproximatePin(point) : point;
-    movePin(pin, isApproximate);
-    mapRef.current?.showPoint(pin);
+  function selectPlace(choice: PlaceChoice): void {
+    closeSearch();
+    pin.selectPlace(choice);
+    if (choice.isApproximate) mapRef.current?.showArea(choice);
+    else showPoint(choice);
+  }
+
+  function selectResult(result: Place): void {
+    const isArea = AREA_TYPES.includes(result.placeType);
+    selectPlace(isArea ? createApproximatePlace(result) : createVenuePlace(result));
   }
 
   return (
@@ -96,13 +115,15 @@ export default function PlacePicker({
           ref={mapRef}
           initialCenter={initialPlace}
           place={place}
-          pinLabel={place.isApproximate ? t('placePicker.dragHint') : placeName}
+          pinLabel={
+            place.isApproximate || isPlacementRequired ? t('placePicker.dragHint') : placeName
+          }
           venues={venues}
           isCovered={isSearching}
-          onDrag={center => movePin(center, false)}
-          onPressPoint={point => selectPoint(point, false)}
-          onPressVenue={selectVenue}
-          onRecenter={position => selectPoint(position, !isMeetingPoint)}
+          onDrag={center => pin.movePin(center, false)}
+          onPressPoint={point => showPoint(pin.movePin(point, false))}
+          onPressVenue={selectResult}
+          onRecenter={position => showPoint(pin.movePin(position, !isMeetingPoint))}
         />
         <View style={[styles.overlay, isSearching && styles.searchingOverlay]}>
           <View style={styles.searchControls}>
@@ -113,17 +134,20 @@ export default function PlacePicker({
               onChangeText={setSearchText}
             />
             {!isSearching && !isCompact && venues.length > 0 && (
-              <VenueChips venues={venues} selectedPoint={place} onSelect={selectVenue} />
+              <VenueChips venues={venues} selectedPoint={place} onSelect={selectResult} />
             )}
           </View>
-          {isSearching && (
+          {search.status !== 'named' && (
+            <PastedPlaceResult pastedPlace={search} center={place} onSelect={selectPlace} />
+          )}
+          {isSearching && search.status === 'named' && (
             <PlaceResults
-              query={query}
+              query={search.name}
               center={place}
-              onSelect={selectVenue}
+              onSelect={selectResult}
               onUseName={() => {
                 closeSearch();
-                renamePlace(query);
+                pin.requirePlacement(search.name);
               }}
             />
           )}
@@ -134,14 +158,17 @@ export default function PlacePicker({
           <PlacePanel
             name={placeName}
             isApproximate={place.isApproximate}
+            isPlacementRequired={isPlacementRequired}
             isMeetingPoint={isMeetingPoint}
             isCompact={isCompact}
             isSaving={isSaving}
             isConfirmDisabled={
-              isSamePoint(place, WORLD_CENTER) || (isMeetingPoint && place.isApproximate)
+              isPlacementRequired ||
+              isSamePoint(place, WORLD_CENTER) ||
+              (isMeetingPoint && place.isApproximate)
             }
-            onRename={renamePlace}
-            onApproximateChange={isApproximate => selectPoint(place, isApproximate)}
+            onRename={pin.renamePlace}
+            onApproximateChange={isApproximate => showPoint(pin.setApproximate(isApproximate))}
             onConfirm={() => onConfirm(place)}
           />
         </MaxFontScaleContext>

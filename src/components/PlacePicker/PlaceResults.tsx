@@ -56,7 +56,9 @@ export default function PlaceResults({
             key={place.id}
             icon={PLACE_TYPE_ICONS[place.placeType]}
             title={place.name}
-            subtitle={t(`placeType.${place.placeType}`)}
+            subtitle={[t(`placeType.${place.placeType}`), place.address, place.areaName]
+              .filter(Boolean)
+              .join(' · ')}
             value={formatter.formatDistance(place.distanceKm)}
             hasChevron={false}
             onPress={() => onSelect(place)}

@@ -1,39 +1,65 @@
-import {getDistanceKm, type Coordinates} from '@nowish/contract';
-import {useState} from 'react';
+import {getApproximatePin, type Coordinates} from '@nowish/contract';
+import {useScreenState} from '../../hooks/useScreenState';
 import type {PlaceChoice} from '../../types/PlanFormValues';
+
+/** Holds the exact point even while the pin is approximate, so that the switch can restore it. */
+interface PinState extends PlaceChoice {
+  isNameTyped: boolean;
+  /** The name is that of a place which the search did not find, so the pin is not on it yet. */
+  isPlacementRequired: boolean;
+}
 
 interface PinSelection {
   place: PlaceChoice;
   hasTypedName: boolean;
-  /** Replaces the pin and its name. */
+  isPlacementRequired: boolean;
+  /** Replaces the pin and its name. Without a name of its own, `place` takes a typed one. */
   selectPlace: (place: PlaceChoice) => void;
-  movePin: (point: Coordinates, isApproximate: boolean) => void;
+  /** Retains the name, and returns the point to show. */
+  movePin: (point: Coordinates, isApproximate: boolean) => Coordinates;
+  /** Returns the point to show. */
+  setApproximate: (isApproximate: boolean) => Coordinates;
   renamePlace: (name: string) => void;
+  requirePlacement: (name: string) => void;
 }
 
-/** The name of a venue still describes a pin that was moved this far, such as to its entrance. */
-const NAME_RADIUS_KM = 0.1;
+function getShownPoint({lat, lng}: Coordinates, isApproximate: boolean): Coordinates {
+  return isApproximate ? getApproximatePin({lat, lng}) : {lat, lng};
+}
 
 export function usePinSelection(initialPlace: PlaceChoice): PinSelection {
-  const [place, setPlace] = useState(initialPlace);
-  // The point that the name belongs to. Null for a typed name, which follows the pin anywhere.
-  const [namedPoint, setNamedPoint] = useState<Coordinates | null>(initialPlace);
+  const [pin, setPin] = useScreenState<PinState>('pin', {
+    ...initialPlace,
+    isNameTyped: false,
+    isPlacementRequired: false,
+  });
+  // The end of a map movement may have queued a new pin that is not rendered yet.
+  const updatePin = (change: Partial<PinState>): void =>
+    setPin(currentPin => ({...currentPin, ...change}));
+  const {name, isApproximate, isNameTyped, isPlacementRequired} = pin;
   return {
-    place,
-    hasTypedName: namedPoint === null && Boolean(place.name) && place.name !== initialPlace.name,
-    selectPlace(selectedPlace) {
-      setPlace(selectedPlace);
-      setNamedPoint(selectedPlace);
+    place: {...getShownPoint(pin, isApproximate), name, isApproximate},
+    hasTypedName: isNameTyped && Boolean(name) && name !== initialPlace.name,
+    isPlacementRequired,
+    selectPlace(place) {
+      const naming = place.name === null && isNameTyped ? {name} : {isNameTyped: false};
+      // A town's centre is still not the typed place.
+      updatePin({
+        ...place,
+        ...naming,
+        isPlacementRequired: isPlacementRequired && place.isApproximate,
+      });
     },
-    movePin({lat, lng}, isApproximate) {
-      const isNameRetained =
-        !namedPoint || (!isApproximate && getDistanceKm(namedPoint, {lat, lng}) <= NAME_RADIUS_KM);
-      setPlace({lat, lng, isApproximate, name: isNameRetained ? place.name : null});
+    movePin({lat, lng}, isNextApproximate) {
+      updatePin({lat, lng, isApproximate: isNextApproximate, isPlacementRequired: false});
+      return getShownPoint({lat, lng}, isNextApproximate);
     },
-    renamePlace(name) {
-      // The end of a map movement may have queued a new pin that is not rendered yet.
-      setPlace(currentPlace => ({...currentPlace, name}));
-      setNamedPoint(null);
+    setApproximate(isNextApproximate) {
+      updatePin({isApproximate: isNextApproximate});
+      return getShownPoint(pin, isNextApproximate);
     },
+    renamePlace: typedName => updatePin({name: typedName, isNameTyped: true}),
+    requirePlacement: typedName =>
+      updatePin({name: typedName, isNameTyped: true, isPlacementRequired: true}),
   };
 }

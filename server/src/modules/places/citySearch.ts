@@ -1,4 +1,4 @@
-import type {City, CitySearchQuery, Page} from '@nowish/contract';
+import type {CityPage, CitySearchQuery} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {z} from 'zod';
 import type {OperationContext} from '../../context';
@@ -83,7 +83,7 @@ async function findByName(
 export async function searchCities(
   {database, now}: OperationContext,
   {q = '', countryCode, cursor, limit}: CitySearchQuery,
-): Promise<Page<City>> {
+): Promise<CityPage> {
   const sortKey = decodeCursor(cursor, cursorSchema);
   const page: CityPage = {
     isInCountry: countryCode ? sql`country_code = ${countryCode}` : sql`true`,
@@ -98,10 +98,11 @@ export async function searchCities(
           findByName(database, page, query),
         )
       : await findPage(database, page, populations);
-  return createPage(
+  const cityPage = createPage(
     cities,
     limit,
     ({attemptIndex = 0, score, id}) => [attemptIndex, score, id],
     city => serializeCity(city, now),
   );
+  return {...cityPage, correctionRank: cities[0]?.attemptIndex ?? 0};
 }
