@@ -1,3 +1,4 @@
+import {joinConfirmationJob} from '../landing/plan/joinConfirmation';
 import {accountJobs} from '../modules/account/jobs';
 import {authJobs} from '../modules/auth/jobs';
 import {availabilityJobs} from '../modules/availability/jobs';
@@ -19,4 +20,5 @@ export const jobs: readonly Job[] = [
   ...availabilityJobs,
   ...moderationJobs,
   ...accountJobs,
+  joinConfirmationJob,
 ];
