@@ -22,7 +22,7 @@ const cursorSchema = z.tuple([z.int(), z.number(), z.int32()]);
 
 type ScoredCity = CityRow & {score: number};
 
-interface CityPage {
+interface PageRequest {
   isInCountry: RawBuilder<unknown>;
   cursor?: [score: number, id: number];
   limit: number;
@@ -31,7 +31,7 @@ interface CityPage {
 /** `scores` selects the id and the score of each matching city. */
 async function findPage(
   database: Database,
-  {cursor, limit}: CityPage,
+  {cursor, limit}: PageRequest,
   scores: RawBuilder<unknown>,
 ): Promise<ScoredCity[]> {
   const {rows} = await sql<ScoredCity>`
@@ -55,7 +55,7 @@ function isInDivision(codes: string[]): RawBuilder<boolean> {
 
 async function findByName(
   database: Database,
-  page: CityPage,
+  page: PageRequest,
   query: QualifiedName & NameQuery,
 ): Promise<ScoredCity[]> {
   const divisionCodes = query.qualifier ? resolveCityQualifier(query.qualifier) : undefined;
@@ -85,7 +85,7 @@ export async function searchCities(
   {q = '', countryCode, cursor, limit}: CitySearchQuery,
 ): Promise<CityPage> {
   const sortKey = decodeCursor(cursor, cursorSchema);
-  const page: CityPage = {
+  const page: PageRequest = {
     isInCountry: countryCode ? sql`country_code = ${countryCode}` : sql`true`,
     cursor: sortKey && [sortKey[1], sortKey[2]],
     limit: limit + 1,
