@@ -14,7 +14,6 @@ import {
   getButton,
   getCard,
   getComposer,
-  getMessage,
   getRadio,
   openTab,
   PITCH,
@@ -97,12 +96,10 @@ test('a launch with 5,000 live plans makes at most 7 requests and downloads unde
 
   const {requests, byteCount} = await takeTraffic();
 
-  test
-    .info()
-    .annotations.push({
-      type: 'launch',
-      description: `${requests.length} requests, ${byteCount} bytes`,
-    });
+  test.info().annotations.push({
+    type: 'launch',
+    description: `${requests.length} requests, ${byteCount} bytes`,
+  });
   expect(requests).toContain('GET /plans/pins');
   expect(requests.length, requests.join()).toBeLessThanOrEqual(7);
   expect(byteCount).toBeGreaterThan(100_000);
@@ -193,7 +190,7 @@ test("the benchmarks' simulated user makes the same requests and emits the same 
 
   await expectEqualTraffic('a launch');
 
-  await device.dragElement(page.locator('.leaflet-container'), {x: 120, y: 0});
+  await device.dragElement(page.getByRole('group', {name: 'Map of nearby plans'}), {x: 120, y: 0});
   await user.searchArea({...position, lng: position.lng - 0.02});
   expect(await expectEqualTraffic('a search')).toContain('GET /plans');
 
