@@ -12,6 +12,8 @@ jest.setTimeout(5 * MINUTE_MS);
 
 const server = setUpTestServer({environment: {LOG_LEVEL: 'warn'}});
 
+const LISTED_PLANS = LIVE_PLANS.filter(plan => plan.audience !== 'invite');
+
 async function seedDatabase() {
   await seedDemoData(server.context.config, server.certificate.ca);
   server.clock.setTime(Date.now());
@@ -34,7 +36,12 @@ it('posts every demo plan with all of its attendees, in every category and state
   const plans = await listLivePlans();
 
   expect(new Map(plans.map(plan => [plan.pitch, plan.goingCount]))).toEqual(
-    new Map(LIVE_PLANS.map(plan => [plan.pitch, plan.people.length])),
+    new Map(
+      LISTED_PLANS.map(({pitch, people, guestCounts = {}}) => [
+        pitch,
+        Object.values(guestCounts).reduce((sum, count) => sum + count, people.length),
+      ]),
+    ),
   );
   expect(new Set(plans.map(plan => plan.category))).toEqual(new Set(CATEGORIES));
   expect(new Set(plans.map(plan => plan.status))).toEqual(new Set(['open', 'full', 'started']));
@@ -50,6 +57,33 @@ it('gives the test logins unread chats, past plans and one waiting report', asyn
   expect(chats.items.some(chat => chat.unreadCount > 0)).toBe(true);
   expect(profile).toMatchObject({hostedCount: 2, attendedCount: 3});
   expect(reports.items).toHaveLength(1);
+});
+
+it('shows Ava each audience, a weekly game of her group, an offer, a rich chat and free people', async () => {
+  const ava = await getDemoUser('ava');
+  const query = {lat: MONTEVIDEO_POSITION.lat, lng: MONTEVIDEO_POSITION.lng};
+
+  const plans = (await ava.fetchBody(endpoints.listChats)).items.map(chat => chat.plan);
+  const nearbyPlans = (await ava.fetchBody(endpoints.listNearbyPlans, {query})).items;
+
+  expect(plans.find(plan => plan.audience === 'approval')).toMatchObject({
+    hostId: ava.id,
+    joinRequestCount: 2,
+  });
+  expect(plans.some(plan => plan.audience === 'invite')).toBe(true);
+  expect(plans.some(plan => plan.status === 'ended' && plan.groupOffer)).toBe(true);
+  expect(
+    plans.some(({pinnedMessage}) => pinnedMessage?.replyTo && pinnedMessage.reactions.length > 0),
+  ).toBe(true);
+  expect(nearbyPlans.find(plan => plan.isWeekly)).toMatchObject({
+    groupName: 'Futsal regulars',
+    isInvited: true,
+    goingCount: 8,
+    minimumCount: 10,
+  });
+  expect(await ava.fetchBody(endpoints.getAvailabilityCounts, {query})).toMatchObject({
+    totalCount: 4,
+  });
 });
 
 it('changes no plan while every demo plan is live', async () => {
@@ -83,7 +117,7 @@ it('renews ended plans, and keeps the plans, edits, blocks and suspensions that 
   await seedDatabase();
 
   const plans = await listLivePlans();
-  const renewablePlans = LIVE_PLANS.filter(({people}) => !['ava', 'emma'].includes(people[0]));
+  const renewablePlans = LISTED_PLANS.filter(({people}) => !['ava', 'emma'].includes(people[0]));
   expect(plans.map(plan => plan.pitch).sort()).toEqual(
     [...ownPlans, ...renewablePlans].map(plan => plan.pitch).sort(),
   );

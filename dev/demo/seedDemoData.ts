@@ -11,6 +11,7 @@ import {LOOPBACK_ADDRESS} from '../launcher/settings';
 import {loadStreetData} from '../map/mapData';
 import type {DemoPlan} from './DemoPlan';
 import {LIVE_PLANS, PAST_PLANS} from './plans';
+import {seedAvailability} from './seedAttendance';
 import {seedPeople} from './seedPeople';
 import {seedPlan, type SeedContext} from './seedPlan';
 
@@ -64,6 +65,7 @@ export async function seedDemoData(config: Config, ca: string): Promise<void> {
       ...(await seedMissingPlans({users, venues, clock}, LIVE_PLANS, 'upcoming')),
     ];
     clock.offsetMs = 0;
+    await seedAvailability(users);
     if (planIds.length > 0) await acknowledgeNotifications(server.context, planIds);
     for (const user of Object.values(users)) await user.call(endpoints.signOut);
   } finally {

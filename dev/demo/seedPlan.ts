@@ -1,13 +1,13 @@
-import {endpoints, MINUTE_MS, type ErrorCode} from '@nowish/contract';
+import {endpoints, MINUTE_MS} from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {randomUUID} from 'node:crypto';
 import type {PlaceRecord} from '../../server/src/modules/places/upsertPlaces';
-import {ResponseError} from '../api/HttpClient';
-import type {ApiUser} from '../api/ApiUser';
 import type {OffsetClock} from '../launcher/OffsetClock';
-import type {DemoMessage, DemoPlan, DemoStart} from './DemoPlan';
-import {renderIllustration, type IllustrationName} from './illustrations';
+import {ignoreConflict} from './conflicts';
+import type {DemoPlan, DemoStart} from './DemoPlan';
 import {MODERATOR_KEY} from './people';
+import {seedAttendees, seedGroup} from './seedAttendance';
+import {MESSAGE_INTERVAL_MS, seedChat, uploadIllustration} from './seedChat';
 import type {DemoUsers} from './seedPeople';
 
 export interface SeedContext {
@@ -19,15 +19,6 @@ export interface SeedContext {
 
 const TIME_ZONE = 'America/Montevideo';
 const START_ROUNDING_MS = 5 * MINUTE_MS;
-const MESSAGE_INTERVAL_MS = 4 * MINUTE_MS;
-/** The error codes that a developer's own plans, blocks and operator commands can cause. */
-const CONFLICT_CODES: ErrorCode[] = ['HOST_LIMIT_REACHED', 'NOT_FOUND', 'NOT_MODERATOR'];
-
-function ignoreConflict(error: unknown): null {
-  if (error instanceof ResponseError && CONFLICT_CODES.some(code => code === error.detail?.code))
-    return null;
-  throw error;
-}
 
 function getStartMs(start: DemoStart): number {
   if ('minutesFromNow' in start) {
@@ -39,44 +30,16 @@ function getStartMs(start: DemoStart): number {
   return now.startOf('day').plus({days}).set({hour: start.hour}).toMillis();
 }
 
-async function uploadIllustration(user: ApiUser, name?: IllustrationName): Promise<string | null> {
-  return name ? user.uploadPhoto(await renderIllustration(name)) : null;
-}
-
-async function seedMessage(
-  sender: ApiUser,
-  planId: string,
-  {text, photo, arrivalStatus}: DemoMessage,
-): Promise<string | undefined> {
-  const params = {planId};
-  const photoUrl = await uploadIllustration(sender, photo);
-  const [message] = await sender.sendMessages(planId, {text, photoUrl});
-  await sender.call(endpoints.updateChat, {
-    params,
-    body: {lastReadSequenceNumber: message?.sequenceNumber},
-  });
-  if (arrivalStatus) await sender.call(endpoints.setArrivalStatus, {params, body: {arrivalStatus}});
-  return message?.id;
-}
-
-async function seedReport(
-  users: DemoUsers,
-  reporter: ApiUser,
-  targetId: string,
-  reason: string,
-): Promise<void> {
-  const queue = await users[MODERATOR_KEY]?.call(endpoints.listReports);
-  if (queue?.items.length !== 0) return;
-  await reporter.call(endpoints.createReport, {body: {targetType: 'message', targetId, reason}});
-}
-
 /** Posts `demoPlan` with its attendees and chat. Returns its id, or null when its host cannot post. */
 export async function seedPlan(
   {users, venues, clock}: SeedContext,
   demoPlan: DemoPlan,
 ): Promise<string | null> {
   const {
-    people: [hostKey, ...attendeeKeys],
+    people: [hostKey],
+    group,
+    guestCounts,
+    joinNotes,
     venue,
     start,
     cover,
@@ -95,25 +58,17 @@ export async function seedPlan(
     place,
     clientId: randomUUID(),
     startAt: new Date(startMs).toISOString(),
+    groupId: group && (await seedGroup(users, host, group)),
     coverUrl: await uploadIllustration(host, cover),
   };
   const plan = await host.call(endpoints.createPlan, {body}).catch(ignoreConflict);
   if (!plan) return null;
 
-  const goingUsers: DemoUsers = {[hostKey]: host};
-  for (const attendeeKey of attendeeKeys) {
-    const attendee = users[attendeeKey];
-    const joinedPlan = await attendee
-      ?.call(endpoints.joinPlan, {params: {planId: plan.id}})
-      .catch(ignoreConflict);
-    if (joinedPlan) goingUsers[attendeeKey] = attendee;
-  }
-  for (const message of messages) {
-    clock.offsetMs += MESSAGE_INTERVAL_MS;
-    const sender = goingUsers[message.sender];
-    const messageId = sender && (await seedMessage(sender, plan.id, message));
-    if (messageId && message.reportReason)
-      await seedReport(users, host, messageId, message.reportReason).catch(ignoreConflict);
-  }
+  const attendees = await seedAttendees(users, host, plan, demoPlan);
+  await seedChat(
+    {planId: plan.id, host, moderator: users[MODERATOR_KEY], attendees},
+    messages,
+    clock,
+  );
   return plan.id;
 }

@@ -15,7 +15,7 @@ function createTestLogin(personKey: PersonKey, description: string): TestLogin {
 }
 
 export const TEST_LOGINS = [
-  createTestLogin('ava', 'Hosts a plan, has unread chats'),
+  createTestLogin('ava', 'Hosts two plans, has requests and unread chats'),
   createTestLogin('mateo', 'Is going to Ava’s plan'),
   createTestLogin(MODERATOR_KEY, 'Moderator, with a report waiting'),
 ];

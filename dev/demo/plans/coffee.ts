@@ -11,14 +11,26 @@ export const COFFEE_PLANS: DemoPlan[] = [
     cover: 'coffee',
     messages: [
       {sender: 'tom', text: 'First time at one of these. How do I find you?'},
-      {sender: 'ava', text: 'Green jacket, big map. First one there grabs a table!'},
+      {
+        sender: 'ava',
+        text: 'Green jacket, big map. First one there grabs a table!',
+        replyToIndex: 0,
+        reactions: {tom: '🙏', sofi: '👍', mateo: '👍'},
+        isPinned: true,
+      },
       {
         sender: 'sofi',
         text: 'Got one on the back patio, past the bookshelves',
         photo: 'coffee',
         arrivalStatus: 'arrived',
+        reactions: {tom: '❤️', nico: '❤️'},
       },
-      {sender: 'nico', text: 'Bus is crawling. Save me a seat!', arrivalStatus: 'running_late'},
+      {
+        sender: 'nico',
+        text: 'Bus is crawling. Save me a seat!',
+        replyToIndex: 2,
+        arrivalStatus: 'running_late',
+      },
     ],
   },
   {
@@ -56,6 +68,7 @@ export const COFFEE_PLANS: DemoPlan[] = [
     venue: 'Oro del Rhin',
     start: {hour: 17},
     people: ['sofi', 'ines', 'emma'],
+    audience: 'approval',
     capacity: 6,
   },
   {

@@ -28,8 +28,17 @@ export const NIGHTLIFE_PLANS: DemoPlan[] = [
     capacity: 6,
     messages: [
       {sender: 'diego', text: 'I can cover films and anything with a flag on it'},
-      {sender: 'tom', text: 'Team name ideas? I’ve got “Mate Expectations”'},
-      {sender: 'ines', text: 'Sold. The table is booked under my name'},
+      {
+        sender: 'tom',
+        text: 'Team name ideas? I’ve got “Mate Expectations”',
+        reactions: {ines: '😂', diego: '😂'},
+      },
+      {
+        sender: 'ines',
+        text: 'Sold. The table is booked under my name',
+        replyToIndex: 1,
+        isPinned: true,
+      },
     ],
   },
   {

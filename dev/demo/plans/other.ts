@@ -17,8 +17,17 @@ export const OTHER_PLANS: DemoPlan[] = [
     people: ['bruno', 'lucia', 'omar', 'sofi', 'mara', 'tom', 'emma'],
     cover: 'sunset',
     messages: [
-      {sender: 'bruno', text: 'I’ll bring two flasks. Never tried mate? Even better'},
-      {sender: 'omar', text: 'This was the view last time', photo: 'sunset'},
+      {
+        sender: 'bruno',
+        text: 'I’ll bring two flasks. Never tried mate? Even better',
+        isPinned: true,
+      },
+      {
+        sender: 'omar',
+        text: 'This was the view last time',
+        photo: 'sunset',
+        reactions: {lucia: '😮', sofi: '❤️', mara: '❤️'},
+      },
     ],
   },
   {
@@ -52,5 +61,29 @@ export const OTHER_PLANS: DemoPlan[] = [
     venue: 'Plaza Alfredo Zitarrosa',
     start: {hour: 19, dayOffset: 3},
     people: ['nico', 'ines', 'tom', 'yuki', 'cami'],
+  },
+  {
+    pitch: 'Picnic by the lake, everyone brings one thing',
+    category: 'other',
+    venue: 'Parque José Enrique Rodo',
+    start: {hour: 13, dayOffset: 1},
+    people: ['ava', 'lucia', 'emma'],
+    audience: 'approval',
+    capacity: 6,
+    joinNotes: {
+      yuki: 'In town until Sunday. I can bring onigiri!',
+      mara: 'We met on the balconies tour. I’ll bring lemonade',
+    },
+  },
+  {
+    pitch: 'Surprise birthday cake for Emma, don’t tell her',
+    category: 'other',
+    venue: 'Plaza Zabala',
+    start: {hour: 18, dayOffset: 2},
+    people: ['sofi', 'ava', 'mateo', 'tom'],
+    audience: 'invite',
+    messages: [
+      {sender: 'sofi', text: 'I’ll walk her past the fountain at ten past', reactions: {tom: '👍'}},
+    ],
   },
 ];

@@ -75,7 +75,17 @@ export const SPORTS_PLANS: DemoPlan[] = [
     venue: 'El Galpón Futbol 5',
     start: {hour: 10, dayOffset: 3},
     people: ['joaco', 'mateo', 'nico', 'bruno', 'fede', 'diego'],
-    capacity: 10,
+    details: '$150 each for the court, cash or transfer.\nFriendly level. Flat soles only.',
+    audience: 'approval',
+    group: {
+      name: 'Futsal regulars',
+      members: ['ava', 'mateo', 'nico', 'bruno', 'fede', 'diego', 'paula'],
+    },
+    isWeekly: true,
+    minimumCount: 10,
+    maxGuestCount: 2,
+    guestCounts: {mateo: 1, bruno: 1},
+    capacity: 12,
     durationMin: 60,
   },
 ];
