@@ -4,11 +4,10 @@ import type {Config} from '../../server/src/config';
 import {createOperationContext, type ServerContext} from '../../server/src/context';
 import {createDependencies} from '../../server/src/dependencies';
 import {writeChatNotifications} from '../../server/src/modules/notifications/chatNotifications';
-import {upsertPlaces} from '../../server/src/modules/places/upsertPlaces';
 import {ServerConnection} from '../api/ServerConnection';
 import {OffsetClock} from '../launcher/OffsetClock';
 import {LOOPBACK_ADDRESS} from '../launcher/settings';
-import {loadStreetData} from '../map/mapData';
+import {importDemoPlaces} from '../map/mapData';
 import type {DemoPlan} from './DemoPlan';
 import {LIVE_PLANS, PAST_PLANS} from './plans';
 import {seedAvailability} from './seedAttendance';
@@ -56,8 +55,7 @@ export async function seedDemoData(config: Config, ca: string): Promise<void> {
   const server = await createServer({...createDependencies(config), clock});
   try {
     const {database} = server.context;
-    const {venues} = loadStreetData();
-    await upsertPlaces(database, venues);
+    const venues = await importDemoPlaces(database);
     const url = await server.app.listen({host: LOOPBACK_ADDRESS, port: 0});
     const users = await seedPeople(database, new ServerConnection(url, ca, clock));
     const planIds = [
