@@ -1,5 +1,5 @@
 import type {Language} from '@nowish/contract';
-import html from 'html-template-tag';
+import {html, type Html} from '../html';
 import {getTranslator} from '../i18n';
 
 export interface MailLink {
@@ -18,19 +18,18 @@ export interface MailContent {
   unsubscribe?: MailLink;
 }
 
-function renderLink({label, url}: MailLink, style: string): string {
-  // The tag drops plain substitutions in URL attributes, so the URL is escaped separately.
-  return html`<a href="$${html`${url}`}" style="$${style}">${label}</a>`;
+function renderLink({label, url}: MailLink, style: string): Html {
+  return html`<a href="${url}" style="${style}">${label}</a>`;
 }
 
-function renderCode(code: string): string {
+function renderCode(code: string): Html {
   return html`<p
     style="margin:24px 0 0;padding:16px;border-radius:12px;background:#E9F9F0;font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">
     ${code}
   </p>`;
 }
 
-function renderButton(link: MailLink): string {
+function renderButton(link: MailLink): Html {
   return renderLink(
     link,
     'display:inline-block;margin-top:24px;padding:14px 24px;border-radius:12px;' +
@@ -57,15 +56,15 @@ export function renderMailHtml(content: MailContent): string {
           <div style="padding:24px;border-radius:16px;background:#FFFFFF">
             <h1 style="margin:0;font-size:22px;line-height:1.3">${heading}</h1>
             ${paragraphs.map(paragraph => html`<p style="margin:12px 0 0">${paragraph}</p>`)}
-            $${code ? renderCode(code) : ''} $${action ? renderButton(action) : ''}
+            ${code ? renderCode(code) : ''} ${action ? renderButton(action) : ''}
           </div>
           <p style="margin:16px 0 0;color:#666E78;font-size:13px">
             ${footnote ?? t('mail.tagline')}
-            $${unsubscribe ? renderLink(unsubscribe, 'color:#666E78') : ''}
+            ${unsubscribe ? renderLink(unsubscribe, 'color:#666E78') : ''}
           </p>
         </div>
       </body>
-    </html>`;
+    </html>`.markup;
 }
 
 export function renderMailText(content: MailContent): string {

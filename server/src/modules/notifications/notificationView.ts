@@ -1,11 +1,10 @@
 import {getPlanEndMs, isolateText, type Language, type Notification} from '@nowish/contract';
-import {getTranslator} from '../../i18n';
+import {LOCALES, getTranslator} from '../../i18n';
 import {getNotificationDeepLink} from './notificationLinks';
 import {NOTIFICATION_TYPES} from './notificationTypes';
 import type {NotificationRow, PlanTextRow} from './queries';
 
 /** The regional variant in which each language is translated. */
-const LOCALES: Record<Language, string> = {en: 'en', es: 'es-419', pt: 'pt-BR'};
 
 const DATE_OPTIONS = {
   time: {},
