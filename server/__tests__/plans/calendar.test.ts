@@ -1,7 +1,7 @@
-import {endpoints} from '@nowish/contract';
+import {endpoints, MINUTE_MS} from '@nowish/contract';
 import ICAL from 'ical.js';
 import {createTestPlan, createTestUser, setUpTestServer, type TestUser} from '../support';
-import {getParams} from './planRequests';
+import {getParams, getUserParams} from './planRequests';
 
 const server = setUpTestServer();
 let host: TestUser;
@@ -61,4 +61,25 @@ it('keeps the UID and increments the sequence on an edit and a cancellation, not
     [plan.id, 1, 'CONFIRMED'],
     [plan.id, 2, 'CANCELLED'],
   ]);
+});
+
+it('serves a calendar link without a session, until it expires or its user loses access', async () => {
+  const attendee = await createTestUser(server);
+  const plan = await createTestPlan(host, {attendees: [attendee]});
+  const [hostQuery, attendeeQuery] = await Promise.all(
+    [host, attendee].map(async user => {
+      const {url} = await user.fetchBody(endpoints.getPlanCalendarLink, getParams(plan));
+      return Object.fromEntries(new URL(url).searchParams);
+    }),
+  );
+  const openLink = query =>
+    server.guest.call(endpoints.getSignedPlanCalendar, {...getParams(plan), query});
+
+  expect((await openLink(attendeeQuery)).body).toContain('BEGIN:VEVENT');
+  expect((await openLink({...attendeeQuery, userId: host.id})).status).toBe(404);
+  await host.fetchBody(endpoints.removeAttendee, getUserParams(plan, attendee));
+  expect((await openLink(attendeeQuery)).status).toBe(404);
+  expect((await openLink(hostQuery)).status).toBe(200);
+  server.clock.advance(5 * MINUTE_MS);
+  expect((await openLink(hostQuery)).status).toBe(404);
 });

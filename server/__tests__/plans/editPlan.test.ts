@@ -1,6 +1,6 @@
 import {DAY_MS, endpoints, HOUR_MS, MINUTE_MS, type PlanDetail} from '@nowish/contract';
 import {createTestPlan, createTestUsers, setUpTestServer, type TestUser} from '../support';
-import {generatePlace, getIds, getParams, searchPlans} from './planRequests';
+import {generatePlace, getFieldErrorResponse, getIds, getParams, searchPlans} from './planRequests';
 
 const server = setUpTestServer();
 let host: TestUser;
@@ -73,6 +73,31 @@ describe('PATCH /plans/:id', () => {
     expect(await searchPlans(host, plan.place)).toEqual([]);
     expect(getIds(await searchPlans(host, place))).toEqual([plan.id]);
   });
+
+  it('rejects a duration that has already elapsed', async () => {
+    server.clock.advance(90 * MINUTE_MS);
+
+    expect(await updatePlan({durationMin: 60})).toMatchObject(getFieldErrorResponse('durationMin'));
+    expect((await updatePlan({durationMin: 61})).body.status).toBe('started');
+  });
+
+  it.each([
+    ['start', () => ({startAt: server.clock.getTimestamp(45 * MINUTE_MS)}), []],
+    ['place', () => ({place: generatePlace()}), []],
+    ['pitch and duration', () => ({pitch: 'Staying for one more', durationMin: 120}), ['arrived']],
+  ])(
+    'keeps only the arrival statuses that are still true after a new %s',
+    async (_name, getUpdate, expectedStatuses) => {
+      await attendees[0].fetchBody(endpoints.setArrivalStatus, {
+        ...getParams(plan),
+        body: {arrivalStatus: 'arrived'},
+      });
+
+      expect(Object.values((await updatePlan(getUpdate())).body.arrivalStatuses)).toEqual(
+        expectedStatuses,
+      );
+    },
+  );
 
   it('keeps an extended plan in searches after its original end', async () => {
     await updatePlan({durationMin: 360});
