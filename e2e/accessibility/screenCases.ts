@@ -84,10 +84,10 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
   explore: [
     {
       route: 'Explore',
-      steps: [({page}) => getButton(page, 'Sports plan').waitFor()],
+      steps: [({page}) => getButton(page, /^Sports plan,/).waitFor()],
       expectedText: 'Filters',
     },
-    {route: 'Explore', steps: ['Sports plan'], expectedText: LONG_PITCH},
+    {route: 'Explore', steps: [/^Sports plan,/], expectedText: LONG_PITCH},
     {route: 'Explore', steps: [({page}) => openTab(page, 'Feed')], expectedText: 'Who’s nearby'},
     {route: 'Explore', steps: ['Filters'], expectedText: 'Include full plans'},
     {route: 'CityPicker', steps: [closeSheet, /change city$/], expectedText: 'Cities in'},

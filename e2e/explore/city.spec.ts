@@ -30,7 +30,7 @@ test('acceptance check 7: without location or a city, the City picker opens and 
   await chooseCity(page, 'faro', 'Faro');
 
   await expect(getButton(page, 'Faro, change city')).toBeVisible();
-  await getButton(page, 'Coffee plan').click();
+  await getButton(page, /^Coffee plan,/).click();
   await expect(page.getByRole('article')).toContainText('0.5 km from centre');
   await expect(page.getByRole('img', {name: 'Your location'})).toHaveCount(0);
 });

@@ -99,7 +99,7 @@ test('an empty feed offers the nearest radius that has plans, in the units of th
 
   await expect(getCard(page, plan.pitch)).toContainText('12.4 mi');
   await openTab(page, 'Map');
-  await expect(getButton(page, 'Coffee plan')).toBeInViewport();
+  await expect(getButton(page, /^Coffee plan,/)).toBeInViewport();
 });
 
 test('the feed pages to its end, and holds its position when a plan is posted above', async ({
@@ -216,7 +216,7 @@ test('cached plans show before any response, and with Join disabled on an offlin
   await device.restart();
   // The app may restore the Feed tab, because it was in the background just before.
   await openTab(page, 'Map');
-  await expect(getButton(page, 'Coffee plan')).toBeVisible();
+  await expect(getButton(page, /^Coffee plan,/)).toBeVisible();
   await openTab(page, 'Feed');
   await expect(getButton(card, 'Join')).toBeEnabled();
 });

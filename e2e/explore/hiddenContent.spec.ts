@@ -4,7 +4,7 @@ import {expect, getButton, getCard, openTab, test} from '../support';
 test('the Tab key skips the inactive tab', async ({createUser, createPlan, createDevice}) => {
   await createPlan(await createUser());
   const {page} = await createDevice({user: await createUser()});
-  await expect(getButton(page, 'Coffee plan')).toBeVisible();
+  await expect(getButton(page, /^Coffee plan,/)).toBeVisible();
 
   await openTab(page, 'Feed');
   await page.getByRole('radio', {name: 'Other'}).press('Tab');

@@ -14,9 +14,9 @@ test('a posted plan is pinned on its own device and, with no gesture, on another
   await hostPage.getByRole('radio', {name: 'Sports'}).click();
   await getButton(hostPage, 'Post').click();
 
-  await expect(getButton(viewerPage, 'Sports plan')).toBeInViewport();
+  await expect(getButton(viewerPage, /^Sports plan,/)).toBeInViewport();
   await getButton(hostPage, 'Back').click();
-  await expect(getButton(hostPage, 'Sports plan')).toBeInViewport();
+  await expect(getButton(hostPage, /^Sports plan,/)).toBeInViewport();
 });
 
 test('a pin opens a preview that joins, opens Plan detail and swipes away', async ({
@@ -33,12 +33,12 @@ test('a pin opens a preview that joins, opens Plan detail and swipes away', asyn
     {x: 0, y: 120},
     {x: -150, y: 0},
   ]) {
-    await getButton(page, 'Coffee plan').click();
+    await getButton(page, /^Coffee plan,/).click();
     await device.dragElement(card, offset);
     await expect(card).toBeHidden();
   }
 
-  await getButton(page, 'Coffee plan').click();
+  await getButton(page, /^Coffee plan,/).click();
   await device.dragElement(card, {x: 0, y: -30});
   await card.getByText(plan.pitch).click();
   await expect(getButton(page, 'Directions')).toBeVisible();
@@ -57,9 +57,9 @@ test('a pin near the bottom moves above its preview, whose whole surface opens t
   const {page} = await createDevice({user: await createUser()});
   const card = getCard(page, plan.pitch);
 
-  await getButton(page, 'Coffee plan').click();
+  await getButton(page, /^Coffee plan,/).click();
   await card.hover();
-  await getButton(page, 'Coffee plan').click({trial: true});
+  await getButton(page, /^Coffee plan,/).click({trial: true});
   await card.click({position: {x: 200, y: 50}});
 
   await expect(page.getByRole('heading', {name: plan.pitch})).toBeVisible();
@@ -75,11 +75,11 @@ test('a cluster zooms in until its pins separate', async ({
   for (const eastKm of [0, 0.1, 0.2]) await createPlan(host, {place: createPlace(city, 1, eastKm)});
   const {page} = await createDevice({user: await createUser()});
 
-  await getButton(page, 'Group of 3 plans').click();
+  await getButton(page, /^3 plans,/).click();
 
-  await expect(getButton(page, 'Coffee plan')).toHaveCount(3);
+  await expect(getButton(page, /^Coffee plan,/)).toHaveCount(3);
   await getButton(page, 'Recentre map').click();
-  await expect(getButton(page, 'Group of 3 plans')).toBeVisible();
+  await expect(getButton(page, /^3 plans,/)).toBeVisible();
 });
 
 test('each of five plans at identical coordinates opens from the map', async ({
@@ -91,7 +91,7 @@ test('each of five plans at identical coordinates opens from the map', async ({
   for (const pitch of pitches) await createPlan(await createUser(), {pitch});
   const {page} = await createDevice({user: await createUser()});
 
-  await getButton(page, 'Group of 5 plans').click();
+  await getButton(page, /^5 plans,/).click();
 
   for (const pitch of pitches) {
     await page.getByRole('dialog', {name: '5 plans here'}).getByText(pitch).click();
@@ -114,7 +114,7 @@ test('panning moves the search of both tabs, and one button returns', async ({
   });
   const device = await createDevice({user: await createUser()});
   const {page} = device;
-  await expect(getButton(page, 'Coffee plan')).toBeVisible();
+  await expect(getButton(page, /^Coffee plan,/)).toBeVisible();
 
   // The map is 3.2 km wide, so these drags move it about 13 km east.
   for (let dragCount = 0; dragCount < 9; dragCount += 1)
@@ -140,7 +140,7 @@ test('the selected pin stays above its preview card on a small phone', async ({
 }) => {
   const plan = await createPlan(host, {place: createPlace(city, -0.3, -0.8)});
   const {page} = await createDevice({user: host, viewport: {width: 320, height: 568}});
-  const pin = getButton(page, 'Coffee plan');
+  const pin = getButton(page, /^Coffee plan,/);
 
   await pin.click();
 
@@ -171,10 +171,10 @@ test('a preview leaves its pin and the buttons visible at 320×568 with 200% tex
   const {page} = await createDevice({user, viewport: {width: 320, height: 568}, fontScale: 2});
   const card = getCard(page, plan.pitch);
 
-  await getButton(page, 'Coffee plan').click();
+  await getButton(page, /^Coffee plan,/).click();
 
   await expect(card).toContainText('Starts in');
   for (const element of [card, getButton(card, 'Join'), getButton(page, 'Create plan')])
     await expect(element).toBeInViewport({ratio: 1});
-  await getButton(page, 'Coffee plan').click({trial: true});
+  await getButton(page, /^Coffee plan,/).click({trial: true});
 });

@@ -172,7 +172,7 @@ test('the next-plan row appears 3 hours before the start, and arrival statuses 6
   const device = await createDevice({user: member});
   const {page} = device;
   const row = page.getByRole('group', {name: 'Your next plan'});
-  await expect(getButton(page, 'Coffee plan')).toBeVisible();
+  await expect(getButton(page, /^Coffee plan,/)).toBeVisible();
   await expect(row).toBeHidden();
 
   await server.advanceClock(2 * HOUR_MS);

@@ -50,7 +50,7 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
   const {page} = device;
   const pitch = 'Five-a-side in the park, goalkeeper needed!';
 
-  await selectNorthEasternPin(getButton(page, 'Nightlife plan'));
+  await selectNorthEasternPin(getButton(page, /^Nightlife plan,/));
   await captureScreen(device, 'map', getButton(page, 'Join'));
   await device.setColorScheme('dark');
   await captureScreen(device, 'map-dark', getButton(page, 'Join'));

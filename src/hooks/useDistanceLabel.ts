@@ -6,7 +6,9 @@ import {isInSearchArea} from '../utils/mapRegion';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
 
-/** "1.5 km" from the device, or "1.5 km from centre" in a search area that the device is outside. */
+const MAX_DEVICE_DISTANCE_KM = 100;
+
+/** "1.5 km" from the device, or "1.5 km from centre" when the device is far from the search centre. */
 export function useDistanceLabel(destination: Coordinates): string | null {
   const {t} = useTranslation();
   const formatter = useFormatter();
@@ -14,7 +16,7 @@ export function useDistanceLabel(destination: Coordinates): string | null {
   const area = useAppSelector(selectSearchArea);
   const isMapMoved = useAppSelector(selectIsMapMoved);
 
-  if (area && isInSearchArea(destination, area) && !(position && isInSearchArea(position, area))) {
+  if (area && isInSearchArea(destination, area) && !(position && getDistanceKm(position, area) <= MAX_DEVICE_DISTANCE_KM)) {
     return t(isMapMoved ? 'explore.distanceFromMapCenter' : 'explore.distanceFromCityCenter', {
       distance: formatter.formatDistance(getDistanceKm(area, destination)),
     });

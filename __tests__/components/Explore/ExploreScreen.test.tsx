@@ -1,76 +1,101 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {flushUpdates, renderApp} from '../../support/renderApp';
-import {useFeedPlanIds} from '../../../src/components/Explore/useFeedPlanIds';
+import {convertToPin} from '../../../src/store/explore/pins';
 import {createId, PLAN} from '../../support/fixtures';
+import {flushUpdates, renderApp} from '../../support/renderApp';
 
-jest.mock('../../../src/components/Explore/useFeedPlanIds', () => ({
-  useFeedPlanIds: jest.fn(
-    jest.requireActual('../../../src/components/Explore/useFeedPlanIds').useFeedPlanIds,
-  ),
-}));
+const EMPTY_PAGE = {items: [], nextCursor: null};
 
-const FEED_ROUTE = {name: 'Explore', params: {screen: 'Feed'}};
+function createPlan(index, overrides?) {
+  return {...PLAN, id: createId(900 + index), pitch: `Plan number ${index}`, rsvpState: null, ...overrides};
+}
 
-it('selects a pressed tab before it renders the content of the tab', async () => {
-  await renderApp({name: 'Explore'});
+async function renderExplore(tabName, plans) {
+  const app = await renderApp(
+    {name: 'Explore', params: {screen: tabName}},
+    {
+      responses: {
+        listNearbyPlans: {items: plans, nextCursor: null},
+        listPlanPins: {items: plans.map(convertToPin)},
+        listOwnPlans: EMPTY_PAGE,
+        listChats: EMPTY_PAGE,
+      },
+    },
+  );
+  function emitPlanChange(plan) {
+    const pins = plan.cancelledAt ? [] : [convertToPin(plan)];
+    return app.emitServerEvent('plans_changed', {planIds: [plan.id], pins, plans: [plan], unavailablePlanIds: []});
+  }
+  return {...app, emitPlanChange};
+}
 
-  fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
-  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Feed');
-  expect(screen.queryByText('1 plan')).toBeNull();
-
+async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
   await flushUpdates();
-  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Feed');
-  expect(screen.getByText('1 plan')).toBeOnTheScreen();
-});
+}
 
-it('selects a pressed chip before it searches, and applies consecutive presses in order', async () => {
-  const {requestNames} = await renderApp(FEED_ROUTE);
-  requestNames.length = 0;
+it('groups the feed by calendar day', async () => {
+  const starts = ['08T17:30', '08T18:20', '08T21:00', '09T01:00', '10T12:00'];
+  await renderExplore('Feed', starts.map((start, index) => createPlan(index, {startAt: `2027-01-${start}:00.000Z`})));
 
-  for (const name of ['Coffee', 'Sports']) fireEvent.press(screen.getByRole('radio', {name}));
-  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName('Sports');
-  expect(requestNames).toEqual([]);
-
-  await flushUpdates();
-  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName('Sports');
-  expect(requestNames).toContain('listNearbyPlans');
+  const headings = screen.getAllByRole('heading').map(({props}) => props.children);
+  expect(headings).toEqual(['Now', 'Later today', 'Tomorrow', 'Sunday']);
+  for (const text of ['Until 19:30', 'In 20 min', '21:00']) expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 it.each([
-  ['Filters', 'Any time', 'Today'],
-  ['Your profile', 'Hosting', 'Going'],
-])('deselects a chip of %s in the render that selects another', async (buttonName, ...names) => {
-  await renderApp(FEED_ROUTE);
-  fireEvent.press(screen.getByRole('button', {name: buttonName}));
-  await flushUpdates();
-  const [previousChip, pressedChip] = names.map(name => screen.getByRole('radio', {name}));
+  [{startAt: '2027-01-08T17:30:00.000Z'}, 'Coffee plan, Now, 2 going'],
+  [{startAt: '2027-01-09T01:00:00.000Z'}, 'Coffee plan, 01:00, 2 going'],
+  [{startAt: '2027-01-10T12:00:00.000Z', accessLevel: 'summary'}, 'Coffee plan, Sun, 2 going, Ask to join'],
+])('labels the pin of a plan with %j', async (overrides, expectedLabel) => {
+  await renderExplore('Map', [createPlan(1, overrides)]);
 
-  fireEvent.press(pressedChip);
-  expect(pressedChip).toBeChecked();
-  expect(previousChip).not.toBeChecked();
-
-  await flushUpdates();
-  expect(pressedChip).toBeChecked();
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
-it('retains a screen that opens between the press of a tab and its navigation', async () => {
-  await renderApp({name: 'Explore'});
+it('shows the cards of a chip in the render of its press, with no request', async () => {
+  const {requestNames} = await renderExplore('Feed', [createPlan(1), createPlan(2, {category: 'sports'})]);
+  requestNames.length = 0;
 
-  fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
-  fireEvent.press(screen.getByRole('button', {name: 'Create plan'}));
+  fireEvent.press(screen.getByRole('radio', {name: 'Sports'}));
+
+  expect(screen.queryByText('Plan number 1')).toBeNull();
+  expect(screen.getByText('Plan number 2')).toBeOnTheScreen();
   await flushUpdates();
-
-  expect(screen.getByRole('button', {name: 'Post'})).toBeOnTheScreen();
+  expect(requestNames).toEqual([]);
 });
 
-it('passes a posted plan to the feed in the first render, which cannot be interrupted', async () => {
-  const postedPlan = {...PLAN, id: createId(900)};
-  const {emitServerEvent} = await renderApp(FEED_ROUTE, {
-    responses: {listPlansByIds: {items: [postedPlan]}},
-  });
-  useFeedPlanIds.mockClear();
+it.each(['Map', 'Feed'])('names the filter that empties the %s tab, and clears it with no request', async tabName => {
+  const {requestNames} = await renderExplore(tabName, [createPlan(1)]);
+  requestNames.length = 0;
 
-  await emitServerEvent('plans_changed', {planIds: [postedPlan.id]});
+  await pressControl('radio', 'Sports');
+  expect(screen.getByText('No plans for “Sports”')).toBeOnTheScreen();
+  await pressControl('button', 'Clear filter');
 
-  expect(useFeedPlanIds).toHaveNthReturnedWith(1, [PLAN.id, postedPlan.id]);
+  expect(screen.getByRole('radio', {name: 'All'})).toBeChecked();
+  expect(requestNames).toEqual([]);
+});
+
+it('offers the full plans when the area has no other', async () => {
+  await renderExplore('Feed', [createPlan(1, {capacity: 2})]);
+
+  await pressControl('button', 'Show full plans');
+
+  expect(screen.getByText('Plan number 1')).toBeOnTheScreen();
+});
+
+it('keeps the list of a spot current with no request', async () => {
+  const {emitPlanChange, requestNames} = await renderExplore('Map', [createPlan(1), createPlan(2)]);
+  expect(requestNames).not.toContain('listNearbyPeople');
+  requestNames.length = 0;
+  fireEvent.press(screen.getByLabelText('2 plans, Coffee, 2 now'));
+
+  await emitPlanChange(createPlan(3));
+  expect(screen.getByText('3 plans here')).toBeOnTheScreen();
+  await emitPlanChange(createPlan(1, {version: 2, cancelledAt: PLAN.createdAt}));
+  await emitPlanChange(createPlan(2, {version: 2, goingCount: 3}));
+
+  expect(screen.queryByText('Plan number 1')).toBeNull();
+  for (const text of ['2 plans here', 'Plan number 3', '3 going']) expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(requestNames).toEqual([]);
 });

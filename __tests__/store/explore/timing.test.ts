@@ -8,11 +8,10 @@ import SocketClient from '../../../src/services/SocketClient';
 import {probeFailed} from '../../../src/store/connectivity/slice';
 import {createStore} from '../../../src/store/createStore';
 import {selectSearchArea} from '../../../src/store/explore/selectors';
-import {mapMoved, plansChanged, viewportReset} from '../../../src/store/explore/slice';
+import {filtersChanged, mapMoved, viewportReset} from '../../../src/store/explore/slice';
 import {selectDevicePosition, selectIsCityRequired} from '../../../src/store/location/selectors';
-import {entitiesReceived} from '../../../src/store/requests/entities';
 import {sessionStarted} from '../../../src/store/lifecycleActions';
-import {CURRENT_USER, NOW_MS, PLAN} from '../../support/fixtures';
+import {CURRENT_USER, NOW_MS} from '../../support/fixtures';
 
 const LISBON = {id: '2267057', name: 'Lisbon', lat: 38.725, lng: -9.15, timeZone: 'Europe/Lisbon'};
 
@@ -50,10 +49,6 @@ async function startStore({city = null, lastKnownPosition = null, ...deviceState
   const {store, startSagas} = createStore(platform, createI18n('en'));
   stopSagas = startSagas();
   await jest.advanceTimersByTimeAsync(0);
-  // With a cached plan, a start searches once.
-  const {lat, lng} = city ?? lastKnownPosition ?? MONTEVIDEO_POSITION;
-  store.dispatch(entitiesReceived([{...PLAN, place: {...PLAN.place, lat, lng}}]));
-  store.dispatch(plansChanged([PLAN.id]));
   store.dispatch(sessionStarted({...CURRENT_USER, city}));
   await jest.advanceTimersByTimeAsync(0);
   return {store, device: platform.device};
@@ -103,6 +98,15 @@ describe('map movements', () => {
     expect(listPlanPins).toHaveBeenLastCalledWith(
       expect.objectContaining({lat: 1, radius: expectedRadius}),
     );
+  });
+
+  it.each([2, 10, 25])('retains a chosen distance of %d km when the map moves', async radiusKm => {
+    const {store} = await startStore({city: LISBON});
+
+    store.dispatch(filtersChanged({radiusKm}));
+    store.dispatch(mapMoved({lat: 1, lng: 0, radius: 40}));
+
+    expect(selectSearchArea(store.getState())).toEqual({lat: 1, lng: 0, radius: radiusKm});
   });
 });
 

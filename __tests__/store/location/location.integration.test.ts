@@ -40,6 +40,20 @@ it('searches around an approximate position, names its city and saves it rounded
   expect(row).toMatchObject({lastLat: 41.15, lastLng: -8.61});
 });
 
+it('reports the position again only after it has changed', async () => {
+  const app = await startTestApp({user: await createTestUser(server), position: PORTO_POSITION});
+  await waitUntil(() => app.platform.keyValueStore.items.get('state.location')?.includes('"reportedPosition":{'));
+  app.proxy.requestLog.length = 0;
+
+  await app.start();
+  await app.waitForState(selectDevicePosition);
+  expect(app.select(selectLastCity)).toMatchObject({name: 'Porto'});
+  reopenApp(app, {position: {lat: 38.72, lng: -9.14, accuracyM: 10}});
+  await app.waitForState(state => state.location.reportedPosition?.lat === 38.72);
+
+  expect(app.proxy.requestLog.filter(line => /reverse|^PATCH/.test(line))).toHaveLength(2);
+});
+
 describe.each(['denied', 'blocked', 'servicesDisabled'])('with location %s', locationPermission => {
   it('requires a city when none is chosen', async () => {
     const app = await startTestApp({user: await createTestUser(server), locationPermission});

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlanStatusLabel} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectNextPlan} from '../../store/planDetail/selectors';
+import {selectNextPlan} from '../../store/explore/timeSelectors';
 import {CATEGORY_EMOJI, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';

@@ -8,13 +8,12 @@ import {selectActiveCategory} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
 import {CATEGORY_EMOJI, SIZES, SPACING} from '../../theme';
 import Chip from '../shared/Chip';
-import {useOptimisticPress} from '../shared/useOptimisticPress';
 
 /** A row that does not fit drops its emoji first and then wraps, so that no label is ever hidden. */
 export default function CategoryChips(): React.JSX.Element {
   const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
-  const [activeCategory, handlePress] = useOptimisticPress(useAppSelector(selectActiveCategory));
+  const activeCategory = useAppSelector(selectActiveCategory);
   const isNarrowWindow = useIsNarrowWindow();
   const [wrappedLanguage, setWrappedLanguage] = useState<string>();
   const hasEmoji = !isNarrowWindow && wrappedLanguage !== i18n.language;
@@ -36,7 +35,8 @@ export default function CategoryChips(): React.JSX.Element {
           emoji={category && hasEmoji ? CATEGORY_EMOJI[category] : undefined}
           isSelected={category === activeCategory}
           isStretched
-          onPress={() => handlePress(category, () => dispatch(filtersChanged({category})))}
+          isRepeatable
+          onPress={() => dispatch(filtersChanged({category}))}
         />
       ))}
     </View>

@@ -1,27 +1,45 @@
+import type {SearchArea} from '@nowish/contract';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {selectListedPins} from '../../store/explore/feedSelectors';
+import {SPACING} from '../../theme';
+import {isInSearchArea} from '../../utils/mapRegion';
+import Button from '../shared/Button';
 import Sheet from '../shared/Sheet';
-import ClusterPlanList from './ClusterPlanList';
+import FeedRow from './FeedRow';
+import SearchError from './SearchError';
+import {useFocusedSelector} from './useFocusedSelector';
+import {useVisiblePlans} from './useVisiblePlans';
 
 interface ClusterSheetProps extends SheetVisibility {
-  planIds: string[];
+  area: SearchArea;
 }
 
-/** Lists a cluster that zooming in cannot separate. It reappears after a visit to one of its plans. */
-export default function ClusterSheet({
-  planIds,
-  isVisible,
-  onClose,
-}: ClusterSheetProps): React.JSX.Element {
+const PAGE_SIZE = 20;
+
+/** Lists the plans of a spot that zooming in cannot separate. It reappears after a visit to one of them. */
+export default function ClusterSheet({area, ...visibility}: ClusterSheetProps): React.JSX.Element {
   const {t} = useTranslation();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const pins = useFocusedSelector(selectListedPins).filter(pin => isInSearchArea(pin, area));
+  const planIds = pins.slice(0, rowCount).map(({id}) => id);
+  useVisiblePlans(visibility.isVisible ? planIds : []);
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      title={t('map.plansHere', {count: planIds.length})}
-      isPadded={false}
-      onClose={onClose}>
-      <ClusterPlanList planIds={planIds} />
+    <Sheet {...visibility} title={t('map.plansHere', {count: pins.length})} isPadded={false}>
+      <View style={styles.list}>
+        <SearchError />
+        {planIds.map(planId => (
+          <FeedRow key={planId} planId={planId} hasDay />
+        ))}
+        {pins.length > rowCount && (
+          <Button label={t('common.showMore')} variant="text" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({list: {paddingTop: SPACING.md}});

@@ -1,54 +1,54 @@
 import {faMapLocationDot} from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectIsResultEmpty, selectSearchStatus} from '../../store/explore/resultSelectors';
+import {selectEmptyReason, selectSearchStatus} from '../../store/explore/resultSelectors';
 import {SPACING} from '../../theme';
+import AvailabilityOffer from '../Availability/AvailabilityOffer';
 import PlanCardPlaceholder from '../PlanCard/PlanCardPlaceholder';
+import Button from '../shared/Button';
+import Card from '../shared/Card';
 import EmptyState from '../shared/EmptyState';
+import NearbyAlertSwitch from './NearbyAlertSwitch';
+import {useEmptyResult} from './useEmptyResult';
 import WiderRadiusOffer from './WiderRadiusOffer';
 
 export default function EmptyFeed(): React.JSX.Element | null {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const status = useAppSelector(selectSearchStatus);
-  const isResultEmpty = useAppSelector(selectIsResultEmpty);
+  const reason = useAppSelector(selectEmptyReason);
+  const {secondaryAction, ...emptyResult} = useEmptyResult();
 
-  if (status === 'failed') return null;
-  if (status === 'offline')
+  if (reason)
     return (
-      <EmptyState
-        icon={faMapLocationDot}
-        tone="muted"
-        title={t('explore.offlineTitle')}
-        message={t('explore.offlineMessage')}
-      />
-    );
-  if (!isResultEmpty)
-    return (
-      <View style={styles.placeholders}>
-        <PlanCardPlaceholder />
-        <PlanCardPlaceholder />
-        <PlanCardPlaceholder />
+      <View>
+        <EmptyState {...emptyResult} icon={reason === 'filtered' ? faSliders : faMapLocationDot}>
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+          <WiderRadiusOffer />
+        </EmptyState>
+        {reason === 'noPlans' && (
+          <View style={styles.cards}>
+            <AvailabilityOffer />
+            <Card isPadded={false}>
+              <NearbyAlertSwitch />
+            </Card>
+          </View>
+        )}
       </View>
     );
+  if (status === 'failed') return null;
+  if (status === 'offline')
+    return <EmptyState icon={faMapLocationDot} tone="muted" title={t('explore.offlineTitle')} message={t('explore.offlineMessage')} />;
   return (
-    <EmptyState
-      icon={faMapLocationDot}
-      title={t('explore.emptyTitle')}
-      message={t('explore.emptyMessage')}
-      action={{
-        label: t('explore.postPlan'),
-        icon: faPlus,
-        onPress: () => navigation.navigate('PlanForm'),
-      }}>
-      <WiderRadiusOffer />
-    </EmptyState>
+    <View style={styles.cards}>
+      {[1, 2, 3, 4].map(key => (
+        <PlanCardPlaceholder key={key} />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholders: {gap: SPACING.md, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs},
+  cards: {gap: SPACING.md, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs},
 });

@@ -11,6 +11,7 @@ import ChatsButton from '../ChatList/ChatsButton';
 import NotificationsButton from '../Notifications/NotificationsButton';
 import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
+import Badge from '../shared/Badge';
 import Icon from '../shared/Icon';
 import IconButton from '../shared/IconButton';
 import Touchable from '../shared/Touchable';
@@ -27,6 +28,7 @@ export default function ExploreHeader(): React.JSX.Element {
   const city = useAppSelector(selectLastCity);
   const isCityRequired = useAppSelector(selectIsCityRequired);
   const title = city?.name ?? t(isCityRequired ? 'explore.chooseCity' : 'explore.nearYou');
+  const profileLabel = t('explore.ownProfile');
   const isTitleLong = title.length * HEADING_CHARACTER_WIDTH * fontScale > width - CONTROLS_WIDTH;
 
   return (
@@ -54,10 +56,11 @@ export default function ExploreHeader(): React.JSX.Element {
       <NotificationsButton />
       <ChatsButton />
       <Touchable
-        aria-label={t('explore.ownProfile')}
+        aria-label={user.waitingReportCount > 0 ? t('moderation.waitingLabel', {label: profileLabel, count: user.waitingReportCount}) : profileLabel}
         onPress={() => navigation.navigate('Profile', {userId: user.id})}
         style={styles.profile}>
         <Avatar user={user} size={32} />
+<Badge count={user.waitingReportCount} style={styles.badge} />
       </Touchable>
     </View>
   );
@@ -74,4 +77,5 @@ const styles = StyleSheet.create({
   city: {flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6},
   title: {flexShrink: 1},
   profile: {alignItems: 'center'},
+  badge: {position: 'absolute', top: 0, right: 0},
 });

@@ -1,54 +1,73 @@
-import {FlashList, type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
-import {memo, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef, type ListRenderItemInfo, type ViewToken} from '@shopify/flash-list';
+import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
-import {pageRequested, refreshRequested} from '../../store/explore/slice';
-import {SPACING, useTheme} from '../../theme';
+import {selectFeedItems, type FeedItem} from '../../store/explore/feedSelectors';
+import {selectFilters, selectViewport} from '../../store/explore/selectors';
+import {refreshRequested} from '../../store/explore/slice';
+import {useTheme} from '../../theme';
 import NearbyPeopleStrip from '../People/NearbyPeopleStrip';
+import DayHeading from './DayHeading';
 import EmptyFeed from './EmptyFeed';
 import FeedFooter from './FeedFooter';
 import FeedRow from './FeedRow';
-
-interface FeedListProps {
-  ref: React.Ref<FlashListRef<string>>;
-  planIds: string[];
-}
+import {useFocusedSelector} from './useFocusedSelector';
+import {useVisiblePlans} from './useVisiblePlans';
 
 // FlashList holds its first visible item in position. With the header as an item, a plan that is
 // inserted first appears in an unscrolled feed, and moves nothing in a scrolled one.
 const HEADER_KEY = 'header';
 const FLOATING_BUTTON_CLEARANCE = 96;
-/** A change of filter renders every mounted card, so only about three off-screen ones are mounted. */
-const DRAW_DISTANCE = 250;
+/** A change of filter renders every mounted card, so only about two off-screen ones are mounted. */
+const DRAW_DISTANCE = 120;
+/** The subscribed rows advance in blocks, so that scrolling changes the subscription rarely. */
+const BLOCK_ROW_COUNT = 6;
+const VIEWABILITY_CONFIG = {minimumViewTime: 0};
 
-function getItemKey(item: string): string {
-  return item;
+function getItemKey(item: FeedItem): string {
+  return typeof item === 'string' ? item : `day-${item.dayOffset}`;
 }
 
-function getItemType(item: string): string {
-  return item === HEADER_KEY ? HEADER_KEY : 'plan';
+function getItemType(item: FeedItem): string {
+  return item === HEADER_KEY ? HEADER_KEY : typeof item;
 }
 
-function renderItem({item}: ListRenderItemInfo<string>): React.JSX.Element {
-  if (item !== HEADER_KEY) return <FeedRow planId={item} />;
-  return (
-    <View style={styles.header}>
-      <NearbyPeopleStrip />
-    </View>
-  );
+function renderItem({item}: ListRenderItemInfo<FeedItem>): React.JSX.Element {
+  if (typeof item !== 'string') return <DayHeading {...item} />;
+  return item === HEADER_KEY ? <NearbyPeopleStrip /> : <FeedRow planId={item} />;
 }
 
-export default memo(function FeedList({ref, planIds}: FeedListProps): React.JSX.Element {
+export default memo(function FeedList(): React.JSX.Element {
   const dispatch = useAppDispatch();
   const {colors} = useTheme();
   const {RefreshControl} = usePlatform();
   const isRefreshing = useAppSelector(state => state.explore.isRefreshing);
-  const items = useMemo(() => (planIds.length > 0 ? [HEADER_KEY, ...planIds] : []), [planIds]);
+  const filters = useFocusedSelector(selectFilters);
+  const viewport = useFocusedSelector(selectViewport);
+  const feedItems = useFocusedSelector(selectFeedItems);
+  const items = useMemo(() => (feedItems.length > 0 ? [HEADER_KEY, ...feedItems] : []), [feedItems]);
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const [blockIndex, setBlockIndex] = useState(0);
+
+  useScrollToTop(listRef);
+  useLayoutEffect(() => listRef.current?.scrollToTop({animated: false}), [filters, viewport]);
+  useVisiblePlans(
+    feedItems
+      .slice(Math.max(0, blockIndex - 1) * BLOCK_ROW_COUNT, (blockIndex + 3) * BLOCK_ROW_COUNT)
+      .filter(item => typeof item === 'string'),
+  );
+
+  const handleViewableItemsChange = useCallback(
+    ({viewableItems: [firstItem]}: {viewableItems: ViewToken<FeedItem>[]}) =>
+      setBlockIndex(Math.floor((firstItem?.index ?? 0) / BLOCK_ROW_COUNT)),
+    [],
+  );
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -65,14 +84,11 @@ export default memo(function FeedList({ref, planIds}: FeedListProps): React.JSX.
           progressBackgroundColor={colors.card}
         />
       }
-      onEndReached={() => dispatch(pageRequested())}
-      onEndReachedThreshold={2}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChange}
       contentContainerStyle={styles.content}
     />
   );
 });
 
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE},
-  header: {minHeight: SPACING.xs},
-});
+const styles = StyleSheet.create({content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE}});

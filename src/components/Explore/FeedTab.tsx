@@ -1,32 +1,24 @@
-import {useScrollToTop} from '@react-navigation/native';
-import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectFilters, selectSearchArea, selectViewport} from '../../store/explore/selectors';
+import {selectSearchArea} from '../../store/explore/selectors';
 import CreatePlanButton from './CreatePlanButton';
 import FeedList from './FeedList';
 import FilterBar from './FilterBar';
 import MissingSearchArea from './MissingSearchArea';
 import SearchError from './SearchError';
-import {useFeedPlanIds} from './useFeedPlanIds';
+import {useFocusedSelector} from './useFocusedSelector';
 
 export default function FeedTab(): React.JSX.Element {
   const hasSearchArea = useAppSelector(state => selectSearchArea(state) !== null);
-  const filters = useAppSelector(selectFilters);
-  const viewport = useAppSelector(selectViewport);
-  const planIds = useFeedPlanIds();
-  const listRef = useRef<FlashListRef<string>>(null);
-
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({animated: false}), [filters, viewport]);
+  // Choosing a city resets the viewport. A new list starts at the top, also if it was covered then.
+  const resetCount = useFocusedSelector(state => state.explore.viewportResetCount);
 
   if (!hasSearchArea) return <MissingSearchArea />;
   return (
     <View style={styles.tab}>
-      <FilterBar hasMapAreaChip hasResultSummary />
+      <FilterBar />
       <SearchError />
-      {planIds && <FeedList ref={listRef} planIds={planIds} />}
+      <FeedList key={resetCount} />
       <CreatePlanButton />
     </View>
   );

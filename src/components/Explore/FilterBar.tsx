@@ -4,59 +4,40 @@ import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {DEFAULT_SHEET_FILTERS} from '../../store/explore/filters';
-import {selectFilters, selectIsMapMoved, selectSearchArea} from '../../store/explore/selectors';
+import {selectEmptyReason} from '../../store/explore/resultSelectors';
+import {selectChosenRadiusKm, selectIsMapMoved, selectSearchArea} from '../../store/explore/selectors';
 import {filtersChanged, viewportReset} from '../../store/explore/slice';
-import {SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
+import AvailabilityButton from '../Availability/AvailabilityButton';
 import FiltersChip from './FiltersChip';
 import RemovableChip from './RemovableChip';
-import ResultSummary from './ResultSummary';
+import {useActiveFilters} from './useActiveFilters';
 
-interface FilterBarProps {
-  /** Shows a moved map as a removable filter, for a tab that has no recentre button. */
-  hasMapAreaChip?: boolean;
-  hasResultSummary?: boolean;
-}
-
-export default memo(function FilterBar({
-  hasMapAreaChip = false,
-  hasResultSummary = false,
-}: FilterBarProps): React.JSX.Element {
+export default memo(function FilterBar(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
-  const filters = useAppSelector(selectFilters);
-  const movedArea = useAppSelector(state =>
-    hasMapAreaChip && selectIsMapMoved(state) ? selectSearchArea(state) : null,
-  );
-
-  function renderFilterChip(
-    name: keyof typeof DEFAULT_SHEET_FILTERS,
-    label: string,
-  ): React.ReactNode {
-    const defaultValue = DEFAULT_SHEET_FILTERS[name];
-    return (
-      filters[name] !== defaultValue && (
-        <RemovableChip
-          label={label}
-          onRemove={() => dispatch(filtersChanged({[name]: defaultValue}))}
-        />
-      )
-    );
-  }
+  const activeFilters = useActiveFilters();
+  const hasChosenRadius = useAppSelector(selectChosenRadiusKm) !== null;
+  const movedArea = useAppSelector(state => (selectIsMapMoved(state) ? selectSearchArea(state) : null));
+  // The state of an empty area has its own "I'm free".
+  const isAreaEmpty = useAppSelector(state => selectEmptyReason(state) === 'noPlans');
 
   return (
     <View style={styles.row}>
       <FiltersChip />
-      {renderFilterChip('time', t(`filters.time.${filters.time}`))}
-      {renderFilterChip('radiusKm', formatter.formatDistance(filters.radiusKm, 0))}
-      {renderFilterChip('includeFull', t('filters.fullPlans'))}
-      {movedArea && (
-        <RemovableChip
-          label={t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)})}
-          onRemove={() => dispatch(viewportReset())}
-        />
-      )}
-      {hasResultSummary && <ResultSummary />}
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        {activeFilters.map(({name, label}) => (
+          <RemovableChip key={name} label={label} onRemove={() => dispatch(filtersChanged({[name]: DEFAULT_SHEET_FILTERS[name]}))} />
+        ))}
+        {movedArea && (
+          <RemovableChip
+            label={hasChosenRadius ? t('filters.mapCenter') : t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)})}
+            onRemove={() => dispatch(viewportReset())}
+          />
+        )}
+        {!isAreaEmpty && <AvailabilityButton isCompact={activeFilters.length > 0 || movedArea !== null} />}
+      </MaxFontScaleContext>
     </View>
   );
 });
@@ -66,10 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: 6,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,
-    paddingBottom: 2,
     pointerEvents: 'box-none',
   },
 });

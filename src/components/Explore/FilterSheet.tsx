@@ -1,3 +1,4 @@
+import {LIMITS} from '@nowish/contract';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,7 +7,7 @@ import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {DEFAULT_SHEET_FILTERS, TIME_FILTERS, type Filters} from '../../store/explore/filters';
 import {selectResultCount} from '../../store/explore/resultSelectors';
-import {selectFilters} from '../../store/explore/selectors';
+import {selectFilters, selectSearchArea} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
@@ -17,17 +18,17 @@ import ListGroup from '../shared/ListGroup';
 import SectionLabel from '../shared/SectionLabel';
 import Sheet from '../shared/Sheet';
 import SwitchRow from '../shared/SwitchRow';
-import {useOptimisticPress} from '../shared/useOptimisticPress';
 import RadiusControl from './RadiusControl';
 
 function FilterFields(): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isNarrowWindow = useIsNarrowWindow();
-  const [filters, handlePress] = useOptimisticPress(useAppSelector(selectFilters));
+  const filters = useAppSelector(selectFilters);
+  const area = useAppSelector(selectSearchArea);
 
   function changeFilters(changes: Partial<Filters>): void {
-    handlePress({...filters, ...changes}, () => dispatch(filtersChanged(changes)));
+    dispatch(filtersChanged(changes));
   }
 
   return (
@@ -51,7 +52,7 @@ function FilterFields(): React.JSX.Element {
         <SectionLabel label={t('filters.distance')} isPadded={false} />
         <RadiusControl
           label={t('filters.distance')}
-          value={filters.radiusKm}
+          value={area?.radius ?? LIMITS.radiusKm.default}
           onChange={radiusKm => changeFilters({radiusKm})}
         />
       </View>

@@ -1,15 +1,15 @@
-import type {SearchArea} from '@nowish/contract';
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import type {PlanPin, SearchArea} from '@nowish/contract';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
-import {selectIsResultEmpty} from '../../store/explore/resultSelectors';
+import {selectDeviceLocale} from '../../store/device/selectors';
+import {selectEmptyReason, selectMatchingPins} from '../../store/explore/resultSelectors';
 import {selectFilters} from '../../store/explore/selectors';
 import {useTheme} from '../../theme';
-import type {MapPin} from '../../types/MapPin';
-import type {Cluster, MapSize} from '../../utils/clustering';
+import {getVisibleClusters, type Cluster, type Size} from '../../utils/clustering';
 import {
   getBoundingRegion,
   getEnclosingArea,
@@ -23,7 +23,9 @@ import FilterBar from './FilterBar';
 import MapControls from './MapControls';
 import PlanPreview from './PlanPreview';
 import SearchError from './SearchError';
+import {useFocusedSelector} from './useFocusedSelector';
 import {useMapCamera} from './useMapCamera';
+import {useMapCircles} from './useMapCircles';
 import {usePlanMarkers} from './usePlanMarkers';
 
 interface PlanMapProps {
@@ -33,21 +35,26 @@ interface PlanMapProps {
 /** Zooming in cannot separate the pins of a cluster below this radius, so it opens as a list. */
 const MIN_ZOOMABLE_RADIUS_KM = 0.03;
 const CLUSTER_PADDING_RATIO = 2;
-const SELECTED_PIN_RADIUS = 32;
+/** The space that a selected pin keeps above its card. */
+const SELECTED_PIN_MARGIN = 8;
+/** The box of the widest pin. "10:30 PM" needs a wider one than "22:30". */
+const MARKER_SIZES = {h23: {width: 116, height: 53}, h12: {width: 134, height: 53}};
 
 export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const {t} = useTranslation();
   const {colorScheme} = useTheme();
   const {MapView} = usePlatform();
-  const isResultEmpty = useAppSelector(selectIsResultEmpty);
-  const filters = useAppSelector(selectFilters);
+  const pins = useFocusedSelector(selectMatchingPins);
+  const isResultEmpty = useFocusedSelector(selectEmptyReason) !== null;
+  const filters = useFocusedSelector(selectFilters);
+  const markerSize = MARKER_SIZES[useAppSelector(selectDeviceLocale).uses24HourClock ? 'h23' : 'h12'];
   const resetCount = useAppSelector(state => state.explore.viewportResetCount);
-  const {mapProps, region, animateToRegion, moveToRegion} = useMapCamera(area);
-  const [mapSize, setMapSize] = useState<MapSize>(useWindowDimensions());
+  const {mapProps, region, animateToRegion, moveToRegion} = useMapCamera(area, pins);
+  const [mapSize, setMapSize] = useState<Size>(useWindowDimensions());
   const [cardHeight, setCardHeight] = useState(0);
-  const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
+  const [selectedPin, setSelectedPin] = useState<PlanPin | null>(null);
   const selectedPlanId = selectedPin?.id ?? null;
-  const {open: openClusterSheet, ...clusterSheet} = useSheet<string[]>();
+  const {open: openClusterSheet, ...clusterSheet} = useSheet<SearchArea>();
   const clearSelection = useCallback(() => setSelectedPin(null), []);
 
   useEffect(clearSelection, [clearSelection, filters, resetCount]);
@@ -55,7 +62,7 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const revealSelectedPin = useEffectEvent(() => {
     if (!selectedPin || cardHeight === 0) return;
     const {lat, lng} = selectedPin;
-    const pinBottom = getOffsetFromTop(lat, region, mapSize.width) + SELECTED_PIN_RADIUS;
+    const pinBottom = getOffsetFromTop(lat, region, mapSize.width) + SELECTED_PIN_MARGIN;
     // A region of negligible height is fitted by its width, which preserves the zoom.
     if (pinBottom > mapSize.height - cardHeight)
       animateToRegion({...region, lat, lng, latDelta: region.latDelta / 1000});
@@ -63,11 +70,11 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   useEffect(() => revealSelectedPin(), [selectedPin, cardHeight]);
 
   const handleMarkerPress = useCallback(
-    (cluster: Cluster) => {
+    (cluster: Cluster<PlanPin>) => {
       if (cluster.length === 1) return setSelectedPin(cluster[0]);
       setSelectedPin(null);
       const extent = getEnclosingArea(getBoundingRegion(cluster));
-      if (extent.radius < MIN_ZOOMABLE_RADIUS_KM) openClusterSheet(cluster.map(({id}) => id));
+      if (extent.radius < MIN_ZOOMABLE_RADIUS_KM) openClusterSheet({...extent, radius: MIN_ZOOMABLE_RADIUS_KM});
       else moveToRegion(getRegionAround(extent, CLUSTER_PADDING_RATIO * extent.radius));
     },
     [moveToRegion, openClusterSheet],
@@ -78,7 +85,9 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   }
 
   const userMarkers = useUserMarkers();
-  const planMarkers = usePlanMarkers({region, mapSize, selectedPlanId, onPress: handleMarkerPress});
+  const clusters = useMemo(() => getVisibleClusters(pins, region, mapSize, markerSize), [pins, region, mapSize, markerSize]);
+  const circles = useMapCircles(clusters);
+  const planMarkers = usePlanMarkers({clusters, markerSize, selectedPlanId, onPress: handleMarkerPress});
 
   return (
     <View onLayout={handleLayout} style={styles.tab}>
@@ -86,6 +95,7 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
         {...mapProps}
         accessibilityLabel={t('map.label')}
         markers={[...userMarkers, ...planMarkers]}
+        circles={circles}
         colorScheme={colorScheme}
         bottomInset={cardHeight}
         onPress={clearSelection}
@@ -105,10 +115,10 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
             onDismiss={clearSelection}
           />
         ) : (
-          isResultEmpty && <EmptyMapCard />
+          isResultEmpty && <EmptyMapCard mapHeight={mapSize.height} />
         )}
       </View>
-      <ClusterSheet {...clusterSheet.props} planIds={clusterSheet.target ?? []} />
+      {clusterSheet.target && <ClusterSheet {...clusterSheet.props} area={clusterSheet.target} />}
     </View>
   );
 }

@@ -16,8 +16,8 @@ interface PlanPreviewProps {
   onDismiss: () => void;
 }
 
-/** At a font scale of 1, a shorter map cannot show its pin and buttons above a compact card. */
-const MIN_COMPACT_MAP_HEIGHT = 290;
+/** At a font scale of 1, a shorter map cannot show its pin and buttons above a whole card. */
+const MIN_MAP_HEIGHT = 290;
 
 export default function PlanPreview({
   planId,
@@ -27,11 +27,10 @@ export default function PlanPreview({
   const {t} = useTranslation();
   const {plan, failure, refetch} = useWatchedPlan(planId);
   const fontScale = Math.min(useWindowDimensions().fontScale, PINNED_MAX_FONT_SCALE);
-  const variant = mapHeight < MIN_COMPACT_MAP_HEIGHT * fontScale ? 'minimal' : 'compact';
   useAnnouncement(plan?.pitch);
 
   function renderCard(): React.JSX.Element {
-    if (plan) return <PlanCard plan={plan} variant={variant} />;
+    if (plan) return <PlanCard plan={plan} isMinimal={mapHeight < MIN_MAP_HEIGHT * fontScale} />;
     if (!failure) return <PlanCardPlaceholder />;
     return (
       <Card>

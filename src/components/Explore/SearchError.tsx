@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {selectSearchStatus} from '../../store/explore/resultSelectors';
-import {searchRequested} from '../../store/explore/slice';
+import {selectIsOffline} from '../../store/connectivity/selectors';
+import {pageRequested, searchRequested} from '../../store/explore/slice';
 import {RADII, SPACING, useThemedStyles, type Theme} from '../../theme';
 import ErrorNotice from '../shared/ErrorNotice';
 
@@ -9,13 +9,14 @@ import ErrorNotice from '../shared/ErrorNotice';
 export default function SearchError(): React.JSX.Element | null {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
-  const failure = useAppSelector(state =>
-    selectSearchStatus(state) === 'failed' ? state.explore.searchFailure : null,
-  );
-  if (!failure) return null;
+  const isOffline = useAppSelector(selectIsOffline);
+  const searchFailure = useAppSelector(state => state.explore.searchFailure);
+  const pageFailure = useAppSelector(state => state.explore.pageFailure);
+  const failure = searchFailure ?? pageFailure;
+  if (!failure || isOffline) return null;
   return (
     <View style={styles.surface}>
-      <ErrorNotice message={failure.message} onRetry={() => dispatch(searchRequested())} />
+      <ErrorNotice message={failure.message} onRetry={() => dispatch(searchFailure ? searchRequested() : pageRequested())} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faMapLocationDot} from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {TabActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ExploreTabParamList} from '../../navigation/routes';
@@ -9,7 +8,6 @@ import {getTint, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
-import {useOptimisticPress} from '../shared/useOptimisticPress';
 
 const TABS = {
   Map: {icon: faMapLocationDot, labelKey: 'explore.mapTab'},
@@ -19,26 +17,25 @@ const TABS = {
 export default function TabBar({state, navigation, insets}: BottomTabBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const [selectedIndex, handlePress] = useOptimisticPress(state.index);
 
   function openTab(routeKey: string, routeName: string): void {
     const event = navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
-    // `navigate` would also close a screen that has opened since the press.
-    if (!event.defaultPrevented) navigation.dispatch(TabActions.jumpTo(routeName));
+    if (!event.defaultPrevented) navigation.navigate(routeName);
   }
 
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map(({key, name}, index) => {
         const {icon, labelKey} = TABS[name as keyof ExploreTabParamList];
-        const isSelected = index === selectedIndex;
+        const isSelected = index === state.index;
         const color = isSelected ? 'accentText' : 'secondary';
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => handlePress(index, () => openTab(key, name))}
+            onPress={() => openTab(key, name)}
+ isRepeatable
             style={styles.tab}>
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon icon={icon} size={20} color={color} />

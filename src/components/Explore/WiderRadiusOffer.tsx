@@ -2,6 +2,7 @@ import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectWiderPins} from '../../store/explore/resultSelectors';
 import {selectSearchArea} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
 import Button from '../shared/Button';
@@ -13,7 +14,7 @@ export default function WiderRadiusOffer(): React.JSX.Element | null {
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const area = useAppSelector(selectSearchArea);
-  const widerPins = useAppSelector(state => state.explore.widerPins);
+  const widerPins = useAppSelector(selectWiderPins);
   const offer = area && findRadiusOffer(widerPins, area, formatter.usesMiles);
 
   if (!offer) return null;

@@ -3,11 +3,12 @@ import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {MapRegion, MapViewHandle, MapViewProps} from '../../platform/MapView';
-import {selectMapPins, selectSearchStatus} from '../../store/explore/resultSelectors';
+import {selectSearchStatus} from '../../store/explore/resultSelectors';
 import {selectFilters, selectIsMapMoved} from '../../store/explore/selectors';
 import {mapMoved} from '../../store/explore/slice';
 import {selectHomeCenter} from '../../store/location/selectors';
 import {getEnclosingArea, getRegionAround, isInRegion} from '../../utils/mapRegion';
+import {useFocusedSelector} from './useFocusedSelector';
 
 interface MapCamera {
   mapProps: Pick<MapViewProps, 'ref' | 'initialRegion' | 'onRegionChange'>;
@@ -21,11 +22,12 @@ interface MapCamera {
 const ANIMATION_DURATION_MS = 350;
 const HOME_RADIUS_KM = 1.6;
 const FITTED_PIN_COUNT = 5;
-const FIT_PADDING_RATIO = 1.3;
+/** Leaves room for the width of a pin at the edge. */
+const FIT_PADDING_RATIO = 1.35;
 
-/** The corners of the map stay inside the search radius, so that a first pan does not widen it. */
-function getHomeRegion(area: SearchArea): MapRegion {
-  return getRegionAround(area, Math.min(HOME_RADIUS_KM, area.radius / 2));
+/** The map fits a chosen distance. */
+function getHomeRegion(center: Coordinates, chosenRadiusKm: number | null): MapRegion {
+  return getRegionAround(center, chosenRadiusKm ? FIT_PADDING_RATIO * chosenRadiusKm : HOME_RADIUS_KM);
 }
 
 function getRegionWithNearestPins(center: Coordinates, pins: readonly Coordinates[]): MapRegion {
@@ -37,17 +39,17 @@ function getRegionWithNearestPins(center: Coordinates, pins: readonly Coordinate
 }
 
 /** Keeps the map on the search area, and reports the user's movements to the store. */
-export function useMapCamera(area: SearchArea): MapCamera {
+export function useMapCamera(area: SearchArea, pins: readonly Coordinates[]): MapCamera {
   const dispatch = useAppDispatch();
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   const homeCenter = useAppSelector(selectHomeCenter);
   const isMapMoved = useAppSelector(selectIsMapMoved);
   const resetCount = useAppSelector(state => state.explore.viewportResetCount);
-  const filters = useAppSelector(selectFilters);
-  const pins = useAppSelector(selectMapPins);
+  const filters = useFocusedSelector(selectFilters);
+  const {radiusKm} = filters;
   const isLoading = useAppSelector(state => selectSearchStatus(state) === 'loading');
   const mapRef = useRef<MapViewHandle>(null);
-  const [initialRegion] = useState(() => getHomeRegion(area));
+  const [initialRegion] = useState(() => getHomeRegion(area, radiusKm));
   const [region, setRegion] = useState(initialRegion);
   // Unlike `region`, this holds the destination of an animation that is still running.
   const targetRegion = useRef(initialRegion);
@@ -81,9 +83,14 @@ export function useMapCamera(area: SearchArea): MapCamera {
   const showHomeRegion = useEffectEvent(() => {
     if (isMapMoved) return;
     isFitPending.current = true;
-    animateToRegion(getHomeRegion(area));
+    animateToRegion(getHomeRegion(area, radiusKm));
   });
   useEffect(() => showHomeRegion(), [homeCenter, resetCount]);
+
+  const fitChosenRadius = useEffectEvent(() => {
+    if (radiusKm) animateToRegion(getHomeRegion(area, radiusKm));
+  });
+  useEffect(() => fitChosenRadius(), [radiusKm]);
 
   useEffect(() => {
     isFitPending.current = true;

@@ -1,70 +1,101 @@
-import type {Category} from '@nowish/contract';
-import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useDeferredValue, useMemo} from 'react';
+import {CATEGORIES, getPlanStartMs, type Category, type PlanPin} from '@nowish/contract';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppSelector} from '../../hooks/useStore';
-import type {MapMarker, MapRegion} from '../../platform/MapView';
+import type {MapMarker} from '../../platform/MapView';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {selectMapPins} from '../../store/explore/resultSelectors';
-import {getVisibleClusters, type Cluster, type MapSize} from '../../utils/clustering';
+import {selectSearchTimeZone} from '../../store/explore/selectors';
+import {selectNowEnd, selectTodayEnd} from '../../store/explore/timeSelectors';
+import {CATEGORY_EMOJI} from '../../theme';
+import type {Cluster, Size} from '../../utils/clustering';
 import ClusterPin from '../Map/ClusterPin';
-import PlanPin from '../Map/PlanPin';
+import TimePin, {type PinTiming} from '../Map/TimePin';
 
 interface PlanMarkerOptions {
-  region: MapRegion;
-  mapSize: MapSize;
+  clusters: Cluster<PlanPin>[];
+  markerSize: Size;
   selectedPlanId: string | null;
-  onPress: (cluster: Cluster) => void;
+  onPress: (cluster: Cluster<PlanPin>) => void;
 }
 
-export function usePlanMarkers({
-  region,
-  mapSize,
-  selectedPlanId,
-  onPress,
-}: PlanMarkerOptions): MapMarker[] {
+interface MarkerContent {
+  element: React.ReactElement;
+  /** The parts of the spoken label. */
+  phrases: (string | false | undefined)[];
+}
+
+const FADE_IN_DURATION_MS = 450;
+
+/** Returns the categories of `pins`, most frequent first. */
+function getCategories(pins: PlanPin[]): Category[] {
+  return CATEGORIES.map(category => ({category, count: pins.filter(pin => pin.category === category).length}))
+    .filter(({count}) => count > 0)
+    .sort((first, second) => second.count - first.count)
+    .map(({category}) => category);
+}
+
+export function usePlanMarkers({clusters, markerSize, selectedPlanId, onPress}: PlanMarkerOptions): MapMarker[] {
   const {t} = useTranslation();
-  const pins = useDeferredValue(useAppSelector(selectMapPins));
+  const formatter = useFormatter();
+  const isMotionReduced = useReducedMotion();
   const isMuted = useAppSelector(selectIsOffline);
-  const clusters = useMemo(
-    () => getVisibleClusters(pins, region, mapSize),
-    [pins, region, mapSize],
-  );
-  // Up to 150 markers share a few labels, and translating one costs more than the rest of its marker.
-  const getLabel = useMemo(
-    () =>
-      weakMapMemoize((count: number, category: Category) =>
-        count > 1 ? t('map.cluster', {count}) : t(`map.pin.${category}`),
-      ),
-    [t],
-  );
+  const nowEnd = useAppSelector(selectNowEnd);
+  const todayEnd = useAppSelector(selectTodayEnd);
+  const timeZone = useAppSelector(selectSearchTimeZone);
+  const addedPlanIds = useAppSelector(state => state.explore.addedPlanIds);
 
   return useMemo(() => {
-    function createMarker(cluster: Cluster): MapMarker {
-      const [{id, lat, lng, category}] = cluster;
-      const count = cluster.length;
-      const isSelected = count === 1 && id === selectedPlanId;
+    function getTiming(pin: PlanPin): {timing: PinTiming; label: string} {
+      if (pin.startAt < nowEnd) return {timing: 'now', label: t('filters.time.now')};
+      const startMs = getPlanStartMs(pin);
+      return pin.startAt < todayEnd
+        ? {timing: 'today', label: formatter.formatTime(startMs, timeZone)}
+        : {timing: 'later', label: formatter.formatDate(startMs, {weekday: 'short'}, timeZone)};
+    }
+
+    function getPinContent(pin: PlanPin, isSelected: boolean): MarkerContent {
+      const {category, goingCount} = pin;
+      const {timing, label} = getTiming(pin);
+      const caption = pin.isPlaceHidden ? t('map.askToJoin') : undefined;
       return {
-        id: [id, count, category, isSelected, isMuted].join(),
-        lat,
-        lng,
-        zIndex: isSelected ? 2 : 1,
-        accessibilityLabel: getLabel(count, category),
-        content:
-          count > 1 ? (
-            <ClusterPin planCount={count} isMuted={isMuted} />
-          ) : (
-            <PlanPin category={category} isSelected={isSelected} isMuted={isMuted} />
-          ),
-        onPress: () => onPress(cluster),
+        element: <TimePin {...{category, timing, label, goingCount, caption, isSelected, isMuted}} />,
+        phrases: [t(`map.pin.${category}`), label, t('attendance.goingCount', {count: goingCount}), caption],
       };
     }
 
-    // The selected pin stays on top when zooming out merges it into a cluster.
-    const selectedPin = pins.find(({id}) => id === selectedPlanId);
-    const markers = clusters
-      .filter(cluster => cluster.length > 1 || cluster[0] !== selectedPin)
-      .map(createMarker);
-    return selectedPin ? [...markers, createMarker([selectedPin])] : markers;
-  }, [clusters, getLabel, isMuted, onPress, pins, selectedPlanId]);
+    function getClusterContent(pins: PlanPin[], isSelected: boolean): MarkerContent {
+      const categories = getCategories(pins);
+      const emoji = categories.slice(0, pins.length < 100 ? 2 : 1).map(category => CATEGORY_EMOJI[category]).join('');
+      const label = t('explore.planCount', {count: pins.length});
+      const nowCount = pins.filter(({startAt}) => startAt < nowEnd).length;
+      return {
+        element: <ClusterPin {...{emoji, label, isSelected, isMuted}} hasNowPlan={nowCount > 0} />,
+        phrases: [label, ...categories.map(category => t(`category.${category}`)), nowCount > 0 && t('map.nowCount', {nowCount})],
+      };
+    }
+
+    return clusters.map((cluster): MapMarker => {
+      const [pin] = cluster;
+      const isSelected = cluster.some(({id}) => id === selectedPlanId);
+      const {element, phrases} = cluster.length > 1 ? getClusterContent(cluster, isSelected) : getPinContent(pin, isSelected);
+      const accessibilityLabel = phrases.filter(Boolean).join(', ');
+      const isAdded = cluster.every(({id}) => addedPlanIds.includes(id));
+      return {
+        id: [pin.id, accessibilityLabel, isSelected, isMuted].join(),
+        lat: pin.lat,
+        lng: pin.lng,
+        anchor: 'bottom',
+        zIndex: 1,
+        accessibilityLabel,
+        fadeInDurationMs: isAdded && !isMotionReduced ? FADE_IN_DURATION_MS : 0,
+        content: <View style={[styles.frame, markerSize]}>{element}</View>,
+        onPress: () => onPress(cluster),
+      };
+    });
+  }, [addedPlanIds, clusters, formatter, isMotionReduced, isMuted, markerSize, nowEnd, onPress, selectedPlanId, t, timeZone, todayEnd]);
 }
+
+const styles = StyleSheet.create({frame: {alignItems: 'center', justifyContent: 'flex-end'}});

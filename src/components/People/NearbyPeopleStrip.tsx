@@ -1,64 +1,41 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
-import Avatar from '../shared/Avatar';
-import Button from '../shared/Button';
-import SectionLabel from '../shared/SectionLabel';
+import AvatarStack from '../shared/AvatarStack';
 import Touchable from '../shared/Touchable';
 import {useNearbyPeople} from './useNearbyPeople';
 
-const MAX_PERSON_COUNT = 12;
-
-export default memo(function NearbyPeopleStrip(): React.JSX.Element | null {
+/** Has its height before the people load, so that the cards below it do not move. */
+export default memo(function NearbyPeopleStrip(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {items: people} = useNearbyPeople(MAX_PERSON_COUNT);
+  const isNarrowWindow = useIsNarrowWindow();
+  const {items: people, hasNextPage} = useNearbyPeople();
   const isOffline = useAppSelector(selectIsOffline);
-  if (people.length === 0) return null;
+  const count = people.length;
+  const countLabel = hasNextPage ? t('explore.manyPeople', {minCount: count}) : t('explore.peopleCount', {count});
+
   return (
-    <View>
-      <View style={styles.header}>
-        <SectionLabel
-          label={t('people.nearby')}
-          isPadded={false}
-          trailing={
-            <Button
-              label={t('people.seeAll')}
-              variant="text"
-              size="small"
-              onPress={() => navigation.navigate('People')}
-            />
-          }
-        />
+    <Touchable onPress={() => navigation.navigate('People')} style={styles.row}>
+      {count > 0 && <AvatarStack users={people.slice(0, isNarrowWindow ? 2 : 4)} totalCount={0} isMuted={isOffline} />}
+      <View style={styles.text}>
+        <AppText variant="chip">{t('people.nearby')}</AppText>
+        {count > 0 && <AppText variant="secondary">{countLabel}</AppText>}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.people}>
-        {people.map(person => (
-          <Touchable
-            key={person.id}
-            aria-label={person.displayName}
-            onPress={() => navigation.navigate('Profile', {userId: person.id})}
-            style={styles.person}>
-            <Avatar user={person} size={44} isMuted={isOffline} />
-            <AppText variant="caption" color="text" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {person.displayName.split(' ')[0]}
-            </AppText>
-          </Touchable>
-        ))}
-      </ScrollView>
-    </View>
+      <AppText variant="chip" color="accentText">
+        {t('people.seeAll')}
+      </AppText>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: SPACING.gutter},
-  people: {paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md},
-  person: {width: 60, alignItems: 'center', gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.gutter},
+  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
 });

@@ -1,25 +1,14 @@
 import type {NearbyPerson, Page} from '@nowish/contract';
-import {useEffect, useRef} from 'react';
 import {usePagedQuery, type PagedQuery} from '../../hooks/usePagedQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectLoadedPlanIds, selectSearchArea} from '../../store/explore/selectors';
+import {selectSearchArea} from '../../store/explore/selectors';
 import {api} from '../../store/requests/api';
+import {useFocusedSelector} from '../Explore/useFocusedSelector';
 
 /** Queries the attendees of plans in Explore's search area. */
-export function useNearbyPeople(limit?: number): PagedQuery<Page<NearbyPerson>> {
-  const area = useAppSelector(selectSearchArea);
-  const query = usePagedQuery(api.listNearbyPeople, area && {...area, limit}, {isSearch: true});
-  const {refetch} = query;
-  useRefetchOnFocus(refetch);
-
-  // People enter and leave the list with their plans.
-  const planCount = useAppSelector(state => selectLoadedPlanIds(state).length);
-  const previousPlanCount = useRef(planCount);
-  useEffect(() => {
-    if (planCount !== previousPlanCount.current) refetch();
-    previousPlanCount.current = planCount;
-  }, [planCount, refetch]);
-
+export function useNearbyPeople(): PagedQuery<Page<NearbyPerson>> {
+  const area = useFocusedSelector(selectSearchArea);
+  const query = usePagedQuery(api.listNearbyPeople, area, {isSearch: true});
+  useRefetchOnFocus(query.refetch);
   return query;
 }

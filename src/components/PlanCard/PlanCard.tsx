@@ -1,52 +1,45 @@
-import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import {getPhotoVariantUrl} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
-import {Image, Pressable, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Pressable, StyleSheet, Text, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useDistanceLabel} from '../../hooks/useDistanceLabel';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUsers} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
+import {CATEGORY_EMOJI, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import GoingCount from '../Attendance/GoingCount';
 import JoinButton from '../Attendance/JoinButton';
 import AppText from '../shared/AppText';
 import AvatarStack from '../shared/AvatarStack';
 import Card from '../shared/Card';
-import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import CardCover from './CardCover';
 import CountdownPill from './CountdownPill';
-import HostRow from './HostRow';
+import TimeAndPlaceLine from './TimeAndPlaceLine';
 
 interface PlanCardProps {
   plan: StoredPlan;
-  /**
-   * For a card that must leave the map visible, `compact` omits the cover and truncates the text.
-   * `minimal` has only the pitch, the countdown and Join.
-   */
-  variant?: 'full' | 'compact' | 'minimal';
+  /** False under a heading that names the day. */
+  hasDay?: boolean;
+  /** Only the pitch, the countdown and Join, for a card that must leave a short map visible. */
+  isMinimal?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export default function PlanCard({
-  plan,
-  variant = 'full',
-  style,
-}: PlanCardProps): React.JSX.Element {
-  const {t} = useTranslation();
+/** Window widths, in units of the text size. */
+const MIN_WIDTH_FOR_AVATARS = 360;
+const MIN_WIDTH_FOR_ONE_LINE = 300;
+const AVATAR_COUNT = 3;
+
+export default function PlanCard({plan, hasDay = true, isMinimal = false, style}: PlanCardProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const isMuted = useAppSelector(selectIsOffline);
-  const attendees = useUsers(plan.attendeeIds);
-  const distance = useDistanceLabel(plan.place);
-  const place = plan.place.name;
-  const isCompact = variant !== 'full';
-  const isMinimal = variant === 'minimal';
+  const attendees = useUsers(plan.attendeeIds.slice(0, AVATAR_COUNT));
+  const isWrapped = width / fontScale < MIN_WIDTH_FOR_ONE_LINE && !isMinimal;
   const openPlan = (): void => navigation.navigate('PlanDetail', {planId: plan.id});
 
   return (
-    <Card role="article" aria-label={plan.pitch} isPadded={false} style={style}>
+    <Card role="article" aria-label={plan.pitch} style={[styles.card, style]}>
       {/* Extends the pitch's press target to the whole card without nesting controls. */}
       <Pressable
         aria-hidden
@@ -54,93 +47,47 @@ export default function PlanCard({
         onPress={openPlan}
         style={({pressed}) => [StyleSheet.absoluteFill, pressed && styles.pressedBackground]}
       />
-      {plan.coverUrl !== null && !isCompact && (
-        <View style={[styles.cover, styles.passive, isMuted && styles.muted]}>
-          <Image
-            key={plan.coverUrl}
-            source={{uri: getPhotoVariantUrl(plan.coverUrl, 'medium')}}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
-      )}
       <View style={styles.content}>
-        {!isMinimal && <HostRow plan={plan} isMuted={isMuted} />}
         <Touchable onPress={openPlan} style={styles.summary}>
-          <View style={styles.line}>
-            <AppText variant="cardTitle" style={[styles.symbol, isMuted && styles.muted]}>
-              {CATEGORY_EMOJI[plan.category]}
-            </AppText>
-            <AppText
-              variant="cardTitle"
-              color={isMuted ? 'secondary' : 'text'}
-              numberOfLines={isCompact ? 2 : undefined}
-              style={styles.text}>
-              {plan.pitch}
-            </AppText>
-          </View>
-          {!isMinimal && (
-            <View style={styles.line}>
-              <View style={[styles.symbol, styles.placeIcon]}>
-                <Icon icon={faLocationDot} size={12} color="secondary" />
-              </View>
-              <AppText
-                variant="secondary"
-                numberOfLines={isCompact ? 1 : undefined}
-                ellipsizeMode="middle"
-                style={styles.text}>
-                {distance ? t('planCard.placeAndDistance', {place, distance}) : place}
-              </AppText>
-            </View>
-          )}
+          <AppText variant="pitch" color={isMuted ? 'secondary' : 'text'} numberOfLines={isWrapped ? 4 : 2}>
+            {`${CATEGORY_EMOJI[plan.category]} `}
+            <Text>{plan.pitch}</Text>
+          </AppText>
+          {!isMinimal && <TimeAndPlaceLine plan={plan} hasDay={hasDay} isWrapped={isWrapped} isMuted={isMuted} />}
         </Touchable>
-        <View style={styles.footer}>
-          <View style={[styles.attendance, styles.passive]}>
+        <View style={[styles.footer, isWrapped && styles.wrappedFooter]}>
+          <View style={[styles.attendance, isWrapped && styles.wrappedAttendance]}>
             {isMinimal ? (
               <CountdownPill plan={plan} isMuted={isMuted} />
             ) : (
               <>
-                <AvatarStack users={attendees} totalCount={plan.goingCount} isMuted={isMuted} />
-                <GoingCount plan={plan} isMuted={isMuted} style={styles.goingCount} />
+                {width / fontScale >= MIN_WIDTH_FOR_AVATARS && (
+                  <AvatarStack
+                    users={attendees} totalCount={Math.min(AVATAR_COUNT, plan.goingCount)} hasAnonymousAvatars
+                    isMuted={isMuted}
+                  />
+                )}
+                <GoingCount plan={plan} isMuted={isMuted} />
               </>
             )}
           </View>
           <JoinButton plan={plan} />
         </View>
       </View>
+      {!isMinimal && <CardCover category={plan.category} coverUrl={plan.coverUrl} isMuted={isMuted} />}
     </Card>
   );
 }
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
+    card: {flexDirection: 'row', gap: 10, padding: 9, paddingLeft: 11},
     pressedBackground: {backgroundColor: colors.input},
-    passive: {pointerEvents: 'none'},
-    muted: {opacity: 0.6, filter: 'grayscale(1)'},
-    cover: {aspectRatio: 2.8, backgroundColor: colors.input},
-    content: {
-      gap: SPACING.xs,
-      paddingHorizontal: 14,
-      paddingTop: SPACING.md,
-      paddingBottom: 10,
-      pointerEvents: 'box-none',
-    },
-    summary: {gap: SPACING.xs},
-    line: {flexDirection: 'row', gap: SPACING.sm},
-    symbol: {minWidth: 24},
-    placeIcon: {alignItems: 'center', paddingTop: 3},
-    text: {flex: 1},
-    footer: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.sm,
-      pointerEvents: 'box-none',
-    },
-    goingCount: {flexGrow: 1, flexBasis: 64},
-    attendance: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: SPACING.sm,
-    },
+    content: {flex: 1, pointerEvents: 'box-none'},
+    summary: {justifyContent: 'flex-start', gap: 2, paddingBottom: SPACING.xs},
+    // The margins absorb the part of the button's press target that is outside its pill.
+    footer: {minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', columnGap: 6, marginTop: -4, marginBottom: -6, pointerEvents: 'box-none'},
+    wrappedFooter: {flexWrap: 'wrap', marginTop: 0, marginBottom: 0, rowGap: SPACING.xs},
+    attendance: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'none'},
+    wrappedAttendance: {flexBasis: '100%'},
   });

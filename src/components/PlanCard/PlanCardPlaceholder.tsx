@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {SIZES, SPACING} from '../../theme';
+import {SIZES} from '../../theme';
 import Card from '../shared/Card';
 import Placeholder from '../shared/Placeholder';
 import PlaceholderGroup from '../shared/PlaceholderGroup';
@@ -9,24 +9,16 @@ interface PlanCardPlaceholderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export default memo(function PlanCardPlaceholder({
-  style,
-}: PlanCardPlaceholderProps): React.JSX.Element {
+/** As high as a card with a one-line pitch. */
+export default memo(function PlanCardPlaceholder({style}: PlanCardPlaceholderProps): React.JSX.Element {
   return (
-    <Card style={style}>
+    <Card isPadded={false} style={style}>
       <PlaceholderGroup style={styles.content}>
+        <Placeholder width="75%" height={16} />
+        <Placeholder width="55%" height={10} />
         <View style={styles.row}>
-          <Placeholder width={40} height={40} />
-          <View style={styles.lines}>
-            <Placeholder width="35%" />
-            <Placeholder width="50%" height={10} />
-          </View>
-        </View>
-        <Placeholder width="85%" height={18} />
-        <Placeholder width="55%" />
-        <View style={styles.row}>
-          <Placeholder width={110} height={24} />
-          <Placeholder width={76} height={SIZES.smallControl} />
+          <Placeholder width={130} height={24} />
+          <Placeholder width={58} height={SIZES.chip} />
         </View>
       </PlaceholderGroup>
     </Card>
@@ -34,7 +26,6 @@ export default memo(function PlanCardPlaceholder({
 });
 
 const styles = StyleSheet.create({
-  content: {gap: SPACING.md},
-  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 10},
-  lines: {flex: 1, gap: SPACING.sm},
+  content: {height: 96, justifyContent: 'space-between', padding: 11},
+  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
 });

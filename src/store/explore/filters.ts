@@ -1,17 +1,7 @@
-import {
-  categorySchema,
-  getPlanStartMs,
-  hasRemainingCapacity,
-  LIMITS,
-  MINUTE_MS,
-  type Plan,
-  type PlanFilterQuery,
-  type PlanPin,
-} from '@nowish/contract';
+import {categorySchema, LIMITS, MINUTE_MS, type PlanFilterQuery, type PlanPin} from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {z} from 'zod';
-import type {StoredPlan} from '../../types/StoredPlan';
-import {isInSearchArea} from '../../utils/mapRegion';
+import {getDayEnd, toTimestamp} from '../../utils/dayEnd';
 
 export const TIME_FILTERS = ['any', 'now', 'today', 'tomorrow', 'week'] as const;
 export type TimeFilter = (typeof TIME_FILTERS)[number];
@@ -19,7 +9,8 @@ export type TimeFilter = (typeof TIME_FILTERS)[number];
 export const filtersSchema = z.object({
   category: categorySchema.nullable(),
   time: z.enum(TIME_FILTERS),
-  radiusKm: z.number().min(LIMITS.filterRadiusKm.min).max(LIMITS.filterRadiusKm.max),
+  /** Null unless the user chose a distance. */
+  radiusKm: z.number().min(LIMITS.filterRadiusKm.min).max(LIMITS.filterRadiusKm.max).nullable(),
   includeFull: z.boolean(),
 });
 export type Filters = z.infer<typeof filtersSchema>;
@@ -27,60 +18,34 @@ export type Filters = z.infer<typeof filtersSchema>;
 /** The defaults of the Filters sheet, which does not hold the category. */
 export const DEFAULT_SHEET_FILTERS: Omit<Filters, 'category'> = {
   time: 'any',
-  radiusKm: LIMITS.radiusKm.default,
+  radiusKm: null,
   includeFull: false,
 };
 
 type StartRange = Pick<PlanFilterQuery, 'startsFrom' | 'startsBefore'>;
 
 const NOW_LEAD_MS = 30 * MINUTE_MS;
-/** The bound of `now` advances in steps, because each new value repeats the search. */
+/** The bound of `now` advances in steps, because each new value filters every pin again. */
 const NOW_STEP_MS = 5 * MINUTE_MS;
-const DAY_END_HOUR = 5;
 
-function toTimestamp(instantMs: number): string {
-  return new Date(instantMs).toISOString();
-}
-
-/** A day includes the night that follows it. */
-function getDayEnd(day: DateTime): string {
-  return toTimestamp(day.plus({days: 1}).set({hour: DAY_END_HOUR}).startOf('hour').toMillis());
+/** A plan that starts before this timestamp counts as "Now" in the filter, on the map and in the feed. */
+export function getNowEnd(nowMs: number): string {
+  return new Date(nowMs - (nowMs % NOW_STEP_MS) + NOW_STEP_MS + NOW_LEAD_MS).toISOString();
 }
 
 /** Days are calendar days in `timeZone`, as in the labels of the plan cards. */
 export function getStartRange(time: TimeFilter, nowMs: number, timeZone: string): StartRange {
   if (time === 'any') return {};
   if (time === 'now')
-    return {startsBefore: toTimestamp(nowMs - (nowMs % NOW_STEP_MS) + NOW_STEP_MS + NOW_LEAD_MS)};
+    return {startsBefore: getNowEnd(nowMs)};
   const now = DateTime.fromMillis(nowMs, {zone: timeZone});
-  if (time === 'today') return {startsBefore: getDayEnd(now)};
-  if (time === 'week') return {startsBefore: getDayEnd(now.endOf('week'))};
+  if (time === 'today') return {startsBefore: toTimestamp(getDayEnd(now))};
+  if (time === 'week') return {startsBefore: toTimestamp(getDayEnd(now.endOf('week')))};
   const tomorrow = now.plus({days: 1}).startOf('day');
-  return {startsFrom: toTimestamp(tomorrow.toMillis()), startsBefore: getDayEnd(tomorrow)};
+  return {startsFrom: toTimestamp(tomorrow), startsBefore: toTimestamp(getDayEnd(tomorrow))};
 }
 
-export function isInStartRange(
-  plan: Pick<Plan, 'startAt'>,
-  {startsFrom, startsBefore}: StartRange,
-): boolean {
-  return (
-    (!startsFrom || getPlanStartMs(plan) >= Date.parse(startsFrom)) &&
-    (!startsBefore || getPlanStartMs(plan) < Date.parse(startsBefore))
-  );
-}
-
-export function isPinMatch(
-  pin: Pick<PlanPin, 'lat' | 'lng' | 'category'>,
-  query: PlanFilterQuery,
-): boolean {
-  return (!query.category || pin.category === query.category) && isInSearchArea(pin, query);
-}
-
-/** Applies a search to a stored plan, so that a changed filter or plan shows before any response. */
-export function isPlanMatch(plan: StoredPlan, query: PlanFilterQuery): boolean {
-  return (
-    isPinMatch({...plan.place, category: plan.category}, query) &&
-    isInStartRange(plan, query) &&
-    (query.includeFull || plan.rsvpState === 'going' || hasRemainingCapacity(plan))
-  );
+/** UTC timestamps compare as strings, which avoids parsing thousands of them. */
+export function isInStartRange({startAt}: Pick<PlanPin, 'startAt'>, {startsFrom, startsBefore}: StartRange): boolean {
+  return (!startsFrom || startAt >= startsFrom) && (!startsBefore || startAt < startsBefore);
 }

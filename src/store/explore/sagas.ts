@@ -1,110 +1,76 @@
-import {
-  LIMITS,
-  SECOND_MS,
-  type Plan,
-  type PlanFilterQuery,
-  type SearchArea,
-} from '@nowish/contract';
+import {LIMITS, SECOND_MS, type Plan, type SearchArea} from '@nowish/contract';
 import {isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
-import {all, call, put, race, select, take, takeEvery, throttle} from 'typed-redux-saga';
+import {all, call, delay, put, race, select, take, takeEvery, throttle} from 'typed-redux-saga';
 import {fetchDevicePosition} from '../location/requests';
 import {selectChosenCity} from '../location/selectors';
-import {postPlan} from '../planForm/requests';
-import {api} from '../requests/api';
 import {selectPlansById} from '../plans/selectors';
-import {createMultiPageRequest} from '../requests/createMultiPageRequest';
+import {api} from '../requests/api';
 import {runRequest} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
-import {maintainSubscription} from '../socket/sagas';
-import {getServerEventAction} from '../socket/slice';
+import {selectFirstMissingPlanId, selectNextPagePlanIds} from './feedSelectors';
 import {isInStartRange} from './filters';
+import {convertToPin} from './pins';
+import {selectCachedPlanIds, selectPlanQuery, selectSubscribedArea} from './selectors';
 import {
-  selectFeedPlanIds,
-  selectIsPageNeeded,
-  selectIsResultCurrent,
-  selectIsResultEmpty,
-  selectNextCursor,
-} from './resultSelectors';
-import {selectPlanQuery, selectSearch, selectSearchArea, type Search} from './selectors';
-import {
-  filtersChanged,
-  mapMoved,
-  pageFailed,
-  pageReceived,
-  plansChanged,
-  refreshRequested,
-  searchFailed,
-  searchRequested,
-  searchStarted,
-  searchSucceeded,
-  viewportChanged,
-  viewportReset,
-  widerPinsReceived,
+  filtersChanged, mapMoved, pageFailed, pageReceived, pinsChanged, pinsRestored, refreshRequested, searchFailed, searchRequested, searchStarted, searchSucceeded, viewportChanged, viewportReset, widerPinsReceived,
 } from './slice';
 
 const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
-/** A repeated search reloads as many pages as the feed holds, so that its scroll position survives. */
-function* searchPlans({key, query}: Search): Saga {
-  const pageCount = yield* select((state: RootState) =>
-    selectIsResultCurrent(state) ? state.explore.pageCount : 1,
-  );
-  const fetchPages = createMultiPageRequest(
-    api.listNearbyPlans,
-    pageCount * LIMITS.pageSize.default,
-  );
-  yield* put(searchStarted());
-  const {pins, pages} = yield* all({
-    pins: call(() => runRequest(api.listPlanPins, query)),
-    pages: call(() => runRequest(fetchPages, query)),
-  });
-  if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
-  else if (pages.status === 'failed') yield* put(searchFailed(pages.failure));
-  else if (pins.status === 'succeeded' && pages.status === 'succeeded')
-    yield* put(searchSucceeded({key, pins: pins.result.items, page: pages.result}));
+function* restoreCachedPins(): Saga {
+  const plansById = yield* select(selectPlansById);
+  const plans = (yield* select(selectCachedPlanIds)).flatMap(planId => plansById[planId] ?? []);
+  yield* put(pinsRestored(plans.map(convertToPin)));
 }
 
-function* fetchRequestedPages(query: PlanFilterQuery): Saga {
-  while (true) {
-    yield* waitUntil(selectIsPageNeeded);
-    const cursor = yield* select(selectNextCursor);
-    const outcome = yield* runRequest(api.listNearbyPlans, {...query, cursor});
-    if (outcome.status === 'succeeded') yield* put(pageReceived(outcome.result));
-    if (outcome.status === 'failed') yield* put(pageFailed(outcome.failure));
-  }
-}
-
-/** A new search cancels this saga, so a late response to an earlier one is never applied. */
-function* maintainResult(search: Search | null): Saga {
-  while (search) {
-    yield* race([
-      take(isAnyOf(searchRequested, refreshRequested)),
-      call(function* loadResult(): Saga {
-        yield* searchPlans(search);
-        yield* fetchRequestedPages(search.query);
-      }),
-    ]);
-  }
-}
-
-function* fetchWiderPins(query: PlanFilterQuery | null): Saga {
+function* fetchWiderPins(area: SearchArea): Saga {
   const radius = LIMITS.filterRadiusKm.max;
-  if (!query || query.radius >= radius) return;
-  const outcome = yield* runRequest(api.listPlanPins, {...query, radius});
+  if (area.radius >= radius) return;
+  const outcome = yield* runRequest(api.listPlanPins, {...area, radius, includeFull: true});
   if (outcome.status === 'succeeded') yield* put(widerPinsReceived(outcome.result.items));
 }
 
-/** `plansSaga` refetches the plans that are already stored. */
-function* trackChangedPlans(planIds: string[]): Saga {
-  const plansById = yield* select(selectPlansById);
-  const missingIds = planIds.filter(planId => !(planId in plansById));
-  while (missingIds.length > 0) {
-    const batchIds = missingIds.splice(0, LIMITS.planIdBatchSize);
-    const outcome = yield* runRequest(api.listPlansByIds, {ids: batchIds.join(',')});
-    if (outcome.status !== 'succeeded') return void (yield* put(searchRequested()));
+/** Fetches every pin of `area`, and the first page of plans that match the filters. */
+function* searchArea(area: SearchArea): Saga {
+  const query = yield* select(selectPlanQuery);
+  yield* put(searchStarted());
+  const {pins, page} = yield* all({
+    pins: call(() => runRequest(api.listPlanPins, {...area, includeFull: true})),
+    page: call(() => runRequest(api.listNearbyPlans, query ?? area)),
+  });
+  if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
+  else if (page.status === 'failed') yield* put(searchFailed(page.failure));
+  else if (pins.status === 'succeeded' && page.status === 'succeeded') {
+    const planIds = page.result.items.map(({id}) => id);
+    yield* put(searchSucceeded({area, pins: pins.result.items, planIds}));
+    if (pins.result.items.length === 0) yield* fetchWiderPins(area);
   }
-  yield* put(plansChanged(planIds));
+}
+
+/** A new area or request cancels the search, so a late response to an earlier one is never applied. */
+function* maintainArea(area: SearchArea | null): Saga {
+  if (!area) return;
+  const isSearchRequest = isAnyOf(searchRequested, refreshRequested);
+  while (true) {
+    const {request} = yield* race({request: take(isSearchRequest), search: call(searchArea, area)});
+    if (request) continue;
+    // An overloaded server names the delay after which the search is repeated.
+    const retryAfterMs = yield* select((state: RootState) => state.explore.searchFailure?.retryAfterMs);
+    yield* race([take(isSearchRequest), ...(retryAfterMs ? [delay(retryAfterMs)] : [])]);
+  }
+}
+
+function* fetchMissingPlans(): Saga {
+  while (true) {
+    const planIds = yield* select(selectNextPagePlanIds, yield* waitUntil(selectFirstMissingPlanId));
+    const outcome = yield* runRequest(api.listPlansByIds, {ids: planIds.join(',')});
+    if (outcome.status === 'failed') yield* put(pageFailed(outcome.failure));
+    if (outcome.status !== 'succeeded') continue;
+    const receivedIds = outcome.result.items.map(({id}) => id);
+    yield* put(pageReceived(receivedIds));
+    yield* put(pinsChanged({planIds: planIds.filter(planId => !receivedIds.includes(planId)), pins: []}));
+  }
 }
 
 /** `throttle` retains the last movement of each interval. A reset discards that movement. */
@@ -131,7 +97,7 @@ function* resetViewportOnCityChange(): Saga {
   }
 }
 
-function* clearFiltersHidingPlan(plan: Plan): Saga {
+export function* clearFiltersHidingPlan(plan: Plan): Saga {
   const query = yield* select(selectPlanQuery);
   if (query?.category && query.category !== plan.category)
     yield* put(filtersChanged({category: null}));
@@ -139,20 +105,12 @@ function* clearFiltersHidingPlan(plan: Plan): Saga {
 }
 
 export function* exploreSaga(): Saga {
-  const isFeedEmpty = (yield* select(selectFeedPlanIds)).length === 0;
+  yield* restoreCachedPins();
   yield* all([
-    maintainSubscription('subscribe_area', selectSearchArea),
-    watchResync(() => watchSelector(selectSearch, maintainResult), {isImmediate: isFeedEmpty}),
-    watchSelector(
-      state => (selectIsResultEmpty(state) ? selectPlanQuery(state) : null),
-      query => watchResync(() => fetchWiderPins(query), {isImmediate: true}),
-    ),
+    watchResync(() => watchSelector(selectSubscribedArea, maintainArea), {scope: 'plans'}),
+    call(fetchMissingPlans),
     call(throttleMapMovements),
     call(resetViewportOnCityChange),
-    takeEvery(getServerEventAction('plans_changed').match, ({payload}) =>
-      trackChangedPlans(payload.planIds),
-    ),
-    takeEvery(postPlan.succeeded.match, ({payload}) => clearFiltersHidingPlan(payload.result)),
     takeEvery(isAnyOf(refreshRequested, viewportReset), () =>
       runRequest(fetchDevicePosition, undefined),
     ),

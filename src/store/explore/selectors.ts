@@ -1,17 +1,11 @@
 import {LIMITS, type Category, type PlanFilterQuery, type SearchArea} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
+import {getSupportedTimeZone} from '../../utils/timeZone';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../device/selectors';
 import {selectHomeCenter, selectLastCity} from '../location/selectors';
 import type {RootState} from '../rootReducer';
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {getStartRange, type Filters} from './filters';
-import {CACHED_PLAN_COUNT} from './slice';
-
-export interface Search {
-  /** Identifies the area and the filters. Unlike `query`, it does not change as time passes. */
-  key: string;
-  query: PlanFilterQuery;
-}
 
 export function selectFilters(state: RootState): Filters {
   return state.explore.filters;
@@ -20,6 +14,10 @@ export function selectFilters(state: RootState): Filters {
 /** Null while the All chip is selected. */
 export function selectActiveCategory(state: RootState): Category | null {
   return state.explore.filters.category;
+}
+
+export function selectChosenRadiusKm(state: RootState): number | null {
+  return state.explore.filters.radiusKm;
 }
 
 export function selectViewport(state: RootState): SearchArea | null {
@@ -32,18 +30,27 @@ export function selectIsMapMoved(state: RootState): boolean {
 
 /** Null until there is a city or a position. */
 export const selectSearchArea = createSelector(
-  [selectViewport, selectHomeCenter, selectFilters],
-  (viewport, homeCenter, {radiusKm}): SearchArea | null => {
+  [selectViewport, selectHomeCenter, selectChosenRadiusKm],
+  (viewport, homeCenter, radiusKm): SearchArea | null => {
     const center = viewport ?? homeCenter;
-    const radius = Math.min(LIMITS.radiusKm.max, Math.max(radiusKm, viewport?.radius ?? 0));
+    const radius =
+      radiusKm ?? Math.min(LIMITS.radiusKm.max, Math.max(LIMITS.radiusKm.default, viewport?.radius ?? 0));
     return center && {lat: center.lat, lng: center.lng, radius};
   },
   STABLE_RESULT_OPTIONS,
 );
 
-function selectSearchTimeZone(state: RootState): string {
-  return (selectLastCity(state) ?? selectDeviceLocale(state)).timeZone;
-}
+/** The area whose pins are held. A distance below the default only filters them. */
+export const selectSubscribedArea = createSelector(
+  [selectSearchArea],
+  (area): SearchArea | null => area && {...area, radius: Math.max(area.radius, LIMITS.radiusKm.default)},
+  STABLE_RESULT_OPTIONS,
+);
+
+export const selectSearchTimeZone = createSelector(
+  [(state: RootState) => selectLastCity(state) ?? selectDeviceLocale(state)],
+  getSupportedTimeZone,
+);
 
 export const selectPlanQuery = createSelector(
   [selectSearchArea, selectFilters, selectCurrentMinuteMs, selectSearchTimeZone],
@@ -57,21 +64,14 @@ export const selectPlanQuery = createSelector(
   STABLE_RESULT_OPTIONS,
 );
 
-const selectSearchKey = createSelector([selectSearchArea, selectFilters], (area, filters) =>
-  JSON.stringify([area, filters.category, filters.time, filters.includeFull]),
-);
-
-export const selectSearch = createSelector(
-  [selectSearchKey, selectPlanQuery],
-  (key, query): Search | null => query && {key, query},
-  STABLE_RESULT_OPTIONS,
-);
-
-export function selectLoadedPlanIds(state: RootState): string[] {
+/** The plans that are stored for a cold start. */
+export function selectCachedPlanIds(state: RootState): string[] {
   return state.explore.loadedPlanIds;
 }
 
-/** The plans that are stored for a cold start. */
-export const selectCachedPlanIds = createSelector([selectLoadedPlanIds], planIds =>
-  planIds.slice(0, CACHED_PLAN_COUNT),
+/** The plans whose cards are on screen. */
+export const selectVisiblePlanIds = createSelector(
+  [(state: RootState) => state.explore.visiblePlanIds],
+  planIdsByList => [...new Set(Object.values(planIdsByList).flat())],
+  STABLE_RESULT_OPTIONS,
 );

@@ -1,23 +1,17 @@
-import {
-  getPlanStartMs,
-  LIMITS,
-  type Page,
-  type Plan,
-  type PlanPin,
-  type SearchArea,
-} from '@nowish/contract';
-import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {LIMITS, type PlanChanges, type PlanPin, type SearchArea} from '@nowish/contract';
+import {createAction, createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {RequestFailure} from '../../types/RequestFailure';
+import {clockTicked} from '../device/slice';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
+import {plansUnavailable} from '../plans/slice';
 import {DEFAULT_SHEET_FILTERS, filtersSchema, type Filters} from './filters';
 
-/** The first page, and as many plans again from live updates. */
-export const CACHED_PLAN_COUNT = 2 * LIMITS.pageSize.default;
+const CACHED_PLAN_COUNT = 2 * LIMITS.pageSize.default;
 
 const storedExploreSchema = z.object({
   filters: filtersSchema,
-  /** The plans from pages and live updates. Their stored copies take precedence over `pins`. */
+  /** The plans that are stored whole. At a cold start they stand in for the area. */
   loadedPlanIds: z.array(z.string()),
 });
 
@@ -25,25 +19,29 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
   /** The area that the user moved the map to. */
   viewport: SearchArea | null;
   viewportResetCount: number;
-  /** The key of the last successful search. */
-  resultKey: string | null;
-  pins: PlanPin[];
-  /** The pins within the maximum filter radius, fetched only for an empty result. */
+  /** The area of the last successful search. */
+  loadedArea: SearchArea | null;
+  /** Every live plan of `loadedArea`, whatever the filters. */
+  pinsById: Record<string, PlanPin>;
+  /** The pins within the maximum filter radius, fetched only for an empty area. */
   widerPins: PlanPin[];
-  /** The plans that changed since the latest search started, which its response may predate. */
-  changedPlanIds: string[];
-  pageCount: number;
-  nextPage: {cursor: string; minStartMs: number} | null;
-  isPageRequested: boolean;
+  /** The plans of the events since the latest search started, which its response may predate. */
+  changedPlanIds: Record<string, true>;
+  /** The plans whose pins an event added within the last second. */
+  addedPlanIds: string[];
+  /** The plans on screen, by the key of their list. */
+  visiblePlanIds: Record<string, string[]>;
+  isSearching: boolean;
   isRefreshing: boolean;
   searchFailure: RequestFailure | null;
   pageFailure: RequestFailure | null;
 }
 
 interface SearchResult {
-  key: string;
+  area: SearchArea;
   pins: PlanPin[];
-  page: Page<Plan>;
+  /** The plans of the first page. */
+  planIds: string[];
 }
 
 export const mapMoved = createAction<SearchArea>('explore/mapMoved');
@@ -51,32 +49,30 @@ export const searchRequested = createAction('explore/searchRequested');
 
 const initialState: ExploreState = {
   filters: {category: null, ...DEFAULT_SHEET_FILTERS},
-  resultKey: null,
   loadedPlanIds: [],
   viewport: null,
   viewportResetCount: 0,
-  pins: [],
+  loadedArea: null,
+  pinsById: {},
   widerPins: [],
-  changedPlanIds: [],
-  pageCount: 0,
-  nextPage: null,
-  isPageRequested: false,
+  changedPlanIds: {},
+  addedPlanIds: [],
+  visiblePlanIds: {},
+  isSearching: false,
   isRefreshing: false,
   searchFailure: null,
   pageFailure: null,
 };
 
-function mergeIds(firstIds: string[], secondIds: string[]): string[] {
-  return [...new Set([...firstIds, ...secondIds])];
+function setLoadedPlanIds(state: ExploreState, planIds: string[]): void {
+  state.loadedPlanIds = [...new Set(planIds)]
+    .filter(planId => planId in state.pinsById)
+    .slice(0, CACHED_PLAN_COUNT);
 }
 
-function appendPage(state: ExploreState, {items, nextCursor}: Page<Plan>): void {
-  const lastPlan = items.at(-1);
-  const planIds = items.map(({id}) => id);
-  state.loadedPlanIds = mergeIds(state.loadedPlanIds, planIds);
-  state.pageCount += Math.ceil(items.length / LIMITS.pageSize.default);
-  state.nextPage =
-    nextCursor && lastPlan ? {cursor: nextCursor, minStartMs: getPlanStartMs(lastPlan)} : null;
+function removePin(state: ExploreState, planId: string): void {
+  state.changedPlanIds[planId] = true;
+  delete state.pinsById[planId];
 }
 
 const slice = createSlice({
@@ -84,8 +80,6 @@ const slice = createSlice({
   initialState,
   reducers: {
     filtersChanged(state, {payload}: PayloadAction<Partial<Filters>>) {
-      // A chosen radius replaces the one that zooming out produced.
-      if (state.viewport && payload.radiusKm) state.viewport.radius = payload.radiusKm;
       Object.assign(state.filters, payload);
     },
     viewportChanged(state, {payload}: PayloadAction<SearchArea>) {
@@ -98,47 +92,72 @@ const slice = createSlice({
     refreshRequested(state) {
       state.isRefreshing = true;
     },
+    pinsRestored(state, {payload: pins}: PayloadAction<PlanPin[]>) {
+      if (!state.loadedArea) for (const pin of pins) state.pinsById[pin.id] = pin;
+    },
     searchStarted(state) {
-      state.changedPlanIds = [];
+      state.changedPlanIds = {};
+      state.isSearching = true;
       state.searchFailure = null;
       state.pageFailure = null;
     },
-    searchSucceeded(state, {payload: {key, pins, page}}: PayloadAction<SearchResult>) {
-      if (key !== state.resultKey) {
-        state.widerPins = [];
-        state.isPageRequested = false;
+    searchSucceeded(state, {payload: {area, pins, planIds}}: PayloadAction<SearchResult>) {
+      const {changedPlanIds, pinsById: eventPinsById} = current(state);
+      const pinsById = Object.fromEntries(pins.map(pin => [pin.id, pin]));
+      for (const planId of Object.keys(changedPlanIds)) {
+        const eventPin = eventPinsById[planId];
+        if (!eventPin) delete pinsById[planId];
+        else if (eventPin.version > (pinsById[planId]?.version ?? 0)) pinsById[planId] = eventPin;
       }
-      state.resultKey = key;
-      state.pins = pins;
-      state.loadedPlanIds = state.changedPlanIds;
-      state.pageCount = 0;
+      state.loadedArea = area;
+      state.pinsById = pinsById;
+      state.widerPins = [];
+      state.isSearching = false;
       state.isRefreshing = false;
-      appendPage(state, page);
+      setLoadedPlanIds(state, [...planIds, ...state.loadedPlanIds]);
     },
     searchFailed(state, {payload}: PayloadAction<RequestFailure>) {
       state.searchFailure = payload;
+      state.isSearching = false;
       state.isRefreshing = false;
     },
     widerPinsReceived(state, {payload}: PayloadAction<PlanPin[]>) {
       state.widerPins = payload;
     },
+    pinsChanged(state, {payload: {planIds, pins}}: PayloadAction<Pick<PlanChanges, 'planIds' | 'pins'>>) {
+      const pinnedIds = new Set(pins.map(({id}) => id));
+      const addedIds = [...pinnedIds].filter(planId => !(planId in state.pinsById));
+      for (const planId of planIds) if (!pinnedIds.has(planId)) removePin(state, planId);
+      for (const pin of pins) {
+        state.changedPlanIds[pin.id] = true;
+        if (pin.version > (state.pinsById[pin.id]?.version ?? 0)) state.pinsById[pin.id] = pin;
+      }
+      if (addedIds.length === 0) return;
+      state.addedPlanIds = addedIds;
+      setLoadedPlanIds(state, [...state.loadedPlanIds, ...addedIds]);
+    },
+    visiblePlansChanged(state, {payload}: PayloadAction<{listKey: string; planIds: string[]}>) {
+      if (payload.planIds.length > 0) state.visiblePlanIds[payload.listKey] = payload.planIds;
+      else delete state.visiblePlanIds[payload.listKey];
+    },
     pageRequested(state) {
-      state.isPageRequested = state.nextPage !== null;
       state.pageFailure = null;
     },
-    pageReceived(state, {payload}: PayloadAction<Page<Plan>>) {
-      state.isPageRequested = false;
-      appendPage(state, payload);
+    pageReceived(state, {payload: planIds}: PayloadAction<string[]>) {
+      setLoadedPlanIds(state, [...state.loadedPlanIds, ...planIds]);
     },
     pageFailed(state, {payload}: PayloadAction<RequestFailure>) {
-      state.isPageRequested = false;
       state.pageFailure = payload;
     },
-    plansChanged(state, {payload: planIds}: PayloadAction<string[]>) {
-      state.changedPlanIds = mergeIds(planIds, state.changedPlanIds);
-      state.loadedPlanIds = mergeIds(planIds, state.loadedPlanIds);
-    },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(plansUnavailable, (state, {payload: planIds}) => {
+        for (const planId of planIds) removePin(state, planId);
+      })
+      .addCase(clockTicked, state => {
+        if (state.addedPlanIds.length > 0) state.addedPlanIds = [];
+      }),
 });
 
 export const {
@@ -146,18 +165,25 @@ export const {
   viewportChanged,
   viewportReset,
   refreshRequested,
+  pinsRestored,
   searchStarted,
   searchSucceeded,
   searchFailed,
   widerPinsReceived,
+  pinsChanged,
+  visiblePlansChanged,
   pageRequested,
   pageReceived,
   pageFailed,
-  plansChanged,
 } = slice.actions;
 
 export default declareAccountSlice(slice, {
-  version: 1,
+  version: 2,
   schema: storedExploreSchema,
-  trim: ({loadedPlanIds}) => ({loadedPlanIds: loadedPlanIds.slice(0, CACHED_PLAN_COUNT)}),
+  /** Version 1 stored the default radius where the user had chosen none. */
+  migrate(data) {
+    const stored = storedExploreSchema.parse(data);
+    if (stored.filters.radiusKm === LIMITS.radiusKm.default) stored.filters.radiusKm = null;
+    return stored;
+  },
 });

@@ -1,4 +1,4 @@
-import {endpoints, SECOND_MS, type Coordinates} from '@nowish/contract';
+import {SECOND_MS} from '@nowish/contract';
 import type {PositionResult} from '../../platform/LocationGateway';
 import {createRequest} from '../requests/createRequest';
 
@@ -18,9 +18,3 @@ export const fetchDevicePosition = createRequest('location/fetchPosition', ({pla
     }),
   ]).finally(() => clearTimeout(timer));
 });
-
-export const fetchNearestCity = createRequest(
-  'location/fetchNearestCity',
-  async ({apiClient}, {lat, lng}: Coordinates) =>
-    (await apiClient.request(endpoints.reverseGeocode, {lat, lng})).city,
-);

@@ -1,11 +1,12 @@
 import {MINUTE_MS, type City, type Coordinates} from '@nowish/contract';
+import {shallowEqual} from 'react-redux';
 import {all, delay, put, race, select, take} from 'typed-redux-saga';
 import {selectIsForeground} from '../device/selectors';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchSelector, type Saga} from '../sagaEffects';
 import {api} from '../requests/api';
-import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
+import {fetchDevicePosition, requestLocationPermission} from './requests';
 import {
   selectChosenCity,
   selectDevicePosition,
@@ -13,7 +14,7 @@ import {
   selectLocationPermission,
   selectRoundedPosition,
 } from './selectors';
-import {recentCityAdded, restoredPositionExpired} from './slice';
+import {positionReported, recentCityAdded, restoredPositionExpired} from './slice';
 
 const POSITION_INTERVAL_MS = MINUTE_MS;
 
@@ -39,13 +40,17 @@ function* trackPosition(): Saga {
 }
 
 function* reportPosition(lastLocation: Coordinates | null): Saga {
-  if (!lastLocation) return;
+  const reportedPosition = yield* select((state: RootState) => state.location.reportedPosition);
+  if (!lastLocation || shallowEqual(lastLocation, reportedPosition)) return;
   // A restored position may be days old, so a fix has to confirm it first.
   yield* waitUntil(state => selectDevicePosition(state) !== null);
-  yield* all([
-    runRequestWithRetry(fetchNearestCity, lastLocation),
+  // A report that is interrupted leaves the server at neither position for certain.
+  yield* put(positionReported(null));
+  const outcomes = yield* all([
+    runRequestWithRetry(api.reverseGeocode, lastLocation),
     runRequestWithRetry(api.updateCurrentUser, {lastLocation}),
   ]);
+  if (outcomes.every(({status}) => status === 'succeeded')) yield* put(positionReported(lastLocation));
 }
 
 function* recordRecentCity(city: City | null): Saga {

@@ -1,10 +1,11 @@
-import {citySchema, coordinatesSchema, getDistanceKm, type City} from '@nowish/contract';
+import {citySchema, coordinatesSchema, getDistanceKm, type City, type Coordinates} from '@nowish/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 import type {DevicePosition, PositionResult} from '../../platform/LocationGateway';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
-import {fetchDevicePosition, fetchNearestCity, requestLocationPermission} from './requests';
+import {api} from '../requests/api';
+import {fetchDevicePosition, requestLocationPermission} from './requests';
 
 const MIN_MOVEMENT_KM = 0.1;
 const MAX_RECENT_CITY_COUNT = 3;
@@ -15,6 +16,8 @@ const storedLocationSchema = z.object({
   /** Ignores movements below `MIN_MOVEMENT_KM`, so that GPS noise starts no search. */
   lastKnownPosition: coordinatesSchema.nullable(),
   nearestCity: citySchema.nullable(),
+  /** The rounded position that the profile holds, and that `nearestCity` was looked up for. */
+  reportedPosition: coordinatesSchema.nullable().default(null),
   /** Most recently chosen first. */
   recentCities: z.array(citySchema),
 });
@@ -32,6 +35,7 @@ const initialState: LocationState = {
   permission: null,
   lastKnownPosition: null,
   nearestCity: null,
+  reportedPosition: null,
   recentCities: [],
   status: 'pending',
   position: null,
@@ -49,6 +53,7 @@ function setPosition(state: LocationState, position: DevicePosition): void {
 function clearLastKnownPosition(state: LocationState): void {
   state.lastKnownPosition = null;
   state.nearestCity = null;
+  state.reportedPosition = null;
 }
 
 const slice = createSlice({
@@ -56,6 +61,9 @@ const slice = createSlice({
   initialState,
   reducers: {
     restoredPositionExpired: clearLastKnownPosition,
+    positionReported(state, {payload}: PayloadAction<Coordinates | null>) {
+      state.reportedPosition = payload;
+    },
     recentCityAdded(state, {payload: city}: PayloadAction<City>) {
       const otherCities = state.recentCities.filter(({id}) => id !== city.id);
       state.recentCities = [city, ...otherCities].slice(0, MAX_RECENT_CITY_COUNT);
@@ -83,10 +91,10 @@ const slice = createSlice({
         state.status = 'unavailable';
         state.position = null;
       })
-      .addCase(fetchNearestCity.succeeded, (state, {payload}) => {
-        state.nearestCity = payload.result;
+      .addCase(api.reverseGeocode.succeeded, (state, {payload}) => {
+        state.nearestCity = payload.result.city;
       }),
 });
 
-export const {recentCityAdded, restoredPositionExpired} = slice.actions;
+export const {positionReported, recentCityAdded, restoredPositionExpired} = slice.actions;
 export default declareAccountSlice(slice, {version: 1, schema: storedLocationSchema});

@@ -1,0 +1,73 @@
+import {getPlanEndMs, getPlanStartMs} from '@nowish/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useDistanceLabel} from '../../hooks/useDistanceLabel';
+import {useFormatter} from '../../hooks/useFormatter';
+import {usePlanStatus} from '../../hooks/usePlanStatus';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import {getNowEnd} from '../../store/explore/filters';
+import type {StoredPlan} from '../../types/StoredPlan';
+import {formatPlaceName} from '../../utils/formatPlaceName';
+import AppText from '../shared/AppText';
+
+interface TimeAndPlaceLineProps {
+  plan: StoredPlan;
+  hasDay: boolean;
+  /** Otherwise the line truncates the place, and never the time or the distance. */
+  isWrapped: boolean;
+  isMuted: boolean;
+}
+
+const SEPARATOR = '\u00A0· ';
+
+export default function TimeAndPlaceLine({plan, hasDay, isWrapped, isMuted}: TimeAndPlaceLineProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useAppSelector(selectCurrentMinuteMs);
+  const status = usePlanStatus(plan);
+  const distance = useDistanceLabel(plan.place);
+  const isClosed = status === 'ended' || status === 'cancelled';
+  const isNow = plan.startAt < getNowEnd(nowMs);
+  const place = formatPlaceName(plan, t);
+
+  function getTimeLabel(): string {
+    if (isClosed) return t(`planStatus.${status}`);
+    if (status === 'started') return t('planCard.until', {time: formatter.formatPlanTime(getPlanEndMs(plan), plan)});
+    if (isNow) return t('planCard.startsIn', {duration: formatter.formatTimeUntilStart(plan, nowMs)});
+    return hasDay ? formatter.formatPlanStart(plan, nowMs) : formatter.formatPlanTime(getPlanStartMs(plan), plan);
+  }
+
+  const liveColor = isNow ? 'accentText' : 'text';
+  const time = (
+    <AppText variant="chip" color={isMuted || isClosed ? 'secondary' : liveColor} style={styles.time}>
+      {getTimeLabel()}
+    </AppText>
+  );
+
+  if (isWrapped)
+    return (
+      <View>
+        {time}
+        <AppText variant="secondary">{distance ? place + SEPARATOR + distance : place}</AppText>
+      </View>
+    );
+  return (
+    <View style={styles.line}>
+      {time}
+      <View style={styles.place}>
+        <AppText variant="secondary" numberOfLines={1} style={styles.placeName}>
+          {SEPARATOR + place}
+        </AppText>
+        {distance !== null && <AppText variant="secondary">{SEPARATOR + distance}</AppText>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row'},
+  time: {fontWeight: '700'},
+  place: {flex: 1, flexDirection: 'row'},
+  placeName: {flexShrink: 1},
+});
