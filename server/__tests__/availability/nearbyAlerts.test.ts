@@ -1,5 +1,6 @@
-import {endpoints, type Coordinates} from '@nowish/contract';
+import {endpoints, getDistanceKm, type Coordinates} from '@nowish/contract';
 import {sql} from 'kysely';
+import ngeohash from 'ngeohash';
 import {createOperationContext} from '../../src/context';
 import {nearbyAlertsJob} from '../../src/modules/availability/nearbyAlerts';
 import {blockUser, createRange} from '../chat/chatFixture';
@@ -109,6 +110,38 @@ it('writes at most 3 alerts per local day, also when jobs run concurrently', asy
   server.clock.setTime('2030-06-13T08:00:00-03:00');
   await postPlanAndRunJob();
   expect(await listNotifications(subscriber)).toHaveLength(4);
+});
+
+it('writes one alert per host and local day', async () => {
+  const [subscriber, host] = [await createSubscriber(), await createTestUser(server)];
+  for (const _index of createRange(1, 3)) await createTestPlan(host);
+  await postPlanAndRunJob();
+  expect(await listNotifications(subscriber)).toHaveLength(2);
+
+  server.clock.setTime('2030-06-13T08:00:00-03:00');
+  await createTestPlan(host);
+  await runJob(server, nearbyAlertsJob.name);
+
+  expect(await listNotifications(subscriber)).toHaveLength(3);
+});
+
+it('matches a plan that is not public by its cell centre, and names only its area', async () => {
+  const {latitude, longitude} = ngeohash.decode(ngeohash.encode(MONTEVIDEO.lat, MONTEVIDEO.lng, 6));
+  const center = {lat: -34.88, lng: -56.19};
+  const centerDistanceKm = getDistanceKm(center, {lat: latitude, lng: longitude});
+  const inside = await createSubscriber({radiusKm: centerDistanceKm + 0.01}, center);
+  const outside = await createSubscriber({radiusKm: centerDistanceKm - 0.01}, center);
+  for (const [audience, latOffset] of [['approval', 0.002], ['approval', -0.002], ['invite', 0]] as const) {
+    const place = {name: 'Secret Garden', lat: latitude + latOffset, lng: longitude};
+    await createTestPlan(await createTestUser(server), {audience, place});
+  }
+
+  await runJob(server, nearbyAlertsJob.name);
+
+  const notifications = await listNotifications(inside);
+  expect(notifications).toHaveLength(2);
+  expect(JSON.stringify(notifications)).not.toContain('Secret Garden');
+  expect(await listNotifications(outside)).toEqual([]);
 });
 
 it('writes one alert for each of 1,200 subscribers, and a repeated job replaces none', async () => {

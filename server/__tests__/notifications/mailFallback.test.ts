@@ -202,10 +202,10 @@ describe('unread chat', () => {
 
   it('is not mailed after the chat is read or muted', async () => {
     const {attendee, otherAttendee, plan, hostSocket, params} = await createTestChat(server);
-    await hostSocket.sendText(plan, 'Hi');
+    const {sequenceNumber} = await hostSocket.sendText(plan, 'Hi');
     await flushChatNotifications(server);
 
-    await attendee.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: 1}});
+    await attendee.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: sequenceNumber}});
     await otherAttendee.fetchBody(endpoints.updateChat, {params, body: {isMuted: true}});
     await advanceAndSendMail();
 

@@ -101,7 +101,7 @@ export async function endAvailability(
 /** A plan that the user posts or joins ends their availability, if it starts before that ends. */
 export function endAvailabilityForPlan(
   transaction: Transaction,
-  {userId, startAt}: {userId: string; startAt: Date; now?: Date},
+  {userId, startAt}: {userId: string; startAt: Date},
 ): Promise<void> {
   return endAvailability(transaction, userId, startAt);
 }
