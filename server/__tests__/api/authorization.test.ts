@@ -1,16 +1,17 @@
 import {clientEventSchemas, endpoints, ERROR_STATUSES} from '@nowish/contract';
 import {z} from 'zod';
-import {removeAttendee} from '../chat/chatFixture';
-import {blockUser, createReport, resolveReport} from '../moderation/moderationRequests';
 import {connectRecorder} from '../realtime/SocketRecorder';
-import {createTestUser, createTestUsers, runJob, TestUser} from '../support';
+import type {TestUser} from '../support';
 import {createTestImage, sendPhoto} from '../support/testPhoto';
-import {MATRIX_ROWS, ROLES} from './authorizationMatrix';
+import {MATRIX_ROWS, OPERATIONS} from './authorizationMatrix';
+import {CookieClient} from './CookieClient';
+import {createMatrixFixture} from './matrixFixtures';
 import {setUpServerWithRoutes} from './registeredRoutes';
 import {
   buildValidPayload,
   buildValidRequest,
-  createResources,
+  GROUP_NAME,
+  isSessionPage,
   MESSAGE_TEXT,
   sendRouteRequest,
   type Resources,
@@ -19,53 +20,16 @@ import {
 // Name-only lists, from which a person can be unblocked or reported after a block.
 const NAME_ONLY_ROUTES = ['GET /me/blocks', 'GET /me/recent-people'];
 // These hold the id and no other data of a hidden plan: from the path, an own RSVP or a removal.
-const ID_ONLY_ROUTES = ['GET /p/:planId', 'GET /me/export', 'GET /me/notifications'];
+const ID_ONLY_PATTERN = /^\w+ \/(p\/|me\/export|me\/notifications)/;
+// A success of one of these gives the caller full access.
+const JOIN_ROUTES = ['POST /plans/:planId/join', 'POST /invitations/:token/accept'];
+
+const NO_ACCESS_ROLES = ['guest', 'noProfile', 'removed', 'declined', 'blocker', 'blocked', 'suspended'];
+const INVITED_ROLES = ['invited', 'groupMember'];
+const GOING_ROLES = ['attendee', 'host'];
 
 const {server, routes} = setUpServerWithRoutes();
-let unchangedFixture: ReturnType<typeof createFixture> | undefined;
-
-class Guest extends TestUser {
-  override async getAccessToken() {
-    return '';
-  }
-}
-
-async function createFixture() {
-  // Searches and the report queue then hold the rows of this fixture only.
-  for (const table of ['plans', 'users'] as const)
-    await server.database.deleteFrom(table).execute();
-  const host = await createTestUser(server, {displayName: 'Hana Quintero'});
-  const moderator = await createTestUser(server, {isModerator: true});
-  const noProfile = await createTestUser(server, {displayName: null});
-  const [nonMember, ...attendees] = await createTestUsers(server, 7);
-  const [attendee, left, removed, blocker, blocked, suspended] = attendees;
-  const resources = await createResources(host, attendees);
-  await runJob(server, 'write-chat-notifications');
-
-  await left.fetchBody(endpoints.leavePlan, {params: {planId: resources.plan.id}});
-  await removeAttendee(host, resources.plan, removed);
-  await blockUser(blocker, host);
-  await blockUser(host, blocked);
-  await resolveReport(moderator, await createReport(attendee, 'user', suspended.id), 'suspend');
-
-  const guest = new Guest(server);
-  return {
-    resources,
-    users: {
-      guest,
-      noProfile,
-      nonMember,
-      attendee,
-      left,
-      removed,
-      blocker,
-      blocked,
-      suspended,
-      moderator,
-      host,
-    },
-  };
-}
+let unchangedFixture: Awaited<ReturnType<typeof createMatrixFixture>> | undefined;
 
 async function emitEvent(user: TestUser, eventName: string, resources: Resources) {
   const recorder = await connectRecorder(user).catch(error => error);
@@ -82,37 +46,58 @@ async function runOperation(user: TestUser, operation: string, resources: Resour
   return sendRouteRequest(user, operation, buildValidRequest(operation, resources, user.id));
 }
 
-function getHiddenValues(role: string, operation: string, {plan}: Resources) {
-  if (['attendee', 'host'].includes(role)) return [];
-  if (['nonMember', 'left', 'removed', 'moderator'].includes(role)) return [MESSAGE_TEXT];
+function getAccessLevel(role: string, audience: string, hasLink: boolean) {
+  if (hasLink && ['guest', 'noProfile', 'suspended'].includes(role)) return 'summary';
+  if (NO_ACCESS_ROLES.includes(role)) return 'none';
+  if (audience === 'public' || [...GOING_ROLES, ...INVITED_ROLES].includes(role)) return 'full';
+  return audience === 'approval' || hasLink || ['left', 'linkHolder'].includes(role) ? 'summary' : 'none';
+}
+
+function getHiddenValues(role: string, {operation, audience}, {plan, otherAttendee}: Resources, body) {
+  const hasJoined = JOIN_ROUTES.includes(operation) && (body.plan ?? body).rsvpState === 'going';
+  const level = hasJoined ? 'full' : getAccessLevel(role, audience, / \/(i|invitations)\//.test(operation));
+  const isHostHidden = level === 'none' && ['guest', 'noProfile', 'blocker', 'blocked', 'suspended'].includes(role);
   return [
-    MESSAGE_TEXT,
-    ID_ONLY_ROUTES.includes(operation) ? plan.pitch : plan.id,
-    ...(NAME_ONLY_ROUTES.includes(operation) ? [] : [plan.host!.displayName]),
-  ];
+    !GOING_ROLES.includes(role) && MESSAGE_TEXT,
+    !['groupMember', 'host'].includes(role) && GROUP_NAME,
+    level !== 'full' && [plan.place.name, plan.place.geohash, otherAttendee.id],
+    level === 'none' && (ID_ONLY_PATTERN.test(operation) ? operation !== 'GET /me/notifications' && plan.pitch : plan.id),
+    isHostHidden && !NAME_ONLY_ROUTES.includes(operation) && plan.host!.displayName,
+  ].flat().filter(Boolean);
 }
 
 it('has exactly one row for every registered route and socket event', () => {
   const eventOperations = Object.keys(clientEventSchemas).map(name => `EMIT ${name}`);
 
-  expect(MATRIX_ROWS.map(row => row.operation).sort()).toEqual(
+  expect(OPERATIONS.toSorted()).toEqual(
     [...routes.keys(), ...eventOperations].sort(),
   );
 });
 
 it.each(MATRIX_ROWS)(
-  '$operation gives each role its status, no hidden value and no undeclared field',
-  async ({operation, expectedStatuses}) => {
-    const {users, resources} = await (unchangedFixture ??= createFixture());
-    if (!operation.startsWith('GET')) unchangedFixture = undefined;
+  '$operation ($audience) gives each role its status, no hidden value and no undeclared field',
+  async row => {
+    const {operation, audience, expectedStatuses} = row;
+    const fixture = unchangedFixture?.audience === audience ? unchangedFixture : await createMatrixFixture(server, audience);
+    const {users, resources, calendarUrls} = fixture;
+    unchangedFixture = operation.startsWith('GET') ? fixture : undefined;
+    const getClient = (user: TestUser, hasCookie: boolean) => (hasCookie && user.id ? new CookieClient(server, user.id, user.email) : user);
     const statuses = {};
     const leaks = [];
 
+    // The API ignores a browser's cookie, and a page ignores the app's token.
+    const otherClient = getClient(users.host, !isSessionPage(operation));
+    if (!operation.startsWith('GET /media/'))
+      expect((await runOperation(otherClient, operation, resources)).status).toBe(expectedStatuses.guest);
+
     // The host is last, so that a cancellation or a deletion affects no other role.
-    for (const role of ROLES) {
-      const {status, body} = await runOperation(users[role], operation, resources);
+    for (const role of Object.keys(expectedStatuses)) {
+      const signedUrl = operation.endsWith('signed-calendar.ics') && calendarUrls.get(users[role]);
+      const {status, body} = signedUrl
+        ? await server.guest.sendRequest('GET', signedUrl)
+        : await runOperation(getClient(users[role], isSessionPage(operation)), operation, resources);
       statuses[role] = status;
-      for (const value of getHiddenValues(role, operation, resources)) {
+      for (const value of getHiddenValues(role, row, resources, body)) {
         if (JSON.stringify(body).includes(value)) leaks.push({role, value});
       }
       // Parsing removes the fields that the schema does not declare.

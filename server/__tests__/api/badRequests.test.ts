@@ -1,7 +1,7 @@
 import {clientEventSchemas, errorResponseSchema} from '@nowish/contract';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestUser, type TestResponse} from '../support';
-import {MATRIX_ROWS} from './authorizationMatrix';
+import {OPERATIONS} from './authorizationMatrix';
 import {setUpServerWithRoutes} from './registeredRoutes';
 import {createFieldMutations, createPayloadMutations} from './schemaMutations';
 import {
@@ -26,7 +26,7 @@ const MALFORMED_BODIES = [
 ];
 
 // authorization.test.ts checks that the matrix lists every route.
-const ROUTES = MATRIX_ROWS.map(row => row.operation).filter(name => !name.startsWith('EMIT'));
+const ROUTES = OPERATIONS.filter(name => !name.startsWith('EMIT'));
 
 const {server, routes} = setUpServerWithRoutes();
 let resources: Resources;

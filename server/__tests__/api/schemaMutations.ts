@@ -9,7 +9,7 @@ const ID = '00000000-0000-0000-0000-000000000000';
 const OTHER_TYPES = [undefined, null, true, 7, 'text', [], [[]], ['a', 'b'], {}, {length: 1e9}];
 const NUMBERS = [0, -1, 0.5, 5e-324, 1e-170, 2 ** 31, 2 ** 53, -1e308, 'NaN', 'Infinity', '0x10'];
 const TIMESTAMPS = ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2030-02-30T00:00:00Z'];
-const STRINGS = [
+export const STRINGS = [
   '',
   '   ',
   ID,

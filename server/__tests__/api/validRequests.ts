@@ -1,14 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import type {ClientEventName} from '@nowish/contract';
+import {endpoints, HOUR_MS, type ClientEventName} from '@nowish/contract';
 import {getViewerMediaUrl} from '../../src/modules/media/urls';
 import {getUnsubscribeUrl} from '../../src/modules/notifications/unsubscribe';
 import {generateEmail} from '../auth/authFlow';
-import {createReport} from '../moderation/moderationRequests';
-import {connectRecorder} from '../realtime/SocketRecorder';
+import {createGroupWithMembers, createReport, fetchLinkToken, postMessage} from '../moderation/moderationRequests';
 import {
   buildPlanInput,
   createTestPlan,
-  createTestUser,
+  createTestUsers,
   MONTEVIDEO,
   type TestClient,
   type TestUser,
@@ -16,6 +15,8 @@ import {
 import {uploadTestPhoto} from '../support/testPhoto';
 
 export const MESSAGE_TEXT = 'The table by the window';
+export const GROUP_NAME = 'The Thursday regulars';
+const PLACE = {name: 'The back room', lat: -34.90123, lng: -56.18765};
 
 export interface RouteRequest {
   params: Record<string, unknown>;
@@ -25,30 +26,40 @@ export interface RouteRequest {
 
 export type Resources = Awaited<ReturnType<typeof createResources>>;
 
-/** Creates what a request can name: a plan of `host`, an attendee, a chat photo and a report. */
-export async function createResources(host: TestUser, attendees: TestUser[] = []) {
-  const otherAttendee = await createTestUser(host.server);
-  const plan = await createTestPlan(host, {attendees: [otherAttendee, ...attendees]});
-  const recorder = await connectRecorder(host);
+/** Creates what a request can name: a group, a plan, its link, an attendee, a photo message and a report. */
+export async function createResources(host: TestUser, attendees: TestUser[] = [], planOptions = {}) {
+  const [otherAttendee, otherMember, outsider] = await createTestUsers(host.server, 3);
+  const {id: groupId} = await createGroupWithMembers(host, [otherMember], GROUP_NAME);
+  const plan = await createTestPlan(host, {groupId, place: PLACE, ...planOptions});
+  const token = await fetchLinkToken(host, {planId: plan.id});
+  for (const user of [otherAttendee, ...attendees]) await user.fetchBody(endpoints.acceptInvitation, {params: {token}});
   const photoUrl = await uploadTestPhoto(host);
-  await recorder.sendMessage({planId: plan.id, text: MESSAGE_TEXT, photoUrl});
-  recorder.socket.disconnect();
   return {
     host,
     otherAttendee,
+    otherMember,
+    requester: outsider,
     plan,
+    groupId,
+    token,
+    messageId: (await postMessage(host, plan.id, MESSAGE_TEXT, photoUrl)).id,
     mediaId: /([^/]+)\.jpg$/.exec(photoUrl)![1],
-    reportId: await createReport(await createTestUser(host.server), 'user', otherAttendee.id),
+    reportId: await createReport(outsider, 'user', otherAttendee.id),
   };
+}
+
+/** These routes accept the session cookie, and every other one a bearer token. */
+export function isSessionPage(route: string) {
+  return /^\w+ \/[gip]\//.test(route);
 }
 
 /** Returns a request that passes validation. A route that is not listed here needs no input. */
 export function buildValidRequest(
   route: string,
-  {host, otherAttendee, plan, mediaId, reportId}: Resources,
+  {host, otherAttendee, otherMember, requester, plan, groupId, token, messageId, mediaId, reportId}: Resources,
   callerId: string = randomUUID(),
 ): RouteRequest {
-  const {config} = host.server.context;
+  const {config, clock} = host.server.context;
   const inputs: Record<string, Partial<RouteRequest>> = {
     'POST /auth/start': {body: {email: generateEmail(), intent: 'signUp'}},
     'POST /auth/verify': {body: {challengeId: randomUUID(), code: '123456'}},
@@ -67,6 +78,20 @@ export function buildValidRequest(
     'GET /media/:mediaId.jpg': {
       query: Object.fromEntries(new URL(getViewerMediaUrl(config, mediaId, callerId)).searchParams),
     },
+    'POST /plans/:planId/join-requests/:userId/approve': {params: {userId: requester.id}},
+    'POST /plans/:planId/join-requests/:userId/decline': {params: {userId: requester.id}},
+    'GET /plans/:planId/signed-calendar.ics': {query: {userId: callerId, expiresAtMs: 0, signature: 'unknown'}},
+    'PUT /plans/:planId/messages/:messageId/reaction': {body: {emoji: '👍'}},
+    'PUT /plans/:planId/pinned-message': {body: {messageId}},
+    'POST /groups': {body: {clientId: randomUUID(), name: 'Quiz team'}},
+    'PATCH /groups/:groupId': {body: {name: 'Quiz team'}},
+    'PATCH /me/groups/:groupId': {body: {isMuted: true}},
+    'DELETE /groups/:groupId/members/:userId': {params: {userId: otherMember.id}},
+    'PUT /me/availability': {body: {...MONTEVIDEO, categories: ['sports'], endsAt: clock.getTimestamp(HOUR_MS)}},
+    'GET /availability': {query: MONTEVIDEO},
+    'POST /p/:id': {body: {intent: 'join'}},
+    'POST /i/:id': {body: {intent: 'join'}},
+    'POST /g/:id': {body: {intent: 'mute', isMuted: 'true'}},
     'GET /people': {query: {q: plan.host!.displayName}},
     'GET /people/nearby': {query: MONTEVIDEO},
     'GET /places': {query: MONTEVIDEO},
@@ -81,6 +106,10 @@ export function buildValidRequest(
     userId: host.id,
     mediaId,
     reportId,
+    groupId,
+    token,
+    messageId,
+    id: {p: plan.id, g: groupId, i: token}[route.split('/')[1]],
     documentId: 'terms',
     signature: getUnsubscribeUrl(config, host.id).split('/').at(-1),
   };
@@ -94,6 +123,7 @@ export function buildValidPayload(eventName: ClientEventName, {plan: {id: planId
     message: {planId, clientId: randomUUID(), text: 'On my way'},
     notification_ack: {notificationIds: [randomUUID()]},
     subscribe_area: MONTEVIDEO,
+    subscribe_availability: MONTEVIDEO,
     subscribe_plans: {planIds: [planId]},
   }[eventName];
 }
@@ -106,7 +136,7 @@ export function sendRouteRequest(
   rawBody?: {contentType: string; content: string | Buffer},
 ) {
   const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_segment, name) =>
+  const path = pattern.replace('*', '').replace(/:(\w+)/g, (_segment, name) =>
     encodeURIComponent(String(params[name]).toWellFormed()),
   );
   const searchParams = new URLSearchParams(

@@ -25,7 +25,7 @@ let user: TestUser;
 beforeAll(() =>
   server.database
     .insertInto('cities')
-    .values({...LISBON, id: Number(LISBON.id), geohash: 'eycs2', population: 517_802})
+    .values({...LISBON, id: Number(LISBON.id), population: 517_802})
     .execute(),
 );
 
