@@ -2,7 +2,6 @@ import {
   expect,
   generateEmail,
   getButton,
-  getExactText,
   PITCH,
   submitEmailAndCode,
   test,
@@ -13,6 +12,7 @@ const PLACE = {name: "Joe's & Co #2", lat: 64.1835, lng: -51.7216};
 
 test('a share link that is opened while signed out lands on the plan after sign-up', async ({
   host,
+  member,
   server,
   createPlan,
   createDevice,
@@ -21,8 +21,9 @@ test('a share link that is opened while signed out lands on the plan after sign-
   const plan = await createPlan(host);
   const shareUrl = `${server.url}/p/${plan.id}`;
   const hostDevice = await openPlan(host, plan);
-  await getButton(hostDevice.page, 'Share this plan').click();
-  expect(await waitForHandoff(hostDevice)).toEqual({
+  const outsiderDevice = await openPlan(member, plan);
+  await getButton(outsiderDevice.page, 'Share').click();
+  expect(await waitForHandoff(outsiderDevice)).toEqual({
     type: 'share',
     text: expect.stringContaining(shareUrl),
   });
@@ -36,7 +37,7 @@ test('a share link that is opened while signed out lands on the plan after sign-
 
   await expect(page.getByRole('heading', {name: PITCH})).toBeVisible();
   await getButton(page, 'Join').click();
-  await expect(getExactText(hostDevice.page, 'Sofi M')).toBeVisible();
+  await expect(getButton(hostDevice.page, 'Sofi M')).toBeVisible();
   await expect(getButton(hostDevice.page, 'Share this plan')).toBeHidden();
 });
 

@@ -5,9 +5,11 @@ import {
   expectHostDetail,
   getButton,
   getPitchField,
+  getRadio,
   listOwnPlans,
   PITCH,
   postDraft,
+  pressButtons,
   startDraft,
   test,
   type ApiUser,
@@ -81,6 +83,7 @@ test('a draft that was saved despite a lost response does not overwrite its plan
   const {page} = await createDevice({user: host});
   await startDraft(page);
   await postWithoutResponse(page, host, 'connectionReset');
+  await getRadio(page, '+1 h').click();
   await getButton(page, 'Close').click();
   await expect(page.getByRole('group', {name: 'Your next plan'})).toContainText(PITCH);
 
@@ -94,6 +97,18 @@ test('a draft that was saved despite a lost response does not overwrite its plan
     'A different plan',
     PITCH,
   ]);
+});
+
+test('a new pitch that is posted from a reopened form after a lost response is a second plan', async ({host, createDevice}) => {
+  const {page} = await createDevice({user: host});
+  await startDraft(page);
+  await postWithoutResponse(page, host, 'connectionReset');
+  await getPitchField(page).fill('A different plan');
+
+  await pressButtons(page, 'Close', 'Create plan', 'Post');
+
+  await expectHostDetail(page);
+  expect((await listOwnPlans(host)).map(({pitch}) => pitch).sort()).toEqual(['A different plan', PITCH]);
 });
 
 test('a retry posts a new plan if the saved one was cancelled meanwhile', async ({

@@ -2,7 +2,7 @@ import {endpoints, HOUR_MS} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {fireEvent, screen} from '@testing-library/react-native';
 import ApiClient from '../../../src/services/ApiClient';
-import {createId, HOST, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
+import {createId, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
 const AS_HOST = {hostId: VIEWER.id, host: VIEWER, rsvpState: 'going'} as const;
@@ -10,6 +10,8 @@ const AS_ATTENDEE = {rsvpState: 'going'} as const;
 const CANCELLED = {cancelledAt: '2027-01-08T17:59:00Z'};
 const ACTION_NAMES = [
   'Join',
+  'Ask to join',
+  'Withdraw request',
   'Tell me if a spot opens',
   'Leave',
   'Open chat',
@@ -19,7 +21,7 @@ const ACTION_NAMES = [
 ];
 
 function renderPlanScreen(name, overrides, params = {}) {
-  const plan = {...PLAN, attendees: [HOST], rsvpState: null, ...overrides};
+  const plan = {...PLAN, attendees: [PLAN.attendees[0]], rsvpState: null, ...overrides};
   return renderApp({name, params: {planId: PLAN.id, ...params}}, {plan});
 }
 
@@ -31,7 +33,10 @@ describe('Plan detail', () => {
   it.each([
     ['a non-member', {}, ['Join']],
     ['a user who left', {rsvpState: 'left'} as const, ['Join']],
-    ['a removed user', {rsvpState: 'removed'} as const, []],
+    ['an outsider of an approval plan', {audience: 'approval', goingCount: 4}, ['Ask to join']],
+    ['a requester', {audience: 'approval', hasJoinRequest: true}, ['Withdraw request']],
+    ['an invitee of an approval plan', {audience: 'approval', isInvited: true}, ['Join']],
+    ['a user who left an approval plan', {audience: 'approval', rsvpState: 'left'}, ['Join']],
     ['a non-member of a full plan', {goingCount: 4}, ['Tell me if a spot opens']],
     [
       'a non-member of a full, started plan',
@@ -97,6 +102,7 @@ it('pages an attendee list past the 50 attendees of the plan', async () => {
   const attendees = Array.from({length: 53}, (_, index) => ({
     ...VIEWER,
     id: createId(100 + index),
+    guestCount: 0,
   }));
   const params = {planId: PLAN.id};
   const firstPage = {items: attendees.slice(0, 50), nextCursor: 'cursor50'};

@@ -5,6 +5,7 @@ import {
   getInitialCustomStart,
   getNextOccurrence,
   getSelectableDays,
+  getTonightStart,
   resolveStartMs,
   setWallClock,
 } from '../../../src/store/planForm/startRules';
@@ -64,6 +65,21 @@ describe('custom start', () => {
 
     expect(dates).toHaveLength(8);
     expect([dates[0], dates[7]]).toEqual(['2027-07-08', '2027-07-15']);
+  });
+
+  it('offers consecutive dates across a daylight-saving change at midnight', () => {
+    const days = getSelectableDays('America/Nuuk', Date.parse('2027-03-23T01:30Z'));
+
+    expect(days.map(({day}) => day)).toEqual([22, 23, 24, 25, 26, 27, 28, 29]);
+  });
+
+  it.each([
+    ['02:00', '2027-01-07T20:00'],
+    ['19:29', '2027-01-07T20:00'],
+    ['19:45', '2027-01-07T21:00'],
+    ['23:10', '2027-01-08T00:00'],
+  ])('at %s offers %s as tonight', (time, expectedLocalDateTime) => {
+    expect(getTonightStart('Europe/Lisbon', Date.parse(`2027-01-07T${time}Z`))).toEqual(createCustomStart(expectedLocalDateTime));
   });
 
   it('initially is an allowed start that a stored draft accepts', () => {

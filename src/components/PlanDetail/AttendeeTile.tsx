@@ -39,7 +39,7 @@ export default function AttendeeTile({
   ];
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(' ')}
       onPress={() => navigation.push('Profile', {userId: user.id})}
       style={style}>
       <View style={styles.avatar}>

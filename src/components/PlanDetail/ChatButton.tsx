@@ -2,7 +2,7 @@ import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectChatSummary} from '../../store/chat/selectors';
+import {selectUnreadCount} from '../../store/chat/selectors';
 import Button from '../shared/Button';
 
 interface ChatButtonProps {
@@ -19,7 +19,7 @@ export default function ChatButton({
 }: ChatButtonProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const count = useAppSelector(state => selectChatSummary(state, planId)?.unreadCount ?? 0);
+  const count = useAppSelector(state => selectUnreadCount(state, planId));
   return (
     <Button
       label={t('attendance.openChat')}

@@ -10,9 +10,10 @@ import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectSafetyTipsPlanId} from '../../store/planDetail/selectors';
-import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, RADII, SIZES, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {hasWrapUp} from '../../utils/attendance';
+import PinnedMessageBar from '../Chat/PinnedMessageBar';
 import Button from '../shared/Button';
 import Screen from '../shared/Screen';
 import AskSheet from './AskSheet';
@@ -81,6 +82,7 @@ export default memo(function PlanDetail({
   }
 
   function renderSections(): React.JSX.Element {
+    const pinnedMessage = <PinnedMessageBar plan={plan} lineCount={4} onPress={() => navigation.navigate('Chat', {planId: plan.id})} style={styles.pinnedMessage} />;
     if (!isLive && hasWrapUp(plan))
       return (
         <>
@@ -94,6 +96,7 @@ export default memo(function PlanDetail({
           <PlanHeading plan={plan} hasThumbnail />
           <JoinRequests plan={plan} />
           <HostPrompt plan={plan} onShare={openInviteSheet} onCancelPlan={openCancelSheet} />
+{pinnedMessage}
           <AttendanceCard plan={plan} />
           <TimeAndPlaceCard plan={plan} />
         </>
@@ -104,6 +107,7 @@ export default memo(function PlanDetail({
         {plan.coverUrl !== null && <CoverPhoto uri={plan.coverUrl} />}
         <PlanHeading plan={plan} />
         {role !== 'host' && <HostRow hostId={plan.hostId} />}
+{pinnedMessage}
         <TimeAndPlaceCard plan={plan} />
         <AttendanceCard plan={plan} />
       </>
@@ -148,4 +152,5 @@ export default memo(function PlanDetail({
 
 const styles = StyleSheet.create({
   content: {gap: SPACING.md, paddingTop: 0},
+  pinnedMessage: {borderRadius: RADII.card, borderWidth: SIZES.hairline},
 });

@@ -43,7 +43,7 @@ export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor
       );
       submittedPitches.current = [...submittedPitches.current, values.pitch];
       post.run(
-        {...submission, clientId: draft.clientId, submittedPitches: submittedPitches.current},
+        {...submission, clientId: draft.clientId, earlierAttemptCount: draft.attemptCount, submittedPitches: submittedPitches.current},
         {onSuccess: showPlan},
       );
     }

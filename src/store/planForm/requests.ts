@@ -1,4 +1,4 @@
-import {endpoints, type PlanDetail, type ReverseGeocodeResult} from '@nowish/contract';
+import {endpoints, isPlanLive, type PlanDetail, type ReverseGeocodeResult} from '@nowish/contract';
 import type {Services} from '../../services/createServices';
 import type {CompletePlanFormValues} from '../../types/PlanFormValues';
 import {getSupportedTimeZone} from '../../utils/timeZone';
@@ -23,6 +23,7 @@ interface Submission {
 
 interface PostSubmission extends Submission {
   clientId: string;
+  earlierAttemptCount: number;
   /** The pitch of each attempt since the form opened. */
   submittedPitches: string[];
 }
@@ -52,14 +53,12 @@ export const postPlan = createRequest(
       ...fields,
       clientId: submission.clientId,
     });
-    // An earlier attempt created a different plan, or one that has since closed. Its id is a clientId
-    // that a retry derives again.
-    while (
-      plan.status === 'ended' ||
-      plan.status === 'cancelled' ||
-      !isSamePlan(plan, fields, submission.submittedPitches)
-    )
+    // Each earlier attempt may have created a different plan, or one that has since closed. Its id is
+    // a clientId that a retry derives again.
+    for (let index = 0; index < submission.earlierAttemptCount; index++) {
+      if (isPlanLive(plan, context.nowMs) && isSamePlan(plan, fields, submission.submittedPitches)) break;
       plan = await apiClient.request(endpoints.createPlan, {...fields, clientId: plan.id});
+    }
     const edits = getEditsSinceCreation(plan, submission.values, context);
     return Object.keys(edits).length > 0
       ? apiClient.request(endpoints.updatePlan, {planId: plan.id, ...edits})

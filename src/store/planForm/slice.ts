@@ -11,6 +11,8 @@ const draftSchema = z.object({
   changes: planFormValuesSchema.partial(),
   /** The server's time when the draft was first submitted. */
   submittedAtMs: z.number().nullable(),
+  /** The number of presses of Post. A draft of release 1 may have had one. */
+  attemptCount: z.int().default(1),
 });
 export type PlanDraft = z.infer<typeof draftSchema>;
 
@@ -26,7 +28,7 @@ const slice = createSlice({
     draftReset: {
       prepare: (draftKey: string) => ({payload: {draftKey, clientId: generateUuid()}}),
       reducer({drafts}, {payload}: PayloadAction<{draftKey: string; clientId: string}>) {
-        drafts[payload.draftKey] = {clientId: payload.clientId, changes: {}, submittedAtMs: null};
+        drafts[payload.draftKey] = {clientId: payload.clientId, changes: {}, submittedAtMs: null, attemptCount: 0};
       },
     },
     draftChanged(
@@ -53,6 +55,7 @@ const slice = createSlice({
       if (!draft) return;
       draft.changes.pitch = payload.pitch;
       draft.submittedAtMs ??= payload.nowMs;
+      draft.attemptCount += 1;
     },
   },
   extraReducers: builder =>
