@@ -21,7 +21,7 @@ export function waitForEmptyQueue(app, timeoutMs?) {
 }
 
 export function getMessageTexts(app, planId) {
-  return app.select(selectChatHistory, planId).messages.map(({text}) => text);
+  return app.select(selectChatHistory, planId).messages.flatMap(({messageType, text}) => (messageType === 'system' ? [] : text));
 }
 
 export function createTexts(prefix, count) {

@@ -108,6 +108,7 @@ export function createMessagePage(items) {
     changeNumber: 0,
     hasMore: false,
     latestSequenceNumber: items.length,
+    lastReadSequenceNumber: 0,
     historyVersion: '0',
   };
 }

@@ -8,11 +8,11 @@ import {
 import {api} from '../../../src/store/requests/api';
 import {
   selectChatHistory,
+  selectChatListItems,
   selectOpenChat,
   selectUnreadMessageCount,
 } from '../../../src/store/chat/selectors';
 import {chatBlurred, chatRead} from '../../../src/store/chat/slice';
-import {getServerEventAction} from '../../../src/store/socket/slice';
 import {
   createTexts,
   getMessageTexts,
@@ -21,6 +21,8 @@ import {
   submitMessage,
 } from '../../support/chatActions';
 import {setUpTestApps} from '../../support/testApp';
+
+const JOIN_COUNT = 2;
 
 const server = setUpTestServer();
 const startTestApp = setUpTestApps(server);
@@ -55,7 +57,7 @@ it('opens on the newest page, loads older pages, and retains one page across an 
   await openChat(app, planId);
   expect(getMessageTexts(app, planId)).toEqual(texts.slice(20));
 
-  await app.runRequest(api.listMessages, {planId, beforeSequenceNumber: 21});
+  await app.runRequest(api.listMessages, {planId, beforeSequenceNumber: JOIN_COUNT + 21});
   expect(getMessageTexts(app, planId)).toEqual(texts);
 
   await waitUntil(() => app.platform.keyValueStore.items.get('state.chat')?.includes('Earlier 20'));
@@ -105,20 +107,38 @@ it('clears the unread count when another device reads the chat', async () => {
   await sendMessages(host, planId, ['One', 'Two']);
   await app.waitForState(state => selectUnreadMessageCount(state) === 2);
 
-  secondApp.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+  secondApp.store.dispatch(chatRead({planId, sequenceNumber: JOIN_COUNT + 2}));
 
   expect(await app.waitForState(state => selectUnreadMessageCount(state) === 0)).toBe(true);
 });
 
-it('updates the unread count although each response is slower than the next change', async () => {
-  app.proxy.interceptResponse = requestLine => {
-    if (requestLine.startsWith('GET /me/chats'))
-      app.store.dispatch(getServerEventAction('chats_changed')({planIds: [planId]}));
-  };
+it('shows a new chat, its last message and its unread count with no request but the join', async () => {
+  const {id} = await createTestPlan(host);
+  await sendMessages(host, id, ['Welcome']);
+  await app.waitForState(state => !state.chat.list.isFetching);
+  app.proxy.requestLog.length = 0;
 
-  await sendMessages(host, planId, ['One']);
+  await app.runRequest(api.joinPlan, {planId: id});
+  await sendMessages(host, id, ['One']);
 
-  expect(await app.waitForState(selectUnreadMessageCount)).toBe(1);
+  await app.waitForState(state => selectUnreadMessageCount(state) === 2);
+  expect(app.select(selectChatListItems)[0]).toMatchObject({id, summary: {lastMessage: {text: 'One'}}});
+  expect(app.proxy.requestLog.filter(line => /plans\/\w+-|chats/.test(line))).toEqual([`POST /plans/${id}/join 200`]);
+});
+
+it('shows an excerpt around an old message, and merges it once it reaches the newest page', async () => {
+  const texts = createTexts('Earlier', 130);
+  await sendMessages(host, planId, texts);
+  await openChat(app, planId);
+
+  await app.runRequest(api.listMessages, {planId, afterSequenceNumber: JOIN_COUNT + 10});
+  const {excerpt} = app.select(selectChatHistory, planId);
+  expect(excerpt.messages.map(({text}) => text)).toEqual(texts.slice(10, 60));
+  expect(getMessageTexts(app, planId)).toEqual(texts.slice(80));
+
+  await app.runRequest(api.listMessages, {planId, afterSequenceNumber: JOIN_COUNT + 60});
+  expect(app.select(selectChatHistory, planId)).toMatchObject({excerpt: undefined, hasOlderMessages: true});
+  expect(getMessageTexts(app, planId)).toEqual(texts.slice(10));
 });
 
 describe('read position', () => {
@@ -133,7 +153,7 @@ describe('read position', () => {
 
   it('is saved on entering the background, where no timer fires', async () => {
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout').mockImplementation();
-    app.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+    app.store.dispatch(chatRead({planId, sequenceNumber: JOIN_COUNT + 2}));
     setTimeoutSpy.mockRestore();
 
     app.platform.device.setState({isForeground: false});
@@ -143,9 +163,9 @@ describe('read position', () => {
 
   it('is saved after a restart when the chat was read offline', async () => {
     app.setOnline(false);
-    app.store.dispatch(chatRead({planId, sequenceNumber: 2}));
+    app.store.dispatch(chatRead({planId, sequenceNumber: JOIN_COUNT + 2}));
     await waitUntil(() =>
-      app.platform.keyValueStore.items.get('state.chat').includes('"readSequenceNumber":2'),
+      app.platform.keyValueStore.items.get('state.chat').includes(`"readSequenceNumber":${JOIN_COUNT + 2}`),
     );
     await app.start();
 

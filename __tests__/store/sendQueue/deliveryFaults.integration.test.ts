@@ -53,7 +53,7 @@ async function loadWholeHistory(app, planId, messageCount) {
         planId,
         beforeSequenceNumber: messages[0].sequenceNumber,
       });
-    return messages.length >= messageCount;
+    return getMessageTexts(app, planId).length >= messageCount;
   }, CONVERGENCE_TIMEOUT_MS);
 }
 
@@ -95,6 +95,7 @@ it(
     const rows = await server.database
       .selectFrom('messages')
       .select('text')
+      .where('messageType', '=', 'user')
       .orderBy('sequenceNumber')
       .execute();
     const storedTexts = rows.map(({text}) => text);

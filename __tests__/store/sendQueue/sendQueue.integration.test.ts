@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
 import {
   createTestPlan,
@@ -6,14 +7,16 @@ import {
   waitUntil,
 } from '../../../server/__tests__/support';
 import {createTestImage} from '../../../server/__tests__/support/testPhoto';
+import {ApiError} from '../../../server/src/errors';
 import {pickCompressedPhoto} from '../../../src/store/photos/requests';
 import {storePhoto} from '../../../src/store/sendQueue/requests';
 import {
   selectMessageDraft,
   selectPendingMessages,
   selectQueuedMessages,
+  selectStallReason,
 } from '../../../src/store/sendQueue/selectors';
-import {messageDraftChanged} from '../../../src/store/sendQueue/slice';
+import {messageDraftChanged, queuedMessageRemoved} from '../../../src/store/sendQueue/slice';
 import {selectSessionPhase} from '../../../src/store/session/selectors';
 import {signOutRequested} from '../../../src/store/session/slice';
 import {
@@ -93,6 +96,64 @@ it('marks a permanently rejected message with its reason and sends the next one'
     {text: 'Rejected', rejectionReason: 'Photos need to be JPEG, PNG or HEIC'},
   ]);
   expect(await fetchUserMessages()).toMatchObject([{text: 'Accepted'}]);
+});
+
+describe('a photo whose upload keeps failing', () => {
+  let writePhoto, clientId;
+
+  beforeEach(async () => {
+    writePhoto = jest.spyOn(server.context.mediaStore, 'writePhoto').mockRejectedValue(new ApiError('INTERNAL_ERROR'));
+    await attachPhoto(await createTestImage().jpeg().toBuffer());
+    await submitMessage(app, planId, 'Photo');
+    await submitMessage(app, planId, 'Text');
+    [{clientId}] = app.select(selectQueuedMessages);
+    await app.waitForState(state => selectStallReason(state, clientId));
+  });
+  afterEach(() => writePhoto.mockRestore());
+
+  it('lets later messages pass, and is sent once uploads work', async () => {
+    await app.waitForState(state => selectQueuedMessages(state).length === 1);
+    writePhoto.mockRestore();
+    await waitForEmptyQueue(app);
+
+    expect(await fetchUserMessages()).toMatchObject([{text: 'Text'}, {text: 'Photo'}]);
+  });
+
+  it('can be deleted', async () => {
+    app.store.dispatch(queuedMessageRemoved(clientId));
+    writePhoto.mockRestore();
+    await waitForEmptyQueue(app);
+
+    expect(await fetchUserMessages()).toMatchObject([{text: 'Text'}]);
+    expect(await app.platform.fileGateway.listStoredFiles()).toEqual([]);
+  });
+});
+
+it('retains a queued message and a draft as unsent after a removal that happened offline', async () => {
+  await openChat(app, planId);
+  app.setOnline(false);
+  await submitMessage(app, planId, 'Queued');
+  app.store.dispatch(messageDraftChanged({planId, text: 'Draft'}));
+  await host.fetchBody(endpoints.removeAttendee, {params: {planId, userId: user.id}});
+
+  app.setOnline(true);
+
+  await app.waitForState(state => selectQueuedMessages(state).filter(message => message.rejectionReason).length === 2);
+  expect(app.select(selectQueuedMessages)).toMatchObject([{text: 'Queued'}, {text: 'Draft'}]);
+});
+
+it('sends a queue and restores a draft that were stored without replyToMessageId', async () => {
+  await waitUntil(() => app.platform.keyValueStore.items.get('state.session')?.includes(user.id));
+  app.stop();
+  const message = {clientId: randomUUID(), planId, text: 'Queued', photo: null, photoUrl: null, queuedAtMs: 0, rejectionReason: null};
+  const data = {draftsByPlanId: {[planId]: {text: 'Draft', photo: null}}, messages: [message]};
+  app.platform.keyValueStore.items.set('state.sendQueue', JSON.stringify({version: 1, data}));
+
+  await app.start();
+  await waitForEmptyQueue(app);
+
+  expect(await fetchUserMessages()).toMatchObject([{text: 'Queued'}]);
+  expect(app.select(selectMessageDraft, planId).text).toBe('Draft');
 });
 
 it('lowers the JPEG quality of a picked photo until it is under 1,000,000 bytes', async () => {

@@ -1,5 +1,5 @@
 import {LIMITS, type ChatState, type ChatSummary, type Page} from '@nowish/contract';
-import {all, delay, put, select, spawn, takeLatest} from 'typed-redux-saga';
+import {all, delay, put, select, spawn, takeEvery, takeLatest} from 'typed-redux-saga';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {toStoredMessage} from '../../types/StoredMessage';
 import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
@@ -19,6 +19,7 @@ import {
   messageUpdated,
 } from '../chat/slice';
 import {selectPlan} from '../plans/selectors';
+import {pinnedMessageDeleted} from '../plans/slice';
 import {api} from '../requests/api';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
@@ -125,6 +126,11 @@ function* fetchChats(query: {cursor?: string}): Saga {
   for (const chat of outcome.result.items) yield* reconcileChat(chat);
 }
 
+function* clearDeletedPin({payload: message}: ReturnType<typeof messageUpdated>): Saga {
+  const pinnedId = (yield* select(selectPlan, message.planId))?.pinnedMessage?.id;
+  if (message.messageType === 'removed' && message.id === pinnedId) yield* put(pinnedMessageDeleted(message.planId));
+}
+
 export function* chatSyncSaga(): Saga {
   yield* all([
     watchSelector(state => selectOpenChat(state)?.planId, followOpenChat),
@@ -141,6 +147,7 @@ export function* chatSyncSaga(): Saga {
       if ('message' in ack)
         yield* put(messageReceived({message: ack.message, isContiguous: false}));
     }),
+    takeEvery(messageUpdated.match, clearDeletedPin),
     takeEveryServerEvent('room_revoked', ({planId}) => put(chatAccessLost(planId))),
   ]);
 }

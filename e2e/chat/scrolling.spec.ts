@@ -1,0 +1,98 @@
+import {endpoints, getChatDeepLink} from '@nowish/contract';
+import {expect, getButton, getMessage, pressButtons, sendMessage, test} from '../support';
+
+let host, user, params, deepLink;
+
+test.beforeEach(async ({createUser, createPlan}) => {
+  [host, user] = [await createUser({displayName: 'Sofi M'}), await createUser()];
+  params = {planId: (await createPlan(host, {attendees: [user]})).id};
+  deepLink = getChatDeepLink(params.planId);
+});
+
+function sendLines(count, prefix = 'Line') {
+  return host.sendMessages(params.planId, ...Array.from({length: count}, (_, index) => `${prefix} ${index + 1}`));
+}
+
+function markRead({sequenceNumber}) {
+  return user.call(endpoints.updateChat, {params, body: {lastReadSequenceNumber: sequenceNumber}});
+}
+
+for (const unreadCount of [2, 30, 130]) {
+  test(`a chat opens at the first of ${unreadCount} unread messages`, async ({createDevice}) => {
+    await markRead((await sendLines(160)).at(-unreadCount - 1));
+
+    const {page} = await createDevice({user, deepLink});
+
+    await expect(getMessage(page, `${unreadCount} new messages`)).toBeInViewport();
+    await expect(getMessage(page, `Line ${161 - unreadCount}`)).toBeInViewport();
+    await sendMessage(page, 'Caught up');
+    await expect(getMessage(page, 'Caught up')).toBeInViewport();
+    await expect(getMessage(page, 'Line 160')).toBeInViewport();
+    await pressButtons(page, 'Back');
+    await expect.poll(async () => (await user.call(endpoints.listChats)).items[0].unreadCount).toBe(0);
+  });
+}
+
+test('a cached chat scrolls to the messages that arrived while it was closed', async ({createDevice}) => {
+  await markRead((await sendLines(30)).at(-1));
+  const {page} = await createDevice({user});
+  await pressButtons(page, 'Chats', /Line 30/);
+  await expect(getMessage(page, 'Line 30')).toBeInViewport();
+  await pressButtons(page, 'Back');
+  await sendLines(40, 'Unread');
+
+  await pressButtons(page, /Unread 40, 40 unread/);
+
+  await expect(getButton(page, /^[23]\d new messages/)).toBeVisible();
+  await expect(getMessage(page, '40 new messages')).toBeInViewport();
+});
+
+test('a quote and the pin scroll to a message that is not loaded', async ({createDevice}) => {
+  const messages = await sendLines(160);
+  const [reply] = await host.sendMessages(params.planId, {text: 'As I said', replyToMessageId: messages[9].id});
+  await markRead(reply);
+  await host.call(endpoints.pinMessage, {params, body: {messageId: messages[119].id}});
+  const {page} = await createDevice({user, deepLink});
+
+  await pressButtons(page, 'Sofi M Line 10');
+  await expect(getMessage(page, 'Line 11')).toBeInViewport();
+  await expect(getMessage(page, 'Line 10')).toBeInViewport();
+
+  await pressButtons(page, /^Pinned by/);
+  await expect(getMessage(page, 'Line 120')).toBeInViewport();
+
+  await pressButtons(page, 'Go to the latest message');
+  await expect(getMessage(page, 'As I said')).toBeInViewport();
+});
+
+test('the chat follows a burst of messages, live and after a reconnection', async ({createDevice}) => {
+  await markRead((await sendLines(30)).at(-1));
+  const device = await createDevice({user, deepLink});
+  await expect(getMessage(device.page, 'Line 30')).toBeInViewport();
+
+  for (const prefix of ['Burst', 'A burst of messages that each take more than one line of the screen']) {
+    await sendLines(8, prefix);
+    await expect(getMessage(device.page, `${prefix} 8`)).toBeInViewport();
+  }
+  await device.setOffline(true);
+  await sendLines(20, 'Missed');
+  await device.setOffline(false);
+
+  await expect(getMessage(device.page, 'Missed 20')).toBeInViewport();
+});
+
+test('older messages load after a reconnection at the top of the list', async ({createDevice}) => {
+  await markRead((await sendLines(70)).at(-1));
+  const device = await createDevice({user, deepLink});
+  const {page} = device;
+  await getMessage(page, 'Line 70').hover();
+  await device.setOffline(true);
+  await expect(async () => {
+    await page.mouse.wheel(0, -5000);
+    await expect(getMessage(page, 'Line 22')).toBeInViewport({timeout: 1000});
+  }).toPass();
+
+  await device.setOffline(false);
+
+  await expect(getMessage(page, 'Line 20')).toBeAttached();
+});
