@@ -1,3 +1,4 @@
+import {getColorIndex} from '@nowish/contract';
 const FIXED_COLORS = {
   accent: '#2ECC71',
   accentTint: '#2ECC711F',
@@ -83,6 +84,5 @@ export function getToneBackground(colors: Colors, tone: Tone): string {
 }
 
 export function getAvatarColor(userId: string): string | undefined {
-  const checksum = Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+  return AVATAR_COLORS[getColorIndex(userId, AVATAR_COLORS.length)];
 }

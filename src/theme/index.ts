@@ -1,4 +1,4 @@
-export * from './categoryEmoji';
+export {CATEGORY_EMOJI} from '@nowish/contract';
 export * from './colors';
 export * from './MaxFontScaleContext';
 export * from './metrics';

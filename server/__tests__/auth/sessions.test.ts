@@ -1,4 +1,6 @@
 import {DAY_MS, endpoints, HOUR_MS} from '@nowish/contract';
+import {runTransaction} from '../../src/db/transaction';
+import {liftSuspension, suspendUser} from '../../src/modules/moderation/suspension';
 import {runJob, setUpTestServer, TestClient} from '../support';
 import {requestCode, signInByMail} from './authFlow';
 
@@ -71,6 +73,26 @@ describe('refresh token', () => {
       expect(status).toBe(expectedStatus);
       tokens = body;
     }
+  });
+});
+
+describe('refresh after the account was closed', () => {
+  it('gives the reason accountDeleted, also after the erasure', async () => {
+    const tokens = await signInByMail(server);
+    await new TestClient(server, tokens.accessToken).fetchBody(endpoints.deleteAccount);
+    server.clock.advance(15 * DAY_MS);
+    await runJob(server, 'erase-deleted-accounts');
+
+    expect(await refreshSession(tokens)).toMatchObject({status: 401, error: {reason: 'accountDeleted'}});
+  });
+
+  it('gives the support address during a suspension only', async () => {
+    const tokens = await signInByMail(server);
+    await runTransaction(server.database, transaction => suspendUser(transaction, tokens.user.id, server.clock.now()));
+    expect((await refreshSession(tokens)).error.message).toContain(server.context.config.supportEmail);
+
+    await runTransaction(server.database, transaction => liftSuspension(transaction, tokens.user.id, server.clock.now()));
+    expect((await refreshSession(tokens)).error.message).toContain('session has expired');
   });
 });
 

@@ -46,6 +46,10 @@ describe('POST /auth/start', () => {
 
   it.each([
     ['r&d@example.com', 'r&d@example.com'],
+    ['pat@españa.example', 'pat@xn--espaa-rta.example'],
+    ['pat.o’hara@example.org', "pat.o'hara@example.org"],
+    ['taro＠example.org', 'taro@example.org'],
+    ['ｊｉｒｏ@example。org', 'jiro@example.org'],
     ['ava@example.xn--p1ai', 'ava@example.xn--p1ai'],
     ['\u202apasted@example.com\u202c ', 'pasted@example.com'],
   ])('starts a challenge for the address %j', async (email, expectedEmail) => {
@@ -139,6 +143,32 @@ describe('POST /auth/verify', () => {
     expect((await verifyCode(verification)).status).toBe(expectedStatus);
   });
 
+  it('reads a code in Arabic-Indic digits', async () => {
+    const {challengeId, code} = await requestCode(server);
+
+    const response = await verifyCode({challengeId, code: code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit])});
+
+    expect(response.status).toBe(200);
+  });
+
+  it('names the cause of each rejected code', async () => {
+    const email = generateEmail();
+    const first = await requestCode(server, email);
+    server.clock.advance(MINUTE_MS);
+    const [second, third] = [await requestCode(server, email), await requestCode(server, email)];
+    const getReason = async body => (await verifyCode(body)).error.reason;
+
+    expect((await submitWrongCodes(first, 1))[0].error.reason).toBeUndefined();
+    expect(await getReason({...second, code: first.code})).toBe('codeFromEarlierMail');
+    expect(await getReason({...first, code: second.code})).toBe('codeFromLaterMail');
+    await verifyCode(second);
+    expect(await getReason(second)).toBe('codeUsed');
+    await submitWrongCodes(third, 5);
+    expect(await getReason(third)).toBe('codeAttemptsExhausted');
+    server.clock.advance(9 * MINUTE_MS);
+    expect(await getReason(first)).toBe('codeExpired');
+  });
+
   it('rejects a code with another challenge id', async () => {
     const email = generateEmail();
     const {code} = await requestCode(server, email);
@@ -152,8 +182,7 @@ describe('POST /auth/verify', () => {
     const {email} = await createTestUser(server);
     const challengeId = await startChallenge(
       {...server.context, now: server.clock.now(), language: 'en'},
-      email,
-      'deleteAccount',
+      {email, purpose: 'deleteAccount', network: '127.0.0.1'},
     );
     const code = extractSignInCode(await server.inbox.waitForMail({to: email}));
 

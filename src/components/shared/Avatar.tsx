@@ -1,5 +1,5 @@
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
-import {getGraphemes, getPhotoVariantUrl, PHOTO_VARIANT_EDGES_PX} from '@nowish/contract';
+import {getInitials, getPhotoVariantUrl, PHOTO_VARIANT_EDGES_PX} from '@nowish/contract';
 import {memo} from 'react';
 import {PixelRatio, StyleSheet, Text, View} from 'react-native';
 import {getAvatarColor, useTheme} from '../../theme';
@@ -23,14 +23,6 @@ interface AvatarProps {
 }
 
 const MIN_SIZE_FOR_TWO_INITIALS = 32;
-
-function getInitials(displayName: string, maxCount: number): string {
-  const words = displayName.trim().split(/\s+/, maxCount);
-  return words
-    .map(word => getGraphemes(word)[0] ?? '')
-    .join('')
-    .toUpperCase();
-}
 
 /** Decorative. The initials stay behind the photo, so they show while it loads or if it fails. */
 export default memo(function Avatar({
