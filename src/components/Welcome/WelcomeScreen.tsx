@@ -30,7 +30,6 @@ export default function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): Rea
           <InvitationHeading {...invitation} />
         ) : (
           <>
-            {' '}
             <AppText role="heading" variant="headline" isCentered>
               {t('welcome.headline')}
             </AppText>

@@ -90,5 +90,3 @@ export function* sessionSaga(): Saga {
     ),
   ]);
 }
-
-export function* currentUserSaga(): Saga {}
