@@ -8,6 +8,7 @@ import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import Avatar from '../../../src/components/shared/Avatar';
 import AvatarStack from '../../../src/components/shared/AvatarStack';
 import Button from '../../../src/components/shared/Button';
+import DoubleTapGuard from '../../../src/components/shared/DoubleTapGuard';
 import ErrorNotice from '../../../src/components/shared/ErrorNotice';
 import OptionsSheet from '../../../src/components/shared/OptionsSheet';
 import TextField from '../../../src/components/shared/TextField';
@@ -137,4 +138,24 @@ describe('OptionsSheet', () => {
     expect(screen.queryByText('Camera')).toBeNull();
     expect(onSelect).not.toHaveBeenCalled();
   });
+});
+
+it.each([
+  ['discards a tap at the same point after 300 ms', 300, {pageX: 105, pageY: 705}, 1],
+  ['accepts a tap at the same point after 400 ms', 400, {pageX: 100, pageY: 700}, 2],
+  ['accepts an immediate tap on an adjacent control', 0, {pageX: 144, pageY: 700}, 2],
+  ['accepts an immediate press from a screen reader', 0, {}, 2],
+])('DoubleTapGuard %s', (_description, delayMs, nativeEvent, expectedCount) => {
+  const onPress = jest.fn();
+  renderWithProviders(
+    <DoubleTapGuard>
+      <Button label="Join" onPress={onPress} />
+    </DoubleTapGuard>,
+  );
+
+  fireEvent.press(screen.getByText('Join'), {nativeEvent: {pageX: 100, pageY: 700}});
+  act(() => jest.advanceTimersByTime(delayMs));
+  fireEvent.press(screen.getByText('Join'), {nativeEvent});
+
+  expect(onPress).toHaveBeenCalledTimes(expectedCount);
 });

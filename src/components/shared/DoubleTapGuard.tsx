@@ -1,29 +1,40 @@
-import {createContext, useCallback, useContext, useEffect, useState} from 'react';
+import {createContext, useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 
 interface DoubleTapGuardProps {
   children: React.ReactNode;
 }
 
-interface OverlayPosition {
-  left: number;
-  top: number;
+interface Point {
+  x: number;
+  y: number;
 }
 
-type PressRecorder = (event?: GestureResponderEvent) => void;
+/** Records a press, and returns false if it is the second tap of a double tap. */
+type PressFilter = (event?: GestureResponderEvent) => boolean;
 
-const DOUBLE_TAP_TIMEOUT_MS = 500;
+/** Exceeds Android's double-tap timeout of 300 ms, but not the time to react to a new screen. */
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 /** The distance between the two taps of a double tap. The centre of an adjacent control is further. */
 const DOUBLE_TAP_SLOP = 24;
 
-const OverlayPositionContext = createContext<OverlayPosition | null>(null);
-export const PressRecorderContext = createContext<PressRecorder>(() => {});
+const GuardedPointContext = createContext<Point | null>(null);
+export const PressFilterContext = createContext<PressFilter>(() => true);
+
+function isWithinSlop(first: Point, second: Point): boolean {
+  return Math.hypot(first.x - second.x, first.y - second.y) < DOUBLE_TAP_SLOP;
+}
 
 /** Intercepts touches around the last press. A modal is a separate window, so it renders its own. */
 export function DoubleTapOverlay(): React.JSX.Element | null {
-  const position = useContext(OverlayPositionContext);
+  const point = useContext(GuardedPointContext);
   return (
-    position && <View onStartShouldSetResponder={() => true} style={[styles.overlay, position]} />
+    point && (
+      <View
+        onStartShouldSetResponder={() => true}
+        style={[styles.overlay, {left: point.x, top: point.y}]}
+      />
+    )
   );
 }
 
@@ -32,33 +43,47 @@ export function DoubleTapOverlay(): React.JSX.Element | null {
  * pressed one. A tap anywhere else is not delayed.
  */
 export default function DoubleTapGuard({children}: DoubleTapGuardProps): React.JSX.Element {
-  const [position, setPosition] = useState<OverlayPosition | null>(null);
+  const [guardedPoint, setGuardedPoint] = useState<Point | null>(null);
+  // On a phone, a tap that lands while the first one renders precedes the overlay.
+  const guardedPointRef = useRef<Point | null>(null);
 
-  const recordPress = useCallback<PressRecorder>(event => {
+  const filterPress = useCallback<PressFilter>(event => {
+    const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
     // A press from a keyboard or a screen reader has no coordinates.
-    const {pageX, pageY} = event?.nativeEvent ?? {};
-    if (pageX && pageY) setPosition({left: pageX - DOUBLE_TAP_SLOP, top: pageY - DOUBLE_TAP_SLOP});
+    if (!x || !y) return true;
+    if (guardedPointRef.current && isWithinSlop(guardedPointRef.current, {x, y})) return false;
+    guardedPointRef.current = {x, y};
+    setGuardedPoint(guardedPointRef.current);
+    return true;
   }, []);
 
   useEffect(() => {
-    if (!position) return;
-    const timer = setTimeout(() => setPosition(null), DOUBLE_TAP_TIMEOUT_MS);
+    if (!guardedPoint) return;
+    const timer = setTimeout(() => {
+      guardedPointRef.current = null;
+      setGuardedPoint(null);
+    }, DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [position]);
+  }, [guardedPoint]);
 
   return (
-    <PressRecorderContext value={recordPress}>
-      <OverlayPositionContext value={position}>
+    <PressFilterContext value={filterPress}>
+      <GuardedPointContext value={guardedPoint}>
         <View style={styles.container}>
           {children}
           <DoubleTapOverlay />
         </View>
-      </OverlayPositionContext>
-    </PressRecorderContext>
+      </GuardedPointContext>
+    </PressFilterContext>
   );
 }
 
 const styles = StyleSheet.create({
   container: {flex: 1, overflow: 'hidden'},
-  overlay: {position: 'absolute', width: 2 * DOUBLE_TAP_SLOP, height: 2 * DOUBLE_TAP_SLOP},
+  overlay: {
+    position: 'absolute',
+    width: 2 * DOUBLE_TAP_SLOP,
+    height: 2 * DOUBLE_TAP_SLOP,
+    margin: -DOUBLE_TAP_SLOP,
+  },
 });

@@ -15,7 +15,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
-import {DoubleTapOverlay, PressRecorderContext} from './DoubleTapGuard';
+import {DoubleTapOverlay, PressFilterContext} from './DoubleTapGuard';
 import FormScrollView from './FormScrollView';
 import SheetHandle from './SheetHandle';
 import SheetHeader, {type SheetHeaderProps} from './SheetHeader';
@@ -44,7 +44,7 @@ function SheetModal({
   children,
   ...headerProps
 }: SheetProps & {isMotionReduced: boolean}): React.JSX.Element {
-  const recordPress = useContext(PressRecorderContext);
+  const filterPress = useContext(PressFilterContext);
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // A Modal is above every screen, so it would cover the one that a link or a notification opens.
@@ -91,8 +91,7 @@ function SheetModal({
             accessible={false}
             tabIndex={-1}
             onPress={event => {
-              recordPress(event);
-              onClose();
+              if (filterPress(event)) onClose();
             }}
             style={[styles.closeTarget, {minHeight: insets.top + SIZES.touchTarget}]}
           />

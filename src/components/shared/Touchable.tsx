@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {SIZES} from '../../theme';
-import {PressRecorderContext} from './DoubleTapGuard';
+import {PressFilterContext} from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Accepts each tap of a rapid series, as a stepper does. */
@@ -23,14 +23,13 @@ export default function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): React.JSX.Element {
-  const recordPress = useContext(PressRecorderContext);
+  const filterPress = useContext(PressFilterContext);
   return (
     <Pressable
       role={role}
       {...pressableProps}
       onPress={event => {
-        if (!isRepeatable) recordPress(event);
-        onPress?.(event);
+        if (isRepeatable || filterPress(event)) onPress?.(event);
       }}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
