@@ -1,4 +1,4 @@
-import {OUTSIDER_FIELDS} from '@nowish/contract';
+import {getPlanDeepLink, OUTSIDER_FIELDS} from '@nowish/contract';
 
 export const NOW_MS = Date.parse('2027-01-08T18:00:00Z');
 const CREATED_AT = '2027-01-08T17:00:00.000Z';
@@ -209,11 +209,18 @@ export function createResponses(user, plan) {
     listNotifications: {
       ...createPage({
         id: createId(5),
+        collapseId: createId(5),
         type: 'plan_updated',
         planId: plan.id,
+        groupId: null,
         title: 'Plan moved',
         body: '',
+        url: getPlanDeepLink(plan.id),
+        channel: 'plans',
         isRead: false,
+        isActive: true,
+        isSilent: false,
+        isAcknowledged: true,
         createdAt: CREATED_AT,
       }),
       unreadCount: 1,
