@@ -2,6 +2,7 @@ import {LIMITS} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import {all, put, select, takeEvery} from 'typed-redux-saga';
 import {isRetryableFailure} from '../../utils/retry';
+import {selectVisiblePlanIds} from '../explore/selectors';
 import {selectFollowedPlanIds, selectPlansById, selectWatchedPlanIds} from '../plans/selectors';
 import {plansUnavailable} from '../plans/slice';
 import {api} from '../requests/api';
@@ -17,11 +18,12 @@ import {takeEveryServerEvent} from './serverEvents';
 const SUBSCRIPTION_INTERVAL_MS = 250;
 
 const selectSubscribedPlanIds = createSelector(
-  [selectWatchedPlanIds, selectFollowedPlanIds, selectPlansById],
-  (watchedIds, followedIds, plansById) => {
+  [selectWatchedPlanIds, selectVisiblePlanIds, selectFollowedPlanIds, selectPlansById],
+  (watchedIds, visibleIds, followedIds, plansById) => {
     // A screen fetches the plan that it watches.
     const loadedIds = watchedIds.filter(planId => planId in plansById);
-    return [...new Set([...loadedIds, ...followedIds])].slice(0, LIMITS.planIdBatchSize).sort();
+    const planIds = new Set([...loadedIds, ...visibleIds, ...followedIds]);
+    return [...planIds].slice(0, LIMITS.planIdBatchSize).sort();
   },
   STABLE_RESULT_OPTIONS,
 );
