@@ -33,7 +33,7 @@ async function clearMessages(
     .deleteFrom('messageReactions')
     .where(sql<boolean>`message_id = any(${messageIds})`)
     .execute();
-  await recordMessageChanges(transaction, {planId: plan.id, messageIds, isRemoval: true});
+  await recordMessageChanges(transaction, {planId: plan.id, messageIds, changeType: 'removal'});
   if (rows.some(row => row.id === plan.pinnedMessageId))
     await publishPlanChange(transaction, plan.id, {pinnedMessageId: null}, now);
   await recheckNotifications(transaction, {planId: plan.id});

@@ -41,7 +41,11 @@ export function setReaction(
     if (getChatReadOnlyReason(plan, now.getTime())) throw new ApiError('CHAT_READ_ONLY');
     if (emoji && message.messageType === 'removed') throw new ApiError('NOT_FOUND');
     if (await saveReaction(transaction, {messageId, userId}, emoji)) {
-      await recordMessageChanges(transaction, {planId, messageIds: [messageId]});
+      await recordMessageChanges(transaction, {
+        planId,
+        messageIds: [messageId],
+        changeType: 'reaction',
+      });
     }
   });
 }

@@ -43,8 +43,8 @@ const insertUnlessRepeated = defineStatement<
         and sent_at > ${bind('now')}::timestamptz - interval '1 minute'
         and sender_id is not distinct from ${bind('userId')}::uuid
         and ${buildTopic(sql`system_event`)} = ${buildTopic(event)}
-      having count(*) filter (where system_event -> 'type' = ${event} -> 'type')
-        >= ${sql.lit(MAX_REPEATS_PER_MINUTE)}
+      having count(*) > 0
+        and count(*) >= ${sql.lit(MAX_REPEATS_PER_MINUTE)} * count(distinct system_event -> 'type')
     ), counter as (
       update plans set last_sequence_number = last_sequence_number + 1
       where id = ${bind('planId')} and not exists (select from repeated)
@@ -56,7 +56,7 @@ const insertUnlessRepeated = defineStatement<
 });
 
 /**
- * Appends a system message in one round trip. After three of one type in a minute with no user
+ * Appends a system message in one round trip. After three of each type in a minute with no user
  * message between them, it overwrites the newest of that topic, so a loop cannot flood the chat.
  */
 export async function insertSystemMessage(
@@ -74,5 +74,9 @@ export async function insertSystemMessage(
     .set({systemEvent: event})
     .where('id', '=', repeated.id)
     .execute();
-  await recordMessageChanges(transaction, {planId, messageIds: [repeated.id]});
+  await recordMessageChanges(transaction, {
+    planId,
+    messageIds: [repeated.id],
+    changeType: 'overwrite',
+  });
 }
