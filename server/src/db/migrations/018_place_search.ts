@@ -76,6 +76,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (street_name, number, grid_row, grid_column, house_number)
     );
 
+    drop index nearby_alerts_geohash_index;
+    create index nearby_alerts_cell_index on nearby_alerts (left(geohash, 3), lat);
+
     -- Equal for names that differ only in case, accents, spaces and punctuation.
     create function to_place_key(place_name text) returns text
       language sql immutable parallel safe
