@@ -9,7 +9,13 @@ export type ChatServerEvent =
       isAttendance: boolean;
     }
   /** The change numbers are an inclusive range. */
-  | {type: 'messages_changed'; planId: string; firstChangeNumber: number; lastChangeNumber: number}
+  | {
+      type: 'messages_changed';
+      planId: string;
+      firstChangeNumber: number;
+      lastChangeNumber: number;
+      isReaction: boolean;
+    }
   /** A suspension or an erasure altered stored messages. */
   | {type: 'chat_history_changed'; planId: string}
   /** The user's read position or mute state changed. */

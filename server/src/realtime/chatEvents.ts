@@ -7,6 +7,8 @@ import type {Delivery, DeliveryContext} from './delivery';
 import {getChatRoom, isUserConnected} from './sockets';
 
 const DELIVERY_BATCH_SIZE = 200;
+/** However many users react to a message, its room gets one update in this interval. */
+const REACTION_INTERVAL_MS = 200;
 
 export function createChatDelivery(
   context: DeliveryContext,
@@ -23,14 +25,23 @@ export function createChatDelivery(
     maxBatchSize: DELIVERY_BATCH_SIZE,
     processBatch: events => deliverChatEvents(context, events, chatChanges.push),
   });
+  const reactionEvents = createQueue<ChatEvent>({
+    scope: 'chats',
+    intervalMs: REACTION_INTERVAL_MS,
+    processBatch: events => deliverChatEvents(context, events, chatChanges.push),
+  });
+  const hasRoom = (planId: string): boolean => io.sockets.adapter.rooms.has(getChatRoom(planId));
 
   return {
     onServerEvent: {
       messages_created(event) {
-        if (io.sockets.adapter.rooms.has(getChatRoom(event.planId))) chatEvents.push(event);
+        if (hasRoom(event.planId)) chatEvents.push(event);
         if (!event.isAttendance) chatChanges.push(event);
       },
-      messages_changed: chatEvents.push,
+      messages_changed(event) {
+        if (!event.isReaction) chatEvents.push(event);
+        else if (hasRoom(event.planId)) reactionEvents.push(event);
+      },
       chat_history_changed: chatChanges.push,
       plan_cancelled: chatEvents.push,
       chat_state_changed: chatChanges.push,
