@@ -1,7 +1,7 @@
 import type {AcceptedInvitation, JoinRequestInput} from '@nowish/contract';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
-import {acceptInvitation} from '../../store/planDetail/requests';
+import {api} from '../../store/requests/api';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {isRetryableFailure} from '../../utils/retry';
 
@@ -11,8 +11,13 @@ export interface InvitationProps {
   onRejected: () => void;
 }
 
+interface AcceptanceInput extends JoinRequestInput {
+  /** Sets the capacity alert of this plan if it is full. The rejected acceptance gives access to it. */
+  alertPlanId?: string;
+}
+
 interface Acceptance {
-  sendAcceptance: (input?: JoinRequestInput & {alertPlanId?: string}) => void;
+  sendAcceptance: (input?: AcceptanceInput) => void;
   isPending: boolean;
   failure: RequestFailure | undefined;
 }
@@ -20,21 +25,30 @@ interface Acceptance {
 /** Accepts an invitation, then replaces the screen with its plan or group. */
 export function useAcceptance({token, onRejected}: InvitationProps): Acceptance {
   const navigation = useAppNavigation();
-  const {run, ...status} = useCommand(acceptInvitation, {scope: token, failureDisplay: 'inline'});
+  const acceptance = useCommand(api.acceptInvitation, {scope: token, failureDisplay: 'inline'});
+  const capacityAlert = useCommand(api.createCapacityAlert, {scope: token});
 
-  function showTarget({plan, group}: AcceptedInvitation): void {
-    if (!navigation.isFocused()) return;
-    if (plan) navigation.replace('PlanDetail', {planId: plan.id});
-    if (group) navigation.replace('Group', {groupId: group.id});
+  function showPlan(planId: string): void {
+    if (navigation.isFocused()) navigation.replace('PlanDetail', {planId});
   }
 
-  function handleFailure(failure: RequestFailure): void {
-    if (!isRetryableFailure(failure)) onRejected();
+  function showTarget({plan, group}: AcceptedInvitation): void {
+    if (plan) showPlan(plan.id);
+    else if (group && navigation.isFocused()) navigation.replace('Group', {groupId: group.id});
+  }
+
+  function sendAcceptance({alertPlanId: planId, ...input}: AcceptanceInput = {}): void {
+    function handleFailure(failure: RequestFailure): void {
+      if (planId && failure.code === 'PLAN_FULL')
+        capacityAlert.run({planId}, {onSuccess: () => showPlan(planId)});
+      else if (!isRetryableFailure(failure)) onRejected();
+    }
+    acceptance.run({token, ...input}, {onSuccess: showTarget, onFailure: handleFailure});
   }
 
   return {
-    ...status,
-    sendAcceptance: input =>
-      run({token, ...input}, {onSuccess: showTarget, onFailure: handleFailure}),
+    sendAcceptance,
+    isPending: acceptance.isPending || capacityAlert.isPending,
+    failure: capacityAlert.isPending ? undefined : acceptance.failure,
   };
 }

@@ -1,11 +1,5 @@
-import {
-  endpoints,
-  type AcceptedInvitation,
-  type Coordinates,
-  type JoinRequestInput,
-} from '@nowish/contract';
+import {endpoints, type Coordinates} from '@nowish/contract';
 import {Platform} from 'react-native';
-import ApiError from '../../services/ApiError';
 import {getMapsAppLinks, getWebMapUrl, type DirectionsLink} from '../../utils/directions';
 import {api} from '../requests/api';
 import {createRequest} from '../requests/createRequest';
@@ -57,22 +51,4 @@ export const removeParticipant = createRequest(
     {relation, ...args}: {relation: ParticipantRelation; planId: string; userId: string},
   ) => apiClient.request(REMOVAL_ENDPOINTS[relation], args),
   {invalidates: [api.listAttendees, api.listJoinRequests, api.listInvitees]},
-);
-
-/** With `alertPlanId`, sets the capacity alert of a full plan, to which the rejected acceptance gives access. */
-export const acceptInvitation = createRequest(
-  'planDetail/acceptInvitation',
-  async (
-    {apiClient},
-    {alertPlanId: planId, ...args}: JoinRequestInput & {token: string; alertPlanId?: string},
-  ): Promise<AcceptedInvitation> => {
-    try {
-      return await apiClient.request(endpoints.acceptInvitation, args);
-    } catch (error) {
-      if (!planId || !(error instanceof ApiError) || error.failure.code !== 'PLAN_FULL')
-        throw error;
-      await apiClient.request(endpoints.createCapacityAlert, {planId});
-      return {plan: await apiClient.request(endpoints.getPlan, {planId}), group: null};
-    }
-  },
 );
