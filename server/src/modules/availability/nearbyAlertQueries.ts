@@ -1,9 +1,12 @@
 import {LIMITS, type Category, type Coordinates} from '@nowish/contract';
 import {sql, type Expression} from 'kysely';
-import {buildRowsInArea} from '../../db/buildRowsInArea';
 import type {Database, Transaction} from '../../db/database';
+import {buildDistanceKm, getCellCover} from '../../db/geography';
 import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
 import {isCellInRange} from './queries';
+
+// The length in nearby_alerts_cell_index.
+const ALERT_CELL_LENGTH = 3;
 
 /** `lat` and `lng` are the position that searches match: the cell centre of a plan that is not public. */
 export interface AlertedPlan extends Coordinates {
@@ -42,17 +45,15 @@ export async function findSubscribersInRange(
   database: Database,
   {lat, lng, category}: AlertedPlan,
 ): Promise<SubscriberGroup[]> {
-  const alerts = buildRowsInArea(
-    'nearbyAlerts',
-    ['userId', 'timeZone', 'radiusKm'],
-    {lat, lng, radius: LIMITS.filterRadiusKm.max},
-    sql`${category} = any(categories)`,
-  );
+  const area = {lat, lng, radius: LIMITS.filterRadiusKm.max};
+  const {cells, south, north} = getCellCover(area, ALERT_CELL_LENGTH);
   const {rows} = await sql<SubscriberGroup>`
-    select alert.time_zone, json_agg(alert.user_id order by alert.user_id) as user_ids
-    from (${alerts}) alert
-    where distance_km <= radius_km
-    group by alert.time_zone`.execute(database);
+    select time_zone, json_agg(user_id order by user_id) as user_ids
+    from nearby_alerts
+    where left(geohash, ${sql.lit(ALERT_CELL_LENGTH)}) = any(${cells})
+      and lat between ${south} and ${north} and ${category} = any(categories)
+      and ${buildDistanceKm(area, {lat: sql.ref('lat'), lng: sql.ref('lng')})} <= radius_km
+    group by time_zone`.execute(database);
   return rows;
 }
 
