@@ -1,15 +1,6 @@
-import {useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {use} from 'react';
+import {ReducedMotionContext} from '../theme/ReducedMotionContext';
 
 export function useReducedMotion(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsMotionReduced,
-    );
-    return () => subscription.remove();
-  }, []);
-  return isMotionReduced;
+  return use(ReducedMotionContext);
 }

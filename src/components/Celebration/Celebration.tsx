@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Easing, StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppDispatch} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {CelebrationType} from '../../store/planDetail/celebrations';
@@ -12,7 +13,6 @@ import Confetti from './Confetti';
 
 interface CelebrationProps {
   type: CelebrationType;
-  isMotionReduced: boolean;
 }
 
 const DURATION_MS = 1400;
@@ -24,11 +24,12 @@ const EMOJI: Record<CelebrationType, string> = {
 };
 
 /** Plays a haptic and shows a label that takes no touches. With reduced motion, the label only fades. */
-export default function Celebration({type, isMotionReduced}: CelebrationProps): React.JSX.Element {
+export default function Celebration({type}: CelebrationProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const {hapticsGateway} = usePlatform();
+  const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const label = t(`celebration.${type}`);
   useAnnouncement(label);

@@ -36,14 +36,14 @@ const SLIDE_DURATION_MS = 220;
 
 function SheetModal({
   isVisible: isRequested,
-  isMotionReduced,
   onClose,
   onDismissed,
   footer,
   isPadded = true,
   children,
   ...headerProps
-}: SheetProps & {isMotionReduced: boolean}): React.JSX.Element {
+}: SheetProps): React.JSX.Element {
+  const isMotionReduced = useReducedMotion();
   const filterPress = useContext(PressFilterContext);
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -116,11 +116,9 @@ function SheetModal({
 
 /** Mounts the modal at its first opening, so that an unused sheet adds no work to its screen's renders. */
 export default function Sheet(props: SheetProps): React.JSX.Element | null {
-  // The setting loads asynchronously, so it is read before the modal mounts.
-  const isMotionReduced = useReducedMotion();
   const [hasOpened, setHasOpened] = useState(false);
   if (props.isVisible && !hasOpened) setHasOpened(true);
-  return hasOpened ? <SheetModal {...props} isMotionReduced={isMotionReduced} /> : null;
+  return hasOpened ? <SheetModal {...props} /> : null;
 }
 
 const createStyles = ({colors}: Theme) =>
