@@ -35,6 +35,8 @@ function* pollPosition(isForeground: boolean): Saga {
 }
 
 function* trackPosition(): Saga {
+  // A background refresh has no screen on which to prompt.
+  yield* waitUntil(selectIsForeground);
   yield* promptForMissingPermission();
   yield* watchSelector(selectIsForeground, pollPosition);
 }
@@ -50,7 +52,8 @@ function* reportPosition(lastLocation: Coordinates | null): Saga {
     runRequestWithRetry(api.reverseGeocode, lastLocation),
     runRequestWithRetry(api.updateCurrentUser, {lastLocation}),
   ]);
-  if (outcomes.every(({status}) => status === 'succeeded')) yield* put(positionReported(lastLocation));
+  if (outcomes.every(({status}) => status === 'succeeded'))
+    yield* put(positionReported(lastLocation));
 }
 
 function* recordRecentCity(city: City | null): Saga {
