@@ -21,9 +21,11 @@ export function registerInvitationRoutes(app: FastifyInstance): void {
     resetGroupLink(context, params.groupId),
   );
 
-  registerEndpoint(app, endpoints.getInvitation, ({context, params}) =>
-    getInvitation(context, params.token),
-  );
+  registerEndpoint(app, endpoints.getInvitation, ({context, params, request: {session}}) => {
+    // An account without a profile is not a member yet, so it has the access of a signed-out caller.
+    const userId = session?.hasProfile ? session.userId : null;
+    return getInvitation({...context, userId}, params.token);
+  });
 
   registerEndpoint(app, endpoints.acceptInvitation, ({context, params, body}) =>
     acceptInvitation(context, params.token, body),
