@@ -71,6 +71,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index reports_mail_index on reports (mailed_at);
     create index users_moderator_index on users (id) where is_moderator;
 
+    create table group_departures (
+      group_id uuid not null references groups on delete cascade,
+      user_id uuid not null references users on delete cascade,
+      primary key (group_id, user_id)
+    );
+    create index group_departures_user_index on group_departures (user_id);
+
     alter table moderation_log
       add report_id uuid references reports on delete set null,
       add removed_counts jsonb not null default '{}';

@@ -27,8 +27,15 @@ interface GroupRemovalsTable {
   blockerId: string | null;
 }
 
+/** Everyone who has left a group or was removed from it. They can still report it and its plans. */
+interface GroupDeparturesTable {
+  groupId: string;
+  userId: string;
+}
+
 export interface GroupTables {
   groups: GroupsTable;
   groupMembers: GroupMembersTable;
   groupRemovals: GroupRemovalsTable;
+  groupDepartures: GroupDeparturesTable;
 }
