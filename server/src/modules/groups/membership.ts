@@ -1,6 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {sql, type Updateable} from 'kysely';
 import {isPlanVisible} from '../../access/planPolicy';
+import {raisePlanVersions} from '../../access/planVersions';
 import {lockActiveUser} from '../../access/userLocks';
 import type {Transaction} from '../../db/database';
 import {isLiveAt} from '../../db/planRow';
@@ -16,6 +17,7 @@ import {
   findMemberIds,
   findOwnGroups,
   lockGroups,
+  upsertRemoval,
   type GroupAccess,
   type GroupRow,
 } from './queries';
@@ -55,6 +57,7 @@ export async function saveGroupChange(
   await publishUserEvent(transaction, await findMemberIds(transaction, groupId), 'group_changed', {
     groupId,
   });
+  if (columns.name !== undefined) await raisePlanVersions(transaction, sql`group_id = ${groupId}`);
 }
 
 export async function addMember(
@@ -101,6 +104,11 @@ export async function deleteMember(
       .where('userId', '=', userId)
       .execute();
   });
+  await transaction
+    .insertInto('groupDepartures')
+    .values({groupId, userId})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
   const [nextOwnerId] = await findMemberIds(transaction, groupId);
   if (nextOwnerId === undefined)
     await transaction.deleteFrom('groups').where('id', '=', groupId).execute();
@@ -131,7 +139,7 @@ export async function removeMember(
 ): Promise<void> {
   const groupId = group.id;
   await deleteMember(transaction, group, {userId, now});
-  await transaction.insertInto('groupRemovals').values({groupId, userId, blockerId}).execute();
+  await upsertRemoval(transaction, {groupId, userId, blockerId});
   // The removed user could otherwise return with another account.
   if (await deleteGroupLink(transaction, groupId)) {
     await createNotifications(transaction, {
