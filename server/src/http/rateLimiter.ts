@@ -18,6 +18,8 @@ export const RATE_LIMITS = {
   upload: {points: 60, windowMs: MINUTE_MS, store: 'database'},
   export: {points: 10, windowMs: HOUR_MS, store: 'database'},
   report: {points: 100, windowMs: DAY_MS, store: 'database'},
+  invitingPost: {points: 50, windowMs: DAY_MS, store: 'database'},
+  joinNote: {points: 100, windowMs: DAY_MS, store: 'database'},
   message: {points: 400, windowMs: MINUTE_MS, store: 'memory'},
   socketEvent: {points: 600, windowMs: MINUTE_MS, store: 'memory'},
   // Per mailbox and client, which is a known device or else a network.
