@@ -5,6 +5,9 @@ import {
   setUpTestServer,
   waitUntil,
 } from '../../../server/__tests__/support';
+import {runTransaction} from '../../../server/src/db/transaction';
+import {RATE_LIMITS} from '../../../server/src/http/rateLimiter';
+import {suspendUser} from '../../../server/src/modules/moderation/suspension';
 import {selectNowMs} from '../../../src/store/device/selectors';
 import {selectPlan} from '../../../src/store/plans/selectors';
 import {api} from '../../../src/store/requests/api';
@@ -34,6 +37,32 @@ function getStoredText() {
 
 function getRefreshRequests() {
   return app.proxy.requestLog.filter(line => line.includes('/auth/refresh'));
+}
+
+/** Leaves a scheduled reminder and an export file on the device. */
+async function createAccountTraces() {
+  await waitUntil(() => app.platform.device.state.scheduledNotifications.length > 0);
+  await app.platform.fileGateway.shareTextFile({
+    fileName: 'export.json',
+    mimeType: 'application/json',
+    content: '{}',
+  });
+}
+
+async function expectAccountCleared() {
+  await waitUntil(() => !getStoredText().includes(user.id));
+  for (const text of [plan.id, user.email]) expect(getStoredText()).not.toContain(text);
+  expect(app.select(selectIsSessionExpired)).toBe(false);
+  expect(app.platform.device.state).toMatchObject({
+    scheduledNotifications: [],
+    sharedFileName: null,
+  });
+}
+
+async function expectSessionRevoked(refreshToken) {
+  await waitUntil(() => app.platform.tokenStore.tokens === null);
+  const {status} = await server.guest.call(endpoints.refreshSession, {body: {refreshToken}});
+  expect(status).toBe(401);
 }
 
 async function expireSession() {
@@ -85,6 +114,7 @@ it('restores the session and the cached plans after a restart without a network'
 });
 
 it('starts as a guest when app storage is empty but the keychain holds tokens', async () => {
+  const {refreshToken} = app.platform.tokenStore.tokens;
   app.stop();
   app.platform.keyValueStore.items.clear();
 
@@ -92,21 +122,75 @@ it('starts as a guest when app storage is empty but the keychain holds tokens', 
 
   expect(app.select(selectSessionPhase)).toBe('guest');
   expect(app.select(selectIsSessionExpired)).toBe(false);
-  expect(app.platform.tokenStore.tokens).toBeNull();
+  await expectSessionRevoked(refreshToken);
 });
 
 it('revokes the session and clears the account from the device at sign-out', async () => {
   const {refreshToken} = app.platform.tokenStore.tokens;
+  await createAccountTraces();
 
   app.store.dispatch(signOutRequested());
-  await waitUntil(() => !getStoredText().includes(user.id));
 
-  expect(getStoredText()).not.toContain(plan.id);
-  expect(app.platform.tokenStore.tokens).toBeNull();
-  expect(app.platform.device.state.scheduledNotifications).toEqual([]);
-  expect((await server.guest.call(endpoints.refreshSession, {body: {refreshToken}})).status).toBe(
-    401,
+  await expectAccountCleared();
+  await expectSessionRevoked(refreshToken);
+});
+
+it.each([false, true])(
+  'revokes the session of an offline sign-out on reconnecting (restart: %s)',
+  async isRestarted => {
+    const {refreshToken} = app.platform.tokenStore.tokens;
+    await createAccountTraces();
+    app.setOnline(false);
+    app.store.dispatch(signOutRequested());
+    await expectAccountCleared();
+
+    if (isRestarted) await app.start();
+    app.setOnline(true);
+
+    await expectSessionRevoked(refreshToken);
+    expect(app.select(selectSessionPhase)).toBe('guest');
+  },
+);
+
+it.each([true, false])(
+  'says that the account was deleted elsewhere, and clears it (online: %s)',
+  async isOnline => {
+    await createAccountTraces();
+    app.setOnline(isOnline);
+
+    await user.fetchBody(endpoints.deleteAccount);
+    app.setOnline(true);
+
+    await expectAccountCleared();
+    expect(app.store.getState().signIn.accountClosedMessage).toContain('Your account was deleted');
+  },
+);
+
+it('tells a suspended user at once, with the support address', async () => {
+  await createAccountTraces();
+
+  await runTransaction(server.database, transaction =>
+    suspendUser(transaction, user.id, server.clock.now()),
   );
+
+  await expectAccountCleared();
+  expect(app.store.getState().signIn.accountClosedMessage).toContain(
+    server.context.config.supportEmail,
+  );
+});
+
+it('stays far below its read limit while another user blocks and unblocks it at their write limit', async () => {
+  const blocker = await createTestUser(server);
+  const params = {userId: user.id};
+  app.proxy.requestLog.length = 0;
+
+  for (let count = 1; count < RATE_LIMITS.write.points / 2; count += 1) {
+    await blocker.fetchBody(endpoints.blockUser, {params});
+    await blocker.fetchBody(endpoints.unblockUser, {params});
+  }
+
+  expect((await app.runRequest(api.getCurrentUser)).result.id).toBe(user.id);
+  expect(app.proxy.requestLog.length).toBeLessThan(RATE_LIMITS.read.points / 6);
 });
 
 it('retains the account state when the same user signs in after an expiry', async () => {

@@ -6,34 +6,37 @@ import {delayWhileForeground, getServices, waitUntil, type Saga} from '../sagaEf
 import {selectStorableState} from '../storableState';
 import {stateReadFailed, stateReadRequested} from './actions';
 import type StateStorage from './StateStorage';
+import type {ReadOptions} from './StateStorage';
 
 const WRITE_INTERVAL_MS = 250;
 const READ_RETRY_COUNT = 3;
 
-/** Repeats a failed read of device storage, and reports each error. Returns undefined if none succeeds. */
-export function* readWithRetry<Value>(read: () => Promise<Value>): Saga<Value | undefined> {
+/**
+ * Repeats a failed read of device storage, and reports each error. After the retries it asks the
+ * user, so unreadable data is replaced only by their choice.
+ */
+export function* readStorage<Value>(read: (options: ReadOptions) => Promise<Value>): Saga<Value> {
   const {crashReporter} = (yield* getServices()).platform;
-  for (let retryCount = 0; retryCount <= READ_RETRY_COUNT; retryCount += 1) {
-    if (retryCount > 0) yield* delay(getBackoffDelayMs(retryCount - 1));
+  let options: ReadOptions = {};
+  for (let retryCount = 0; ; retryCount += 1) {
     try {
-      return (yield* call(read)) as Value;
+      return (yield* call(read, options)) as Value;
     } catch (error) {
       crashReporter.reportError(error);
     }
+    if (retryCount < READ_RETRY_COUNT) {
+      yield* delay(getBackoffDelayMs(retryCount));
+    } else {
+      yield* put(stateReadFailed());
+      options = (yield* take(stateReadRequested.match)).payload;
+    }
   }
-  return undefined;
 }
 
-/** Nothing is written until this returns, so unreadable data is replaced only by the user's choice. */
+/** Nothing is written until this returns. */
 export function* restoreState(): Saga {
   const storage = yield* getContext<StateStorage>('stateStorage');
-  let state = yield* readWithRetry(() => storage.readState());
-  while (!state) {
-    yield* put(stateReadFailed());
-    const {payload: options} = yield* take(stateReadRequested.match);
-    state = yield* readWithRetry(() => storage.readState(options));
-  }
-  yield* put(stateRestored(state));
+  yield* put(stateRestored(yield* readStorage(options => storage.readState(options))));
 }
 
 /** Returns once the current state is in device storage. */

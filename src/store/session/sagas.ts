@@ -5,7 +5,7 @@ import {getBackoffDelayMs} from '../../utils/retry';
 import {serverResponded} from '../connectivity/slice';
 import {selectIsForeground} from '../device/selectors';
 import {accountCleared, sessionStarted} from '../lifecycleActions';
-import {persistState, readWithRetry} from '../persistence/sagas';
+import {persistState, readStorage} from '../persistence/sagas';
 import {api} from '../requests/api';
 import {createRequest} from '../requests/createRequest';
 import {runRequest} from '../requests/sagas';
@@ -23,7 +23,10 @@ const revokeDetachedSessions = createRequest('session/revokeDetachedSessions', (
 export function* restoreSession(): Saga {
   const {apiClient} = yield* getServices();
   const user = yield* select(selectCurrentUser);
-  const hasTokens = yield* readWithRetry(() => apiClient.restoreSession());
+  const hasTokens = yield* readStorage(({isUnreadableDataDiscarded}) => {
+    const reading = apiClient.restoreSession();
+    return isUnreadableDataDiscarded ? reading.catch(() => false) : reading;
+  });
   // Without a stored user, tokens and account data have no owner. They remain after an offline or
   // interrupted sign-out, a corrupt entry, or a reinstall, which the iOS keychain outlives.
   if (!user) yield* put(signOutRequested());
