@@ -6,6 +6,8 @@ import {findKeyReferences, WILDCARD} from './support/findKeyReferences';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+/** A notification's variant is an i18next context, and one category is named `other`. */
+const VARIANT_SUFFIX = /(?<=^notifications\.\w+\.(?:title|body))_(\w+)$/;
 
 function flattenObject(value: unknown, keyPath: string[] = []): [string, string][] {
   return typeof value === 'object' && value !== null
@@ -61,6 +63,7 @@ describe.each([contract, app, server])('$name', currentPackage => {
     // A template uses a key only if the values that complete it also occur in the code.
     const isUsed = (key: string) =>
       literals.has(key) ||
+      (literals.has(VARIANT_SUFFIX.exec(key)?.[1]) && isUsed(key.replace(VARIANT_SUFFIX, ''))) ||
       patterns.some(pattern => matchKey(pattern, key)?.every(value => literals.has(value)));
 
     expect(keys.filter(key => !isUsed(key))).toEqual([]);
@@ -80,8 +83,11 @@ describe.each([contract, app, server])('$name', currentPackage => {
     'has a text in %s for each key and plural category, and no other',
     language => {
       const {pluralCategories} = new Intl.PluralRules(language).resolvedOptions();
+      const isPlural = (key: string) =>
+        PLURAL_SUFFIX.test(key) &&
+        (!VARIANT_SUFFIX.test(key) || englishTexts.has(key.replace(PLURAL_SUFFIX, '_one')));
       const expectedKeys = [...englishTexts.keys()].flatMap(key =>
-        PLURAL_SUFFIX.test(key)
+        isPlural(key)
           ? pluralCategories.map(category => key.replace(PLURAL_SUFFIX, `_${category}`))
           : key,
       );
@@ -113,7 +119,7 @@ it('has a message for each error code', () => {
 });
 
 it.each(notificationSchema.shape.type.options)('has a title and a body for %s', type => {
-  expect(server.keys).toEqual(
+  expect(server.keys.map(key => key.replace(VARIANT_SUFFIX, ''))).toEqual(
     expect.arrayContaining([`notifications.${type}.title`, `notifications.${type}.body`]),
   );
 });

@@ -14,6 +14,16 @@ it.each([
   expect(parseDeepLink(url, API_URL)).toEqual({name, params});
 });
 
+it.each(['', '/', '.', ')', ').', '/.'])('parses each share link with the suffix %j', suffix => {
+  const token = 'k7Qm2xVb9TfLw4RzH8cN3g';
+  const parsePath = path => parseDeepLink(API_URL + path + suffix, API_URL);
+
+  expect(parsePath(`/p/${planId}`)).toEqual({name: 'PlanDetail', params: {planId}});
+  expect(parsePath(`/p/${planId}/chat`)).toEqual({name: 'Chat', params: {planId}});
+  expect(parsePath(`/g/${planId}`)).toEqual({name: 'Group', params: {groupId: planId}});
+  expect(parsePath(`/i/${token}`)).toEqual({name: 'Invitation', params: {token}});
+});
+
 it.each([
   `https://nowish.test.example.com/p/${planId}`,
   'nowish://plans/1',
