@@ -8,10 +8,10 @@ import {postPlan} from '../planForm/requests';
 import {selectOwnLivePlans, selectPlansById, selectWatchedPlanIds} from '../plans/selectors';
 import {api} from '../requests/api';
 import {queryInvalidated} from '../requests/slice';
-import {getServices, type Saga} from '../sagaEffects';
+import {getServices, watchSelector, type Saga} from '../sagaEffects';
 import {getCelebrationType, isNewlyJoined, type CelebrationType} from './celebrations';
-import {selectIsFirstJoin} from './selectors';
-import {celebrationStarted, joinRecorded} from './slice';
+import {selectIsFirstJoin, selectWrapUpCandidate} from './selectors';
+import {celebrationStarted, joinRecorded, wrapUpPlanChanged} from './slice';
 
 const JOIN_REQUEST_REFETCH_INTERVAL_MS = 2 * SECOND_MS;
 const joinRequestsChanged = createAction('planDetail/joinRequestsChanged');
@@ -51,9 +51,19 @@ function* watchOwnPlans(): Saga {
   }
 }
 
+/** The chats that a launch or a return to the foreground loads include the plans that have ended. */
+function* chooseWrapUpPlan(isForeground: boolean): Saga {
+  if (!isForeground) return;
+  yield* take(api.listChats.succeeded.match);
+  const {clock} = yield* getServices();
+  const plan = yield* select(selectWrapUpCandidate, clock.getNowMs());
+  yield* put(wrapUpPlanChanged(plan?.id ?? null));
+}
+
 export function* planDetailSaga(): Saga {
   yield* all([
     call(watchOwnPlans),
+    watchSelector(selectIsForeground, chooseWrapUpPlan),
     takeEvery(postPlan.succeeded.match, () => startCelebration('posted')),
     throttle(JOIN_REQUEST_REFETCH_INTERVAL_MS, joinRequestsChanged.match, () =>
       put(queryInvalidated(api.listJoinRequests.name)),

@@ -6,18 +6,12 @@ import {
   isGroupOfferPeriod,
   LIMITS,
 } from '@nowish/contract';
-import {createSelector} from '@reduxjs/toolkit';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {hasWrapUp} from '../../utils/attendance';
 import {selectNowMs} from '../device/selectors';
 import {selectOwnLivePlans, selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {selectCurrentUserId} from '../session/selectors';
-
-interface Period {
-  startMs: number;
-  endMs: number;
-}
 
 const NEXT_PLAN_LEAD_MS = 3 * HOUR_MS;
 
@@ -49,24 +43,22 @@ export function selectIsMinimumPromptDue(state: RootState, plan: StoredPlan): bo
   );
 }
 
-/** Returns the time since the last offer of a wrap-up. */
-export function selectWrapUpPeriod(state: RootState): Period {
-  return {startMs: state.planDetail.wrapUpOfferedAtMs, endMs: selectNowMs(state)};
+/** Returns the last plan to end since the previous offer whose people the user can keep or invite again. */
+export function selectWrapUpCandidate(state: RootState, nowMs: number): StoredPlan | undefined {
+  const userId = selectCurrentUserId(state);
+  return Object.values(selectPlansById(state))
+    .filter(plan => getPlanEndMs(plan) > state.planDetail.lastWrapUpEndMs)
+    .filter(plan => hasWrapUp(plan) && isGroupOfferPeriod(plan, nowMs))
+    .filter(({groupOffer, hostId, hasSuccessor, isWeekly}) =>
+      groupOffer ? !groupOffer.isAccepted : hostId === userId && !hasSuccessor && !isWeekly,
+    )
+    .sort((first, second) => getPlanEndMs(second) - getPlanEndMs(first))[0];
 }
 
-/** Returns the last plan to end in `period` whose people the user can keep as a group or invite again. */
-export const selectWrapUpPlan = createSelector(
-  [selectPlansById, selectCurrentUserId, (_: RootState, period: Period) => period],
-  (plansById, userId, {startMs, endMs}): StoredPlan | undefined =>
-    Object.values(plansById)
-      .filter(
-        plan => hasWrapUp(plan) && isGroupOfferPeriod(plan, endMs) && getPlanEndMs(plan) > startMs,
-      )
-      .filter(({groupOffer, hostId, hasSuccessor, isWeekly}) =>
-        groupOffer ? !groupOffer.isAccepted : hostId === userId && !hasSuccessor && !isWeekly,
-      )
-      .sort((first, second) => getPlanEndMs(second) - getPlanEndMs(first))[0],
-);
+export function selectWrapUpPlan(state: RootState): StoredPlan | undefined {
+  const {wrapUpPlanId} = state.planDetail;
+  return wrapUpPlanId === null ? undefined : selectPlansById(state)[wrapUpPlanId];
+}
 
 export function selectSafetyTipsPlanId(state: RootState): string | null {
   return state.planDetail.safetyTipsPlanId;

@@ -10,15 +10,21 @@ const storedStateSchema = z.object({
   safetyTipsPlanId: z.string().nullable(),
   /** The latest weekly plans whose host chose to go ahead below the minimum. */
   waivedMinimumPlanIds: z.array(z.string()).default([]),
-  /** No wrap-up is offered for a plan that ended before this time. */
-  wrapUpOfferedAtMs: z.number().default(0),
+  /** No wrap-up is offered for a plan that ended by this time. */
+  lastWrapUpEndMs: z.number().default(0),
 });
 
-const initialState: z.infer<typeof storedStateSchema> & {celebration: CelebrationType | null} = {
+interface PlanDetailState extends z.infer<typeof storedStateSchema> {
+  wrapUpPlanId: string | null;
+  celebration: CelebrationType | null;
+}
+
+const initialState: PlanDetailState = {
   hasJoinedPlan: false,
   safetyTipsPlanId: null,
   waivedMinimumPlanIds: [],
-  wrapUpOfferedAtMs: 0,
+  lastWrapUpEndMs: 0,
+  wrapUpPlanId: null,
   celebration: null,
 };
 
@@ -39,8 +45,11 @@ const slice = createSlice({
         LIMITS.hostedPlanCount,
       );
     },
-    wrapUpOffered(state, {payload: nowMs}: PayloadAction<number>) {
-      state.wrapUpOfferedAtMs = nowMs;
+    wrapUpPlanChanged(state, {payload: planId}: PayloadAction<string | null>) {
+      state.wrapUpPlanId = planId;
+    },
+    wrapUpOffered(state, {payload: planEndMs}: PayloadAction<number>) {
+      state.lastWrapUpEndMs = planEndMs;
     },
     celebrationStarted(state, {payload}: PayloadAction<CelebrationType>) {
       state.celebration = payload;
@@ -55,6 +64,7 @@ export const {
   joinRecorded,
   safetyTipsDismissed,
   minimumPromptDismissed,
+  wrapUpPlanChanged,
   wrapUpOffered,
   celebrationStarted,
   celebrationEnded,
