@@ -47,7 +47,7 @@ function openEditProfile() {
 
 function getLastProfileUpdate() {
   const {calls} = jest.mocked(ApiClient.prototype.request).mock;
-  return calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser)[1].body;
+  return calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser)[1];
 }
 
 function openReportSheet() {
@@ -68,13 +68,19 @@ it('restores Edit profile after an expired session, until the changes are discar
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue('');
 });
 
-it('restores no field that was saved on another device since the draft', async () => {
-  await renderExplore({...CURRENT_USER, bio: 'A newer bio', version: 2});
+it('restores a draft after a restart, except for a field that was saved on another device', async () => {
+  const {platform} = await renderExplore();
   await openEditProfile();
   await fillField(BIO_LABEL, TYPED_TEXT);
   await fillField(NAME_LABEL, 'Nicolás');
+  await flushUpdates();
+  const formDrafts = JSON.parse(platform.keyValueStore.items.get('state.formDrafts')).data;
+  screen.unmount();
 
-  await expireSessionAndSignIn();
+  await renderApp(
+    {name: 'EditProfile'},
+    {user: {...CURRENT_USER, bio: 'A newer bio', version: 2}, storedSlices: {formDrafts}},
+  );
 
   expect(screen.getByLabelText(BIO_LABEL)).toHaveDisplayValue('A newer bio');
   expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Nicolás');
@@ -112,10 +118,10 @@ it('restores the reason of a report after an expired session, until it is sent',
   await fillField(REASON_LABEL, TYPED_TEXT);
 
   await expireSessionAndSignIn();
-  await pressButtons('Report');
   expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue(TYPED_TEXT);
 
   await pressButtons('Submit report');
+  await selectSheetOption('Done');
   await expireSessionAndSignIn();
   await pressButtons('Report');
   expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue('');

@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {act, screen} from '@testing-library/react-native';
-import {createId} from '../support/fixtures';
+import {createId, PLAN} from '../support/fixtures';
 import {flushUpdates, renderApp} from '../support/renderApp';
 
 function getListProps() {
@@ -18,6 +18,10 @@ it.each([
     const users = Array.from({length: 400}, (_, index) => ({
       id: createId(100 + index),
       displayName: `User ${index}`,
+      photoUrl: null,
+      role: 'attendee',
+      planPitch: PLAN.pitch,
+      sharedAt: PLAN.startAt,
     }));
     const listRecentPeople = jest.fn(({cursor = '0', limit = LIMITS.pageSize.default}) => {
       const endIndex = Number(cursor) + limit;
@@ -34,7 +38,7 @@ it.each([
     users.shift();
     listRecentPeople.mockClear();
 
-    await emitServerEvent('resync');
+    await emitServerEvent('resync', {scopes: ['plans'], maxDelayMs: 0});
 
     expect(getListProps().data).toEqual(users.slice(0, pageCount * LIMITS.pageSize.default));
     expect(listRecentPeople.mock.calls.map(([{limit}]) => limit)).toEqual(expectedLimits);

@@ -95,7 +95,10 @@ function storeSlice(sliceName, data) {
  * Starts the whole app as after process death on `route`, with an empty cache. A null `user` is a
  * guest. An error that is left in `platform.crashReporter` fails the test.
  */
-export async function renderApp(route, {user = CURRENT_USER, plan = PLAN, responses = {}} = {}) {
+export async function renderApp(
+  route,
+  {user = CURRENT_USER, plan = PLAN, responses = {}, storedSlices = {}} = {},
+) {
   const server = stubServer({...createResponses(user, plan), ...responses});
   platform = createFakePlatform({
     locale: LOCALE,
@@ -103,6 +106,7 @@ export async function renderApp(route, {user = CURRENT_USER, plan = PLAN, respon
   });
   platform.tokenStore.tokens = user && {accessToken: 'access', refreshToken: 'refresh'};
   const signedInPhase = user?.displayName ? 'member' : 'profileSetup';
+  for (const [sliceName, data] of Object.entries(storedSlices)) storeSlice(sliceName, data);
   storeSlice('session', {user});
   storeSlice('navigation', {
     pendingUrl: null,

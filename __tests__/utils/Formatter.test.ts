@@ -78,14 +78,30 @@ it.each([
   // This day has 25 hours in Lisbon.
   ['2027-10-30T23:00Z', '2027-10-31T23:45Z', '25 h'],
 ])('at %s counts down to %s as "%s"', (now, startAt, expectedLabel) => {
-  expect(createFormatter().formatTimeUntilStart(createSchedule(startAt), Date.parse(now))).toBe(expectedLabel);
+  expect(createFormatter().formatTimeUntilStart(createSchedule(startAt), Date.parse(now))).toBe(
+    expectedLabel,
+  );
 });
 
 it.each([
   [120, 'Sat, 00:30–02:30 UTC+2'],
   [345, 'Sat, 04:15–06:15 UTC+5:45'],
-])('uses an offset of %i minutes for a zone name that the device lacks', (utcOffsetMin, expectedLabel) => {
-  const plan = {...createSchedule('2027-01-08T22:30Z'), timeZone: 'Unsupported', utcOffsetMin};
+])(
+  'uses an offset of %i minutes for a zone name that the device lacks',
+  (utcOffsetMin, expectedLabel) => {
+    const plan = {...createSchedule('2027-01-08T22:30Z'), timeZone: 'Unsupported', utcOffsetMin};
 
-  expect(createFormatter().formatPlanSchedule(plan, Date.parse('2027-01-06T12:00Z'))).toBe(expectedLabel);
+    expect(createFormatter().formatPlanSchedule(plan, Date.parse('2027-01-06T12:00Z'))).toBe(
+      expectedLabel,
+    );
+  },
+);
+
+it('counts down in hours and minutes with isExact', () => {
+  const schedule = createSchedule('2027-01-08T20:00Z');
+  expect(
+    createFormatter().formatTimeUntilStart(schedule, Date.parse('2027-01-08T17:30Z'), {
+      isExact: true,
+    }),
+  ).toBe('2 h 30 min');
 });

@@ -16,7 +16,10 @@ export function usePlanStatus(plan: PlanFacts): PlanStatus {
 }
 
 /** Returns the countdown, or the label of a started, ended or cancelled plan. */
-export function usePlanStatusLabel(plan: PlanFacts & TimeZoneSource): string {
+export function usePlanStatusLabel(
+  plan: PlanFacts & TimeZoneSource,
+  options?: {isExact: boolean},
+): string {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const status = usePlanStatus(plan);
@@ -26,6 +29,10 @@ export function usePlanStatusLabel(plan: PlanFacts & TimeZoneSource): string {
     Math.round((startMs - selectNowMs(state)) / MINUTE_MS),
   );
   if (status !== 'open' && status !== 'full') return t(`planStatus.${status}`);
-  const duration = formatter.formatTimeUntilStart(plan, startMs - remainingMinutes * MINUTE_MS);
+  const duration = formatter.formatTimeUntilStart(
+    plan,
+    startMs - remainingMinutes * MINUTE_MS,
+    options,
+  );
   return t('planStatus.startsIn', {duration});
 }

@@ -67,14 +67,13 @@ export default class Formatter {
       : this.t('format.hours', {hours: Math.round(minutes / MINUTES_PER_HOUR)});
   }
 
-  /** "3 h", or "2 days" beyond 24 hours. Days are calendar days, as in `formatDay`. */
-  formatTimeUntilStart(plan: PlanStart, nowMs: number): string {
+  /** "3 h" ("2 h 30 min" if `isExact`), or "2 days" beyond 24 hours, in the calendar days of `formatDay`. */
+  formatTimeUntilStart(plan: PlanStart, nowMs: number, {isExact = false} = {}): string {
     const startMs = getPlanStartMs(plan);
     const minutes = Math.max(1, Math.round((startMs - nowMs) / MINUTE_MS));
     const dayCount = minutes > MINUTES_PER_DAY ? this.getDayOffset(startMs, nowMs, plan) : 0;
-    return dayCount > 0
-      ? this.t('format.days', {count: dayCount})
-      : this.formatApproximateDuration(minutes);
+    if (dayCount > 0) return this.t('format.days', {count: dayCount});
+    return isExact ? this.formatDuration(minutes) : this.formatApproximateDuration(minutes);
   }
 
   /** "18:05" or "6:05 PM" */

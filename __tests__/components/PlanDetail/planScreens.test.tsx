@@ -2,7 +2,7 @@ import {endpoints, HOUR_MS} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {fireEvent, screen} from '@testing-library/react-native';
 import ApiClient from '../../../src/services/ApiClient';
-import {createId, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
+import {createId, HOST, NOW_MS, PLAN, VIEWER} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
 const AS_HOST = {hostId: VIEWER.id, host: VIEWER, rsvpState: 'going'} as const;
@@ -92,10 +92,26 @@ describe('Plan detail', () => {
   });
 });
 
-it('counts the attendees whom the attendee list cannot show', async () => {
-  await renderPlanScreen('Attendees', {goingCount: 3});
+it.each([
+  [0, '2 more people aren’t listed'],
+  [1, '1 more person isn’t listed'],
+  [2, undefined],
+])(
+  'counts the attendees whom the list cannot show, besides %i guests',
+  async (guestCount, expectedText) => {
+    await renderPlanScreen('Attendees', {goingCount: 3, attendees: [{...HOST, guestCount}]});
 
-  expect(screen.getByText('2 more people aren’t listed')).toBeOnTheScreen();
+    expect(screen.queryByText(/listed$/)?.props.children).toBe(expectedText);
+  },
+);
+
+it('counts no guest among the people whom a cancellation notifies', async () => {
+  const attendees = [VIEWER, HOST].map(user => ({...user, guestCount: 1}));
+  await renderPlanScreen('PlanDetail', {...AS_HOST, goingCount: 4, guestCount: 1, attendees});
+
+  fireEvent.press(screen.getByLabelText('Cancel plan'));
+
+  expect(screen.getByText(/^We’ll tell the person who joined/)).toBeOnTheScreen();
 });
 
 it('pages an attendee list past the 50 attendees of the plan', async () => {

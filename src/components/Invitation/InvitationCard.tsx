@@ -2,7 +2,7 @@ import {faAlignLeft} from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
-import type {Plan} from '@nowish/contract';
+import {getMissingCount, type Plan} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -34,6 +34,7 @@ export default function InvitationCard({plan}: InvitationCardProps): React.JSX.E
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const isLive = useIsPlanLive(plan);
   const statusLabel = usePlanStatusLabel(plan);
+  const missingCount = getMissingCount(plan) ?? 0;
   return (
     <ListGroup isInset>
       <View>
@@ -77,7 +78,10 @@ export default function InvitationCard({plan}: InvitationCardProps): React.JSX.E
         <DetailRow
           icon={faUserGroup}
           title={t('attendance.goingCount', {count: plan.goingCount})}
-          details={[formatSpotsLeft(plan, t)]}
+          details={[
+            missingCount > 0 && t('minimum.missingCount', {count: missingCount}),
+            formatSpotsLeft(plan, t),
+          ]}
         />
       )}
       {plan.details ? (

@@ -51,7 +51,10 @@ export default function AttendanceCard({plan}: AttendanceCardProps): React.JSX.E
     if (!isGoing)
       return (
         plan.goingCount > 0 && (
-          <Touchable aria-label={t('attendees.title')} onPress={openAttendeeList}>
+          <Touchable
+            aria-label={t('attendees.title')}
+            onPress={openAttendeeList}
+            style={styles.avatars}>
             {avatars}
           </Touchable>
         )
@@ -94,6 +97,7 @@ const createStyles = ({colors}: Theme) =>
       justifyContent: 'space-between',
       gap: SPACING.sm,
     },
+    avatars: {alignItems: 'flex-end'},
     hint: {paddingTop: 10, paddingBottom: SPACING.md},
     arrivalChips: {
       paddingHorizontal: 10,

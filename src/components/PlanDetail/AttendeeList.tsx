@@ -39,21 +39,22 @@ export default function AttendeeList({plan}: AttendeeListProps): React.JSX.Eleme
   const removalSheet = useSheet<UserSummary>();
   const attendees = pages.result ? pages.items : storedAttendees;
   const isListComplete = !pages.isLoading && !pages.hasNextPage && !pages.failure;
-  const unlistedCount = isListComplete ? plan.goingCount - attendees.length : 0;
+  const listedCount = attendees.reduce((count, user) => count + 1 + getGuestCount(user), 0);
+  const unlistedCount = isListComplete ? plan.goingCount - listedCount : 0;
   const canRemove = isLive && plan.hostId === currentUser.id;
 
-  function renderAttendee({
-    item: user,
-  }: {
-    item: UserSummary & Partial<Attendee>;
-  }): React.JSX.Element {
+  function getGuestCount({id, guestCount}: UserSummary & Partial<Attendee>): number {
+    return guestCount ?? plan.guestCounts[id] ?? 0;
+  }
+
+  function renderAttendee({item: user}: {item: UserSummary}): React.JSX.Element {
     return (
       <ParticipantRow
         user={user}
         subtitle={
           <AttendeeStatus
             isHost={user.id === plan.hostId}
-            guestCount={user.guestCount ?? plan.guestCounts[user.id] ?? 0}
+            guestCount={getGuestCount(user)}
             arrivalStatus={arrivalStatuses?.[user.id]}
           />
         }

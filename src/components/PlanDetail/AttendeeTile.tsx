@@ -29,7 +29,8 @@ export default function AttendeeTile({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useAppNavigation();
-  const name = useCurrentUser().id === user.id ? t('common.you') : user.displayName;
+  const isCurrentUser = useCurrentUser().id === user.id;
+  const name = isCurrentUser ? t('common.you') : user.displayName;
   const arrival = arrivalStatus && ARRIVAL_APPEARANCE[arrivalStatus];
   const labelParts = [
     name,
@@ -71,7 +72,7 @@ export default function AttendeeTile({
       <AppText variant="strongCaption" numberOfLines={1} isCentered>
         {name.split(' ')[0]}
       </AppText>
-      {isHost && (
+      {isHost && !isCurrentUser && (
         <AppText variant="caption" numberOfLines={1} isCentered>
           {t('attendees.host')}
         </AppText>

@@ -5,7 +5,6 @@ import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
-import {getOtherAttendeeCount} from '../../utils/attendance';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import ListGroup from '../shared/ListGroup';
 import RadioRow from '../shared/RadioRow';
@@ -22,7 +21,8 @@ export default function CancelPlanSheet({
   const {t} = useTranslation();
   const cancellation = useCommand(api.cancelPlan, {scope: plan.id, failureDisplay: 'inline'});
   const [isSeriesEnded, setIsSeriesEnded] = useState(false);
-  const attendeeCount = getOtherAttendeeCount(plan);
+  const guestCount = Object.values(plan.guestCounts).reduce((total, count) => total + count, 0);
+  const attendeeCount = plan.goingCount - 1 - guestCount;
   return (
     <ConfirmSheet
       isDestructive

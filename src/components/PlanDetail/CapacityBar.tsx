@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type DimensionValue} from 'react-native';
+import {StyleSheet, useWindowDimensions, View, type DimensionValue} from 'react-native';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import MinimumLabel from '../Attendance/MinimumLabel';
@@ -9,14 +9,19 @@ interface CapacityBarProps {
   plan: StoredPlan;
 }
 
+/** Beyond this fraction of the bar, a label that is centred on the mark would leave the card. */
+const MAX_CENTERED_FRACTION = 0.8;
+
 /** Runs up to the capacity, with a mark at the minimum, or up to the minimum. Empty with neither. */
 export default function CapacityBar({plan}: CapacityBarProps): React.JSX.Element | null {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const {fontScale} = useWindowDimensions();
   const {minimumCount} = plan;
   const maxCount = plan.capacity ?? minimumCount;
   if (maxCount === null) return null;
   const filledCount = Math.min(plan.goingCount, maxCount);
+  const isCentered = fontScale <= 1 && (minimumCount ?? 0) / maxCount <= MAX_CENTERED_FRACTION;
   const getLength = (count: number): DimensionValue => `${(100 * count) / maxCount}%`;
   return (
     <>
@@ -34,9 +39,11 @@ export default function CapacityBar({plan}: CapacityBarProps): React.JSX.Element
         )}
       </View>
       {minimumCount !== null && (
-        <View style={styles.labels}>
+        <View style={[styles.labels, {minWidth: isCentered ? getLength(minimumCount) : '100%'}]}>
           <MinimumLabel plan={plan} />
-          <AppText variant="caption">{t('minimum.value', {minimumCount})}</AppText>
+          <AppText variant="caption" style={isCentered && styles.centeredLabel}>
+            {t('minimum.value', {minimumCount})}
+          </AppText>
         </View>
       )}
     </>
@@ -56,7 +63,10 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: 1,
       backgroundColor: colors.text,
     },
+    centeredLabel: {transform: [{translateX: '50%'}]},
     labels: {
+      alignSelf: 'flex-start',
+      maxWidth: '100%',
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',

@@ -40,7 +40,7 @@ export default function PlaceMap({
     strokeColor: colors.secondary,
   };
   return (
-    <View style={[styles.container, {height}]}>
+    <View style={[styles.container, {minHeight: height}]}>
       <MapView
         key={`${lat},${lng},${isPlaceHidden}`}
         isStatic
@@ -73,6 +73,6 @@ export default function PlaceMap({
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
   areaLabel: {alignSelf: 'center', boxShadow: SHADOWS.overlay},
 });

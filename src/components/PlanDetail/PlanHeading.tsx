@@ -35,17 +35,24 @@ export default function PlanHeading({
   const role = usePlanRole(plan);
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
+  const audienceLabel = t(`audience.label.${plan.audience}`);
   const attributes = [
-    t(`audience.label.${plan.audience}`),
+    audienceLabel,
     plan.groupName,
     plan.isWeekly && t('planDetail.weekly'),
   ].filter(Boolean);
+  const hasRolePill = isLive && (role !== 'nonMember' || plan.isInvited);
+  const isPrivate = plan.audience !== 'public';
+  const hasAttributeLine = attributes.length > 1 || (isPrivate && hasRolePill);
   return (
     <View style={styles.container}>
       <View style={styles.pills}>
         <StatusPill label={t(`category.${plan.category}`)} emoji={CATEGORY_EMOJI[plan.category]} />
         <CountdownPill plan={plan} isMuted={isOffline} />
-        {isLive && (role !== 'nonMember' || plan.isInvited) && (
+        {isPrivate && !hasAttributeLine && (
+          <StatusPill icon={AUDIENCE_ICONS[plan.audience]} label={audienceLabel} />
+        )}
+        {hasRolePill && (
           <StatusPill tone={isOffline ? 'muted' : 'accent'} label={t(ROLE_LABEL_KEYS[role])} />
         )}
       </View>
@@ -59,7 +66,7 @@ export default function PlanHeading({
             selectable>
             {plan.pitch || t('planDetail.removedPitch')}
           </AppText>
-          {(plan.audience !== 'public' || attributes.length > 1) && (
+          {hasAttributeLine && (
             <Hint icon={AUDIENCE_ICONS[plan.audience]} text={attributes.join(' · ')} />
           )}
         </View>

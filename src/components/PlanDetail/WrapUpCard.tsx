@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlanRole} from '../../hooks/usePlanRole';
-import {CATEGORY_EMOJI, MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
+import {
+  CATEGORY_EMOJI,
+  MaxFontScaleContext,
+  PINNED_MAX_FONT_SCALE,
+  SPACING,
+  useTheme,
+} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import KeepGroup from '../Groups/KeepGroup';
 import AppText from '../shared/AppText';
@@ -17,6 +23,7 @@ interface WrapUpCardProps {
 export default function WrapUpCard({plan}: WrapUpCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const role = usePlanRole(plan);
+  const pillStyle = {backgroundColor: useTheme().colors.card};
   return (
     <Card isPadded={false}>
       <PlanBanner plan={plan} />
@@ -25,8 +32,9 @@ export default function WrapUpCard({plan}: WrapUpCardProps): React.JSX.Element {
           <StatusPill
             label={t(`category.${plan.category}`)}
             emoji={CATEGORY_EMOJI[plan.category]}
+            style={pillStyle}
           />
-          <StatusPill label={t('planStatus.ended')} />
+          <StatusPill label={t('planStatus.ended')} style={pillStyle} />
         </MaxFontScaleContext>
       </View>
       <View style={styles.text}>

@@ -1,5 +1,6 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {
+  getTint,
   getToneBackground,
   RADII,
   SPACING,
@@ -29,8 +30,10 @@ export default function StatusPill({
 }: StatusPillProps): React.JSX.Element {
   const {colors} = useTheme();
   const color = TONE_FOREGROUNDS[tone];
+  const backgroundColor =
+    tone === 'neutral' ? getTint(colors.text) : getToneBackground(colors, tone);
   return (
-    <View style={[styles.pill, {backgroundColor: getToneBackground(colors, tone)}, style]}>
+    <View style={[styles.pill, {backgroundColor}, style]}>
       {hasDot && <View style={[styles.dot, {backgroundColor: colors[color]}]} />}
       {icon && <Icon icon={icon} size={11} color={tone === 'neutral' ? 'secondary' : color} />}
       {emoji !== undefined && (
