@@ -3,12 +3,25 @@ import {CITY, CURRENT_USER} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
 const EMPTY_PAGE = {items: [], nextCursor: null};
-const EMPTY_AREA = {listNearbyPlans: EMPTY_PAGE, listPlanPins: EMPTY_PAGE, listOwnPlans: EMPTY_PAGE, listChats: EMPTY_PAGE};
-const AVAILABILITY = {categories: ['sports'], endsAt: '2027-01-08T18:01:00.000Z', lat: CITY.lat, lng: CITY.lng};
+const EMPTY_AREA = {
+  listNearbyPlans: EMPTY_PAGE,
+  listPlanPins: EMPTY_PAGE,
+  listOwnPlans: EMPTY_PAGE,
+  listChats: EMPTY_PAGE,
+};
+const AVAILABILITY = {
+  categories: ['sports'],
+  endsAt: '2027-01-08T18:01:00.000Z',
+  lat: CITY.lat,
+  lng: CITY.lng,
+};
 const FREE_USER = {...CURRENT_USER, availability: AVAILABILITY};
 
 function createCounts(totalCount, categoryCounts) {
-  return {totalCount, categoryCounts: {coffee: 0, nightlife: 0, sports: 0, other: 0, ...categoryCounts}};
+  return {
+    totalCount,
+    categoryCounts: {coffee: 0, nightlife: 0, sports: 0, other: 0, ...categoryCounts},
+  };
 }
 
 async function pressControl(role, name) {
@@ -26,7 +39,14 @@ it('turns on for the chosen categories until 05:00 at the rounded position, and 
   await pressControl('button', 'I’m free until 05:00');
 
   expect(setAvailability.mock.calls).toEqual([
-    [{categories: ['coffee', 'sports', 'other'], endsAt: '2027-01-09T05:00:00.000Z', lat: 38.71, lng: -9.14}],
+    [
+      {
+        categories: ['coffee', 'sports', 'other'],
+        endsAt: '2027-01-09T05:00:00.000Z',
+        lat: 38.71,
+        lng: -9.14,
+      },
+    ],
   ]);
   expect(screen.getByText('You’re free until 05:00')).toBeOnTheScreen();
   await pressControl('button', 'Turn off I’m free');
@@ -37,7 +57,8 @@ it('cannot be turned on with no category', async () => {
   await renderApp({name: 'Explore'});
   await pressControl('button', 'I’m free');
 
-  for (const name of [/Coffee/, /Nightlife/, /Sports/, /Other/]) await pressControl('checkbox', name);
+  for (const name of [/Coffee/, /Nightlife/, /Sports/, /Other/])
+    await pressControl('checkbox', name);
 
   expect(screen.getByRole('button', {name: 'Choose at least one category'})).toBeDisabled();
 });
@@ -52,7 +73,10 @@ it('shows live counts with no request', async () => {
 });
 
 it('offers a match only in a category of the user, and ends by the clock', async () => {
-  const {emitServerEvent} = await renderApp({name: 'Explore'}, {user: FREE_USER, responses: EMPTY_AREA});
+  const {emitServerEvent} = await renderApp(
+    {name: 'Explore'},
+    {user: FREE_USER, responses: EMPTY_AREA},
+  );
 
   await emitServerEvent('availability_changed', createCounts(3, {coffee: 3}));
   expect(screen.queryByRole('button', {name: 'Plan it'})).toBeNull();
@@ -65,7 +89,10 @@ it('offers a match only in a category of the user, and ends by the clock', async
 });
 
 it('opens a filled-in Create plan for a match that has no plan', async () => {
-  await renderApp({name: 'AvailabilityMatch', params: {category: 'sports'}}, {user: FREE_USER, responses: EMPTY_AREA});
+  await renderApp(
+    {name: 'AvailabilityMatch', params: {category: 'sports'}},
+    {user: FREE_USER, responses: EMPTY_AREA},
+  );
 
   expect(screen.getByRole('radio', {name: 'Sports'})).toBeChecked();
   expect(screen.getByLabelText('Pitch').props.value).not.toBe('');

@@ -1,20 +1,27 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {convertToPin} from '../../../src/store/explore/pins';
+import {filtersChanged} from '../../../src/store/explore/slice';
 import {createId, PLAN} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
 const EMPTY_PAGE = {items: [], nextCursor: null};
 
 function createPlan(index, overrides?) {
-  return {...PLAN, id: createId(900 + index), pitch: `Plan number ${index}`, rsvpState: null, ...overrides};
+  return {
+    ...PLAN,
+    id: createId(900 + index),
+    pitch: `Plan number ${index}`,
+    rsvpState: null,
+    ...overrides,
+  };
 }
 
-async function renderExplore(tabName, plans) {
+async function renderExplore(tabName, plans, pageSize = plans.length) {
   const app = await renderApp(
     {name: 'Explore', params: {screen: tabName}},
     {
       responses: {
-        listNearbyPlans: {items: plans, nextCursor: null},
+        listNearbyPlans: {items: plans.slice(0, pageSize), nextCursor: null},
         listPlanPins: {items: plans.map(convertToPin)},
         listOwnPlans: EMPTY_PAGE,
         listChats: EMPTY_PAGE,
@@ -23,7 +30,12 @@ async function renderExplore(tabName, plans) {
   );
   function emitPlanChange(plan) {
     const pins = plan.cancelledAt ? [] : [convertToPin(plan)];
-    return app.emitServerEvent('plans_changed', {planIds: [plan.id], pins, plans: [plan], unavailablePlanIds: []});
+    return app.emitServerEvent('plans_changed', {
+      planIds: [plan.id],
+      pins,
+      plans: [plan],
+      unavailablePlanIds: [],
+    });
   }
   return {...app, emitPlanChange};
 }
@@ -35,17 +47,24 @@ async function pressControl(role, name) {
 
 it('groups the feed by calendar day', async () => {
   const starts = ['08T17:30', '08T18:20', '08T21:00', '09T01:00', '10T12:00'];
-  await renderExplore('Feed', starts.map((start, index) => createPlan(index, {startAt: `2027-01-${start}:00.000Z`})));
+  await renderExplore(
+    'Feed',
+    starts.map((start, index) => createPlan(index, {startAt: `2027-01-${start}:00.000Z`})),
+  );
 
   const headings = screen.getAllByRole('heading').map(({props}) => props.children);
   expect(headings).toEqual(['Now', 'Later today', 'Tomorrow', 'Sunday']);
-  for (const text of ['Until 19:30', 'In 20 min', '21:00']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['Until 19:30', 'In 20 min', '21:00'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 it.each([
   [{startAt: '2027-01-08T17:30:00.000Z'}, 'Coffee plan, Now, 2 going'],
   [{startAt: '2027-01-09T01:00:00.000Z'}, 'Coffee plan, 01:00, 2 going'],
-  [{startAt: '2027-01-10T12:00:00.000Z', accessLevel: 'summary'}, 'Coffee plan, Sun, 2 going, Ask to join'],
+  [
+    {startAt: '2027-01-10T12:00:00.000Z', accessLevel: 'summary'},
+    'Coffee plan, Sun, 2 going, Ask to join',
+  ],
 ])('labels the pin of a plan with %j', async (overrides, expectedLabel) => {
   await renderExplore('Map', [createPlan(1, overrides)]);
 
@@ -53,7 +72,10 @@ it.each([
 });
 
 it('shows the cards of a chip in the render of its press, with no request', async () => {
-  const {requestNames} = await renderExplore('Feed', [createPlan(1), createPlan(2, {category: 'sports'})]);
+  const {requestNames} = await renderExplore('Feed', [
+    createPlan(1),
+    createPlan(2, {category: 'sports'}),
+  ]);
   requestNames.length = 0;
 
   fireEvent.press(screen.getByRole('radio', {name: 'Sports'}));
@@ -64,16 +86,33 @@ it('shows the cards of a chip in the render of its press, with no request', asyn
   expect(requestNames).toEqual([]);
 });
 
-it.each(['Map', 'Feed'])('names the filter that empties the %s tab, and clears it with no request', async tabName => {
-  const {requestNames} = await renderExplore(tabName, [createPlan(1)]);
-  requestNames.length = 0;
+it.each(['Map', 'Feed'])(
+  'names the filter that empties the %s tab, and clears it with no request',
+  async tabName => {
+    const {requestNames} = await renderExplore(tabName, [createPlan(1)]);
+    requestNames.length = 0;
 
-  await pressControl('radio', 'Sports');
-  expect(screen.getByText('No plans for “Sports”')).toBeOnTheScreen();
-  await pressControl('button', 'Clear filter');
+    await pressControl('radio', 'Sports');
+    expect(screen.getByText('No plans for “Sports”')).toBeOnTheScreen();
+    await pressControl('button', 'Clear filter');
 
-  expect(screen.getByRole('radio', {name: 'All'})).toBeChecked();
-  expect(requestNames).toEqual([]);
+    expect(screen.getByRole('radio', {name: 'All'})).toBeChecked();
+    expect(requestNames).toEqual([]);
+  },
+);
+
+it('filters the pins offline, and counts the plans of a spot that it cannot list', async () => {
+  const laterPlans = [2, 3].map(index => createPlan(index, {startAt: '2027-01-10T12:00:00.000Z'}));
+  const {platform, store} = await renderExplore('Map', laterPlans, 1);
+  await act(async () => platform.device.setState({isConnected: false}));
+  await flushUpdates();
+
+  fireEvent.press(screen.getByLabelText('2 plans, Coffee'));
+  for (const text of ['2 plans here', 'Plan number 2', 'Plans will load once you’re back online.'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  act(() => void store.dispatch(filtersChanged({time: 'now'})));
+
+  expect(screen.queryByLabelText('2 plans, Coffee', {includeHiddenElements: true})).toBeNull();
 });
 
 it('offers the full plans when the area has no other', async () => {
@@ -96,6 +135,7 @@ it('keeps the list of a spot current with no request', async () => {
   await emitPlanChange(createPlan(2, {version: 2, goingCount: 3}));
 
   expect(screen.queryByText('Plan number 1')).toBeNull();
-  for (const text of ['2 plans here', 'Plan number 3', '3 going']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['2 plans here', 'Plan number 3', '3 going'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
   expect(requestNames).toEqual([]);
 });

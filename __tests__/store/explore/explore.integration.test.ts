@@ -6,10 +6,21 @@ import {
   setUpTestServer,
   waitUntil,
 } from '../../../server/__tests__/support';
-import {clockTicked} from '../../../src/store/device/slice';
 import {selectFeedItems} from '../../../src/store/explore/feedSelectors';
-import {selectEmptyReason, selectMatchingPins, selectResultCount, selectSearchStatus} from '../../../src/store/explore/resultSelectors';
-import {filtersChanged, refreshRequested, viewportChanged, visiblePlansChanged} from '../../../src/store/explore/slice';
+import {
+  selectEmptyReason,
+  selectMatchingPins,
+  selectResultCount,
+  selectSearchStatus,
+} from '../../../src/store/explore/resultSelectors';
+import {selectSearchTimeZone} from '../../../src/store/explore/selectors';
+import {
+  filtersChanged,
+  refreshRequested,
+  viewportChanged,
+  visiblePlansChanged,
+} from '../../../src/store/explore/slice';
+import {resyncRequested} from '../../../src/store/lifecycleActions';
 import {selectPlan} from '../../../src/store/plans/selectors';
 import {setUpTestApps} from '../../support/testApp';
 
@@ -158,6 +169,49 @@ describe('search', () => {
     expect(getPlanRequests(app)).toEqual([expect.stringContaining('/plans/batch')]);
   });
 
+  it('loads the plans that a filter hides', async () => {
+    const app = await startExplore();
+    app.store.dispatch(filtersChanged({category: 'sports'}));
+    const plan = await postPlan({capacity: 2, attendees: [await createTestUser(server)]});
+
+    app.store.dispatch(refreshRequested());
+    await waitForResult(app);
+
+    expect(app.select(selectPlan, plan.id)).toMatchObject({pitch: plan.pitch});
+  });
+
+  it.each([
+    [1, ['/plans/pins']],
+    [2, ['/plans/pins', '/plans']],
+  ])(
+    'resynchronises an area with one held and %d new plans through %j',
+    async (newCount, expectedPaths) => {
+      await postPlan();
+      const app = await startExplore();
+      await postPlans(newCount);
+      await app.waitForState(state => selectResultCount(state) === 1 + newCount);
+      app.proxy.requestLog.length = 0;
+
+      app.store.dispatch(resyncRequested(['plans']));
+      await app.waitForState(state => !state.explore.isSearching);
+
+      expect(app.proxy.requestLog.flatMap(line => / (\/plans[^?]*)/.exec(line)?.[1] ?? [])).toEqual(
+        expectedPaths,
+      );
+    },
+  );
+
+  it('takes the time zone of the plans on a map that is moved far away', async () => {
+    const tokyo = {lat: 35.68, lng: 139.77};
+    await postPlan({place: {name: 'Station Café', ...tokyo}});
+    const app = await startExplore();
+
+    app.store.dispatch(viewportChanged({...tokyo, radius: 10}));
+    await waitForResult(app);
+
+    expect(app.select(selectSearchTimeZone)).toBe('Asia/Tokyo');
+  });
+
   it('pins a plan with a hidden place at its cell, and at its place for the host', async () => {
     const host = await createTestUser(server);
     const [app, hostApp] = [await startExplore(), await startExplore(host)];
@@ -167,7 +221,11 @@ describe('search', () => {
     const pin = await app.waitForState(state => selectMatchingPins(state)[0]);
     expect(pin.isPlaceHidden).toBe(true);
     expect(pin.lat).not.toBe(center.lat);
-    expect(await hostApp.waitForState(state => selectMatchingPins(state).find(({isPlaceHidden}) => !isPlaceHidden))).toMatchObject(center);
+    expect(
+      await hostApp.waitForState(state =>
+        selectMatchingPins(state).find(({isPlaceHidden}) => !isPlaceHidden),
+      ),
+    ).toMatchObject(center);
   });
 });
 
@@ -221,6 +279,19 @@ describe('live updates', () => {
     await host.fetchBody(endpoints.blockUser, {params: {userId: user.id}});
 
     await expectPlanIds(app, []);
+  });
+
+  it('removes an attendee who blocks the viewer from a visible card', async () => {
+    const [attendee, user] = await createTestUsers(server, 2);
+    const plan = await postPlan({attendees: [attendee]});
+    const app = await startExplore(user);
+    showPlans(app, [plan.id]);
+    expect(app.select(selectPlan, plan.id).attendeeIds).toContain(attendee.id);
+
+    await attendee.fetchBody(endpoints.blockUser, {params: {userId: user.id}});
+
+    await app.waitForState(state => selectPlan(state, plan.id).attendeeIds.length === 1);
+    expect(app.select(selectPlan, plan.id).attendeeIds).toEqual([plan.hostId]);
   });
 
   it('retains a posted plan when an older search response arrives after it', async () => {

@@ -42,7 +42,9 @@ it('searches around an approximate position, names its city and saves it rounded
 
 it('reports the position again only after it has changed', async () => {
   const app = await startTestApp({user: await createTestUser(server), position: PORTO_POSITION});
-  await waitUntil(() => app.platform.keyValueStore.items.get('state.location')?.includes('"reportedPosition":{'));
+  await waitUntil(() =>
+    app.platform.keyValueStore.items.get('state.location')?.includes('"reportedPosition":{'),
+  );
   app.proxy.requestLog.length = 0;
 
   await app.start();

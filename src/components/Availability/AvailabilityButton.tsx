@@ -12,12 +12,14 @@ import Touchable from '../shared/Touchable';
 import {OpenAvailabilitySheetContext} from './OpenAvailabilitySheetContext';
 
 interface AvailabilityButtonProps {
-  /** Shortens the count to its number. */
+  /** Shortens the count's label. */
   isCompact: boolean;
 }
 
 /** Empty while the user is free, when `AvailabilityRow` shows instead. */
-export default memo(function AvailabilityButton({isCompact}: AvailabilityButtonProps): React.JSX.Element | null {
+export default memo(function AvailabilityButton({
+  isCompact,
+}: AvailabilityButtonProps): React.JSX.Element | null {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const openSheet = use(OpenAvailabilitySheetContext);
@@ -29,11 +31,14 @@ export default memo(function AvailabilityButton({isCompact}: AvailabilityButtonP
 
   if (isFree) return null;
   return (
-    <Touchable aria-label={count > 0 ? `${title}, ${countLabel}` : title} onPress={() => openSheet()} style={styles.target}>
+    <Touchable
+      aria-label={count > 0 ? `${title}, ${countLabel}` : title}
+      onPress={() => openSheet()}
+      style={styles.target}>
       <View style={styles.outerPill}>
         {count > 0 && (
           <AppText variant="chip" color="secondary" style={styles.count}>
-            {isCompact || isNarrowWindow ? count : countLabel}
+            {isCompact || isNarrowWindow ? t('availability.freeCount', {count}) : countLabel}
           </AppText>
         )}
         <View style={styles.innerPill}>
@@ -50,7 +55,22 @@ export default memo(function AvailabilityButton({isCompact}: AvailabilityButtonP
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     target: {marginLeft: 'auto'},
-    outerPill: {minHeight: SIZES.smallControl, flexDirection: 'row', padding: 3, borderRadius: RADII.button, borderWidth: SIZES.hairline, borderColor: colors.border, backgroundColor: colors.card},
+    outerPill: {
+      minHeight: SIZES.smallControl,
+      flexDirection: 'row',
+      padding: 3,
+      borderRadius: RADII.button,
+      borderWidth: SIZES.hairline,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
     count: {alignSelf: 'center', paddingLeft: 10, paddingRight: 8},
-    innerPill: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10, borderRadius: RADII.button, backgroundColor: colors.accentTint},
+    innerPill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: 10,
+      borderRadius: RADII.button,
+      backgroundColor: colors.accentTint,
+    },
   });

@@ -29,7 +29,9 @@ export default function AvailabilityOffer(): React.JSX.Element | null {
         <IconTile icon={category ? CATEGORY_EMOJI[category] : faHand} size={44} />
         <View style={styles.text}>
           <AppText variant="row">{countLabel ?? t('availability.offerTitle')}</AppText>
-          <AppText variant="secondary">{t(countLabel ? 'availability.freeToo' : 'availability.offerMessage')}</AppText>
+          <AppText variant="secondary">
+            {t(countLabel ? 'availability.freeToo' : 'availability.offerMessage')}
+          </AppText>
         </View>
       </View>
       <Button label={t('availability.title')} icon={faHand} variant="tinted" onPress={openSheet} />

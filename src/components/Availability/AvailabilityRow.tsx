@@ -28,7 +28,9 @@ interface AvailabilityRowProps {
 }
 
 /** Shows that "I'm free" is on, offers its match, and turns it off. */
-export default function AvailabilityRow({availability: {categories, endsAt}}: AvailabilityRowProps): React.JSX.Element {
+export default function AvailabilityRow({
+  availability: {categories, endsAt},
+}: AvailabilityRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const formatter = useFormatter();
@@ -52,23 +54,48 @@ export default function AvailabilityRow({availability: {categories, endsAt}}: Av
       <Touchable onPress={() => openSheet()} style={styles.summary}>
         {!isNarrowWindow && !matchLabel && <IconTile icon={faHand} />}
         <View style={styles.text}>
-          <AppText variant="chip">{t('availability.activeUntil', {time: formatter.formatTime(Date.parse(endsAt))})}</AppText>
+          <AppText variant="chip">
+            {t('availability.activeUntil', {time: formatter.formatTime(Date.parse(endsAt))})}
+          </AppText>
           <AppText variant="secondary" color={matchLabel ? 'accentText' : 'secondary'}>
             {matchLabel ?? t('availability.waiting')}
           </AppText>
         </View>
       </Touchable>
       {matchLabel !== null && (
-        <Button label={t(planId ? 'availability.seePlan' : 'availability.makePlan')} size="compact" onPress={openMatch} />
+        <Button
+          label={t(planId ? 'availability.seePlan' : 'availability.makePlan')}
+          size="compact"
+          onPress={openMatch}
+        />
       )}
-      <IconButton icon={faXmark} color="secondary" label={t('availability.turnOff')} onPress={() => deletion.run(undefined)} />
+      <IconButton
+        icon={faXmark}
+        color="secondary"
+        label={t('availability.turnOff')}
+        onPress={() => deletion.run(undefined)}
+      />
     </View>
   );
 }
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: SPACING.md, borderBottomWidth: SIZES.hairline, borderColor: colors.border, backgroundColor: getToneBackground(colors, 'accent')},
-    summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: SPACING.xs},
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: SPACING.xs,
+      paddingLeft: SPACING.md,
+      borderBottomWidth: SIZES.hairline,
+      borderColor: colors.border,
+      backgroundColor: getToneBackground(colors, 'accent'),
+    },
+    summary: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      marginRight: SPACING.xs,
+    },
     text: {flex: 1},
   });

@@ -9,7 +9,11 @@ import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {getPeriodEnds} from '../../store/availability/rules';
-import {selectAvailability, selectAvailabilityCounts, selectAvailabilityPoint} from '../../store/availability/selectors';
+import {
+  selectAvailability,
+  selectAvailabilityCounts,
+  selectAvailabilityPoint,
+} from '../../store/availability/selectors';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
 import {api} from '../../store/requests/api';
@@ -28,7 +32,10 @@ interface Choices {
   period?: 'default' | 'long';
 }
 
-export default function AvailabilitySheet({isVisible, onClose}: SheetVisibility): React.JSX.Element {
+export default function AvailabilitySheet({
+  isVisible,
+  onClose,
+}: SheetVisibility): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {hapticsGateway} = usePlatform();
@@ -36,17 +43,26 @@ export default function AvailabilitySheet({isVisible, onClose}: SheetVisibility)
   const counts = useAppSelector(selectAvailabilityCounts);
   const point = useAppSelector(selectAvailabilityPoint);
   const isOffline = useAppSelector(selectIsOffline);
-  const {defaultEndMs, longEndMs, isTonight} = getPeriodEnds(useAppSelector(selectCurrentMinuteMs), useAppSelector(selectDeviceLocale).timeZone);
+  const {defaultEndMs, longEndMs, isTonight} = getPeriodEnds(
+    useAppSelector(selectCurrentMinuteMs),
+    useAppSelector(selectDeviceLocale).timeZone,
+  );
   const save = useCommand(api.setAvailability, {failureDisplay: 'inline'});
   const [choices, setChoices] = useScreenState<Choices>('availabilityChoices', {});
   const isSavedPeriodLong = availability !== null && Date.parse(availability.endsAt) > defaultEndMs;
-  const {categories = availability?.categories ?? [...CATEGORIES], period = isSavedPeriodLong ? 'long' : 'default'} = choices;
+  const {
+    categories = availability?.categories ?? [...CATEGORIES],
+    period = isSavedPeriodLong ? 'long' : 'default',
+  } = choices;
   const endMs = period === 'long' ? longEndMs : defaultEndMs;
   const count = counts?.totalCount ?? 0;
   const {defaultHours, maxHours} = LIMITS.availability;
 
   function toggleCategory(category: Category): void {
-    setChoices({...choices, categories: CATEGORIES.filter(other => categories.includes(other) !== (other === category))});
+    setChoices({
+      ...choices,
+      categories: CATEGORIES.filter(other => categories.includes(other) !== (other === category)),
+    });
   }
 
   function saveAvailability(): void {
@@ -86,7 +102,9 @@ export default function AvailabilitySheet({isVisible, onClose}: SheetVisibility)
         </>
       }>
       <View>
-        <AppText variant="cardTitle">{count > 0 ? t('availability.totalCount', {count}) : t('availability.beFirst')}</AppText>
+        <AppText variant="cardTitle">
+          {count > 0 ? t('availability.totalCount', {count}) : t('availability.beFirst')}
+        </AppText>
         <AppText color="secondary">{t('availability.explanation')}</AppText>
       </View>
       <SectionLabel label={t('availability.categories')} isPadded={false} />
@@ -107,7 +125,12 @@ export default function AvailabilitySheet({isVisible, onClose}: SheetVisibility)
           label={t('availability.period')}
           options={[
             {value: 'default', label: t('availability.hours', {hours: defaultHours})},
-            {value: 'long', label: isTonight ? t('availability.tonight') : t('availability.hours', {hours: maxHours})},
+            {
+              value: 'long',
+              label: isTonight
+                ? t('availability.tonight')
+                : t('availability.hours', {hours: maxHours}),
+            },
           ]}
           value={period}
           onChange={value => setChoices({...choices, period: value})}

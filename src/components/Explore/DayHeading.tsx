@@ -8,7 +8,11 @@ import {selectSearchTimeZone} from '../../store/explore/selectors';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 
-export default memo(function DayHeading({dayOffset, startAt, planCount}: FeedHeading): React.JSX.Element {
+export default memo(function DayHeading({
+  dayOffset,
+  startAt,
+  planCount,
+}: FeedHeading): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const formatter = useFormatter();
@@ -25,7 +29,11 @@ export default memo(function DayHeading({dayOffset, startAt, planCount}: FeedHea
   return (
     <View style={styles.row}>
       {isNow && <View style={styles.dot} />}
-      <AppText role="heading" variant="sectionLabel" color={isNow ? 'accentText' : 'secondary'} style={styles.label}>
+      <AppText
+        role="heading"
+        variant="sectionLabel"
+        color={isNow ? 'accentText' : 'secondary'}
+        style={styles.label}>
         {getLabel()}
       </AppText>
       <AppText variant="caption">{t('explore.planCount', {count: planCount})}</AppText>
@@ -35,7 +43,14 @@ export default memo(function DayHeading({dayOffset, startAt, planCount}: FeedHea
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.gutter, paddingTop: 2, paddingBottom: 6},
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: SPACING.gutter,
+      paddingTop: 2,
+      paddingBottom: 6,
+    },
     dot: {width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accent},
     label: {flex: 1},
   });

@@ -39,7 +39,14 @@ export default function EmptyFeed(): React.JSX.Element | null {
     );
   if (status === 'failed') return null;
   if (status === 'offline')
-    return <EmptyState icon={faMapLocationDot} tone="muted" title={t('explore.offlineTitle')} message={t('explore.offlineMessage')} />;
+    return (
+      <EmptyState
+        icon={faMapLocationDot}
+        tone="muted"
+        title={t('explore.offlineTitle')}
+        message={t('explore.offlineMessage')}
+      />
+    );
   return (
     <View style={styles.cards}>
       {[1, 2, 3, 4].map(key => (

@@ -43,13 +43,17 @@ export default function EmptyMapCard({mapHeight}: EmptyMapCardProps): React.JSX.
         <ScrollView alwaysBounceVertical={false} style={{maxHeight: mapHeight - CONTROLS_HEIGHT}}>
           <View style={styles.content}>
             <View style={styles.heading}>
-              {!isNarrowWindow && <IconTile icon={secondaryAction ? faSliders : faMapLocationDot} size={44} />}
+              {!isNarrowWindow && (
+                <IconTile icon={secondaryAction ? faSliders : faMapLocationDot} size={44} />
+              )}
               <View style={styles.text}>
                 <AppText role="heading" variant="cardTitle">
                   {title}
                 </AppText>
                 {hasAvailabilityOffer && freeCountLabel ? (
-                  <AppText variant="chip" color="accentText">{freeCountLabel}</AppText>
+                  <AppText variant="chip" color="accentText">
+                    {freeCountLabel}
+                  </AppText>
                 ) : (
                   <AppText variant="secondary">{message}</AppText>
                 )}
@@ -59,7 +63,13 @@ export default function EmptyMapCard({mapHeight}: EmptyMapCardProps): React.JSX.
               <Button {...action} size="small" />
               {secondaryAction && <Button {...secondaryAction} size="small" variant="outlined" />}
               {hasAvailabilityOffer && (
-                <Button label={t('availability.title')} icon={faHand} size="small" variant="tinted" onPress={openAvailabilitySheet} />
+                <Button
+                  label={t('availability.title')}
+                  icon={faHand}
+                  size="small"
+                  variant="tinted"
+                  onPress={openAvailabilitySheet}
+                />
               )}
             </ButtonRow>
             <WiderRadiusOffer />

@@ -6,7 +6,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsCityRequired, selectLastCity} from '../../store/location/selectors';
-import {SIZES, SPACING} from '../../theme';
+import {PINNED_MAX_FONT_SCALE, SIZES, SPACING} from '../../theme';
 import ChatsButton from '../ChatList/ChatsButton';
 import NotificationsButton from '../Notifications/NotificationsButton';
 import AppText from '../shared/AppText';
@@ -18,7 +18,7 @@ import Touchable from '../shared/Touchable';
 
 /** The width of the four buttons, the chevron and the padding. */
 const CONTROLS_WIDTH = 222;
-const HEADING_CHARACTER_WIDTH = 12.5;
+const CHARACTER_WIDTHS = {heading: 12.5, sheetTitle: 9.7};
 
 export default function ExploreHeader(): React.JSX.Element {
   const {t} = useTranslation();
@@ -29,7 +29,10 @@ export default function ExploreHeader(): React.JSX.Element {
   const isCityRequired = useAppSelector(selectIsCityRequired);
   const title = city?.name ?? t(isCityRequired ? 'explore.chooseCity' : 'explore.nearYou');
   const profileLabel = t('explore.ownProfile');
-  const isTitleLong = title.length * HEADING_CHARACTER_WIDTH * fontScale > width - CONTROLS_WIDTH;
+  const characterWidth = (width - CONTROLS_WIDTH) / title.length;
+  const variant = characterWidth < CHARACTER_WIDTHS.heading * fontScale ? 'sheetTitle' : 'heading';
+  // The title grows with the text size only while it fits one line.
+  const maxFontScale = Math.max(1, characterWidth / CHARACTER_WIDTHS[variant]);
 
   return (
     <View style={styles.header}>
@@ -38,11 +41,11 @@ export default function ExploreHeader(): React.JSX.Element {
         onPress={() => navigation.navigate('CityPicker')}
         style={styles.city}>
         <AppText
-          variant={isTitleLong ? 'sheetTitle' : 'heading'}
+          variant={variant}
           // A second line would split a single word.
           numberOfLines={/[\s-]/.test(title) ? 2 : 1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={Math.min(maxFontScale, PINNED_MAX_FONT_SCALE)}
           style={styles.title}>
           {title}
         </AppText>
@@ -56,11 +59,15 @@ export default function ExploreHeader(): React.JSX.Element {
       <NotificationsButton />
       <ChatsButton />
       <Touchable
-        aria-label={user.waitingReportCount > 0 ? t('moderation.waitingLabel', {label: profileLabel, count: user.waitingReportCount}) : profileLabel}
+        aria-label={
+          user.waitingReportCount > 0
+            ? t('moderation.waitingLabel', {label: profileLabel, count: user.waitingReportCount})
+            : profileLabel
+        }
         onPress={() => navigation.navigate('Profile', {userId: user.id})}
         style={styles.profile}>
         <Avatar user={user} size={32} />
-<Badge count={user.waitingReportCount} style={styles.badge} />
+        <Badge count={user.waitingReportCount} style={styles.badge} />
       </Touchable>
     </View>
   );

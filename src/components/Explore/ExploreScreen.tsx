@@ -39,17 +39,17 @@ export default function ExploreScreen({navigation}: ScreenProps<'Explore'>): Rea
     <Screen surface="card" hasBottomInset={false} header={<ExploreHeader />}>
       <CategoryChips />
       <Divider />
-<OpenAvailabilitySheetContext value={availabilitySheet.open}>
-      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
-        <OfflineBanner />
-        <NextPlanRow />
-<WrapUpOffer />
-{availability && <AvailabilityRow availability={availability} />}
-        <CitySuggestion />
-      </MaxFontScaleContext>
-      <ExploreTabs />
-</OpenAvailabilitySheetContext>
-<AvailabilitySheet {...availabilitySheet.props} />
+      <OpenAvailabilitySheetContext value={availabilitySheet.open}>
+        <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+          <OfflineBanner />
+          <NextPlanRow />
+          <WrapUpOffer />
+          {availability && <AvailabilityRow availability={availability} />}
+          <CitySuggestion />
+        </MaxFontScaleContext>
+        <ExploreTabs />
+      </OpenAvailabilitySheetContext>
+      <AvailabilitySheet {...availabilitySheet.props} />
     </Screen>
   );
 }

@@ -1,5 +1,10 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef, type ListRenderItemInfo, type ViewToken} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from '@shopify/flash-list';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -47,7 +52,10 @@ export default memo(function FeedList(): React.JSX.Element {
   const filters = useFocusedSelector(selectFilters);
   const viewport = useFocusedSelector(selectViewport);
   const feedItems = useFocusedSelector(selectFeedItems);
-  const items = useMemo(() => (feedItems.length > 0 ? [HEADER_KEY, ...feedItems] : []), [feedItems]);
+  const items = useMemo(
+    () => (feedItems.length > 0 ? [HEADER_KEY, ...feedItems] : []),
+    [feedItems],
+  );
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [blockIndex, setBlockIndex] = useState(0);
 
@@ -91,4 +99,6 @@ export default memo(function FeedList(): React.JSX.Element {
   );
 });
 
-const styles = StyleSheet.create({content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE}});
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE},
+});

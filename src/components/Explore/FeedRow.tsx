@@ -12,7 +12,11 @@ interface FeedRowProps {
 
 export default memo(function FeedRow({planId, hasDay = false}: FeedRowProps): React.JSX.Element {
   const plan = usePlan(planId);
-  return plan ? <PlanCard plan={plan} hasDay={hasDay} style={styles.card} /> : <PlanCardPlaceholder style={styles.card} />;
+  return plan ? (
+    <PlanCard plan={plan} hasDay={hasDay} style={styles.card} />
+  ) : (
+    <PlanCardPlaceholder style={styles.card} />
+  );
 });
 
 const styles = StyleSheet.create({card: {marginHorizontal: SPACING.md, marginBottom: SPACING.sm}});

@@ -5,7 +5,11 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {DEFAULT_SHEET_FILTERS} from '../../store/explore/filters';
 import {selectEmptyReason} from '../../store/explore/resultSelectors';
-import {selectChosenRadiusKm, selectIsMapMoved, selectSearchArea} from '../../store/explore/selectors';
+import {
+  selectChosenRadiusKm,
+  selectIsMapMoved,
+  selectSearchArea,
+} from '../../store/explore/selectors';
 import {filtersChanged, viewportReset} from '../../store/explore/slice';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import AvailabilityButton from '../Availability/AvailabilityButton';
@@ -19,7 +23,9 @@ export default memo(function FilterBar(): React.JSX.Element {
   const formatter = useFormatter();
   const activeFilters = useActiveFilters();
   const hasChosenRadius = useAppSelector(selectChosenRadiusKm) !== null;
-  const movedArea = useAppSelector(state => (selectIsMapMoved(state) ? selectSearchArea(state) : null));
+  const movedArea = useAppSelector(state =>
+    selectIsMapMoved(state) ? selectSearchArea(state) : null,
+  );
   // The state of an empty area has its own "I'm free".
   const isAreaEmpty = useAppSelector(state => selectEmptyReason(state) === 'noPlans');
 
@@ -28,15 +34,25 @@ export default memo(function FilterBar(): React.JSX.Element {
       <FiltersChip />
       <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
         {activeFilters.map(({name, label}) => (
-          <RemovableChip key={name} label={label} onRemove={() => dispatch(filtersChanged({[name]: DEFAULT_SHEET_FILTERS[name]}))} />
+          <RemovableChip
+            key={name}
+            label={label}
+            onRemove={() => dispatch(filtersChanged({[name]: DEFAULT_SHEET_FILTERS[name]}))}
+          />
         ))}
         {movedArea && (
           <RemovableChip
-            label={hasChosenRadius ? t('filters.mapCenter') : t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)})}
+            label={
+              hasChosenRadius
+                ? t('filters.mapCenter')
+                : t('filters.mapArea', {radius: formatter.formatDistance(movedArea.radius, 0)})
+            }
             onRemove={() => dispatch(viewportReset())}
           />
         )}
-        {!isAreaEmpty && <AvailabilityButton isCompact={activeFilters.length > 0 || movedArea !== null} />}
+        {!isAreaEmpty && (
+          <AvailabilityButton isCompact={activeFilters.length > 0 || movedArea !== null} />
+        )}
       </MaxFontScaleContext>
     </View>
   );

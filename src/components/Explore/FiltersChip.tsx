@@ -10,7 +10,9 @@ export default function FiltersChip(): React.JSX.Element {
   const sheet = useSheet();
   return (
     <>
-      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}><Chip label={t('filters.title')} icon={faSliders} onPress={sheet.open} /></MaxFontScaleContext>
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <Chip label={t('filters.title')} icon={faSliders} onPress={sheet.open} />
+      </MaxFontScaleContext>
       <FilterSheet {...sheet.props} />
     </>
   );

@@ -13,7 +13,9 @@ export default function NearbyAlertSwitch(): React.JSX.Element {
   const {t} = useTranslation();
   const {nearbyAlert, city} = useCurrentUser();
   const isMapMoved = useAppSelector(selectIsMapMoved);
-  const area = city ? t('nearbyAlerts.aroundCity', {city: city.name}) : t('nearbyAlerts.aroundLocation');
+  const area = city
+    ? t('nearbyAlerts.aroundCity', {city: city.name})
+    : t('nearbyAlerts.aroundLocation');
   return (
     <AccountSwitchRow
       icon={faBell}

@@ -47,7 +47,8 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   const pins = useFocusedSelector(selectMatchingPins);
   const isResultEmpty = useFocusedSelector(selectEmptyReason) !== null;
   const filters = useFocusedSelector(selectFilters);
-  const markerSize = MARKER_SIZES[useAppSelector(selectDeviceLocale).uses24HourClock ? 'h23' : 'h12'];
+  const markerSize =
+    MARKER_SIZES[useAppSelector(selectDeviceLocale).uses24HourClock ? 'h23' : 'h12'];
   const resetCount = useAppSelector(state => state.explore.viewportResetCount);
   const {mapProps, region, animateToRegion, moveToRegion} = useMapCamera(area, pins);
   const [mapSize, setMapSize] = useState<Size>(useWindowDimensions());
@@ -74,7 +75,8 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
       if (cluster.length === 1) return setSelectedPin(cluster[0]);
       setSelectedPin(null);
       const extent = getEnclosingArea(getBoundingRegion(cluster));
-      if (extent.radius < MIN_ZOOMABLE_RADIUS_KM) openClusterSheet({...extent, radius: MIN_ZOOMABLE_RADIUS_KM});
+      if (extent.radius < MIN_ZOOMABLE_RADIUS_KM)
+        openClusterSheet({...extent, radius: MIN_ZOOMABLE_RADIUS_KM});
       else moveToRegion(getRegionAround(extent, CLUSTER_PADDING_RATIO * extent.radius));
     },
     [moveToRegion, openClusterSheet],
@@ -85,9 +87,17 @@ export default function PlanMap({area}: PlanMapProps): React.JSX.Element {
   }
 
   const userMarkers = useUserMarkers();
-  const clusters = useMemo(() => getVisibleClusters(pins, region, mapSize, markerSize), [pins, region, mapSize, markerSize]);
+  const clusters = useMemo(
+    () => getVisibleClusters(pins, region, mapSize, markerSize),
+    [pins, region, mapSize, markerSize],
+  );
   const circles = useMapCircles(clusters);
-  const planMarkers = usePlanMarkers({clusters, markerSize, selectedPlanId, onPress: handleMarkerPress});
+  const planMarkers = usePlanMarkers({
+    clusters,
+    markerSize,
+    selectedPlanId,
+    onPress: handleMarkerPress,
+  });
 
   return (
     <View onLayout={handleLayout} style={styles.tab}>

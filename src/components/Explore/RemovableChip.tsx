@@ -7,10 +7,7 @@ interface RemovableChipProps {
   onRemove: () => void;
 }
 
-export default function RemovableChip({
-  label,
-  onRemove,
-}: RemovableChipProps): React.JSX.Element {
+export default function RemovableChip({label, onRemove}: RemovableChipProps): React.JSX.Element {
   const {t} = useTranslation();
   return (
     <Chip

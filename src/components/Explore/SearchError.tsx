@@ -16,7 +16,10 @@ export default function SearchError(): React.JSX.Element | null {
   if (!failure || isOffline) return null;
   return (
     <View style={styles.surface}>
-      <ErrorNotice message={failure.message} onRetry={() => dispatch(searchFailure ? searchRequested() : pageRequested())} />
+      <ErrorNotice
+        message={failure.message}
+        onRetry={() => dispatch(searchFailure ? searchRequested() : pageRequested())}
+      />
     </View>
   );
 }

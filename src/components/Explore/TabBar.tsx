@@ -35,7 +35,7 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps): 
             role="tab"
             aria-selected={isSelected}
             onPress={() => openTab(key, name)}
- isRepeatable
+            isRepeatable
             style={styles.tab}>
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon icon={icon} size={20} color={color} />

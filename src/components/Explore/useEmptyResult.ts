@@ -29,9 +29,13 @@ export function useEmptyResult(): EmptyResult {
   const changes = useAppSelector(selectRevealingFilters);
   const postAction = {label: t('explore.postPlan'), onPress: () => navigation.navigate('PlanForm')};
 
-  if (!changes) return {title: t('explore.emptyTitle'), message: t('explore.emptyMessage'), action: postAction};
+  if (!changes)
+    return {title: t('explore.emptyTitle'), message: t('explore.emptyMessage'), action: postAction};
 
-  const labels = [{name: 'category', label: category && t(`category.${category}`)}, ...activeFilters]
+  const labels = [
+    {name: 'category', label: category && t(`category.${category}`)},
+    ...activeFilters,
+  ]
     .filter(({name}) => name in changes)
     .map(({label}) => label);
   const onPress = (): void => void dispatch(filtersChanged(changes));

@@ -27,7 +27,10 @@ const FIT_PADDING_RATIO = 1.35;
 
 /** The map fits a chosen distance. */
 function getHomeRegion(center: Coordinates, chosenRadiusKm: number | null): MapRegion {
-  return getRegionAround(center, chosenRadiusKm ? FIT_PADDING_RATIO * chosenRadiusKm : HOME_RADIUS_KM);
+  return getRegionAround(
+    center,
+    chosenRadiusKm ? FIT_PADDING_RATIO * chosenRadiusKm : HOME_RADIUS_KM,
+  );
 }
 
 function getRegionWithNearestPins(center: Coordinates, pins: readonly Coordinates[]): MapRegion {

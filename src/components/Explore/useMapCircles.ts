@@ -14,11 +14,28 @@ function isOneHiddenPlace(cluster: Cluster<PlanPin>): boolean {
 /** Returns a circle for each marker of a hidden place, and the boundary of a chosen distance. */
 export function useMapCircles(clusters: Cluster<PlanPin>[]): MapCircle[] {
   const {colors} = useTheme();
-  const area = useAppSelector(state => (selectChosenRadiusKm(state) ? selectSearchArea(state) : null));
+  const area = useAppSelector(state =>
+    selectChosenRadiusKm(state) ? selectSearchArea(state) : null,
+  );
   const circles = clusters.filter(isOneHiddenPlace).map(([{id, lat, lng}]) => ({
-    id, lat, lng, radiusM: HIDDEN_PLACE_RADIUS_M, fillColor: getTint(colors.text), strokeColor: colors.secondary,
+    id,
+    lat,
+    lng,
+    radiusM: HIDDEN_PLACE_RADIUS_M,
+    fillColor: getTint(colors.text),
+    strokeColor: colors.secondary,
   }));
   if (!area) return circles;
   const {lat, lng, radius} = area;
-  return [...circles, {id: 'area', lat, lng, radiusM: 1000 * radius, fillColor: getTint(colors.accent, 0.05), strokeColor: colors.accentText}];
+  return [
+    ...circles,
+    {
+      id: 'area',
+      lat,
+      lng,
+      radiusM: 1000 * radius,
+      fillColor: getTint(colors.accent, 0.05),
+      strokeColor: colors.accentText,
+    },
+  ];
 }

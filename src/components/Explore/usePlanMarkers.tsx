@@ -31,13 +31,21 @@ const FADE_IN_DURATION_MS = 450;
 
 /** Returns the categories of `pins`, most frequent first. */
 function getCategories(pins: PlanPin[]): Category[] {
-  return CATEGORIES.map(category => ({category, count: pins.filter(pin => pin.category === category).length}))
+  return CATEGORIES.map(category => ({
+    category,
+    count: pins.filter(pin => pin.category === category).length,
+  }))
     .filter(({count}) => count > 0)
     .sort((first, second) => second.count - first.count)
     .map(({category}) => category);
 }
 
-export function usePlanMarkers({clusters, markerSize, selectedPlanId, onPress}: PlanMarkerOptions): MapMarker[] {
+export function usePlanMarkers({
+  clusters,
+  markerSize,
+  selectedPlanId,
+  onPress,
+}: PlanMarkerOptions): MapMarker[] {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isMotionReduced = useReducedMotion();
@@ -61,26 +69,43 @@ export function usePlanMarkers({clusters, markerSize, selectedPlanId, onPress}: 
       const {timing, label} = getTiming(pin);
       const caption = pin.isPlaceHidden ? t('map.askToJoin') : undefined;
       return {
-        element: <TimePin {...{category, timing, label, goingCount, caption, isSelected, isMuted}} />,
-        phrases: [t(`map.pin.${category}`), label, t('attendance.goingCount', {count: goingCount}), caption],
+        element: (
+          <TimePin {...{category, timing, label, goingCount, caption, isSelected, isMuted}} />
+        ),
+        phrases: [
+          t(`map.pin.${category}`),
+          label,
+          t('attendance.goingCount', {count: goingCount}),
+          caption,
+        ],
       };
     }
 
     function getClusterContent(pins: PlanPin[], isSelected: boolean): MarkerContent {
       const categories = getCategories(pins);
-      const emoji = categories.slice(0, pins.length < 100 ? 2 : 1).map(category => CATEGORY_EMOJI[category]).join('');
+      const emoji = categories
+        .slice(0, pins.length < 100 ? 2 : 1)
+        .map(category => CATEGORY_EMOJI[category])
+        .join('');
       const label = t('explore.planCount', {count: pins.length});
       const nowCount = pins.filter(({startAt}) => startAt < nowEnd).length;
       return {
         element: <ClusterPin {...{emoji, label, isSelected, isMuted}} hasNowPlan={nowCount > 0} />,
-        phrases: [label, ...categories.map(category => t(`category.${category}`)), nowCount > 0 && t('map.nowCount', {nowCount})],
+        phrases: [
+          label,
+          ...categories.map(category => t(`category.${category}`)),
+          nowCount > 0 && t('map.nowCount', {nowCount}),
+        ],
       };
     }
 
     return clusters.map((cluster): MapMarker => {
       const [pin] = cluster;
       const isSelected = cluster.some(({id}) => id === selectedPlanId);
-      const {element, phrases} = cluster.length > 1 ? getClusterContent(cluster, isSelected) : getPinContent(pin, isSelected);
+      const {element, phrases} =
+        cluster.length > 1
+          ? getClusterContent(cluster, isSelected)
+          : getPinContent(pin, isSelected);
       const accessibilityLabel = phrases.filter(Boolean).join(', ');
       const isAdded = cluster.every(({id}) => addedPlanIds.includes(id));
       return {
@@ -95,7 +120,20 @@ export function usePlanMarkers({clusters, markerSize, selectedPlanId, onPress}: 
         onPress: () => onPress(cluster),
       };
     });
-  }, [addedPlanIds, clusters, formatter, isMotionReduced, isMuted, markerSize, nowEnd, onPress, selectedPlanId, t, timeZone, todayEnd]);
+  }, [
+    addedPlanIds,
+    clusters,
+    formatter,
+    isMotionReduced,
+    isMuted,
+    markerSize,
+    nowEnd,
+    onPress,
+    selectedPlanId,
+    t,
+    timeZone,
+    todayEnd,
+  ]);
 }
 
 const styles = StyleSheet.create({frame: {alignItems: 'center', justifyContent: 'flex-end'}});

@@ -13,5 +13,8 @@ export function useVisiblePlans(planIds: string[]): void {
     dispatch(visiblePlansChanged({listKey, planIds: joinedIds ? joinedIds.split(',') : []}));
   }, [dispatch, listKey, joinedIds]);
 
-  useEffect(() => () => void dispatch(visiblePlansChanged({listKey, planIds: []})), [dispatch, listKey]);
+  useEffect(
+    () => () => void dispatch(visiblePlansChanged({listKey, planIds: []})),
+    [dispatch, listKey],
+  );
 }

@@ -3,7 +3,15 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import type {Category} from '@nowish/contract';
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {CATEGORY_EMOJI, getTint, TYPOGRAPHY, useTheme, useThemedStyles, type ColorName, type Theme} from '../../theme';
+import {
+  CATEGORY_EMOJI,
+  getTint,
+  TYPOGRAPHY,
+  useTheme,
+  useThemedStyles,
+  type ColorName,
+  type Theme,
+} from '../../theme';
 import Icon from '../shared/Icon';
 
 export type PinTiming = 'now' | 'today' | 'later';
@@ -29,7 +37,15 @@ const APPEARANCES = {
   selected: {fill: 'text', border: 'text', text: 'card', pointer: 'text'},
 } satisfies Record<string, Record<string, ColorName>>;
 
-export default memo(function TimePin({category, timing, label, goingCount, caption, isSelected, isMuted}: TimePinProps): React.JSX.Element {
+export default memo(function TimePin({
+  category,
+  timing,
+  label,
+  goingCount,
+  caption,
+  isSelected,
+  isMuted,
+}: TimePinProps): React.JSX.Element {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const unselectedAppearance = isMuted ? 'muted' : timing;
@@ -38,7 +54,13 @@ export default memo(function TimePin({category, timing, label, goingCount, capti
 
   return (
     <>
-      <View style={[styles.pill, styles[timing], unselectedAppearance === 'now' && styles.halo, {backgroundColor: colors[fill], borderColor: colors[border]}]}>
+      <View
+        style={[
+          styles.pill,
+          styles[timing],
+          unselectedAppearance === 'now' && styles.halo,
+          {backgroundColor: colors[fill], borderColor: colors[border]},
+        ]}>
         <Text allowFontScaling={false} style={[styles.emoji, timing === 'now' && styles.emojiDisc]}>
           {CATEGORY_EMOJI[category]}
         </Text>
@@ -66,13 +88,28 @@ export default memo(function TimePin({category, timing, label, goingCount, capti
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    pill: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 5, paddingRight: 8, borderRadius: 18},
+    pill: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+      paddingLeft: 5,
+      paddingRight: 8,
+      borderRadius: 18,
+    },
     now: {height: 36, paddingLeft: 4, borderWidth: 2},
     today: {height: 30, borderWidth: 2},
     later: {height: 26, borderWidth: 1},
     halo: {boxShadow: `0 0 0 3px ${getTint(colors.accent, 0.35)}`},
     emoji: {fontSize: 13, color: colors.text},
-    emojiDisc: {width: 24, lineHeight: 24, textAlign: 'center', overflow: 'hidden', borderRadius: 12, backgroundColor: colors.white},
+    emojiDisc: {
+      width: 24,
+      lineHeight: 24,
+      textAlign: 'center',
+      overflow: 'hidden',
+      borderRadius: 12,
+      backgroundColor: colors.white,
+    },
     label: {flexShrink: 1, marginLeft: 2, marginRight: 3},
     nowText: {...TYPOGRAPHY.button, fontSize: 14},
     todayText: {...TYPOGRAPHY.chip, fontWeight: '700'},

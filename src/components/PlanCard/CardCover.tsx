@@ -10,10 +10,12 @@ interface CardCoverProps {
   isMuted: boolean;
 }
 
-
-
 /** Decorative. The emoji stays behind the photo, so it shows while that loads or if it fails. */
-export default memo(function CardCover({category, coverUrl, isMuted}: CardCoverProps): React.JSX.Element {
+export default memo(function CardCover({
+  category,
+  coverUrl,
+  isMuted,
+}: CardCoverProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={[styles.cover, isMuted && styles.mutedCover]}>
@@ -29,7 +31,15 @@ export default memo(function CardCover({category, coverUrl, isMuted}: CardCoverP
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    cover: {width: 56, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADII.tile, backgroundColor: getToneBackground(colors, 'accent'), pointerEvents: 'none'},
+    cover: {
+      width: 56,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: RADII.tile,
+      backgroundColor: getToneBackground(colors, 'accent'),
+      pointerEvents: 'none',
+    },
     mutedCover: {opacity: 0.6, filter: 'grayscale(1)'},
     emoji: {fontSize: 26, color: colors.text},
   });

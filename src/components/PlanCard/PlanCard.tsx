@@ -1,4 +1,12 @@
-import {Pressable, StyleSheet, Text, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {useUsers} from '../../hooks/useUsers';
@@ -29,7 +37,12 @@ const MIN_WIDTH_FOR_AVATARS = 360;
 const MIN_WIDTH_FOR_ONE_LINE = 300;
 const AVATAR_COUNT = 3;
 
-export default function PlanCard({plan, hasDay = true, isMinimal = false, style}: PlanCardProps): React.JSX.Element {
+export default function PlanCard({
+  plan,
+  hasDay = true,
+  isMinimal = false,
+  style,
+}: PlanCardProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const {width, fontScale} = useWindowDimensions();
@@ -49,11 +62,16 @@ export default function PlanCard({plan, hasDay = true, isMinimal = false, style}
       />
       <View style={styles.content}>
         <Touchable onPress={openPlan} style={styles.summary}>
-          <AppText variant="pitch" color={isMuted ? 'secondary' : 'text'} numberOfLines={isWrapped ? 4 : 2}>
+          <AppText
+            variant="pitch"
+            color={isMuted ? 'secondary' : 'text'}
+            numberOfLines={isWrapped ? 4 : 2}>
             {`${CATEGORY_EMOJI[plan.category]} `}
             <Text>{plan.pitch}</Text>
           </AppText>
-          {!isMinimal && <TimeAndPlaceLine plan={plan} hasDay={hasDay} isWrapped={isWrapped} isMuted={isMuted} />}
+          {!isMinimal && (
+            <TimeAndPlaceLine plan={plan} hasDay={hasDay} isWrapped={isWrapped} isMuted={isMuted} />
+          )}
         </Touchable>
         <View style={[styles.footer, isWrapped && styles.wrappedFooter]}>
           <View style={[styles.attendance, isWrapped && styles.wrappedAttendance]}>
@@ -63,7 +81,9 @@ export default function PlanCard({plan, hasDay = true, isMinimal = false, style}
               <>
                 {width / fontScale >= MIN_WIDTH_FOR_AVATARS && (
                   <AvatarStack
-                    users={attendees} totalCount={Math.min(AVATAR_COUNT, plan.goingCount)} hasAnonymousAvatars
+                    users={attendees}
+                    totalCount={Math.min(AVATAR_COUNT, plan.goingCount)}
+                    hasAnonymousAvatars
                     isMuted={isMuted}
                   />
                 )}
@@ -74,7 +94,9 @@ export default function PlanCard({plan, hasDay = true, isMinimal = false, style}
           <JoinButton plan={plan} />
         </View>
       </View>
-      {!isMinimal && <CardCover category={plan.category} coverUrl={plan.coverUrl} isMuted={isMuted} />}
+      {!isMinimal && (
+        <CardCover category={plan.category} coverUrl={plan.coverUrl} isMuted={isMuted} />
+      )}
     </Card>
   );
 }
@@ -86,8 +108,24 @@ const createStyles = ({colors}: Theme) =>
     content: {flex: 1, pointerEvents: 'box-none'},
     summary: {justifyContent: 'flex-start', gap: 2, paddingBottom: SPACING.xs},
     // The margins absorb the part of the button's press target that is outside its pill.
-    footer: {minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', columnGap: 6, marginTop: -4, marginBottom: -6, pointerEvents: 'box-none'},
+    footer: {
+      minHeight: SIZES.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      columnGap: 6,
+      marginTop: -4,
+      marginBottom: -6,
+      pointerEvents: 'box-none',
+    },
     wrappedFooter: {flexWrap: 'wrap', marginTop: 0, marginBottom: 0, rowGap: SPACING.xs},
-    attendance: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'none'},
-    wrappedAttendance: {flexBasis: '100%'},
+    attendance: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 0,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      pointerEvents: 'none',
+    },
+    wrappedAttendance: {flexBasis: 'auto'},
   });

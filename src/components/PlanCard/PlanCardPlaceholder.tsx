@@ -10,7 +10,9 @@ interface PlanCardPlaceholderProps {
 }
 
 /** As high as a card with a one-line pitch. */
-export default memo(function PlanCardPlaceholder({style}: PlanCardPlaceholderProps): React.JSX.Element {
+export default memo(function PlanCardPlaceholder({
+  style,
+}: PlanCardPlaceholderProps): React.JSX.Element {
   return (
     <Card isPadded={false} style={style}>
       <PlaceholderGroup style={styles.content}>

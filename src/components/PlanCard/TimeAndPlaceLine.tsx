@@ -1,6 +1,6 @@
 import {getPlanEndMs, getPlanStartMs} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDistanceLabel} from '../../hooks/useDistanceLabel';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanStatus} from '../../hooks/usePlanStatus';
@@ -20,10 +20,20 @@ interface TimeAndPlaceLineProps {
 }
 
 const SEPARATOR = '\u00A0· ';
+/** The margins, padding and cover of a card. */
+const CARD_INSET = 112;
+const CHARACTER_WIDTH = 6.4;
+const MIN_PLACE_LENGTH = 12;
 
-export default function TimeAndPlaceLine({plan, hasDay, isWrapped, isMuted}: TimeAndPlaceLineProps): React.JSX.Element {
+export default function TimeAndPlaceLine({
+  plan,
+  hasDay,
+  isWrapped,
+  isMuted,
+}: TimeAndPlaceLineProps): React.JSX.Element {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {width, fontScale} = useWindowDimensions();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const status = usePlanStatus(plan);
   const distance = useDistanceLabel(plan.place);
@@ -33,19 +43,30 @@ export default function TimeAndPlaceLine({plan, hasDay, isWrapped, isMuted}: Tim
 
   function getTimeLabel(): string {
     if (isClosed) return t(`planStatus.${status}`);
-    if (status === 'started') return t('planCard.until', {time: formatter.formatPlanTime(getPlanEndMs(plan), plan)});
-    if (isNow) return t('planCard.startsIn', {duration: formatter.formatTimeUntilStart(plan, nowMs)});
-    return hasDay ? formatter.formatPlanStart(plan, nowMs) : formatter.formatPlanTime(getPlanStartMs(plan), plan);
+    if (status === 'started')
+      return t('planCard.until', {time: formatter.formatPlanTime(getPlanEndMs(plan), plan)});
+    if (isNow)
+      return t('planCard.startsIn', {duration: formatter.formatTimeUntilStart(plan, nowMs)});
+    return hasDay
+      ? formatter.formatPlanStart(plan, nowMs)
+      : formatter.formatPlanTime(getPlanStartMs(plan), plan);
   }
 
+  const timeLabel = getTimeLabel();
+  // "19:00 Lisbon time" and "1.5 km from centre" leave the place no room on their line.
+  const minLength = timeLabel.length + MIN_PLACE_LENGTH + (distance?.length ?? 0);
+  const isOverflowing = minLength * CHARACTER_WIDTH * fontScale > width - CARD_INSET;
   const liveColor = isNow ? 'accentText' : 'text';
   const time = (
-    <AppText variant="chip" color={isMuted || isClosed ? 'secondary' : liveColor} style={styles.time}>
-      {getTimeLabel()}
+    <AppText
+      variant="chip"
+      color={isMuted || isClosed ? 'secondary' : liveColor}
+      style={styles.time}>
+      {timeLabel}
     </AppText>
   );
 
-  if (isWrapped)
+  if (isWrapped || isOverflowing)
     return (
       <View>
         {time}

@@ -5,7 +5,7 @@ import {DAY_END_HOUR, getDayEnd} from '../../utils/dayEnd';
 export interface PeriodEnds {
   defaultEndMs: number;
   longEndMs: number;
-  /** False when the night ends later than the longest period allows. */
+  /** False in the morning, when the longest period ends before midnight. */
   isTonight: boolean;
 }
 
@@ -16,7 +16,7 @@ export function getPeriodEnds(nowMs: number, timeZone: string): PeriodEnds {
   return {
     defaultEndMs: nowMs + LIMITS.availability.defaultHours * HOUR_MS,
     longEndMs: Math.min(nightEndMs, maxEndMs),
-    isTonight: nightEndMs <= maxEndMs,
+    isTonight: nightEndMs - maxEndMs <= DAY_END_HOUR * HOUR_MS,
   };
 }
 

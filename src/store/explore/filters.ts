@@ -1,4 +1,10 @@
-import {categorySchema, LIMITS, MINUTE_MS, type PlanFilterQuery, type PlanPin} from '@nowish/contract';
+import {
+  categorySchema,
+  LIMITS,
+  MINUTE_MS,
+  type PlanFilterQuery,
+  type PlanPin,
+} from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {getDayEnd, toTimestamp} from '../../utils/dayEnd';
@@ -36,8 +42,7 @@ export function getNowEnd(nowMs: number): string {
 /** Days are calendar days in `timeZone`, as in the labels of the plan cards. */
 export function getStartRange(time: TimeFilter, nowMs: number, timeZone: string): StartRange {
   if (time === 'any') return {};
-  if (time === 'now')
-    return {startsBefore: getNowEnd(nowMs)};
+  if (time === 'now') return {startsBefore: getNowEnd(nowMs)};
   const now = DateTime.fromMillis(nowMs, {zone: timeZone});
   if (time === 'today') return {startsBefore: toTimestamp(getDayEnd(now))};
   if (time === 'week') return {startsBefore: toTimestamp(getDayEnd(now.endOf('week')))};
@@ -46,6 +51,9 @@ export function getStartRange(time: TimeFilter, nowMs: number, timeZone: string)
 }
 
 /** UTC timestamps compare as strings, which avoids parsing thousands of them. */
-export function isInStartRange({startAt}: Pick<PlanPin, 'startAt'>, {startsFrom, startsBefore}: StartRange): boolean {
+export function isInStartRange(
+  {startAt}: Pick<PlanPin, 'startAt'>,
+  {startsFrom, startsBefore}: StartRange,
+): boolean {
   return (!startsFrom || startAt >= startsFrom) && (!startsBefore || startAt < startsBefore);
 }

@@ -1,4 +1,9 @@
-import {getPlanEndMs, hasRemainingCapacity, type PlanFilterQuery, type PlanPin} from '@nowish/contract';
+import {
+  getPlanEndMs,
+  hasRemainingCapacity,
+  type PlanFilterQuery,
+  type PlanPin,
+} from '@nowish/contract';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {isInStartRange} from './filters';
 
@@ -24,13 +29,21 @@ export function isCategoryMatch(pin: PlanPin, {category}: PlanFilterQuery): bool
 }
 
 /** The user's own plans match even when full. */
-export function isCapacityMatch(pin: PlanPin, query: PlanFilterQuery, ownPlanIds: string[]): boolean {
+export function isCapacityMatch(
+  pin: PlanPin,
+  query: PlanFilterQuery,
+  ownPlanIds: string[],
+): boolean {
   return query.includeFull || hasRemainingCapacity(pin) || ownPlanIds.includes(pin.id);
 }
 
 /** Applies every filter of `query` but its area. */
 export function isFilterMatch(pin: PlanPin, query: PlanFilterQuery, ownPlanIds: string[]): boolean {
-  return isCategoryMatch(pin, query) && isInStartRange(pin, query) && isCapacityMatch(pin, query, ownPlanIds);
+  return (
+    isCategoryMatch(pin, query) &&
+    isInStartRange(pin, query) &&
+    isCapacityMatch(pin, query, ownPlanIds)
+  );
 }
 
 /** The order of `GET /plans`. */

@@ -9,7 +9,13 @@ import {selectOwnLivePlans, selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {isInStartRange, type Filters} from './filters';
-import {comparePinsByStart, convertToPin, isCapacityMatch, isCategoryMatch, isFilterMatch} from './pins';
+import {
+  comparePinsByStart,
+  convertToPin,
+  isCapacityMatch,
+  isCategoryMatch,
+  isFilterMatch,
+} from './pins';
 import {selectPlanQuery, selectSubscribedArea} from './selectors';
 
 export type SearchStatus = 'loading' | 'loaded' | 'failed' | 'offline';
@@ -32,7 +38,9 @@ const selectOverridingPlans = createSelector(
     Object.values(plansById).filter(({id, version, rsvpState, accessLevel}) => {
       const pin = pinsById[id];
       if (!pin) return rsvpState === 'going';
-      return version === pin.version ? pin.isPlaceHidden && accessLevel === 'full' : version > pin.version;
+      return version === pin.version
+        ? pin.isPlaceHidden && accessLevel === 'full'
+        : version > pin.version;
     }),
   STABLE_RESULT_OPTIONS,
 );
@@ -70,13 +78,20 @@ const selectOwnPlanIds = createSelector(
 export const selectMatchingPins = createSelector(
   [selectAreaPins, selectPlanQuery, selectOwnPlanIds],
   (pins, query, ownPlanIds) =>
-    pins.filter(pin => query && isFilterMatch(pin, query, ownPlanIds) && isInSearchArea(pin, query)),
+    pins.filter(
+      pin => query && isFilterMatch(pin, query, ownPlanIds) && isInSearchArea(pin, query),
+    ),
   STABLE_RESULT_OPTIONS,
 );
 
 /** The known matches of every filter but the distance. */
 export const selectWiderPins = createSelector(
-  [selectAreaPins, (state: RootState) => state.explore.widerPins, selectPlanQuery, selectOwnPlanIds],
+  [
+    selectAreaPins,
+    (state: RootState) => state.explore.widerPins,
+    selectPlanQuery,
+    selectOwnPlanIds,
+  ],
   (areaPins, widerPins, query, ownPlanIds) =>
     [...areaPins, ...widerPins].filter(pin => query && isFilterMatch(pin, query, ownPlanIds)),
 );
@@ -105,7 +120,8 @@ export const selectRevealingFilters = createSelector(
       ...(!isCapacityMatch(pin, query, ownPlanIds) && {includeFull: true}),
     }));
     // A plan that can be joined is preferred to a full one.
-    const getCost = (change: Partial<Filters>): number => Object.keys(change).length + (change.includeFull ? 0.5 : 0);
+    const getCost = (change: Partial<Filters>): number =>
+      Object.keys(change).length + (change.includeFull ? 0.5 : 0);
     return changes.sort((first, second) => getCost(first) - getCost(second))[0] ?? null;
   },
 );

@@ -1,19 +1,50 @@
-import {LIMITS, SECOND_MS, type Plan, type SearchArea} from '@nowish/contract';
+import {LIMITS, SECOND_MS, type Page, type Plan, type SearchArea} from '@nowish/contract';
 import {isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
-import {all, call, delay, put, race, select, take, takeEvery, throttle} from 'typed-redux-saga';
+import {shallowEqual} from 'react-redux';
+import {
+  all,
+  call,
+  delay,
+  fork,
+  join,
+  put,
+  race,
+  select,
+  take,
+  takeEvery,
+  throttle,
+} from 'typed-redux-saga';
 import {fetchDevicePosition} from '../location/requests';
 import {selectChosenCity} from '../location/selectors';
 import {selectPlansById} from '../plans/selectors';
 import {api} from '../requests/api';
+import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
 import {waitUntil, watchResync, watchSelector, type Saga} from '../sagaEffects';
-import {selectFirstMissingPlanId, selectNextPagePlanIds} from './feedSelectors';
+import {
+  selectFirstMissingPlanId,
+  selectIsFirstPageHeld,
+  selectNextPagePlanIds,
+} from './feedSelectors';
 import {isInStartRange} from './filters';
 import {convertToPin} from './pins';
 import {selectCachedPlanIds, selectPlanQuery, selectSubscribedArea} from './selectors';
 import {
-  filtersChanged, mapMoved, pageFailed, pageReceived, pinsChanged, pinsRestored, refreshRequested, searchFailed, searchRequested, searchStarted, searchSucceeded, viewportChanged, viewportReset, widerPinsReceived,
+  filtersChanged,
+  mapMoved,
+  pageFailed,
+  pageReceived,
+  pinsChanged,
+  pinsRestored,
+  refreshRequested,
+  searchFailed,
+  searchRequested,
+  searchStarted,
+  searchSucceeded,
+  viewportChanged,
+  viewportReset,
+  widerPinsReceived,
 } from './slice';
 
 const MAP_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
@@ -31,21 +62,28 @@ function* fetchWiderPins(area: SearchArea): Saga {
   if (outcome.status === 'succeeded') yield* put(widerPinsReceived(outcome.result.items));
 }
 
-/** Fetches every pin of `area`, and the first page of plans that match the filters. */
+function* fetchFirstPage(area: SearchArea): Saga<RequestOutcome<Page<Plan>>> {
+  return yield* runRequest(api.listNearbyPlans, {...area, includeFull: true});
+}
+
+/** Fetches every pin of `area` whatever the filters, and its first page of plans unless that is held. */
 function* searchArea(area: SearchArea): Saga {
-  const query = yield* select(selectPlanQuery);
+  const {loadedArea, isRefreshing} = yield* select((state: RootState) => state.explore);
+  const isResync = !isRefreshing && shallowEqual(loadedArea, area);
   yield* put(searchStarted());
-  const {pins, page} = yield* all({
-    pins: call(() => runRequest(api.listPlanPins, {...area, includeFull: true})),
-    page: call(() => runRequest(api.listNearbyPlans, query ?? area)),
-  });
-  if (pins.status === 'failed') yield* put(searchFailed(pins.failure));
-  else if (page.status === 'failed') yield* put(searchFailed(page.failure));
-  else if (pins.status === 'succeeded' && page.status === 'succeeded') {
-    const planIds = page.result.items.map(({id}) => id);
-    yield* put(searchSucceeded({area, pins: pins.result.items, planIds}));
-    if (pins.result.items.length === 0) yield* fetchWiderPins(area);
-  }
+  const pageTask = isResync ? null : yield* fork(fetchFirstPage, area);
+  const outcome = yield* runRequest(api.listPlanPins, {...area, includeFull: true});
+  let page = pageTask && (yield* join(pageTask));
+  if (outcome.status === 'failed') yield* put(searchFailed(outcome.failure));
+  if (outcome.status !== 'succeeded') return;
+
+  const pins = outcome.result.items;
+  if (!page && !(yield* select(selectIsFirstPageHeld, pins))) page = yield* fetchFirstPage(area);
+  if (page?.status === 'failed') yield* put(searchFailed(page.failure));
+  if (page && page.status !== 'succeeded') return;
+
+  yield* put(searchSucceeded({area, pins, planIds: page?.result.items.map(({id}) => id) ?? []}));
+  if (pins.length === 0) yield* fetchWiderPins(area);
 }
 
 /** A new area or request cancels the search, so a late response to an earlier one is never applied. */
@@ -56,20 +94,27 @@ function* maintainArea(area: SearchArea | null): Saga {
     const {request} = yield* race({request: take(isSearchRequest), search: call(searchArea, area)});
     if (request) continue;
     // An overloaded server names the delay after which the search is repeated.
-    const retryAfterMs = yield* select((state: RootState) => state.explore.searchFailure?.retryAfterMs);
+    const retryAfterMs = yield* select(
+      (state: RootState) => state.explore.searchFailure?.retryAfterMs,
+    );
     yield* race([take(isSearchRequest), ...(retryAfterMs ? [delay(retryAfterMs)] : [])]);
   }
 }
 
 function* fetchMissingPlans(): Saga {
   while (true) {
-    const planIds = yield* select(selectNextPagePlanIds, yield* waitUntil(selectFirstMissingPlanId));
+    const planIds = yield* select(
+      selectNextPagePlanIds,
+      yield* waitUntil(selectFirstMissingPlanId),
+    );
     const outcome = yield* runRequest(api.listPlansByIds, {ids: planIds.join(',')});
     if (outcome.status === 'failed') yield* put(pageFailed(outcome.failure));
     if (outcome.status !== 'succeeded') continue;
     const receivedIds = outcome.result.items.map(({id}) => id);
     yield* put(pageReceived(receivedIds));
-    yield* put(pinsChanged({planIds: planIds.filter(planId => !receivedIds.includes(planId)), pins: []}));
+    yield* put(
+      pinsChanged({planIds: planIds.filter(planId => !receivedIds.includes(planId)), pins: []}),
+    );
   }
 }
 

@@ -1,8 +1,15 @@
-import {LIMITS, type Category, type PlanFilterQuery, type SearchArea} from '@nowish/contract';
+import {
+  getDistanceKm,
+  LIMITS,
+  type Category,
+  type PlanFilterQuery,
+  type SearchArea,
+} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
-import {getSupportedTimeZone} from '../../utils/timeZone';
+import {getSupportedTimeZone, type TimeZoneSource} from '../../utils/timeZone';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../device/selectors';
 import {selectHomeCenter, selectLastCity} from '../location/selectors';
+import {selectPlan} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {getStartRange, type Filters} from './filters';
@@ -34,7 +41,8 @@ export const selectSearchArea = createSelector(
   (viewport, homeCenter, radiusKm): SearchArea | null => {
     const center = viewport ?? homeCenter;
     const radius =
-      radiusKm ?? Math.min(LIMITS.radiusKm.max, Math.max(LIMITS.radiusKm.default, viewport?.radius ?? 0));
+      radiusKm ??
+      Math.min(LIMITS.radiusKm.max, Math.max(LIMITS.radiusKm.default, viewport?.radius ?? 0));
     return center && {lat: center.lat, lng: center.lng, radius};
   },
   STABLE_RESULT_OPTIONS,
@@ -43,14 +51,25 @@ export const selectSearchArea = createSelector(
 /** The area whose pins are held. A distance below the default only filters them. */
 export const selectSubscribedArea = createSelector(
   [selectSearchArea],
-  (area): SearchArea | null => area && {...area, radius: Math.max(area.radius, LIMITS.radiusKm.default)},
+  (area): SearchArea | null =>
+    area && {...area, radius: Math.max(area.radius, LIMITS.radiusKm.default)},
   STABLE_RESULT_OPTIONS,
 );
 
-export const selectSearchTimeZone = createSelector(
-  [(state: RootState) => selectLastCity(state) ?? selectDeviceLocale(state)],
-  getSupportedTimeZone,
-);
+/** A pin has no time zone, so far from the home centre that of the area's first plan applies. */
+function selectTimeZoneSource(state: RootState): TimeZoneSource {
+  const {
+    viewport,
+    loadedPlanIds: [firstPlanId],
+  } = state.explore;
+  const homeCenter = selectHomeCenter(state);
+  const isDistant =
+    viewport && homeCenter && getDistanceKm(viewport, homeCenter) > LIMITS.radiusKm.max;
+  const plan = isDistant && firstPlanId ? selectPlan(state, firstPlanId) : undefined;
+  return plan ?? selectLastCity(state) ?? selectDeviceLocale(state);
+}
+
+export const selectSearchTimeZone = createSelector([selectTimeZoneSource], getSupportedTimeZone);
 
 export const selectPlanQuery = createSelector(
   [selectSearchArea, selectFilters, selectCurrentMinuteMs, selectSearchTimeZone],

@@ -5,6 +5,7 @@ import type {RequestFailure} from '../../types/RequestFailure';
 import {clockTicked} from '../device/slice';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {plansUnavailable} from '../plans/slice';
+import {entitiesReceived} from '../requests/entities';
 import {DEFAULT_SHEET_FILTERS, filtersSchema, type Filters} from './filters';
 
 const CACHED_PLAN_COUNT = 2 * LIMITS.pageSize.default;
@@ -27,6 +28,8 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
   widerPins: PlanPin[];
   /** The plans of the events since the latest search started, which its response may predate. */
   changedPlanIds: Record<string, true>;
+  /** The held plans that are fetched again once they are visible. */
+  stalePlanIds: Record<string, true>;
   /** The plans whose pins an event added within the last second. */
   addedPlanIds: string[];
   /** The plans on screen, by the key of their list. */
@@ -56,6 +59,7 @@ const initialState: ExploreState = {
   pinsById: {},
   widerPins: [],
   changedPlanIds: {},
+  stalePlanIds: {},
   addedPlanIds: [],
   visiblePlanIds: {},
   isSearching: false,
@@ -124,7 +128,10 @@ const slice = createSlice({
     widerPinsReceived(state, {payload}: PayloadAction<PlanPin[]>) {
       state.widerPins = payload;
     },
-    pinsChanged(state, {payload: {planIds, pins}}: PayloadAction<Pick<PlanChanges, 'planIds' | 'pins'>>) {
+    pinsChanged(
+      state,
+      {payload: {planIds, pins}}: PayloadAction<Pick<PlanChanges, 'planIds' | 'pins'>>,
+    ) {
       const pinnedIds = new Set(pins.map(({id}) => id));
       const addedIds = [...pinnedIds].filter(planId => !(planId in state.pinsById));
       for (const planId of planIds) if (!pinnedIds.has(planId)) removePin(state, planId);
@@ -135,6 +142,9 @@ const slice = createSlice({
       if (addedIds.length === 0) return;
       state.addedPlanIds = addedIds;
       setLoadedPlanIds(state, [...state.loadedPlanIds, ...addedIds]);
+    },
+    plansInvalidated(state, {payload: planIds}: PayloadAction<string[]>) {
+      for (const planId of planIds) state.stalePlanIds[planId] = true;
     },
     visiblePlansChanged(state, {payload}: PayloadAction<{listKey: string; planIds: string[]}>) {
       if (payload.planIds.length > 0) state.visiblePlanIds[payload.listKey] = payload.planIds;
@@ -152,6 +162,9 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(entitiesReceived, (state, {payload: {plans}}) => {
+        for (const {id} of plans) delete state.stalePlanIds[id];
+      })
       .addCase(plansUnavailable, (state, {payload: planIds}) => {
         for (const planId of planIds) removePin(state, planId);
       })
@@ -171,6 +184,7 @@ export const {
   searchFailed,
   widerPinsReceived,
   pinsChanged,
+  plansInvalidated,
   visiblePlansChanged,
   pageRequested,
   pageReceived,

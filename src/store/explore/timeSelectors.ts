@@ -19,7 +19,11 @@ const selectLocalTime = createSelector(
   STABLE_RESULT_OPTIONS,
 );
 
-export const selectNowEnd = createSelector([selectCurrentMinuteMs], getNowEnd, STABLE_RESULT_OPTIONS);
+export const selectNowEnd = createSelector(
+  [selectCurrentMinuteMs],
+  getNowEnd,
+  STABLE_RESULT_OPTIONS,
+);
 
 /** Before this timestamp a time of day is unambiguous: it is today or tonight, and within 24 hours. */
 export const selectTodayEnd = createSelector([selectLocalTime], now =>
@@ -43,5 +47,7 @@ export function selectNextPlan(state: RootState): StoredPlan | undefined {
   const startedPlans = plans.filter(plan => getPlanStartMs(plan) <= nowMs);
   const upcomingPlan = plans[startedPlans.length];
   const maxLeadMs = startedPlans.length > 0 ? IMMINENT_LEAD_MS : NEXT_PLAN_LEAD_MS;
-  return upcomingPlan && getPlanStartMs(upcomingPlan) - nowMs <= maxLeadMs ? upcomingPlan : startedPlans.at(-1);
+  return upcomingPlan && getPlanStartMs(upcomingPlan) - nowMs <= maxLeadMs
+    ? upcomingPlan
+    : startedPlans.at(-1);
 }

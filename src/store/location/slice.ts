@@ -1,4 +1,10 @@
-import {citySchema, coordinatesSchema, getDistanceKm, type City, type Coordinates} from '@nowish/contract';
+import {
+  citySchema,
+  coordinatesSchema,
+  getDistanceKm,
+  type City,
+  type Coordinates,
+} from '@nowish/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {z} from 'zod';

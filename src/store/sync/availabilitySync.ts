@@ -22,7 +22,9 @@ export function* availabilitySyncSaga(): Saga {
   yield* all([
     maintainSubscription('subscribe_availability', selectAvailabilitySubscription, storeCounts),
     takeEveryServerEvent('availability_changed', storeCounts),
-    takeEvery(api.setAvailability.succeeded.match, ({payload}) => put(currentUserReceived(payload.result))),
+    takeEvery(api.setAvailability.succeeded.match, ({payload}) =>
+      put(currentUserReceived(payload.result)),
+    ),
     takeEvery(api.deleteAvailability.succeeded.match, clearAvailability),
   ]);
 }
