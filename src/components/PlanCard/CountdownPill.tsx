@@ -8,6 +8,8 @@ import StatusPill from '../shared/StatusPill';
 interface CountdownPillProps {
   plan: StoredPlan;
   isMuted?: boolean;
+  /** Counts down in hours and minutes. */
+  isExact?: boolean;
 }
 
 const STATUS_TONES: Record<PlanStatus, Tone> = {
@@ -18,9 +20,13 @@ const STATUS_TONES: Record<PlanStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export default function CountdownPill({plan, isMuted}: CountdownPillProps): React.JSX.Element {
+export default function CountdownPill({
+  plan,
+  isMuted,
+  isExact = false,
+}: CountdownPillProps): React.JSX.Element {
   const status = usePlanStatus(plan);
-  const label = usePlanStatusLabel(plan);
+  const label = usePlanStatusLabel(plan, {isExact});
   return (
     <StatusPill
       label={label}
