@@ -35,8 +35,8 @@ describe.each([
     bioMessage: 'Your bio can have up to 160 characters',
     codeSubject: /^\d{6} is your Nowish code$/,
     notificationTitle: 'Plan cancelled',
-    notificationBody: /^Your plan for Wed, Jun 12\D+08:05 is off: Mate/,
-    mailAction: 'Open in Nowish',
+    notificationBody: /^The plan for Wed, Jun 12\D+08:05 is off: Mate/,
+    mailAction: 'See the plan',
     pageTitle: 'Delete your account',
   },
   {
@@ -46,8 +46,8 @@ describe.each([
     bioMessage: 'Tu bio puede tener hasta 160 caracteres',
     codeSubject: /^\d{6} es tu código de Nowish$/,
     notificationTitle: 'Plan cancelado',
-    notificationBody: /^Se canceló tu plan del mié\D+12\D+jun\D+08:05: Mate/,
-    mailAction: 'Abrir en Nowish',
+    notificationBody: /^Se canceló el plan del mié\D+12\D+jun\D+08:05: Mate/,
+    mailAction: 'Ver el plan',
     pageTitle: 'Elimina tu cuenta',
   },
   {
@@ -57,8 +57,8 @@ describe.each([
     bioMessage: 'Sua bio pode ter até 160 caracteres',
     codeSubject: /^\d{6} é seu código do Nowish$/,
     notificationTitle: 'Plano cancelado',
-    notificationBody: /^Seu plano de qua\D+12\D+jun\D+08:05 foi cancelado: Mate/,
-    mailAction: 'Abrir no Nowish',
+    notificationBody: /^O plano de qua\D+12\D+jun\D+08:05 foi cancelado: Mate/,
+    mailAction: 'Ver o plano',
     pageTitle: 'Exclua sua conta',
   },
 ] as const)('$language, for Accept-Language $acceptLanguage', testCase => {

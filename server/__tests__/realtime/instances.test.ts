@@ -12,7 +12,7 @@ import {
   getTexts,
   removeAttendee,
 } from '../chat/chatFixture';
-import {setUpTestServer, startTestInstance, type TestServer} from '../support';
+import {setUpTestServer, startTestInstance, waitUntil, type TestServer} from '../support';
 import {connectRecorder} from './SocketRecorder';
 
 const server = setUpTestServer();
@@ -48,8 +48,10 @@ describe('two instances on one database', () => {
       }),
     );
 
-    const {items} = await host.fetchBody(endpoints.listMessages, {params, query: {limit: 200}});
-    expect(getSequenceNumbers(items)).toEqual(createRange(1, 80));
+    // The first two messages announce the joins.
+    const query = {afterSequenceNumber: 2, limit: 200};
+    const {items} = await host.fetchBody(endpoints.listMessages, {params, query});
+    expect(getSequenceNumbers(items)).toEqual(createRange(3, 82));
     for (const recorder of devicePairs.flat()) {
       expect(await recorder.waitForEvents('message', 80)).toEqual(items);
     }
@@ -67,10 +69,10 @@ describe('two instances on one database', () => {
     const removal = removeAttendee(host, plan, attendee).finally(() => (isRemoved = true));
     while (!isRemoved) await senderSocket.sendText(plan, 'Concurrent');
     await removal;
-    const {sequenceNumber} = await senderSocket.sendText(plan, 'After');
+    await senderSocket.sendText(plan, 'After');
 
     for (const recorder of [hostSocket, senderSocket])
-      await recorder.waitForEvents('message', sequenceNumber);
+      await waitUntil(() => getTexts(recorder.getPayloads('message')).includes('After'));
     for (const recorder of removedRecorders) {
       await recorder.flushEvents();
       expect(recorder.getPayloads('room_revoked')).toEqual([params]);
@@ -106,7 +108,7 @@ describe('two instances on one database', () => {
 
     const {items} = await attendee.fetchBody(endpoints.listNotifications);
     for (const recorder of recorders)
-      expect(await recorder.waitForEvents('notification')).toEqual(items);
+      expect(await recorder.waitForEvents('notification')).toEqual([{...items[0], unreadCount: 1}]);
   });
 });
 

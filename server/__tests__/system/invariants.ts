@@ -10,15 +10,16 @@ const EXPECTED_STATUSES = [200, 201, 202, 403, 409, 503, 'disconnected'];
 async function expectMessagesStoredOnce({cluster, chatPlan, messages}: Workload) {
   const storedMessages = await cluster.server.database
     .selectFrom('messages')
-    .select(['id', 'sequenceNumber'])
+    .select(['id', 'sequenceNumber', 'messageType'])
     .where('planId', '=', chatPlan.id)
     .orderBy('sequenceNumber')
     .execute();
 
-  expect(storedMessages).toEqual(
+  expect(storedMessages.at(-1)?.sequenceNumber).toBe(storedMessages.length);
+  expect(storedMessages.filter(({messageType}) => messageType !== 'system')).toEqual(
     messages
       .toSorted((first, second) => first.sequenceNumber - second.sequenceNumber)
-      .map(({id}, index) => ({id, sequenceNumber: index + 1})),
+      .map(({id, sequenceNumber}) => ({id, sequenceNumber, messageType: 'user'})),
   );
 }
 
@@ -26,7 +27,7 @@ async function expectMessagesDelivered({senders, messages}: Workload) {
   for (const sender of senders) {
     await waitUntil(async () => {
       await sender.synchronize();
-      return sender.receivedMessages.size === messages.length;
+      return messages.every(({sequenceNumber}) => sender.receivedMessages.has(sequenceNumber));
     });
   }
 }

@@ -1,6 +1,7 @@
 import {execFile} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {cp, mkdtemp, rm} from 'node:fs/promises';
+import {cp, mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
@@ -18,6 +19,9 @@ import {
   type ServerProcess,
 } from '../support';
 import {uploadTestPhoto} from '../support/testPhoto';
+
+// The default `MEDIA_DIRECTORY` of a server that runs in the output directory.
+const STORED_PHOTO_PATH = path.join(SERVER_DIRECTORY, 'dist/media', `${randomUUID()}.jpg`);
 
 const server = setUpTestServer();
 const serverProcesses: ServerProcess[] = [];
@@ -45,6 +49,8 @@ async function migrateAndStart(environment: Record<string, string>) {
 beforeAll(async () => {
   server.clock.setTime(Date.now());
   directory = await mkdtemp(path.join(tmpdir(), 'nowish-build-'));
+  await mkdir(path.dirname(STORED_PHOTO_PATH), {recursive: true});
+  await writeFile(STORED_PHOTO_PATH, 'photo');
   await runCommand(['npm', 'run', 'build'], {}, SERVER_DIRECTORY);
   await cp(path.join(SERVER_DIRECTORY, 'dist'), directory, {recursive: true});
   await runCommand([
@@ -60,6 +66,11 @@ beforeAll(async () => {
 afterAll(async () => {
   await Promise.all(serverProcesses.map(({stopProcess}) => stopProcess()));
   await rm(directory, {recursive: true, force: true});
+  await rm(STORED_PHOTO_PATH, {force: true});
+});
+
+it('keeps the photos in its output directory', async () => {
+  expect(await readFile(STORED_PHOTO_PATH, 'utf8')).toBe('photo');
 });
 
 it('installs no build tool and no package of the app', () => {
