@@ -1,4 +1,5 @@
 import {DAY_MS} from '@nowish/contract';
+import {clockTicked} from '../../src/store/device/slice';
 import {selectStorableState} from '../../src/store/storableState';
 import {entitiesReceived} from '../../src/store/requests/entities';
 import {rootReducer} from '../../src/store/rootReducer';
@@ -11,7 +12,9 @@ it('stores the 200 latest of 500 own plans', () => {
     startAt: new Date(NOW_MS + (index - 500) * DAY_MS).toISOString(),
   }));
 
-  const {byId} = selectStorableState(rootReducer(undefined, entitiesReceived(plans))).plans;
+  const state = rootReducer(undefined, clockTicked(NOW_MS));
+
+  const {byId} = selectStorableState(rootReducer(state, entitiesReceived(plans))).plans;
 
   expect(Object.keys(byId).sort()).toEqual(plans.slice(300).map(({id}) => id));
 });
