@@ -43,11 +43,15 @@ export function createStore(
     i18n,
     startSagas() {
       runningStores.get(platform)?.stop();
-      const task = sagaMiddleware.run(rootSaga);
+      const tasks = new Set([sagaMiddleware.run(rootSaga)]);
       const runningStore: RunningStore = {
-        refresh: () => sagaMiddleware.run(backgroundRefreshSaga).toPromise(),
+        async refresh() {
+          const task = sagaMiddleware.run(backgroundRefreshSaga);
+          tasks.add(task);
+          await task.toPromise().finally(() => tasks.delete(task));
+        },
         stop() {
-          task.cancel();
+          for (const task of tasks) task.cancel();
           if (runningStores.get(platform) === runningStore) runningStores.delete(platform);
         },
       };

@@ -43,11 +43,12 @@ describe.each([
   });
 });
 
-it('keeps the schedule after the app is closed and after a reboot', () => {
+it('schedules the task for when there is a network, also after the app is closed or a reboot', () => {
   expect(nativeModule.configure).toHaveBeenLastCalledWith({
     minimumFetchInterval: 15,
     enableHeadless: true,
     stopOnTerminate: false,
     startOnBoot: true,
+    requiredNetworkType: 1,
   });
 });

@@ -17,6 +17,7 @@ export const backgroundRefreshGateway: BackgroundRefreshGateway = {
       enableHeadless: true,
       stopOnTerminate: false,
       startOnBoot: true,
+      requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
     };
     // iOS rejects this when the user has turned Background App Refresh off.
     BackgroundFetch.configure(config, taskId => void runTask(taskId), finishTask).catch(() => {});

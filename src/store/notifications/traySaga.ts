@@ -1,7 +1,7 @@
 import {getPlanStartMs, LIMITS, MINUTE_MS} from '@nowish/contract';
 import {createAction, createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {call, put, select} from 'typed-redux-saga';
+import {all, call, put, race, select, take} from 'typed-redux-saga';
 import Formatter from '../../utils/Formatter';
 import {selectDeviceLocale, selectIsForeground, selectNowMs} from '../device/selectors';
 import {noticeShown} from '../notices/slice';
@@ -14,8 +14,8 @@ import {selectNotifications} from './selectors';
 import {notificationsPresented, remindersReconciled} from './slice';
 import {getTrayChanges} from './trayChanges';
 
-/** The tray matches the current state. */
-export const trayReconciled = createAction('notifications/trayReconciled');
+const trayFlushRequested = createAction('notifications/trayFlushRequested');
+const trayReconciled = createAction('notifications/trayReconciled');
 
 /** Increases when a reminder becomes due, and again when its plan starts. */
 const selectPassedDeadlineCount = createSelector(
@@ -112,6 +112,14 @@ export function* traySaga(): Saga {
     const trayState = yield* select(selectTrayState);
     scheduledKeys = yield* reconcileTray(trayState, scheduledKeys);
     if ((yield* select(selectTrayState)) === trayState) yield* put(trayReconciled());
-    yield* waitUntil(state => selectTrayState(state) !== trayState);
+    yield* race([
+      waitUntil(state => selectTrayState(state) !== trayState),
+      take(trayFlushRequested.match),
+    ]);
   }
+}
+
+/** Returns once the tray matches the current state. */
+export function* flushTray(): Saga {
+  yield* all([take(trayReconciled.match), put(trayFlushRequested())]);
 }
