@@ -16,7 +16,7 @@ it('mails an account with no app session at once, with a link to the chat', asyn
   const {host, attendee, otherAttendee, plan, hostSocket, params} = chat;
   const {id: messageId} = await hostSocket.sendText(plan, 'We are down to 7');
 
-  await host.fetchBody(endpoints.setPinnedMessage, {params, body: {messageId}});
+  await host.fetchBody(endpoints.pinMessage, {params, body: {messageId}});
 
   const {subject, text} = await server.inbox.waitForMail({to: attendee.email});
   expect(subject).toBe(`Pinned: ${plan.pitch}`);
@@ -36,16 +36,24 @@ it('mails one reminder an hour before the start, only to an account with no app 
   }
 
   expect(mailCounts).toEqual([0, 1, 1, 1]);
-  expect(server.inbox.listMail({to: chat.attendee.email})[0].text).toMatch(/Still going[^]+Corner Café/);
+  expect(server.inbox.listMail({to: chat.attendee.email})[0].text).toMatch(
+    /Still going[^]+Corner Café/,
+  );
   expect(server.inbox.listMail({to: chat.otherAttendee.email})).toEqual([]);
 });
 
 describe('sendJoinConfirmationMail', () => {
   const confirmJoin = (context = server.context) =>
-    sendJoinConfirmationMail(context, {...chat.params, userId: chat.attendee.id, calendarFile: 'BEGIN:VCALENDAR'});
+    sendJoinConfirmationMail(context, {
+      ...chat.params,
+      userId: chat.attendee.id,
+      calendarFile: 'BEGIN:VCALENDAR',
+    });
 
   it('sends one mail with the place and the calendar file, also after a failure and a double tap', async () => {
-    const sendMail = jest.fn(server.context.mailer.sendMail).mockRejectedValueOnce(new Error('421'));
+    const sendMail = jest
+      .fn(server.context.mailer.sendMail)
+      .mockRejectedValueOnce(new Error('421'));
     const context = {...server.context, mailer: {sendMail}};
     await expect(confirmJoin(context)).rejects.toThrow('421');
 
@@ -61,7 +69,10 @@ describe('sendJoinConfirmationMail', () => {
     ['has left', () => chat.attendee.fetchBody(endpoints.leavePlan, {params: chat.params})],
     [
       'has mail turned off',
-      () => chat.attendee.fetchBody(endpoints.updateCurrentUser, {body: {notificationSettings: {email: false}}}),
+      () =>
+        chat.attendee.fetchBody(endpoints.updateCurrentUser, {
+          body: {notificationSettings: {email: false}},
+        }),
     ],
   ])('sends nothing to a user who %s', async (_name, applyChange) => {
     await applyChange();

@@ -11,7 +11,9 @@ const server = setUpTestServer();
 
 /** Acknowledges and returns what a device would now alert the user to. */
 async function takeAlerts(user: TestUser) {
-  const {items} = await user.fetchBody(endpoints.listNotifications, {query: {unacknowledged: true}});
+  const {items} = await user.fetchBody(endpoints.listNotifications, {
+    query: {unacknowledged: true},
+  });
   await server.database
     .updateTable('notifications')
     .set({acknowledgedAt: server.clock.now()})
@@ -77,7 +79,10 @@ it('delivers every chat message, silently after three in quick succession', asyn
 
 it('replaces a reached minimum with a lost one, and mails the current state after 15 minutes', async () => {
   const startAt = server.clock.getTimestamp(5 * HOUR_MS);
-  const {attendee, otherAttendee, plan, params} = await createTestChat(server, {minimumCount: 3, startAt});
+  const {attendee, otherAttendee, plan, params} = await createTestChat(server, {
+    minimumCount: 3,
+    startAt,
+  });
   const listSubjects = () => server.inbox.listMail({to: attendee.email}).map(mail => mail.subject);
   await advanceAndRunJob(2 * MINUTE_MS, 'send-notification-mail');
 
@@ -113,4 +118,30 @@ it('writes 3 plan_invitation per host in 24 hours, also from concurrent transact
   expect(await invite(otherHost)).toBe(4);
   server.clock.advance(24 * HOUR_MS);
   expect(await invite(host)).toBe(5);
+});
+
+it('replaces a repeated request and a repeated pin, and mails each once per 15 minutes', async () => {
+  const [host, attendee, requester] = await createTestUsers(server, 3);
+  const startAt = server.clock.getTimestamp(5 * HOUR_MS);
+  const plan = await createTestPlan(host, {attendees: [attendee], startAt});
+  const params = {planId: plan.id};
+  await host.fetchBody(endpoints.updatePlan, {params, body: {audience: 'approval'}});
+  await takeAlerts(host);
+  const message = await (await connectRecorder(host, plan)).sendText(plan, 'Bring shoes');
+  const mailCounts = [];
+
+  for (const _index of createRange(1, 5)) {
+    await requester.fetchBody(endpoints.withdrawJoinRequest, {params});
+    await requester.fetchBody(endpoints.createJoinRequest, {params, body: {}});
+    for (const messageId of [null, message.id])
+      await host.fetchBody(endpoints.pinMessage, {params, body: {messageId}});
+    await advanceAndRunJob(5 * MINUTE_MS, 'send-notification-mail');
+    mailCounts.push(
+      [host, attendee].map(({email}) => server.inbox.listMail({to: email}).length).join(),
+    );
+  }
+
+  expect(mailCounts).toEqual(['1,1', '1,1', '1,1', '2,2', '2,2']);
+  expect(await listNotifications(host, 'join_requested')).toHaveLength(1);
+  expect(await listNotifications(attendee, 'message_pinned')).toHaveLength(1);
 });

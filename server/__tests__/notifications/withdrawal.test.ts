@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import {blockUser, createTestChat, getMessageParams, removeAttendee} from '../chat/chatFixture';
 import {connectRecorder, type SocketRecorder} from '../realtime/SocketRecorder';
 import {createTestPlan, createTestUsers, runJob, setUpTestServer, waitUntil} from '../support';
-import {flushChatNotifications, listActiveNotifications, listNotifications} from './notificationRequests';
+import {
+  flushChatNotifications,
+  listActiveNotifications,
+  listNotifications,
+} from './notificationRequests';
 
 const server = setUpTestServer();
 
@@ -16,7 +20,8 @@ function getActiveIds(recorder: SocketRecorder) {
     if (name === 'notification') idsByCollapseId.set(payload.collapseId, payload.id);
     if (name !== 'notifications_changed') continue;
     for (const collapseId of payload.removedCollapseIds) idsByCollapseId.delete(collapseId);
-    for (const item of payload.items) idsByCollapseId.set(item.collapseId, item.isActive && item.id);
+    for (const item of payload.items)
+      idsByCollapseId.set(item.collapseId, item.isActive && item.id);
   }
   return [...idsByCollapseId.values()].filter(Boolean).sort();
 }
@@ -25,15 +30,25 @@ it.each<[string, (chat: TestChat, message: Message) => Promise<unknown>]>([
   ['its sender is blocked', chat => blockUser(chat.attendee, chat.otherAttendee)],
   [
     'it is deleted',
-    ({host}, message) => host.fetchBody(endpoints.deleteMessage, {params: getMessageParams(message)}),
+    ({host}, message) =>
+      host.fetchBody(endpoints.deleteMessage, {params: getMessageParams(message)}),
   ],
-  ["its sender's account is deleted", chat => chat.otherAttendee.fetchBody(endpoints.deleteAccount)],
+  [
+    "its sender's account is deleted",
+    chat => chat.otherAttendee.fetchBody(endpoints.deleteAccount),
+  ],
   [
     'another device reads the chat',
     ({attendee, params}, {sequenceNumber}) =>
-      attendee.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: sequenceNumber}}),
+      attendee.fetchBody(endpoints.updateChat, {
+        params,
+        body: {lastReadSequenceNumber: sequenceNumber},
+      }),
   ],
-  ['the recipient leaves', ({attendee, params}) => attendee.fetchBody(endpoints.leavePlan, {params})],
+  [
+    'the recipient leaves',
+    ({attendee, params}) => attendee.fetchBody(endpoints.leavePlan, {params}),
+  ],
 ])('withdraws a chat message when %s', async (_name, applyChange) => {
   const chat = await createTestChat(server);
   const recorder = await connectRecorder(chat.attendee);
@@ -50,7 +65,7 @@ it.each<[string, (chat: TestChat, message: Message) => Promise<unknown>]>([
 it('has the text of a deleted message in no notification and no unsent mail', async () => {
   const {host, attendee, plan, hostSocket, params} = await createTestChat(server);
   const message = await hostSocket.sendText(plan, 'Red coat');
-  await host.fetchBody(endpoints.setPinnedMessage, {params, body: {messageId: message.id}});
+  await host.fetchBody(endpoints.pinMessage, {params, body: {messageId: message.id}});
   await flushChatNotifications(server);
   const expectedItem = {body: 'Hana: Red coat'};
   expect(await listActiveNotifications(attendee)).toMatchObject([expectedItem, expectedItem]);
@@ -102,13 +117,20 @@ it('leaves every device with the active notifications of the server, after any s
     leave: ({attendee, params}) => attendee.call(endpoints.leavePlan, {params}),
     send: ({hostSocket, params}) => hostSocket.sendMessage({...params, text: 'Hi'}),
     edit: ({host, params}) =>
-      host.call(endpoints.updatePlan, {params, body: {startAt: server.clock.getTimestamp(40 * MINUTE_MS)}}),
+      host.call(endpoints.updatePlan, {
+        params,
+        body: {startAt: server.clock.getTimestamp(40 * MINUTE_MS)},
+      }),
     read: ({attendee}) => attendee.call(endpoints.markNotificationsRead, {body: {}}),
-    mute: ({attendee, params}) => attendee.call(endpoints.updateChat, {params, body: {isMuted: true}}),
+    mute: ({attendee, params}) =>
+      attendee.call(endpoints.updateChat, {params, body: {isMuted: true}}),
     block: ({host, otherAttendee}) => blockUser(host, otherAttendee),
     cancel: ({host, params}) => host.call(endpoints.cancelPlan, {params}),
   };
-  const actionNames = fc.array(fc.constantFrom(...Object.keys(actions)), {minLength: 6, maxLength: 10});
+  const actionNames = fc.array(fc.constantFrom(...Object.keys(actions)), {
+    minLength: 6,
+    maxLength: 10,
+  });
 
   await fc.assert(
     fc.asyncProperty(actionNames, async names => {

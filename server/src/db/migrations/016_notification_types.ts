@@ -62,16 +62,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create function update_availability_counts() returns trigger language plpgsql as $$
     begin
-      if tg_op <> 'INSERT' then
-        update availability_counts set user_count = user_count - 1
-        where (lat, lng, categories) = (old.lat, old.lng, old.categories);
-        delete from availability_counts
-        where (lat, lng, categories, user_count) = (old.lat, old.lng, old.categories, 0);
-      end if;
-      if tg_op <> 'DELETE' then
-        insert into availability_counts as stored values (new.lat, new.lng, new.categories, 1)
-        on conflict (lat, lng, categories) do update set user_count = stored.user_count + 1;
-      end if;
+      -- The order prevents a deadlock between two users who make opposite changes.
+      insert into availability_counts as stored
+      select lat, lng, categories, sum(delta)
+      from (values (old.lat, old.lng, old.categories, -1), (new.lat, new.lng, new.categories, 1))
+        as change (lat, lng, categories, delta)
+      where lat is not null
+      group by lat, lng, categories order by lat, lng, categories
+      on conflict (lat, lng, categories)
+        do update set user_count = stored.user_count + excluded.user_count;
+      delete from availability_counts
+      where (lat, lng, categories, user_count) = (old.lat, old.lng, old.categories, 0);
       return null;
     end $$;
     create trigger availabilities_count_trigger

@@ -21,6 +21,8 @@ export interface NotificationTypeDeclaration {
   collapseType?: NotificationType;
   /** Notifications about different people do not replace each other. */
   isPerActor?: true;
+  /** Its text names the plan's start as it was at the creation, and not the current one. */
+  isStartFixed?: true;
   destination: 'plan' | 'chat' | 'group' | 'profile' | 'availabilityMatch' | 'list';
   /** Unless this holds, the notification is neither created nor shown. */
   visibility: RawBuilder<unknown>;
@@ -78,7 +80,13 @@ const GROUP_CHANGE = {
   buildRelevance: () => [],
 } satisfies NotificationTypeDeclaration;
 // These are visible at every access level, so their text holds no content of the plan.
-const MODERATION = {...PLAN_CHANGE, toggle: null, visibility: sql`true`, buildRelevance: () => []};
+const MODERATION = {
+  ...PLAN_CHANGE,
+  toggle: null,
+  isStartFixed: true,
+  visibility: sql`true`,
+  buildRelevance: () => [],
+} satisfies NotificationTypeDeclaration;
 
 export const NOTIFICATION_TYPES: Record<NotificationType, NotificationTypeDeclaration> = {
   plan_joined: {...ATTENDANCE, buildRelevance: now => [isLiveAt(now), isGoing(ACTOR_ID)]},
@@ -102,6 +110,7 @@ export const NOTIFICATION_TYPES: Record<NotificationType, NotificationTypeDeclar
     ...PLAN_CHANGE,
     toggle: 'planReminder',
     channel: 'reminders',
+    isStartFixed: true,
     buildRelevance: now => [
       ...PLAN_CHANGE.buildRelevance(now),
       sql`plans.start_at > ${now}`,

@@ -1,10 +1,8 @@
-import {getPlanEndMs, isolateText, type Language, type Notification} from '@nowish/contract';
+import {getPlanEndMs, isolateText, type Notification} from '@nowish/contract';
 import {LOCALES, getTranslator} from '../../i18n';
 import {getNotificationDeepLink} from './notificationLinks';
 import {NOTIFICATION_TYPES} from './notificationTypes';
 import type {NotificationRow, PlanTextRow} from './queries';
-
-/** The regional variant in which each language is translated. */
 
 const DATE_OPTIONS = {
   time: {},

@@ -5,7 +5,14 @@ import type {Database} from '../../db/database';
 import {defineStatement, type Statement} from '../../db/statement';
 import type {NotificationStatus} from '../../db/tables/notifications';
 import {RECIPIENT_ID} from './notificationTypes';
-import {buildStatus, IS_DEFERRED, IS_LISTED, IS_VISIBLE, NOTIFICATION_TABLES} from './rules';
+import {
+  buildStatus,
+  IS_DEFERRED,
+  IS_LISTED,
+  IS_VISIBLE,
+  NAMED_START_AT,
+  NOTIFICATION_TABLES,
+} from './rules';
 
 /** What a text may say of a plan, at the recipient's access level. All are null without a plan. */
 export interface PlanTextRow {
@@ -47,13 +54,14 @@ export function buildNotificationRows(
   return sql`(
     select notifications.id, notifications.collapse_id, notifications.user_id, notifications.type,
       notifications.variant, notifications.plan_id, notifications.group_id,
-      notifications.created_at, notifications.plan_start_at, notifications.is_throttled,
+      notifications.created_at, notifications.is_throttled,
       ${IS_DEFERRED} as is_deferred, notifications.acknowledged_at is not null as is_acknowledged,
       content.*
     from (${source}) notifications, lateral (
       select ${buildStatus(now)} as status, users.language, users.hour_cycle, plans.pitch,
         ${buildVisiblePlaceName(RECIPIENT_ID)} as place_name, plans.duration_min, plans.time_zone,
-        plans.going_count, plans.minimum_count, messages.text as message_text,
+        ${NAMED_START_AT} as plan_start_at, plans.going_count, plans.minimum_count,
+        messages.text as message_text,
         (select display_name from users actor where actor.id = notifications.actor_id) as actor_name,
         (select name from groups where groups.id = notifications.group_id) as group_name
       from (select) unit ${NOTIFICATION_TABLES}

@@ -9,9 +9,12 @@ import {
   type NotificationTypeDeclaration,
 } from './notificationTypes';
 
-/** The joins that follow `from notifications` in every query that uses the fragments of this file. */
+/**
+ * The joins that follow `from notifications` in every query that uses the fragments of this file.
+ * OFFSET 0 fixes the join order: with stale statistics, the planner checks each row once per user.
+ */
 export const NOTIFICATION_TABLES = sql`
-  join users on users.id = notifications.user_id
+  cross join lateral (select * from users where id = notifications.user_id offset 0) users
   left join plans on plans.id = notifications.plan_id
   left join chat_states
     on chat_states.plan_id = notifications.plan_id and chat_states.user_id = notifications.user_id
@@ -53,6 +56,11 @@ export const IS_ACTOR_VISIBLE = sql<boolean>`((
 export const IS_VISIBLE = sql<boolean>`(
   ${buildCaseByType('visibility', visibility => visibility)} and ${IS_ACTOR_VISIBLE}
 )`;
+
+export const NAMED_START_AT = sql<Date | null>`case
+  when ${buildCaseByType('isStartFixed', isStartFixed => sql.lit(isStartFixed ?? false))}
+  then notifications.plan_start_at else plans.start_at
+end`;
 
 /** The SQL form of `isNotificationListed`. */
 export const IS_LISTED = sql<boolean>`notifications.type <> 'chat_message'`;
