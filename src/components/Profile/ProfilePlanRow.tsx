@@ -34,8 +34,11 @@ export default memo(function ProfilePlanRow({plan}: ProfilePlanRowProps): React.
     if (status === 'ended')
       return `${statusLabel} · ${day} · ${t('profile.joinedCount', {count: plan.goingCount})}`;
     const details = [
-      t('attendance.goingCount', {count: plan.goingCount}),
+      !plan.hasJoinRequest &&
+        !plan.hasCapacityAlert &&
+        t('attendance.goingCount', {count: plan.goingCount}),
       isHost && t('attendance.hosting'),
+      plan.joinRequestCount > 0 && t('joinRequest.count', {count: plan.joinRequestCount}),
       plan.hasJoinRequest && t('profile.waitingForHost'),
       plan.hasCapacityAlert && t('profile.waitingForSpot'),
     ]
