@@ -31,10 +31,8 @@ export async function deleteNotificationState(
 ): Promise<void> {
   await transaction.deleteFrom('nearbyAlerts').where('userId', '=', userId).execute();
   await transaction.deleteFrom('chatStates').where('userId', '=', userId).execute();
-  await transaction
-    .deleteFrom('notifications')
-    .where(eb => eb.or({userId, actorId: userId}))
-    .execute();
+  // Those about the user stay hidden until the erasure: a deleted row cannot be withdrawn from a tray.
+  await transaction.deleteFrom('notifications').where('userId', '=', userId).execute();
 }
 
 export async function findBlockerIds(database: Database, blockedId: string): Promise<string[]> {
