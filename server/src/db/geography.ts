@@ -9,17 +9,9 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 import ngeohash from 'ngeohash';
 
 const GEOHASH_LENGTH = 9;
-export const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 const BITS_PER_CHARACTER = 5;
-const MAX_CELL_COUNT = 48;
 // Covers rounding error for a point that lies exactly on the circle and on a cell boundary.
 const MARGIN_DEGREES = 1e-7;
-
-/** Parallel arrays: range `i` holds each geohash in [`rangeStarts[i]`, `rangeEnds[i]`). */
-export interface GeohashRanges {
-  rangeStarts: string[];
-  rangeEnds: string[];
-}
 
 /** `west` and `east` exceed ±180 when the box crosses the antimeridian. */
 interface BoundingBox {
@@ -54,8 +46,8 @@ function getBoundingBox({lat, lng, radius}: SearchArea): BoundingBox {
   };
 }
 
-/** Covers `box` with cells of `length` characters, or with larger ones to stay within the count. */
-function getCoveringCells(box: BoundingBox, length: number, maxCellCount = Infinity): string[] {
+/** Covers `box` with cells of `length` characters. */
+function getCoveringCells(box: BoundingBox, length: number): string[] {
   const gridRowCount = 2 ** Math.floor((length * BITS_PER_CHARACTER) / 2);
   const gridColumnCount = 2 ** Math.ceil((length * BITS_PER_CHARACTER) / 2);
   const cellHeight = 180 / gridRowCount;
@@ -66,7 +58,6 @@ function getCoveringCells(box: BoundingBox, length: number, maxCellCount = Infin
   const lastColumn = Math.floor((box.east + 180) / cellWidth);
   const columnCount = Math.min(gridColumnCount, lastColumn - firstColumn + 1);
   const cellCount = (lastRow - firstRow + 1) * columnCount;
-  if (cellCount > maxCellCount) return getCoveringCells(box, length - 1, maxCellCount);
 
   return Array.from({length: cellCount}, (_value, index) => {
     const row = firstRow + Math.floor(index / columnCount);
@@ -81,30 +72,6 @@ export function getCellCover(area: SearchArea, cellLength: number): CellCover {
   const cells = getCoveringCells(box, cellLength);
   const crossesAntimeridian = box.west <= -180 || box.east >= 180;
   return crossesAntimeridian ? {cells, ...box, west: -180, east: 180} : {cells, ...box};
-}
-
-/** Returns the exclusive upper bound of the geohashes that start with `cell`. */
-function getRangeEnd(cell: string): string {
-  return (
-    cell.slice(0, -1) + (GEOHASH_ALPHABET[GEOHASH_ALPHABET.indexOf(cell.slice(-1)) + 1] ?? '~')
-  );
-}
-
-/** Returns disjoint ranges, for a `COLLATE "C"` index, that contain every point of `area`. */
-export function getCoveringRanges(area: SearchArea): GeohashRanges {
-  const rangeStarts: string[] = [];
-  const rangeEnds: string[] = [];
-  for (const cell of getCoveringCells(
-    getBoundingBox(area),
-    GEOHASH_LENGTH,
-    MAX_CELL_COUNT,
-  ).sort()) {
-    // Consecutive cells share one index scan.
-    if (rangeEnds.at(-1) === cell) rangeEnds.pop();
-    else rangeStarts.push(cell);
-    rangeEnds.push(getRangeEnd(cell));
-  }
-  return {rangeStarts, rangeEnds};
 }
 
 /** The haversine distance, as `getDistanceKm` computes it outside the database. */
