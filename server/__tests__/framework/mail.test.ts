@@ -11,6 +11,7 @@ import {
   type Mail,
 } from '../../src/mail/mailer';
 
+const PUBLIC_URL = 'https://nowish.test';
 const MARKUP = '<script>alert("1")</script>; a, b \\ & c';
 const LINK = {label: MARKUP, url: 'https://nowish.test/p/1?a=1&b="2"'};
 const MAIL: Mail = {
@@ -25,7 +26,9 @@ const MAIL: Mail = {
 };
 
 function sendMail(smtpUrl: string) {
-  return createSmtpMailer({smtpUrl, mailFrom: 'hello@nowish.test'}).sendMail(MAIL);
+  return createSmtpMailer({smtpUrl, publicUrl: PUBLIC_URL, mailFrom: 'hello@nowish.test'}).sendMail(
+    MAIL,
+  );
 }
 
 it('keeps markup and line breaks as text in the subject and in both bodies', async () => {
@@ -75,10 +78,13 @@ it.each([
   ['smtp://localhost:25', false],
   ['smtp://[::1]:25', false],
 ])('configures %s with requireTLS=%s', (smtpUrl, isTlsRequired) => {
-  const options = Object.fromEntries(new URL(buildTransportUrl(smtpUrl)).searchParams);
+  const options = Object.fromEntries(
+    new URL(buildTransportUrl({smtpUrl, publicUrl: PUBLIC_URL})).searchParams,
+  );
 
   expect(options).toMatchObject({
     requireTLS: String(isTlsRequired),
-    ignoreTLS: String(!isTlsRequired),
+    ignoreTLS: 'false',
+    'tls.rejectUnauthorized': String(isTlsRequired),
   });
 });

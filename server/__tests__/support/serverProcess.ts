@@ -57,3 +57,11 @@ export async function startServerProcess(server: TestServer, options?: ProcessOp
   instance.guest = new TestClient(instance);
   return {...serverProcess, instance};
 }
+
+/** Runs an operator command with the settings of `server`, until it exits. */
+export async function runAdminCommand(server: TestServer, ...args: string[]) {
+  const {output, exitCode} = spawnServer(server, {
+    command: [process.execPath, '--import', 'tsx', 'src/cli/admin.ts', ...args],
+  });
+  return {exitCode: await exitCode, ...output};
+}

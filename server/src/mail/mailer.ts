@@ -9,8 +9,8 @@ import {renderMailHtml, renderMailText, type MailContent} from './layout';
 // longer, because a timeout after the message's last byte would repeat a delivered mail.
 const TIMEOUTS_MS = {
   dnsTimeout: 4 * SECOND_MS,
-  connectionTimeout: 4 * SECOND_MS,
-  greetingTimeout: 11 * SECOND_MS,
+  // Includes the greeting and the STARTTLS upgrade.
+  connectionTimeout: 11 * SECOND_MS,
   socketTimeout: 60 * SECOND_MS,
 };
 const INVALID_MAILBOX_RESPONSE_CODES = [501, 550, 551, 553];
