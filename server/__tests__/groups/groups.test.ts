@@ -184,6 +184,19 @@ describe('a group', () => {
     }
   });
 
+  it('excludes a member who left just before their removal, or whom a block had removed', async () => {
+    await member.fetchBody(endpoints.leaveGroup, {params});
+    await setBlocked(owner, otherMember);
+
+    for (const userId of [member.id, otherMember.id, randomUUID()])
+      await owner.fetchBody(endpoints.removeGroupMember, {params: {groupId, userId}});
+
+    await setBlocked(owner, otherMember, false);
+    const newLink = await createGroupLink();
+    for (const user of [member, otherMember])
+      expect((await user.call(endpoints.acceptInvitation, newLink)).status).toBe(404);
+  });
+
   it('loses a member who blocks its owner, and only hides two other members from each other', async () => {
     await setBlocked(member, otherMember);
     expect((await member.fetchBody(endpoints.getGroup, {params})).memberCount).toBe(3);

@@ -118,3 +118,17 @@ export function insertGroup(
     .returningAll()
     .executeTakeFirst();
 }
+
+/** Without `blockerId`, the removal is permanent. Does nothing unless the user is a former member. */
+export async function upsertRemoval(
+  transaction: Transaction,
+  {groupId, userId, blockerId}: {groupId: string; userId: string; blockerId?: string},
+): Promise<void> {
+  await sql`
+    insert into group_removals (group_id, user_id, blocker_id)
+    select group_id, user_id, ${blockerId} from group_departures
+    where group_id = ${groupId} and user_id = ${userId}
+    on conflict (group_id, user_id) do update set blocker_id = excluded.blocker_id`.execute(
+    transaction,
+  );
+}

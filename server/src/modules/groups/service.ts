@@ -37,6 +37,7 @@ import {
   findVisibleMembers,
   insertGroup,
   lockGroups,
+  upsertRemoval,
   type GroupAccess,
 } from './queries';
 
@@ -231,6 +232,8 @@ export function removeGroupMember(
       if (userId === context.userId) throw createFieldError('userId', 'validation.ownUserId');
       if ((await findMemberIds(transaction, groupId)).includes(userId))
         await removeMember(transaction, group, {userId, now: context.now});
+      // A user who left just before the removal must not be able to return.
+      else await upsertRemoval(transaction, {groupId, userId});
     },
   );
 }
