@@ -51,11 +51,11 @@ describe('a user with 2,000 past plans and 1 of 2,001 live plans', () => {
       with new_plans as (
         insert into plans (
           id, client_id, is_live, start_at, duration_min, host_id, lat, lng, geohash, category,
-          pitch, place_name, time_zone, created_at, updated_at
+          pitch, place_name, time_zone, created_at, updated_at, audience
         )
         select lpad(index::text, 32, id_padding)::uuid, gen_random_uuid(), period.is_live,
           start_at + start_offset::interval, duration_min, host_id, lat, lng, geohash, category,
-          pitch, place_name, time_zone, created_at, updated_at
+          pitch, place_name, time_zone, created_at, updated_at, audience
         from plans, generate_series(1, 2000) index,
           (values ('0', false, '-1 year'), ('f', true, '1 day')) period (id_padding, is_live, start_offset)
         where id = ${livePlanId}

@@ -61,6 +61,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add group_id uuid references groups on delete set null,
       add is_group_invitation_sent boolean not null default false,
       add pinned_message_id uuid references messages on delete set null;
+    -- A server without audiences would ignore the field of a new plan, and store it as public.
+    alter table plans alter audience drop default;
     drop index plans_live_cell_index;
     alter table plans
       add search_lat double precision not null

@@ -8,7 +8,7 @@ export interface PlansTable {
   pitch: string;
   details: string | null;
   category: Category;
-  audience: Generated<Audience>;
+  audience: Audience;
   placeName: string;
   lat: number;
   lng: number;
