@@ -20,6 +20,7 @@ import {
   getPlan,
   getUserParams,
   joinPlan,
+  setBlocked,
   updatePlan,
 } from './planRequests';
 
@@ -257,6 +258,35 @@ describe('an invitee', () => {
 
     expect(await listInviteeIds()).toEqual([regular.id]);
     expect(await getAccessLevel(player, plan)).toBe('none');
+  });
+
+  it.each(['removeInvitee', 'blockUser'] as const)(
+    'cannot use the link of an invite series after %s, which resets it once',
+    async endpointName => {
+      const plan = await createWeeklyPlan();
+      const link = await createLink(player, plan);
+      const successor = await runSweep(plan);
+      const request = getUserParams(successor, player);
+
+      await host.fetchBody(endpoints[endpointName], request);
+
+      expect((await server.guest.call(endpoints.getInvitation, link)).status).toBe(404);
+      expect(await listNotifications(host, 'plan_link_reset')).toHaveLength(1);
+      const newLink = await createLink(host, successor);
+      await host.fetchBody(endpoints[endpointName], request);
+      await setBlocked(host, await createTestUser(server));
+      expect(await createLink(host, successor)).toEqual(newLink);
+    },
+  );
+
+  it('cannot carry the link into the next week when blocked after the end', async () => {
+    const plan = await createWeeklyPlan();
+    const link = await createLink(player, plan);
+    server.clock.setTime(getPlanEndMs(plan));
+
+    await setBlocked(host, player);
+
+    expect(await createLink(host, await runSweep(plan))).not.toEqual(link);
   });
 });
 

@@ -15,6 +15,8 @@ export interface UserAccess {
   guestCount: number;
   isInvited: boolean;
   isUserActive: boolean;
+  /** The user has "I'm free" on, which a join may end. */
+  isUserAvailable: boolean;
 }
 
 export interface PlanAccess extends UserAccess {
@@ -44,7 +46,8 @@ const selectUserAccess = defineStatement<{planId: string; userId: string}, UserA
     });
     return sql`
       select ${accessLevel} as access_level, rsvps.state as rsvp_state, invitation.is_invited,
-        coalesce(rsvps.guest_count, 0) as guest_count, ${isUserActive()} as is_user_active
+        coalesce(rsvps.guest_count, 0) as guest_count, ${isUserActive()} as is_user_active,
+        exists (select from availabilities where user_id = ${bind('userId')}) as is_user_available
       from plans
       join users on users.id = ${bind('userId')}
       left join rsvps on rsvps.plan_id = plans.id and rsvps.user_id = users.id,

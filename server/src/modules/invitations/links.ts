@@ -5,8 +5,8 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {deleteGroupLink} from '../groups/membership';
 import {runGroupAction} from '../groups/service';
+import {resetLockedPlanLink} from '../plans/linkReset';
 import {assertPlanHost} from '../plans/planAction';
-import {resetLockedPlanLink} from '../plans/transitions';
 import {upsertLink} from './queries';
 
 export async function createPlanLink(

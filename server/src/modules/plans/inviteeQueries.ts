@@ -72,6 +72,18 @@ export async function markInviteeStopped(
     on conflict (plan_id, user_id) do update set is_stopped = true`.execute(transaction);
 }
 
+export function findInvitee(
+  database: Database,
+  {planId, userId}: {planId: string; userId: string},
+): Promise<{isStopped: boolean} | undefined> {
+  return database
+    .selectFrom('planInvitees')
+    .select('isStopped')
+    .where('planId', '=', planId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
 export function findInvitees(
   database: Database,
   {planId, viewerId}: {planId: string; viewerId: string},

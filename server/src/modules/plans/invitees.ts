@@ -1,5 +1,6 @@
 import {idSchema, type Page, type PageQuery, type UserSummary} from '@nowish/contract';
 import {sql, type Expression} from 'kysely';
+import {lockPlanAsUser} from '../../access/planAccess';
 import {isInvited, isPlanVisible} from '../../access/planPolicy';
 import {lockUsers} from '../../access/userLocks';
 import type {OperationContext, RequestContext} from '../../context';
@@ -15,11 +16,13 @@ import {serializeUserSummary} from '../users/userSummary';
 import {publishAccessLoss} from './accessLoss';
 import {
   findInvitationRecipientIds,
+  findInvitee,
   findInvitees,
   lockVisiblePlans,
   markInviteeStopped,
 } from './inviteeQueries';
-import {assertCallerIsHost} from './planAction';
+import {resetLinkAfterRemoval} from './linkReset';
+import {assertCallerIsHost, assertPlanHost} from './planAction';
 import {buildSuccessorIds, findPlan} from './queries';
 
 /**
@@ -55,42 +58,38 @@ export function stopInvitations(
   );
 }
 
-/** `condition` selects the plans on which the call is allowed. */
-function runInvitationStop(
-  {database, now}: RequestContext,
-  invitation: {planId: string; userId: string},
-  condition: Expression<boolean>,
-): Promise<void> {
-  return runTransaction(database, async transaction => {
-    const plan = await findPlan(transaction, invitation.planId, condition);
-    if (!plan) throw new ApiError('NOT_FOUND');
-    // The host's lock keeps a successor from being posted meanwhile.
-    if (plan.hostId) await lockUsers(transaction, [plan.hostId]);
-    await stopInvitations(transaction, invitation, now);
-  });
-}
-
 /** True even after a stop, which may hide the plan, so that a repeated call succeeds. */
 function wasInvited(userId: string): Expression<boolean> {
   return sql`exists (select from plan_invitees where plan_id = plans.id and user_id = ${userId})`;
 }
 
-export function stopOwnInvitations(context: RequestContext, planId: string): Promise<void> {
-  const {userId} = context;
-  return runInvitationStop(
-    context,
-    {planId, userId},
-    sql`(${wasInvited(userId)} or ${isPlanVisible(userId)})`,
-  );
+export function stopOwnInvitations(
+  {database, userId, now}: RequestContext,
+  planId: string,
+): Promise<void> {
+  return runTransaction(database, async transaction => {
+    const condition = sql<boolean>`(${wasInvited(userId)} or ${isPlanVisible(userId)})`;
+    const plan = await findPlan(transaction, planId, condition);
+    if (!plan) throw new ApiError('NOT_FOUND');
+    // The host's lock keeps a successor from being posted meanwhile.
+    if (plan.hostId) await lockUsers(transaction, [plan.hostId]);
+    await stopInvitations(transaction, {planId, userId}, now);
+  });
 }
 
-export async function removeInvitee(
-  context: RequestContext,
+export function removeInvitee(
+  {database, userId: hostId, now}: RequestContext,
   planId: string,
   userId: string,
 ): Promise<void> {
-  await assertCallerIsHost(context, planId);
-  await runInvitationStop(context, {planId, userId}, wasInvited(userId));
+  return runTransaction(database, async transaction => {
+    const {plan} = await lockPlanAsUser(transaction, planId, hostId);
+    assertPlanHost(plan, hostId);
+    const invitee = await findInvitee(transaction, {planId, userId});
+    if (!invitee) throw new ApiError('NOT_FOUND');
+    await stopInvitations(transaction, {planId, userId}, now);
+    if (!invitee.isStopped) await resetLinkAfterRemoval(transaction, plan, now);
+  });
 }
 
 export async function listInvitees(

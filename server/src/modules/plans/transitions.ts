@@ -7,11 +7,10 @@ import {publishEvent} from '../../events/publishEvent';
 import {endAvailabilityForPlan} from '../availability/service';
 import {insertSystemMessage} from '../messages/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
-import {publishAccessLoss} from './accessLoss';
 import {findAttendeeIds} from './attendanceQueries';
 import {stopInvitations} from './invitees';
+import {resetLinkAfterRemoval} from './linkReset';
 import {
-  deletePlanLink,
   findWeeklyPlanIds,
   NEXT_CALENDAR_SEQUENCE,
   publishPlanChange,
@@ -32,7 +31,7 @@ export function getHostIds({hostId}: PlanRow): string[] {
 /** Gives the user and all of their guests a seat, or rejects with PLAN_FULL. */
 export async function joinLockedPlan(
   transaction: Transaction,
-  {plan, rsvpState: previousState, guestCount: previousGuestCount}: PlanAccess,
+  {plan, rsvpState: previousState, guestCount: previousGuestCount, isUserAvailable}: PlanAccess,
   {userId, guestCount}: {userId: string; guestCount: number},
   now: Date,
 ): Promise<void> {
@@ -40,7 +39,7 @@ export async function joinLockedPlan(
   if (isOverCapacity({capacity: plan.capacity, goingCount: plan.goingCount + addedSeatCount}))
     throw new ApiError('PLAN_FULL');
   await changeSeats(transaction, plan, {userId, previousState, state: 'going', guestCount}, now);
-  if (previousState !== 'going')
+  if (previousState !== 'going' && isUserAvailable)
     await endAvailabilityForPlan(transaction, {userId, startAt: plan.startAt});
 }
 
@@ -72,17 +71,6 @@ export async function notifyLateLeave(
   });
 }
 
-/** Revokes the invitation link, and the access of its holders. Returns false if there was none. */
-export async function resetLockedPlanLink(
-  transaction: Transaction,
-  planId: string,
-  now: Date,
-): Promise<boolean> {
-  const holderIds = await deletePlanLink(transaction, planId);
-  if (holderIds) await publishAccessLoss(transaction, planId, holderIds, now);
-  return holderIds !== undefined;
-}
-
 /** Removes an attendee, a user who has left, or a requester. `userId` is not the host. */
 export async function removeFromLockedPlan(
   transaction: Transaction,
@@ -101,11 +89,7 @@ export async function removeFromLockedPlan(
       now,
     });
   if (plan.hasSuccessor) await stopInvitations(transaction, {planId, userId}, now);
-  // The removed user could otherwise return with another account.
-  if (plan.audience === 'invite' && (await resetLockedPlanLink(transaction, planId, now))) {
-    const recipientIds = getHostIds(plan);
-    await createNotifications(transaction, {type: 'plan_link_reset', planId, recipientIds, now});
-  }
+  await resetLinkAfterRemoval(transaction, plan, now);
 }
 
 /** Does nothing unless `plan` is live. */

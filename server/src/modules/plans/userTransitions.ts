@@ -1,8 +1,13 @@
 import {sql} from 'kysely';
 import {isGoingToLivePlan} from '../../access/planHistory';
+import {PLAN_RELATIONS} from '../../access/planPolicy';
+import {buildRsvpState} from '../../access/visibility';
 import type {Transaction} from '../../db/database';
+import {isLiveAt} from '../../db/planRow';
 import {lockAttendedPlans, revertBlockRemovals} from './attendanceQueries';
-import {findSeriesEndIds, publishPlanChange} from './queries';
+import {lockVisiblePlans} from './inviteeQueries';
+import {resetLinkAfterRemoval} from './linkReset';
+import {findSeriesEndIds, IS_SERIES_END, publishPlanChange} from './queries';
 import {
   cancelLockedPlan,
   leaveLockedPlan,
@@ -20,6 +25,24 @@ export interface Block {
   blockedId: string;
 }
 
+/** Resets the links that the blocked user may hold without having a seat, as a past attendee does. */
+async function resetKnownLinks(
+  transaction: Transaction,
+  {blockerId: hostId, blockedId}: Block,
+  now: Date,
+): Promise<void> {
+  const audience = 'invite';
+  const condition = sql<boolean>`
+    host_id = ${hostId} and audience = ${audience} and (${isLiveAt(now)} or ${IS_SERIES_END})
+    and ${buildRsvpState(blockedId)} is distinct from 'removed'
+    and exists (
+      select from ${PLAN_RELATIONS} relation
+      where plan_id in (plans.id, plans.previous_plan_id) and user_id = ${blockedId}
+    )`;
+  for (const id of await lockVisiblePlans(transaction, hostId, condition))
+    await resetLinkAfterRemoval(transaction, {id, hostId, audience}, now);
+}
+
 /** Removes the blocked user from the blocker's live plans, and makes the blocker leave theirs. */
 export async function separateBlockedUsers(
   transaction: Transaction,
@@ -33,6 +56,7 @@ export async function separateBlockedUsers(
     if (plan.hostId === blockerId) await removeFromLockedPlan(transaction, plan, removal, now);
     else await leaveLockedPlan(transaction, plan, blockerId, now);
   }
+  await resetKnownLinks(transaction, {blockerId, blockedId}, now);
 }
 
 /** Lifts the removals that a deleted block caused, and no other. The user can then rejoin. */
