@@ -265,4 +265,23 @@ describe('arrival status', () => {
     expect(rejoinedPlan.arrivalStatuses).toEqual({[otherMember.id]: 'arrived'});
     expect(postponedPlan.arrivalStatuses).toEqual({});
   });
+
+  it.each([
+    [0, 'place', {name: 'Playa Pocitos', lat: -34.9139, lng: -56.1456}],
+    [1, 'durationMin', 180],
+    [1, 'pitch', 'Flat whites on the terrace'],
+  ])(
+    'remains for %i attendees after an edit of the %s',
+    async (expectedCount, fieldName, value) => {
+      const plan = await createTestPlan(host, {attendees: [member]});
+      await setArrivalStatus(member, plan);
+
+      const {arrivalStatuses} = await host.fetchBody(endpoints.updatePlan, {
+        ...getParams(plan),
+        body: {[fieldName]: value},
+      });
+
+      expect(Object.keys(arrivalStatuses)).toHaveLength(expectedCount);
+    },
+  );
 });

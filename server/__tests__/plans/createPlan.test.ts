@@ -182,6 +182,18 @@ describe('clientId', () => {
     expect(new Set(responses.map(response => response.body.id)).size).toBe(1);
   });
 
+  it('never overwrites the saved plan, and posts a second one under a new value', async () => {
+    const input = buildPlanInput(server);
+    const {body: savedPlan} = await postPlan(input);
+    const otherInput = {...input, pitch: 'Board games and pizza tonight'};
+
+    expect(await postPlan(otherInput)).toMatchObject({status: 200, body: savedPlan});
+    await postPlan({...otherInput, clientId: randomUUID()});
+
+    const {items} = await host.fetchBody(endpoints.listOwnPlans);
+    expect(items.map(({pitch}) => pitch).sort()).toEqual([otherInput.pitch, input.pitch]);
+  });
+
   it('is scoped to the host', async () => {
     const clientId = randomUUID();
     await createTestPlan(await createTestUser(server), {clientId});

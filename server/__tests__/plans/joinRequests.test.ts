@@ -5,6 +5,7 @@ import {
   createTestPlan,
   createTestUsers,
   setUpTestServer,
+  startTestInstance,
   type TestUser,
 } from '../support';
 import {
@@ -123,11 +124,17 @@ it('treats a request as withdrawn only while a block hides the plan', async () =
   expect((await approveRequest(requester)).status).toBe(200);
 });
 
-it('never overbooks under concurrent approvals, and keeps the other requests', async () => {
+it('never overbooks under concurrent approvals on two instances, and keeps the other requests', async () => {
+  const otherInstance = await startTestInstance(server);
+  const devices = [host, host.createDevice(otherInstance)];
   const requesters = await createTestUsers(server, 10);
   for (const user of requesters) await requestJoin(user, plan);
 
-  const responses = await Promise.all(requesters.map(approveRequest));
+  const responses = await Promise.all(
+    requesters.map((user, index) =>
+      devices[index % 2].call(endpoints.approveJoinRequest, getUserParams(plan, user)),
+    ),
+  ).finally(() => otherInstance.close());
 
   expect(countByStatus(responses)).toEqual({200: 3, 409: 7});
   expect(await getPlan(host, plan)).toMatchObject({goingCount: 4, joinRequestCount: 7});

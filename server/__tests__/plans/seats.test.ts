@@ -196,6 +196,13 @@ describe('minimumCount', () => {
     ]);
   });
 
+  it("is not announced when the host's own guests reach it at posting", async () => {
+    const plan = await createTestPlan(host, {minimumCount: 3, guestCount: 2});
+
+    expect(await listNotifications(host)).toEqual([]);
+    expect(await listSystemEventTypes(host, plan)).toEqual([]);
+  });
+
   it('warns the host once, two hours before a plan that is still short', async () => {
     const startAt = server.clock.getTimestamp(DAY_MS);
     const shortPlan = await createTestPlan(host, {startAt, minimumCount: 3, attendees: [player]});

@@ -29,7 +29,7 @@ export interface AccessFacts {
 export const PLAN_RELATIONS = sql`(
   select plan_id, user_id from rsvps
   union all select plan_id, user_id from capacity_alerts
-  union all select plan_id, user_id from join_requests
+  union all select plan_id, user_id from join_requests where closed_at is null
   union all select plan_id, user_id from plan_invitees
   union all select plan_id, user_id from link_holders
 )`;

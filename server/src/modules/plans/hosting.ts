@@ -57,7 +57,8 @@ export async function postPlan(
   });
   await changeSeats(
     transaction,
-    plan,
+    // A plan that starts at its minimum has not crossed it.
+    {...plan, goingCount: 1 + guestCount},
     {userId, previousState: null, state: 'going', guestCount},
     now,
   );
@@ -115,7 +116,9 @@ export async function createPlan(
   creation: PlanCreation,
 ): Promise<{plan: PlanDetail; isDuplicate: boolean}> {
   const {userId: hostId, now} = context;
-  const {clientId, groupId} = creation;
+  const {clientId, groupId, previousPlanId} = creation;
+  // Each such plan adds rows that its invitees' queries read, even once it is cancelled.
+  if (groupId || previousPlanId) await context.rateLimiter.consume('invitingPost', hostId);
   const {planId, isDuplicate} = await runTransaction(context.database, async transaction => {
     // The user lock makes the clientId lookup and the hosting limit hold under concurrent posts.
     await lockActiveUser(transaction, hostId);

@@ -31,8 +31,8 @@ import {
   closeJoinRequests,
   findPendingRequest,
   findPendingRequests,
-  insertJoinRequest,
   isPlanUser,
+  openJoinRequest,
 } from './waitingQueries';
 
 async function publishRequestChange(
@@ -44,7 +44,7 @@ async function publishRequestChange(
   await publishPlanViewerChange(transaction, plan.id, [userId, ...getHostIds(plan)]);
 }
 
-export function createJoinRequest(
+export async function createJoinRequest(
   context: RequestContext,
   planId: string,
   input: JoinRequestInput,
@@ -52,6 +52,8 @@ export function createJoinRequest(
   const {userId, now} = context;
   const note = input.note || null;
   const guestCount = input.guestCount ?? 0;
+  // Every distinct note is retained as evidence.
+  if (note) await context.rateLimiter.consume('joinNote', userId);
   return runJoinAction(context, planId, async (transaction, {plan, rsvpState, isInvited}) => {
     if (!isApprovalRequired({audience: plan.audience, rsvpState, isInvited}))
       throw createFieldError('planId', 'validation.approvalNotRequired');
@@ -61,7 +63,7 @@ export function createJoinRequest(
     if (pendingRequest?.note === note && pendingRequest.guestCount === guestCount) return;
 
     await closeJoinRequests(transaction, isPlanUser({planId, userId}), now);
-    await insertJoinRequest(transaction, {planId, userId, note, guestCount, createdAt: now});
+    await openJoinRequest(transaction, {planId, userId, note, guestCount}, now);
     await publishRequestChange(transaction, plan, context);
     const recipientIds = getHostIds(plan);
     await createNotifications(transaction, {

@@ -125,11 +125,24 @@ export async function findPendingRequests(
   return rows;
 }
 
-export async function insertJoinRequest(
+/** Reuses a closed request with the same note, so that asking and withdrawing adds no rows. */
+export async function openJoinRequest(
   transaction: Transaction,
-  request: PlanUser & JoinRequestContent & {createdAt: Date},
+  {planId, userId, note, guestCount}: PlanUser & JoinRequestContent,
+  now: Date,
 ): Promise<void> {
-  await transaction.insertInto('joinRequests').values(request).execute();
+  await sql`
+    with reopened as (
+      update join_requests set closed_at = null, guest_count = ${guestCount}, created_at = ${now}
+      where id = (
+        select id from join_requests
+        where ${isPlanUser({planId, userId})} and note is not distinct from ${note} limit 1
+      )
+      returning id
+    )
+    insert into join_requests (plan_id, user_id, note, guest_count, created_at)
+    select ${planId}, ${userId}, ${note}, ${guestCount}, ${now}
+    where not exists (select from reopened)`.execute(transaction);
 }
 
 /** Returns the plan id of each request that was open. */
