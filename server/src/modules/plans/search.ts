@@ -14,16 +14,17 @@ import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagina
 import {findPlansByIds} from './planDetail';
 import {createResultReader, encodeLatin1Json, type EncodedResult} from './searchCache';
 import {
+  findResultsByDistance,
+  findResultsByStart,
   SEARCH_CELL_LENGTH,
   selectPinsByIds,
-  selectResultsByDistance,
-  selectResultsByStart,
   type SearchParameters,
+  type ViewKey,
 } from './searchQueries';
 import {serializePin, type ViewerContext} from './serialization';
 
-const MAX_PLAN_CACHE_BYTES = 48 * 2 ** 20;
-const MAX_PIN_CACHE_BYTES = 24 * 2 ** 20;
+const MAX_PLAN_CACHE_BYTES = 32 * 2 ** 20;
+const MAX_PIN_CACHE_BYTES = 16 * 2 ** 20;
 
 /** `latin1Json` omits `status` and `distanceKm`, which depend on the request, and the opening brace. */
 interface EncodedPlan extends EncodedResult, PlanFacts, Coordinates {}
@@ -35,11 +36,18 @@ export interface PlanSearch {
   listPlanPins(context: RequestContext, query: PlanFilterQuery): Promise<Buffer>;
 }
 
+function getViewKey(plan: Omit<Plan, 'status' | 'distanceKm'>): ViewKey {
+  if (plan.rsvpState !== null || plan.hasCapacityAlert || plan.hasJoinRequest) return null;
+  if (plan.groupId !== null) return 'member';
+  return plan.isInvited ? null : 'outsider';
+}
+
 function encodePlan({status, distanceKm, ...plan}: Plan): EncodedPlan {
   const {id, version, durationMin, capacity, goingCount, cancelledAt, place} = plan;
   return {
     id,
     version,
+    viewKey: getViewKey(plan),
     latin1Json: encodeLatin1Json(plan).slice(1),
     startAt: new Date(plan.startAt),
     durationMin,
@@ -63,6 +71,7 @@ async function findEncodedPins(
   return rows.map(row => ({
     id: row.id,
     version: row.version,
+    viewKey: row.accessLevel,
     latin1Json: encodeLatin1Json(serializePin(row)),
   }));
 }
@@ -97,11 +106,11 @@ export function createPlanSearch(): PlanSearch {
   return {
     async listNearbyPlans(context, query) {
       const parameters = getSearchParameters(context, query, query.limit + 1);
-      const [row] = await selectResultsByStart(context.database, parameters);
+      const {results, cursorStartAt} = await findResultsByStart(context.database, parameters);
       const page = createPage(
-        row?.results ?? [],
+        results,
         query.limit,
-        ([id]) => [row?.cursorStartAt, id],
+        ({id}) => [cursorStartAt, id],
         result => result,
       );
       const items = (await readPlans(context, page.items)).map(plan => {
@@ -114,8 +123,8 @@ export function createPlanSearch(): PlanSearch {
 
     async listPlanPins(context, query) {
       const parameters = getSearchParameters(context, query, LIMITS.pinCount);
-      const [row] = await selectResultsByDistance(context.database, parameters);
-      const pins = await readPins(context, row?.results ?? []);
+      const {results} = await findResultsByDistance(context.database, parameters);
+      const pins = await readPins(context, results);
       return Buffer.from(`{"items":[${pins.map(pin => pin.latin1Json).join()}]}`, 'latin1');
     },
   };

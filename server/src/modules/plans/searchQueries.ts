@@ -1,12 +1,14 @@
-import type {PlanFilterQuery, SearchArea} from '@nowish/contract';
+import type {PlanAccessLevel, PlanFilterQuery, SearchArea} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import {NIL as NIL_UUID} from 'uuid';
 import {FIRST_LIVE_PLAN_ID} from '../../access/planHistory';
 import {buildAccessLevel, isHiddenByBlock, PLAN_RELATIONS} from '../../access/planPolicy';
 import {isGoing} from '../../access/visibility';
+import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
+import type {Database} from '../../db/database';
 import {buildDistanceKm, getCellCover, type CellCover} from '../../db/geography';
 import {HAS_REMAINING_CAPACITY, isLiveAt} from '../../db/planRow';
-import {defineStatement, type ParameterBinder, type Statement} from '../../db/statement';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
 import type {PinRow} from './serialization';
 
 /** The length of the geohash prefix in `plans_live_cell_index`. A cell is 156 km high. */
@@ -27,8 +29,14 @@ export interface SearchParameters
   afterId?: string;
 }
 
-/** `isRelated` is false if the viewer sees exactly what every outsider sees. */
-export type SearchResult = [id: string, version: number, isRelated: boolean];
+/** All viewers with one key see a version of a plan alike. Null for a view that is the viewer's own. */
+export type ViewKey = PlanAccessLevel | 'outsider' | 'member' | null;
+
+export interface SearchResult {
+  id: string;
+  version: number;
+  viewKey: ViewKey;
+}
 
 /** Selects `plans.*` and `distance_km` of the live plans of `cell` in the area's bounding box. */
 function buildCellPlans(bind: ParameterBinder<AreaParameters>): RawBuilder<unknown> {
@@ -53,41 +61,68 @@ export function buildLivePlansInArea(area: SearchArea, now: Date): RawBuilder<un
     where distance_km <= ${area.radius}`;
 }
 
-/** Both subqueries are uncorrelated, so each runs once per search. */
-function isRelatedToLivePlan(userId: Expression<string>): RawBuilder<boolean> {
-  return sql`(
+/** Selects `is_related` and `is_member`. Both subqueries are uncorrelated, so each runs once. */
+function buildRelationColumns(userId: Expression<string>): RawBuilder<unknown> {
+  return sql`
     plans.id = any(array(
       select plan_id from ${PLAN_RELATIONS} relation
       where user_id = ${userId} and plan_id >= ${FIRST_LIVE_PLAN_ID}
-    ))
-    or plans.group_id is not null
+    )) as is_related,
+    plans.group_id is not null
       and plans.group_id = any(array(select group_id from group_members where user_id = ${userId}))
-  )`;
+      as is_member`;
 }
 
-/** `isPlanVisible`, with no lookup for a `plans` row whose `is_related` is false. */
-function isResultVisible(userId: Expression<string>): RawBuilder<boolean> {
+/** The access level apart from blocks, with no lookup for a `plans` row whose `is_related` is false. */
+function buildResultLevel(userId: Expression<string>): RawBuilder<unknown> {
   const withoutBlocks = {isHiddenByBlock: sql<boolean>`false`};
-  const outsiderLevel = buildAccessLevel(userId, {
+  const unrelatedLevel = buildAccessLevel(userId, {
     ...withoutBlocks,
     rsvpState: sql`null::text`,
-    isInvited: sql`false`,
+    isInvited: sql`is_member`,
     hasLink: sql`false`,
   });
-  return sql`(
-    case when is_related then ${buildAccessLevel(userId, withoutBlocks)} else ${outsiderLevel} end <> 'none'
-    and not ${isHiddenByBlock(userId)}
-  )`;
+  return sql`case when is_related then ${buildAccessLevel(userId, withoutBlocks)} else ${unrelatedLevel} end`;
 }
 
-export type SearchStatement = Statement<
-  SearchParameters,
-  {
-    results: SearchResult[] | null;
-    /** The start of the result at index `rowLimit - 2`: the last of a page that has a next one. */
-    cursorStartAt: Date | null;
-  }
->;
+export interface SearchPage {
+  results: SearchResult[];
+  /** The start of the result at index `rowLimit - 2`: the last of a page that has a next one. */
+  cursorStartAt: Date | null;
+}
+
+/** The arrays are parallel, and null without results. They cost less than one array per result. */
+interface SearchRow extends Pick<SearchPage, 'cursorStartAt'> {
+  ids: string[] | null;
+  versions: number[];
+  viewKeys: ViewKey[];
+}
+
+interface SearchDefinition {
+  sortKey: RawBuilder<unknown>;
+  viewKey: RawBuilder<ViewKey>;
+  maxBatchSize: number;
+}
+
+const PARAMETER_TYPES: BatchOptions<SearchParameters>['parameterTypes'] = {
+  userId: 'uuid',
+  now: 'timestamptz',
+  lat: 'float8',
+  lng: 'float8',
+  radius: 'float8',
+  cells: 'text[]',
+  south: 'float8',
+  north: 'float8',
+  west: 'float8',
+  east: 'float8',
+  category: 'text',
+  includeFull: 'boolean',
+  startsFrom: 'timestamptz',
+  startsBefore: 'timestamptz',
+  afterStartAt: 'timestamptz',
+  afterId: 'uuid',
+  rowLimit: 'integer',
+};
 
 /**
  * Selects the first `rowLimit` results of a search as one row, for the feed and the map alike.
@@ -96,51 +131,72 @@ export type SearchStatement = Statement<
  * OFFSET 0 keeps the planner from merging the steps, and COALESCE keeps an optional bound usable as
  * an index condition.
  */
-function defineSearchStatement(
-  statementName: string,
-  sortKey: RawBuilder<unknown>,
-): SearchStatement {
-  return defineStatement(statementName, bind => {
-    const firstRows = sql`order by ${sortKey}, id limit (select ${bind('rowLimit')}::integer)`;
-    return sql`
-      select json_agg(json_build_array(id, version, is_related)) as results,
-        (array_agg(start_at))[${bind('rowLimit')} - 1] as cursor_start_at
-      from (
-        select cell_result.* from unnest((select ${bind('cells')}::text[])) cell, lateral (
-          select * from (
-            select *, ${isRelatedToLivePlan(bind('userId'))} as is_related
-            from (${buildCellPlans(bind)}) plans
-            where start_at >= coalesce(${bind('startsFrom')}::timestamptz, '-infinity')
-              and start_at < coalesce(${bind('startsBefore')}::timestamptz, 'infinity')
-              and (start_at, id) > (
-                coalesce(${bind('afterStartAt')}::timestamptz, '-infinity'),
-                coalesce(${bind('afterId')}::uuid, ${sql.lit(NIL_UUID)})
-              )
-              and (category = ${bind('category')}) is not false
-            order by ${sortKey}, id
-            offset 0
-          ) plans
+function buildSearch(
+  bind: ParameterBinder<SearchParameters>,
+  {sortKey, viewKey}: SearchDefinition,
+): RawBuilder<SearchRow> {
+  const userId = bind('userId');
+  const order = sql`order by ${sortKey}, id`;
+  const firstRows = sql`${order} limit ${bind('rowLimit')}`;
+  const candidates = sql`
+    select *, ${buildRelationColumns(userId)} from (${buildCellPlans(bind)}) plans
+    where start_at >= coalesce(${bind('startsFrom')}, '-infinity')
+      and start_at < coalesce(${bind('startsBefore')}, 'infinity')
+      and (start_at, id) > (
+        coalesce(${bind('afterStartAt')}, '-infinity'), coalesce(${bind('afterId')}, ${sql.lit(NIL_UUID)})
+      )
+      and (category = ${bind('category')}) is not false
+    ${order} offset 0`;
+  return sql`
+    select json_agg(id) as ids, json_agg(version) as versions, json_agg(${viewKey}) as view_keys,
+      (array_agg(start_at))[${bind('rowLimit')} - 1] as cursor_start_at
+    from (
+      select cell_result.* from unnest(${bind('cells')}) cell, lateral (
+        select * from (
+          select *, ${buildResultLevel(userId)} as access_level from (${candidates}) plans
           where distance_km <= ${bind('radius')}
-            and (
-              ${bind('includeFull')}
-              or ${HAS_REMAINING_CAPACITY}
-              or is_related and ${isGoing(bind('userId'))}
-            )
-            and ${isResultVisible(bind('userId'))}
-          ${firstRows}
-        ) cell_result
+            and (${bind('includeFull')} or ${HAS_REMAINING_CAPACITY} or is_related and ${isGoing(userId)})
+          ${order} offset 0
+        ) plans
+        where access_level <> 'none' and not ${isHiddenByBlock(userId)}
         ${firstRows}
-      ) result`;
-  });
+      ) cell_result
+      ${firstRows}
+    ) result`;
 }
 
-export const selectResultsByStart = defineSearchStatement('select_results_by_start', sql`start_at`);
-export const selectResultsByDistance = defineSearchStatement(
-  'select_results_by_distance',
-  sql`distance_km`,
-);
+function defineSearch(
+  statementName: string,
+  definition: SearchDefinition,
+): (database: Database, parameters: SearchParameters) => Promise<SearchPage> {
+  const selectRows = defineBatchedStatement<SearchParameters, SearchRow>(
+    statementName,
+    {parameterTypes: PARAMETER_TYPES, maxBatchSize: definition.maxBatchSize},
+    bind => buildSearch(bind, definition),
+  );
+  return async (database, parameters) => {
+    const [row] = await selectRows(database, parameters);
+    if (!row?.ids) return {results: [], cursorStartAt: null};
+    const {ids, versions, viewKeys, cursorStartAt} = row;
+    const results = ids.map(
+      (id, index) => ({id, version: versions[index], viewKey: viewKeys[index]}) as SearchResult,
+    );
+    return {results, cursorStartAt};
+  };
+}
 
-/** A null `userId` is a viewer with no relation to any plan. */
+export const findResultsByStart = defineSearch('select_results_by_start', {
+  sortKey: sql`start_at`,
+  viewKey: sql`case when is_related then null when is_member then 'member' else 'outsider' end`,
+  maxBatchSize: 8,
+});
+
+export const findResultsByDistance = defineSearch('select_results_by_distance', {
+  sortKey: sql`distance_km`,
+  viewKey: sql`access_level`,
+  maxBatchSize: 4,
+});
+
 export const selectPinsByIds = defineStatement<
   {userId: string | null; planIds: readonly string[]},
   PinRow

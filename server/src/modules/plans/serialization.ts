@@ -46,9 +46,13 @@ function serializePlace(row: PlanViewRow): Plan['place'] {
     : {...position, name: row.areaName, geohash: encodeGeohash(position), isApproximate: true};
 }
 
-function serializeGroupOffer({keptGroup, ...row}: PlanViewRow): GroupOffer | null {
-  if (row.rsvpState !== 'going' || row.groupId || row.cancelledAt || keptGroup?.isExcluded)
-    return null;
+function serializeGroupOffer({
+  rsvpState,
+  groupId,
+  cancelledAt,
+  keptGroup,
+}: PlanViewRow): GroupOffer | null {
+  if (rsvpState !== 'going' || groupId || cancelledAt || keptGroup?.isExcluded) return null;
   return {
     groupId: keptGroup?.id ?? null,
     groupName: keptGroup?.name ?? null,

@@ -10,6 +10,7 @@ import {
   type AccessFacts,
 } from '../../access/planPolicy';
 import {isBlocked, isUserVisible, type UserIdOperand} from '../../access/visibility';
+import {defineBatchedStatement} from '../../db/batchedStatement';
 import {PLAN_COLUMNS, type PlanRow} from '../../db/planRow';
 import {defineStatement, type ParameterBinder, type Statement} from '../../db/statement';
 import {buildPinnedMessage, type PinnedMessageRow} from '../messages/pinnedMessage';
@@ -140,14 +141,18 @@ export const selectPlansByIds = defineStatement<
     order by array_position(${bind('planIds')}, plans.id)`,
 );
 
-export type PlanDetailStatement = Statement<ViewerParameters & {planId: string}, PlanViewRow>;
+type PlanDetailParameters = ViewerParameters & {planId: string};
+
+/** It is batched, so it cannot run in a transaction. */
+export type PlanDetailStatement = Statement<PlanDetailParameters, PlanViewRow>;
 
 function definePlanDetailStatement(
   statementName: string,
   buildKnownFacts?: (bind: ParameterBinder<ViewerParameters>) => Partial<AccessFacts>,
 ): PlanDetailStatement {
-  return defineStatement(
+  return defineBatchedStatement<PlanDetailParameters, PlanViewRow>(
     statementName,
+    {parameterTypes: {planId: 'uuid', userId: 'uuid'}, maxBatchSize: 32},
     bind =>
       sql`${buildViewQuery(bind, 'detail', buildKnownFacts?.(bind))} and plans.id = ${bind('planId')}`,
   );
