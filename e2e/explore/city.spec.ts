@@ -1,8 +1,10 @@
 import type {Page} from '@playwright/test';
+import {copyPlan} from '../benchmarks/seed';
 import {createPlace, expect, getButton, getCard, openTab, test} from '../support';
 
 const LISBON_ID = '2267057';
 const PORTO = {lat: 41.1496, lng: -8.611};
+const EVORA = {lat: 38.5667, lng: -7.9};
 const FARO = {lat: 37.0187, lng: -7.9272};
 
 async function chooseCity(page: Page, query: string, name = query) {
@@ -52,6 +54,34 @@ test('acceptance check 8: a city chosen on one phone opens on another, and chang
   await getButton(firstPage, 'Lisbon, change city').click();
   await firstPage.getByRole('radiogroup', {name: 'Recent'}).getByText('Paysandú').click();
   await expect(getButton(secondPage, 'Paysandú, change city')).toBeVisible();
+});
+
+test('the feed of a newly chosen city opens at its top', async ({
+  server,
+  city,
+  host,
+  member,
+  createPlan,
+  createDevice,
+}) => {
+  await copyPlan(server, await createPlan(host), city, 20);
+  const firstPlan = await createPlan(host, {
+    pitch: 'Pastries by the temple',
+    place: createPlace(EVORA, 0.5),
+  });
+  await copyPlan(server, firstPlan, EVORA, 20);
+  const {page} = await createDevice({user: member});
+  const firstRow = getButton(page, /^Who’s nearby/);
+  await openTab(page, 'Feed');
+  await firstRow.hover();
+  await page.mouse.wheel(0, 900);
+  await expect(firstRow).not.toBeInViewport();
+
+  await getButton(page, /change city$/).click();
+  await chooseCity(page, 'evora', 'Évora');
+
+  await expect(getCard(page, firstPlan.pitch)).toBeInViewport({ratio: 1});
+  await expect(firstRow).toBeInViewport({ratio: 1});
 });
 
 test('a device far from the chosen city is offered the plans around it', async ({
