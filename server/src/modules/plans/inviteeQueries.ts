@@ -106,6 +106,14 @@ export function findInvitees(
     .execute();
 }
 
+/** Returns the members of the plan's group who have access to the plan. */
+export async function findGroupViewerIds(database: Database, planId: string): Promise<string[]> {
+  const {rows} = await sql<{userId: string}>`
+    select viewer.user_id from plans join group_members viewer using (group_id)
+    where plans.id = ${planId} and ${isPlanVisible(sql`viewer.user_id`)}`.execute(database);
+  return rows.map(row => row.userId);
+}
+
 /** Returns the invited users who have no RSVP and have not muted the plan's group. */
 export async function findInvitationRecipientIds(
   database: Database,

@@ -8,6 +8,7 @@ import type {Transaction} from '../../db/database';
 import {isLiveAt} from '../../db/planRow';
 import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
+import {publishPlanViewerChange} from '../../events/publishEvent';
 import {createPage, decodeCursor} from '../../http/pagination';
 import type {Job} from '../../jobs/jobQueue';
 import {enqueueNearbyAlerts} from '../availability/nearbyAlerts';
@@ -15,6 +16,7 @@ import {createNotifications} from '../notifications/createNotifications';
 import {serializeUserSummary} from '../users/userSummary';
 import {publishAccessLoss} from './accessLoss';
 import {
+  findGroupViewerIds,
   findInvitationRecipientIds,
   findInvitee,
   findInvitees,
@@ -114,6 +116,12 @@ function sendPlanInvitations(context: OperationContext, {planId}: {planId: strin
   return runTransaction(database, async transaction => {
     const plan = await findPlan(transaction, planId, isLiveAt(now));
     if (!plan?.hostId) return;
+    // An area event has only the pin, and a member may be subscribed to another area.
+    await publishPlanViewerChange(
+      transaction,
+      planId,
+      await findGroupViewerIds(transaction, planId),
+    );
     const recipientIds = await findInvitationRecipientIds(transaction, planId);
     await createNotifications(transaction, {
       type: 'plan_invitation',
