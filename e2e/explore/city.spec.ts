@@ -37,6 +37,16 @@ test('acceptance check 7: without location or a city, the City picker opens and 
   await expect(page.getByRole('img', {name: 'Your location'})).toHaveCount(0);
 });
 
+test('the country search reads USA and UK', async ({createUser, createDevice}) => {
+  const {page} = await createDevice({user: await createUser(), locationPermission: 'denied'});
+  await getButton(page, 'All countries').click();
+
+  for (const [query, name] of Object.entries({USA: 'United States', UK: 'United Kingdom'})) {
+    await page.getByRole('searchbox', {name: 'Search countries'}).fill(query);
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName(new RegExp(`${name}$`));
+  }
+});
+
 test('acceptance check 8: a city chosen on one phone opens on another, and changes there at once', async ({
   createUser,
   createDevice,
