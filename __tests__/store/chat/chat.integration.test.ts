@@ -5,6 +5,7 @@ import {
   setUpTestServer,
   waitUntil,
 } from '../../../server/__tests__/support';
+import {selectPlan} from '../../../src/store/plans/selectors';
 import {api} from '../../../src/store/requests/api';
 import {
   selectChatHistory,
@@ -23,6 +24,7 @@ import {
 import {setUpTestApps} from '../../support/testApp';
 
 const JOIN_COUNT = 2;
+const CROWD_SIZE = 200;
 
 const server = setUpTestServer();
 const startTestApp = setUpTestApps(server);
@@ -122,8 +124,35 @@ it('shows a new chat, its last message and its unread count with no request but 
   await sendMessages(host, id, ['One']);
 
   await app.waitForState(state => selectUnreadMessageCount(state) === 2);
-  expect(app.select(selectChatListItems)[0]).toMatchObject({id, summary: {lastMessage: {text: 'One'}}});
-  expect(app.proxy.requestLog.filter(line => /plans\/\w+-|chats/.test(line))).toEqual([`POST /plans/${id}/join 200`]);
+  expect(app.select(selectChatListItems)[0]).toMatchObject({
+    id,
+    summary: {lastMessage: {text: 'One'}},
+  });
+  expect(app.proxy.requestLog.filter(line => /plans\/\w+-|chats/.test(line))).toEqual([
+    `POST /plans/${id}/join 200`,
+  ]);
+});
+
+it('shows a crowd of joins with no request from an open or a closed chat', async () => {
+  const closedApp = await startTestApp({user: otherUser});
+  const apps = [app, closedApp];
+  await openChat(app, planId);
+  await closedApp.waitForState(state => !state.chat.list.isFetching);
+  const joiners = await createTestUsers(server, CROWD_SIZE);
+  for (const {proxy} of apps) proxy.requestLog.length = 0;
+
+  for (const joiner of joiners) await joiner.fetchBody(endpoints.joinPlan, {params: {planId}});
+
+  await app.waitForState(
+    state => selectChatHistory(state, planId).messages.length === JOIN_COUNT + CROWD_SIZE,
+  );
+  for (const device of apps) {
+    await device.waitForState(
+      state => selectPlan(state, planId).goingCount === 1 + JOIN_COUNT + CROWD_SIZE,
+    );
+    expect(device.select(selectUnreadMessageCount)).toBe(0);
+    expect(device.proxy.requestLog).toEqual([]);
+  }
 });
 
 it('shows an excerpt around an old message, and merges it once it reaches the newest page', async () => {
@@ -137,7 +166,10 @@ it('shows an excerpt around an old message, and merges it once it reaches the ne
   expect(getMessageTexts(app, planId)).toEqual(texts.slice(80));
 
   await app.runRequest(api.listMessages, {planId, afterSequenceNumber: JOIN_COUNT + 60});
-  expect(app.select(selectChatHistory, planId)).toMatchObject({excerpt: undefined, hasOlderMessages: true});
+  expect(app.select(selectChatHistory, planId)).toMatchObject({
+    excerpt: undefined,
+    hasOlderMessages: true,
+  });
   expect(getMessageTexts(app, planId)).toEqual(texts.slice(10));
 });
 
@@ -165,7 +197,9 @@ describe('read position', () => {
     app.setOnline(false);
     app.store.dispatch(chatRead({planId, sequenceNumber: JOIN_COUNT + 2}));
     await waitUntil(() =>
-      app.platform.keyValueStore.items.get('state.chat').includes(`"readSequenceNumber":${JOIN_COUNT + 2}`),
+      app.platform.keyValueStore.items
+        .get('state.chat')
+        .includes(`"readSequenceNumber":${JOIN_COUNT + 2}`),
     );
     await app.start();
 

@@ -1,13 +1,34 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {endpoints, MINUTE_MS, REACTION_EMOJIS, SECOND_MS} from '@nowish/contract';
 import fc from 'fast-check';
-import {createTestPlan, createTestUsers, setUpTestServer, waitUntil} from '../../../server/__tests__/support';
-import {selectChatSummary, selectPendingChanges, selectShownHistory, selectUnreadCount} from '../../../src/store/chat/selectors';
-import {chatBlurred, chatFocused, chatUnmounted, messageChangeRequested} from '../../../src/store/chat/slice';
+import {
+  createTestPlan,
+  createTestUsers,
+  setUpTestServer,
+  waitUntil,
+} from '../../../server/__tests__/support';
+import {
+  selectChatSummary,
+  selectPendingChanges,
+  selectShownHistory,
+  selectUnreadCount,
+} from '../../../src/store/chat/selectors';
+import {
+  chatBlurred,
+  chatFocused,
+  chatUnmounted,
+  messageChangeRequested,
+} from '../../../src/store/chat/slice';
 import {api} from '../../../src/store/requests/api';
 import {messageDraftChanged} from '../../../src/store/sendQueue/slice';
 import {toStoredMessage} from '../../../src/types/StoredMessage';
-import {createTexts, openChat, sendMessages, submitMessage, waitForEmptyQueue} from '../../support/chatActions';
+import {
+  createTexts,
+  openChat,
+  sendMessages,
+  submitMessage,
+  waitForEmptyQueue,
+} from '../../support/chatActions';
 import {setUpTestApps} from '../../support/testApp';
 
 const SECRET = 'At the hostel, red coat';
@@ -25,7 +46,8 @@ beforeEach(async () => {
 });
 
 async function fetchMessages(user) {
-  return (await user.fetchBody(endpoints.listMessages, {params: {planId}, query: {limit: 200}})).items;
+  return (await user.fetchBody(endpoints.listMessages, {params: {planId}, query: {limit: 200}}))
+    .items;
 }
 
 async function sendSecret() {
@@ -34,7 +56,9 @@ async function sendSecret() {
 }
 
 function isSecretOnDevice(app) {
-  return JSON.stringify([app.store.getState(), [...app.platform.keyValueStore.items]]).includes(SECRET);
+  return JSON.stringify([app.store.getState(), [...app.platform.keyValueStore.items]]).includes(
+    SECRET,
+  );
 }
 
 function closeChat(app) {
@@ -53,7 +77,11 @@ it.each(['open', 'closed', 'closed and offline'])(
     await waitForEmptyQueue(app);
     await host.fetchBody(endpoints.pinMessage, {params, body: params});
     const lastParams = await sendSecret();
-    await waitUntil(() => ['state.chat', 'state.plans'].every(key => app.platform.keyValueStore.items.get(key)?.includes(SECRET)));
+    await waitUntil(() =>
+      ['state.chat', 'state.plans'].every(key =>
+        app.platform.keyValueStore.items.get(key)?.includes(SECRET),
+      ),
+    );
     if (state !== 'open') closeChat(app);
     if (state.endsWith('offline')) app.setOnline(false);
     app.proxy.requestLog.length = 0;
@@ -63,12 +91,30 @@ it.each(['open', 'closed', 'closed and offline'])(
     app.setOnline(true);
 
     await waitUntil(() => !isSecretOnDevice(app), CONVERGENCE_TIMEOUT_MS);
-    expect(app.select(selectShownHistory, planId).messages.map(({text}) => text)).toContain('Reply');
+    expect(app.select(selectShownHistory, planId).messages.map(({text}) => text)).toContain(
+      'Reply',
+    );
     expect(app.proxy.requestLog.filter(line => line.includes('/messages'))).toEqual(
       state.endsWith('offline') ? [expect.stringContaining('afterChangeNumber=0')] : [],
     );
   },
 );
+
+it('withdraws deleted text from the tray of a device in the background', async () => {
+  const app = await startTestApp({user: users[1]});
+  const {device} = app.platform;
+  const countNotifications = () =>
+    device.state.displayedNotifications.filter(({body}) => body.includes(SECRET)).length;
+  device.setState({isForeground: false});
+  const params = await sendSecret();
+  await host.fetchBody(endpoints.pinMessage, {params, body: params});
+  await waitUntil(() => countNotifications() === 2);
+
+  await host.fetchBody(endpoints.deleteMessage, {params});
+
+  await waitUntil(() => countNotifications() === 0);
+  expect(await waitUntil(() => !isSecretOnDevice(app))).toBe(true);
+});
 
 it('applies a deletion to an older page that was read before it and arrives after it', async () => {
   const params = await sendSecret();
@@ -84,7 +130,11 @@ it('applies a deletion to an older page that was read before it and arrives afte
   const {result} = await app.runRequest(api.listMessages, {planId, beforeSequenceNumber: 4});
 
   expect(result.items.at(-1).text).toBe(SECRET);
-  expect(app.select(selectShownHistory, planId).messages[2]).toMatchObject({id: params.messageId, messageType: 'removed', text: null});
+  expect(app.select(selectShownHistory, planId).messages[2]).toMatchObject({
+    id: params.messageId,
+    messageType: 'removed',
+    text: null,
+  });
 });
 
 it('hides a deleted message at once, and restores it when the request fails', async () => {
@@ -101,7 +151,10 @@ it('hides a deleted message at once, and restores it when the request fails', as
 });
 
 function pickMessageId(app, choice) {
-  const messages = app.select(selectShownHistory, planId).messages.filter(({messageType}) => messageType === 'user').slice(-6);
+  const messages = app
+    .select(selectShownHistory, planId)
+    .messages.filter(({messageType}) => messageType === 'user')
+    .slice(-6);
   return messages[choice % messages.length]?.id ?? null;
 }
 
@@ -116,13 +169,21 @@ const STEPS = [
   [
     3,
     (app, choice) => {
-      app.store.dispatch(messageDraftChanged({planId, replyToMessageId: pickMessageId(app, choice)}));
+      app.store.dispatch(
+        messageDraftChanged({planId, replyToMessageId: pickMessageId(app, choice)}),
+      );
       return submitMessage(app, planId, `Reply ${choice}`);
     },
   ],
   [10, (app, choice) => requestChange(app, choice, REACTION_EMOJIS[choice % 7] ?? null)],
   [3, (app, choice) => requestChange(app, choice, 'deleted')],
-  [1, (_app, choice) => users[1].fetchBody(choice % 2 ? endpoints.blockUser : endpoints.unblockUser, {params: {userId: users[2].id}})],
+  [
+    1,
+    (_app, choice) =>
+      users[1].fetchBody(choice % 2 ? endpoints.blockUser : endpoints.unblockUser, {
+        params: {userId: users[2].id},
+      }),
+  ],
   [1, app => app.setOnline(false)],
   [1, app => app.proxy.resetConnections()],
   [1, closeChat],
@@ -139,8 +200,13 @@ async function expectServerState(app, user) {
   const expectedMessages = (await fetchMessages(user)).map(toStoredMessage);
   const [{lastMessage, unreadCount}] = (await user.fetchBody(endpoints.listChats)).items;
   const {messages, hasOlderMessages} = app.select(selectShownHistory, planId);
-  expect(messages).toEqual(hasOlderMessages ? expectedMessages.slice(-messages.length) : expectedMessages);
-  expect(app.select(selectChatSummary, planId).lastMessage).toMatchObject({id: lastMessage.id, text: lastMessage.text});
+  expect(messages).toEqual(
+    hasOlderMessages ? expectedMessages.slice(-messages.length) : expectedMessages,
+  );
+  expect(app.select(selectChatSummary, planId).lastMessage).toMatchObject({
+    id: lastMessage.id,
+    text: lastMessage.text,
+  });
   expect(app.select(selectUnreadCount, planId)).toBe(unreadCount);
 }
 
@@ -151,8 +217,13 @@ it.each([1, 2, 3])(
     const apps = [];
     for (const user of deviceUsers) apps.push(await startTestApp({user}));
     await Promise.all(apps.map(app => openChat(app, planId)));
-    const stepArbitrary = fc.oneof(...STEPS.map(([weight, applyStep]) => ({weight, arbitrary: fc.constant(applyStep)})));
-    const steps = fc.sample(fc.noBias(fc.tuple(stepArbitrary, fc.nat(apps.length - 1), fc.nat(9999))), {seed, numRuns: STEP_COUNT});
+    const stepArbitrary = fc.oneof(
+      ...STEPS.map(([weight, applyStep]) => ({weight, arbitrary: fc.constant(applyStep)})),
+    );
+    const steps = fc.sample(
+      fc.noBias(fc.tuple(stepArbitrary, fc.nat(apps.length - 1), fc.nat(9999))),
+      {seed, numRuns: STEP_COUNT},
+    );
 
     for (const [applyStep, appIndex, choice] of steps) {
       await applyStep(apps[appIndex], choice);
@@ -165,8 +236,12 @@ it.each([1, 2, 3])(
       await app.waitForState(state => Object.keys(selectPendingChanges(state)).length === 0);
     }
 
-    const expectConvergence = () => Promise.all(apps.map((app, index) => expectServerState(app, deviceUsers[index])));
-    await waitUntil(() => expectConvergence().catch(() => sleep(500)), CONVERGENCE_TIMEOUT_MS).catch(expectConvergence);
+    const expectConvergence = () =>
+      Promise.all(apps.map((app, index) => expectServerState(app, deviceUsers[index])));
+    await waitUntil(
+      () => expectConvergence().catch(() => sleep(500)),
+      CONVERGENCE_TIMEOUT_MS,
+    ).catch(expectConvergence);
     const messages = await fetchMessages(host);
     expect(messages.some(({messageType}) => messageType === 'removed')).toBe(true);
     expect(messages.some(({reactions}) => reactions.length > 0)).toBe(true);

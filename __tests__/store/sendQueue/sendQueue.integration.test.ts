@@ -62,6 +62,7 @@ it.each([false, true])(
     app.proxy.isDroppingServerFrames = false;
     await app.start();
     await waitForEmptyQueue(app);
+    await openChat(app, planId);
 
     expect(await fetchUserMessages()).toHaveLength(1);
     expect(getMessageTexts(app, planId)).toEqual(['On my way']);
@@ -102,7 +103,9 @@ describe('a photo whose upload keeps failing', () => {
   let writePhoto, clientId;
 
   beforeEach(async () => {
-    writePhoto = jest.spyOn(server.context.mediaStore, 'writePhoto').mockRejectedValue(new ApiError('INTERNAL_ERROR'));
+    writePhoto = jest
+      .spyOn(server.context.mediaStore, 'writePhoto')
+      .mockRejectedValue(new ApiError('INTERNAL_ERROR'));
     await attachPhoto(await createTestImage().jpeg().toBuffer());
     await submitMessage(app, planId, 'Photo');
     await submitMessage(app, planId, 'Text');
@@ -138,14 +141,24 @@ it('retains a queued message and a draft as unsent after a removal that happened
 
   app.setOnline(true);
 
-  await app.waitForState(state => selectQueuedMessages(state).filter(message => message.rejectionReason).length === 2);
+  await app.waitForState(
+    state => selectQueuedMessages(state).filter(message => message.rejectionReason).length === 2,
+  );
   expect(app.select(selectQueuedMessages)).toMatchObject([{text: 'Queued'}, {text: 'Draft'}]);
 });
 
 it('sends a queue and restores a draft that were stored without replyToMessageId', async () => {
   await waitUntil(() => app.platform.keyValueStore.items.get('state.session')?.includes(user.id));
   app.stop();
-  const message = {clientId: randomUUID(), planId, text: 'Queued', photo: null, photoUrl: null, queuedAtMs: 0, rejectionReason: null};
+  const message = {
+    clientId: randomUUID(),
+    planId,
+    text: 'Queued',
+    photo: null,
+    photoUrl: null,
+    queuedAtMs: 0,
+    rejectionReason: null,
+  };
   const data = {draftsByPlanId: {[planId]: {text: 'Draft', photo: null}}, messages: [message]};
   app.platform.keyValueStore.items.set('state.sendQueue', JSON.stringify({version: 1, data}));
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS, endpoints, LIMITS, MINUTE_MS} from '@nowish/contract';
+import {DAY_MS, endpoints, LIMITS, MINUTE_MS, REACTION_EMOJIS} from '@nowish/contract';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestUser, runJob, setUpTestServer, waitUntil} from '../support';
 import {uploadTestPhoto} from '../support/testPhoto';
@@ -228,6 +228,20 @@ describe('reactions', () => {
       expect(event.reactions).toEqual([{emoji: '❤️', count: 2, isOwn}]);
       expect(await fetchMessages(user, params)).toEqual([event]);
     }
+  });
+
+  it('coalesce in a loop, end on the last state, and reach nobody outside the room', async () => {
+    const idleSocket = await connectRecorder(otherAttendee);
+    const emojis = createRange(1, 60).map(index => REACTION_EMOJIS[index % REACTION_EMOJIS.length]);
+
+    await Promise.all(emojis.map(emoji => setReaction(attendee, emoji)));
+
+    const [expectedMessage] = await fetchMessages(host, params);
+    const getUpdates = () => hostSocket.getPayloads('message_updated');
+    await waitUntil(() => getUpdates().at(-1)?.changeNumber === expectedMessage.changeNumber);
+    expect(getUpdates().at(-1)).toEqual(expectedMessage);
+    expect(getUpdates().length).toBeLessThan(expectedMessage.changeNumber);
+    expect(idleSocket.getPayloads('message_updated')).toEqual([]);
   });
 
   it('take no change number when repeated', async () => {

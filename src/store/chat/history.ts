@@ -32,11 +32,12 @@ export const EMPTY_HISTORY: ChatHistory = {
   historyVersion: null,
 };
 
+/** A removal is final. The user's own is applied before its change number is known. */
 function getLatestVersion(message: StoredMessage, other: StoredMessage | undefined): StoredMessage {
-  if (!other || message.messageType === 'removed') return message;
-  return other.messageType === 'removed' || other.changeNumber > message.changeNumber
-    ? other
-    : message;
+  if (!other) return message;
+  if (other.messageType !== message.messageType)
+    return other.messageType === 'removed' ? other : message;
+  return other.changeNumber > message.changeNumber ? other : message;
 }
 
 function updateMessage({updatesById = {}}: ChatHistory, message: StoredMessage): StoredMessage {
