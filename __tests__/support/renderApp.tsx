@@ -68,7 +68,8 @@ function stubServer(responses) {
     const name = Object.keys(endpoints).find(key => endpoints[key] === endpoint);
     requestNames.push(name);
     const response = responses[name];
-    return endpoint.response?.parse(typeof response === 'function' ? response(args) : response);
+    const body = typeof response === 'function' ? response(args) : response;
+    return endpoint.response?.parse(body);
   });
   jest.spyOn(HttpTransport.prototype, 'send').mockResolvedValue(undefined);
   jest
