@@ -48,7 +48,7 @@ export default function PlanHeading({
     <View style={styles.container}>
       <View style={styles.pills}>
         <StatusPill label={t(`category.${plan.category}`)} emoji={CATEGORY_EMOJI[plan.category]} />
-        <CountdownPill plan={plan} isMuted={isOffline} />
+        <CountdownPill plan={plan} isMuted={isOffline} isExact />
         {isPrivate && !hasAttributeLine && (
           <StatusPill icon={AUDIENCE_ICONS[plan.audience]} label={audienceLabel} />
         )}
