@@ -57,7 +57,8 @@ const slice = createSlice({
       state.screenValues = {};
     },
     backgroundTimeRecorded(state, {payload}: PayloadAction<number | null>) {
-      state.backgroundedAtMs = payload;
+      // A launch for a background refresh does not extend the time for which screens are restored.
+      state.backgroundedAtMs = payload && (state.backgroundedAtMs ?? payload);
     },
   },
   extraReducers: builder =>
