@@ -83,15 +83,24 @@ describe('refresh after the account was closed', () => {
     server.clock.advance(15 * DAY_MS);
     await runJob(server, 'erase-deleted-accounts');
 
-    expect(await refreshSession(tokens)).toMatchObject({status: 401, error: {reason: 'accountDeleted'}});
+    expect(await refreshSession(tokens)).toMatchObject({
+      status: 401,
+      error: {reason: 'accountDeleted'},
+    });
   });
 
   it('gives the support address during a suspension only', async () => {
     const tokens = await signInByMail(server);
-    await runTransaction(server.database, transaction => suspendUser(transaction, tokens.user.id, server.clock.now()));
-    expect((await refreshSession(tokens)).error.message).toContain(server.context.config.supportEmail);
+    await runTransaction(server.database, transaction =>
+      suspendUser(transaction, tokens.user.id, server.clock.now()),
+    );
+    expect((await refreshSession(tokens)).error.message).toContain(
+      server.context.config.supportEmail,
+    );
 
-    await runTransaction(server.database, transaction => liftSuspension(transaction, tokens.user.id, server.clock.now()));
+    await runTransaction(server.database, transaction =>
+      liftSuspension(transaction, tokens.user.id, server.clock.now()),
+    );
     expect((await refreshSession(tokens)).error.message).toContain('session has expired');
   });
 });
@@ -111,7 +120,7 @@ it('revokes only the calling session on sign-out', async () => {
 it('deletes expired challenges, tokens and sessions in the sweep, and keeps valid ones', async () => {
   await Promise.all([requestCode(server), signInByMail(server)]);
   server.clock.advance(60 * DAY_MS);
-  const [tokens] = await Promise.all([signInByMail(server), requestCode(server)]);
+  const tokens = await signInByMail(server);
 
   await runJob(server, 'delete-expired-credentials');
 

@@ -146,7 +146,10 @@ describe('POST /auth/verify', () => {
   it('reads a code in Arabic-Indic digits', async () => {
     const {challengeId, code} = await requestCode(server);
 
-    const response = await verifyCode({challengeId, code: code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit])});
+    const response = await verifyCode({
+      challengeId,
+      code: code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]),
+    });
 
     expect(response.status).toBe(200);
   });
@@ -155,12 +158,16 @@ describe('POST /auth/verify', () => {
     const email = generateEmail();
     const first = await requestCode(server, email);
     server.clock.advance(MINUTE_MS);
-    const [second, third] = [await requestCode(server, email), await requestCode(server, email)];
+    const second = await requestCode(server, email);
     const getReason = async body => (await verifyCode(body)).error.reason;
 
     expect((await submitWrongCodes(first, 1))[0].error.reason).toBeUndefined();
     expect(await getReason({...second, code: first.code})).toBe('codeFromEarlierMail');
     expect(await getReason({...first, code: second.code})).toBe('codeFromLaterMail');
+    server.clock.advance(MINUTE_MS);
+    const third = await requestCode(server, email);
+    // One guess is compared with at most two codes.
+    expect(await getReason({...third, code: first.code})).toBeUndefined();
     await verifyCode(second);
     expect(await getReason(second)).toBe('codeUsed');
     await submitWrongCodes(third, 5);

@@ -52,8 +52,18 @@ export function findChallenge(
     .executeTakeFirst();
 }
 
-export function findChallengesByEmail(database: Database, email: string): Promise<ChallengeRow[]> {
-  return database.selectFrom('codeChallenges').selectAll().where('email', '=', email).execute();
+export function findNewestOtherChallenge(
+  database: Database,
+  {id, email}: Pick<ChallengeRow, 'id' | 'email'>,
+): Promise<ChallengeRow | undefined> {
+  return database
+    .selectFrom('codeChallenges')
+    .selectAll()
+    .where('email', '=', email)
+    .where('id', '<>', id)
+    .orderBy('expiresAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 /**

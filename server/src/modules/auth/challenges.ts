@@ -13,7 +13,7 @@ import {RecipientRejectedError, type Mail} from '../../mail/mailer';
 import {
   deleteChallenges,
   findChallenge,
-  findChallengesByEmail,
+  findNewestOtherChallenge,
   insertChallenge,
   markChallengeUsed,
   recordCodeAttempt,
@@ -120,15 +120,18 @@ export async function startChallenge(
   return id;
 }
 
-/** Recognises the code of another mail to the same address. */
+/**
+ * Recognises the code of the newest other mail to the same address. Comparing with all of them
+ * would multiply the chance of a guess by their number.
+ */
 async function findMismatchReason(
   {config, database}: OperationContext,
-  {email, expiresAt}: Challenge,
+  challenge: Challenge,
   code: string,
 ): Promise<ErrorReason | undefined> {
-  const challenges = await findChallengesByEmail(database, email);
-  const source = challenges.find(({id, codeHash}) => codeHash === hashCode(config, id, code));
-  return source && (source.expiresAt > expiresAt ? 'codeFromLaterMail' : 'codeFromEarlierMail');
+  const other = await findNewestOtherChallenge(database, challenge);
+  if (!other || other.codeHash !== hashCode(config, other.id, code)) return undefined;
+  return other.expiresAt > challenge.expiresAt ? 'codeFromLaterMail' : 'codeFromEarlierMail';
 }
 
 /**
