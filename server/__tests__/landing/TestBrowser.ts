@@ -31,7 +31,7 @@ export class TestBrowser {
     if (!markup) throw new Error(`No form with intent ${intent} in: ${this.page.text}`);
     const inputs = markup.matchAll(/<input[^>]*name="(\w+)"[^>]*value="([^"]*)"/g);
     const values = Array.from(inputs, ([, name, value]) => [name, decodeEntities(value)]);
-    return {action, values: Object.fromEntries(values)};
+    return {action: decodeEntities(action), values: Object.fromEntries(values)};
   }
 
   postForm({action, values}, changes = {}, headers = {origin: this.server.url} as object) {

@@ -10,7 +10,10 @@ const server = setUpTestServer();
 async function openInvitation(options = {}) {
   const host = await createTestUser(server, {displayName: 'Sofi M'});
   const attendee = await createTestUser(server, {displayName: 'Tom W'});
-  const plan = await createTestPlan(host, {attendees: options.audience ? [] : [attendee], ...options});
+  const plan = await createTestPlan(host, {
+    attendees: options.audience ? [] : [attendee],
+    ...options,
+  });
   const params = {planId: plan.id};
   const {url} = await host.fetchBody(endpoints.createPlanLink, {params});
   const browser = new TestBrowser(server);
@@ -24,7 +27,14 @@ describe('signed out', () => {
   it('shows the plan and its town, and neither the place nor other attendees', async () => {
     const {page, plan} = await openInvitation({details: '$150 each', minimumCount: 4});
 
-    for (const text of [plan.pitch, 'Hosted by Sofi M', '$150 each', '2 more needed', 'Join Sofi and 1 other', '18 or older'])
+    for (const text of [
+      plan.pitch,
+      'Hosted by Sofi M',
+      '$150 each',
+      '2 more needed',
+      'Join Sofi and 1 other',
+      '18 or older',
+    ])
       expect(page.text).toContain(text);
     expect(page.body).not.toMatch(/Corner Café|Tom W|34\.90|56\.19/);
     expect(page.body).toContain('<meta name="robots" content="noindex" />');
@@ -35,7 +45,10 @@ describe('signed out', () => {
   it('has Open Graph tags with the pitch, the local time and an image for a plan without a cover', async () => {
     const {page, plan} = await openInvitation();
     const getTag = name => new RegExp(`"og:${name}" content="(.*?)"`).exec(page.body)[1];
-    const time = new Date(plan.startAt).toLocaleTimeString('en-GB', {timeZone: plan.timeZone, timeStyle: 'short'});
+    const time = new Date(plan.startAt).toLocaleTimeString('en-GB', {
+      timeZone: plan.timeZone,
+      timeStyle: 'short',
+    });
 
     const {bytes} = await server.guest.sendRequest('GET', getTag('image'));
 
@@ -49,7 +62,9 @@ describe('signed out', () => {
 
     for (const [index, suffix] of ['/', '.', ')', ').', '/)', '%E2%80%A6'].entries()) {
       const language = LANGUAGES[index % LANGUAGES.length];
-      const {body, text} = await new TestBrowser(server, {'accept-language': language}).open(url + suffix);
+      const {body, text} = await new TestBrowser(server, {'accept-language': language}).open(
+        url + suffix,
+      );
       expect(text).toContain(plan.pitch);
       expect(text).not.toMatch(/\{\{|undefined|Page\.|page\.\w/);
       expect(body).toContain(`<html lang="${language}">`);
@@ -83,7 +98,10 @@ describe('signed out', () => {
 
 describe('joining', () => {
   it('creates the account, takes the seats and mails one confirmation', async () => {
-    const {browser, visitor, plan, getPlan} = await openInvitation({audience: 'invite', maxGuestCount: 2});
+    const {browser, visitor, plan, getPlan} = await openInvitation({
+      audience: 'invite',
+      maxGuestCount: 2,
+    });
 
     const {url, text} = await browser.signIn({...visitor, guestCount: '2'});
     await runJob(server, 'send-join-confirmation');
@@ -100,7 +118,11 @@ describe('joining', () => {
     const {browser, attendee, params, getPlan} = await openInvitation({maxGuestCount: 1});
     await attendee.fetchBody(endpoints.joinPlan, {params, body: {guestCount: 1}});
 
-    const {text} = await browser.signIn({displayName: 'Other Name', email: attendee.email, guestCount: ''});
+    const {text} = await browser.signIn({
+      displayName: 'Other Name',
+      email: attendee.email,
+      guestCount: '',
+    });
 
     expect(text).toContain('You’re in, Tom!');
     expect((await getPlan()).goingCount).toBe(3);
@@ -125,18 +147,33 @@ describe('joining', () => {
     const codeForm = browser.getForm('verifyCode');
     const values = {code: mails[0].subject.slice(0, 6)};
 
-    const pages = await Promise.all([browser.postForm(codeForm, values), browser.postForm(codeForm, values)]);
+    const pages = await Promise.all([
+      browser.postForm(codeForm, values),
+      browser.postForm(codeForm, values),
+    ]);
 
     expect(mails).toHaveLength(1);
     for (const {text} of pages) expect(text).toContain('You’re in');
     const {attendees} = await getPlan();
-    const sessions = server.database.selectFrom('sessions').select('id').where('userId', '=', attendees[2].id);
+    const sessions = server.database
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', attendees[2].id);
     expect(await sessions.execute()).toHaveLength(1);
-    expect((await new TestBrowser(server).postForm(codeForm, values)).text).toContain('already used');
+    expect((await new TestBrowser(server).postForm(codeForm, values)).text).toContain(
+      'already used',
+    );
 
     await browser.submitForm('leave');
     await browser.postForm(codeForm, values);
     expect((await getPlan()).goingCount).toBe(2);
+  });
+
+  it('says why the code form is missing in a browser that rejects cookies', async () => {
+    const {browser, visitor} = await openInvitation();
+    jest.spyOn(browser.cookies, 'set').mockReturnThis();
+
+    expect((await browser.submitForm('requestCode', visitor)).text).toContain('blocks cookies');
   });
 
   it('reopens at the code form, and names a code from the earlier mail', async () => {
@@ -146,7 +183,9 @@ describe('joining', () => {
     server.clock.advance(1000);
     const code = await browser.requestCode({email: visitor.email});
 
-    expect((await browser.submitForm('verifyCode', {code: earlierCode})).text).toContain('earlier email');
+    expect((await browser.submitForm('verifyCode', {code: earlierCode})).text).toContain(
+      'earlier email',
+    );
     expect((await browser.submitForm('verifyCode', {code})).text).toContain('You’re in, Emma!');
   });
 
@@ -158,7 +197,9 @@ describe('joining', () => {
     const {status, text} = await browser.submitForm('verifyCode', {code});
 
     expect({status, text}).toEqual({status: 409, text: expect.stringContaining('just filled up')});
-    expect((await browser.submitForm('createAlert')).text).toContain('We’ll tell you if a spot opens');
+    expect((await browser.submitForm('createAlert')).text).toContain(
+      'We’ll tell you if a spot opens',
+    );
     expect((await browser.submitForm('deleteAlert')).text).toContain('Tell me if a spot opens');
   });
 
@@ -190,7 +231,10 @@ it('lets a link holder report an invite-only plan without joining', async () => 
 
   expect(text).toContain('moderators will look');
   expect((await getPlan()).goingCount).toBe(1);
-  const reports = server.database.selectFrom('reports').select('id').where('targetId', '=', plan.id);
+  const reports = server.database
+    .selectFrom('reports')
+    .select('id')
+    .where('targetId', '=', plan.id);
   expect(await reports.execute()).toHaveLength(1);
 });
 
@@ -201,7 +245,9 @@ it('joins a group, whose page lists its plans, mutes and leaves', async () => {
   const plan = await createTestPlan(owner, {...params, audience: 'invite'});
   const browser = new TestBrowser(server);
   expect((await browser.open(`/g/${params.groupId}`)).body).not.toContain(body.name);
-  const invitation = await browser.open((await owner.fetchBody(endpoints.createGroupLink, {params})).url);
+  const invitation = await browser.open(
+    (await owner.fetchBody(endpoints.createGroupLink, {params})).url,
+  );
   expect(invitation.text).toContain(body.name);
   expect(invitation.body).not.toContain(plan.pitch);
 

@@ -32,9 +32,14 @@ async function listUserMessages() {
 describe('session', () => {
   it('is a Secure, HttpOnly, SameSite=Lax cookie that the API rejects, as the pages do a token', async () => {
     const response = await server.guest.sendRequest('POST', path, {
-      headers: {origin: server.url, cookie: `__Host-session=${browser.cookies.get('__Host-session')}`},
+      headers: {
+        origin: server.url,
+        cookie: `__Host-session=${browser.cookies.get('__Host-session')}`,
+      },
     });
-    expect(response.headers['set-cookie']).toMatch(/^__Host-session=.*HttpOnly; Secure; SameSite=Lax/);
+    expect(response.headers['set-cookie']).toMatch(
+      /^__Host-session=.*HttpOnly; Secure; SameSite=Lax/,
+    );
 
     expect((await browser.open('/me')).status).toBe(401);
     const client = new TestClient(server, browser.cookies.get('__Host-session'));
@@ -42,11 +47,14 @@ describe('session', () => {
     expect((await member.sendRequest('GET', path)).body).not.toContain(plan.pitch);
   });
 
-  it.each([{origin: 'https://other.example'}, {origin: 'null'}, {}])('returns 403 for a POST with %j', async headers => {
-    expect((await browser.postForm(browser.getForm('leave'), {}, headers)).status).toBe(403);
+  it.each([{origin: 'https://other.example'}, {origin: 'null'}, {}])(
+    'returns 403 for a POST with %j',
+    async headers => {
+      expect((await browser.postForm(browser.getForm('leave'), {}, headers)).status).toBe(403);
 
-    expect((await member.fetchBody(endpoints.getPlan, {params})).rsvpState).toBe('going');
-  });
+      expect((await member.fetchBody(endpoints.getPlan, {params})).rsvpState).toBe('going');
+    },
+  );
 
   it('is revoked by Sign out', async () => {
     const cookie = browser.cookies.get('__Host-session');
@@ -73,6 +81,17 @@ describe('session', () => {
     await browser.signIn({email: member.email});
 
     expect(browser.getForm('send').values.text).toBe('On my way');
+  });
+
+  it('shows the reason of a report that it interrupted', async () => {
+    server.clock.advance(61 * DAY_MS);
+
+    const {status, text} = await browser.submitForm('report', {reason: 'They followed me'});
+
+    expect({status, text}).toEqual({
+      status: 401,
+      text: expect.stringContaining('They followed me'),
+    });
   });
 
   it('says that the account was deleted', async () => {
@@ -109,7 +128,9 @@ describe('chat', () => {
 
     const {text} = await browser.open(`${path}/chat`);
 
-    expect(text).toMatch(/You Running late .*Anyone who joins can read.*Pinned by Sofi M By the steps.*You joined 1 new message/);
+    expect(text).toMatch(
+      /You Running late .*Anyone who joins can read.*Pinned by Sofi M By the steps.*You joined 1 new message/,
+    );
     expect((await browser.submitForm('markRead')).text).not.toContain('new message');
   });
 
@@ -118,14 +139,19 @@ describe('chat', () => {
     await browser.open(`${path}?message=${sequenceNumber}`);
     expect((await browser.submitForm('react', {emoji: '👍'})).text).toContain('👍 1');
     await browser.open(`${path}?reply=${sequenceNumber}`);
-    expect((await browser.submitForm('send', {text: 'Seen'})).text).toContain('Sofi M Red coat Seen');
+    expect((await browser.submitForm('send', {text: 'Seen'})).text).toContain(
+      'Sofi M Red coat Seen',
+    );
 
     await host.fetchBody(endpoints.deleteMessage, {params: {...params, messageId}});
     await browser.open(`${path}?message=${sequenceNumber + 1}`);
     const {body} = await browser.submitForm('deleteMessage');
 
     expect(body).not.toMatch(/Red coat|Seen/);
-    expect((await listUserMessages()).map(({messageType}) => messageType)).toEqual(['removed', 'removed']);
+    expect((await listUserMessages()).map(({messageType}) => messageType)).toEqual([
+      'removed',
+      'removed',
+    ]);
   });
 
   it('changes the version after a message, and not otherwise', async () => {
@@ -138,7 +164,8 @@ describe('chat', () => {
   });
 
   it('stays under 100 KB with the longest messages, and reaches each through earlier pages', async () => {
-    for (let index = 0; index < 45; index += 1) await sendHostMessage(`[${index}]${'"'.repeat(990)}`);
+    for (let index = 0; index < 45; index += 1)
+      await sendHostMessage(`[${index}]${'"'.repeat(990)}`);
     const shownIndexes = [];
 
     for (let url = path; url; url = /href="([^"]*before=\d+)#chat"/.exec(browser.page.body)?.[1]) {
@@ -150,8 +177,34 @@ describe('chat', () => {
     expect(shownIndexes).toEqual(Array.from({length: 45}, (_, index) => index));
   });
 
+  it('stays under 100 KB with 55 attendees, long names, details, a pin and long messages', async () => {
+    await host.fetchBody(endpoints.updatePlan, {params, body: {details: '会'.repeat(500)}});
+    for (let count = 2; count < 55; count += 1) {
+      const user = await createTestUser(server, {displayName: '会'.repeat(30)});
+      await user.fetchBody(endpoints.joinPlan, {params});
+    }
+    let message;
+    for (let count = 0; count < 36; count += 1) message = await sendHostMessage('会'.repeat(900));
+    await host.fetchBody(endpoints.pinMessage, {params, body: {messageId: message.id}});
+
+    const {body, text} = await browser.open(path);
+
+    expect(text).toContain('5 others');
+    expect(Buffer.byteLength(body)).toBeLessThan(100_000);
+  });
+
   it('shows any message as text', async () => {
-    const fragment = fc.constantFrom('<script>', '</p>', '"', "'", '&amp;', '{{name}}', '$t(page.you)', '${1}', 'x');
+    const fragment = fc.constantFrom(
+      '<script>',
+      '</p>',
+      '"',
+      "'",
+      '&amp;',
+      '{{name}}',
+      '$t(page.you)',
+      '${1}',
+      'x',
+    );
     const text = fc.array(fragment, {minLength: 1}).map(fragments => fragments.join(''));
 
     await fc.assert(
@@ -180,6 +233,28 @@ it('shows a removed attendee only their unsent text, and lets them report', asyn
   expect((await browser.submitForm('report', values)).text).toContain('moderators will look');
 });
 
+it('stores a repeated report once', async () => {
+  const form = browser.getForm('report');
+  const values = {target: `user:${host.id}`, reason: 'Sells tickets'};
+
+  await Promise.all([browser.postForm(form, values), browser.postForm(form, values)]);
+
+  const reports = server.database
+    .selectFrom('reports')
+    .select('reasons')
+    .where('reporterId', '=', member.id);
+  expect(await reports.execute()).toEqual([{reasons: [values.reason]}]);
+});
+
+it('tells an attendee who follows the mail that the plan was cancelled', async () => {
+  await host.fetchBody(endpoints.cancelPlan, {params});
+
+  const {text} = await browser.open(path);
+
+  expect(text).toContain('This plan was cancelled');
+  expect(text).not.toMatch(/invited|You’re in|Add to calendar/);
+});
+
 it('blocks the host, which hides the plan', async () => {
   const {text} = await browser.submitForm('block', {userId: host.id});
 
@@ -188,16 +263,52 @@ it('blocks the host, which hides the plan', async () => {
 });
 
 it('returns no 5xx for any action or query with arbitrary values', async () => {
-  const value = fc.oneof(fc.string({unit: 'binary'}), fc.constantFrom('-1', '1e99', '\u0000', plan.id, 'plan:x'));
-  const names = ['text', 'clientId', 'messageId', 'guestCount', 'userId', 'target', 'reason', 'email', 'code', 'challengeId', 'note', 'nextIntent', 'before', 'read', 'lastReadSequenceNumber'];
-  const intent = fc.constantFrom('send', 'react', 'pin', 'markRead', 'join', 'approve', 'report', 'createGroup', 'requestCode', 'verifyCode', 'constructor');
+  const value = fc.oneof(
+    fc.string({unit: 'binary'}),
+    fc.constantFrom('-1', '1e99', '\u0000', plan.id, 'plan:x'),
+  );
+  const names = [
+    'text',
+    'clientId',
+    'messageId',
+    'guestCount',
+    'userId',
+    'target',
+    'reason',
+    'email',
+    'code',
+    'challengeId',
+    'note',
+    'nextIntent',
+    'before',
+    'read',
+    'lastReadSequenceNumber',
+  ];
+  const intent = fc.constantFrom(
+    'send',
+    'react',
+    'pin',
+    'markRead',
+    'join',
+    'approve',
+    'report',
+    'createGroup',
+    'requestCode',
+    'verifyCode',
+    'constructor',
+  );
   const fields = fc.dictionary(fc.constantFrom(...names), value);
 
   await fc.assert(
-    fc.asyncProperty(intent, fields, fc.constantFrom(browser, new TestBrowser(server)), async (name, values, client) => {
-      const action = `${path}?${new URLSearchParams(values)}`;
-      expect((await client.postForm({action, values}, {intent: name})).status).toBeLessThan(500);
-    }),
+    fc.asyncProperty(
+      intent,
+      fields,
+      fc.constantFrom(browser, new TestBrowser(server)),
+      async (name, values, client) => {
+        const action = `${path}?${new URLSearchParams(values)}`;
+        expect((await client.postForm({action, values}, {intent: name})).status).toBeLessThan(500);
+      },
+    ),
     {seed: 14, numRuns: 80},
   );
 });

@@ -103,7 +103,14 @@ describe('GET /p/:planId', () => {
 describe('association files', () => {
   it('name the configured apps', async () => {
     expect(await fetchPage('/.well-known/apple-app-site-association')).toEqual({
-      applinks: {details: [{appIDs: ['ABCDE12345.app.nowish'], components: [{'/': '/p/*'}, {'/': '/i/*'}, {'/': '/g/*'}]}]},
+      applinks: {
+        details: [
+          {
+            appIDs: ['ABCDE12345.app.nowish'],
+            components: [{'/': '/p/*'}, {'/': '/i/*'}, {'/': '/g/*'}],
+          },
+        ],
+      },
     });
     expect(await fetchPage('/.well-known/assetlinks.json')).toEqual([
       {
@@ -144,7 +151,7 @@ describe('account deletion page', () => {
   async function requestCode(email: string) {
     const {body} = await submitForm('/delete-account', {email});
     const challengeId = /name="challengeId" value="(.+?)"/.exec(body)[1];
-    return {challengeId, code: getLatestCode(), page: removeIds(body).replaceAll(email, '')};
+    return {challengeId, code: getLatestCode(), page: removeIds(body.replaceAll(email, ''))};
   }
 
   it('deletes the account after the correct code only, and confirms each repetition', async () => {
@@ -159,7 +166,9 @@ describe('account deletion page', () => {
     });
     expect((await user.call(endpoints.getCurrentUser)).status).toBe(200);
 
-    const responses = await Promise.all([code, `${code.slice(0, 3)} ${code.slice(3)}`].map(submitCode));
+    const responses = await Promise.all(
+      [code, `${code.slice(0, 3)} ${code.slice(3)}`].map(submitCode),
+    );
     responses.push(await submitCode(code));
 
     for (const {body} of responses) expect(body).toContain('Your account is deleted');
@@ -174,7 +183,9 @@ describe('account deletion page', () => {
     expect(server.inbox.listMail({to: values.email})).toHaveLength(1);
 
     for (let count = 1; count < 10; count += 1) await requestCode(values.email);
-    expect((await submitForm('/delete-account', {email: values.email})).body).toContain('in 60 minutes');
+    expect((await submitForm('/delete-account', {email: values.email})).body).toContain(
+      'in 60 minutes',
+    );
   });
 
   it('reveals that an address has no account only after its code is verified', async () => {

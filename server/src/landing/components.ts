@@ -43,6 +43,12 @@ export function renderCardPage(
   return {title, content};
 }
 
+/** The text of a failed form that the page can no longer show, so that it can be copied. */
+export function renderUnsentText({values}: PageContext): HtmlValue {
+  const text = values.text ?? values.reason ?? values.note;
+  return text && html`<q dir="auto">${text}</q>`;
+}
+
 export function renderStoreLinks({config, t}: PageContext, className: string): HtmlValue {
   const {appStoreUrl, playStoreUrl} = config;
   return (
@@ -78,6 +84,11 @@ export function renderPerson(
     <b dir="auto">${user.id === userId ? t('page.you') : user.displayName}</b>
     ${labels.map(label => label && html`<small>${label}</small>`)}
   </li>`;
+}
+
+/** The last item of a list of people, for those whom it omits. */
+export function renderOmittedCount({t}: PageContext, count: number): HtmlValue {
+  return count > 0 && html`<li>${renderAvatar(null)}<b>${t('chatPage.others', {count})}</b></li>`;
 }
 
 export function renderRow(

@@ -6,6 +6,7 @@ import {getClientNetwork} from '../http/clientNetwork';
 import {deleteAccountByCode} from '../modules/account/deletion';
 import {isCodeUsedError, startChallenge} from '../modules/auth/challenges';
 import {DELETION_PATH} from '../modules/legal/documents';
+import {getDeviceTokens} from './cookies';
 import {
   DELETION_CONFIRMATION_PATH,
   renderDeletedPage,
@@ -30,10 +31,10 @@ export function registerDeletionRoutes(app: FastifyInstance): void {
     const context = createPageContext(request, DELETION_PATH);
     try {
       const form = parseForm(context, emailFormSchema);
-      const network = getClientNetwork(request);
       const challengeId = await startChallenge(context, {
         ...form,
-        network,
+        network: getClientNetwork(request),
+        deviceTokens: getDeviceTokens(request),
         purpose: 'deleteAccount',
       });
       context.values = {email: form.email, challengeId};

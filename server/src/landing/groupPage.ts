@@ -20,7 +20,14 @@ import {
   listGroupPlans,
   setGroupMuted,
 } from '../modules/groups/service';
-import {renderAvatar, renderCardPage, renderPerson, renderRow, type PublicPage} from './components';
+import {
+  renderAvatar,
+  renderCardPage,
+  renderOmittedCount,
+  renderPerson,
+  renderRow,
+  type PublicPage,
+} from './components';
 import {renderActionForm, renderButton} from './forms';
 import {ignoreNotFound, isSignedIn, parseForm, type PageContext} from './pageContext';
 import {formatPitch, formatSpots, formatStart, renderPlanPills} from './plan/planText';
@@ -91,6 +98,7 @@ async function renderGroupPage(context: PageContext, groupId: string): Promise<P
     <h2 class="section-label">${t('groupPage.members')}</h2>
     <ul class="card people">
       ${members.items.map(member => renderPerson(context, member, member.id === group.ownerId && t('groupPage.owner')))}
+      ${members.nextCursor && renderOmittedCount(context, group.memberCount - members.items.length)}
     </ul>
     <div class="card">${renderMuteRow(context, group)}</div>
     ${renderAccountLinks(context, {

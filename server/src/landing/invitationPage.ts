@@ -13,7 +13,6 @@ import {
 import type {FastifyInstance} from 'fastify';
 import {ApiError} from '../errors';
 import {html, type Html} from '../html';
-import {findLink} from '../modules/invitations/queries';
 import {acceptInvitation, getInvitation} from '../modules/invitations/service';
 import {createCapacityAlert} from '../modules/plans/capacityAlerts';
 import {renderAvatar, renderCardPage, renderLink, type PublicPage} from './components';
@@ -65,15 +64,14 @@ function renderPlanInvitation(context: PageContext, token: string, plan: Plan): 
   };
 }
 
-async function renderGroupInvitation(
+function renderGroupInvitation(
   context: PageContext,
   token: string,
   group: NonNullable<Invitation['group']>,
-): Promise<PublicPage> {
-  const {t, config, database} = context;
+): PublicPage {
+  const {t, config} = context;
   const title = group.name || t('groupPage.untitled');
   const description = t('groupPage.invitation', {count: group.memberCount});
-  const link = isSignedIn(context) ? await findLink(database, token) : undefined;
   const page = renderTicketPage(context, {
     title,
     category: 'other',
@@ -83,7 +81,7 @@ async function renderGroupInvitation(
       <h1 dir="auto">${title}</h1>
       <p class="secondary">${description}</p>`,
     response: renderResponseForm(context, 'join', t('groupPage.join')),
-    footer: renderFooter(context, token, [`group:${link?.groupId}`, t('page.report.group')]),
+    footer: renderFooter(context, token, ['group', t('page.report.group')]),
   });
   return {
     ...page,
@@ -106,8 +104,10 @@ async function renderInvitationPage(
     return renderSignInPage(context, query.step);
   if (group)
     return group.id ? getGroupShareUrl('', group.id) : renderGroupInvitation(context, token, group);
-  if (!plan)
-    return {...renderCardPage(t('page.deadLinkTitle'), t('page.deadLinkBody')), status: 404};
+  if (!plan) {
+    const links = isSignedIn(context) && renderAccountLinks(context, {});
+    return {...renderCardPage(t('page.deadLinkTitle'), t('page.deadLinkBody'), links), status: 404};
+  }
   const hasAnswered = plan.rsvpState === 'going' || plan.hasJoinRequest || plan.hasCapacityAlert;
   return hasAnswered && !error
     ? getPlanShareUrl('', plan.id)

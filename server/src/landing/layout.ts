@@ -3,7 +3,7 @@ import {LEGAL_DOCUMENT_IDS} from '@nowish/contract';
 import type {FastifyReply} from 'fastify';
 import {html, Html, type HtmlValue} from '../html';
 import {DELETION_PATH} from '../modules/legal/documents';
-import {renderLink, type PublicPage} from './components';
+import {renderLink, renderUnsentText, type PublicPage} from './components';
 import {getCoverArtPath} from './coverArt';
 import {renderAlert} from './forms';
 import {LOGO_SVG} from './graphics';
@@ -12,7 +12,14 @@ import type {PageContext} from './pageContext';
 import {PLAN_STYLESHEET} from './plan/stylesheet';
 import {BASE_STYLESHEET} from './stylesheet';
 
-const NOTICES = ['reported', 'blocked', 'left', 'leftGroup', 'invitationsStopped'];
+const NOTICES = [
+  'reported',
+  'blocked',
+  'left',
+  'leftGroup',
+  'invitationsStopped',
+  'signInInterrupted',
+];
 const STYLESHEET = BASE_STYLESHEET + PLAN_STYLESHEET;
 const STYLE_ELEMENT = new Html(`<style>${STYLESHEET}</style>`);
 const SCRIPT_ELEMENT = new Html(`<script type="module">${LIVE_SCRIPT}</script>`);
@@ -46,11 +53,13 @@ function renderHead({config, t}: PageContext, {title, layout, linkPreview}: Publ
 }
 
 /** The result of the last action, or an error for which the page no longer has a form. */
-function renderNotice({t, query, values, error}: PageContext, {content}: PublicPage): HtmlValue {
-  if (error && !content.markup.includes('role="alert"')) {
-    const unsentText = values.text && html`<q dir="auto">${values.text}</q>`;
-    return renderAlert([Object.values(error.fields ?? {})[0] ?? error.message, unsentText]);
-  }
+function renderNotice(context: PageContext, {content}: PublicPage): HtmlValue {
+  const {t, query, error} = context;
+  if (error && !content.markup.includes('role="alert"'))
+    return renderAlert([
+      Object.values(error.fields ?? {})[0] ?? error.message,
+      renderUnsentText(context),
+    ]);
   const notice = NOTICES.find(name => name === query.notice);
   return notice && html`<p class="notice" role="status">${t(`page.notices.${notice}`)}</p>`;
 }

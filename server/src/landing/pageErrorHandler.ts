@@ -1,10 +1,9 @@
 import {ERROR_STATUSES, type ErrorDetail} from '@nowish/contract';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {toApiError, toErrorDetail} from '../errors';
-import {html} from '../html';
 import {mapFrameworkError} from '../http/errorHandler';
 import {getRequestLanguage} from '../http/requestLanguage';
-import {renderCardPage} from './components';
+import {renderCardPage, renderUnsentText} from './components';
 import {sendPage} from './layout';
 import {createPageContext} from './pageContext';
 
@@ -20,8 +19,11 @@ export function applyErrorStatus(reply: FastifyReply, error: unknown): ErrorDeta
 export function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const context = createPageContext(request);
   const {message} = applyErrorStatus(reply, error);
-  const unsentText = context.values.text && html`<q dir="auto">${context.values.text}</q>`;
   // The text of a form from another site is not the user's, and is not shown.
-  const page = renderCardPage(context.t('errorPage.title'), message, reply.statusCode >= 429 && unsentText);
+  const page = renderCardPage(
+    context.t('errorPage.title'),
+    message,
+    reply.statusCode >= 429 && renderUnsentText(context),
+  );
   sendPage(reply, context, page);
 }

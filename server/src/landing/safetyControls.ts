@@ -19,7 +19,7 @@ import {
 import {parseForm, type MemberPageContext} from './pageContext';
 import type {PageAction} from './sessionPage';
 
-/** The value is `<targetType>:<targetId>`. */
+/** The value is `<targetType>:<targetId>`. An `invitationToken` can stand for the id. */
 export type ReportTarget = [value: string, label: string];
 
 interface AccountLinks {

@@ -7,7 +7,7 @@ import {getClientNetwork} from '../http/clientNetwork';
 import {extendBrowserSession, findBrowserSession} from '../modules/auth/browserSessions';
 import {createInvalidTokenError, revokeSessions} from '../modules/auth/sessions';
 import type {PublicPage} from './components';
-import {clearCookies, getSessionCookie, setSessionCookie} from './cookies';
+import {clearSessionCookies, getSessionCookie, setSessionCookie} from './cookies';
 import {sendPage} from './layout';
 import {
   createPageContext,
@@ -75,7 +75,7 @@ async function signOut(context: PageContext, reply: FastifyReply): Promise<void>
     const {database, userId, sessionId} = context;
     await runTransaction(database, transaction => revokeSessions(transaction, userId, sessionId));
   }
-  clearCookies(reply);
+  clearSessionCookies(reply);
 }
 
 export function registerSessionPage(app: FastifyInstance, page: SessionPage): void {
@@ -97,6 +97,9 @@ export function registerSessionPage(app: FastifyInstance, page: SessionPage): vo
     const context = await authenticatePage(reply, page.getPath(id));
     const values = isSignedIn(context) ? undefined : await findPendingSignIn(context, request);
     if (values && context.query.step === 'email') delete values.challengeId;
+    // The browser rejected the cookie, or reloaded the page after the code had expired.
+    if (!values && !isSignedIn(context) && context.query.step === 'code')
+      context.query.notice = 'signInInterrupted';
     return sendContent(reply, values ? {...context, values, error: undefined} : context, id);
   }
 
@@ -119,6 +122,7 @@ export function registerSessionPage(app: FastifyInstance, page: SessionPage): vo
       if (intent === 'requestCode') {
         await page.assertAvailable?.(context, id);
         await requestCode(context, reply);
+        nextUrl = `${context.path}?step=code`;
       } else if (intent === 'verifyCode') {
         context = await verifyCode(context, reply);
         // The message that an expired session interrupted returns to the composer.

@@ -16,7 +16,13 @@ import {findBrowserSession, signInBrowser} from '../modules/auth/browserSessions
 import {findChallenge} from '../modules/auth/challengeQueries';
 import {startChallenge} from '../modules/auth/challenges';
 import {updateCurrentUser} from '../modules/users/service';
-import {getSignInCookie, setSessionCookie, setSignInCookie} from './cookies';
+import {
+  addDeviceToken,
+  getDeviceTokens,
+  getSignInCookie,
+  setSessionCookie,
+  setSignInCookie,
+} from './cookies';
 import {parseForm, type FormValues, type MemberPageContext, type PageContext} from './pageContext';
 
 const MAX_OPTION_LENGTH = 32;
@@ -52,6 +58,7 @@ export async function requestCode(context: PageContext, reply: FastifyReply): Pr
     clientId,
     purpose: 'signIn',
     network: getClientNetwork(reply.request),
+    deviceTokens: getDeviceTokens(reply.request),
     formValues: {...formValues, path: context.path},
   });
   setSignInCookie(reply, challengeId);
@@ -75,11 +82,12 @@ export async function verifyCode(
   reply: FastifyReply,
 ): Promise<MemberPageContext> {
   const {displayName, ...verification} = parseForm(context, verificationSchema);
-  const cookie = await signInBrowser(
+  const {cookie, deviceToken} = await signInBrowser(
     context,
     {...verification, intent: displayName ? 'signUp' : 'signIn'},
     getSignInCookie(reply.request).browserSecret,
   );
+  if (deviceToken) addDeviceToken(reply, deviceToken);
   const session = await findBrowserSession(context, cookie);
   if (!session) throw new ApiError('UNAUTHENTICATED');
   const name = session.displayName ?? displayName;

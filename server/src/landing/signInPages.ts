@@ -39,6 +39,7 @@ export function renderCodeRequestForm(context: PageContext, ...children: HtmlVal
 export function renderSignInPage(
   context: PageContext,
   subject: 'plan' | 'group' | 'signIn' | 'report',
+  nextIntent = context.values.nextIntent,
 ): PublicPage {
   const {t, values} = context;
   return renderCardPage(
@@ -46,7 +47,7 @@ export function renderSignInPage(
     t('signInPage.intro'),
     renderCodeRequestForm(
       context,
-      renderHiddenFields({text: values.text}),
+      renderHiddenFields({nextIntent, text: values.text}),
       renderEmailField(context),
       renderButton(t('signInPage.continue')),
     ),

@@ -1,3 +1,4 @@
+import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {faThumbtack} from '@fortawesome/free-solid-svg-icons/faThumbtack';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {
@@ -33,7 +34,7 @@ import {formatDay} from './planText';
 import {renderUserText} from './userText';
 
 /** Keeps the page under 100 KB when messages are long. */
-const MAX_MESSAGE_LIST_BYTES = 36_000;
+const MAX_MESSAGE_LIST_BYTES = 30_000;
 const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
 
 export interface Chat extends MessagePage {
@@ -161,8 +162,9 @@ function renderArrivalChips(context: MemberPageContext, plan: PlanDetail): HtmlV
 function renderComposer(context: MemberPageContext, {items}: Chat): Html {
   const {t, path, query, values, error} = context;
   const quoted = items.find(
-    ({id, sequenceNumber}) =>
-      id === values.replyToMessageId || String(sequenceNumber) === query.reply,
+    ({id, sequenceNumber, messageType}) =>
+      messageType === 'user' &&
+      (id === values.replyToMessageId || String(sequenceNumber) === query.reply),
   );
   return html`<form id="composer" method="post" action="${path}">
     <div id="composer-state" data-live="action">
@@ -197,8 +199,10 @@ function renderComposer(context: MemberPageContext, {items}: Chat): Html {
 }
 
 export function renderChat(context: MemberPageContext, plan: PlanDetail, chat: Chat): Html {
-  const {t, now} = context;
+  const {t, path, now} = context;
   const readOnlyReason = getChatReadOnlyReason(plan, now.getTime());
+  // A link that differed from the page's URL only in its fragment would not load anything.
+  const refreshUrl = `${path}?time=${now.getTime()}#unread`;
   return html`<section id="chat" class="card">
     <div id="chat-title" data-live>
       <div class="card-title">
@@ -210,6 +214,9 @@ export function renderChat(context: MemberPageContext, plan: PlanDetail, chat: C
     <div class="scroller" role="group" aria-label="${t('chatPage.title')}" tabindex="0">
       ${renderMessageList(context, plan, chat)}
     </div>
+    <a class="link refresh" href="${refreshUrl}"
+      >${renderIcon(faRotateRight)}${t('chatPage.refresh')}</a
+    >
     <div id="arrival" data-live>${renderArrivalChips(context, plan)}</div>
     ${readOnlyReason ? html`<p class="footnote">${t('errors.CHAT_READ_ONLY')}</p>` : renderComposer(context, chat)}
   </section>`;

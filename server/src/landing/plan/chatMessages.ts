@@ -15,7 +15,7 @@ import {
 import {html, type Html, type HtmlValue} from '../../html';
 import {renderAvatar, renderLink} from '../components';
 import {renderActionForm, renderButton} from '../forms';
-import type {MemberPageContext} from '../pageContext';
+import type {FormValues, MemberPageContext} from '../pageContext';
 import {formatStart, formatTime} from './planText';
 import {renderUserText} from './userText';
 
@@ -27,6 +27,17 @@ export function getChatUrl(
   selection: Record<string, string> = {},
 ): string {
   return `${path}?${new URLSearchParams({...(query.before && {before: query.before}), ...selection}).toString()}`;
+}
+
+/** The redirect after the action inherits the fragment, so the page returns to `message`. */
+function renderMessageForm(
+  context: MemberPageContext,
+  {id, sequenceNumber}: Message,
+  values: FormValues & {intent: string},
+  buttons: HtmlValue,
+): Html {
+  const path = `${getChatUrl(context)}#m${sequenceNumber}`;
+  return renderActionForm({...context, path}, {messageId: id, ...values}, buttons);
 }
 
 function getUserName({t, userId}: MemberPageContext, user: UserSummary | null): string {
@@ -96,10 +107,7 @@ function renderReactions(
       ${emoji} ${count}
     </button>`;
   });
-  return (
-    buttons.length > 0 &&
-    renderActionForm(context, {intent: 'react', messageId: message.id}, buttons)
-  );
+  return buttons.length > 0 && renderMessageForm(context, message, {intent: 'react'}, buttons);
 }
 
 function renderMessageOptions(
@@ -118,8 +126,9 @@ function renderMessageOptions(
     ${
       isHost &&
       !isReadOnly &&
-      renderActionForm(
+      renderMessageForm(
         context,
+        message,
         {intent: 'pin', messageId: isPinned ? undefined : messageId},
         renderButton(t(isPinned ? 'chatPage.unpin' : 'chatPage.pin'), 'chip'),
       )
@@ -130,7 +139,7 @@ function renderMessageOptions(
       html`<details>
         <summary class="chip">${t('chatPage.delete')}</summary>
         <small>${t('chatPage.deleteWarning')}</small>
-        ${renderActionForm(context, {intent: 'deleteMessage', messageId}, renderButton(t('chatPage.confirmDelete'), 'button destructive small'))}
+        ${renderMessageForm(context, message, {intent: 'deleteMessage'}, renderButton(t('chatPage.confirmDelete'), 'button destructive small'))}
       </details>`
     }
   </div>`;

@@ -30,9 +30,10 @@ import {
   withdrawJoinRequest,
 } from '../../modules/plans/joinRequests';
 import {getVisiblePlan} from '../../modules/plans/planDetail';
-import {parseForm} from '../pageContext';
+import {parseForm, type PageContext} from '../pageContext';
 import {SAFETY_ACTIONS} from '../safetyControls';
 import type {PageAction} from '../sessionPage';
+import {getChatUrl} from './chatMessages';
 import {confirmJoin} from './joinConfirmation';
 
 export const joinFormSchema = joinRequestInputSchema.extend({
@@ -82,7 +83,12 @@ const ATTENDANCE_ACTIONS: Record<string, PageAction> = {
   },
 };
 
+function getComposerUrl({path}: PageContext): string {
+  return `${path}#composer`;
+}
+
 const CHAT_ACTIONS: Record<string, PageAction> = {
+  openChat: ({path}) => Promise.resolve(`${path}#unread`),
   async send(context, planId) {
     const message = parseForm(
       {...context, values: {...context.values, planId}},
@@ -92,31 +98,31 @@ const CHAT_ACTIONS: Record<string, PageAction> = {
     const clientId = createNameBasedUuid(`${message.clientId}:${message.text}`, NIL);
     const {sequenceNumber} = await sendMessage(context, {...message, clientId});
     await updateChat(context, planId, {lastReadSequenceNumber: sequenceNumber});
+    return getComposerUrl(context);
   },
-  react(context, planId) {
+  async react(context, planId) {
     const {messageId, emoji = null} = parseForm(context, reactionFormSchema);
-    return setReaction(context, {planId, messageId}, emoji);
+    await setReaction(context, {planId, messageId}, emoji);
+    return getChatUrl(context);
   },
-  deleteMessage: (context, planId) =>
-    deleteMessage(context, {planId, ...parseForm(context, messageFormSchema)}),
-  pin: (context, planId) =>
-    pinMessage(context, planId, parseForm(context, messageFormSchema.partial()).messageId ?? null),
-  markRead: (context, planId) => updateChat(context, planId, parseForm(context, readFormSchema)),
-  setArrival: (context, planId) =>
-    setArrivalStatus(context, planId, parseForm(context, arrivalFormSchema).arrivalStatus ?? null),
+  async deleteMessage(context, planId) {
+    await deleteMessage(context, {planId, ...parseForm(context, messageFormSchema)});
+    return getChatUrl(context);
+  },
+  async pin(context, planId) {
+    const {messageId = null} = parseForm(context, messageFormSchema.partial());
+    await pinMessage(context, planId, messageId);
+    return getChatUrl(context);
+  },
+  async markRead(context, planId) {
+    await updateChat(context, planId, parseForm(context, readFormSchema));
+    return getComposerUrl(context);
+  },
+  async setArrival(context, planId) {
+    const {arrivalStatus = null} = parseForm(context, arrivalFormSchema);
+    await setArrivalStatus(context, planId, arrivalStatus);
+    return getComposerUrl(context);
+  },
 };
 
-function returnToComposer(action: PageAction): PageAction {
-  return async (context, planId) => {
-    await action(context, planId);
-    return `${context.path}#composer`;
-  };
-}
-
-export const PLAN_ACTIONS: Record<string, PageAction> = {
-  ...SAFETY_ACTIONS,
-  ...ATTENDANCE_ACTIONS,
-  ...Object.fromEntries(
-    Object.entries(CHAT_ACTIONS).map(([intent, action]) => [intent, returnToComposer(action)]),
-  ),
-};
+export const PLAN_ACTIONS = {...SAFETY_ACTIONS, ...ATTENDANCE_ACTIONS, ...CHAT_ACTIONS};

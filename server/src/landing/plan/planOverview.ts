@@ -11,11 +11,19 @@ import {
   isGroupOfferPeriod,
   isolateText,
   isPlanLive,
+  LIMITS,
   type JoinRequest,
   type PlanDetail,
 } from '@nowish/contract';
 import {html, type Html, type HtmlValue} from '../../html';
-import {getFirstName, renderAvatar, renderLink, renderPerson, renderRow} from '../components';
+import {
+  getFirstName,
+  renderAvatar,
+  renderLink,
+  renderOmittedCount,
+  renderPerson,
+  renderRow,
+} from '../components';
 import {
   renderActionForm,
   renderButton,
@@ -114,6 +122,7 @@ export function renderAttendees(context: MemberPageContext, plan: PlanDetail): H
       status && html`<span class="${status}">${t(`planPage.arrival.${status}`)}</span>`,
     );
   });
+  const listedCount = plan.attendees.reduce((count, {guestCount}) => count + 1 + guestCount, 0);
   const guestSelect =
     plan.rsvpState === 'going' &&
     isPlanLive(plan, now.getTime()) &&
@@ -125,7 +134,7 @@ export function renderAttendees(context: MemberPageContext, plan: PlanDetail): H
       ${renderPlanPills(context, plan)}
     </div>
     <ul class="people">
-      ${people}
+      ${people}${people.length >= LIMITS.attendeeCount.detail && renderOmittedCount(context, plan.goingCount - listedCount)}
     </ul>
     ${guestSelect && renderForm(context, 'changeGuests', guestSelect, renderButton(t('planPage.guests.save'), 'button outlined'))}
   </section>`;

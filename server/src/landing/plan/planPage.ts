@@ -101,8 +101,9 @@ function renderOutsiderFooter(context: MemberPageContext, plan: PlanDetail): Htm
 }
 
 async function renderPlanPage(context: PageContext, planId: string): Promise<PublicPage> {
-  const {t, path} = context;
-  if (!isSignedIn(context)) return renderSignInPage(context, 'plan');
+  const {t, path, query} = context;
+  if (!isSignedIn(context))
+    return renderSignInPage(context, 'plan', query.step === 'chat' ? 'openChat' : undefined);
   const plan = await getVisiblePlan(context, planId).catch(ignoreNotFound);
   if (!plan) {
     const links = renderAccountLinks(context, {reportTargets: [getPlanTarget(context, planId)]});
@@ -148,7 +149,7 @@ export function registerPlanPage(app: FastifyInstance): void {
   });
 
   app.get(`${getChatShareUrl('', ':id')}*`, ({params}: PageRequest, reply) =>
-    reply.redirect(`${getPath(parsePageId({id: params.id}, idSchema))}#unread`),
+    reply.redirect(`${getPath(parsePageId({id: params.id}, idSchema))}?step=chat#unread`),
   );
 
   app.get(`${getPath(':id')}/version`, async ({params}: PageRequest, reply) => {

@@ -88,7 +88,9 @@ export const PLAN_STYLESHEET = `
 #composer, span#unread { scroll-margin-top: 70vh; }
 .reply { display: flex; color: var(--accent-text); }
 .reply .quote { background: var(--input); }
-.scripted .mark-read, .toast { display: none; }
+.refresh { display: flex; gap: 6px; }
+.refresh svg { width: 13px; height: 13px; }
+.scripted .mark-read, .scripted .refresh, .toast { display: none; }
 .offline .toast { display: block; position: fixed; top: 12px; right: 12px; left: 12px; max-width: 28rem; margin: auto; padding: 12px 16px; border-radius: 12px; background: var(--text); color: var(--card); }
 .group-title { display: flex; align-items: center; gap: 14px; padding-top: 4px; }
 .group-title h1 { font-size: 1.375rem; font-weight: 700; }

@@ -1,12 +1,12 @@
 import {DAY_MS, type AuthVerification, type HourCycle} from '@nowish/contract';
 import {sql} from 'kysely';
+import {hashToken} from '../../access/tokens';
 import {isUserActive} from '../../access/visibility';
 import type {OperationContext, PublicRequestContext} from '../../context';
 import {defineStatement} from '../../db/statement';
 import {createKeyedHash} from '../../keyedHash';
 import {isCodeUsedError} from './challenges';
 import {redeemSignInCode} from './signIn';
-import {hashToken} from '../../access/tokens';
 
 export const BROWSER_SESSION_LIFETIME_MS = 60 * DAY_MS;
 
@@ -50,26 +50,27 @@ export async function extendBrowserSession(
 }
 
 /**
- * Returns the session's cookie. It is derived from `browserSecret`, so that the browser which used
+ * The session's cookie is derived from `browserSecret`, so that the browser which used
  * the code, and no other, receives it again after a double tap or a lost response.
  */
 export async function signInBrowser(
   context: PublicRequestContext,
   verification: AuthVerification,
   browserSecret: string,
-): Promise<string> {
+): Promise<{cookie: string; deviceToken: string | null}> {
   const {config, now} = context;
   const {challengeId} = verification;
   const cookie = createKeyedHash(config.secretKey, 'browser-session', challengeId, browserSecret);
   try {
-    await redeemSignInCode(context, verification, (transaction, userId) =>
+    const {deviceToken} = await redeemSignInCode(context, verification, (transaction, userId) =>
       transaction
         .insertInto('sessions')
         .values({userId, cookieHash: hashToken(cookie), createdAt: now, expiresAt: getExpiry(now)})
         .execute(),
     );
+    return {cookie, deviceToken};
   } catch (error) {
     if (!isCodeUsedError(error) || !(await findBrowserSession(context, cookie))) throw error;
+    return {cookie, deviceToken: null};
   }
-  return cookie;
 }

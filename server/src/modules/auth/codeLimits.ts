@@ -1,10 +1,10 @@
+import {generateToken} from '../../access/tokens';
 import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {deleteRateLimitCounters, type RateLimitName} from '../../http/rateLimiter';
 import {createKeyedHash, isHashEqual} from '../../keyedHash';
 import {getMailbox} from './emailAddress';
-import {generateToken} from '../../access/tokens';
 
 const CEILING_NAMES = {
   codeRequest: 'codeRequestCeiling',

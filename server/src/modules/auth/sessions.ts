@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, type SessionTokens} from '@nowish/contract';
+import {generateToken, hashToken} from '../../access/tokens';
 import type {Config} from '../../config';
 import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
@@ -15,7 +16,6 @@ import {
   lockSessionByRefreshToken,
   saveRefreshToken,
 } from './sessionQueries';
-import {generateToken, hashToken} from '../../access/tokens';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 60 * DAY_MS;

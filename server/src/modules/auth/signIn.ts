@@ -6,7 +6,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {findUserByEmail, insertUserIfAbsent} from '../users/queries';
 import {getCurrentUser} from '../users/service';
-import {consumeChallenge, verifyChallenge, type Challenge} from './challenges';
+import {consumeChallenge, verifyChallenge} from './challenges';
 import {createDeviceToken} from './codeLimits';
 import {createSession, getSuspensionDetails} from './sessions';
 
@@ -17,14 +17,14 @@ function assertSignUpAllowed({signUpEmailDomains: domains}: Config, email: strin
 }
 
 /** Uses up a code, creates its account on a sign-up, and calls `startSession` in that transaction. */
-export async function redeemSignInCode<Result>(
+export async function redeemSignInCode<Session>(
   context: PublicRequestContext,
   verification: AuthVerification,
-  startSession: (transaction: Transaction, userId: string, challenge: Challenge) => Promise<Result>,
-): Promise<Result> {
+  startSession: (transaction: Transaction, userId: string) => Promise<Session>,
+): Promise<{session: Session; deviceToken: string | null}> {
   const {config, database, language, now} = context;
   const challenge = await verifyChallenge(context, verification, authIntentSchema.options);
-  const {id, email, purpose} = challenge;
+  const {id, email, purpose, isKnownDevice} = challenge;
   return runTransaction(database, async transaction => {
     // An error below rolls this back, so the code still works after ACCOUNT_NOT_FOUND.
     await consumeChallenge(transaction, id);
@@ -36,18 +36,24 @@ export async function redeemSignInCode<Result>(
     }
     if (!user) throw new ApiError('ACCOUNT_NOT_FOUND');
     if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', getSuspensionDetails(config));
-    return startSession(transaction, user.id, challenge);
+    return {
+      session: await startSession(transaction, user.id),
+      deviceToken: isKnownDevice ? null : createDeviceToken(config, email),
+    };
   });
 }
 
-export function signInWithCode(
+export async function signInWithCode(
   context: PublicRequestContext,
   verification: AuthVerification,
 ): Promise<AuthResult> {
-  const {config, now} = context;
-  return redeemSignInCode(context, verification, async (transaction, userId, challenge) => ({
-    ...(await createSession(transaction, userId, now)),
-    user: await getCurrentUser(transaction, {...context, userId}),
-    deviceToken: challenge.isKnownDevice ? null : createDeviceToken(config, challenge.email),
-  }));
+  const {session, deviceToken} = await redeemSignInCode(
+    context,
+    verification,
+    async (transaction, userId) => ({
+      ...(await createSession(transaction, userId, context.now)),
+      user: await getCurrentUser(transaction, {...context, userId}),
+    }),
+  );
+  return {...session, deviceToken};
 }
