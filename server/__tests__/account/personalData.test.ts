@@ -207,6 +207,7 @@ describe('GET /me/export', () => {
       'availability_periods.user_id': 'availabilityPeriods',
       'capacity_alerts.user_id': 'capacityAlerts',
       'chat_states.user_id': 'chatStates',
+      'group_departures.user_id': 'groupDepartures',
       'group_members.user_id': 'groups',
       'group_removals.blocker_id': 'blocks',
       'group_removals.user_id': 'groupRemovals',

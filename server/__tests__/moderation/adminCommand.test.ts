@@ -1,6 +1,6 @@
 import {execFile} from 'node:child_process';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {tmpdir, userInfo} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import {DAY_MS, endpoints} from '@nowish/contract';
@@ -16,12 +16,33 @@ beforeAll(async () => {
 });
 afterAll(() => rm(directory, {recursive: true}));
 
-function runAdmin(...args: string[]) {
+function runAdminWithEnvironment(environment: object, ...args: string[]) {
   return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli/admin.ts', ...args], {
     cwd: path.resolve(__dirname, '../..'),
-    env: {...process.env, DATABASE_URL: server.environment.DATABASE_URL, INIT_CWD: directory},
+    env: {
+      ...process.env,
+      DATABASE_URL: server.environment.DATABASE_URL,
+      INIT_CWD: directory,
+      ...environment,
+    },
   });
 }
+
+function runAdmin(...args: string[]) {
+  return runAdminWithEnvironment({}, ...args);
+}
+
+it('connects as the system user when DATABASE_URL has no role', async () => {
+  const url = Object.assign(new URL(server.environment.DATABASE_URL), {username: '', password: ''});
+  const environment = {DATABASE_URL: url.href, PGUSER: undefined, USER: undefined};
+
+  // Where the system user has no role, PostgreSQL rejects it by name.
+  const {stdout, stderr} = await runAdminWithEnvironment(environment, 'stats').catch(
+    error => error,
+  );
+
+  expect(stdout + stderr).toMatch(new RegExp(`^Week |"${userInfo().username}"`));
+});
 
 it('appoints a moderator by an address in any case, and reports a repeat as no change', async () => {
   const user = await createTestUser(server, {email: 'mona@example.com'});

@@ -1,9 +1,10 @@
-import {endpoints, MINUTE_MS} from '@nowish/contract';
+import {DAY_MS, endpoints, MINUTE_MS} from '@nowish/contract';
 import {connectRecorder} from '../realtime/SocketRecorder';
 import {
   createTestPlan,
   createTestUser,
   createTestUsers,
+  runJob,
   setUpTestServer,
   type TestUser,
 } from '../support';
@@ -109,6 +110,28 @@ describe('capture', () => {
     ).toEqual(['Abusive name']);
   });
 
+  it.each(['blockUser', 'leaveGroup', 'removeGroupMember'])(
+    'has the name and the private plan of a group after %s ended the membership',
+    async endpointName => {
+      const {id: groupId, name} = await createGroupWithMembers(author, [reporter]);
+      const {pitch, place} = await createTestPlan(author, {groupId, audience: 'invite'});
+      const [actor, target] =
+        endpointName === 'removeGroupMember' ? [author, reporter] : [reporter, author];
+
+      await actor.fetchBody(endpoints[endpointName], {params: {groupId, userId: target.id}});
+
+      expect(await listEvidenceTexts(await createReport(reporter, 'group', groupId))).toEqual([
+        name,
+      ]);
+      expect(await listEvidenceTexts(await createReport(reporter, 'user', author.id))).toEqual([
+        'Axel',
+        pitch,
+        place.name,
+        name,
+      ]);
+    },
+  );
+
   it('has details, group names, the note of a withdrawn request and a deleted message', async () => {
     const {hostedPlan, requestParams} = await createAuthorContent();
     const {id: messageId, planId} = await postMessage(author, hostedPlan.id, 'Deleted message');
@@ -201,6 +224,38 @@ describe('removal', () => {
 
     // The reporter now owns the group.
     expect(await readContent()).toEqual(['Abusive name']);
+  });
+
+  it('removes the copy that a weekly series posted after the report, and ends the series', async () => {
+    const plan = await createTestPlan(author, {isWeekly: true, attendees: [reporter]});
+    const reportId = await createReport(reporter, 'plan', plan.id);
+    server.clock.advance(DAY_MS);
+    await runJob(server, 'post-weekly-plans');
+    const [successor] = (
+      await author.fetchBody(endpoints.listOwnPlans, {query: {period: 'upcoming'}})
+    ).items;
+
+    await resolveReport(moderator, reportId, 'remove_content');
+
+    expect(
+      await author.fetchBody(endpoints.getPlan, {params: {planId: successor.id}}),
+    ).toMatchObject({previousPlanId: plan.id, pitch: '', status: 'cancelled', isWeekly: false});
+  });
+
+  it('keeps a successor that has other content', async () => {
+    const {id: planId} = await createTestPlan(author);
+    const reportId = await createReport(reporter, 'plan', planId);
+    await author.fetchBody(endpoints.cancelPlan, {params: {planId}});
+    const successor = await createTestPlan(author, {
+      previousPlanId: planId,
+      pitch: 'A polite pitch',
+    });
+
+    await resolveReport(moderator, reportId, 'remove_content');
+
+    expect(
+      await author.fetchBody(endpoints.getPlan, {params: {planId: successor.id}}),
+    ).toMatchObject({pitch: 'A polite pitch', status: 'open'});
   });
 
   it('leaves the types of retainedSourceTypes in place', async () => {

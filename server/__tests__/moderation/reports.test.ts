@@ -109,6 +109,18 @@ describe('POST /reports', () => {
     ]);
   });
 
+  it('truncates many reasons in the queue, and not in the report itself', async () => {
+    const reasons = [...'abcdefghijklm'].map(letter => letter.repeat(1000));
+    for (const reason of reasons) await createReport(reporter, 'plan', planId, reason);
+
+    const [{id: reportId, reason}] = await listReports();
+
+    expect(reason).toBe(reasons.join('\n\n').slice(0, 12_000));
+    expect((await moderator.fetchBody(endpoints.getReport, {params: {reportId}})).reason).toBe(
+      reasons.join('\n\n'),
+    );
+  });
+
   it('returns 429 above the daily quota', async () => {
     for (let count = 1; count < RATE_LIMITS.report.points; count++)
       await server.context.rateLimiter.consume('report', reporter.id);

@@ -11,10 +11,11 @@ import ReportSummary from './ReportSummary';
 export default function ReportCard({report, onAction}: ReportActionsProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const hasEvidence = report.evidenceEntryCount > 0;
   return (
     <Card role="article" style={styles.card}>
-      <ReportSummary report={report} />
-      {report.evidenceEntryCount > 0 && (
+      <ReportSummary report={report} reasonLineCount={hasEvidence ? 8 : undefined} />
+      {hasEvidence && (
         <View style={styles.evidence}>
           {report.snapshot.map(entry => (
             <EvidenceRow key={entry.id} entry={entry} lineCount={4} />

@@ -14,10 +14,14 @@ import Touchable from '../shared/Touchable';
 
 interface ReportSummaryProps {
   report: Report;
+  reasonLineCount?: number;
 }
 
 /** Who was reported, by whom, and why. */
-export default function ReportSummary({report}: ReportSummaryProps): React.JSX.Element {
+export default function ReportSummary({
+  report,
+  reasonLineCount,
+}: ReportSummaryProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const formatter = useFormatter();
@@ -56,7 +60,10 @@ export default function ReportSummary({report}: ReportSummaryProps): React.JSX.E
         <AppText variant="secondary" onPress={() => openProfile(reporter)}>
           {t('moderation.reportedBy', {name: reporter?.displayName ?? t('common.deletedUser')})}
         </AppText>
-        <AppText variant="row" selectable>
+        <AppText
+          variant="row"
+          selectable={reasonLineCount === undefined}
+          numberOfLines={reasonLineCount}>
           {report.reason}
         </AppText>
       </View>

@@ -121,6 +121,7 @@ export function readExportLists(database: Database, userId: string): Record<stri
         .where('userId', '=', userId),
       'id',
     ),
+    groupDepartures: readList('groupDepartures', 'userId', ['groupId']),
     groupRemovals: readList('groupRemovals', 'userId', ['groupId']),
     messages: readMessages(database, userId),
     reactions: readList('messageReactions', 'userId', ['messageId', 'emoji']),

@@ -11,7 +11,7 @@ import {findAccount} from '../users/queries';
 import {replaceUserSearchTerms} from '../users/searchTerms';
 import {saveUserChange} from '../users/userChange';
 import {findEvidenceSources} from './evidenceQueries';
-import {clearPlanContent} from './planContent';
+import {clearPlanContent, findPlanCopyIds} from './planContent';
 import type {ReportRow} from './reportQueries';
 
 /** Removes the items and tells their author, who is the only element of `recipientIds` unless erased. */
@@ -35,7 +35,7 @@ const CONTENT_REMOVERS: Record<EvidenceSourceType, ContentRemover> = {
   },
 
   async plan(transaction, planIds, notification) {
-    for (const planId of planIds) {
+    for (const planId of await findPlanCopyIds(transaction, planIds)) {
       await cancelLockedPlan(transaction, await lockPlan(transaction, planId), notification.now);
       await endSeries(transaction, planId, notification.now);
       await clearPlanContent(transaction, planId, notification.now);

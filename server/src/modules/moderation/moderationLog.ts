@@ -6,7 +6,7 @@ import type {RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {createPage, decodeCursor} from '../../http/pagination';
-import {buildUserName, REPORT_REASON} from './reportQueries';
+import {buildUserName, LISTED_REPORT_REASON} from './reportQueries';
 
 type NewLogEntry = Insertable<Tables['moderationLog']>;
 
@@ -39,7 +39,7 @@ export async function listModerationLog(
       buildUserName('moderatorId').as('moderator'),
       buildUserName('targetUserId').as('targetUser'),
       sql<ModerationLogEntry['report']>`(
-        select json_build_object('id', id, 'reason', ${REPORT_REASON}, 'excerpt', (
+        select json_build_object('id', id, 'reason', ${LISTED_REPORT_REASON}, 'excerpt', (
           select text from report_evidence
           where report_id = reports.id and reports.target_type <> 'user'
           order by id limit 1

@@ -3,7 +3,22 @@ import type {Transaction} from '../../db/database';
 import type {PlansTable} from '../../db/tables/plans';
 import {publishEvent} from '../../events/publishEvent';
 import {invalidateChatHistories} from '../messages/historyVersion';
-import {savePlanChange} from '../plans/queries';
+import {buildSuccessorIds, findPlanIds, savePlanChange} from '../plans/queries';
+
+/** Returns `planIds` and the ids of their successors with the same content, as a weekly series has. */
+export function findPlanCopyIds(transaction: Transaction, planIds: string[]): Promise<string[]> {
+  const idArrays = planIds.map(planId =>
+    buildSuccessorIds(
+      planId,
+      sql`exists (
+        select from plans original
+        where original.id = ${planId} and (pitch, details, place_name, cover_media_id)
+          is not distinct from (plans.pitch, plans.details, plans.place_name, plans.cover_media_id)
+      )`,
+    ),
+  );
+  return findPlanIds(transaction, sql`id = any(${sql.join(idArrays, sql` || `)})`);
+}
 
 /** Clears all that the host wrote or uploaded for a plan, and sets any further `columns`. */
 export async function clearPlanContent(

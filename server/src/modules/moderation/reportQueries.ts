@@ -19,7 +19,11 @@ export interface ReportRow extends Selectable<Tables['reports']> {
   evidenceCounts: EvidenceCounts;
 }
 
-export const REPORT_REASON = sql<string>`array_to_string(reports.reasons, repeat(chr(10), 2))`;
+// No single reason has more code points, so only a report with many reasons is truncated.
+const MAX_LISTED_REASON_LENGTH = 12_000;
+
+const REPORT_REASON = sql<string>`array_to_string(reports.reasons, repeat(chr(10), 2))`;
+export const LISTED_REPORT_REASON = sql<string>`left(${REPORT_REASON}, ${sql.lit(MAX_LISTED_REASON_LENGTH)})`;
 
 /** Null for a deleted account. */
 export function buildUserName(idColumnName: string): RawBuilder<UserName | null> {
@@ -32,13 +36,14 @@ export function buildUserName(idColumnName: string): RawBuilder<UserName | null>
 function buildVisibleReports(
   database: Database,
   moderatorId: string,
+  reason: RawBuilder<string>,
 ): SelectQueryBuilder<Tables, 'reports', ReportRow> {
   const evidence = sql`report_evidence where report_id = reports.id`;
   return database
     .selectFrom('reports')
     .selectAll()
     .select([
-      REPORT_REASON.as('reason'),
+      reason.as('reason'),
       buildUserName('reporterId').as('reporter'),
       buildUserName('targetUserId').as('targetUser'),
       sql<boolean>`exists (
@@ -84,7 +89,7 @@ export function findQueuedReports(
   cursorKey: [createdAt: Date, id: string] | undefined,
   limit: number,
 ): Promise<ReportRow[]> {
-  return buildVisibleReports(database, moderatorId)
+  return buildVisibleReports(database, moderatorId, LISTED_REPORT_REASON)
     .where('resolvedAt', 'is', null)
     .where(cursorKey ? sql<boolean>`(created_at, id) > (${sql.join(cursorKey)})` : sql.lit(true))
     .orderBy('createdAt')
@@ -98,7 +103,9 @@ export function findReport(
   moderatorId: string,
   reportId: string,
 ): Promise<ReportRow | undefined> {
-  return buildVisibleReports(database, moderatorId).where('id', '=', reportId).executeTakeFirst();
+  return buildVisibleReports(database, moderatorId, REPORT_REASON)
+    .where('id', '=', reportId)
+    .executeTakeFirst();
 }
 
 /** Returns false if no unresolved report matches `filter`. */

@@ -29,7 +29,7 @@ export function isRecentPlan(now: Date): RawBuilder<boolean> {
 function wasGroupMember(userId: string, groupIdColumnName: string): RawBuilder<boolean> {
   return sql`${sql.ref(groupIdColumnName)} in (
     select group_id from group_members where user_id = ${userId}
-    union all select group_id from group_removals where user_id = ${userId}
+    union all select group_id from group_departures where user_id = ${userId}
   )`;
 }
 
