@@ -59,7 +59,7 @@ export default function GroupMembersScreen({
   return (
     <Screen header={<StackHeader title={t('groups.members')} />}>
       {query.failure?.code === 'NOT_FOUND' ? (
-        <GroupUnavailable />
+        <GroupUnavailable groupId={groupId} />
       ) : (
         <PagedList query={query} emptyState={null} renderItem={renderMember} />
       )}

@@ -45,7 +45,7 @@ export default function GroupScreen({navigation, route}: ScreenProps<'Group'>): 
     return (
       <Screen isScrollable header={<StackHeader />}>
         {query.result || query.failure?.code === 'NOT_FOUND' ? (
-          <GroupUnavailable />
+          <GroupUnavailable groupId={groupId} />
         ) : (
           <QueryStatus query={query} />
         )}

@@ -1,9 +1,14 @@
 import {faUsersSlash} from '@fortawesome/free-solid-svg-icons/faUsersSlash';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import ReportButton from '../Moderation/ReportButton';
 import EmptyState from '../shared/EmptyState';
 
-export default function GroupUnavailable(): React.JSX.Element {
+interface GroupUnavailableProps {
+  groupId: string;
+}
+
+export default function GroupUnavailable({groupId}: GroupUnavailableProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -12,7 +17,8 @@ export default function GroupUnavailable(): React.JSX.Element {
       tone="muted"
       title={t('groups.unavailableTitle')}
       message={t('groups.unavailableMessage')}
-      action={{label: t('profile.findPlan'), onPress: () => navigation.popToTop()}}
-    />
+      action={{label: t('profile.findPlan'), onPress: () => navigation.popToTop()}}>
+      <ReportButton targetType="group" targetId={groupId} />
+    </EmptyState>
   );
 }

@@ -13,6 +13,7 @@ import {useUser} from '../../hooks/useUsers';
 import {userReportOpened} from '../../store/report/slice';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import BlockSheet from '../Moderation/BlockSheet';
+import ReportButton from '../Moderation/ReportButton';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
@@ -51,8 +52,9 @@ export default function OtherProfile({userId, query}: OtherProfileProps): React.
           tone="muted"
           title={t('profile.unavailableTitle')}
           message={t('profile.unavailableMessage')}
-          action={{label: t('profile.findPlan'), onPress: () => navigation.popToTop()}}
-        />
+          action={{label: t('profile.findPlan'), onPress: () => navigation.popToTop()}}>
+          <ReportButton targetType="user" targetId={userId} />
+        </EmptyState>
       ) : (
         <>
           <ProfileIdentity

@@ -16,6 +16,13 @@ interface ProfileIdentityProps {
   sharedPlanCount?: number;
 }
 
+const MAX_BIO_LINE_COUNT = 8;
+
+/** A bio of many short lines would push Block and Report far below the screen. */
+function formatBio(bio: string): string {
+  return bio.split('\n').length > MAX_BIO_LINE_COUNT ? bio.replace(/\n+/g, ' ') : bio;
+}
+
 export default function ProfileIdentity({
   user,
   bio,
@@ -46,7 +53,7 @@ export default function ProfileIdentity({
         )}
         {bio ? (
           <AppText color="secondary" isCentered>
-            {bio}
+            {formatBio(bio)}
           </AppText>
         ) : null}
       </View>

@@ -48,12 +48,14 @@ export default function AboutScreen({navigation}: ScreenProps<'About'>): React.J
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {config} = usePlatform();
-  const opening = useCommand(openExternalUrl, {scope: 'about', failureDisplay: 'inline'});
+  const openUrlCommand = useCommand(openExternalUrl, {scope: 'about', failureDisplay: 'inline'});
   const operatorQuery = useQuery(api.getOperator, undefined);
   const operator = operatorQuery.result;
 
   function openUrl(url: string): void {
-    opening.run(url, {onFailure: () => dispatch(noticeShown({message: t('about.cannotOpen')}))});
+    openUrlCommand.run(url, {
+      onFailure: () => dispatch(noticeShown({message: t('about.cannotOpen')})),
+    });
   }
 
   return (
