@@ -7,6 +7,8 @@ export const HOST = 0;
 export class AccessModel {
   readonly rsvpStates = new Map<number, 'going' | 'left' | 'removed'>([[HOST, 'going']]);
   readonly requesters = new Set<number>();
+  /** Those who have accepted the current link. */
+  readonly linkHolders = new Set<number>();
   private readonly blocks = new Set<string>();
   private readonly blockRemovals = new Set<number>();
   hasAnyoneJoined = false;
@@ -44,7 +46,13 @@ export class AccessModel {
     const rsvpState = this.rsvpStates.get(user);
     if (this.isHiddenByBlock(user) || rsvpState === 'removed') return 'none';
     if (rsvpState === 'going' || this.isInvited(user) || this.audience === 'public') return 'full';
-    if (rsvpState === 'left' || hasLink || this.audience === 'approval') return 'summary';
+    if (
+      rsvpState === 'left' ||
+      hasLink ||
+      this.linkHolders.has(user) ||
+      this.audience === 'approval'
+    )
+      return 'summary';
     return 'none';
   }
 

@@ -3,7 +3,13 @@ import {endpoints, HOUR_MS, type Audience} from '@nowish/contract';
 import {encodeGeohash} from '../../src/db/geography';
 import {createGroupWithMembers, fetchLinkToken} from '../moderation/moderationRequests';
 import {connectRecorder, type SocketRecorder} from '../realtime/SocketRecorder';
-import {createTestPlan, createTestUser, waitUntil, type TestServer, type TestUser} from '../support';
+import {
+  createTestPlan,
+  createTestUser,
+  waitUntil,
+  type TestServer,
+  type TestUser,
+} from '../support';
 import {AccessModel, HOST} from './AccessModel';
 import {CookieClient} from './CookieClient';
 
@@ -20,6 +26,7 @@ export class AccessScenario {
   readonly params = {planId: '', groupId: '', token: '', userId: ''};
   /** For each edit, the values that it introduced, by the access level that may see them. */
   readonly secrets: {full: string[]; summary: string[]}[] = [];
+  readonly senderIndexesByText = new Map<string, number>();
   readonly model: AccessModel;
 
   constructor(
@@ -44,7 +51,12 @@ export class AccessScenario {
     }
     const host = users[HOST];
     params.userId = host.id;
-    params.groupId = (await createGroupWithMembers(host, GROUP_MEMBERS.map(index => users[index]))).id;
+    params.groupId = (
+      await createGroupWithMembers(
+        host,
+        GROUP_MEMBERS.map(index => users[index]),
+      )
+    ).id;
 
     const previousPlan = await createTestPlan(host, {attendees: [users[INVITEE]]});
     await host.fetchBody(endpoints.cancelPlan, {params: {planId: previousPlan.id}});
@@ -57,12 +69,15 @@ export class AccessScenario {
     });
     params.planId = plan.id;
     await this.refreshToken();
-    for (const recorder of this.recorders) await recorder.emitEvent('subscribe_plans', {planIds: [plan.id]});
+    for (const recorder of this.recorders)
+      await recorder.emitEvent('subscribe_plans', {planIds: [plan.id]});
   }
 
   /** A removal may have reset the link. */
   async refreshToken() {
-    this.params.token = await fetchLinkToken(this.users[HOST], {planId: this.params.planId});
+    const token = await fetchLinkToken(this.users[HOST], {planId: this.params.planId});
+    if (token !== this.params.token) this.model.linkHolders.clear();
+    this.params.token = token;
   }
 
   private createSecrets() {
@@ -73,7 +88,10 @@ export class AccessScenario {
       lng: Number((this.center.lng + offset).toFixed(7)),
     };
     const pitch = `Pitch ${randomUUID()}`;
-    this.secrets.push({full: [...Object.values(place).map(String), encodeGeohash(place)], summary: [pitch]});
+    this.secrets.push({
+      full: [...Object.values(place).map(String), encodeGeohash(place)],
+      summary: [pitch],
+    });
     return {place, pitch};
   }
 
@@ -84,9 +102,14 @@ export class AccessScenario {
     const fullSecrets = this.secrets.at(-1)!.full;
     for (const [index, user] of users.entries()) {
       if (!model.isGoing(index)) continue;
-      const message = await this.recorders[index].sendText({id: params.planId}, `Message ${randomUUID()}`);
+      const message = await this.recorders[index].sendText(
+        {id: params.planId},
+        `Message ${randomUUID()}`,
+      );
       fullSecrets.push(message.text!);
-      if (index === HOST) await user.fetchBody(endpoints.pinMessage, {params, body: {messageId: message.id}});
+      this.senderIndexesByText.set(message.text!, index);
+      if (index === HOST)
+        await user.fetchBody(endpoints.pinMessage, {params, body: {messageId: message.id}});
     }
     await users[HOST].fetchBody(endpoints.updatePlan, {params, body});
   }
@@ -96,7 +119,9 @@ export class AccessScenario {
     const [pitch] = this.secrets.at(-1)!.summary;
     for (const [index, recorder] of this.recorders.entries()) {
       if (this.model.getAccessLevel(index) !== 'none')
-        await waitUntil(() => JSON.stringify(recorder.getPayloads('plans_changed')).includes(pitch));
+        await waitUntil(() =>
+          JSON.stringify(recorder.getPayloads('plans_changed')).includes(pitch),
+        );
     }
     for (const recorder of this.recorders) await recorder.flushEvents();
   }

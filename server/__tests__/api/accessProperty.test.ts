@@ -13,12 +13,20 @@ const COMMANDS_PER_STEP = 3;
 const STEP_DURATION_MS = 3 * MINUTE_MS;
 
 // These list people for a reason other than their being at the plan now.
-const PEOPLE_LISTS = ['getCurrentUser', 'listBlockedUsers', 'exportAccount', 'listGroupMembers', 'groupPage', 'listRecentPeople'];
+const PEOPLE_LISTS = [
+  'getCurrentUser',
+  'listBlockedUsers',
+  'exportAccount',
+  'listGroupMembers',
+  'groupPage',
+  'listRecentPeople',
+];
 // These have the id of a hidden plan: from the path, the user's own RSVP or request, or a removal.
 const ID_ONLY_SOURCES = ['planPage', 'exportAccount', 'listNotifications'];
 const LINK_SOURCES = ['getInvitation', 'invitationPage'];
 const READ_ENDPOINTS = Object.entries(endpoints).filter(
-  ([, {method, path}]) => method === 'GET' && /^\/(me|plans|people|groups|invitations)\b/.test(path),
+  ([, {method, path}]) =>
+    method === 'GET' && /^\/(me|plans|people|groups|invitations)\b/.test(path),
 );
 
 const server = setUpTestServer();
@@ -32,10 +40,15 @@ async function readEverySource({users, browsers, params, center}: AccessScenario
     calendarFile: users[index].sendRequest('GET', `/plans/${params.planId}/calendar.ics`),
     waitingPlans: users[index].call(endpoints.listOwnPlans, {query: {role: 'waiting'}}),
     ...Object.fromEntries(
-      READ_ENDPOINTS.map(([name, endpoint]) => [name, users[index].call(endpoint, {params, query})]),
+      READ_ENDPOINTS.map(([name, endpoint]) => [
+        name,
+        users[index].call(endpoint, {params, query}),
+      ]),
     ),
   };
-  return Promise.all(Object.entries(responses).map(async ([name, response]) => [name, (await response).body]));
+  return Promise.all(
+    Object.entries(responses).map(async ([name, response]) => [name, (await response).body]),
+  );
 }
 
 function getHiddenSecrets(secrets: AccessScenario['secrets'], level: string) {
@@ -57,15 +70,27 @@ async function findResponseFaults(scenario: AccessScenario, index: number) {
   const faults: string[] = [];
   for (const [source, body] of await readEverySource(scenario, index)) {
     const level = model.getAccessLevel(index, LINK_SOURCES.includes(source));
-    const hiddenValues = getHiddenSecrets(secrets, level);
-    if (level !== 'full' && !PEOPLE_LISTS.includes(source)) hiddenValues.push(...getAttendeeIds(scenario));
+    const isExportedOwnMessage = (value: string) =>
+      source === 'exportAccount' && scenario.senderIndexesByText.get(value) === index;
+    const hiddenValues = getHiddenSecrets(secrets, level).filter(
+      value => !isExportedOwnMessage(value),
+    );
+    if (level !== 'full' && !PEOPLE_LISTS.includes(source))
+      hiddenValues.push(...getAttendeeIds(scenario));
     if (level === 'none' && !ID_ONLY_SOURCES.includes(source)) hiddenValues.push(params.planId);
     faults.push(...findLeaks(source, body, hiddenValues));
 
-    const plans = {getPlan: [body], getInvitation: [body.plan], getProfile: [body.upcomingPlans?.[0]], listNearbyPlans: [body.items?.[0]]};
+    const plans = {
+      getPlan: [body],
+      getInvitation: [body.plan],
+      getProfile: [body.upcomingPlans?.[0]],
+      listNearbyPlans: [body.items?.[0]],
+    };
     for (const plan of plans[source] ?? []) {
-      if ((plan?.accessLevel ?? 'none') !== level) faults.push(`${source} does not give ${level} access`);
-      if (level === 'full' && plan?.place?.name !== secrets.at(-1)!.full[0]) faults.push(`${source} lacks the place`);
+      if ((plan?.accessLevel ?? 'none') !== level)
+        faults.push(`${source} does not give ${level} access`);
+      if (level === 'full' && plan?.place?.name !== secrets.at(-1)!.full[0])
+        faults.push(`${source} lacks the place`);
       if (plan?.distanceKm && Math.abs(plan.distanceKm - getDistanceKm(center, plan.place)) > 1e-6)
         faults.push(`${source} has the distance to another point than the one that it shows`);
     }
@@ -77,15 +102,25 @@ async function findResponseFaults(scenario: AccessScenario, index: number) {
  * An event or a mail may arrive after the step that caused it, and recent people lists the past, so
  * these may hold any value that the user has been allowed to see.
  */
-async function findDeliveryFaults(scenario: AccessScenario, index: number, knownValues: Set<string>) {
+async function findDeliveryFaults(
+  scenario: AccessScenario,
+  index: number,
+  knownValues: Set<string>,
+) {
   const {users, recorders, secrets} = scenario;
   const isUnknown = (value: string) => !knownValues.has(value);
-  const hiddenValues = [...getHiddenSecrets(secrets, 'none'), ...getAttendeeIds(scenario)].filter(isUnknown);
+  const hiddenValues = [...getHiddenSecrets(secrets, 'none'), ...getAttendeeIds(scenario)].filter(
+    isUnknown,
+  );
   const events = recorders[index].events.filter(({name}) => name !== 'current_user_changed');
   return [
     ...events.flatMap(({name, payload}) => findLeaks(name, payload, hiddenValues)),
     ...findLeaks('mail', server.inbox.listMail({to: users[index].email}), hiddenValues),
-    ...findLeaks('recent people', await users[index].fetchBody(endpoints.listRecentPeople), hiddenValues),
+    ...findLeaks(
+      'recent people',
+      await users[index].fetchBody(endpoints.listRecentPeople),
+      hiddenValues,
+    ),
   ];
 }
 
@@ -114,14 +149,23 @@ async function findFaults(scenario: AccessScenario, knownValuesByUser: Set<strin
   }
   const hiddenValues = [...getHiddenSecrets(secrets, 'summary'), ...getAttendeeIds(scenario)];
   for (const path of [`/i/${params.token}`, `/invitations/${params.token}`, `/p/${params.planId}`])
-    faults.push(...findLeaks(`Signed out: ${path}`, (await server.guest.sendRequest('GET', path)).body, hiddenValues));
+    faults.push(
+      ...findLeaks(
+        `Signed out: ${path}`,
+        (await server.guest.sendRequest('GET', path)).body,
+        hiddenValues,
+      ),
+    );
   return faults;
 }
 
 it(
   'gives each user the level of the policy, and nobody without full access the place or the attendees',
   async () => {
-    const stepArbitrary = fc.array(fc.noBias(fc.tuple(fc.nat(), fc.nat())), {minLength: COMMANDS_PER_STEP, maxLength: COMMANDS_PER_STEP});
+    const stepArbitrary = fc.array(fc.noBias(fc.tuple(fc.nat(), fc.nat())), {
+      minLength: COMMANDS_PER_STEP,
+      maxLength: COMMANDS_PER_STEP,
+    });
     const runs = AUDIENCES.map((audience, index) => ({
       scenario: new AccessScenario(server, {lat: 40 + index, lng: -3.7}, audience),
       steps: fc.sample(stepArbitrary, {seed: SEED * AUDIENCES.length + index, numRuns: STEP_COUNT}),
@@ -157,8 +201,11 @@ it(
       for (const {scenario, knownValuesByUser} of runs) {
         await scenario.waitForDelivery();
         const faults = await findFaults(scenario, knownValuesByUser);
-        expect(faults.length > 0 ? [...new Set(faults), scenario.history.join(', ')] : []).toEqual([]);
-        for (const index of scenario.users.keys()) checkedLevels.add(scenario.model.getAccessLevel(index));
+        expect(faults.length > 0 ? [...new Set(faults), scenario.history.join(', ')] : []).toEqual(
+          [],
+        );
+        for (const index of scenario.users.keys())
+          checkedLevels.add(scenario.model.getAccessLevel(index));
       }
     }
 

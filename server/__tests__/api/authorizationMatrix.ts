@@ -139,6 +139,7 @@ GET /me/plans                                      401   200       200       200
 GET /me/chats                                      401   200       200       200      200     200        200         200  200     200      200
 GET /me/notifications                              401   200       200       200      200     200        200         200  200     200      200
 GET /me/export                                     401   200       200       200      200     200        200         200  200     200      200
+GET /me/recent-people                              401   200       200       200      200     200        200         200  200     200      200
 GET /plans/:planId                                 401   200       200       404      200     200        200         200  404     200      200
 GET /plans/:planId/attendees                       401   200       200       404      200     200        200         200  404     200      200
 GET /plans/:planId/calendar.ics                    401   404       404       404      200     404        200         404  404     200      200
@@ -168,6 +169,7 @@ GET /me/plans                                      401   200       200       200
 GET /me/chats                                      401   200       200       200      200     200        200         200  200     200      200
 GET /me/notifications                              401   200       200       200      200     200        200         200  200     200      200
 GET /me/export                                     401   200       200       200      200     200        200         200  200     200      200
+GET /me/recent-people                              401   200       200       200      200     200        200         200  200     200      200
 GET /plans/:planId                                 401   404       404       404      200     200        200         200  404     200      200
 GET /plans/:planId/attendees                       401   404       404       404      200     200        200         200  404     200      200
 GET /plans/:planId/calendar.ics                    401   404       404       404      200     404        200         404  404     200      200
@@ -200,17 +202,21 @@ PUT /groups/:groupId/invitation                    401   404       404       404
 DELETE /groups/:groupId/invitation                 401   404       404       404      404     404        403         404  404     404      204
 `;
 
-export const MATRIX_ROWS = MATRIX.trim().split('\n\n').flatMap(section => {
-  const [heading, ...lines] = section.split('\n');
-  const roles = heading.slice(heading.indexOf('guest')).split(' ');
-  return lines.map(line => {
-    const [method, target, ...statuses] = line.split(/ +/);
-    return {
-      operation: `${method} ${target}`,
-      audience: /\[(\w+)]/.exec(heading)?.[1] ?? 'public',
-      expectedStatuses: Object.fromEntries(roles.map((role, index) => [role, Number(statuses[index])])),
-    };
+export const MATRIX_ROWS = MATRIX.trim()
+  .split('\n\n')
+  .flatMap(section => {
+    const [heading, ...lines] = section.split('\n');
+    const roles = heading.slice(heading.indexOf('guest')).split(' ');
+    return lines.map(line => {
+      const [method, target, ...statuses] = line.split(/ +/);
+      return {
+        operation: `${method} ${target}`,
+        audience: /\[(\w+)]/.exec(heading)?.[1] ?? 'public',
+        expectedStatuses: Object.fromEntries(
+          roles.map((role, index) => [role, Number(statuses[index])]),
+        ),
+      };
+    });
   });
-});
 
 export const OPERATIONS = [...new Set(MATRIX_ROWS.map(row => row.operation))];

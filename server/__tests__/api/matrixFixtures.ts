@@ -1,6 +1,18 @@
 import {endpoints} from '@nowish/contract';
-import {blockUser, createReport, fetchLinkToken, resolveReport} from '../moderation/moderationRequests';
-import {createTestPlan, createTestUser, createTestUsers, runJob, TestUser, type TestServer} from '../support';
+import {
+  blockUser,
+  createReport,
+  fetchLinkToken,
+  resolveReport,
+} from '../moderation/moderationRequests';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  runJob,
+  TestUser,
+  type TestServer,
+} from '../support';
 import {createResources} from './validRequests';
 
 class Guest extends TestUser {
@@ -13,7 +25,10 @@ class Guest extends TestUser {
 async function fetchCalendarUrls(users: TestUser[], planId: string) {
   const urlsByUser = new Map<TestUser, string | undefined>();
   for (const user of users)
-    urlsByUser.set(user, (await user.call(endpoints.getPlanCalendarLink, {params: {planId}})).body.url);
+    urlsByUser.set(
+      user,
+      (await user.call(endpoints.getPlanCalendarLink, {params: {planId}})).body.url,
+    );
   return urlsByUser;
 }
 
@@ -22,7 +37,18 @@ async function createPublicFixture(server: TestServer, host: TestUser) {
   const noProfile = await createTestUser(server, {displayName: null});
   const [nonMember, ...attendees] = await createTestUsers(server, 7);
   const [attendee, left, removed, blocker, blocked, suspended] = attendees;
-  const users = {noProfile, nonMember, attendee, left, removed, blocker, blocked, suspended, moderator, host};
+  const users = {
+    noProfile,
+    nonMember,
+    attendee,
+    left,
+    removed,
+    blocker,
+    blocked,
+    suspended,
+    moderator,
+    host,
+  };
   const resources = await createResources(host, attendees, {audience: 'public'});
   const params = {planId: resources.plan.id, userId: removed.id};
   const calendarUrls = await fetchCalendarUrls(Object.values(users), params.planId);
@@ -37,10 +63,25 @@ async function createPublicFixture(server: TestServer, host: TestUser) {
 }
 
 async function createPrivateFixture(server: TestServer, host: TestUser, audience: string) {
-  const [nonMember, requester, declined, invited, linkHolder, groupMember, ...attendees] = await createTestUsers(server, 9);
+  const [nonMember, requester, declined, invited, linkHolder, groupMember, ...attendees] =
+    await createTestUsers(server, 9);
   const [attendee, left, blocked] = attendees;
-  const users = {nonMember, requester, declined, invited, linkHolder, groupMember, left, blocked, attendee, host};
-  const {id: previousPlanId} = await createTestPlan(host, {pitch: 'The previous plan', attendees: [invited]});
+  const users = {
+    nonMember,
+    requester,
+    declined,
+    invited,
+    linkHolder,
+    groupMember,
+    left,
+    blocked,
+    attendee,
+    host,
+  };
+  const {id: previousPlanId} = await createTestPlan(host, {
+    pitch: 'The previous plan',
+    attendees: [invited],
+  });
   await host.fetchBody(endpoints.cancelPlan, {params: {planId: previousPlanId}});
   const resources = await createResources(host, attendees, {audience: 'invite', previousPlanId});
   const params = {planId: resources.plan.id, userId: declined.id};
@@ -61,13 +102,14 @@ async function createPrivateFixture(server: TestServer, host: TestUser, audience
   await updatePlan({audience: 'approval', capacity: null});
   await requester.fetchBody(endpoints.createJoinRequest, {params});
   await updatePlan({audience});
-  return {resources: {...resources, requester, token}, users, calendarUrls};
+  return {resources: {...resources, requester, invitee: invited, token}, users, calendarUrls};
 }
 
 /** Creates a user for each role of the matrix rows with `audience`. */
 export async function createMatrixFixture(server: TestServer, audience: string) {
   // Searches and the report queue then hold the rows of this fixture only.
-  for (const table of ['plans', 'groups', 'users'] as const) await server.database.deleteFrom(table).execute();
+  for (const table of ['plans', 'groups', 'users'] as const)
+    await server.database.deleteFrom(table).execute();
   const host = await createTestUser(server, {displayName: 'Hana Quintero'});
   const createFixture = audience === 'public' ? createPublicFixture : createPrivateFixture;
   const fixture = await createFixture(server, host, audience);

@@ -3,7 +3,12 @@ import {endpoints, HOUR_MS, type ClientEventName} from '@nowish/contract';
 import {getViewerMediaUrl} from '../../src/modules/media/urls';
 import {getUnsubscribeUrl} from '../../src/modules/notifications/unsubscribe';
 import {generateEmail} from '../auth/authFlow';
-import {createGroupWithMembers, createReport, fetchLinkToken, postMessage} from '../moderation/moderationRequests';
+import {
+  createGroupWithMembers,
+  createReport,
+  fetchLinkToken,
+  postMessage,
+} from '../moderation/moderationRequests';
 import {
   buildPlanInput,
   createTestPlan,
@@ -27,18 +32,24 @@ export interface RouteRequest {
 export type Resources = Awaited<ReturnType<typeof createResources>>;
 
 /** Creates what a request can name: a group, a plan, its link, an attendee, a photo message and a report. */
-export async function createResources(host: TestUser, attendees: TestUser[] = [], planOptions = {}) {
+export async function createResources(
+  host: TestUser,
+  attendees: TestUser[] = [],
+  planOptions = {},
+) {
   const [otherAttendee, otherMember, outsider] = await createTestUsers(host.server, 3);
   const {id: groupId} = await createGroupWithMembers(host, [otherMember], GROUP_NAME);
   const plan = await createTestPlan(host, {groupId, place: PLACE, ...planOptions});
   const token = await fetchLinkToken(host, {planId: plan.id});
-  for (const user of [otherAttendee, ...attendees]) await user.fetchBody(endpoints.acceptInvitation, {params: {token}});
+  for (const user of [otherAttendee, ...attendees])
+    await user.fetchBody(endpoints.acceptInvitation, {params: {token}});
   const photoUrl = await uploadTestPhoto(host);
   return {
     host,
     otherAttendee,
     otherMember,
     requester: outsider,
+    invitee: outsider,
     plan,
     groupId,
     token,
@@ -56,7 +67,19 @@ export function isSessionPage(route: string) {
 /** Returns a request that passes validation. A route that is not listed here needs no input. */
 export function buildValidRequest(
   route: string,
-  {host, otherAttendee, otherMember, requester, plan, groupId, token, messageId, mediaId, reportId}: Resources,
+  {
+    host,
+    otherAttendee,
+    otherMember,
+    requester,
+    invitee,
+    plan,
+    groupId,
+    token,
+    messageId,
+    mediaId,
+    reportId,
+  }: Resources,
   callerId: string = randomUUID(),
 ): RouteRequest {
   const {config, clock} = host.server.context;
@@ -80,14 +103,19 @@ export function buildValidRequest(
     },
     'POST /plans/:planId/join-requests/:userId/approve': {params: {userId: requester.id}},
     'POST /plans/:planId/join-requests/:userId/decline': {params: {userId: requester.id}},
-    'GET /plans/:planId/signed-calendar.ics': {query: {userId: callerId, expiresAtMs: 0, signature: 'unknown'}},
+    'DELETE /plans/:planId/invitees/:userId': {params: {userId: invitee.id}},
+    'GET /plans/:planId/signed-calendar.ics': {
+      query: {userId: callerId, expiresAtMs: 0, signature: 'unknown'},
+    },
     'PUT /plans/:planId/messages/:messageId/reaction': {body: {emoji: '👍'}},
     'PUT /plans/:planId/pinned-message': {body: {messageId}},
     'POST /groups': {body: {clientId: randomUUID(), name: 'Quiz team'}},
     'PATCH /groups/:groupId': {body: {name: 'Quiz team'}},
     'PATCH /me/groups/:groupId': {body: {isMuted: true}},
     'DELETE /groups/:groupId/members/:userId': {params: {userId: otherMember.id}},
-    'PUT /me/availability': {body: {...MONTEVIDEO, categories: ['sports'], endsAt: clock.getTimestamp(HOUR_MS)}},
+    'PUT /me/availability': {
+      body: {...MONTEVIDEO, categories: ['sports'], endsAt: clock.getTimestamp(HOUR_MS)},
+    },
     'GET /availability': {query: MONTEVIDEO},
     'POST /p/:id': {body: {intent: 'join'}},
     'POST /i/:id': {body: {intent: 'join'}},
@@ -136,19 +164,22 @@ export function sendRouteRequest(
   rawBody?: {contentType: string; content: string | Buffer},
 ) {
   const [method, pattern] = route.split(' ');
-  const path = pattern.replace('*', '').replace(/:(\w+)/g, (_segment, name) =>
-    encodeURIComponent(String(params[name]).toWellFormed()),
-  );
+  const path = pattern
+    .replace('*', '')
+    .replace(/:(\w+)/g, (_segment, name) =>
+      encodeURIComponent(String(params[name]).toWellFormed()),
+    );
   const searchParams = new URLSearchParams(
     Object.entries(query).flatMap(([name, value = []]) =>
       [value].flat().map(item => [name, String(item)]),
     ),
   );
+  const headers = {origin: client.server.url};
   return client.sendRequest(
     method,
     `${path}?${searchParams}`,
     rawBody
-      ? {headers: {'content-type': rawBody.contentType}, body: rawBody.content}
-      : {json: body},
+      ? {headers: {...headers, 'content-type': rawBody.contentType}, body: rawBody.content}
+      : {headers, json: body},
   );
 }
