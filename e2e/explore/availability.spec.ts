@@ -9,6 +9,7 @@ import {
   getVisibleText,
   MONTEVIDEO_POSITION,
   openTab,
+  postDraft,
   pressButtons,
   test,
   type Device,
@@ -84,13 +85,13 @@ test('the notification of a match opens Create plan, filled in with a nearby ven
 
   await expect(page.getByRole('radio', {name: 'Nightlife'})).toBeChecked();
   await expect(getPitchField(page)).not.toBeEmpty();
-  const [request] = await Promise.all([
-    page.waitForRequest(
-      candidate => candidate.method() === 'POST' && candidate.url().endsWith('/plans'),
-    ),
-    pressButtons(page, 'Post'),
-  ]);
-  expect(request.postDataJSON().place.name).not.toMatch(/^Near /);
+  await expect(getVisibleText(page, /^Near /)).toHaveCount(0);
+  const plan = await postDraft(page, host);
+  expect(plan.place.name).not.toMatch(/^Near /);
+
+  // Other tests use Montevideo too.
+  await host.call(endpoints.cancelPlan, {params: {planId: plan.id}});
+  await member.call(endpoints.deleteAvailability, {});
 });
 
 test('without a position it uses the chosen city, and the counts follow with no gesture', async ({

@@ -1,6 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import ApiClient from '../../../src/services/ApiClient';
+import ApiError from '../../../src/services/ApiError';
+import HttpTransport from '../../../src/services/HttpTransport';
 import {convertToPin} from '../../../src/store/explore/pins';
-import {filtersChanged} from '../../../src/store/explore/slice';
 import {createId, PLAN} from '../../support/fixtures';
 import {flushUpdates, renderApp} from '../../support/renderApp';
 
@@ -103,14 +105,20 @@ it.each(['Map', 'Feed'])(
 
 it('filters the pins offline, and counts the plans of a spot that it cannot list', async () => {
   const laterPlans = [2, 3].map(index => createPlan(index, {startAt: '2027-01-10T12:00:00.000Z'}));
-  const {platform, store} = await renderExplore('Map', laterPlans, 1);
-  await act(async () => platform.device.setState({isConnected: false}));
+  const {platform} = await renderExplore('Map', laterPlans, 1);
+  const error = new ApiError({code: 'NETWORK_ERROR', message: 'No connection'});
+  jest.mocked(ApiClient.prototype.request).mockRejectedValue(error);
+  jest.mocked(HttpTransport.prototype.send).mockRejectedValue(error);
+  act(() => platform.device.setState({isConnected: false}));
   await flushUpdates();
 
   fireEvent.press(screen.getByLabelText('2 plans, Coffee'));
   for (const text of ['2 plans here', 'Plan number 2', 'Plans will load once you’re back online.'])
     expect(screen.getByText(text)).toBeOnTheScreen();
-  act(() => void store.dispatch(filtersChanged({time: 'now'})));
+  fireEvent.press(screen.getAllByRole('button', {name: 'Close'}).at(-1));
+  await flushUpdates();
+  await pressControl('button', 'Filters');
+  await pressControl('radio', 'Now');
 
   expect(screen.queryByLabelText('2 plans, Coffee', {includeHiddenElements: true})).toBeNull();
 });

@@ -10,6 +10,7 @@ import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectFeedItems, type FeedItem} from '../../store/explore/feedSelectors';
+import {selectAreaPins} from '../../store/explore/resultSelectors';
 import {selectFilters, selectViewport} from '../../store/explore/selectors';
 import {refreshRequested} from '../../store/explore/slice';
 import {useTheme} from '../../theme';
@@ -52,9 +53,11 @@ export default memo(function FeedList(): React.JSX.Element {
   const filters = useFocusedSelector(selectFilters);
   const viewport = useFocusedSelector(selectViewport);
   const feedItems = useFocusedSelector(selectFeedItems);
+  // The header stays while a filter hides every plan, because it loads its people when it mounts.
+  const hasHeader = useFocusedSelector(state => selectAreaPins(state).length > 0);
   const items = useMemo(
-    () => (feedItems.length > 0 ? [HEADER_KEY, ...feedItems] : []),
-    [feedItems],
+    () => (hasHeader ? [HEADER_KEY, ...feedItems] : []),
+    [feedItems, hasHeader],
   );
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [blockIndex, setBlockIndex] = useState(0);
@@ -81,8 +84,7 @@ export default memo(function FeedList(): React.JSX.Element {
       getItemType={getItemType}
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}
-      ListEmptyComponent={EmptyFeed}
-      ListFooterComponent={items.length > 0 ? FeedFooter : undefined}
+      ListFooterComponent={feedItems.length > 0 ? FeedFooter : EmptyFeed}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
