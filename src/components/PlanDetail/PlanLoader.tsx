@@ -1,16 +1,13 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
-import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useWatchedPlan} from '../../hooks/usePlan';
-import {useAppDispatch} from '../../hooks/useStore';
-import {reportOpened} from '../../store/report/slice';
 import {RADII, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {isRetryableFailure} from '../../utils/retry';
-import Button from '../shared/Button';
+import ReportButton from '../Moderation/ReportButton';
 import EmptyState from '../shared/EmptyState';
 import Placeholder from '../shared/Placeholder';
 import PlaceholderGroup from '../shared/PlaceholderGroup';
@@ -25,7 +22,6 @@ interface PlanLoaderProps {
 /** Keeps a plan live for a screen, and replaces that screen while the plan is loading or unavailable. */
 export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): React.JSX.Element {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {plan, failure, refetch} = useWatchedPlan(planId);
   if (plan) return renderScreen(plan);
@@ -56,13 +52,7 @@ export default function PlanLoader({planId, renderScreen}: PlanLoaderProps): Rea
         title={t('planDetail.unavailableTitle')}
         message={t('planDetail.unavailableMessage')}
         action={{label: t('planDetail.findOtherPlans'), onPress: () => navigation.popToTop()}}>
-        <Button
-          label={t('planDetail.report')}
-          icon={faFlag}
-          variant="secondaryText"
-          size="small"
-          onPress={() => dispatch(reportOpened({targetType: 'plan', targetId: planId, user: null}))}
-        />
+        <ReportButton targetType="plan" targetId={planId} />
       </EmptyState>
     );
   }
