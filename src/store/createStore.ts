@@ -9,6 +9,7 @@ import {backgroundRefreshSaga} from './backgroundRefresh';
 import StateStorage from './persistence/StateStorage';
 import {rootReducer, sliceDeclarations, type RootState} from './rootReducer';
 import {rootSaga} from './rootSaga';
+import {selectStorableState} from './storableState';
 
 export type AppStore = Store<RootState>;
 
@@ -35,6 +36,7 @@ export function createStore(
     context: {
       services: createServices(platform, i18n),
       stateStorage: new StateStorage(platform.keyValueStore, sliceDeclarations),
+      selectStorableState,
     },
     onError: error => platform.crashReporter.reportError(error),
   });
