@@ -27,18 +27,30 @@ function createChatsChange(lastMessage) {
 }
 
 function renderChat(messages, {page = {}, plan = PLAN, responses = {}} = {}) {
-  const listMessages = {...createMessagePage(messages), lastReadSequenceNumber: messages.length, ...page};
+  const listMessages = {
+    ...createMessagePage(messages),
+    lastReadSequenceNumber: messages.length,
+    ...page,
+  };
   const listChats = {items: [{...createChatsChange(null).chats[0], plan}], nextCursor: null};
   return renderApp(CHAT_ROUTE, {plan, responses: {listMessages, listChats, ...responses}});
 }
 
 async function openOptions(text) {
-  fireEvent(screen.getByText(text), 'accessibilityAction', {nativeEvent: {actionName: 'longpress'}});
+  fireEvent(screen.getByText(text), 'accessibilityAction', {
+    nativeEvent: {actionName: 'longpress'},
+  });
   await flushUpdates();
 }
 
 function createAttendanceMessage(sequenceNumber, type, user) {
-  return createMessage(sequenceNumber, {messageType: 'system', senderId: null, sender: null, text: null, systemEvent: {type, params: {user}}});
+  return createMessage(sequenceNumber, {
+    messageType: 'system',
+    senderId: null,
+    sender: null,
+    text: null,
+    systemEvent: {type, params: {user}},
+  });
 }
 
 function countRenderedRows() {
@@ -72,15 +84,32 @@ it('saves no read position on a return to a chat that has no new message', async
 
 it.each([
   ['an own message', PLAN, CURRENT_USER.id, ['Reply', 'Copy', 'Delete']],
-  ["another user's message", {...PLAN, hostId: HOST.id}, HOST.id, ['Reply', 'Copy', 'Report message']],
-  ['a message in a hosted plan', {...PLAN, hostId: CURRENT_USER.id}, HOST.id, ['Reply', 'Copy', 'Pin and notify everyone', 'Delete', 'Report message']],
-  ['an own message in a read-only chat', {...PLAN, cancelledAt: PLAN.createdAt}, CURRENT_USER.id, ['Copy', 'Delete']],
+  [
+    "another user's message",
+    {...PLAN, hostId: HOST.id},
+    HOST.id,
+    ['Reply', 'Copy', 'Report message'],
+  ],
+  [
+    'a message in a hosted plan',
+    {...PLAN, hostId: CURRENT_USER.id},
+    HOST.id,
+    ['Reply', 'Copy', 'Pin and notify everyone', 'Delete', 'Report message'],
+  ],
+  [
+    'an own message in a read-only chat',
+    {...PLAN, cancelledAt: PLAN.createdAt},
+    CURRENT_USER.id,
+    ['Copy', 'Delete'],
+  ],
 ])('offers a screen reader the actions of %s', async (_case, plan, senderId, expectedLabels) => {
   await renderChat([createMessage(1, {senderId})], {plan});
 
   await openOptions('Message 1');
 
-  const labels = screen.getAllByText(/^(Reply|Copy|Pin and.*|Delete|Report message)$/).map(({children}) => children[0]);
+  const labels = screen
+    .getAllByText(/^(Reply|Copy|Pin and.*|Delete|Report message)$/)
+    .map(({children}) => children[0]);
   expect(labels).toEqual(expectedLabels);
   expect(screen.queryAllByLabelText(/^React with/)).toHaveLength(plan.cancelledAt ? 0 : 6);
 });
@@ -88,7 +117,9 @@ it.each([
 it('shows a reaction at once, and undoes it with a notice when it fails', async () => {
   await renderChat([createMessage(1, {reactions: [{emoji: '👍', count: 1, isOwn: false}]})]);
   let rejectRequest;
-  jest.mocked(ApiClient.prototype.request).mockReturnValueOnce(new Promise((_resolve, reject) => (rejectRequest = reject)));
+  jest
+    .mocked(ApiClient.prototype.request)
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectRequest = reject)));
 
   fireEvent.press(screen.getByText('👍 1'));
   expect(screen.getByRole('checkbox', {name: '👍 2 reactions'})).toBeChecked();
@@ -100,12 +131,20 @@ it('shows a reaction at once, and undoes it with a notice when it fails', async 
 });
 
 it('says who can read, collapses joins, isolates a right-to-left name, and saves no read position for joins', async () => {
-  const createUser = (index, displayName) => ({id: createMessage(100 + index).id, displayName, photoUrl: null});
-  const users = [{...createUser(0, 'Viewer'), id: CURRENT_USER.id}, ...['נועה כהן', 'Tom', 'Leo', 'Rick'].map((name, index) => createUser(index, name))];
+  const createUser = (index, displayName) => ({
+    id: createMessage(100 + index).id,
+    displayName,
+    photoUrl: null,
+  });
+  const users = [
+    {...createUser(0, 'Viewer'), id: CURRENT_USER.id},
+    ...['נועה כהן', 'Tom', 'Leo', 'Rick'].map((name, index) => createUser(index, name)),
+  ];
   const {emitServerEvent, requestNames} = await renderChat([]);
   requestNames.length = 0;
 
-  for (const [index, user] of users.entries()) await emitServerEvent('message', createAttendanceMessage(index + 1, 'attendee_joined', user));
+  for (const [index, user] of users.entries())
+    await emitServerEvent('message', createAttendanceMessage(index + 1, 'attendee_joined', user));
   await emitServerEvent('message', createAttendanceMessage(6, 'attendee_left', users[4]));
   await flushUpdates();
 
@@ -117,7 +156,11 @@ it('says who can read, collapses joins, isolates a right-to-left name, and saves
 });
 
 it('shows an arrival status once, in the row above the chat', async () => {
-  const plan = {...PLAN, startAt: new Date(NOW_MS).toISOString(), arrivalStatuses: {[HOST.id]: 'running_late'}};
+  const plan = {
+    ...PLAN,
+    startAt: new Date(NOW_MS).toISOString(),
+    arrivalStatuses: {[HOST.id]: 'running_late'},
+  };
 
   await renderChat([createMessage(1)], {plan});
 
@@ -154,9 +197,31 @@ it('shows in Chats that a message is waiting, and lists it after a removal', asy
   expect(screen.queryByText('Unsent messages')).toBeNull();
 });
 
+it('shows a draft in Chats', async () => {
+  await renderApp({name: 'Chats'});
+  fireEvent.press(screen.getByText(PLAN.pitch));
+  await flushUpdates();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await flushUpdates();
+
+  expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
+});
+
+it('enlarges a message of up to three emoji', async () => {
+  const texts = ['👍🏽🇺🇾👩‍❤️‍👩', '😂😂😂😂', 'Yes 👍', '12'];
+
+  await renderChat(texts.map((text, index) => createMessage(index + 1, {text})));
+
+  expect(screen.getByText(texts[0])).toHaveStyle({fontSize: 32});
+  for (const text of texts.slice(1)) expect(screen.getByText(text)).not.toHaveStyle({fontSize: 32});
+});
+
 it('loads a photo again after a failure', async () => {
   await renderApp(CHAT_ROUTE);
-  const findImages = () => within(screen.getByLabelText(/^Open photo/)).UNSAFE_queryAllByType(Image);
+  const findImages = () =>
+    within(screen.getByLabelText(/^Open photo/)).UNSAFE_queryAllByType(Image);
 
   fireEvent(findImages()[0], 'error');
   expect(findImages()).toHaveLength(0);

@@ -11,6 +11,10 @@ interface MessageTextProps {
   color: ColorName;
 }
 
+/** One to three emoji, each a flag or pictographs that zero-width joiners connect. */
+const EMOJI_ONLY_PATTERN =
+  /^(?:\p{Regional_Indicator}{2}|\p{Extended_Pictographic}(?:\ufe0f|\p{Emoji_Modifier}|\u200d\p{Extended_Pictographic})*){1,3}$/u;
+
 function MessageLink({text, url}: {text: string; url: string}): React.JSX.Element {
   const openUrl = useCommand(openExternalUrl);
   return (
@@ -22,7 +26,7 @@ function MessageLink({text, url}: {text: string; url: string}): React.JSX.Elemen
 
 export default memo(function MessageText({text, color}: MessageTextProps): React.JSX.Element {
   return (
-    <AppText color={color}>
+    <AppText color={color} style={EMOJI_ONLY_PATTERN.test(text) && styles.emoji}>
       {splitLinks(text).map((segment, index) =>
         segment.url ? (
           <MessageLink key={index} text={segment.text} url={segment.url} />
@@ -34,4 +38,7 @@ export default memo(function MessageText({text, color}: MessageTextProps): React
   );
 });
 
-const styles = StyleSheet.create({link: {textDecorationLine: 'underline', fontWeight: '600'}});
+const styles = StyleSheet.create({
+  emoji: {fontSize: 32, lineHeight: 40},
+  link: {textDecorationLine: 'underline', fontWeight: '600'},
+});

@@ -1,6 +1,7 @@
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {isolateText} from '@nowish/contract';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,9 +11,10 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {useMessageSummary} from '../../hooks/useMessageSummary';
 import {useAppSelector} from '../../hooks/useStore';
+import {selectOpenChat} from '../../store/chat/selectors';
 import type {StoredChatSummary} from '../../store/chat/slice';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
-import {selectPlanQueue} from '../../store/sendQueue/selectors';
+import {selectMessageDraft, selectPlanQueue} from '../../store/sendQueue/selectors';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';
@@ -41,8 +43,20 @@ export default memo(function ChatListRow({
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const isLive = useIsPlanLive(plan);
   const {lastMessage, isMuted} = summary ?? {};
-  const preview =
+  const messagePreview =
     useMessageSummary(lastMessage) ?? t(summary ? 'chatList.noMessages' : 'chatList.openChat');
+  // The draft of the open chat is not selected, so that typing does not render this covered row.
+  const draftText = useAppSelector(state => {
+    const {text, photo} = selectMessageDraft(state, plan.id);
+    return (
+      (selectOpenChat(state)?.planId !== plan.id && (text.trim() || (photo && t('chat.photo')))) ||
+      null
+    );
+  });
+  const preview =
+    draftText && unreadCount === 0
+      ? t('chatList.draft', {text: isolateText(draftText)})
+      : messagePreview;
   const queue = useAppSelector(state => selectPlanQueue(state, plan.id), shallowEqual);
   const rejectedCount = queue.filter(message => message.rejectionReason !== null).length;
   const queueLabel =
