@@ -74,9 +74,9 @@ it('collapses consecutive joins and leaves into one row, which keeps its identit
 it.each([
   ['a burst moves the end away', true, {offset: 500, contentHeight: 1500}, true],
   ['rows above are measured during a burst', true, {offset: 460, contentHeight: 1500}, true],
-  ['the user scrolls up', true, {offset: 300}, false],
+  ['the user scrolls up', true, {offset: 450}, false],
   ['the user scrolls down, short of the end', false, {offset: 600, contentHeight: 1500}, false],
-  ['the user returns to the end', false, {offset: 450}, true],
+  ['the user returns to the end', false, {offset: 470}, true],
 ])(
   'decides whether the list follows new messages when %s',
   (_case, wasFollowing, change, expected) => {

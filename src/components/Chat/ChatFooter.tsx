@@ -1,6 +1,6 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {getChatReadOnlyReason} from '@nowish/contract';
-import {memo, useEffect} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
@@ -16,7 +16,7 @@ interface ChatFooterProps {
   plan: StoredPlan;
 }
 
-export default memo(function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
+export default function ChatFooter({plan}: ChatFooterProps): React.JSX.Element {
   const {t} = useTranslation();
   const readOnlyReason = useAppSelector(state => getChatReadOnlyReason(plan, selectNowMs(state)));
   const store = useAppStore();
@@ -38,6 +38,6 @@ export default memo(function ChatFooter({plan}: ChatFooterProps): React.JSX.Elem
       <Composer planId={plan.id} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({arrivalChips: {marginVertical: -6}});

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanStatusLabel} from '../../hooks/usePlanStatus';
-import {CATEGORY_EMOJI, SPACING} from '../../theme';
+import {CATEGORY_EMOJI, MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import OfflineBanner from '../AppShell/OfflineBanner';
 import AppText from '../shared/AppText';
@@ -60,7 +60,9 @@ export default function ChatHeader({plan, onOpenPlan}: ChatHeaderProps): React.J
         </Touchable>
       </ScreenHeader>
       <Divider />
-      <OfflineBanner />
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <OfflineBanner />
+      </MaxFontScaleContext>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useEffect} from 'react';
+import {memo, useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -6,15 +6,33 @@ import type {ScreenProps} from '../../navigation/routes';
 import {selectOpenChat} from '../../store/chat/selectors';
 import {chatBlurred, chatFocused, chatUnmounted} from '../../store/chat/slice';
 import {useThemedStyles, type Theme} from '../../theme';
+import type {StoredPlan} from '../../types/StoredPlan';
 import PlanLoader from '../PlanDetail/PlanLoader';
 import Screen from '../shared/Screen';
 import ChatFooter from './ChatFooter';
 import ChatHeader from './ChatHeader';
 import Conversation from './Conversation';
 
+interface ChatLayoutProps {
+  plan: StoredPlan;
+  openPlan: (method: 'push') => void;
+}
+
+const ChatLayout = memo(function ChatLayout({plan, openPlan}: ChatLayoutProps): React.JSX.Element {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Screen
+      surface="card"
+      header={<ChatHeader plan={plan} onOpenPlan={() => openPlan('push')} />}
+      footer={plan.rsvpState === 'going' && <ChatFooter plan={plan} />}
+      contentStyle={styles.conversation}>
+      <Conversation plan={plan} />
+    </Screen>
+  );
+});
+
 export default function ChatScreen({navigation, route}: ScreenProps<'Chat'>): React.JSX.Element {
   const {planId} = route.params;
-  const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const isAccessLost = useAppSelector(state => {
     const openChat = selectOpenChat(state);
@@ -48,15 +66,7 @@ export default function ChatScreen({navigation, route}: ScreenProps<'Chat'>): Re
     <PlanLoader
       key={planId}
       planId={planId}
-      renderScreen={plan => (
-        <Screen
-          surface="card"
-          header={<ChatHeader plan={plan} onOpenPlan={() => openPlan('push')} />}
-          footer={plan.rsvpState === 'going' && <ChatFooter plan={plan} />}
-          contentStyle={styles.conversation}>
-          <Conversation plan={plan} />
-        </Screen>
-      )}
+      renderScreen={plan => <ChatLayout plan={plan} openPlan={openPlan} />}
     />
   );
 }

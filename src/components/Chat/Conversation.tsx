@@ -1,7 +1,7 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
 import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
 import {getChatReadOnlyReason} from '@nowish/contract';
-import {memo, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -13,25 +13,17 @@ import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectDeviceLocale, selectNowMs} from '../../store/device/selectors';
 import {resyncRequested} from '../../store/lifecycleActions';
 import {selectPlanQueue} from '../../store/sendQueue/selectors';
-import {
-  MaxFontScaleContext,
-  PINNED_MAX_FONT_SCALE,
-  SIZES,
-  SPACING,
-  useThemedStyles,
-  type Theme,
-} from '../../theme';
+import {SPACING} from '../../theme';
 import {isCountedAsUnread} from '../../types/StoredMessage';
 import type {StoredPlan} from '../../types/StoredPlan';
 import EmptyState from '../shared/EmptyState';
 import ErrorNotice from '../shared/ErrorNotice';
 import PlaceholderRows from '../shared/PlaceholderRows';
-import ArrivalRow from './ArrivalRow';
 import {buildChatRows} from './chatRows';
+import ConversationFrame from './ConversationFrame';
 import InfoLine from './InfoLine';
 import MessageActionsProvider from './MessageActionsProvider';
 import MessageList from './MessageList';
-import PinnedMessageBar from './PinnedMessageBar';
 import {useScrollTarget} from './useScrollTarget';
 import {useUnreadMarker} from './useUnreadMarker';
 
@@ -39,9 +31,8 @@ interface ConversationProps {
   plan: StoredPlan;
 }
 
-export default memo(function Conversation({plan}: ConversationProps): React.JSX.Element {
+export default function Conversation({plan}: ConversationProps): React.JSX.Element {
   const {t} = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const store = useAppStore();
   const userId = useCurrentUser().id;
   const {timeZone} = useAppSelector(selectDeviceLocale);
@@ -54,13 +45,6 @@ export default memo(function Conversation({plan}: ConversationProps): React.JSX.
   const {target, setTarget, isLoadingUnread, listKey} = useScrollTarget(plan.id, history, marker);
   const {messages, excerpt, hasOlderMessages} = history;
   const isLoaded = history.historyVersion !== null && !isLoadingUnread;
-
-  // Sending a message reveals it, wherever the list was.
-  const [queueLength, setQueueLength] = useState(queue.length);
-  if (queue.length !== queueLength) {
-    setQueueLength(queue.length);
-    if (queue.length > queueLength) setTarget('end');
-  }
 
   const rows = useMemo(() => {
     if (excerpt) return buildChatRows(excerpt.messages, [], userId, timeZone);
@@ -87,43 +71,37 @@ export default memo(function Conversation({plan}: ConversationProps): React.JSX.
 
   return (
     <MessageActionsProvider isWritable={isWritable} revealMessage={setTarget}>
-      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
-        <PinnedMessageBar plan={plan} onPress={setTarget} style={styles.pin} />
-        <ArrivalRow plan={plan} />
-      </MaxFontScaleContext>
-      {failure && !(isOffline && isLoaded) && (
-        <ErrorNotice
-          message={failure.message}
-          onRetry={() => store.dispatch(resyncRequested(['chats']))}
-          style={styles.failure}
-        />
-      )}
-      {rows.length > 0 && !isLoadingUnread ? (
-        <MessageList
-          key={listKey}
-          planId={plan.id}
-          rows={rows}
-          header={header}
-          isExcerpt={excerpt !== undefined}
-          marker={marker}
-          target={target}
-          setTarget={setTarget}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={styles.status}>
-          {isLoaded && (
-            <EmptyState icon={faComments} title={t('chatList.noMessages')} message={readers} />
-          )}
-          {!isLoaded && !failure && <PlaceholderRows />}
-        </ScrollView>
-      )}
+      <ConversationFrame plan={plan} onPinPress={setTarget}>
+        {failure && !(isOffline && isLoaded) && (
+          <ErrorNotice
+            message={failure.message}
+            onRetry={() => store.dispatch(resyncRequested(['chats']))}
+            style={styles.failure}
+          />
+        )}
+        {rows.length > 0 && !isLoadingUnread ? (
+          <MessageList
+            key={listKey}
+            planId={plan.id}
+            rows={rows}
+            header={header}
+            isExcerpt={excerpt !== undefined}
+            marker={marker}
+            queuedCount={queue.length}
+            target={target}
+            setTarget={setTarget}
+          />
+        ) : (
+          <ScrollView contentContainerStyle={styles.status}>
+            {isLoaded && (
+              <EmptyState icon={faComments} title={t('chatList.noMessages')} message={readers} />
+            )}
+            {!isLoaded && !failure && <PlaceholderRows />}
+          </ScrollView>
+        )}
+      </ConversationFrame>
     </MessageActionsProvider>
   );
-});
+}
 
-const createStyles = ({colors}: Theme) =>
-  StyleSheet.create({
-    pin: {borderBottomWidth: SIZES.hairline, borderBottomColor: colors.border},
-    failure: {margin: SPACING.md},
-    status: {flexGrow: 1},
-  });
+const styles = StyleSheet.create({failure: {margin: SPACING.md}, status: {flexGrow: 1}});

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
@@ -25,9 +25,12 @@ interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
   /** True while `rows` end before the chat's newest messages. */
   isExcerpt: boolean;
   marker: UnreadMarkerState;
+  queuedCount: number;
 }
 
 const POSITION_OPTIONS = {startRenderingFromBottom: true};
+/** At the end of the list, FlashList draws twice this distance upwards, which fills a screen. */
+const DRAW_DISTANCE = 300;
 const HIGHLIGHT_DURATION_MS = 1500;
 
 function isIncoming(row: ChatRow): boolean {
@@ -43,12 +46,14 @@ function getRowType(row: ChatRow): string {
   return row.isOwn ? 'own' : 'received';
 }
 
-export default memo(function MessageList({
+/** Not memoised: in a `memo` component, React 19.2 never updates a `useEffectEvent` callback. */
+export default function MessageList({
   planId,
   rows,
   header,
   isExcerpt,
   marker,
+  queuedCount,
   target,
   setTarget,
 }: MessageListProps): React.JSX.Element {
@@ -56,7 +61,9 @@ export default memo(function MessageList({
   const store = useAppStore();
   const list = useRef<FlashListRef<ChatRow>>(null);
   const scrollPosition = useRef<ScrollPosition>(null);
-  const isLoaded = useRef(false);
+  const committedRows = useRef(rows);
+  const previousQueuedCount = useRef(queuedCount);
+  const [isLoaded, setIsLoaded] = useState(false);
   const pages = useAdjacentPages(planId, rows);
   const isOffline = useAppSelector(selectIsOffline);
   const isReading = useAppSelector(
@@ -71,17 +78,27 @@ export default memo(function MessageList({
   const messageIndex =
     typeof target === 'number' ? rows.findIndex(row => getSequenceNumber(row) >= target) : -1;
   const targetIndex = target === 'unread' ? unreadIndex : messageIndex;
-  const [initialIndex] = useState(targetIndex < 0 ? undefined : targetIndex);
-  const [isAtEnd, setIsAtEnd] = useState(initialIndex === undefined);
+  const [initialRowId] = useState(rows[targetIndex]?.id);
+  // FlashList repeats its initial scroll for 100 ms, during which a page or a target can arrive.
+  const initialIndex =
+    targetIndex < 0 ? rows.findIndex(({id}) => id === initialRowId) : targetIndex;
+  const [isAtEnd, setIsAtEnd] = useState(!initialRowId);
   const [highlightedId, setHighlightedId] = useState<string>();
   const isFollowing = isAtEnd && !isExcerpt && targetIndex < 0;
 
   function followEnd(): void {
-    if (isFollowing && isLoaded.current) list.current?.scrollToEnd({animated: false});
+    if (isFollowing && isLoaded) list.current?.scrollToEnd({animated: false});
+  }
+
+  /** Shows a new row in the frame that adds it. The list's own `scrollToEnd` waits for a timer. */
+  function handleLayoutCommit(): void {
+    if (isFollowing && rows !== committedRows.current)
+      list.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    committedRows.current = rows;
   }
 
   function handleVisibleRows(): void {
-    if (!isLoaded.current || !list.current || targetIndex >= 0) return;
+    if (!isLoaded || !list.current || targetIndex >= 0) return;
     const visibleRange = list.current.computeVisibleIndices();
     pages.fetchNear(visibleRange);
     const lastSeenRow = rows
@@ -99,15 +116,8 @@ export default memo(function MessageList({
     setTarget(null);
   }
 
-  function handleLoad(): void {
-    isLoaded.current = true;
-    if (initialIndex === undefined) scrollToTarget();
-    else completeScroll();
-    handleVisibleRows();
-  }
-
   function scrollToTarget(): void {
-    if (!isLoaded.current) return;
+    if (!isLoaded) return;
     if (target === 'end') {
       setIsAtEnd(true);
       setTarget(null);
@@ -131,6 +141,11 @@ export default memo(function MessageList({
     handleVisibleRows();
   }
 
+  const handleLoad = useEffectEvent(initialRowId ? completeScroll : scrollToTarget);
+  useEffect(() => {
+    if (isLoaded) handleLoad();
+  }, [isLoaded]);
+
   const handleTargetChange = useEffectEvent(scrollToTarget);
   useEffect(() => handleTargetChange(), [target, targetIndex]);
 
@@ -138,7 +153,13 @@ export default memo(function MessageList({
     followEnd();
     handleVisibleRows();
   });
-  useEffect(() => handleRowsChange(), [rows, isFollowing, isOffline, isReading, target]);
+  useEffect(() => handleRowsChange(), [rows, isLoaded, isFollowing, isOffline, isReading, target]);
+
+  // Sending a message reveals it, wherever the list was.
+  useEffect(() => {
+    if (queuedCount > previousQueuedCount.current && !isFollowing) setTarget('end');
+    previousQueuedCount.current = queuedCount;
+  }, [isFollowing, queuedCount, setTarget]);
 
   useEffect(() => {
     if (!highlightedId) return undefined;
@@ -170,14 +191,16 @@ export default memo(function MessageList({
         keyExtractor={getRowId}
         getItemType={getRowType}
         renderItem={renderRow}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           <View style={styles.header}>{header ?? (pages.isPending && <Spinner />)}</View>
         }
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
-        onLoad={handleLoad}
+        onLoad={() => setIsLoaded(true)}
+        onCommitLayoutEffect={handleLayoutCommit}
         onContentSizeChange={followEnd}
         onScroll={({nativeEvent}) => handleScroll(nativeEvent)}
       />
@@ -186,7 +209,7 @@ export default memo(function MessageList({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: {flex: 1},

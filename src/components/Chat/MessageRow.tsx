@@ -26,7 +26,10 @@ export default memo(function MessageRow({
   const nowMs = useAppSelector(state => (startsDay ? selectCurrentMinuteMs(state) : 0));
 
   function renderContent(): React.ReactNode {
-    if (isQueuedMessage(entry) || entry.messageType !== 'system') return <UserMessage {...props} />;
+    if (isQueuedMessage(entry) || entry.messageType !== 'system')
+      return (
+        <UserMessage {...props} startsGroup={props.startsGroup || unreadCount !== undefined} />
+      );
     if (!attendanceEvents) return <SystemLine message={entry} />;
     const summary = summarizeAttendance(attendanceEvents);
     return ATTENDANCE_OUTCOMES.filter(outcome => summary[outcome].length > 0).map(outcome => (

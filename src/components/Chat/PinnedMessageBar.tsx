@@ -15,7 +15,7 @@ import Touchable from '../shared/Touchable';
 interface PinnedMessageBarProps {
   plan: StoredPlan;
   onPress: (sequenceNumber: number) => void;
-  lineCount?: number;
+  lineCount: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +23,7 @@ interface PinnedMessageBarProps {
 export default function PinnedMessageBar({
   plan,
   onPress,
-  lineCount = 2,
+  lineCount,
   style,
 }: PinnedMessageBarProps): React.JSX.Element | null {
   const {t} = useTranslation();

@@ -4,8 +4,8 @@ export interface ScrollPosition {
   viewportHeight: number;
 }
 
-/** Within this fraction of the viewport from the end, the list follows new messages. */
-const END_THRESHOLD = 0.2;
+/** Within this distance from the end, the list follows new messages. */
+const END_THRESHOLD = 40;
 
 /**
  * Returns whether the list follows new messages after a scroll event. Only scrolling up stops it: a
@@ -17,7 +17,7 @@ export function isFollowingAfterScroll(
   current: ScrollPosition,
 ): boolean {
   const {offset, contentHeight, viewportHeight} = current;
-  if (contentHeight - offset - viewportHeight <= END_THRESHOLD * viewportHeight) return true;
+  if (contentHeight - offset - viewportHeight <= END_THRESHOLD) return true;
   const tolerance = contentHeight === previous.contentHeight ? 0 : viewportHeight;
   return wasFollowing && previous.offset - offset <= tolerance;
 }

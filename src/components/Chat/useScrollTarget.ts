@@ -42,8 +42,7 @@ export function useScrollTarget(
   );
 
   const {messages, hasOlderMessages, excerpt} = history;
-  const isUnreadFetchable =
-    target === 'unread' && marker.isFinal && marker.unreadCount > 0 && !isOffline;
+  const isUnreadFetchable = target === 'unread' && marker.unreadCount > 0 && !isOffline;
   const unreadNumber = isUnreadFetchable ? marker.readSequenceNumber + 1 : Infinity;
   const sequenceNumber = typeof target === 'number' ? target : unreadNumber;
   const isInHistory = !hasOlderMessages || sequenceNumber > (messages[0]?.sequenceNumber ?? 0);
@@ -66,9 +65,11 @@ export function useScrollTarget(
       );
     }
   });
+  // Until the marker is final, the newest page may still replace the history and drop an excerpt.
+  const isLoadable = isMissing && marker.isFinal;
   useEffect(() => {
-    if (isMissing) loadTarget();
-  }, [isMissing]);
+    if (isLoadable) loadTarget();
+  }, [isLoadable]);
 
   return {
     target: isMissing ? null : target,

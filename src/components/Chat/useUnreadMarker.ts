@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../hooks/useStore';
 import {
+  selectChatListStatus,
   selectOpenChat,
   selectReadSequenceNumber,
   selectUnreadCount,
@@ -20,11 +21,14 @@ export function useUnreadMarker(planId: string): UnreadMarkerState {
   const [finalMarker, setFinalMarker] = useState<UnreadMarkerState>();
   const marker = useAppSelector(state => {
     const openChat = selectOpenChat(state);
+    // The chats list has the count of the unread messages that are not loaded.
+    const isSettled =
+      openChat?.planId === planId && openChat.isSettled && !selectChatListStatus(state).isFetching;
     return (
       finalMarker ?? {
         readSequenceNumber: selectReadSequenceNumber(state, planId),
         unreadCount: selectUnreadCount(state, planId),
-        isFinal: (openChat?.planId === planId && openChat.isSettled) || selectIsOffline(state),
+        isFinal: isSettled || selectIsOffline(state),
       }
     );
   }, shallowEqual);
