@@ -61,6 +61,33 @@ test('acceptance check 10: a message sent offline shows "sending" and is deliver
   expect(items.filter(({messageType}) => messageType === 'user')).toHaveLength(2);
 });
 
+test('a received message costs no request in a closed chat, and one in an open chat', async ({
+  host,
+  member,
+  createPlan,
+  createDevice,
+}) => {
+  const plan = await createPlan(host, {attendees: [member]});
+  const {page} = await createDevice({user: member, deepLink: getChatDeepLink(plan.id)});
+  await expect(getMessage(page, 'You joined')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  const requestLines = [];
+  page.on('request', request => {
+    if (request.headers().authorization)
+      requestLines.push(`${request.method()} ${new URL(request.url()).pathname}`);
+  });
+
+  await host.sendMessages(plan.id, 'While open');
+  await expect
+    .poll(async () => (await member.call(endpoints.listChats)).items[0].unreadCount)
+    .toBe(0);
+  await pressButtons(page, 'Back');
+  await host.sendMessages(plan.id, 'While closed');
+
+  await expect(getButton(page, 'Chats, 1 unread')).toBeVisible();
+  expect(requestLines).toEqual([`PATCH /me/chats/${plan.id}`]);
+});
+
 test('a removal closes the open chat', async ({createUser, createPlan, createDevice}) => {
   const [host, user] = [await createUser(), await createUser()];
   const plan = await createPlan(host, {attendees: [user]});
@@ -114,7 +141,10 @@ test('the position holds while older messages load and a new one arrives', async
   const [host, user] = [await createUser(), await createUser()];
   const plan = await createPlan(host, {attendees: [user]});
   await host.sendMessages(plan.id, ...Array.from({length: 100}, (_, index) => `Line ${index + 1}`));
-  await user.call(endpoints.updateChat, {params: {planId: plan.id}, body: {lastReadSequenceNumber: 101}});
+  await user.call(endpoints.updateChat, {
+    params: {planId: plan.id},
+    body: {lastReadSequenceNumber: 101},
+  });
   const {page} = await createDevice({user, deepLink: getChatDeepLink(plan.id)});
   await expect(getMessage(page, 'Line 100')).toBeInViewport();
   const olderPageRoute = new Promise(resolve => page.route(/beforeSequenceNumber=52/, resolve));

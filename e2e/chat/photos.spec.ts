@@ -31,7 +31,7 @@ test('acceptance check 5: text with a 4000-px photo reaches another attendee and
     /variant=medium/,
   );
   const {items} = await host.call(endpoints.listMessages, {params: {planId: plan.id}});
-  expect(await measurePhoto(hostPage, items[0].photoUrl)).toEqual({width: 1600, height: 1200});
+  expect(await measurePhoto(hostPage, items.at(-1).photoUrl)).toEqual({width: 1600, height: 1200});
 
   await pressButtons(hostPage, 'Open photo');
   const fullScreenPhoto = hostPage.getByRole('img', {name: 'Photo, full screen'});
@@ -80,4 +80,26 @@ test('a cancelled picker, a denied camera and an unsupported or broken file atta
   });
   await expect(page.getByRole('alert')).toContainText('We couldn’t read that photo');
   await expect(getButton(page, 'Send')).toBeDisabled();
+});
+
+test('a profile photo whose upload is retried after Continue is set', async ({
+  createUser,
+  createDevice,
+}) => {
+  const user = await createUser({displayName: null});
+  const device = await createDevice({user});
+  const {page} = device;
+  const error = {code: 'INTERNAL_ERROR', message: 'Something went wrong'};
+  await page.route('**/media', route => route.fulfill({status: 500, json: {error}}), {times: 1});
+  await page.getByRole('textbox', {name: 'Display name'}).fill('Ava T');
+  await attachPhoto(device, await createPhotoFile());
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await pressButtons(page, 'Continue');
+  await expect(getButton(page, 'Chats')).toBeVisible();
+  await pressButtons(page, 'Retry');
+
+  await expect
+    .poll(async () => (await user.call(endpoints.getCurrentUser)).photoUrl)
+    .not.toBeNull();
 });
