@@ -23,7 +23,7 @@ interface JoinRequestRowProps {
 
 const AVATAR_SIZE = 36;
 const AVATAR_GAP = 10;
-const MIN_PERSON_WIDTH = 150;
+const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 export default function JoinRequestRow({
   planId,
@@ -32,17 +32,38 @@ export default function JoinRequestRow({
   onDecline,
 }: JoinRequestRowProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const navigation = useAppNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const {user, note, guestCount} = request;
   const approval = useCommand(api.approveJoinRequest, {scope: `${planId}/${user.id}`});
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+  const actions = (
+    <View style={[styles.row, styles.actions]}>
+      <Button
+        aria-label={t('joinRequest.declineNamed', {name: user.displayName})}
+        label={t('joinRequest.decline')}
+        variant="secondaryText"
+        size="small"
+        isDisabled={isOffline || approval.isPending}
+        onPress={onDecline}
+      />
+      <Button
+        aria-label={t('joinRequest.approveNamed', {name: user.displayName})}
+        label={t('joinRequest.approve')}
+        size="compact"
+        isBusy={approval.isPending}
+        isDisabled={isOffline || !hasRoom}
+        onPress={() => approval.run({planId, userId: user.id})}
+      />
+    </View>
+  );
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <Touchable
           onPress={() => navigation.push('Profile', {userId: user.id})}
-          style={[styles.person, {flexBasis: MIN_PERSON_WIDTH * fontScale}]}>
+          style={styles.person}>
           <Avatar user={user} size={AVATAR_SIZE} />
           <View style={styles.text}>
             <AppText variant="row">
@@ -54,24 +75,7 @@ export default function JoinRequestRow({
             <TrustLine signals={request} />
           </View>
         </Touchable>
-        <View style={[styles.row, styles.actions]}>
-          <Button
-            aria-label={t('joinRequest.declineNamed', {name: user.displayName})}
-            label={t('joinRequest.decline')}
-            variant="secondaryText"
-            size="small"
-            isDisabled={isOffline || approval.isPending}
-            onPress={onDecline}
-          />
-          <Button
-            aria-label={t('joinRequest.approveNamed', {name: user.displayName})}
-            label={t('joinRequest.approve')}
-            size="compact"
-            isBusy={approval.isPending}
-            isDisabled={isOffline || !hasRoom}
-            onPress={() => approval.run({planId, userId: user.id})}
-          />
-        </View>
+        {!isStacked && actions}
       </View>
       {note ? (
         <AppText variant="secondary" color="text" style={styles.note}>
@@ -83,6 +87,7 @@ export default function JoinRequestRow({
           {t('joinRequest.noRoom')}
         </AppText>
       )}
+      {isStacked && actions}
     </View>
   );
 }
@@ -90,7 +95,7 @@ export default function JoinRequestRow({
 const styles = StyleSheet.create({
   container: {paddingHorizontal: 14, paddingTop: 6, paddingBottom: SPACING.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10},
-  person: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP},
+  person: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP},
   text: {flex: 1},
   actions: {maxWidth: '100%', marginLeft: 'auto'},
   note: {marginLeft: AVATAR_SIZE + AVATAR_GAP},

@@ -29,7 +29,7 @@ export default function PlanBanner({plan}: PlanBannerProps): React.JSX.Element {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     banner: {backgroundColor: colors.accentTint},
-    cover: {width: '100%', aspectRatio: 9 / 4},
+    cover: {width: '100%', aspectRatio: 5 / 2},
     emoji: {
       paddingVertical: 34,
       fontSize: 48,

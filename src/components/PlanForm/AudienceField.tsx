@@ -95,7 +95,7 @@ export default memo(function AudienceField({
             );
           })}
         </ListGroup>
-        <Hint icon={faEye} text={visibility} style={styles.visibility} />
+        <Hint icon={faEye} text={visibility} variant="caption" style={styles.visibility} />
         {query.failure && <QueryStatus query={query} />}
         {groups.length > 0 && (
           <>

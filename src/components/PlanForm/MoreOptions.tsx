@@ -79,7 +79,7 @@ export default function MoreOptions({
               value={minimumStep}
               lowerValue={minimumStep >= min ? minimumStep - 1 : undefined}
               higherValue={minimumStep < (capacity ?? max) ? minimumStep + 1 : undefined}
-              formatValue={step => (step < min ? '–' : String(step))}
+              formatValue={step => (step < min ? t('planOptions.noMinimum') : String(step))}
               onChange={step => changeValues({minimumCount: step < min ? null : step})}
             />
           }
