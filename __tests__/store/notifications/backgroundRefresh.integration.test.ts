@@ -71,6 +71,17 @@ describe('with no running store', () => {
     expect(await app.platform.tokenStore.readTokens()).toBeNull();
   });
 
+  it('keeps the time at which the user left the app, which limits the restoration of screens', async () => {
+    const {backgroundedAtMs} = app.store.getState().navigation;
+    app.stop();
+
+    await runBackgroundRefresh(app.platform);
+
+    await app.start();
+    expect(backgroundedAtMs).toBeGreaterThan(0);
+    expect(app.store.getState().navigation).toMatchObject({backgroundedAtMs});
+  });
+
   it('ends when the user opens the app, whose store keeps running', async () => {
     app.stop();
     app.setOnline(false);

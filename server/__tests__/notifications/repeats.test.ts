@@ -126,7 +126,7 @@ it('replaces a repeated request and a repeated pin, and mails each once per 15 m
   const plan = await createTestPlan(host, {attendees: [attendee], startAt});
   const params = {planId: plan.id};
   await host.fetchBody(endpoints.updatePlan, {params, body: {audience: 'approval'}});
-  await takeAlerts(host);
+  await host.fetchBody(endpoints.markNotificationsRead, {body: {}});
   const message = await (await connectRecorder(host, plan)).sendText(plan, 'Bring shoes');
   const mailCounts = [];
 
