@@ -86,10 +86,10 @@ describe('text schemas', () => {
 it.each([
   ['Ava T', 'Ava T'],
   ['José 👨‍👩‍👧‍👦 東京', 'José 👨‍👩‍👧‍👦 東京'],
-  ['נועה כהן', '\u2068נועה כהן\u2069'],
-  ['علي', '\u2068علي\u2069'],
-  ['Ava\u202eT', '\u2068AvaT\u2069'],
-  ['\u2069\u2067Ava', '\u2068Ava\u2069'],
+  ['נועה כהן', '\u200e\u2068נועה כהן\u2069'],
+  ['علي', '\u200e\u2068علي\u2069'],
+  ['Ava\u202eT', '\u200e\u2068AvaT\u2069'],
+  ['\u2069\u2067Ava', '\u200e\u2068Ava\u2069'],
 ])('isolates %j as %j', (text, expectedText) => {
   expect(isolateText(text)).toBe(expectedText);
 });

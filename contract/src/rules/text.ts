@@ -42,5 +42,7 @@ export function getGraphemes(text: string): string[] {
  */
 export function isolateText(text: string): string {
   const content = text.replace(BIDI_CONTROL_PATTERN, '');
-  return content === text && !RIGHT_TO_LEFT_PATTERN.test(text) ? text : `\u2068${content}\u2069`;
+  if (content === text && !RIGHT_TO_LEFT_PATTERN.test(text)) return text;
+  // U+200E is for HTML's dir="auto", which takes a sentence's direction from inside an isolate too.
+  return `\u200e\u2068${content}\u2069`;
 }

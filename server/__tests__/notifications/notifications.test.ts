@@ -40,8 +40,8 @@ describe('text', () => {
   });
 
   it.each([
-    ['נועה כהן', '\u2068נועה כהן\u2069 joined your plan'],
-    ['Ava\u202e T', '\u2068Ava T\u2069 joined your plan'],
+    ['נועה כהן', '\u200e\u2068נועה כהן\u2069 joined your plan'],
+    ['Ava\u202e T', '\u200e\u2068Ava T\u2069 joined your plan'],
     ['Ava T', 'Ava T joined your plan'],
   ])(
     'keeps the word order of a title and a mail subject with the name %s',
