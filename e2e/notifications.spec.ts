@@ -1,5 +1,14 @@
-import {endpoints, MINUTE_MS} from '@nowish/contract';
-import {expect, getButton, getExactText, openSettings, pressButtons, test} from './support';
+import {DEEP_LINK_PREFIX, endpoints, MINUTE_MS} from '@nowish/contract';
+import {
+  expect,
+  getButton,
+  getExactText,
+  getVisibleText,
+  openSettings,
+  pressButtons,
+  test,
+  waitForHandoff,
+} from './support';
 
 test('a background refresh completes while timers are paused, as they are on Android', async ({
   host,
@@ -56,4 +65,34 @@ test('nearby alerts ask for a location and for permission, and say when a city m
   });
   await member.call(endpoints.updateCurrentUser, {body: {cityId: city.id}});
   await expect(getExactText(page, `Your nearby alerts are now for ${city.name}`)).toBeVisible();
+});
+
+test('a right-to-left name does not reverse the title of its notification', async ({
+  host,
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  await createPlan(host, {attendees: [await createUser({displayName: 'נועה כהן'})]});
+  const {page} = await createDevice({user: host, deepLink: `${DEEP_LINK_PREFIX}notifications`});
+
+  await expect(getVisibleText(page, 'joined your plan')).toHaveCSS('direction', 'ltr');
+});
+
+test('a first join offers the alarm setting once its safety tips are dismissed', async ({
+  host,
+  member,
+  createPlan,
+  openPlan,
+}) => {
+  const device = await openPlan(member, await createPlan(host));
+  const {page} = device;
+  await device.setState({canScheduleExactly: false});
+
+  await pressButtons(page, 'Join');
+  await expect(getButton(page, 'Got it')).toBeVisible();
+  await expect(getButton(page, 'Allow')).toBeHidden();
+  await pressButtons(page, 'Got it', 'Allow');
+
+  expect(await waitForHandoff(device)).toEqual({type: 'settings'});
 });

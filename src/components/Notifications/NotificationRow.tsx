@@ -1,6 +1,6 @@
 import type {Notification} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
@@ -10,6 +10,8 @@ import AppText from '../shared/AppText';
 import IconTile from '../shared/IconTile';
 import ListRow from '../shared/ListRow';
 import {NOTIFICATION_TILES} from './notificationTiles';
+
+const BODY_LINE_COUNT = 3;
 
 interface NotificationRowProps {
   notification: Notification;
@@ -24,6 +26,7 @@ export default function NotificationRow({
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
+  const {fontScale} = useWindowDimensions();
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const {type, title, body, url, createdAt} = notification;
   const time = formatter.formatTimestamp(Date.parse(createdAt), nowMs);
@@ -33,9 +36,8 @@ export default function NotificationRow({
         .filter(Boolean)
         .join(', ')}
       title={title}
-      titleLineCount={3}
       subtitle={body}
-      subtitleLineCount={3}
+      subtitleLineCount={Math.ceil(BODY_LINE_COUNT * fontScale)}
       leading={<IconTile {...NOTIFICATION_TILES[type]} size={40} />}
       trailing={
         <View style={styles.status}>

@@ -2,7 +2,7 @@ import {isAnyOf, type Action} from '@reduxjs/toolkit';
 import {call, put, select, takeLeading} from 'typed-redux-saga';
 import {showActionNotice} from '../notices/sagas';
 import {postPlan} from '../planForm/requests';
-import {selectOwnLivePlans} from '../plans/selectors';
+import {selectOwnLivePlans, selectWatchedPlanIds} from '../plans/selectors';
 import {api} from '../requests/api';
 import {runRequest} from '../requests/sagas';
 import type {RootState} from '../rootReducer';
@@ -26,6 +26,14 @@ function isAlertRequest(action: Action): boolean {
   );
 }
 
+/** The offer would replace another notice, or cover the safety tips of a first join. */
+function selectCanShowOffer(state: RootState): boolean {
+  return (
+    state.notices.current === null &&
+    !selectWatchedPlanIds(state).some(planId => planId === state.planDetail.safetyTipsPlanId)
+  );
+}
+
 function* offerExactAlarmsOnce(): Saga {
   const {platform, i18n} = yield* getServices();
   const {hasPermission, hasOfferedExactAlarms} = yield* select(
@@ -34,7 +42,7 @@ function* offerExactAlarmsOnce(): Saga {
   if (!hasPermission || hasOfferedExactAlarms || (yield* select(selectOwnLivePlans)).length === 0)
     return;
   if (yield* call(platform.pushGateway.canScheduleExactly)) return;
-  yield* waitUntil(state => state.notices.current === null);
+  yield* waitUntil(selectCanShowOffer);
   yield* put(exactAlarmsOffered());
   const isAccepted = yield* showActionNotice({
     message: i18n.t('notifications.exactAlarmOffer'),
