@@ -39,6 +39,7 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           value={state.position}
           onChange={position => phone.launch({state: {position}})}
         />
+        <p className="hint">Streets are drawn for Montevideo only.</p>
         <SelectRow
           label="Location"
           options={LOCATION_PERMISSIONS}
@@ -56,7 +57,6 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           isOn={state.canScheduleExactly}
           onChange={canScheduleExactly => device.setState({canScheduleExactly})}
         />
-        <p className="hint">Streets are drawn for Montevideo only.</p>
       </Section>
       <Section title="System">
         <SwitchRow
@@ -74,6 +74,14 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           isOn={state.isSuspended}
           onChange={isSuspended => device.setState({isForeground: false, isSuspended})}
         />
+        <div className="button-row">
+          <button
+            className="pill"
+            disabled={state.isForeground || isRefreshing}
+            onClick={() => startRefresh(() => backgroundRefreshGateway.runTask())}>
+            Run background refresh
+          </button>
+        </div>
         <SwitchRow
           label="Dark mode"
           isOn={phone.isDark}
@@ -116,14 +124,6 @@ export default function PhoneControls({phone, platform}: PhoneControlsProps): Re
           </button>
           <button className="pill" onClick={() => phone.launch(FRESH_INSTALL)}>
             <Icon icon={faTrashCan} /> Fresh install
-          </button>
-        </div>
-        <div className="button-row">
-          <button
-            className="pill"
-            disabled={state.isForeground || isRefreshing}
-            onClick={() => startRefresh(() => backgroundRefreshGateway.runTask())}>
-            Run background refresh
           </button>
         </div>
       </Section>
