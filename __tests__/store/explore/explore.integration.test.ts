@@ -281,17 +281,15 @@ describe('live updates', () => {
     await expectPlanIds(app, []);
   });
 
-  it('removes an attendee who blocks the viewer from a visible card', async () => {
+  it('removes a plan whose attendee blocks the viewer', async () => {
     const [attendee, user] = await createTestUsers(server, 2);
     const plan = await postPlan({attendees: [attendee]});
     const app = await startExplore(user);
-    showPlans(app, [plan.id]);
-    expect(app.select(selectPlan, plan.id).attendeeIds).toContain(attendee.id);
+    await expectPlanIds(app, [plan.id]);
 
     await attendee.fetchBody(endpoints.blockUser, {params: {userId: user.id}});
 
-    await app.waitForState(state => selectPlan(state, plan.id).attendeeIds.length === 1);
-    expect(app.select(selectPlan, plan.id).attendeeIds).toEqual([plan.hostId]);
+    await expectPlanIds(app, []);
   });
 
   it('retains a posted plan when an older search response arrives after it', async () => {

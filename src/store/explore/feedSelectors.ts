@@ -52,24 +52,22 @@ export const selectFeedItems = createSelector(
 
 /** A plan whose pin came from an event is not fetched: its subscription delivers it once it is visible. */
 export function selectFirstMissingPlanId(state: RootState): string | undefined {
-  const {isSearching, pageFailure, changedPlanIds, stalePlanIds, pinsById} = state.explore;
+  const {isSearching, pageFailure, changedPlanIds, pinsById} = state.explore;
   if (isSearching || pageFailure || selectSearchStatus(state) !== 'loaded') return undefined;
   const plansById = selectPlansById(state);
   return selectVisiblePlanIds(state).find(
-    planId =>
-      planId in pinsById &&
-      (planId in plansById ? planId in stalePlanIds : !(planId in changedPlanIds)),
+    planId => planId in pinsById && !(planId in plansById) && !(planId in changedPlanIds),
   );
 }
 
-/** The visible plans that are stale or not held, then those that follow `firstPlanId` in the feed. */
+/** The visible plans that are not held, then those that follow `firstPlanId` in the feed. */
 export function selectNextPagePlanIds(state: RootState, firstPlanId: string): string[] {
   const plansById = selectPlansById(state);
   const feedIds = selectMatchingPins(state).map(({id}) => id);
   return [
     ...new Set([...selectVisiblePlanIds(state), ...feedIds.slice(feedIds.indexOf(firstPlanId))]),
   ]
-    .filter(planId => !(planId in plansById) || planId in state.explore.stalePlanIds)
+    .filter(planId => !(planId in plansById))
     .slice(0, LIMITS.pageSize.default);
 }
 

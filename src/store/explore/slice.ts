@@ -5,7 +5,6 @@ import type {RequestFailure} from '../../types/RequestFailure';
 import {clockTicked} from '../device/slice';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {plansUnavailable} from '../plans/slice';
-import {entitiesReceived} from '../requests/entities';
 import {DEFAULT_SHEET_FILTERS, filtersSchema, type Filters} from './filters';
 
 const CACHED_PLAN_COUNT = 2 * LIMITS.pageSize.default;
@@ -28,8 +27,6 @@ interface ExploreState extends z.infer<typeof storedExploreSchema> {
   widerPins: PlanPin[];
   /** The plans of the events since the latest search started, which its response may predate. */
   changedPlanIds: Record<string, true>;
-  /** The held plans that are fetched again once they are visible. */
-  stalePlanIds: Record<string, true>;
   /** The plans whose pins an event added within the last second. */
   addedPlanIds: string[];
   /** The plans on screen, by the key of their list. */
@@ -59,7 +56,6 @@ const initialState: ExploreState = {
   pinsById: {},
   widerPins: [],
   changedPlanIds: {},
-  stalePlanIds: {},
   addedPlanIds: [],
   visiblePlanIds: {},
   isSearching: false,
@@ -143,9 +139,6 @@ const slice = createSlice({
       state.addedPlanIds = addedIds;
       setLoadedPlanIds(state, [...state.loadedPlanIds, ...addedIds]);
     },
-    plansInvalidated(state, {payload: planIds}: PayloadAction<string[]>) {
-      for (const planId of planIds) state.stalePlanIds[planId] = true;
-    },
     visiblePlansChanged(state, {payload}: PayloadAction<{listKey: string; planIds: string[]}>) {
       if (payload.planIds.length > 0) state.visiblePlanIds[payload.listKey] = payload.planIds;
       else delete state.visiblePlanIds[payload.listKey];
@@ -162,9 +155,6 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(entitiesReceived, (state, {payload: {plans}}) => {
-        for (const {id} of plans) delete state.stalePlanIds[id];
-      })
       .addCase(plansUnavailable, (state, {payload: planIds}) => {
         for (const planId of planIds) removePin(state, planId);
       })
@@ -184,7 +174,6 @@ export const {
   searchFailed,
   widerPinsReceived,
   pinsChanged,
-  plansInvalidated,
   visiblePlansChanged,
   pageRequested,
   pageReceived,
