@@ -34,7 +34,8 @@ interface PlanMapProps {
 
 /** Zooming in cannot separate the pins of a cluster below this radius, so it opens as a list. */
 const MIN_ZOOMABLE_RADIUS_KM = 0.03;
-const CLUSTER_PADDING_RATIO = 2;
+/** Leaves room for half of a pin at each edge. */
+const CLUSTER_PADDING_RATIO = 1.5;
 /** The space that a selected pin keeps above its card. */
 const SELECTED_PIN_MARGIN = 8;
 /** The box of the widest pin. "10:30 PM" needs a wider one than "22:30". */
