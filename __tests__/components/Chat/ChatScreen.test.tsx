@@ -150,7 +150,7 @@ it('says who can read, collapses joins, isolates a right-to-left name, and saves
 
   expect(screen.getByText('Anyone who joins can read the whole chat')).toBeOnTheScreen();
   expect(screen.getByText('Rick joined and left')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('You, \u2068נועה כהן\u2069 and 2 others joined'));
+  fireEvent.press(screen.getByText('You, \u200e\u2068נועה כהן\u2069 and 2 others joined'));
   expect(screen.getByText(/Tom and Leo joined$/)).toBeOnTheScreen();
   expect(requestNames).toEqual([]);
 });
