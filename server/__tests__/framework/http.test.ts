@@ -7,6 +7,7 @@ import {
   countByStatus,
   createTestPlan,
   createTestUser,
+  createTestUsers,
   MONTEVIDEO,
   setUpTestServer,
   startTestInstance,
@@ -19,6 +20,23 @@ let user: TestUser;
 
 beforeEach(async () => {
   user = await createTestUser(server);
+});
+
+it('compresses a large response for a client that accepts gzip, and no other', async () => {
+  const headers = {'accept-encoding': 'br, gzip'};
+  for (const host of await createTestUsers(server, 12)) await createTestPlan(host);
+
+  const compressed = await user.call(endpoints.listNearbyPlans, {query: MONTEVIDEO, headers});
+  const plain = await user.call(endpoints.listNearbyPlans, {query: MONTEVIDEO});
+  const small = await user.call(endpoints.getCurrentUser, {headers});
+
+  expect([compressed, plain, small].map(({headers}) => headers['content-encoding'])).toEqual([
+    'gzip',
+    undefined,
+    undefined,
+  ]);
+  expect(compressed.headers.vary).toMatch(/accept-encoding/i);
+  expect(compressed.body).toEqual(plain.body);
 });
 
 describe('request parsing', () => {
