@@ -42,8 +42,7 @@ function getRowId(row: ChatRow): string {
 }
 
 function getRowType(row: ChatRow): string {
-  if (row.attendanceEvents) return 'attendance';
-  return row.isOwn ? 'own' : 'received';
+  return row.attendanceEvents ? 'attendance' : 'message';
 }
 
 /** Not memoised: in a `memo` component, React 19.2 never updates a `useEffectEvent` callback. */
@@ -86,14 +85,14 @@ export default function MessageList({
   const [highlightedId, setHighlightedId] = useState<string>();
   const isFollowing = isAtEnd && !isExcerpt && targetIndex < 0;
 
+  // FlashList's own `scrollToEnd` waits for a timer, which can fire after a scroll to a target.
   function followEnd(): void {
-    if (isFollowing && isLoaded) list.current?.scrollToEnd({animated: false});
+    if (isFollowing && isLoaded) list.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
   }
 
-  /** Shows a new row in the frame that adds it. The list's own `scrollToEnd` waits for a timer. */
+  /** Shows a new row in the frame that adds it. */
   function handleLayoutCommit(): void {
-    if (isFollowing && rows !== committedRows.current)
-      list.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    if (rows !== committedRows.current) followEnd();
     committedRows.current = rows;
   }
 
@@ -134,8 +133,9 @@ export default function MessageList({
       contentHeight: contentSize.height,
       viewportHeight: layoutMeasurement.height,
     };
+    const previousPosition = scrollPosition.current ?? position;
     setIsAtEnd(
-      isFollowingAfterScroll(isAtEnd, scrollPosition.current ?? position, position) && !isExcerpt,
+      wasAtEnd => isFollowingAfterScroll(wasAtEnd, previousPosition, position) && !isExcerpt,
     );
     scrollPosition.current = position;
     handleVisibleRows();
