@@ -1,11 +1,12 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ChatEntry} from './chatRows';
 import {MessageActionsContext, type MessageActions} from './messageActions';
 import MessageOptionsSheet from './MessageOptionsSheet';
 
-interface MessageActionsProviderProps extends Omit<MessageActions, 'openOptions'> {
+interface MessageActionsProviderProps extends Pick<MessageActions, 'isWritable' | 'revealMessage'> {
   children: React.ReactNode;
 }
 
@@ -15,18 +16,20 @@ export default function MessageActionsProvider({
   revealMessage,
   children,
 }: MessageActionsProviderProps): React.JSX.Element {
+  const {t} = useTranslation();
   const {hapticsGateway} = usePlatform();
   const {open: openSheet, target, props: sheetProps} = useSheet<ChatEntry>();
   const actions = useMemo<MessageActions>(
     () => ({
       isWritable,
       revealMessage,
+      optionsLabel: t('chat.messageOptions'),
       openOptions(entry) {
         hapticsGateway.play('selection');
         openSheet(entry);
       },
     }),
-    [hapticsGateway, isWritable, openSheet, revealMessage],
+    [hapticsGateway, isWritable, openSheet, revealMessage, t],
   );
   return (
     <MessageActionsContext value={actions}>

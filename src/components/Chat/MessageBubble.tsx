@@ -1,13 +1,12 @@
-import {use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {getTint, RADII, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
-import Touchable from '../shared/Touchable';
 import {isQueuedMessage, type ChatEntry} from './chatRows';
-import {MessageActionsContext, useOptionProps} from './messageActions';
+import {useOptionProps} from './messageActions';
 import MessageText from './MessageText';
 import QuoteBlock from './QuoteBlock';
+import QuoteButton from './QuoteButton';
 
 interface MessageBubbleProps {
   entry: ChatEntry;
@@ -16,27 +15,32 @@ interface MessageBubbleProps {
 
 const TAIL_RADIUS = 6;
 
+function RemovalText(): React.JSX.Element {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <AppText color="secondary" style={styles.removed}>
+      {t('chat.removedMessage')}
+    </AppText>
+  );
+}
+
 /** The quote and the text of a message. Empty for a photo that has neither. */
 export default function MessageBubble({
   entry,
   isOwn,
 }: MessageBubbleProps): React.JSX.Element | null {
-  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {revealMessage} = use(MessageActionsContext);
   const optionProps = useOptionProps(entry);
   const isQueued = isQueuedMessage(entry);
   const isSent = isOwn && !isQueued;
   const shape = [styles.bubble, isOwn ? styles.ownTail : styles.receivedTail];
   const quoteSource = isQueued ? entry.replyToMessageId : entry.replyTo;
-  const quotedNumber = isQueued ? null : entry.replyTo?.sequenceNumber;
 
   if (!isQueued && entry.messageType === 'removed') {
     return (
       <View style={[shape, styles.text]}>
-        <AppText color="secondary" style={styles.removed}>
-          {t('chat.removedMessage')}
-        </AppText>
+        <RemovalText />
       </View>
     );
   }
@@ -44,13 +48,9 @@ export default function MessageBubble({
   return (
     <View style={[shape, styles.received, isSent && styles.sent, isQueued && styles.queued]}>
       {quoteSource && (
-        <Touchable
-          {...optionProps}
-          accessibilityHint={quotedNumber ? t('chat.showQuoted') : undefined}
-          onPress={() => quotedNumber && revealMessage?.(quotedNumber)}
-          style={[styles.quote, !entry.text && styles.onlyQuote]}>
+        <QuoteButton entry={entry}>
           <QuoteBlock planId={entry.planId} source={quoteSource} style={isOwn && styles.received} />
-        </Touchable>
+        </QuoteButton>
       )}
       {entry.text ? (
         // The text has no button role, because it can contain links.
@@ -75,8 +75,6 @@ const createStyles = ({colors}: Theme) =>
     received: {backgroundColor: colors.card},
     sent: {borderColor: colors.accent, backgroundColor: colors.accent},
     queued: {borderColor: colors.accent, backgroundColor: getTint(colors.accent)},
-    quote: {marginTop: 6, marginHorizontal: 6, marginBottom: -2},
-    onlyQuote: {marginBottom: 6},
     text: {paddingHorizontal: 14, paddingVertical: 9},
     removed: {fontStyle: 'italic'},
     pressed: {opacity: 0.6},

@@ -5,13 +5,14 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useUser} from '../../hooks/useUsers';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
+import MessageTime from './MessageTime';
 
 interface MessageHeaderProps {
   senderId: string | null;
-  time: string;
+  timeMs: number;
 }
 
-export default function MessageHeader({senderId, time}: MessageHeaderProps): React.JSX.Element {
+export default function MessageHeader({senderId, timeMs}: MessageHeaderProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sender = useUser(senderId);
@@ -23,7 +24,8 @@ export default function MessageHeader({senderId, time}: MessageHeaderProps): Rea
         style={styles.name}>
         {sender ? isolateText(sender.displayName) : t('common.deletedUser')}
       </AppText>
-      {` · ${time}`}
+      {' · '}
+      <MessageTime timeMs={timeMs} />
     </AppText>
   );
 }

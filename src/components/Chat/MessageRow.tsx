@@ -1,13 +1,8 @@
 import {ATTENDANCE_OUTCOMES, summarizeAttendance} from '@nowish/contract';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
-import {useFormatter} from '../../hooks/useFormatter';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectCurrentMinuteMs} from '../../store/device/selectors';
-import {SPACING} from '../../theme';
-import AppText from '../shared/AppText';
 import AttendanceLine from './AttendanceLine';
 import {isQueuedMessage} from './chatRows';
+import DaySeparator from './DaySeparator';
 import SystemLine from './SystemLine';
 import UnreadMarker from './UnreadMarker';
 import UserMessage, {type UserMessageProps} from './UserMessage';
@@ -22,8 +17,6 @@ export default memo(function MessageRow({
   ...props
 }: MessageRowProps): React.JSX.Element {
   const {id, entry, timeMs, startsDay, attendanceEvents} = props;
-  const formatter = useFormatter();
-  const nowMs = useAppSelector(state => (startsDay ? selectCurrentMinuteMs(state) : 0));
 
   function renderContent(): React.ReactNode {
     if (isQueuedMessage(entry) || entry.messageType !== 'system')
@@ -39,15 +32,9 @@ export default memo(function MessageRow({
 
   return (
     <>
-      {startsDay && (
-        <AppText role="heading" variant="sectionLabel" isCentered style={styles.day}>
-          {formatter.formatDay(timeMs, nowMs)}
-        </AppText>
-      )}
+      {startsDay && <DaySeparator timeMs={timeMs} />}
       {unreadCount !== undefined && <UnreadMarker count={unreadCount} />}
       {renderContent()}
     </>
   );
 });
-
-const styles = StyleSheet.create({day: {paddingTop: SPACING.gutter}});

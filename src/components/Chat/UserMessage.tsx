@@ -1,6 +1,5 @@
 import {use} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useFormatter} from '../../hooks/useFormatter';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import {isQueuedMessage, type ChatRow} from './chatRows';
@@ -9,6 +8,7 @@ import {MessageActionsContext} from './messageActions';
 import MessageBubble from './MessageBubble';
 import MessageHeader from './MessageHeader';
 import MessagePhoto from './MessagePhoto';
+import MessageTime from './MessageTime';
 import ReactionPills from './ReactionPills';
 import SenderAvatar from './SenderAvatar';
 import SwipeToReply from './SwipeToReply';
@@ -26,7 +26,6 @@ export default function UserMessage({
   isHighlighted,
 }: UserMessageProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
-  const formatter = useFormatter();
   const {isWritable} = use(MessageActionsContext);
   const isQueued = isQueuedMessage(entry);
   const isReceived = !isQueued && !isOwn;
@@ -48,9 +47,7 @@ export default function UserMessage({
           </View>
         )}
         <View style={[styles.content, isOwn && styles.ownRow]}>
-          {isReceived && startsGroup && (
-            <MessageHeader senderId={entry.senderId} time={formatter.formatTime(timeMs)} />
-          )}
+          {isReceived && startsGroup && <MessageHeader senderId={entry.senderId} timeMs={timeMs} />}
           {(isQueued ? entry.photo : entry.photoUrl) ? <MessagePhoto entry={entry} /> : null}
           <MessageBubble entry={entry} isOwn={isOwn} />
         </View>
@@ -63,7 +60,7 @@ export default function UserMessage({
       {isQueued && <DeliveryStatus message={entry} />}
       {!isQueued && isOwn && endsGroup && (
         <AppText variant="caption" style={styles.time}>
-          {formatter.formatTime(timeMs)}
+          <MessageTime timeMs={timeMs} />
         </AppText>
       )}
     </SwipeToReply>

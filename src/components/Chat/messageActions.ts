@@ -1,10 +1,11 @@
 import {createContext, use} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {PressableProps} from 'react-native';
 import type {ChatEntry} from './chatRows';
 
 export interface MessageActions {
   isWritable: boolean;
+  /** Translated once, because `useTranslation` copies the i18n instance on each mount. */
+  optionsLabel?: string;
   openOptions: (entry: ChatEntry) => void;
   revealMessage?: (sequenceNumber: number) => void;
 }
@@ -18,10 +19,9 @@ export const MessageActionsContext = createContext<MessageActions>({
 
 /** Opens a message's options by a long press, or by a screen reader's action. */
 export function useOptionProps(entry: ChatEntry): Omit<PressableProps, 'style'> {
-  const {t} = useTranslation();
-  const {openOptions} = use(MessageActionsContext);
+  const {openOptions, optionsLabel} = use(MessageActionsContext);
   return {
-    accessibilityActions: [{name: 'longpress', label: t('chat.messageOptions')}],
+    accessibilityActions: [{name: 'longpress', label: optionsLabel}],
     onAccessibilityAction: () => openOptions(entry),
     onLongPress: () => openOptions(entry),
     delayLongPress: LONG_PRESS_DELAY_MS,
