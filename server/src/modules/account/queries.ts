@@ -24,7 +24,7 @@ export async function anonymizeUser(
     .execute();
 }
 
-/** Deletes all that could still notify the user, and the notifications that name them. */
+/** Deletes all that could still notify the user. */
 export async function deleteNotificationState(
   transaction: Transaction,
   userId: string,

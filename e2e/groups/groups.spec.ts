@@ -59,7 +59,14 @@ test('a retry after a lost response creates one group, with the name last typed'
   createDevice,
 }) => {
   const {page} = await createDevice({user: host});
-  await page.route('**/groups', route => route.fetch().then(() => route.abort()), {times: 1});
+  await page.route(
+    '**/groups',
+    async route => {
+      await host.call(endpoints.createGroup, {body: route.request().postDataJSON()});
+      await route.abort('connectionreset');
+    },
+    {times: 1},
+  );
   await pressButtons(page, 'Your profile', /^New group/);
   await getNameField(page).fill('Thursday fotball');
   await pressSheetButton(page, 'Create group');
