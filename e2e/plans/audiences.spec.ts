@@ -19,7 +19,14 @@ import {
   waitForHandoff,
 } from '../support';
 
-test('an outsider asks with a note, and sees the place and the names once the host approves', async ({host, member, createUser, createPlan, createDevice, openPlan}) => {
+test('an outsider asks with a note, and sees the place and the names once the host approves', async ({
+  host,
+  member,
+  createUser,
+  createPlan,
+  createDevice,
+  openPlan,
+}) => {
   const attendee = await createUser({displayName: 'Sofi M'});
   const plan = await createPlan(host, {audience: 'approval'});
   await attendee.call(endpoints.createJoinRequest, {params: {planId: plan.id}, body: {}});
@@ -45,7 +52,12 @@ test('an outsider asks with a note, and sees the place and the names once the ho
   expect((await device.getState()).hapticEffects).toContain('success');
 });
 
-test('a withdrawn request leaves the list of the host, and a declined requester loses the plan', async ({host, member, createPlan, openPlan}) => {
+test('a withdrawn request leaves the list of the host, and a declined requester loses the plan', async ({
+  host,
+  member,
+  createPlan,
+  openPlan,
+}) => {
   const plan = await createPlan(host, {audience: 'approval'});
   const {page: hostPage} = await openPlan(host, plan);
   const {page} = await openPlan(member, plan);
@@ -61,7 +73,11 @@ test('a withdrawn request leaves the list of the host, and a declined requester 
   await expect(getExactText(hostPage, '1 request')).toBeHidden();
 });
 
-test('a person with no account goes from the link of an invite-only plan to its chat', async ({host, server, createDevice}) => {
+test('a person with no account goes from the link of an invite-only plan to its chat', async ({
+  host,
+  server,
+  createDevice,
+}) => {
   const hostDevice = await createDevice({user: host});
   const {page: hostPage} = hostDevice;
   await startDraft(hostPage);
@@ -91,7 +107,14 @@ test('a person with no account goes from the link of an invite-only plan to its 
   await expect(getMessage(hostPage, 'See you there')).toBeVisible();
 });
 
-test('only the host resets a link, which an open invitation then cannot accept', async ({host, member, createUser, createPlan, createDevice, openPlan}) => {
+test('only the host resets a link, which an open invitation then cannot accept', async ({
+  host,
+  member,
+  createUser,
+  createPlan,
+  createDevice,
+  openPlan,
+}) => {
   const plan = await createPlan(host, {attendees: [member]});
   const memberDevice = await openPlan(member, plan);
   await pressButtons(memberDevice.page, 'Share', 'Copy');
@@ -111,7 +134,13 @@ test('only the host resets a link, which an open invitation then cannot accept',
   await expect(getExactText(page, 'This link no longer works')).toBeVisible();
 });
 
-test('the holder of the link of a full plan can report it, and set a capacity alert', async ({host, member, server, createPlan, createDevice}) => {
+test('the holder of the link of a full plan can report it, and set a capacity alert', async ({
+  host,
+  member,
+  server,
+  createPlan,
+  createDevice,
+}) => {
   const {id: planId} = await createPlan(host, {audience: 'invite', capacity: 2, guestCount: 1});
   const {url} = await host.call(endpoints.createPlanLink, {params: {planId}});
   const device = await createDevice({user: member, deepLink: url});
@@ -120,7 +149,9 @@ test('the holder of the link of a full plan can report it, and set a capacity al
   await pressButtons(page, 'Report this invitation');
   await getRadio(page, 'Spam or scam').click();
   await pressButtons(page, 'Submit report');
-  await expect.poll(() => server.queryDatabase('select id from reports where target_id = $1', [planId])).toHaveLength(1);
+  await expect
+    .poll(() => server.queryDatabase('select id from reports where target_id = $1', [planId]))
+    .toHaveLength(1);
   await pressButtons(page, 'Close', 'Tell me if a spot opens');
   await expect(getButton(page, 'Turn off the alert')).toBeVisible();
   await host.call(endpoints.joinPlan, {params: {planId}, body: {guestCount: 0}});
@@ -128,4 +159,61 @@ test('the holder of the link of a full plan can report it, and set a capacity al
   await device.waitForNotification(/spot/i);
   await pressButtons(page, 'Join');
   await expect(getExactText(page, 'Corner Café')).toBeVisible();
+});
+
+test('a first join through a link asks for notification permission', async ({
+  host,
+  member,
+  createPlan,
+  createDevice,
+}) => {
+  const {id: planId} = await createPlan(host, {audience: 'invite'});
+  const {url} = await host.call(endpoints.createPlanLink, {params: {planId}});
+  const device = await createDevice({
+    user: member,
+    deepLink: url,
+    notificationPermission: 'undetermined',
+  });
+
+  await pressButtons(device.page, 'Join');
+  await device.answerPermissionPrompt(true);
+
+  await expect(getExactText(device.page, 'You’re going')).toBeVisible();
+  expect(await device.getState()).toMatchObject({
+    notificationPermission: 'granted',
+    hapticEffects: ['success'],
+  });
+});
+
+test('My plans lists joined plans, and requests and capacity alerts under Waiting', async ({
+  host,
+  member,
+  createPlan,
+  createDevice,
+}) => {
+  await createPlan(host, {pitch: 'A plan that was joined', attendees: [member]});
+  const requestedPlan = await createPlan(host, {
+    pitch: 'A plan with approval',
+    audience: 'approval',
+  });
+  const fullPlan = await createPlan(host, {
+    pitch: 'A plan that is full',
+    capacity: 2,
+    guestCount: 1,
+  });
+  await member.call(endpoints.createJoinRequest, {params: {planId: requestedPlan.id}, body: {}});
+  await member.call(endpoints.createCapacityAlert, {params: {planId: fullPlan.id}});
+  const {page} = await createDevice({user: member});
+
+  await pressButtons(page, /^Your profile/);
+  await expect(getButton(page, /A plan that was joined.*2 going$/)).toBeVisible();
+  await expect(getButton(page, /A plan with approval.*You asked to join/)).toBeVisible();
+  await expect(getButton(page, /A plan that is full.*Waiting for a spot/)).toBeVisible();
+  await host.call(endpoints.approveJoinRequest, {
+    params: {planId: requestedPlan.id, userId: member.id},
+  });
+  await host.call(endpoints.cancelPlan, {params: {planId: fullPlan.id}, body: {}});
+
+  await expect(getButton(page, /A plan with approval.*2 going$/)).toBeVisible();
+  await expect(getExactText(page, 'Waiting')).toBeHidden();
 });

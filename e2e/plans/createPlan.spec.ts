@@ -1,5 +1,6 @@
 import {DAY_MS, MINUTE_MS, type Plan} from '@nowish/contract';
 import type {Route} from '@playwright/test';
+import {ApiUser} from '../../dev/api/ApiUser';
 import {
   createPhotoFile,
   expect,
@@ -12,6 +13,7 @@ import {
   postDraft,
   pressButtons,
   startDraft,
+  submitEmailAndCode,
   test,
 } from '../support';
 
@@ -151,14 +153,19 @@ test('a draft outlasts closing the form and restarting the app, until it is disc
   await expect(getRadio(page, '+30 min')).toBeChecked();
 });
 
-test('a cover that finishes uploading after its draft was discarded is not in the next draft', async ({host, createDevice}) => {
+test('a cover that finishes uploading after its draft was discarded is not in the next draft', async ({
+  host,
+  createDevice,
+}) => {
   const device = await createDevice({user: host});
   const {page} = device;
   const heldRoutes: Route[] = [];
   await page.route('**/media', route => void heldRoutes.push(route));
   await startDraft(page, 'The discarded plan');
   await getButton(page, /^Cover photo/i).click();
-  await device.pickPhoto(await createPhotoFile(), () => getButton(page, 'Choose from gallery').click());
+  await device.pickPhoto(await createPhotoFile(), () =>
+    getButton(page, 'Choose from gallery').click(),
+  );
   await expect.poll(() => heldRoutes.length).toBe(1);
 
   await pressButtons(page, 'Close', 'Create plan', 'Discard');
@@ -193,4 +200,30 @@ test('a fourth plan shows the message of the server and retains the pitch', asyn
   await expect(page.getByRole('alert')).toContainText('You can host up to 3 plans');
   await expect(getButton(page, 'Retry')).toBeHidden();
   await expect(getPitchField(page)).toHaveValue('One plan too many');
+});
+
+test('a Post that finds the session expired returns to the form without an error', async ({
+  host,
+  server,
+  createDevice,
+}) => {
+  const {page} = await createDevice({user: host});
+  await startDraft(page);
+  await page.route(
+    '**/plans',
+    async route => {
+      await server.advanceClock(61 * DAY_MS);
+      await route.continue();
+    },
+    {times: 1},
+  );
+
+  await getButton(page, 'Post').click();
+  await submitEmailAndCode(page, server, host.email);
+
+  await expect(getPitchField(page)).toHaveValue(PITCH);
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(await postDraft(page, new ApiUser(server, await server.signIn(host.email)))).toMatchObject(
+    {pitch: PITCH},
+  );
 });
