@@ -1,4 +1,4 @@
-import {getChatDeepLink, getPlanDeepLink} from '@nowish/contract';
+import {DEEP_LINK_PREFIX, getChatDeepLink, getPlanDeepLink} from '@nowish/contract';
 import type {Page} from '@playwright/test';
 import type {RouteName} from '../../src/navigation/routes';
 import {
@@ -13,6 +13,7 @@ import {
   type Device,
 } from '../support';
 import type {TestServer} from '../support/TestServer';
+import type {GameData} from './gameData';
 import {LONG_NAME, LONG_PITCH, type MemberData} from './memberData';
 
 export interface BaseContext {
@@ -96,6 +97,19 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
       route: 'Explore',
       steps: ['Back', 'Close', ({device}) => device.setOffline(true)],
       expectedText: 'Offline',
+    },
+  ],
+  availability: [
+    {route: 'Explore', steps: [/^I’m free/], expectedText: 'How long'},
+    {route: 'Explore', steps: [/^I’m free until/], expectedText: 'You’re free until'},
+    {
+      route: 'AvailabilityMatch',
+      steps: [
+        // The screen replaces itself unless its search fails.
+        ({page}) => page.route(/startsBefore=.*limit=1\b/, route => route.fulfill({status: 500})),
+        ({device}) => device.openDeepLink(`${DEEP_LINK_PREFIX}availability/match?category=coffee`),
+      ],
+      expectedText: 'Retry',
     },
   ],
   'plan form': [
@@ -236,3 +250,26 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
     },
   ],
 };
+
+export const GAME_CASES: ScreenCase<BaseContext & GameData>[] = [
+  {route: 'Explore', steps: [], expectedText: 'Do it again?'},
+  {route: 'PlanDetail', steps: [/^Do it again/], expectedText: 'Keep this group'},
+  {
+    route: 'PlanDetail',
+    steps: [({device, weeklyPlan}) => device.openDeepLink(getPlanDeepLink(weeklyPlan.id))],
+    expectedText: 'Approve',
+  },
+  {route: 'PlanDetail', steps: ['Guests'], expectedText: 'Just me'},
+  {route: 'PlanDetail', steps: [closeSheet, 'Call it off'], expectedText: 'Only this week'},
+  {route: 'Attendees', steps: [closeSheet, 'Manage'], expectedText: 'Invited'},
+  {
+    route: 'Invitation',
+    steps: [({device, groupUrl}) => device.openDeepLink(groupUrl)],
+    expectedText: 'Join group',
+  },
+  {
+    route: 'PlanForm',
+    steps: ['Join group', 'Post to this group', /^Who can join/],
+    expectedText: 'No group',
+  },
+];

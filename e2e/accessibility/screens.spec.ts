@@ -1,9 +1,15 @@
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {expect, expectAccessibleScreen, generateEmail, MONTEVIDEO_POSITION} from '../support';
-import {test} from './memberData';
+import {test} from './gameData';
 import {openScreen} from './openScreen';
-import {GUEST_CASES, MEMBER_CASES, type BaseContext, type ScreenCase} from './screenCases';
+import {
+  GAME_CASES,
+  GUEST_CASES,
+  MEMBER_CASES,
+  type BaseContext,
+  type ScreenCase,
+} from './screenCases';
 
 const ROUTES_URL = new URL('../../src/navigation/routes.ts', import.meta.url);
 const VIEWPORT = {width: 320, height: 844};
@@ -53,7 +59,7 @@ test('every route has an accessibility case', async () => {
   const source = await readFile(ROUTES_URL, 'utf8');
   const [declaration] = /^export type RootStackParamList = \{.*?^\};/ms.exec(source)!;
   const routeNames = declaration.match(/(?<=^ {2})\w+(?=:)/gm);
-  const screenCases = [GUEST_CASES, ...Object.values(MEMBER_CASES)].flat();
+  const screenCases = [GUEST_CASES, GAME_CASES, ...Object.values(MEMBER_CASES)].flat();
 
   expect(new Set(screenCases.map(({route}) => route))).toEqual(new Set(routeNames));
 });
@@ -61,6 +67,11 @@ test('every route has an accessibility case', async () => {
 test('the sign-up screens are accessible', async ({server, createDevice}) => {
   const device = await createDevice({viewport: VIEWPORT});
   await auditScreens(GUEST_CASES, {device, page: device.page, server, email: generateEmail()});
+});
+
+test('the game screens are accessible', async ({gameData, createDevice}) => {
+  const device = await createDevice({user: gameData.user, viewport: VIEWPORT});
+  await auditScreens(GAME_CASES, {...gameData, device, page: device.page});
 });
 
 for (const [area, screenCases] of Object.entries(MEMBER_CASES)) {
