@@ -3,7 +3,6 @@ import {getBackoffDelayMs} from '../../utils/retry';
 import {stateRestored} from '../lifecycleActions';
 import type {RootState} from '../rootReducer';
 import {delayWhileForeground, getServices, waitUntil, type Saga} from '../sagaEffects';
-import {selectStorableState} from '../storableState';
 import {stateReadFailed, stateReadRequested} from './actions';
 import type StateStorage from './StateStorage';
 import type {ReadOptions} from './StateStorage';
@@ -42,7 +41,9 @@ export function* restoreState(): Saga {
 /** Returns once the current state is in device storage. */
 export function* persistState(): Saga {
   const storage = yield* getContext<StateStorage>('stateStorage');
-  const state = yield* select(selectStorableState);
+  const state = yield* select(
+    yield* getContext<(state: RootState) => RootState>('selectStorableState'),
+  );
   yield* call(() => storage.writeState(state));
 }
 
