@@ -71,11 +71,12 @@ test('the feed of a newly chosen city opens at its top', async ({
   city,
   host,
   member,
+  createUser,
   createPlan,
   createDevice,
 }) => {
   await copyPlan(server, await createPlan(host), city, 20);
-  const firstPlan = await createPlan(host, {
+  const firstPlan = await createPlan(await createUser(), {
     pitch: 'Pastries by the temple',
     place: createPlace(EVORA, 0.5),
   });
