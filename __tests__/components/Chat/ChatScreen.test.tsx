@@ -130,6 +130,24 @@ it('shows a reaction at once, and undoes it with a notice when it fails', async 
   expect(screen.getByText('Your reaction wasn’t saved. This chat is read-only')).toBeOnTheScreen();
 });
 
+it('reports no failure for a reaction whose event arrived and whose response was lost', async () => {
+  const message = createMessage(1, {reactions: [{emoji: '👍', count: 1, isOwn: false}]});
+  const {emitServerEvent} = await renderChat([message]);
+  let rejectRequest;
+  jest
+    .mocked(ApiClient.prototype.request)
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectRequest = reject)));
+  fireEvent.press(screen.getByText('👍 1'));
+
+  const reactions = [{emoji: '👍', count: 2, isOwn: true}];
+  await emitServerEvent('message_updated', {...message, changeNumber: 1, reactions});
+  rejectRequest(new ApiError({code: 'SERVICE_UNAVAILABLE', message: 'Try again'}));
+  await flushUpdates();
+
+  expect(screen.getByRole('checkbox', {name: '👍 2 reactions'})).toBeChecked();
+  expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+});
+
 it('says who can read, collapses joins, isolates a right-to-left name, and saves no read position for joins', async () => {
   const createUser = (index, displayName) => ({
     id: createMessage(100 + index).id,

@@ -1,10 +1,11 @@
 import {REACTION_EMOJIS} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
+import {getOwnEmoji} from '../../store/chat/messageChanges';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredMessage} from '../../types/StoredMessage';
 import Touchable from '../shared/Touchable';
-import {getOwnEmoji, useReactionToggle} from './useReactionToggle';
+import {useReactionToggle} from './useReactionToggle';
 
 interface ReactionPickerProps {
   message: StoredMessage;

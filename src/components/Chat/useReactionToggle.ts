@@ -1,12 +1,9 @@
 import type {ReactionEmoji} from '@nowish/contract';
 import {useAppDispatch} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
+import {getOwnEmoji} from '../../store/chat/messageChanges';
 import {messageChangeRequested} from '../../store/chat/slice';
 import type {StoredMessage} from '../../types/StoredMessage';
-
-export function getOwnEmoji({reactions}: StoredMessage): ReactionEmoji | undefined {
-  return reactions.find(reaction => reaction.isOwn)?.emoji;
-}
 
 /** Choosing the current reaction again removes it. */
 export function useReactionToggle(message: StoredMessage): (emoji: ReactionEmoji) => void {

@@ -4,6 +4,16 @@ import type {StoredMessage} from '../../types/StoredMessage';
 /** The user's own change to a message: a reaction, null for its removal, or a deletion. */
 export type MessageChange = ReactionEmoji | null | 'deleted';
 
+export function getOwnEmoji({reactions}: StoredMessage): ReactionEmoji | undefined {
+  return reactions.find(reaction => reaction.isOwn)?.emoji;
+}
+
+export function isChangeApplied(message: StoredMessage, change: MessageChange): boolean {
+  return change === 'deleted'
+    ? message.messageType === 'removed'
+    : (getOwnEmoji(message) ?? null) === change;
+}
+
 export function applyChange(message: StoredMessage, change: MessageChange): StoredMessage {
   if (message.messageType !== 'user') return message;
   if (change === 'deleted') {

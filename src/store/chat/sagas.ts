@@ -6,7 +6,7 @@ import {api} from '../requests/api';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {delayWhileForeground, getServices, waitUntil, type Saga} from '../sagaEffects';
-import {applyChange, type MessageChange} from './messageChanges';
+import {applyChange, isChangeApplied, type MessageChange} from './messageChanges';
 import {
   findMessage,
   selectChatHistory,
@@ -75,6 +75,9 @@ function* sendPendingChanges({planId, messageId}: MessageParams): Saga {
       yield* put(messageUpdated(applyChange(acceptedMessage, change)));
     yield* put(messageChangeSettled({planId, messageId, change, acceptedMessage}));
     if (outcome.status !== 'failed') continue;
+    // The response can be lost after the change's event has arrived.
+    const currentMessage = findMessage(yield* select(selectChatHistory, planId), messageId);
+    if (currentMessage && isChangeApplied(currentMessage, change)) continue;
     const reason = getFailureMessage(outcome.failure);
     yield* put(
       noticeShown({
