@@ -18,13 +18,13 @@ import SectionLabel from '../shared/SectionLabel';
 import StackHeader from '../shared/StackHeader';
 import PeopleSearchResults from './PeopleSearchResults';
 import PersonRow from './PersonRow';
-import {useNearbyPeople} from './useNearbyPeople';
+import {useLiveNearbyPeople} from './useNearbyPeople';
 
 export default function PeopleScreen({navigation}: ScreenProps<'People'>): React.JSX.Element {
   const {t} = useTranslation();
   const [inputText, setInputText] = useScreenState('searchText', '');
   const searchText = peopleSearchQuerySchema.shape.q.safeParse(inputText).data;
-  const nearbyQuery = useNearbyPeople();
+  const nearbyQuery = useLiveNearbyPeople();
   const hasSearchArea = useAppSelector(state => selectSearchArea(state) !== null);
   return (
     <Screen header={<StackHeader title={t('people.title')} />}>
