@@ -1,7 +1,9 @@
 import {endpoints, getPlanDeepLink, HOUR_MS} from '@nowish/contract';
 import {createLocale} from '../dev/preview/createLocale';
+import es from '../src/i18n/translations/es.json';
 import {
   expect,
+  generateEmail,
   getButton,
   getVisibleText,
   openSettings,
@@ -14,14 +16,14 @@ function expectSavedLocale(user: ApiUser, locale: {language: string; hourCycle: 
   return expect.poll(() => user.call(endpoints.getCurrentUser)).toMatchObject(locale);
 }
 
-test('the app and its notifications follow the language and clock of the device', async ({
+test('the app follows the language of the device, and the account follows only its clock', async ({
   server,
   city,
   createUser,
   createPlan,
   createDevice,
 }) => {
-  const [host, user] = [await createUser(), await createUser()];
+  const [host, user] = [await createUser(), await createUser({language: 'es', hourCycle: 'h12'})];
   const plan = await createPlan(host, {attendees: [user], startAt: server.getTimestamp(HOUR_MS)});
   const device = await createDevice({user, locale: 'pt-BR', deepLink: getPlanDeepLink(plan.id)});
   const {page} = device;
@@ -29,7 +31,7 @@ test('the app and its notifications follow the language and clock of the device'
   await expect(getVisibleText(page, '2 vão')).toBeVisible();
   await expect(getVisibleText(page, 'a 0,4 km')).toBeVisible();
   await expect(getVisibleText(page, /^\d\d:\d\d–\d\d:\d\d$/)).toBeVisible();
-  await expectSavedLocale(user, {language: 'pt', hourCycle: 'h23'});
+  await expectSavedLocale(user, {language: 'es', hourCycle: 'h23'});
 
   await device.setBackground(true);
   await device.setState({locale: createLocale('es-US', city.timeZone)});
@@ -44,6 +46,21 @@ test('the app and its notifications follow the language and clock of the device'
 
   const {body} = await device.waitForNotification('Plan cancelado');
   expect(body).toMatch(new RegExp(timeRange.split('–')[0]!.replace(/\s/, '\\s')));
+});
+
+test('sign-up gives the account the language of the device', async ({server, createDevice}) => {
+  const email = generateEmail();
+  const {page} = await createDevice({locale: 'es-UY'});
+
+  await pressButtons(page, es.welcome.signUp);
+  await page.getByRole('textbox').fill(email);
+  await pressButtons(page, es.auth.sendCode);
+  await page
+    .getByRole('textbox', {name: es.auth.codeLabel})
+    .fill(await server.readSignInCode(email));
+  await expect(getVisibleText(page, es.profileForm.setupTitle)).toBeVisible();
+
+  expect((await server.signIn(email)).user.language).toBe('es');
 });
 
 test('a language chosen in Settings overrides the device, survives a restart and reaches the server', async ({
