@@ -21,7 +21,7 @@ beforeAll(async () => {
 });
 
 async function replacePlaces(places: {name: string; lat: number; lng: number}[]) {
-  await sql`delete from places; delete from place_search_terms`.execute(server.database);
+  await sql`truncate places, place_search_terms`.execute(server.database);
   await upsertPlaces(
     server.database,
     places.map((place, index) => ({...place, id: `test:${index}`, placeType: 'cafe'})),

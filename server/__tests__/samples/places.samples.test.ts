@@ -107,10 +107,12 @@ it.each<[string, (name: string, seed: number) => string]>([
       .filter(({name, q}) => q !== name);
 
     const missedQueries = [];
-    for (const {name, q} of cases)
-      if (!(await findFirstPlaces(q)).some(place => place.name === name)) missedQueries.push(q);
+    for (const {name, q} of cases) {
+      // The branches of a chain differ in the case of their name.
+      const foundNames = (await findFirstPlaces(q)).map(place => place.name.toLowerCase());
+      if (!foundNames.includes(name.toLowerCase())) missedQueries.push(q);
+    }
 
-    console.log(_description, cases.length, missedQueries);
     expect(cases.length).toBeGreaterThan(10);
     expect(missedQueries.slice(Math.floor(0.02 * cases.length))).toEqual([]);
   },

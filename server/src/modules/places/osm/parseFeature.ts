@@ -8,7 +8,7 @@ const PLACE_TYPE_TAGS: Partial<Record<PlaceType, Record<string, string[]>>> = {
   pub: {amenity: ['pub', 'biergarten']},
   nightclub: {amenity: ['nightclub']},
   restaurant: {amenity: ['restaurant']},
-  park: {leisure: ['park', 'garden']},
+  park: {leisure: ['park']},
   square: {place: ['square']},
   sports: {
     leisure: [
@@ -43,6 +43,7 @@ const PLACE_TYPE_TAGS: Partial<Record<PlaceType, Record<string, string[]>>> = {
     tourism: ['attraction', 'zoo'],
     historic: ['monument', 'castle', 'city_gate', 'fort'],
     amenity: ['fountain', 'townhall', 'theatre', 'arts_centre', 'place_of_worship'],
+    leisure: ['garden'],
     man_made: ['lighthouse'],
   },
 };
