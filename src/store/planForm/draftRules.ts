@@ -104,7 +104,8 @@ export function getRepostValues(plan: EditablePlan, nowMs: number): CompletePlan
     ...getEditValues(plan),
     start: getNextOccurrence(plan, nowMs),
     previousPlanId: plan.hasSuccessor ? null : plan.id,
-    isWeekly: false,
+    // A successor that does not repeat would end the series.
+    isWeekly: plan.isWeekly && !plan.hasSuccessor,
   };
 }
 
