@@ -19,7 +19,7 @@ export interface PlanDraftEditor {
   editedPlan: StoredPlan | undefined;
   /** The defaults, overridden by the draft. */
   values: PlanFormValues;
-  changeValues: (changes: Partial<PlanFormValues>) => void;
+  changeValues: (changes: Partial<PlanFormValues>, clientId?: string) => void;
 }
 
 export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
@@ -34,12 +34,12 @@ export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
   const defaultPlace = useAppSelector(selectDefaultPlace);
   const nowMs = useAppSelector(selectCurrentMinuteMs);
   const suggestedValues = useSuggestedValues(source.suggestedCategory);
-  const clientId = draft?.clientId;
   const editedPlan = source.planId ? sourcePlan : undefined;
 
   const changeValues = useCallback(
-    (changes: Partial<PlanFormValues>) => dispatch(draftChanged({draftKey, clientId, changes})),
-    [dispatch, draftKey, clientId],
+    (changes: Partial<PlanFormValues>, clientId?: string) =>
+      dispatch(draftChanged({draftKey, clientId, changes})),
+    [dispatch, draftKey],
   );
 
   function getDefaultValues(): PlanFormValues {

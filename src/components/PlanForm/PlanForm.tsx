@@ -54,9 +54,10 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
   const {draftKey, sourcePlan, editedPlan, values, changeValues} = editor;
   const {submitValues, isPending, isSaved, failure} = usePlanSubmission(editor);
   const {placeName, geocode} = usePlaceDescription(values.place);
+  const clientId = editor.draft?.clientId;
   const {startUpload, pendingUpload} = usePhotoUpload(
-    coverUrl => changeValues({coverUrl}),
-    editor.draft?.clientId,
+    coverUrl => changeValues({coverUrl}, clientId),
+    clientId,
   );
   const isCompressing = useCommand(pickCompressedPhoto).isPending;
   const isUploading = isCompressing || pendingUpload !== undefined;

@@ -16,6 +16,12 @@ const draftSchema = z.object({
 });
 export type PlanDraft = z.infer<typeof draftSchema>;
 
+interface DraftChange extends Pick<PlanDraft, 'changes'> {
+  draftKey: string;
+  /** Drops the change if the draft with this id has been discarded or posted, as during an upload. */
+  clientId?: string;
+}
+
 const stateSchema = z.object({drafts: z.record(z.string(), draftSchema)});
 const initialState: z.infer<typeof stateSchema> = {drafts: {}};
 
@@ -28,20 +34,17 @@ const slice = createSlice({
     draftReset: {
       prepare: (draftKey: string) => ({payload: {draftKey, clientId: generateUuid()}}),
       reducer({drafts}, {payload}: PayloadAction<{draftKey: string; clientId: string}>) {
-        drafts[payload.draftKey] = {clientId: payload.clientId, changes: {}, submittedAtMs: null, attemptCount: 0};
+        drafts[payload.draftKey] = {
+          clientId: payload.clientId,
+          changes: {},
+          submittedAtMs: null,
+          attemptCount: 0,
+        };
       },
     },
-    draftChanged(
-      {drafts},
-      {
-        payload,
-      }: PayloadAction<
-        {draftKey: string; clientId: string | undefined} & Pick<PlanDraft, 'changes'>
-      >,
-    ) {
+    draftChanged({drafts}, {payload}: PayloadAction<DraftChange>) {
       const draft = drafts[payload.draftKey];
-      // An upload can finish after its draft was discarded or posted.
-      if (draft && draft.clientId === payload.clientId)
+      if (draft && (payload.clientId ?? draft.clientId) === draft.clientId)
         Object.assign(draft.changes, payload.changes);
     },
     draftDiscarded({drafts}, {payload: draftKey}: PayloadAction<string>) {
