@@ -2,7 +2,6 @@ import {fileURLToPath} from 'node:url';
 
 // Packages that publish only ES modules, which Jest loads once they are compiled to CommonJS.
 const ESM_PACKAGES = [
-  'html-element-attributes',
   'file-type',
   'strtok3',
   'token-types',
