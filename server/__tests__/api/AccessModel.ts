@@ -11,7 +11,8 @@ export class AccessModel {
   readonly linkHolders = new Set<number>();
   private readonly blocks = new Set<string>();
   private readonly blockRemovals = new Set<number>();
-  hasAnyoneJoined = false;
+  /** Everyone but the host who is going or ever was. */
+  readonly joinedUsers = new Set<number>();
 
   constructor(
     public audience: Audience,
@@ -59,7 +60,7 @@ export class AccessModel {
   setRsvpState(user: number, state: 'going' | 'left' | 'removed') {
     this.rsvpStates.set(user, state);
     this.requesters.delete(user);
-    this.hasAnyoneJoined ||= state === 'going';
+    if (state === 'going') this.joinedUsers.add(user);
   }
 
   addBlock(blocker: number, blocked: number) {

@@ -60,7 +60,8 @@ export function listAllowedCommands({model, users, params}: AccessScenario) {
   }
 
   for (const audience of AUDIENCES) {
-    if (audience === model.audience || (audience === 'public' && model.hasAnyoneJoined)) continue;
+    if (audience === model.audience || (audience === 'public' && model.joinedUsers.size > 0))
+      continue;
     const setAudience = () => {
       model.audience = audience;
       // The model answers only requests that were made under the current audience.

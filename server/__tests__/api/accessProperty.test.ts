@@ -132,6 +132,9 @@ function recordKnownValues(scenario: AccessScenario, knownValuesByUser: Set<stri
       summary: scenario.secrets.flatMap(({summary}) => summary),
       none: [],
     }[level];
+    // The chat has a line for each earlier join.
+    if (scenario.model.isGoing(index))
+      values.push(...[...scenario.model.joinedUsers].map(user => scenario.users[user].id));
     knownValuesByUser[index] = new Set([...(knownValuesByUser[index] ?? []), ...values]);
   }
 }
@@ -171,6 +174,7 @@ it(
       steps: fc.sample(stepArbitrary, {seed: SEED * AUDIENCES.length + index, numRuns: STEP_COUNT}),
       knownValuesByUser: [],
     }));
+    const historiesByFault: Record<string, string> = {};
     const checkedLevels = new Set<string>();
     jest.spyOn(server.context.rateLimiter, 'consume').mockResolvedValue();
     for (const {scenario, knownValuesByUser} of runs) {
@@ -200,15 +204,14 @@ it(
 
       for (const {scenario, knownValuesByUser} of runs) {
         await scenario.waitForDelivery();
-        const faults = await findFaults(scenario, knownValuesByUser);
-        expect(faults.length > 0 ? [...new Set(faults), scenario.history.join(', ')] : []).toEqual(
-          [],
-        );
+        for (const fault of await findFaults(scenario, knownValuesByUser))
+          historiesByFault[fault] ??= scenario.history.join(', ');
         for (const index of scenario.users.keys())
           checkedLevels.add(scenario.model.getAccessLevel(index));
       }
     }
 
+    expect(historiesByFault).toEqual({});
     expect([...checkedLevels].sort()).toEqual(['full', 'none', 'summary']);
     expect(JSON.stringify(server.inbox.listMail())).toContain('Venue');
   },
