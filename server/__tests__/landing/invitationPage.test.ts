@@ -221,6 +221,23 @@ describe('joining', () => {
   });
 });
 
+it('offers Join to a requester who has since joined the group of the plan', async () => {
+  const owner = await createTestUser(server);
+  const {id: groupId} = await owner.fetchBody(endpoints.createGroup, {
+    body: {clientId: randomUUID(), name: 'Regulars'},
+  });
+  const {id: planId} = await createTestPlan(owner, {groupId, audience: 'approval'});
+  const browser = await signInBrowser(server, await createTestUser(server));
+  await browser.open(`/p/${planId}`);
+  expect((await browser.submitForm('join')).text).toContain('Waiting for the host');
+  await browser.open((await owner.fetchBody(endpoints.createGroupLink, {params: {groupId}})).url);
+  await browser.submitForm('join');
+
+  await browser.open(`/p/${planId}`);
+
+  expect((await browser.submitForm('join')).text).toContain('You’re in');
+});
+
 it('lets a link holder report an invite-only plan without joining', async () => {
   const {browser, url, visitor, plan, getPlan} = await openInvitation({audience: 'invite'});
   await browser.open(`${url}?step=report`);

@@ -255,6 +255,16 @@ it('tells an attendee who follows the mail that the plan was cancelled', async (
   expect(text).not.toMatch(/invited|You’re in|Add to calendar/);
 });
 
+it('shows no arrival status after the end', async () => {
+  await browser.submitForm('setArrival', {arrivalStatus: 'on_my_way'});
+  server.clock.advance(DAY_MS / 2);
+
+  const {text} = await browser.open(path);
+
+  expect(text).toContain('This plan has ended');
+  expect(text).not.toContain('On my way');
+});
+
 it('blocks the host, which hides the plan', async () => {
   const {text} = await browser.submitForm('block', {userId: host.id});
 

@@ -41,7 +41,7 @@ main, .stack { display: flex; flex-direction: column; gap: 12px; }
 main { flex: 1; padding-bottom: 24px; }
 #notice:empty { display: none; }
 footer nav { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 20px; padding-block: 8px; border-top: 1px solid var(--border); }
-footer a { padding-block: 14px; color: var(--secondary); font-size: 0.75rem; text-decoration: none; }
+footer a { padding-block: 14px; text-align: center; color: var(--secondary); font-size: 0.75rem; text-decoration: none; }
 footer a:hover, .link:hover { color: var(--text); text-decoration: underline; }
 .brand, .hero h1, .ticket h1, .banner-title { font-family: ui-serif, Georgia, serif; font-weight: 700; }
 .brand { display: inline-flex; align-items: center; gap: 8px; min-height: 44px; color: var(--text); font-size: 22px; text-decoration: none; }
@@ -58,7 +58,8 @@ footer a:hover, .link:hover { color: var(--text); text-decoration: underline; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; padding: 10px 14px; }
 .row .tile { width: 32px; height: 32px; border-radius: 9px; }
 .row .tile svg, .button svg { width: 15px; height: 15px; }
-.row-text { display: grid; flex: 1 1 7rem; line-height: 1.3; }
+.row > .button { margin-left: auto; }
+.row-text { display: grid; flex: 1 1 5.5rem; line-height: 1.3; }
 .avatar { position: relative; display: grid; flex: none; place-items: center; overflow: hidden; width: 40px; height: 40px; border-radius: 50%; color: #fff; font-size: 15px; font-weight: 700; white-space: nowrap; }
 .avatar img { position: absolute; width: 100%; height: 100%; object-fit: cover; }
 .avatar.small { width: 32px; height: 32px; font-size: 12px; }
@@ -76,8 +77,14 @@ ${AVATAR_COLORS.map((color, index) => `.color-${index} { background: ${color}; }
 .button:hover { filter: brightness(0.96); }
 .button.outlined { border-color: var(--border); background: var(--card); color: var(--text); }
 .button.destructive { background: var(--error); color: var(--on-error); }
-.button.small { min-height: 36px; padding: 4px 12px; font-size: 0.8125rem; font-weight: 600; }
-.button.small::after, .chip::after, .reaction::after { content: ''; position: absolute; top: calc(50% - 22px); right: 0; left: 0; height: 44px; }
+.button.small, .chip, .reaction {
+  /* Transparent borders extend the visible pill to a 44 px target. */
+  --inset: 4px;
+  min-width: 44px; min-height: 44px; margin-block: calc(-1 * var(--inset)); padding: 4px 12px;
+  border: solid transparent; border-width: var(--inset) 0; border-radius: calc(22px - var(--inset)) / 22px;
+  background-clip: padding-box; font-size: 0.8125rem; font-weight: 600;
+}
+.small.outlined, .chip, .reaction { box-shadow: inset 0 0 0 1px var(--border); }
 .links { display: flex; flex-wrap: wrap; justify-content: space-around; }
 .link { display: inline-flex; align-items: center; justify-content: center; min-height: 44px; padding: 0 8px; color: var(--secondary); font-size: 0.8125rem; font-weight: 600; text-decoration: none; }
 form, .field { display: grid; grid-template-columns: 100%; gap: 12px; }
@@ -87,6 +94,11 @@ label { font-size: 0.8125rem; font-weight: 600; }
 input, textarea, select {
   display: block; width: 100%; min-height: 48px; padding: 11px 14px; border: 1px solid var(--border); border-radius: 12px;
   background: var(--input); color: inherit; font: inherit; font-size: 1rem;
+}
+select {
+  padding-right: 40px; -webkit-appearance: none; appearance: none; text-overflow: ellipsis;
+  background: linear-gradient(45deg, #0000 50%, var(--secondary) 0) right 22px center / 6px 6px no-repeat,
+    linear-gradient(-45deg, #0000 50%, var(--secondary) 0) right 16px center / 6px 6px no-repeat var(--input);
 }
 textarea { resize: vertical; }
 input:focus-visible, textarea:focus-visible { outline-offset: -1px; }

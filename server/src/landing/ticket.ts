@@ -19,12 +19,14 @@ interface Ticket {
   summary: Html;
   response: HtmlValue;
   footer: HtmlValue;
+  /** The response has no form, so no terms apply. */
+  isClosed?: boolean;
 }
 
 /** The page of a plan or group that the viewer has not joined: a cover, a summary and one form. */
 export function renderTicketPage(
   context: PageContext,
-  {title, category, coverUrl, summary, response, footer}: Ticket,
+  {title, category, coverUrl, summary, response, footer, isClosed}: Ticket,
 ): PublicPage {
   const content = html`<div class="cover">
       ${coverUrl ? html`<img src="${getPhotoVariantUrl(coverUrl, 'medium')}" alt="" />` : renderCoverArt(category)}
@@ -33,7 +35,7 @@ export function renderTicketPage(
       <div class="ticket-summary">${summary}</div>
       <div class="ticket-response">${response}</div>
     </article>
-    ${!isSignedIn(context) && renderLegalNotice(context)} ${footer}`;
+    ${!isSignedIn(context) && !isClosed && renderLegalNotice(context)} ${footer}`;
   return {title, content, layout: 'cover'};
 }
 

@@ -8,6 +8,7 @@ import {
   CATEGORY_EMOJI,
   getGroupShareUrl,
   getPlanStartMs,
+  isArrivalWindowOpen,
   isGroupOfferPeriod,
   isolateText,
   isPlanLive,
@@ -113,7 +114,7 @@ export function renderPlanCard(context: MemberPageContext, plan: PlanDetail): Ht
 export function renderAttendees(context: MemberPageContext, plan: PlanDetail): Html {
   const {t, now} = context;
   const people = plan.attendees.map(attendee => {
-    const status = plan.arrivalStatuses[attendee.id];
+    const status = isArrivalWindowOpen(plan, now.getTime()) && plan.arrivalStatuses[attendee.id];
     return renderPerson(
       context,
       attendee,
@@ -131,7 +132,7 @@ export function renderAttendees(context: MemberPageContext, plan: PlanDetail): H
     <div class="card-title">
       <h2>${t('planPage.going', {count: plan.goingCount})}</h2>
       <small>${formatSpots(context, plan)}</small>
-      ${renderPlanPills(context, plan)}
+      ${plan.rsvpState === 'going' && renderPlanPills(context, plan)}
     </div>
     <ul class="people">
       ${people}${people.length >= LIMITS.attendeeCount.detail && renderOmittedCount(context, plan.goingCount - listedCount)}

@@ -71,6 +71,7 @@ async function renderAttendeePage(
       ? (await listJoinRequests(context, plan.id, {limit: JOIN_REQUEST_COUNT})).items
       : [];
   const messageTargets = chat.items
+    .filter(({senderId}) => senderId !== userId)
     .filter(
       ({id, sequenceNumber}) =>
         String(sequenceNumber) === query.message || values.target === `message:${id}`,

@@ -67,7 +67,7 @@ function renderSummary(context: PageContext, plan: Plan, isInvited: boolean): Ht
     </ul>
     <p class="pills">${renderPlanPills(context, plan)}</p>
     ${plan.details && renderUserText(plan.details, 'details')}
-    ${plan.groupId && renderLink(getGroupShareUrl('', plan.groupId), plan.groupName || t('groupPage.untitled'), 'link')}`;
+    ${plan.groupId && renderLink(getGroupShareUrl('', plan.groupId), [renderIcon(faUserGroup), plan.groupName || t('groupPage.untitled')], 'button outlined small')}`;
 }
 
 function renderState(
@@ -94,7 +94,8 @@ function renderResponse(context: PageContext, plan: Plan): HtmlValue {
 
   if (plan.status === 'ended' || plan.status === 'cancelled')
     return renderState(context, plan.status);
-  if (plan.hasJoinRequest)
+  // A requester who has been invited since can join directly.
+  if (plan.hasJoinRequest && isApprovalRequired(plan))
     return [renderState(context, 'waiting'), renderUndoButton('withdraw', t('planPage.withdraw'))];
   const isFull = !hasRemainingCapacity(plan);
   if (isApprovalRequired(plan)) {
@@ -135,5 +136,6 @@ export function renderPlanTicket(
     summary: renderSummary(context, plan, isInvited),
     response: renderResponse(context, plan),
     footer,
+    isClosed: !isPlanLive(plan, context.now.getTime()),
   });
 }

@@ -13,9 +13,9 @@ export const PLAN_STYLESHEET = `
 .eyebrow { color: var(--secondary); font-size: 0.8125rem; }
 .eyebrow b { color: var(--accent-text); }
 .facts { display: flex; flex-wrap: wrap; row-gap: 12px; overflow: hidden; width: 100%; margin-top: 8px; }
-.facts li { display: grid; flex: 1 1 5rem; align-content: start; justify-items: center; gap: 2px; margin-left: -1px; padding: 0 6px; border-left: 1px solid var(--border); font-size: 0.8125rem; line-height: 1.3; }
+.facts li { display: flex; flex: 1 1 4.5rem; flex-direction: column; gap: 2px; max-width: 100%; margin-left: -1px; padding: 0 6px; overflow-wrap: break-word; border-left: 1px solid var(--border); font-size: 0.8125rem; line-height: 1.3; }
 .facts small { font-size: 0.75rem; }
-.facts svg { width: 16px; color: var(--accent-text); }
+.facts svg { align-self: center; width: 16px; color: var(--accent-text); }
 .details { width: 100%; margin-top: 6px; padding: 10px 12px; border-radius: 12px; background: var(--input); text-align: start; }
 .lines { white-space: pre-wrap; }
 .ticket-response { position: relative; display: grid; grid-template-columns: 100%; gap: 12px; padding: 16px; border-top: 2px dashed var(--border); }
@@ -25,6 +25,7 @@ export const PLAN_STYLESHEET = `
 .ticket-response .button { flex: 1; }
 .state { display: grid; gap: 4px; text-align: center; }
 .pills { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; }
+.ticket .pills { justify-content: center; margin-top: 4px; }
 .pills:empty { display: none; }
 .pill { padding: 2px 8px; border-radius: 10px; background: var(--tint); color: var(--accent-text); font-size: 0.75rem; font-weight: 700; }
 .pill.warning { background: #fb923c14; color: var(--warning); }
@@ -42,7 +43,7 @@ export const PLAN_STYLESHEET = `
 .people { display: grid; grid-template-columns: repeat(auto-fill, minmax(3.25rem, 1fr)); gap: 10px 4px; padding: 12px 8px; text-align: center; }
 .card-title + .people { padding-top: 0; }
 .people li { display: grid; grid-template-columns: 100%; align-content: start; justify-items: center; line-height: 1.25; }
-.people b { overflow: hidden; max-height: 2.5em; margin-top: 4px; }
+.people b { overflow: hidden; max-width: 100%; max-height: 2.5em; margin-top: 4px; overflow-wrap: normal; text-overflow: ellipsis; }
 .people b, .people small { font-size: 0.75rem; }
 .on_my_way, .arrived { color: var(--accent-text); }
 .running_late { color: var(--warning); }
@@ -74,10 +75,10 @@ export const PLAN_STYLESHEET = `
 .more { display: grid; flex: none; place-items: center; width: 44px; height: 44px; margin: -4px -6px; color: var(--secondary); font-size: 10px; letter-spacing: 1px; text-decoration: none; }
 .selected .more { color: var(--accent-text); }
 .message .action { justify-content: flex-start; gap: 4px; margin: 2px 0; }
-.reaction, .chip { position: relative; display: inline-flex; align-items: center; min-height: 26px; padding: 0 9px; border: 1px solid var(--border); border-radius: 22px; background: var(--card); color: var(--text); font-size: 0.8125rem; font-weight: 600; text-decoration: none; cursor: pointer; }
-.reaction[aria-pressed='true'], .chip[aria-pressed='true'] { border-color: var(--accent-text); background: var(--tint); color: var(--accent-text); }
-.selected .reaction { min-height: 44px; padding: 0 11px; font-size: 1rem; }
-.chip { min-height: 36px; padding: 0 12px; }
+.reaction, .chip { display: inline-flex; align-items: center; justify-content: center; background-color: var(--card); color: var(--text); text-decoration: none; cursor: pointer; }
+.reaction[aria-pressed='true'], .chip[aria-pressed='true'] { --border: var(--accent-text); background-color: var(--tint); color: var(--accent-text); }
+.reaction { --inset: 9px; padding: 0 9px; }
+.selected .reaction { --inset: 0px; font-size: 1rem; }
 .options { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8px 4px; padding: 4px 0; }
 .options small { display: block; padding: 6px 0; }
 #arrival .action { padding: 2px 8px 8px; }
