@@ -35,13 +35,25 @@ function* watchReachability(): Saga {
   }
 }
 
+/** The monitor first reports the current state. If that is online, a launch's own requests confirm it. */
+function* probeOnNetworkChange(): Saga {
+  const {networkMonitor} = (yield* getServices()).platform;
+  let isFirstReport = true;
+  yield* forwardActions(emit =>
+    networkMonitor.subscribe(isConnected => {
+      if (!isFirstReport || !isConnected) emit(probeRequested());
+      isFirstReport = false;
+    }),
+  );
+}
+
 export function* connectivitySaga(): Saga {
-  const {httpTransport, clock, platform} = yield* getServices();
+  const {httpTransport, clock} = yield* getServices();
   yield* all([
     call(watchReachability),
     forwardEvents(httpTransport.events, 'requestSettled', ({hasResponse}) =>
       hasResponse ? serverResponded(clock.getNowMs()) : transportFailed(),
     ),
-    forwardActions(emit => platform.networkMonitor.subscribe(() => emit(probeRequested()))),
+    call(probeOnNetworkChange),
   ]);
 }
