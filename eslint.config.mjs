@@ -49,7 +49,8 @@ function restrictImports(files, restrictionNames) {
   return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
 
-// Lowest first. A directory imports only from lower layers, types aside.
+// Lowest first. A directory imports only from lower layers, types aside. A file beside the
+// directories is listed if it imports from them.
 const STORE_LAYERS = [
   ['persistence'],
   ['device'],
@@ -69,6 +70,7 @@ const STORE_LAYERS = [
   ['sendQueue'],
   ['notifications'],
   ['sync'],
+  ['rootReducer', 'rootSaga', 'storableState', 'backgroundRefresh', 'createStore'],
 ];
 const SERVER_LAYERS = [
   ['db', 'i18n'],
@@ -76,7 +78,9 @@ const SERVER_LAYERS = [
   ['http'],
   ['pages'],
   ['modules'],
+  ['dependencies', 'migrateDatabase'],
   ['cli', 'landing', 'realtime'],
+  ['app'],
 ];
 const MODULE_LAYERS = [
   ['media', 'places'],
@@ -107,11 +111,11 @@ const layersRule = {
         const isDirectory = name =>
           name !== '..' &&
           statSync(path.join(rootPath, name), {throwIfNoEntry: false})?.isDirectory();
-        if (from === to || !isDirectory(from) || !isDirectory(to)) continue;
         const [fromIndex, toIndex] = [from, to].map(name =>
           layers.findIndex(layer => layer.includes(name)),
         );
-        if (toIndex < 0 || toIndex >= fromIndex)
+        if (from === to || !isDirectory(from)) continue;
+        if (toIndex < 0 ? isDirectory(to) : toIndex >= fromIndex)
           context.report({node: source, message: `${root}/${to} is not in a layer below ${from}.`});
       }
     }
