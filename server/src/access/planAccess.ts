@@ -1,7 +1,7 @@
 import type {RsvpState} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database, Transaction} from '../db/database';
-import {PLAN_COLUMNS, type PlanRow} from '../db/planRow';
+import {parsePlanJson, PLAN_COLUMNS, PLAN_JSON, type PlanJson, type PlanRow} from '../db/planRow';
 import {defineStatement} from '../db/statement';
 import {ApiError} from '../errors';
 import {buildAccessLevel, isInvited, type AccessLevelOrNone} from './planPolicy';
@@ -9,7 +9,7 @@ import {buildUserLock} from './userLocks';
 import {isUserActive} from './visibility';
 
 /** One user's relation to a plan. */
-export interface UserAccess {
+interface UserAccess {
   accessLevel: AccessLevelOrNone;
   rsvpState: RsvpState | null;
   guestCount: number;
@@ -28,33 +28,25 @@ const selectPlanForUpdate = defineStatement<{planId: string}, PlanRow>(
   bind => sql`select ${PLAN_COLUMNS} from plans where id = ${bind('planId')} for no key update`,
 );
 
-// The uncorrelated subquery is evaluated before the scan, so the user is locked before the plan.
-const selectPlanForUpdateAsUser = defineStatement<{planId: string; userId: string}, PlanRow>(
-  'select_plan_for_update_as_user',
-  bind => sql`
-    select ${PLAN_COLUMNS} from plans
-    where id = ${bind('planId')} and (${buildUserLock(bind('userId'))}) is not null
-    for no key update`,
-);
-
-const selectUserAccess = defineStatement<{planId: string; userId: string}, UserAccess>(
-  'select_plan_access',
-  bind => {
-    const accessLevel = buildAccessLevel(bind('userId'), {
-      rsvpState: sql`rsvps.state`,
-      isInvited: sql`invitation.is_invited`,
-    });
-    return sql`
+const selectPlanAccess = defineStatement<
+  {planId: string; userId: string},
+  UserAccess & {plan: PlanJson}
+>('select_plan_access', bind => {
+  const accessLevel = buildAccessLevel(bind('userId'), {
+    rsvpState: sql`rsvps.state`,
+    isInvited: sql`invitation.is_invited`,
+  });
+  return sql`
       select ${accessLevel} as access_level, rsvps.state as rsvp_state, invitation.is_invited,
         coalesce(rsvps.guest_count, 0) as guest_count, ${isUserActive()} as is_user_active,
-        exists (select from availabilities where user_id = ${bind('userId')}) as is_user_available
+        exists (select from availabilities where user_id = ${bind('userId')}) as is_user_available,
+        ${PLAN_JSON} as plan
       from plans
       join users on users.id = ${bind('userId')}
       left join rsvps on rsvps.plan_id = plans.id and rsvps.user_id = users.id,
       lateral (select ${isInvited(bind('userId'))} as is_invited offset 0) invitation
       where plans.id = ${bind('planId')}`;
-  },
-);
+});
 
 /** Locks the plan row, which orders joins, edits and messages. Rejects with NOT_FOUND. */
 export async function lockPlan(transaction: Transaction, planId: string): Promise<PlanRow> {
@@ -64,14 +56,14 @@ export async function lockPlan(transaction: Transaction, planId: string): Promis
 }
 
 /** Rejects with NOT_FOUND if the plan or the user does not exist. The level may be `none`. */
-export async function getUserAccess(
+export async function getPlanAccess(
   database: Database,
   planId: string,
   userId: string,
-): Promise<UserAccess> {
-  const [access] = await selectUserAccess(database, {planId, userId});
+): Promise<PlanAccess> {
+  const [access] = await selectPlanAccess(database, {planId, userId});
   if (!access) throw new ApiError('NOT_FOUND');
-  return access;
+  return {...access, plan: parsePlanJson(access.plan)};
 }
 
 function assertCallerHasAccess({accessLevel, isUserActive}: UserAccess): void {
@@ -87,10 +79,14 @@ export async function lockUserAndPlan(
   transaction: Transaction,
   planId: string,
   userId: string,
-): Promise<PlanRow> {
-  const [plan] = await selectPlanForUpdateAsUser(transaction, {planId, userId});
-  if (!plan) throw new ApiError('NOT_FOUND');
-  return plan;
+): Promise<PlanAccess> {
+  // The uncorrelated subquery is evaluated before the scan, so the user is locked before the plan.
+  // With literals, the statement shares the round trip of BEGIN.
+  const {rows} = await sql`
+    select from plans where id = ${sql.lit(planId)} and (${buildUserLock(sql.lit(userId))}) is not null
+    for no key update`.execute(transaction);
+  if (rows.length === 0) throw new ApiError('NOT_FOUND');
+  return getPlanAccess(transaction, planId, userId);
 }
 
 /** Locks the acting user and the plan. Rejects with NOT_FOUND if the plan is missing or hidden. */
@@ -99,10 +95,9 @@ export async function lockPlanAsUser(
   planId: string,
   userId: string,
 ): Promise<PlanAccess> {
-  const plan = await lockUserAndPlan(transaction, planId, userId);
-  const access = await getUserAccess(transaction, planId, userId);
+  const access = await lockUserAndPlan(transaction, planId, userId);
   assertCallerHasAccess(access);
-  return {plan, ...access};
+  return access;
 }
 
 /** `lockPlanAsUser` for a join or a join request, the only calls that tell a user of their removal. */
@@ -111,11 +106,10 @@ export async function lockPlanAsJoiner(
   planId: string,
   userId: string,
 ): Promise<PlanAccess> {
-  const plan = await lockUserAndPlan(transaction, planId, userId);
-  const access = await getUserAccess(transaction, planId, userId);
+  const access = await lockUserAndPlan(transaction, planId, userId);
   if (access.rsvpState === 'removed') throw new ApiError('REMOVED_FROM_PLAN');
   assertCallerHasAccess(access);
-  return {plan, ...access};
+  return access;
 }
 
 export async function assertPlanVisible(
@@ -123,5 +117,5 @@ export async function assertPlanVisible(
   planId: string,
   userId: string,
 ): Promise<void> {
-  assertCallerHasAccess(await getUserAccess(database, planId, userId));
+  assertCallerHasAccess(await getPlanAccess(database, planId, userId));
 }

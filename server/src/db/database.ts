@@ -32,13 +32,29 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     throw createDatabaseUnavailableError(error);
   });
   let connectionError: DependencyUnavailableError | undefined;
+  let isBeginPending = false;
 
-  async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  /** Defers BEGIN, which shares the round trip of a first statement that has no parameters. */
+  async function sendQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
+    if (text === 'begin') {
+      isBeginPending = true;
+      return {};
+    }
+    if (isBeginPending) {
+      isBeginPending = false;
+      // The result of several statements is an array.
+      if (values.length === 0) return [await client.query(`begin; ${text}`)].flat().at(-1) ?? {};
+      await client.query('begin');
+    }
+    const name = getStatementName(text);
+    return client.query(name ? {name, text} : text, values);
+  }
+
+  async function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
     // A ROLLBACK on a silent connection would wait for a second timeout. Closing it rolls back.
     if (connectionError) throw connectionError;
     try {
-      const name = getStatementName(text);
-      return await client.query(name ? {name, text} : text, values);
+      return await sendQuery(text, values);
     } catch (error) {
       if (isStatementError(error)) throw error;
       connectionError = createDatabaseUnavailableError(error);

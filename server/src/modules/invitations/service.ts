@@ -8,7 +8,7 @@ import {
   type JoinRequestInput,
   type PlanDetail,
 } from '@nowish/contract';
-import {getUserAccess, lockUserAndPlan} from '../../access/planAccess';
+import {getPlanAccess, lockUserAndPlan} from '../../access/planAccess';
 import type {OperationContext, RequestContext} from '../../context';
 import type {Database} from '../../db/database';
 import {encodeGeohash} from '../../db/geography';
@@ -73,13 +73,12 @@ async function acceptPlanLink(
   const {database, userId, now} = context;
   // This commits first, so that the caller keeps access if the plan turns out to be full.
   const mustAsk = await runTransaction(database, async transaction => {
-    const plan = await lockUserAndPlan(transaction, planId, userId);
+    const {plan, rsvpState} = await lockUserAndPlan(transaction, planId, userId);
     // The link may have been reset, or have moved to a successor, during the wait for the lock.
     if ((await getLinkTarget(transaction, token, now)).planId !== planId)
       throw new ApiError('NOT_FOUND');
-    if ((await getUserAccess(transaction, planId, userId)).rsvpState === null)
-      await insertLinkHolder(transaction, planId, userId);
-    const access = await getUserAccess(transaction, planId, userId);
+    if (rsvpState === null) await insertLinkHolder(transaction, planId, userId);
+    const access = await getPlanAccess(transaction, planId, userId);
     if (access.accessLevel === 'none') throw new ApiError('NOT_FOUND');
     assertPlanLive(plan, now);
     await publishPlanViewerChange(transaction, planId, [userId]);

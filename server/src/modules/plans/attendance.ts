@@ -10,7 +10,7 @@ import {
   type PlanDetail,
 } from '@nowish/contract';
 import {z} from 'zod';
-import {assertPlanVisible, getUserAccess} from '../../access/planAccess';
+import {assertPlanVisible, getPlanAccess} from '../../access/planAccess';
 import type {RequestContext} from '../../context';
 import {ApiError, createFieldError} from '../../errors';
 import {createPage, decodeCursor} from '../../http/pagination';
@@ -76,7 +76,7 @@ export function removeAttendee(
   return runPlanAction(context, planId, async (transaction, {plan}) => {
     assertPlanHost(plan, userId);
     if (attendeeId === userId) throw new ApiError('HOST_CANNOT_LEAVE');
-    const {rsvpState} = await getUserAccess(transaction, planId, attendeeId);
+    const {rsvpState} = await getPlanAccess(transaction, planId, attendeeId);
     if (rsvpState === null) throw new ApiError('NOT_FOUND');
     if (rsvpState === 'removed') {
       await updateRsvp(transaction, planId, attendeeId, {isRemovedByBlock: false});

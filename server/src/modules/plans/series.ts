@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {isStartTimeAllowed, LIMITS} from '@nowish/contract';
 import {sql, type Expression, type Selectable} from 'kysely';
 import {DateTime} from 'luxon';
-import {getUserAccess} from '../../access/planAccess';
+import {getPlanAccess} from '../../access/planAccess';
 import {lockUsers} from '../../access/userLocks';
 import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
@@ -67,7 +67,7 @@ async function continueSeries(
     return;
   }
 
-  const {guestCount} = await getUserAccess(transaction, planId, hostId);
+  const {guestCount} = await getPlanAccess(transaction, planId, hostId);
   const successor = {
     hostId,
     clientId: randomUUID(),
