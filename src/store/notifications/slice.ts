@@ -7,7 +7,6 @@ import {
 } from '@nowish/contract';
 import {createAction, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {sessionStarted} from '../lifecycleActions';
 import {linkOpened} from '../navigation/slice';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {api} from '../requests/api';
@@ -138,7 +137,7 @@ const slice = createSlice({
       .addCase(api.setPushToken.succeeded, (state, {payload: {args}}) => {
         state.pushToken = args.token;
       })
-      .addCase(sessionStarted, state => {
+      .addCase(api.verifyAuth.succeeded, state => {
         state.pushToken = null;
       })
       .addCase(requestNotificationPermission.succeeded, state => {
