@@ -76,6 +76,12 @@ async function findEncodedPins(
   }));
 }
 
+/** A single join copies the items once. `otherFields` is ASCII JSON with a leading comma. */
+function encodeList(latin1Items: string[], otherFields = ''): Buffer {
+  const parts = latin1Items.map((item, index) => (index === 0 ? item : `,${item}`));
+  return Buffer.from(['{"items":[', ...parts, `]${otherFields}}`].join(''), 'latin1');
+}
+
 function parseTimestamp(timestamp: string | undefined): Date | undefined {
   return timestamp === undefined ? undefined : new Date(timestamp);
 }
@@ -117,15 +123,14 @@ export function createPlanSearch(): PlanSearch {
         const status = getPlanStatus(plan, context.now.getTime());
         return `{"status":"${status}","distanceKm":${getDistanceKm(query, plan)},${plan.latin1Json}`;
       });
-      const nextCursor = JSON.stringify(page.nextCursor);
-      return Buffer.from(`{"items":[${items.join()}],"nextCursor":${nextCursor}}`, 'latin1');
+      return encodeList(items, `,"nextCursor":${JSON.stringify(page.nextCursor)}`);
     },
 
     async listPlanPins(context, query) {
       const parameters = getSearchParameters(context, query, LIMITS.pinCount);
       const {results} = await findResultsByDistance(context.database, parameters);
       const pins = await readPins(context, results);
-      return Buffer.from(`{"items":[${pins.map(pin => pin.latin1Json).join()}]}`, 'latin1');
+      return encodeList(pins.map(pin => pin.latin1Json));
     },
   };
 }
