@@ -69,8 +69,12 @@ test('a received message costs no request in a closed chat, and one in an open c
 }) => {
   const plan = await createPlan(host, {attendees: [member]});
   const {page} = await createDevice({user: member, deepLink: getChatDeepLink(plan.id)});
-  await expect(getMessage(page, 'You joined')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  const fetchChat = async () => (await member.call(endpoints.listChats)).items[0];
+  // A message in each direction outlasts the requests of the launch.
+  await sendMessage(page, 'Hello');
+  await expect.poll(fetchChat).toMatchObject({lastMessage: {text: 'Hello'}});
+  await host.sendMessages(plan.id, 'Welcome');
+  await expect.poll(fetchChat).toMatchObject({unreadCount: 0});
   const requestLines = [];
   page.on('request', request => {
     if (request.headers().authorization)
@@ -78,10 +82,9 @@ test('a received message costs no request in a closed chat, and one in an open c
   });
 
   await host.sendMessages(plan.id, 'While open');
-  await expect
-    .poll(async () => (await member.call(endpoints.listChats)).items[0].unreadCount)
-    .toBe(0);
+  await expect(getMessage(page, 'While open')).toBeInViewport();
   await pressButtons(page, 'Back');
+  await expect.poll(fetchChat).toMatchObject({unreadCount: 0});
   await host.sendMessages(plan.id, 'While closed');
 
   await expect(getButton(page, 'Chats, 1 unread')).toBeVisible();
