@@ -126,8 +126,8 @@ test('the feed pages to its end, and holds its position when a plan is posted ab
     }),
   );
   const {page} = await createDevice({user: await createUser()});
+  await expect(getButton(page, /^57 plans,/)).toBeVisible();
   await openTab(page, 'Feed');
-  await expect(page.getByText('57 plans')).toBeVisible();
 
   const lastCard = getCard(page, 'Coffee number 57');
   await scrollToCard(page, lastCard);
