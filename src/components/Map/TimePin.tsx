@@ -115,6 +115,15 @@ const createStyles = ({colors}: Theme) =>
     todayText: {...TYPOGRAPHY.chip, fontWeight: '700'},
     laterText: {...TYPOGRAPHY.caption, fontWeight: '600'},
     pointer: {marginTop: -1, borderWidth: 6, borderBottomWidth: 0, borderColor: 'transparent'},
-    caption: {flexDirection: 'row', alignItems: 'center', gap: 3},
+    caption: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 3,
+      marginTop: 1,
+      paddingHorizontal: 5,
+      borderRadius: 8,
+      backgroundColor: getTint(colors.card, 0.85),
+    },
     captionText: {...TYPOGRAPHY.pill, color: colors.text},
   });

@@ -70,7 +70,9 @@ export default function TimeAndPlaceLine({
     return (
       <View>
         {time}
-        <AppText variant="secondary">{distance ? place + SEPARATOR + distance : place}</AppText>
+        <AppText variant="secondary">
+          {distance ? place + SEPARATOR + distance.replace(/(\d) /, '$1\u00A0') : place}
+        </AppText>
       </View>
     );
   return (
