@@ -15,12 +15,13 @@ export function* discardStaleRoutes(): Saga {
 }
 
 export function* navigationSaga(): Saga {
-  const {linkingGateway, pushGateway} = (yield* getServices()).platform;
+  const {appStateMonitor, linkingGateway, pushGateway} = (yield* getServices()).platform;
   yield* all([
     forwardActions(emit => linkingGateway.subscribe(url => emit(linkOpened(url)))),
     forwardActions(emit => pushGateway.receive(url => emit(linkOpened(url)))),
-    watchSelector(selectIsForeground, isForeground =>
-      put(backgroundTimeRecorded(isForeground ? null : Date.now())),
+    // At a launch in the background, the store still holds its initial `isForeground`.
+    watchSelector(selectIsForeground, () =>
+      put(backgroundTimeRecorded(appStateMonitor.isForeground() ? null : Date.now())),
     ),
   ]);
 }
