@@ -29,5 +29,7 @@ test('the public page deletes an account by email code', async ({page, server, c
   await page.getByRole('button', {name: 'Delete my account'}).click();
 
   await expect(page.getByRole('heading', {name: 'Your account is deleted'})).toBeVisible();
-  await expect(user.call(endpoints.getCurrentUser)).rejects.toMatchObject({status: 401});
+  await expect(user.call(endpoints.getCurrentUser)).rejects.toMatchObject({
+    response: {status: 401},
+  });
 });

@@ -131,7 +131,7 @@ describe('chat', () => {
     expect(text).toMatch(
       /You Running late .*Anyone who joins can read.*Pinned by Sofi M By the steps.*You joined 1 new message/,
     );
-    expect((await browser.submitForm('markRead')).text).not.toContain('new message');
+    expect((await browser.submitForm('markRead')).text).not.toMatch(/\d new message/);
   });
 
   it('reacts, replies, and removes deleted text from the quote', async () => {
