@@ -19,13 +19,23 @@ export default memo(function NearbyPeopleStrip(): React.JSX.Element {
   const {items: people, hasNextPage} = useNearbyPeople();
   const isOffline = useAppSelector(selectIsOffline);
   const count = people.length;
-  const countLabel = hasNextPage ? t('explore.manyPeople', {minCount: count}) : t('explore.peopleCount', {count});
+  const countLabel = hasNextPage
+    ? t('explore.manyPeople', {minCount: count})
+    : t('explore.peopleCount', {count});
 
   return (
     <Touchable onPress={() => navigation.navigate('People')} style={styles.row}>
-      {count > 0 && <AvatarStack users={people.slice(0, isNarrowWindow ? 2 : 4)} totalCount={0} isMuted={isOffline} />}
+      {count > 0 && (
+        <AvatarStack
+          users={people.slice(0, isNarrowWindow ? 2 : 4)}
+          totalCount={0}
+          isMuted={isOffline}
+        />
+      )}
       <View style={styles.text}>
-        <AppText variant="chip">{t('people.nearby')}</AppText>
+        <AppText variant="chip" style={styles.title}>
+          {t('people.nearby')}
+        </AppText>
         {count > 0 && <AppText variant="secondary">{countLabel}</AppText>}
       </View>
       <AppText variant="chip" color="accentText">
@@ -36,6 +46,12 @@ export default memo(function NearbyPeopleStrip(): React.JSX.Element {
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.gutter},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+  },
+  title: {flexShrink: 1},
   text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
 });
