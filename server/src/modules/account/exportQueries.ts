@@ -23,15 +23,19 @@ async function* readInBatches<DB, Table extends keyof DB, Row>(
   } while (rows.length === BATCH_SIZE);
 }
 
-/** Includes the retained content of deleted messages. */
+/** Reads each chat by ranges of sequence numbers. Includes the retained content of deleted messages. */
 async function* readMessages(database: Database, userId: string): RowBatches {
-  const ownMessages = database.selectFrom('messages').where('senderId', '=', userId);
-  for (const {planId} of await ownMessages
-    .select('planId')
+  const ranges = await database
+    .selectFrom('messages')
+    .select(['planId', sql<number>`sequence_number / ${sql.lit(BATCH_SIZE)}`.as('rangeIndex')])
     .distinct()
+    .where('senderId', '=', userId)
     .orderBy('planId')
-    .execute()) {
-    const query = ownMessages
+    .orderBy('rangeIndex')
+    .execute();
+  for (const {planId, rangeIndex} of ranges) {
+    const rows = await database
+      .selectFrom('messages')
       .leftJoin('deletedMessages', 'messageId', 'id')
       .select(['id', 'planId', 'sequenceNumber', 'messageType', 'replyToMessageId'])
       .select(({fn}) => [
@@ -41,8 +45,14 @@ async function* readMessages(database: Database, userId: string): RowBatches {
         'deletedAt',
       ])
       .where('planId', '=', planId)
-      .where('messageType', '<>', 'system');
-    yield* readInBatches(query, 'sequenceNumber');
+      .where('sequenceNumber', '>=', rangeIndex * BATCH_SIZE)
+      .where('sequenceNumber', '<', (rangeIndex + 1) * BATCH_SIZE)
+      // With `=`, the planner may scan the sender's index over the whole chat for each range.
+      .where('senderId', 'is not distinct from', userId)
+      .where('messageType', '<>', 'system')
+      .orderBy('sequenceNumber')
+      .execute();
+    if (rows.length > 0) yield rows;
   }
 }
 
