@@ -153,10 +153,13 @@ test('a half-typed report survives a removal and a restart, and a blocked host c
 });
 
 test('a moderator dismisses, removes and suspends, and each action is logged', async ({
+  server,
   createUser,
   createPlan,
   createDevice,
 }) => {
+  // The queue renders only its first cards, which would be the reports of earlier tests.
+  await server.queryDatabase('update reports set resolved_at = now() where resolved_at is null');
   const displayName = `Spammer ${randomUUID().slice(0, 8)}`;
   const [reporter, reportedUser] = [await createUser(), await createUser({displayName})];
   const plan = await createPlan(reportedUser, {attendees: [reporter]});
@@ -178,7 +181,7 @@ test('a moderator dismisses, removes and suspends, and each action is logged', a
     await expect(card).toBeHidden();
   }
   await openSettings(page);
-  await pressButtons(page, /^Reports, \d+ reports waiting$/);
+  await pressButtons(page, 'Reports, 3 reports waiting');
 
   await expect(cards.filter({hasText: 'Spam plan'})).toContainText(plan.pitch);
   await getButton(cards.first(), new RegExp(`^${displayName}`)).click();
