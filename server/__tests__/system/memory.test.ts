@@ -175,6 +175,24 @@ describe('photos that are small files with many pixels', () => {
   });
 });
 
+it('exports 500,000 messages, whose JSON is larger than the heap', async () => {
+  const messageCount = 500_000;
+  const plan = await createTestPlan(user);
+  const batchSize = 10_000;
+  for (let offset = 0; offset < messageCount; offset += batchSize) {
+    await server.context.pool.query(
+      `insert into messages (plan_id, sender_id, sequence_number, text, message_type, sent_at)
+      select $1, $2, $3 + index, repeat('a', 200), 'user', now() from generate_series(1, $4) index`,
+      [plan.id, user.id, offset, batchSize],
+    );
+  }
+
+  const [{body, bytes}] = await runWithinMemoryLimit(1, () => user.call(endpoints.exportAccount));
+
+  expect(bytes.length).toBeGreaterThan(HEAP_LIMIT_MEBIBYTES * MEBIBYTE);
+  expect(body.messages.length).toBe(messageCount);
+}, 180_000);
+
 it('closes a socket that sends an oversized packet', async () => {
   const reasons = await runWithinMemoryLimit(50, async () => {
     const recorder = await connectRecorder(user);
