@@ -113,7 +113,7 @@ test('a shared link opens in a browser, where a friend joins', async ({
   await browserPage.locator('[name=code]').fill(await server.readSignInCode(email));
   await browserPage.keyboard.press('Enter');
 
-  await expect(browserPage.getByText(plan.place.name)).toBeVisible();
+  await expect(browserPage.getByText(plan.place.name, {exact: true})).toBeVisible();
   await expect(page.getByRole('region', {name: 'Notification tray'})).toContainText(
     'Sofi M joined your plan',
   );
