@@ -1,13 +1,9 @@
-import compress from '@fastify/compress';
 import {SECOND_MS} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import helmet from 'helmet';
 import {isLoopbackUrl} from '../config';
+import {compressResponse} from './compression';
 import {assertNotOverloaded} from './overload';
-
-// A smaller body fits in the first packets of a connection anyway.
-const COMPRESSION_THRESHOLD_BYTES = 8 * 1024;
-const COMPRESSION_LEVEL = 3;
 
 /** Adds headers, compression, load shedding, a log line and a metric to every route of `app`. */
 export function registerRequestHooks(app: FastifyInstance): void {
@@ -15,12 +11,7 @@ export function registerRequestHooks(app: FastifyInstance): void {
   // A browser applies HSTS to every port of a host, which would break other servers on localhost.
   const setSecurityHeaders = helmet({strictTransportSecurity: !isLoopbackUrl(config.publicUrl)});
 
-  void app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    threshold: COMPRESSION_THRESHOLD_BYTES,
-    zlibOptions: {level: COMPRESSION_LEVEL},
-  });
+  app.addHook('onSend', compressResponse);
 
   app.addHook('onRequest', (request, reply, done) => {
     // The app derives its clock offset from Date.
