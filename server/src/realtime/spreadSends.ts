@@ -2,10 +2,11 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {splitIntoChunks} from '../collections';
 
 const CHUNK_SIZE = 100;
-const MAX_CHUNK_INTERVAL_MS = 20;
-const MAX_DURATION_MS = 800;
+const MAX_CHUNK_INTERVAL_MS = 25;
+// A change waits for at most two batches, and must reach an open map within 3 seconds.
+const MAX_DURATION_MS = 1250;
 
-/** Calls `sendChunk` for chunks of `recipients` within a second, so that requests run between them. */
+/** Calls `sendChunk` for chunks of `recipients` within `MAX_DURATION_MS`, so that requests run between them. */
 export async function spreadSends<Recipient>(
   recipients: readonly Recipient[],
   sendChunk: (chunk: Recipient[]) => void,
