@@ -76,6 +76,20 @@ export default memo(function FeedList(): React.JSX.Element {
     [],
   );
 
+  // With stable props, FlashList does not render and measure itself when another screen takes the focus.
+  const refreshControl = useMemo(
+    () => (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={() => dispatch(refreshRequested())}
+        tintColor={colors.accentText}
+        colors={[colors.accentText]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+    [RefreshControl, colors, dispatch, isRefreshing],
+  );
+
   return (
     <FlashList
       ref={listRef}
@@ -85,15 +99,7 @@ export default memo(function FeedList(): React.JSX.Element {
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}
       ListFooterComponent={feedItems.length > 0 ? FeedFooter : EmptyFeed}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => dispatch(refreshRequested())}
-          tintColor={colors.accentText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={refreshControl}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChange}
       contentContainerStyle={styles.content}
