@@ -17,10 +17,11 @@ import {deleteInBatches} from '../../jobs/processInBatches';
 import {createNotifications} from '../notifications/createNotifications';
 import {getCurrentUser} from '../users/service';
 import {saveUserChange} from '../users/userChange';
-import {getAvailabilityCell, getAvailabilityCounts} from './counts';
+import {getAvailabilityCell, sumCounts} from './counts';
 import {
   claimMatches,
   deleteAvailability,
+  selectCountsInRange,
   upsertAvailability,
   type AvailabilityRow,
 } from './queries';
@@ -33,11 +34,11 @@ function publishCountChange(transaction: Transaction, {lat, lng}: Coordinates): 
 
 /** Runs after the commit of `availability`, so that the later of two concurrent users sees both. */
 async function notifyMatches(
-  context: RequestContext,
+  {database, now}: RequestContext,
   availability: AvailabilityRow,
 ): Promise<void> {
-  const {database, now} = context;
-  const {categoryCounts} = await getAvailabilityCounts(context, availability);
+  const countRows = await selectCountsInRange(database, {...availability, now});
+  const {categoryCounts} = sumCounts(countRows, availability, availability);
   const categories = availability.categories
     .filter(category => categoryCounts[category] > 0)
     .sort((first, second) => categoryCounts[second] - categoryCounts[first]);
@@ -82,8 +83,11 @@ export async function setAvailability(
     const [previousCell] = await upsertAvailability(transaction, {...availability, endsAt, now});
     if (previousCell) await publishCountChange(transaction, previousCell);
   });
-  await notifyMatches(context, availability);
-  return getCurrentUser(database, context);
+  const [user] = await Promise.all([
+    getCurrentUser(database, context),
+    notifyMatches(context, availability),
+  ]);
+  return user;
 }
 
 /** Erases the user's availability, unless it ends by `endsAfter`. The period's limits stay. */
