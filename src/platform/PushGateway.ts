@@ -12,7 +12,7 @@ export interface LocalNotification {
   /** The deep link that a tap opens. */
   url: string;
   actions?: {label: string; url: string}[];
-  /** It replaces a displayed notification with no sound or banner. */
+  /** It enters the tray with no sound or banner. */
   isSilent?: boolean;
 }
 

@@ -23,7 +23,12 @@ const nativeModule = {
   ),
 };
 NativeModules.NotifeeApiModule = nativeModule;
-const {default: notifee, AlarmType, EventType} = jest.requireActual('@notifee/react-native');
+const {
+  default: notifee,
+  AlarmType,
+  AndroidGroupAlertBehavior,
+  EventType,
+} = jest.requireActual('@notifee/react-native');
 const {createPushGateway} = jest.requireActual('../../../src/platform/native/pushGateway');
 
 const REMINDER = {
@@ -165,12 +170,16 @@ it('lists the displayed notifications, without a summary that the system added',
   expect(await gateway.getDisplayed()).toEqual([{id: REMINDER.id, url: REMINDER.url}]);
 });
 
-it('replaces a notification without a sound when isSilent', async () => {
+it('displays a notification without a sound when isSilent', async () => {
   await gateway.display({...REMINDER, isSilent: true});
   const [{android, ios}] = nativeModule.displayNotification.mock.lastCall;
-  expect(Platform.select({android: android?.onlyAlertOnce, ios: ios?.sound === undefined})).toBe(
-    true,
-  );
+  if (Platform.OS === 'ios') expect(ios.sound).toBeUndefined();
+  else
+    expect(android).toMatchObject({
+      onlyAlertOnce: true,
+      groupId: 'silent',
+      groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+    });
 });
 
 it('cannot schedule exactly only on Android with the alarm setting off', async () => {

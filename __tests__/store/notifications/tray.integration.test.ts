@@ -102,6 +102,20 @@ describe('a chat message', () => {
     expect(app.select(selectUnreadNotificationCount)).toBe(0);
   });
 
+  it('alerts three times in a loop of sending and deleting, then is displayed silently', async () => {
+    const app = await startTestApp({user, isForeground: false});
+    const silentFlags = [];
+
+    for (const text of ['First', 'Second', 'Third', 'Fourth']) {
+      const message = await chat.hostSocket.sendText(chat.plan, text);
+      silentFlags.push((await waitForDisplay(app, text)).isSilent);
+      await host.fetchBody(endpoints.deleteMessage, {params: getMessageParams(message)});
+      await waitForWithdrawal(app, text);
+    }
+
+    expect(silentFlags).toEqual([false, false, false, true]);
+  });
+
   describe.each([true, false])('with isOnline %s', isOnline => {
     it.each([
       ['its sender is blocked', () => blockUser(user, host)],

@@ -1,4 +1,9 @@
-import notifee, {AndroidImportance, AndroidStyle, type Notification} from '@notifee/react-native';
+import notifee, {
+  AndroidGroupAlertBehavior,
+  AndroidImportance,
+  AndroidStyle,
+  type Notification,
+} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import type {LocalNotification} from '../PushGateway';
@@ -35,6 +40,8 @@ async function prepareAndroidContent(
       smallIcon: 'ic_notification',
       showTimestamp: true,
       onlyAlertOnce: isSilent,
+      // `onlyAlertOnce` silences only a replacement. This also silences a new notification.
+      ...(isSilent && {groupId: 'silent', groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY}),
       pressAction: {id: 'default'},
       ...(body !== '' && {style: {type: AndroidStyle.BIGTEXT, text: escapeHtml(body)}}),
       actions: actions.map(({id, label}) => ({

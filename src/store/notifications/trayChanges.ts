@@ -13,6 +13,8 @@ export interface TrayInputs {
   reminderStatuses: ReminderStatuses;
   userId: string | undefined;
   displayedUrlsById: ReadonlyMap<string, string>;
+  /** When each notification last alerted, since the app left the foreground. */
+  alertTimesById: ReadonlyMap<string, number>;
   scheduledIds: ReadonlySet<string>;
   hasPermission: boolean;
   isForeground: boolean;
@@ -43,10 +45,13 @@ function addNotification(changes: TrayChanges, inputs: TrayInputs, item: StoredN
   const isNew = !item.isPresented && !item.isAcknowledged && (hasPermission || isForeground);
   if (isNew) changes.presentedIds.push(item.id);
   // The open app shows chat messages as unread counts.
-  const isAlerted =
-    isNew && !(item.type === 'chat_message' && isForeground) && !(item.isSilent && displayedUrl);
+  const isDue = isNew && !(item.type === 'chat_message' && isForeground);
+  // A sender who deletes each message withdraws its notification before the next one arrives.
+  const hasRecentAlert =
+    inputs.nowMs - (inputs.alertTimesById.get(notification.id) ?? 0) < MINUTE_MS;
+  const isAlerted = isDue && !(item.isSilent && (displayedUrl || hasRecentAlert));
   const isOutdated =
-    hasPermission && displayedUrl !== undefined && displayedUrl !== notification.url;
+    hasPermission && (isDue || displayedUrl !== undefined) && displayedUrl !== notification.url;
   if (isAlerted || isOutdated) changes.toPresent.push({...notification, isSilent: !isAlerted});
 }
 

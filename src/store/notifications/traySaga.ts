@@ -53,6 +53,7 @@ const selectTrayState = createSelector(
 function* reconcileTray(
   {language, deviceLocale, ...trayState}: ReturnType<typeof selectTrayState>,
   previousKeys: ReadonlySet<string>,
+  alertTimesById: Map<string, number>,
 ): Saga<Set<string>> {
   const {platform, clock, i18n} = yield* getServices();
   const {pushGateway} = platform;
@@ -71,6 +72,7 @@ function* reconcileTray(
   const changes = getTrayChanges({
     ...trayState,
     reminderStatuses,
+    alertTimesById,
     displayedUrlsById: new Map(displayed.map(({id, url}) => [id, url])),
     scheduledIds: new Set(scheduledIds),
     hasPermission,
@@ -83,6 +85,7 @@ function* reconcileTray(
     if (!changes.retainedIds.has(id)) yield* call(() => pushGateway.cancel(id));
   }
   for (const notification of changes.toPresent) {
+    if (!notification.isSilent) alertTimesById.set(notification.id, clock.getNowMs());
     if (hasPermission) yield* call(() => pushGateway.display(notification));
     else yield* put(noticeShown({message: `${notification.title}\n${notification.body}`}));
   }
@@ -108,9 +111,11 @@ function* reconcileTray(
 /** The only writer of the tray while a member is signed in. Runs never overlap. */
 export function* traySaga(): Saga {
   let scheduledKeys = new Set<string>();
+  const alertTimesById = new Map<string, number>();
   while (true) {
     const trayState = yield* select(selectTrayState);
-    scheduledKeys = yield* reconcileTray(trayState, scheduledKeys);
+    if (trayState.isForeground) alertTimesById.clear();
+    scheduledKeys = yield* reconcileTray(trayState, scheduledKeys, alertTimesById);
     if ((yield* select(selectTrayState)) === trayState) yield* put(trayReconciled());
     yield* race([
       waitUntil(state => selectTrayState(state) !== trayState),
