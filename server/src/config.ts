@@ -11,7 +11,7 @@ import {readEnvFile} from './envFile';
 const SECRET_MIN_LENGTH = 32;
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 // A "/", "?" or "#" before the "@" ends the authority early. Query parameters may contain an "@".
-const UNENCODED_PASSWORD_PATTERN = /^\w+:\/\/[^/?#]*(?:[/?#][^=]*|%(?![\da-f]{2}).*)@/i;
+const UNENCODED_PASSWORD_PATTERN = /^\w+:\/\/[^/?#]*(?:[/#][^?]*|[/?#][^=]*|%(?![\da-f]{2}).*)@/i;
 
 type Environment = Record<string, string | undefined>;
 

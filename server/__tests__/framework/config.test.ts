@@ -52,7 +52,7 @@ it('requires only DATABASE_URL for commands', () => {
   expect(() => loadDatabaseUrl({})).toThrow('DATABASE_URL: is required');
 });
 
-it.each(['25/abc', 'abc/25', 'a#b', '25?b', '100%'])(
+it.each(['25/abc', 'abc/25', '25/abc==', 'a#b', '25?b', '100%'])(
   'asks to percent-encode the SMTP password %s',
   password => {
     const getSmtpUrl = (text: string) => `smtp://mailer:${text}@relay.example`;
