@@ -260,6 +260,31 @@ describe('an invitee', () => {
     expect(await getAccessLevel(player, plan)).toBe('none');
   });
 
+  it('cannot rejoin an invite plan that they had left before the host removed them', async () => {
+    const plan = await runSweep(await createWeeklyPlan());
+    await player.fetchBody(endpoints.joinPlan, getParams(plan));
+    await player.fetchBody(endpoints.leavePlan, getParams(plan));
+
+    await host.fetchBody(endpoints.removeInvitee, getUserParams(plan, player));
+
+    expect(await getAccessLevel(player, plan)).toBe('none');
+    expect((await joinPlan(player, plan)).status).toBe(403);
+  });
+
+  it.each(['resetPlanLink', 'removeAttendee'] as const)(
+    'cannot use the link of a series after %s on an earlier week',
+    async endpointName => {
+      const plan = await createWeeklyPlan();
+      const link = await createLink(player, plan);
+      await runSweep(await runSweep(plan));
+      expect((await server.guest.call(endpoints.getInvitation, link)).status).toBe(200);
+
+      await host.fetchBody(endpoints[endpointName], getUserParams(plan, player));
+
+      expect((await player.call(endpoints.acceptInvitation, link)).status).toBe(404);
+    },
+  );
+
   it.each(['removeInvitee', 'blockUser'] as const)(
     'cannot use the link of an invite series after %s, which resets it once',
     async endpointName => {

@@ -5,7 +5,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {deleteGroupLink} from '../groups/membership';
 import {runGroupAction} from '../groups/service';
-import {resetLockedPlanLink} from '../plans/linkReset';
+import {lockLinkSuccessor, resetLockedPlanLink} from '../plans/linkReset';
 import {assertPlanHost} from '../plans/planAction';
 import {upsertLink} from './queries';
 
@@ -29,6 +29,8 @@ export function resetPlanLink(
     const {plan} = await lockPlanAsUser(transaction, planId, userId);
     assertPlanHost(plan, userId);
     await resetLockedPlanLink(transaction, planId, now);
+    const successor = plan.hasSuccessor && (await lockLinkSuccessor(transaction, planId));
+    if (successor) await resetLockedPlanLink(transaction, successor.id, now);
   });
 }
 

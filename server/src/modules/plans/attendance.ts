@@ -10,12 +10,16 @@ import {
   type PlanDetail,
 } from '@nowish/contract';
 import {z} from 'zod';
-import {assertPlanVisible, getPlanAccess} from '../../access/planAccess';
+import {assertPlanVisible, getPlanAccess, lockPlanAsUser} from '../../access/planAccess';
 import type {RequestContext} from '../../context';
+import {runTransaction} from '../../db/transaction';
 import {ApiError, createFieldError} from '../../errors';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {createNotifications} from '../notifications/createNotifications';
 import {findListedAttendees, updateRsvp} from './attendanceQueries';
+import {findInvitee} from './inviteeQueries';
+import {stopInvitations} from './invitees';
+import {resetLinkAfterRemoval} from './linkReset';
 import {assertPlanHost, assertPlanLive, runJoinAction, runPlanAction} from './planAction';
 import {publishPlanChange} from './queries';
 import {serializeAttendee} from './serialization';
@@ -89,6 +93,25 @@ export function removeAttendee(
         now,
       );
     }
+  });
+}
+
+export function removeInvitee(
+  {database, userId: hostId, now}: RequestContext,
+  planId: string,
+  userId: string,
+): Promise<void> {
+  return runTransaction(database, async transaction => {
+    const {plan} = await lockPlanAsUser(transaction, planId, hostId);
+    assertPlanHost(plan, hostId);
+    const invitee = await findInvitee(transaction, {planId, userId});
+    if (!invitee) throw new ApiError('NOT_FOUND');
+    await stopInvitations(transaction, {planId, userId}, now);
+    const {rsvpState, isInvited} = await getPlanAccess(transaction, planId, userId);
+    // A `left` RSVP would let the user rejoin with neither an invitation nor an approval.
+    if (rsvpState === 'left' && !isInvited && plan.audience !== 'public')
+      await removeFromLockedPlan(transaction, plan, {userId, previousState: rsvpState}, now);
+    else if (!invitee.isStopped) await resetLinkAfterRemoval(transaction, plan, now);
   });
 }
 

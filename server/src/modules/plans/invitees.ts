@@ -1,6 +1,5 @@
 import {idSchema, type Page, type PageQuery, type UserSummary} from '@nowish/contract';
 import {sql, type Expression} from 'kysely';
-import {lockPlanAsUser} from '../../access/planAccess';
 import {isInvited, isPlanVisible} from '../../access/planPolicy';
 import {lockUsers} from '../../access/userLocks';
 import type {OperationContext, RequestContext} from '../../context';
@@ -18,13 +17,11 @@ import {publishAccessLoss} from './accessLoss';
 import {
   findGroupViewerIds,
   findInvitationRecipientIds,
-  findInvitee,
   findInvitees,
   lockVisiblePlans,
   markInviteeStopped,
 } from './inviteeQueries';
-import {resetLinkAfterRemoval} from './linkReset';
-import {assertCallerIsHost, assertPlanHost} from './planAction';
+import {assertCallerIsHost} from './planAction';
 import {buildSuccessorIds, findPlan} from './queries';
 
 /**
@@ -76,21 +73,6 @@ export function stopOwnInvitations(
     // The host's lock keeps a successor from being posted meanwhile.
     if (plan.hostId) await lockUsers(transaction, [plan.hostId]);
     await stopInvitations(transaction, {planId, userId}, now);
-  });
-}
-
-export function removeInvitee(
-  {database, userId: hostId, now}: RequestContext,
-  planId: string,
-  userId: string,
-): Promise<void> {
-  return runTransaction(database, async transaction => {
-    const {plan} = await lockPlanAsUser(transaction, planId, hostId);
-    assertPlanHost(plan, hostId);
-    const invitee = await findInvitee(transaction, {planId, userId});
-    if (!invitee) throw new ApiError('NOT_FOUND');
-    await stopInvitations(transaction, {planId, userId}, now);
-    if (!invitee.isStopped) await resetLinkAfterRemoval(transaction, plan, now);
   });
 }
 

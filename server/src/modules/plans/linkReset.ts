@@ -1,8 +1,22 @@
+import {sql} from 'kysely';
+import {lockPlan} from '../../access/planAccess';
 import type {Transaction} from '../../db/database';
 import type {PlanRow} from '../../db/planRow';
 import {createNotifications} from '../notifications/createNotifications';
 import {publishAccessLoss} from './accessLoss';
-import {deletePlanLink} from './queries';
+import {buildSuccessorIds, deletePlanLink, findPlanIds} from './queries';
+
+/** Locks the latest successor of a weekly plan, which has its link. The caller holds the host's lock. */
+export async function lockLinkSuccessor(
+  transaction: Transaction,
+  planId: string,
+): Promise<PlanRow | undefined> {
+  const [successorId] = await findPlanIds(
+    transaction,
+    sql`previous_plan_id = any(${buildSuccessorIds(planId, sql`is_weekly`)}) and not has_successor`,
+  );
+  return successorId === undefined ? undefined : lockPlan(transaction, successorId);
+}
 
 /** Revokes the invitation link, and the access of its holders. Returns false if there was none. */
 export async function resetLockedPlanLink(

@@ -1,12 +1,19 @@
 import {endpoints} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {registerEndpoint} from '../../http/registerEndpoint';
-import {joinPlan, leavePlan, listAttendees, removeAttendee, setArrivalStatus} from './attendance';
+import {
+  joinPlan,
+  leavePlan,
+  listAttendees,
+  removeAttendee,
+  removeInvitee,
+  setArrivalStatus,
+} from './attendance';
 import {getPlanCalendar, getPlanCalendarLink, getSignedPlanCalendar} from './calendar';
 import {createCapacityAlert, deleteCapacityAlert} from './capacityAlerts';
 import {updatePlan} from './editing';
 import {cancelPlan, createPlan} from './hosting';
-import {listInvitees, removeInvitee, stopOwnInvitations} from './invitees';
+import {listInvitees, stopOwnInvitations} from './invitees';
 import {
   approveJoinRequest,
   createJoinRequest,

@@ -9,7 +9,7 @@ import {insertSystemMessage} from '../messages/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
 import {findAttendeeIds} from './attendanceQueries';
 import {stopInvitations} from './invitees';
-import {resetLinkAfterRemoval} from './linkReset';
+import {lockLinkSuccessor, resetLinkAfterRemoval} from './linkReset';
 import {
   findWeeklyPlanIds,
   NEXT_CALENDAR_SEQUENCE,
@@ -88,8 +88,11 @@ export async function removeFromLockedPlan(
       recipientIds: [userId],
       now,
     });
-  if (plan.hasSuccessor) await stopInvitations(transaction, {planId, userId}, now);
   await resetLinkAfterRemoval(transaction, plan, now);
+  if (!plan.hasSuccessor) return;
+  await stopInvitations(transaction, {planId, userId}, now);
+  const successor = await lockLinkSuccessor(transaction, planId);
+  if (successor) await resetLinkAfterRemoval(transaction, successor, now);
 }
 
 /** Does nothing unless `plan` is live. */
