@@ -203,6 +203,19 @@ describe('minimumCount', () => {
     expect(await listSystemEventTypes(host, plan)).toEqual([]);
   });
 
+  it('is not announced when one edit changes it together with the guests of the host', async () => {
+    const plan = await createTestPlan(host, {minimumCount: 5, guestCount: 4});
+
+    for (const guestCount of [2, 6]) {
+      const {body} = await updatePlan(host, plan, {guestCount, minimumCount: guestCount + 1});
+      expect(body.goingCount).toBe(guestCount + 1);
+    }
+
+    const eventTypes = await listSystemEventTypes(host, plan);
+    expect(eventTypes.filter(type => type.startsWith('minimum'))).toEqual([]);
+    expect(await listNotifications(host)).toEqual([]);
+  });
+
   it('warns the host once, two hours before a plan that is still short', async () => {
     const startAt = server.clock.getTimestamp(DAY_MS);
     const shortPlan = await createTestPlan(host, {startAt, minimumCount: 3, attendees: [player]});

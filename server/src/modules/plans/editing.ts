@@ -23,7 +23,7 @@ import {
   getPlaceColumns,
 } from './planInput';
 import {NEXT_CALENDAR_SEQUENCE, savePlanChange} from './queries';
-import {changeSeats, notifyCountChange} from './seats';
+import {notifyCountChange, saveSeatChange} from './seats';
 
 const PLACE_COLUMN_NAMES = ['placeName', 'lat', 'lng', 'isApproximate'] as const;
 const DETAIL_COLUMN_NAMES = [
@@ -107,12 +107,12 @@ async function saveEdit(
   previous: PlanRow,
   columns: EditedColumns,
   now: Date,
-): Promise<PlanRow> {
+): Promise<void> {
   const planId = previous.id;
   const edited = {...previous, ...columns};
   const edit = {previous, edited};
   const events = getPlanEvents(edit);
-  if (events.length === 0) return previous;
+  if (events.length === 0) return;
 
   await savePlanChange(
     transaction,
@@ -138,8 +138,6 @@ async function saveEdit(
     const recipientIds = attendeeIds.filter(userId => userId !== edited.hostId);
     await createNotifications(transaction, {type: 'plan_updated', planId, recipientIds, now});
   }
-  await notifyCountChange(transaction, previous, edited, now);
-  return edited;
 }
 
 export function updatePlan(
@@ -149,7 +147,7 @@ export function updatePlan(
 ): Promise<PlanDetail> {
   const {userId, now} = context;
   return runPlanAction(context, planId, async (transaction, access) => {
-    let {plan} = access;
+    const {plan} = access;
     assertPlanHost(plan, userId);
     assertPlanLive(plan, now);
     const columns: EditedColumns = {...fields, ...(place && getPlaceColumns(place))};
@@ -162,8 +160,9 @@ export function updatePlan(
 
     // In this order, the count is within the capacity after each statement.
     const seatChange = {userId, previousState: 'going', state: 'going', guestCount} as const;
-    if (addedGuestCount < 0) plan = await changeSeats(transaction, plan, seatChange, now);
-    plan = await saveEdit(transaction, plan, columns, now);
-    if (addedGuestCount > 0) await changeSeats(transaction, plan, seatChange, now);
+    if (addedGuestCount < 0) await saveSeatChange(transaction, plan, seatChange, now);
+    await saveEdit(transaction, plan, columns, now);
+    if (addedGuestCount > 0) await saveSeatChange(transaction, plan, seatChange, now);
+    await notifyCountChange(transaction, plan, edited, now);
   });
 }

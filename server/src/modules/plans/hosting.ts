@@ -30,7 +30,7 @@ import {
   publishPlanChange,
   type HostingState,
 } from './queries';
-import {changeSeats} from './seats';
+import {saveSeatChange} from './seats';
 import {cancelLockedPlan, endSeries} from './transitions';
 
 export type NewPlan = Omit<Insertable<PlansTable>, 'createdAt' | 'updatedAt'> &
@@ -55,10 +55,10 @@ export async function postPlan(
     createdAt: now,
     updatedAt: now,
   });
-  await changeSeats(
+  // A plan that starts at its minimum has not crossed it, so nobody is notified.
+  await saveSeatChange(
     transaction,
-    // A plan that starts at its minimum has not crossed it.
-    {...plan, goingCount: 1 + guestCount},
+    plan,
     {userId, previousState: null, state: 'going', guestCount},
     now,
   );

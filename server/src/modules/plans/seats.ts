@@ -132,7 +132,7 @@ function getMessageType(
  * guests, leave and removal. It also ends the user's request and alert. `plan` is the locked row from
  * before the change, and the result is the row after it.
  */
-export async function changeSeats(
+export async function saveSeatChange(
   transaction: Transaction,
   plan: PlanRow,
   change: SeatChange,
@@ -155,7 +155,16 @@ export async function changeSeats(
   if (isGuestChange) await publishPlanViewerChange(transaction, planId, [userId]);
   if (messageType && !result?.isMessageInserted)
     await insertSystemMessage(transaction, planId, {type: messageType, userId}, now);
-  const changedPlan = {...plan, goingCount: result?.goingCount ?? plan.goingCount};
+  return {...plan, goingCount: result?.goingCount ?? plan.goingCount};
+}
+
+/** `saveSeatChange`, which also announces a freed seat or a crossed minimum. */
+export async function changeSeats(
+  transaction: Transaction,
+  plan: PlanRow,
+  change: SeatChange,
+  now: Date,
+): Promise<void> {
+  const changedPlan = await saveSeatChange(transaction, plan, change, now);
   await notifyCountChange(transaction, plan, changedPlan, now);
-  return changedPlan;
 }
