@@ -86,6 +86,20 @@ it('asks to join an approval plan', async () => {
   ).toMatchObject([{note: 'Hi!'}]);
 });
 
+it('keeps the note and the guests of a request when the link is accepted again without input', async () => {
+  const approvalPlan = await createTestPlan(host, {audience: 'approval', maxGuestCount: 1});
+  const approvalLink = await createLink(host, approvalPlan);
+  const body = {note: 'Hi!', guestCount: 1};
+  await friend.fetchBody(endpoints.acceptInvitation, {...approvalLink, body});
+
+  const result = await friend.fetchBody(endpoints.acceptInvitation, approvalLink);
+
+  expect(result.plan).toMatchObject({hasJoinRequest: true});
+  expect(
+    (await host.fetchBody(endpoints.listJoinRequests, getParams(approvalPlan))).items,
+  ).toMatchObject([body]);
+});
+
 it('keeps summary access after a 409, until the link is reset', async () => {
   await friend.fetchBody(endpoints.acceptInvitation, link);
 

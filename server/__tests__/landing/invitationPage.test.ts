@@ -203,6 +203,17 @@ describe('joining', () => {
     expect((await browser.submitForm('deleteAlert')).text).toContain('Tell me if a spot opens');
   });
 
+  it('takes no seat for a visitor who asked for an alert, if one opens during sign-in', async () => {
+    const {browser, visitor, attendee, params, getPlan} = await openInvitation({capacity: 2});
+    const code = await browser.requestCode(visitor);
+    await attendee.fetchBody(endpoints.leavePlan, {params});
+
+    const {text} = await browser.submitForm('verifyCode', {code});
+
+    expect(text).toContain('Join Sofi');
+    expect((await getPlan()).goingCount).toBe(1);
+  });
+
   it('asks with a note, and shows the place only after the approval', async () => {
     const {browser, visitor, host, plan, url} = await openInvitation({audience: 'approval'});
 

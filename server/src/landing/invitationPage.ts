@@ -11,10 +11,12 @@ import {
   type Plan,
 } from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
-import {ApiError} from '../errors';
 import {html, type Html} from '../html';
-import {acceptInvitation, getInvitation} from '../modules/invitations/service';
-import {createCapacityAlert} from '../modules/plans/capacityAlerts';
+import {
+  acceptInvitation,
+  createCapacityAlertByLink,
+  getInvitation,
+} from '../modules/invitations/service';
 import {renderAvatar, renderCardPage, renderLink, type PublicPage} from './components';
 import {getCoverArtPath} from './coverArt';
 import {
@@ -119,21 +121,6 @@ async function joinByLink(context: MemberPageContext, token: string): Promise<st
   return plan ? confirmJoin(context, plan) : group && getGroupShareUrl('', group.id);
 }
 
-/** The failed join gives the link's holder the access that an alert needs. */
-async function createAlertByLink(
-  context: MemberPageContext,
-  token: string,
-): Promise<string | null> {
-  try {
-    return await joinByLink(context, token);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.errorCode !== 'PLAN_FULL') throw error;
-    const {plan} = await getInvitation(context, token);
-    if (plan) await createCapacityAlert(context, plan.id);
-    return null;
-  }
-}
-
 export function registerInvitationPage(app: FastifyInstance): void {
   registerSessionPage(app, {
     idSchema: invitationTokenSchema,
@@ -141,6 +128,6 @@ export function registerInvitationPage(app: FastifyInstance): void {
     getAppLink: getInvitationDeepLink,
     render: renderInvitationPage,
     assertAvailable: getInvitation,
-    actions: {...SAFETY_ACTIONS, join: joinByLink, createAlert: createAlertByLink},
+    actions: {...SAFETY_ACTIONS, join: joinByLink, createAlert: createCapacityAlertByLink},
   });
 }

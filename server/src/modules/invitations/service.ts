@@ -8,7 +8,7 @@ import {
   type JoinRequestInput,
   type PlanDetail,
 } from '@nowish/contract';
-import {getPlanAccess, lockUserAndPlan} from '../../access/planAccess';
+import {getPlanAccess, lockUserAndPlan, type PlanAccess} from '../../access/planAccess';
 import type {OperationContext, RequestContext} from '../../context';
 import type {Database} from '../../db/database';
 import {encodeGeohash} from '../../db/geography';
@@ -20,9 +20,11 @@ import {findGroupAccess} from '../groups/queries';
 import {getGroup} from '../groups/service';
 import {findNearestCity} from '../places/nearestCity';
 import {joinPlan} from '../plans/attendance';
+import {createCapacityAlert} from '../plans/capacityAlerts';
 import {createJoinRequest} from '../plans/joinRequests';
 import {assertPlanLive} from '../plans/planAction';
-import {getLinkedPlan} from '../plans/planDetail';
+import {getLinkedPlan, getVisiblePlan} from '../plans/planDetail';
+import {findPendingRequest} from '../plans/waitingQueries';
 import {findUnexpiredLink, insertLinkHolder, type LinkTarget} from './queries';
 
 async function getLinkTarget(database: Database, token: string, now: Date): Promise<LinkTarget> {
@@ -65,14 +67,12 @@ export async function getInvitation(
   return {plan: null, group: {name, memberCount, ...(isMember && {id: groupId})}};
 }
 
-async function acceptPlanLink(
-  context: RequestContext,
+/** Gives the caller a link holder's access to a live plan, and returns it. */
+function grantLinkAccess(
+  {database, userId, now}: RequestContext,
   {token, planId}: {token: string; planId: string},
-  input: JoinRequestInput,
-): Promise<PlanDetail> {
-  const {database, userId, now} = context;
-  // This commits first, so that the caller keeps access if the plan turns out to be full.
-  const mustAsk = await runTransaction(database, async transaction => {
+): Promise<PlanAccess> {
+  return runTransaction(database, async transaction => {
     const {plan, rsvpState} = await lockUserAndPlan(transaction, planId, userId);
     // The link may have been reset, or have moved to a successor, during the wait for the lock.
     if ((await getLinkTarget(transaction, token, now)).planId !== planId)
@@ -82,9 +82,36 @@ async function acceptPlanLink(
     if (access.accessLevel === 'none') throw new ApiError('NOT_FOUND');
     assertPlanLive(plan, now);
     await publishPlanViewerChange(transaction, planId, [userId]);
-    return isApprovalRequired({...access, audience: plan.audience});
+    return access;
   });
-  return mustAsk ? createJoinRequest(context, planId, input) : joinPlan(context, planId, input);
+}
+
+async function acceptPlanLink(
+  context: RequestContext,
+  {token, planId}: {token: string; planId: string},
+  input: JoinRequestInput,
+): Promise<PlanDetail> {
+  const {database, userId} = context;
+  // This commits first, so that the caller keeps access if the plan turns out to be full.
+  const access = await grantLinkAccess(context, {token, planId});
+  if (!isApprovalRequired({...access, audience: access.plan.audience}))
+    return joinPlan(context, planId, input);
+  // A sign-in from another browser accepts the link again, without the request's note and guests.
+  const hasInput = input.note !== undefined || input.guestCount !== undefined;
+  if (!hasInput && (await findPendingRequest(database, {planId, userId})))
+    return getVisiblePlan(context, planId);
+  return createJoinRequest(context, planId, input);
+}
+
+/** Sets a capacity alert for a link's holder. It takes no seat, even if one is free. */
+export async function createCapacityAlertByLink(
+  context: RequestContext,
+  token: string,
+): Promise<void> {
+  const {planId} = await getLinkTarget(context.database, token, context.now);
+  if (planId === null) throw new ApiError('NOT_FOUND');
+  await grantLinkAccess(context, {token, planId});
+  await createCapacityAlert(context, planId);
 }
 
 async function acceptGroupLink(
