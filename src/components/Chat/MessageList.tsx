@@ -28,6 +28,8 @@ interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
   queuedCount: number;
 }
 
+/** Leaves the end of the previous message in view above a target. */
+const TARGET_POSITION = {viewOffset: -72};
 const POSITION_OPTIONS = {startRenderingFromBottom: true};
 /** At the end of the list, FlashList draws twice this distance upwards, which fills a screen. */
 const DRAW_DISTANCE = 300;
@@ -122,7 +124,7 @@ export default function MessageList({
       setTarget(null);
     } else if (targetIndex >= 0) {
       void list.current
-        ?.scrollToIndex({index: targetIndex, viewPosition: target === 'unread' ? 0 : 0.3})
+        ?.scrollToIndex({index: targetIndex, ...TARGET_POSITION})
         .then(completeScroll);
     }
   }
@@ -141,13 +143,9 @@ export default function MessageList({
     handleVisibleRows();
   }
 
-  const handleLoad = useEffectEvent(initialRowId ? completeScroll : scrollToTarget);
-  useEffect(() => {
-    if (isLoaded) handleLoad();
-  }, [isLoaded]);
-
+  // Also runs on load, because the initial offset uses estimates for the rows above the target.
   const handleTargetChange = useEffectEvent(scrollToTarget);
-  useEffect(() => handleTargetChange(), [target, targetIndex]);
+  useEffect(() => handleTargetChange(), [target, targetIndex, isLoaded]);
 
   const handleRowsChange = useEffectEvent(() => {
     followEnd();
@@ -192,6 +190,7 @@ export default function MessageList({
         getItemType={getRowType}
         renderItem={renderRow}
         initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
+        initialScrollIndexParams={initialIndex < 0 ? undefined : TARGET_POSITION}
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           <View style={styles.header}>{header ?? (pages.isPending && <Spinner />)}</View>
