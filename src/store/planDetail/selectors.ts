@@ -9,17 +9,9 @@ import {
 import type {StoredPlan} from '../../types/StoredPlan';
 import {hasWrapUp} from '../../utils/attendance';
 import {selectNowMs} from '../device/selectors';
-import {selectOwnLivePlans, selectPlansById} from '../plans/selectors';
+import {selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {selectCurrentUserId} from '../session/selectors';
-
-const NEXT_PLAN_LEAD_MS = 3 * HOUR_MS;
-
-/** Returns the user's earliest live plan, if it has started or starts within `NEXT_PLAN_LEAD_MS`. */
-export function selectNextPlan(state: RootState): StoredPlan | undefined {
-  const [plan] = selectOwnLivePlans(state);
-  return plan && getPlanStartMs(plan) - selectNowMs(state) <= NEXT_PLAN_LEAD_MS ? plan : undefined;
-}
 
 /** The stored plans include those that the account joined on another device. */
 export function selectIsFirstJoin(state: RootState, planId: string): boolean {
