@@ -186,6 +186,14 @@ it('shows an arrival status once, in the row above the chat', async () => {
   expect(within(screen.getByLabelText('Messages')).queryByText(/Running late/)).toBeNull();
 });
 
+it('omits an erased place name from the header', async () => {
+  const plan = {...PLAN, cancelledAt: PLAN.createdAt, place: {...PLAN.place, name: ''}};
+
+  await renderChat([], {plan});
+
+  expect(screen.getByText(`Cancelled · ${PLAN.goingCount} going`)).toBeOnTheScreen();
+});
+
 it('shows the draft of a cancelled chat as an unsent message', async () => {
   const {emitServerEvent} = await renderChat([]);
   fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
