@@ -44,14 +44,14 @@ it('connects as the system user when DATABASE_URL has no role', async () => {
   expect(stdout + stderr).toMatch(new RegExp(`^Week |"${userInfo().username}"`));
 });
 
-it('appoints a moderator by an address in any case, and reports a repeat as no change', async () => {
-  const user = await createTestUser(server, {email: 'mona@example.com'});
+it('appoints a moderator by an address in any case and script, and reports a repeat as no change', async () => {
+  const user = await createTestUser(server, {email: 'mona@xn--espaa-rta.example'});
 
-  await runAdmin('appoint-moderator', 'Mona@Example.com');
+  await runAdmin('appoint-moderator', 'Mona@España.example');
 
   expect((await user.call(endpoints.listReports)).status).toBe(200);
   expect((await runAdmin('appoint-moderator', user.email)).stdout).toBe(
-    'No change: mona@example.com is a moderator.\n',
+    'No change: mona@xn--espaa-rta.example is a moderator.\n',
   );
 });
 

@@ -2,6 +2,7 @@ import {emailSchema, type ModerationLogEntry, type ReportAction} from '@nowish/c
 import type {Database, Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {lockUsers} from '../../access/userLocks';
+import {toAsciiEmail} from '../auth/emailAddress';
 import {findAccount, findUserByEmail, type AccountRow} from '../users/queries';
 import {saveUserChange} from '../users/userChange';
 import {insertLogEntry} from './moderationLog';
@@ -34,8 +35,12 @@ export function applyOperatorAction(
   email: string,
   now: Date,
 ): Promise<boolean> {
+  const {data: parsedEmail} = emailSchema.safeParse(email);
   return runTransaction(database, async transaction => {
-    const user = await findUserByEmail(transaction, emailSchema.catch(email).parse(email));
+    const user = await findUserByEmail(
+      transaction,
+      parsedEmail ? toAsciiEmail(parsedEmail) : email,
+    );
     if (user) await lockUsers(transaction, [user.id]);
     const account = user && (await findAccount(transaction, user.id));
     if (!account) throw new Error(`No account has the email address ${email}`);
