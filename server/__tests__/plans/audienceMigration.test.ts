@@ -54,6 +54,12 @@ describe('a server without audiences', () => {
     await expect(pool.query('select from blocks')).rejects.toMatchObject({code: '42P01'});
   });
 
+  it('cannot look up an access token', async () => {
+    await expect(pool.query('select token_hash from access_tokens')).rejects.toMatchObject({
+      code: '42703',
+    });
+  });
+
   it('cannot insert a plan, whose audience it would ignore', async () => {
     await expect(pool.query(RELEASED_PLAN_INSERT)).rejects.toMatchObject({
       code: '23502',

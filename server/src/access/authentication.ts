@@ -26,7 +26,7 @@ const selectSession = defineBatchedStatement<{tokenHash: string}, AuthenticatedS
     from access_tokens
     join sessions on sessions.id = access_tokens.session_id
     join users on users.id = sessions.user_id
-    where access_tokens.token_hash = ${bind('tokenHash')} and ${isUserActive()}`,
+    where access_token_hash = ${bind('tokenHash')} and ${isUserActive()}`,
 );
 
 /** Rejects with UNAUTHENTICATED, PROFILE_INCOMPLETE or NOT_MODERATOR. */

@@ -14,6 +14,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- A server without audiences would show every plan to everyone. All of its access checks read
     -- this table by its old name, so they fail.
     alter table blocks rename to user_blocks;
+    -- Its list of recent people reads no blocks, so it must also be unable to authenticate anyone.
+    alter table access_tokens rename token_hash to access_token_hash;
 
     create table groups (
       id uuid primary key default gen_random_uuid(),

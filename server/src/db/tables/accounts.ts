@@ -71,12 +71,13 @@ interface SessionsTable {
 }
 
 interface AccessTokensTable {
-  tokenHash: string;
+  accessTokenHash: string;
   sessionId: string;
   expiresAt: Date;
 }
 
-interface RefreshTokensTable extends AccessTokensTable {
+interface RefreshTokensTable extends Omit<AccessTokensTable, 'accessTokenHash'> {
+  tokenHash: string;
   generation: number;
 }
 

@@ -34,7 +34,7 @@ async function issueTokens(
   const accessToken = generateToken();
   await insertAccessToken(transaction, {
     sessionId,
-    tokenHash: hashToken(accessToken),
+    accessTokenHash: hashToken(accessToken),
     expiresAt: new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS),
   });
   await saveRefreshToken(transaction, {
