@@ -21,6 +21,22 @@ it('repeats the transaction that PostgreSQL aborts to resolve a deadlock', async
   expect(attemptCount).toBe(3);
 });
 
+it.each([
+  ['a literal', sql.lit(1)],
+  ['a parameter', sql.val(1)],
+])('rolls back a first statement with %s, although BEGIN is deferred', async (_name, value) => {
+  await sql`create table if not exists rolled_back (id integer)`.execute(server.database);
+
+  await expect(
+    runTransaction(server.database, async transaction => {
+      await sql`insert into rolled_back values (${value})`.execute(transaction);
+      throw new Error('Rollback');
+    }),
+  ).rejects.toThrow('Rollback');
+
+  expect((await sql`select id from rolled_back`.execute(server.database)).rows).toEqual([]);
+});
+
 it('processes a backlog of several batches', async () => {
   await sql`create table backlog as select generate_series(1, 2500) as id`.execute(server.database);
 
