@@ -38,6 +38,8 @@ type HandlerResult<E extends Endpoint> = EndpointResponse<E> | Buffer | Readable
 interface EndpointOptions {
   /** Replaces the default limit, which follows from the method and the access level. */
   rateLimit?: RateLimitName;
+  /** For a public route with a credential in its body: past the network's limit, its owner's applies. */
+  findUserId?: (request: FastifyRequest) => Promise<string | undefined>;
 }
 
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
@@ -58,7 +60,11 @@ export function createRequestContext(request: FastifyRequest): PublicRequestCont
 /** Creates an `onRequest` hook, so that a request is rejected before its body is read. */
 export function createAccessHook(
   access: AccessLevel,
-  {rateLimit, isSessionOptional}: EndpointOptions & Pick<Endpoint, 'isSessionOptional'> = {},
+  {
+    rateLimit,
+    findUserId,
+    isSessionOptional,
+  }: EndpointOptions & Pick<Endpoint, 'isSessionOptional'> = {},
 ): (request: FastifyRequest) => Promise<void> {
   return async request => {
     const {serverContext} = request.server;
@@ -66,10 +72,14 @@ export function createAccessHook(
     const isRead = request.method === 'GET' || request.method === 'HEAD';
     const accessToken = BEARER_TOKEN_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     if (access === 'public' && !(isSessionOptional && accessToken)) {
-      return rateLimiter.consume(
-        rateLimit ?? (isRead ? 'publicRead' : 'publicWrite'),
-        getClientNetwork(request),
-      );
+      return rateLimiter
+        .consume(rateLimit ?? (isRead ? 'publicRead' : 'publicWrite'), getClientNetwork(request))
+        .catch(async (error: unknown) => {
+          const isRateLimited = error instanceof ApiError;
+          const userId = isRateLimited && (await findUserId?.(request));
+          if (!userId) throw error;
+          await rateLimiter.consume('write', userId);
+        });
     }
     if (!accessToken) throw new ApiError('UNAUTHENTICATED');
     request.session = await authenticateAccessToken(
@@ -100,12 +110,13 @@ export function registerEndpoint<E extends Endpoint>(
   options?: EndpointOptions,
 ): void {
   const status = endpoint.status ?? 200;
+  const accessHook = createAccessHook(endpoint.access, {...endpoint, ...options});
   app.route({
     method: endpoint.method,
     url: endpoint.path,
     schema: buildRouteSchema(endpoint, status),
     exposeHeadRoute: false,
-    onRequest: createAccessHook(endpoint.access, {...endpoint, ...options}),
+    ...(options?.findUserId ? {preValidation: accessHook} : {onRequest: accessHook}),
     async handler(request, reply) {
       const {params, query, body} = request;
       const input = {context: createRequestContext(request), params, query, body, request, reply};
