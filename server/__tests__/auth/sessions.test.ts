@@ -1,5 +1,6 @@
 import {DAY_MS, endpoints, HOUR_MS} from '@nowish/contract';
 import {runTransaction} from '../../src/db/transaction';
+import {RATE_LIMITS} from '../../src/http/rateLimiter';
 import {liftSuspension, suspendUser} from '../../src/modules/moderation/suspension';
 import {runJob, setUpTestServer, TestClient} from '../support';
 import {requestCode, signInByMail} from './authFlow';
@@ -103,6 +104,22 @@ describe('refresh after the account was closed', () => {
     );
     expect((await refreshSession(tokens)).error.message).toContain('session has expired');
   });
+});
+
+it("refreshes a session after another client has used up the network's limit", async () => {
+  const tokens = await signInByMail(server);
+  const setNetworkPoints = (points: number) =>
+    server.database
+      .updateTable('rateLimits')
+      .set({points})
+      .where('key', 'like', 'publicWrite:%')
+      .execute();
+  await setNetworkPoints(RATE_LIMITS.publicWrite.points);
+
+  const responses = [await refreshSession({refreshToken: 'unknown'}), await refreshSession(tokens)];
+  await setNetworkPoints(0);
+
+  expect(responses.map(({status}) => status)).toEqual([429, 200]);
 });
 
 it('revokes only the calling session on sign-out', async () => {

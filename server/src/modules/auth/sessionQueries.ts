@@ -48,6 +48,19 @@ export async function saveRefreshToken(
     .execute();
 }
 
+export async function findRefreshTokenUserId(
+  database: Database,
+  tokenHash: string,
+): Promise<string | undefined> {
+  const session = await database
+    .selectFrom('refreshTokens')
+    .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
+    .select('userId')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return session?.userId;
+}
+
 export function lockSessionByRefreshToken(
   transaction: Transaction,
   tokenHash: string,
