@@ -3,8 +3,6 @@ import type {Action} from '@reduxjs/toolkit';
 import type {Emitter} from 'mitt';
 import {buffers, eventChannel} from 'redux-saga';
 import {
-  actionChannel,
-  call,
   cancel,
   delay,
   fork,
@@ -105,24 +103,5 @@ export function* watchResync(
         resyncRequested.match(action) && (!scope || action.payload.includes(scope)),
     );
     yield* cancel(task);
-  }
-}
-
-/**
- * Runs `saga` now and after matching actions, one run at a time. Unlike `takeLatest`, it completes
- * runs that take longer than the interval between actions.
- */
-export function* repeatOnAction(
-  isTrigger: (action: Action) => boolean,
-  saga: () => Saga<unknown>,
-): Saga {
-  const triggers = yield* actionChannel(isTrigger, buffers.sliding<Action>(1));
-  try {
-    while (true) {
-      yield* call(saga);
-      yield* take(triggers);
-    }
-  } finally {
-    triggers.close();
   }
 }

@@ -15,7 +15,7 @@ const RIGHT_TO_LEFT_PATTERN =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
 /** Replaces each run of lines that have no visible character with one empty line. */
-export function collapseBlankLines(text: string): string {
+function collapseBlankLines(text: string): string {
   return text.replace(BLANK_LINES_PATTERN, '\n\n');
 }
 

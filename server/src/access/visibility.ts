@@ -1,8 +1,6 @@
 import type {RsvpState} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 
-export {isAttendeeListed, isPlanVisible} from './planPolicy';
-
 /** A user id as a value, a column (`sql.ref('messages.senderId')`) or a statement parameter. */
 export type UserIdOperand = string | Expression<string | null>;
 

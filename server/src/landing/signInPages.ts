@@ -19,7 +19,7 @@ import {
 import type {FormValues, PageContext} from './pageContext';
 
 /** `nextIntent` is the action that follows the sign-in. The others are input that must outlast it. */
-export function getCarriedValues({
+function getCarriedValues({
   nextIntent,
   displayName,
   guestCount,
