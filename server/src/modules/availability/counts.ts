@@ -1,12 +1,12 @@
 import {
   CATEGORIES,
+  getCellCenter,
   getDistanceKm,
   LIMITS,
   type AvailabilityCounts,
   type Category,
   type Coordinates,
 } from '@nowish/contract';
-import ngeohash from 'ngeohash';
 import type {RequestContext} from '../../context';
 import {
   selectAvailabilities,
@@ -18,9 +18,8 @@ import {
 const CELL_GEOHASH_LENGTH = 5;
 
 /** Returns the centre of the cell, about 5 km wide, that contains the position. */
-export function getAvailabilityCell({lat, lng}: Coordinates): Coordinates {
-  const {latitude, longitude} = ngeohash.decode(ngeohash.encode(lat, lng, CELL_GEOHASH_LENGTH));
-  return {lat: latitude, lng: longitude};
+export function getAvailabilityCell(position: Coordinates): Coordinates {
+  return getCellCenter(position, CELL_GEOHASH_LENGTH);
 }
 
 export function areCellsInRange(cell: Coordinates, otherCell: Coordinates): boolean {
