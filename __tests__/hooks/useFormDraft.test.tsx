@@ -50,7 +50,7 @@ function getLastProfileUpdate() {
   return calls.findLast(([endpoint]) => endpoint === endpoints.updateCurrentUser)[1];
 }
 
-function openReportSheet() {
+function openReportForm() {
   return pressButtons('People', new RegExp(HOST.displayName), 'Report');
 }
 
@@ -114,7 +114,7 @@ it('saves a field that was reverted after a save whose response was lost', async
 
 it('restores the reason of a report after an expired session, until it is sent', async () => {
   await renderExplore();
-  await openReportSheet();
+  await openReportForm();
   await fillField(REASON_LABEL, TYPED_TEXT);
 
   await expireSessionAndSignIn();
@@ -129,7 +129,7 @@ it('restores the reason of a report after an expired session, until it is sent',
 
 it.each([
   [BIO_LABEL, openEditProfile],
-  [REASON_LABEL, openReportSheet],
+  [REASON_LABEL, openReportForm],
 ])('shows another account no draft in "%s"', async (label, openForm) => {
   await renderExplore(OTHER_USER);
   await openForm();

@@ -44,10 +44,10 @@ function injectReadFailures(source, remainingCount) {
 
 /** Starts the app, and answers its storage error screen with the result of `getReadOptions`. */
 async function startWithErrorScreen(getReadOptions) {
-  const starting = app.start();
+  const startPromise = app.start();
   await app.waitForState(state => state.session.status === 'unreadable');
   app.store.dispatch(stateReadRequested(getReadOptions()));
-  await starting;
+  await startPromise;
 }
 
 function expectReportedAndRestored(expectedPhase, expectedTexts) {

@@ -98,8 +98,8 @@ export function drawTennisScene(): string[] {
   const drawRacket = (x: number, color: string, angle: number): string => {
     const strings = repeatShape(7, index => {
       const offset = (index - 3) / 4;
-      const reach = Math.sqrt(1 - offset ** 2);
-      const path = `M${offset * 82} ${-reach * 105}V${reach * 105}M${-reach * 82} ${offset * 105}H${reach * 82}`;
+      const halfChord = Math.sqrt(1 - offset ** 2);
+      const path = `M${offset * 82} ${-halfChord * 105}V${halfChord * 105}M${-halfChord * 82} ${offset * 105}H${halfChord * 82}`;
       return drawLine(path, '#FFFFFFBB', 3);
     });
     const frame = drawLine('M0 105a82 105 0 1 1 1 0M-44 92L0 175L44 92', color, 14);

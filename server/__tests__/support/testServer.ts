@@ -78,7 +78,7 @@ export async function startTestInstance(
   });
   await (options.hasWorkers ? start() : app.listen({host: config.host, port: config.port}));
   const dispatcher = new Agent({connect: {ca: certificate.ca}});
-  let closure: Promise<void> | undefined;
+  let closePromise: Promise<void> | undefined;
   const server = {
     environment,
     certificate,
@@ -90,7 +90,7 @@ export async function startTestInstance(
     logLines,
     url: `https://127.0.0.1:${(app.server.address() as AddressInfo).port}`,
     database: context.database,
-    close: () => (closure ??= close().then(() => dispatcher.close())),
+    close: () => (closePromise ??= close().then(() => dispatcher.close())),
   } as TestServer;
   server.guest = new TestClient(server);
   return server;

@@ -24,8 +24,8 @@ export function* restoreSession(): Saga {
   const {apiClient} = yield* getServices();
   const user = yield* select(selectCurrentUser);
   const hasTokens = yield* readStorage(({isUnreadableDataDiscarded}) => {
-    const reading = apiClient.restoreSession();
-    return isUnreadableDataDiscarded ? reading.catch(() => false) : reading;
+    const restorePromise = apiClient.restoreSession();
+    return isUnreadableDataDiscarded ? restorePromise.catch(() => false) : restorePromise;
   });
   // Without a stored user, tokens and account data have no owner. They remain after an offline or
   // interrupted sign-out, a corrupt entry, or a reinstall, which the iOS keychain outlives.

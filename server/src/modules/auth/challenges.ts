@@ -114,9 +114,9 @@ export async function startChallenge(
   if (!(await insertChallenge(database, {...challenge, codeHash: hashCode(config, id, code)}, now)))
     return id;
 
-  const sending = sendCodeMail(context, challenge, code);
-  const isLate = await Promise.race([sending, setTimeout(MAIL_WAIT_MS, true, {ref: false})]);
-  if (isLate) sending.catch((error: unknown) => logger.error({err: error}, 'Code mail failed'));
+  const mailPromise = sendCodeMail(context, challenge, code);
+  const isLate = await Promise.race([mailPromise, setTimeout(MAIL_WAIT_MS, true, {ref: false})]);
+  if (isLate) mailPromise.catch((error: unknown) => logger.error({err: error}, 'Code mail failed'));
   return id;
 }
 
