@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {endpoints} from '@nowish/contract';
 import {
   createTestPlan,
@@ -13,7 +14,8 @@ import {
   selectOpenChat,
   selectUnreadMessageCount,
 } from '../../../src/store/chat/selectors';
-import {chatBlurred, chatRead} from '../../../src/store/chat/slice';
+import {chatBlurred, chatRead, chatUnmounted} from '../../../src/store/chat/slice';
+import {resyncRequested} from '../../../src/store/lifecycleActions';
 import {
   createTexts,
   getMessageTexts,
@@ -51,6 +53,56 @@ it('shows 120 messages that arrived while the socket was down, although an own m
   await waitForMessageCount(121);
 
   expect(getMessageTexts(app, planId)).toEqual([...texts, 'On my way']);
+});
+
+it('fetches a message whose event was lost, although a later event arrives before the resync', async () => {
+  await app.waitForState(state => !state.chat.list.isFetching);
+  await openChat(app, planId);
+  const sequenceNumber = JOIN_COUNT + 1;
+  await server.database
+    .insertInto('messages')
+    .values({
+      planId,
+      sequenceNumber,
+      messageType: 'user',
+      senderId: host.id,
+      clientId: randomUUID(),
+      text: 'Lost',
+      sentAt: server.clock.now(),
+    })
+    .execute();
+  await server.database
+    .updateTable('plans')
+    .set({lastSequenceNumber: sequenceNumber})
+    .where('id', '=', planId)
+    .execute();
+  await sendMessages(host, planId, ['Later']);
+  await waitUntil(() => getMessageTexts(app, planId).includes('Later'));
+
+  app.store.dispatch(resyncRequested(['chats']));
+  await waitForMessageCount(2);
+
+  expect(getMessageTexts(app, planId)).toEqual(['Lost', 'Later']);
+});
+
+it('retains one page of the messages that follow a hidden one, and catches up from it', async () => {
+  const texts = createTexts('Visible', 55);
+  await sendMessages(otherUser, planId, ['Hidden']);
+  await user.fetchBody(endpoints.blockUser, {params: {userId: otherUser.id}});
+  await app.start();
+  await openChat(app, planId);
+  await sendMessages(otherUser, planId, ['Hidden']);
+  await sendMessages(host, planId, texts);
+  await waitForMessageCount(55);
+
+  app.store.dispatch(chatBlurred(planId));
+  app.store.dispatch(chatUnmounted(planId));
+  expect(getMessageTexts(app, planId)).toEqual(texts.slice(5));
+
+  await sendMessages(host, planId, ['Missed']);
+  await openChat(app, planId);
+  await waitUntil(() => getMessageTexts(app, planId).includes('Missed'));
+  expect(getMessageTexts(app, planId).slice(-50)).toEqual([...texts.slice(6), 'Missed']);
 });
 
 it('opens on the newest page, loads older pages, and retains one page across an offline restart', async () => {

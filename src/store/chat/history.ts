@@ -87,19 +87,22 @@ export function applyUpdates(history: ChatHistory, updates: StoredMessage[]): Ch
   return mapMessages(updatedHistory, message => updateMessage(updatedHistory, message));
 }
 
-/** `isContiguous`: every earlier visible message has been received, so the cursor may advance. */
-export function applyMessage(
-  history: ChatHistory,
-  message: Message,
-  isContiguous: boolean,
-): ChatHistory {
+/** Stops at a gap, which is either a hidden message or a lost event whose resync is pending. */
+function advanceCursor(cursor: number, messages: StoredMessage[]): number {
+  return messages.reduce(
+    (position, {sequenceNumber}) => (sequenceNumber === position + 1 ? sequenceNumber : position),
+    cursor,
+  );
+}
+
+export function applyMessage(history: ChatHistory, message: Message): ChatHistory {
   const {cursor} = history;
   // A repeated acknowledgement can name a message from before the loaded range.
   if (message.sequenceNumber <= (cursor ?? 0)) return history;
   return {
     ...history,
     messages: mergeMessages(history, history.messages, [toStoredMessage(message)]),
-    cursor: isContiguous && cursor !== null ? message.sequenceNumber : cursor,
+    cursor: cursor === null ? null : advanceCursor(cursor, [message]),
   };
 }
 
@@ -158,13 +161,15 @@ export function applyPage(
   const isSameVersion = historyVersion === history.historyVersion;
   if (beforeSequenceNumber !== undefined)
     return isSameVersion ? applyOlderPage(history, beforeSequenceNumber, items, hasMore) : history;
+  // Events that follow the page can arrive before it.
+  const latestCursor = advanceCursor(latestSequenceNumber, history.messages);
   if (afterSequenceNumber === undefined) {
     const laterMessages = history.messages.filter(
       message => message.sequenceNumber > latestSequenceNumber,
     );
     return {
       messages: mergeMessages(history, laterMessages, items),
-      cursor: latestSequenceNumber,
+      cursor: latestCursor,
       changeNumber,
       hasOlderMessages: hasMore,
       historyVersion,
@@ -180,18 +185,16 @@ export function applyPage(
   return {
     ...history,
     messages: mergeMessages(history, history.messages, items),
-    cursor: hasMore ? (items.at(-1)?.sequenceNumber ?? afterSequenceNumber) : latestSequenceNumber,
+    cursor: hasMore ? (items.at(-1)?.sequenceNumber ?? afterSequenceNumber) : latestCursor,
     changeNumber,
   };
 }
 
-/** Retains one page up to the cursor, and every later message. */
+/** Retains the newest page of messages, and the cursor unless all of them follow it. */
 export function trimHistory({excerpt, updatesById, ...history}: ChatHistory): ChatHistory {
-  const completeCount = history.messages.filter(
-    message => message.sequenceNumber <= (history.cursor ?? Infinity),
-  ).length;
-  const startIndex = completeCount - LIMITS.pageSize.default;
-  return startIndex > 0
-    ? {...history, messages: history.messages.slice(startIndex), hasOlderMessages: true}
-    : history;
+  const {cursor} = history;
+  const messages = history.messages.slice(-LIMITS.pageSize.default);
+  if (messages.length === history.messages.length) return history;
+  const isCursorRetained = messages.some(message => message.sequenceNumber <= (cursor ?? 0));
+  return {...history, messages, cursor: isCursorRetained ? cursor : null, hasOlderMessages: true};
 }

@@ -156,11 +156,8 @@ const slice = createSlice({
     excerptClosed(state, {payload: planId}: PayloadAction<string>) {
       delete state.byPlanId[planId]?.history.excerpt;
     },
-    messageReceived(
-      state,
-      {payload: {message, isContiguous}}: PayloadAction<{message: Message; isContiguous: boolean}>,
-    ) {
-      updateHistory(state, message.planId, history => applyMessage(history, message, isContiguous));
+    messageReceived(state, {payload: message}: PayloadAction<Message>) {
+      updateHistory(state, message.planId, history => applyMessage(history, message));
     },
     messageUpdated(state, {payload: message}: PayloadAction<StoredMessage>) {
       updateHistory(state, message.planId, history => applyUpdates(history, [message]));

@@ -49,11 +49,9 @@ function* fetchMissedMessages(planId: string): Saga<RequestFailure | undefined> 
 
 /** Joins the room before fetching, so that every message is in a fetched page or in a room event. */
 function* synchronizeChat(planId: string): Saga {
-  let isSynchronized = false;
   let announcedVersion: string | undefined;
   yield* takeEveryServerEvent('message', function* receiveMessage(message): Saga {
-    if (message.planId === planId)
-      yield* put(messageReceived({message, isContiguous: isSynchronized}));
+    if (message.planId === planId) yield* put(messageReceived(message));
   });
   yield* takeEveryServerEvent('chats_changed', ({chats}) => {
     announcedVersion =
@@ -61,16 +59,14 @@ function* synchronizeChat(planId: string): Saga {
   });
   for (let retryCount = 0; ; retryCount += 1) {
     announcedVersion = undefined;
-    isSynchronized = false;
     const join = yield* emitSocketEvent('join_room', {planId});
     const failure = yield* fetchMissedMessages(planId);
     if (failure && !isRetryableFailure(failure)) {
       yield* put(chatAccessLost(planId));
       return;
     }
-    isSynchronized = join.status === 'succeeded' && !failure;
     yield* put(chatSyncSettled(failure));
-    if (isSynchronized)
+    if (join.status === 'succeeded' && !failure)
       yield* waitUntil(
         state =>
           announcedVersion && announcedVersion !== selectChatHistory(state, planId).historyVersion,
@@ -128,7 +124,8 @@ function* fetchChats(query: {cursor?: string}): Saga {
 
 function* clearDeletedPin({payload: message}: ReturnType<typeof messageUpdated>): Saga {
   const pinnedId = (yield* select(selectPlan, message.planId))?.pinnedMessage?.id;
-  if (message.messageType === 'removed' && message.id === pinnedId) yield* put(pinnedMessageDeleted(message.planId));
+  if (message.messageType === 'removed' && message.id === pinnedId)
+    yield* put(pinnedMessageDeleted(message.planId));
 }
 
 export function* chatSyncSaga(): Saga {
@@ -144,8 +141,7 @@ export function* chatSyncSaga(): Saga {
       put(messageUpdated(toStoredMessage(message))),
     ),
     takeEveryServerEvent('message_ack', function* receiveAcknowledgement(ack): Saga {
-      if ('message' in ack)
-        yield* put(messageReceived({message: ack.message, isContiguous: false}));
+      if ('message' in ack) yield* put(messageReceived(ack.message));
     }),
     takeEvery(messageUpdated.match, clearDeletedPin),
     takeEveryServerEvent('room_revoked', ({planId}) => put(chatAccessLost(planId))),
