@@ -111,24 +111,6 @@ export default function MessageList({
       store.dispatch(chatRead({planId, sequenceNumber}));
   }
 
-  function completeScroll(): void {
-    setIsAtEnd(list.current?.computeVisibleIndices().endIndex === rows.length - 1);
-    setHighlightedId(rows[messageIndex]?.id);
-    setTarget(null);
-  }
-
-  function scrollToTarget(): void {
-    if (!isLoaded) return;
-    if (target === 'end') {
-      setIsAtEnd(true);
-      setTarget(null);
-    } else if (targetIndex >= 0) {
-      void list.current
-        ?.scrollToIndex({index: targetIndex, ...TARGET_POSITION})
-        .then(completeScroll);
-    }
-  }
-
   function handleScroll({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent): void {
     const position = {
       offset: contentOffset.y,
@@ -143,9 +125,25 @@ export default function MessageList({
     handleVisibleRows();
   }
 
+  const completeScroll = useEffectEvent(() => {
+    const endIndex = list.current?.computeVisibleIndices().endIndex;
+    setIsAtEnd(target === 'end' || endIndex === rows.length - 1);
+    setHighlightedId(rows[messageIndex]?.id);
+    setTarget(null);
+  });
   // Also runs on load, because the initial offset uses estimates for the rows above the target.
-  const handleTargetChange = useEffectEvent(scrollToTarget);
-  useEffect(() => handleTargetChange(), [target, targetIndex, isLoaded]);
+  useEffect(() => {
+    if (isLoaded && target === 'end') completeScroll();
+    if (!isLoaded || targetIndex < 0) return undefined;
+    // `scrollToIndex` resolves 200 ms after the scroll, when `target` can already be a newer one.
+    let isCurrent = true;
+    void list.current?.scrollToIndex({index: targetIndex, ...TARGET_POSITION}).then(() => {
+      if (isCurrent) completeScroll();
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [target, targetIndex, isLoaded]);
 
   const handleRowsChange = useEffectEvent(() => {
     followEnd();
