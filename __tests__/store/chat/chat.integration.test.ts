@@ -14,7 +14,12 @@ import {
   selectOpenChat,
   selectUnreadMessageCount,
 } from '../../../src/store/chat/selectors';
-import {chatBlurred, chatRead, chatUnmounted} from '../../../src/store/chat/slice';
+import {
+  chatBlurred,
+  chatRead,
+  chatStatesReceived,
+  chatUnmounted,
+} from '../../../src/store/chat/slice';
 import {resyncRequested} from '../../../src/store/lifecycleActions';
 import {
   createTexts,
@@ -164,6 +169,18 @@ it('clears the unread count when another device reads the chat', async () => {
   secondApp.store.dispatch(chatRead({planId, sequenceNumber: JOIN_COUNT + 2}));
 
   expect(await app.waitForState(state => selectUnreadMessageCount(state) === 0)).toBe(true);
+});
+
+it('counts nothing as unread for a chat state that arrives after a leave', async () => {
+  await sendMessages(host, planId, ['One']);
+  await app.waitForState(state => selectUnreadMessageCount(state) === 1);
+  const {items} = await user.fetchBody(endpoints.listChats);
+  await app.runRequest(api.leavePlan, {planId});
+  await app.waitForState(state => selectChatListItems(state).length === 0);
+
+  app.store.dispatch(chatStatesReceived(items));
+
+  expect(app.select(selectUnreadMessageCount)).toBe(0);
 });
 
 it('shows a new chat, its last message and its unread count with no request but the join', async () => {

@@ -107,15 +107,18 @@ export const selectUnreadCount = createSelector(
   getUnreadCount,
 );
 
-/** The unread messages of all chats that are not muted. */
+/** Omits muted chats, and one that the user has left: its last event can arrive after `room_revoked`. */
 export const selectUnreadMessageCount = createSelector(
   [selectChatsByPlanId, selectCurrentUserId, selectPlansById],
   (chatsByPlanId, userId, plansById) =>
-    Object.entries(chatsByPlanId).reduce(
-      (count, [planId, chat]) =>
-        count + (chat.summary?.isMuted ? 0 : getUnreadCount(chat, userId, plansById[planId])),
-      0,
-    ),
+    Object.entries(chatsByPlanId)
+      .filter(
+        ([planId, {summary}]) => plansById[planId]?.rsvpState === 'going' && !summary?.isMuted,
+      )
+      .reduce(
+        (count, [planId, chat]) => count + getUnreadCount(chat, userId, plansById[planId]),
+        0,
+      ),
 );
 
 export const selectChatPlans = createSelector(
