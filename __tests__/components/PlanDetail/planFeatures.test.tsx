@@ -11,7 +11,10 @@ const AS_HOST = {hostId: VIEWER.id, host: VIEWER};
 const ENDED = {startAt: new Date(NOW_MS - DAY_MS).toISOString(), status: 'ended'};
 
 function renderDetail(overrides, responses = {}) {
-  return renderApp({name: 'PlanDetail', params: {planId}}, {plan: {...PLAN, ...overrides}, responses});
+  return renderApp(
+    {name: 'PlanDetail', params: {planId}},
+    {plan: {...PLAN, ...overrides}, responses},
+  );
 }
 
 async function pressButton(name, scope = screen) {
@@ -20,14 +23,18 @@ async function pressButton(name, scope = screen) {
 }
 
 function getRequestArgs(endpoint) {
-  return jest.mocked(ApiClient.prototype.request).mock.calls.findLast(call => call[0] === endpoint)?.[1];
+  return jest
+    .mocked(ApiClient.prototype.request)
+    .mock.calls.findLast(call => call[0] === endpoint)?.[1];
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 describe('celebrations', () => {
   it('follow a join, which makes one request', async () => {
-    const {platform, requestNames} = await renderDetail(OUTSIDER_FIELDS, {joinPlan: {...PLAN, version: 2}});
+    const {platform, requestNames} = await renderDetail(OUTSIDER_FIELDS, {
+      joinPlan: {...PLAN, version: 2},
+    });
     requestNames.length = 0;
 
     await pressButton('Join');
@@ -38,7 +45,13 @@ describe('celebrations', () => {
   });
 
   it.each([
-    ['The host said yes!', {...OUTSIDER_FIELDS, hasJoinRequest: true}, {}, false],
+    [
+      'The host said yes!',
+      {...OUTSIDER_FIELDS, audience: 'approval', hasJoinRequest: true},
+      {},
+      false,
+    ],
+    ['You’re in!', {...OUTSIDER_FIELDS, hasJoinRequest: true}, {}, false],
     ['It’s on!', {minimumCount: 3}, {minimumCount: 3, goingCount: 3}, true],
   ])('show "%s" once after an event', async (label, overrides, changes, isMotionReduced) => {
     jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isMotionReduced);
@@ -62,7 +75,9 @@ describe('a plan below its minimum', () => {
     ['Go ahead', {minimumCount: null}],
     ['Open to requests', {audience: 'approval'}],
   ])('offers its host "%s"', async (label, expectedUpdate) => {
-    await renderDetail(SHORT_PLAN, {updatePlan: {...PLAN, ...SHORT_PLAN, ...expectedUpdate, version: 2}});
+    await renderDetail(SHORT_PLAN, {
+      updatePlan: {...PLAN, ...SHORT_PLAN, ...expectedUpdate, version: 2},
+    });
 
     await pressButton(label);
 
@@ -72,6 +87,9 @@ describe('a plan below its minimum', () => {
 
   it('retains the minimum of later weeks when its host goes ahead', async () => {
     await renderDetail({...SHORT_PLAN, isWeekly: true});
+    expect(
+      screen.getByText('Opening it to requests also applies to later weeks.'),
+    ).toBeOnTheScreen();
 
     await pressButton('Go ahead');
 
@@ -103,7 +121,9 @@ it.each([
 it('keeps the Host label beside an arrival status', async () => {
   await renderDetail({});
 
-  expect(screen.getByLabelText(`${HOST.displayName} Host Running late`)).toHaveTextContent(/Host.*Running late/);
+  expect(screen.getByLabelText(`${HOST.displayName} Host Running late`)).toHaveTextContent(
+    /Host.*Running late/,
+  );
 });
 
 it.each([
@@ -120,7 +140,10 @@ it.each([
 
 it('hands the calendar to iOS as a signed URL, and to Android as a file', async () => {
   const url = 'https://api.nowish.test/signed-calendar.ics';
-  const {platform} = await renderDetail({}, {getPlanCalendarLink: {url}, getPlanCalendar: 'BEGIN:VCALENDAR'});
+  const {platform} = await renderDetail(
+    {},
+    {getPlanCalendarLink: {url}, getPlanCalendar: 'BEGIN:VCALENDAR'},
+  );
 
   await pressButton('Add to calendar');
 
@@ -133,7 +156,10 @@ describe('the form', () => {
   const responses = {createPlan: ({pitch}) => ({...PLAN, pitch}), updatePlan: PLAN};
 
   it('posts an availability match with one press', async () => {
-    const {platform} = await renderApp({name: 'PlanForm', params: {suggestedCategory: 'nightlife'}}, {responses});
+    const {platform} = await renderApp(
+      {name: 'PlanForm', params: {suggestedCategory: 'nightlife'}},
+      {responses},
+    );
 
     await pressButton('Post');
 
@@ -162,13 +188,19 @@ describe('the form', () => {
     const zone = {timeZone: 'Europe/Unsupported', utcOffsetMin: -120};
     await renderApp(
       {name: 'PlanForm', params: {planId}},
-      {plan: {...PLAN, ...AS_HOST, ...zone}, responses: {...responses, reverseGeocode: {...zone, nearestName: null, city: null}}},
+      {
+        plan: {...PLAN, ...AS_HOST, ...zone},
+        responses: {...responses, reverseGeocode: {...zone, nearestName: null, city: null}},
+      },
     );
 
     fireEvent.press(screen.getByText('Today, 16:30 UTC-2'));
     await pressButton('Tonight, 20:00');
     await pressButton('Save');
 
-    expect(getRequestArgs(endpoints.updatePlan)).toEqual({planId, startAt: '2027-01-08T22:00:00.000Z'});
+    expect(getRequestArgs(endpoints.updatePlan)).toEqual({
+      planId,
+      startAt: '2027-01-08T22:00:00.000Z',
+    });
   });
 });

@@ -35,6 +35,7 @@ describe('Plan detail', () => {
     ['a user who left', {rsvpState: 'left'} as const, ['Join']],
     ['an outsider of an approval plan', {audience: 'approval', goingCount: 4}, ['Ask to join']],
     ['a requester', {audience: 'approval', hasJoinRequest: true}, ['Withdraw request']],
+    ['a requester of a plan that became public', {hasJoinRequest: true}, ['Join']],
     ['an invitee of an approval plan', {audience: 'approval', isInvited: true}, ['Join']],
     ['a user who left an approval plan', {audience: 'approval', rsvpState: 'left'}, ['Join']],
     ['a non-member of a full plan', {goingCount: 4}, ['Tell me if a spot opens']],

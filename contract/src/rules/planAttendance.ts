@@ -10,6 +10,13 @@ export function isApprovalRequired(
   return plan.audience === 'approval' && !plan.isInvited && plan.rsvpState === null;
 }
 
+/** False once a requester can join directly: the plan became public, or they joined its group. */
+export function isAwaitingApproval(
+  plan: Pick<Plan, 'audience' | 'isInvited' | 'rsvpState' | 'hasJoinRequest'>,
+): boolean {
+  return plan.hasJoinRequest && isApprovalRequired(plan);
+}
+
 export function getGuestLimit(
   plan: Pick<Plan, 'hostId' | 'maxGuestCount'>,
   userId: string,

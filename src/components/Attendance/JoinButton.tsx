@@ -1,4 +1,4 @@
-import {hasRemainingCapacity, isApprovalRequired} from '@nowish/contract';
+import {hasRemainingCapacity, isApprovalRequired, isAwaitingApproval} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
@@ -38,7 +38,7 @@ export default function JoinButton({
   const isCompact = size === 'compact';
 
   if (!isLive) return null;
-  if (role !== 'nonMember' || plan.hasJoinRequest)
+  if (role !== 'nonMember' || isAwaitingApproval(plan))
     return (
       <Button
         label={t(STATE_LABEL_KEYS[role])}

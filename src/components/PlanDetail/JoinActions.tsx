@@ -1,4 +1,4 @@
-import {hasRemainingCapacity, isApprovalRequired} from '@nowish/contract';
+import {hasRemainingCapacity, isApprovalRequired, isAwaitingApproval} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
@@ -27,7 +27,7 @@ export default function JoinActions({plan}: JoinActionsProps): React.JSX.Element
   const guestCapacity = getGuestCapacity(plan.capacity, plan.goingCount, plan.maxGuestCount);
   const hasGuestRow = !isFull && !isApprovalRequired(plan) && guestCapacity + guestCount > 0;
 
-  if (plan.hasJoinRequest)
+  if (isAwaitingApproval(plan))
     return (
       <>
         <View>

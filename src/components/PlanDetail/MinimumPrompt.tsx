@@ -7,6 +7,7 @@ import {selectIsOffline} from '../../store/connectivity/selectors';
 import {minimumPromptDismissed} from '../../store/planDetail/slice';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
+import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
 import PromptCard from './PromptCard';
@@ -63,6 +64,9 @@ export default function MinimumPrompt({
           onPress={onCancelPlan}
         />
       </ButtonRow>
+      {plan.audience === 'invite' && plan.isWeekly && (
+        <AppText variant="caption">{t('minimum.weeklyRequestsHint')}</AppText>
+      )}
     </PromptCard>
   );
 }

@@ -1,4 +1,4 @@
-import {getMissingCount} from '@nowish/contract';
+import {getMissingCount, isAwaitingApproval} from '@nowish/contract';
 import type {StoredPlan} from '../../types/StoredPlan';
 
 export type CelebrationType = 'posted' | 'joined' | 'approved' | 'minimumReached';
@@ -13,7 +13,7 @@ export function getCelebrationType(
   plan: StoredPlan,
 ): CelebrationType | null {
   const isJoined = isNewlyJoined(previousPlan, plan);
-  if (isJoined && previousPlan.hasJoinRequest) return 'approved';
+  if (isJoined && isAwaitingApproval(previousPlan)) return 'approved';
   if (getMissingCount(previousPlan) && getMissingCount(plan) === 0) return 'minimumReached';
   return isJoined ? 'joined' : null;
 }

@@ -8,6 +8,7 @@ import {
   getGuestLimit,
   hasRemainingCapacity,
   isApprovalRequired,
+  isAwaitingApproval,
   isolateText,
   isPlanLive,
   type Plan,
@@ -95,7 +96,7 @@ function renderResponse(context: PageContext, plan: Plan): HtmlValue {
   if (plan.status === 'ended' || plan.status === 'cancelled')
     return renderState(context, plan.status);
   // A requester who has been invited since can join directly.
-  if (plan.hasJoinRequest && isApprovalRequired(plan))
+  if (isAwaitingApproval(plan))
     return [renderState(context, 'waiting'), renderUndoButton('withdraw', t('planPage.withdraw'))];
   const isFull = !hasRemainingCapacity(plan);
   if (isApprovalRequired(plan)) {
