@@ -116,6 +116,18 @@ describe('a chat message', () => {
     expect(silentFlags).toEqual([false, false, false, true]);
   });
 
+  it('is replaced silently by an earlier unread one when it is deleted', async () => {
+    const app = await startTestApp({user, isForeground: false});
+    await chat.hostSocket.sendText(chat.plan, 'Gate B');
+    const message = await chat.hostSocket.sendText(chat.plan, 'Red coat');
+    await waitForDisplay(app, 'Red coat');
+
+    await host.fetchBody(endpoints.deleteMessage, {params: getMessageParams(message)});
+
+    expect(await waitForDisplay(app, 'Gate B')).toMatchObject({isSilent: true});
+    expect(getDisplayed(app)).toHaveLength(1);
+  });
+
   describe.each([true, false])('with isOnline %s', isOnline => {
     it.each([
       ['its sender is blocked', () => blockUser(user, host)],

@@ -79,6 +79,31 @@ it('has the text of a deleted message in no notification and no unsent mail', as
   expect(server.inbox.listMail({to: attendee.email})).toEqual([]);
 });
 
+it.each([
+  ['pending', 0],
+  ['sent', 2 * MINUTE_MS],
+])(
+  'reverts to an earlier unread message whose mail is %s when the newest is deleted',
+  async (_mailState, durationMs) => {
+    const {attendee, otherAttendee, plan, hostSocket} = await createTestChat(server);
+    await hostSocket.sendText(plan, 'Gate B');
+    await flushChatNotifications(server);
+    server.clock.advance(durationMs);
+    await runJob(server, 'send-notification-mail');
+    const message = await (await connectRecorder(otherAttendee)).sendText(plan, 'Red coat');
+    await flushChatNotifications(server);
+
+    await otherAttendee.fetchBody(endpoints.deleteMessage, {params: getMessageParams(message)});
+    server.clock.advance(15 * MINUTE_MS);
+    await runJob(server, 'send-notification-mail');
+
+    expect(await listActiveNotifications(attendee)).toMatchObject([{body: 'Hana: Gate B'}]);
+    expect(server.inbox.listMail({to: attendee.email})).toMatchObject([
+      {text: expect.stringContaining('Gate B')},
+    ]);
+  },
+);
+
 it("hides a removed attendee's earlier notifications, on their open devices too", async () => {
   const {host, attendee, plan, params} = await createTestChat(server);
   const recorder = await connectRecorder(attendee);

@@ -8,6 +8,7 @@ import {runTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {eraseMediaIfUnreferenced} from '../media/erasure';
 import {recordMessageChanges} from '../messages/messageChanges';
+import {revertChatNotifications} from '../notifications/chatNotifications';
 import {recheckNotifications} from '../notifications/recheckNotifications';
 import {publishPlanChange} from '../plans/queries';
 import {lockMessageAsUser} from './messageAccess';
@@ -36,6 +37,8 @@ async function clearMessages(
   await recordMessageChanges(transaction, {planId: plan.id, messageIds, changeType: 'removal'});
   if (rows.some(row => row.id === plan.pinnedMessageId))
     await publishPlanChange(transaction, plan.id, {pinnedMessageId: null}, now);
+  const sequenceNumbers = rows.map(row => row.sequenceNumber);
+  await revertChatNotifications(transaction, {planId: plan.id, sequenceNumbers});
   await recheckNotifications(transaction, {planId: plan.id});
 }
 

@@ -1,10 +1,12 @@
 import {LIMITS} from '@nowish/contract';
-import {sql} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {OperationContext} from '../../context';
+import type {Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {runTransaction} from '../../db/transaction';
 import {isMessageVisible} from '../../access/visibility';
-import {defineNotificationUpsert} from './notificationUpsert';
+import {MAIL_REPEAT_INTERVAL} from './mailQueries';
+import {buildChangedRowPublication, defineNotificationUpsert} from './notificationUpsert';
 import {isChatTimeCritical} from './rules';
 
 const PLAN_BATCH_SIZE = 100;
@@ -39,7 +41,19 @@ const claimOutboxRows = defineStatement<{now: Date}, {planId: string; firstSeque
     from claimed group by plan_id`,
 );
 
-/** Each attendee is notified of the newest pending message that is visible, unread and not theirs. */
+/** The newest message that meets `condition`, and is visible, unread and not by the `rsvps` row's user. */
+function buildNewestUnreadMessage(condition: Expression<boolean>): RawBuilder<unknown> {
+  return sql`(
+    select sender_id, sequence_number, sent_at from messages
+    where plan_id = rsvps.plan_id and ${condition}
+      and sequence_number > coalesce(chat_states.last_read_sequence_number, 0)
+      and message_type = 'user'
+      and sender_id <> rsvps.user_id
+      and ${isMessageVisible(sql.ref('rsvps.userId'))}
+    order by sequence_number desc limit 1
+  )`;
+}
+
 const upsertChatNotifications = defineNotificationUpsert<{
   planIds: string[];
   sequenceNumbers: number[];
@@ -54,17 +68,42 @@ const upsertChatNotifications = defineNotificationUpsert<{
     join plans on plans.id = pending.plan_id
     join rsvps on rsvps.plan_id = plans.id and rsvps.state = 'going'
     left join chat_states on chat_states.plan_id = plans.id and chat_states.user_id = rsvps.user_id
-    cross join lateral (
-      select sender_id, sequence_number, sent_at from messages
-      where plan_id = plans.id
-        and sequence_number
-          >= greatest(pending.first_sequence_number, chat_states.last_read_sequence_number + 1)
-        and message_type = 'user'
-        and sender_id <> rsvps.user_id
-        and ${isMessageVisible(sql.ref('rsvps.userId'))}
-      order by sequence_number desc limit 1
-    ) message
+    cross join lateral
+      ${buildNewestUnreadMessage(sql`sequence_number >= pending.first_sequence_number`)} message
     where chat_states.is_muted is not true`,
+);
+
+/**
+ * Points each notification of a removed message at the newest other unread one since its recipient
+ * joined. It stays acknowledged, and its mail stays due unless an earlier mail covered that message.
+ */
+export const revertChatNotifications: (
+  transaction: Transaction,
+  removal: {planId: string; sequenceNumbers: number[]},
+) => Promise<unknown> = defineStatement(
+  'revert_chat_notifications',
+  bind => sql`
+    with previous as (
+      select notifications.id, message.* from notifications
+      join rsvps using (plan_id, user_id)
+      left join chat_states using (plan_id, user_id)
+      cross join lateral ${buildNewestUnreadMessage(sql`sent_at >= rsvps.changed_at`)} message
+      where notifications.plan_id = ${bind('planId')} and notifications.type = 'chat_message'
+        and message_sequence_number = any(${bind('sequenceNumbers')}::integer[])
+        and read_at is null and rsvps.state = 'going'
+      order by user_id for update of notifications
+    ), changed as (
+      -- Devices replace a displayed notification only when its id changes.
+      update notifications set id = default, is_throttled = true, actor_id = previous.sender_id,
+        message_sequence_number = previous.sequence_number,
+        mail_due_at = case
+          when (previous.sent_at > next_mail_allowed_at - ${MAIL_REPEAT_INTERVAL}) is not false
+          then mail_due_at
+        end
+      from previous where notifications.id = previous.id
+      returning notifications.id, user_id
+    )
+    ${buildChangedRowPublication('notification_statuses_changed')}`,
 );
 
 /** Writes what is due in the outbox. It never locks a plan against senders, so they do not wait for it. */

@@ -7,7 +7,7 @@ import {hasAppSession, isChatTimeCritical, isToggleEnabled} from './rules';
 // Longer than a send to a relay that answers each command just within its timeout.
 const LEASE_DURATION = sql`interval '10 minutes'`;
 const RETRY_DELAY = sql`interval '2 minutes'`;
-const REPEAT_INTERVAL = sql`interval '15 minutes'`;
+export const MAIL_REPEAT_INTERVAL = sql`interval '15 minutes'`;
 
 export interface MailRow extends NotificationRow {
   email: string;
@@ -75,7 +75,7 @@ export async function scheduleMailRetry(
 
 /** The mail of a replacement stays due. */
 export async function recordSentMail(database: Database, row: MailRow, now: Date): Promise<void> {
-  const nextMailAllowedAt = sql`${now}::timestamptz + ${REPEAT_INTERVAL}`;
+  const nextMailAllowedAt = sql`${now}::timestamptz + ${MAIL_REPEAT_INTERVAL}`;
   await sql`
     update notifications set
       next_mail_allowed_at = ${nextMailAllowedAt},
