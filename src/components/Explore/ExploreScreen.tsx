@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useRef} from 'react';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
@@ -20,7 +20,6 @@ import ExploreHeader from './ExploreHeader';
 import ExploreTabs from './ExploreTabs';
 
 export default function ExploreScreen({navigation}: ScreenProps<'Explore'>): React.JSX.Element {
-  const isFocused = useIsFocused();
   const isCityRequired = useAppSelector(selectIsCityRequired);
   const availability = useAppSelector(selectAvailability);
   const availabilitySheet = useSheet('availability');
@@ -29,11 +28,15 @@ export default function ExploreScreen({navigation}: ScreenProps<'Explore'>): Rea
   // The picker opens once per loss of the search centre, and never over a linked screen.
   useEffect(() => {
     if (!isCityRequired) hasOpenedCityPicker.current = false;
-    else if (isFocused && !hasOpenedCityPicker.current) {
+  }, [isCityRequired]);
+  // Unlike useIsFocused, this does not render the screen when another one covers it.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isCityRequired || hasOpenedCityPicker.current) return;
       hasOpenedCityPicker.current = true;
       navigation.navigate('CityPicker');
-    }
-  }, [isCityRequired, isFocused, navigation]);
+    }, [isCityRequired, navigation]),
+  );
 
   return (
     <Screen surface="card" hasBottomInset={false} header={<ExploreHeader />}>
