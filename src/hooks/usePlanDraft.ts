@@ -50,8 +50,10 @@ export function usePlanDraft(source: PlanFormSource): PlanDraftEditor {
   }
 
   const values = {...getDefaultValues(), ...draft?.changes};
-  // The source plan can gain a successor after the draft has named it.
-  if (!editedPlan && sourcePlan?.hasSuccessor) values.previousPlanId = null;
+  // The source plan can gain a successor after the draft has named it. After a submission, that may
+  // be the draft's own plan, whose response was lost.
+  if (!editedPlan && sourcePlan?.hasSuccessor && !draft?.submittedAtMs)
+    values.previousPlanId = null;
 
   return {
     draftKey,

@@ -2,10 +2,10 @@ import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {CATEGORIES, LIMITS, type Category} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useCommand} from '../../hooks/useCommand';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {getPeriodEnds} from '../../store/availability/rules';
@@ -47,7 +47,7 @@ export default function AvailabilitySheet({
     useAppSelector(selectCurrentMinuteMs),
     useAppSelector(selectDeviceLocale).timeZone,
   );
-  const save = useCommand(api.setAvailability, {failureDisplay: 'inline'});
+  const save = useSheetCommand(api.setAvailability, {isVisible});
   const [choices, setChoices] = useScreenState<Choices>('availabilityChoices', {});
   const isSavedPeriodLong = availability !== null && Date.parse(availability.endsAt) > defaultEndMs;
   const {

@@ -1,9 +1,9 @@
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserSummary} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
@@ -27,9 +27,9 @@ export default function GroupMembersScreen({
   const ownerId = useAppSelector(state => selectGroup(state, groupId)?.ownerId);
   const query = usePagedQuery(api.listGroupMembers, {groupId});
   const {target: selectedMember, ...sheet} = useSheet<UserSummary>();
-  const removal = useCommand(removeGroupMember, {
+  const removal = useSheetCommand(removeGroupMember, {
     scope: selectedMember?.id,
-    failureDisplay: 'inline',
+    isVisible: sheet.props.isVisible,
   });
 
   const renderMember = (member: UserSummary): React.JSX.Element => (
@@ -72,7 +72,7 @@ export default function GroupMembersScreen({
           confirmLabel={t('groups.remove')}
           isDestructive
           isBusy={removal.isPending}
-          error={removal.failure?.message}
+          failure={removal.failure}
           onConfirm={() =>
             removal.run({groupId, userId: selectedMember.id}, {onSuccess: sheet.props.onClose})
           }

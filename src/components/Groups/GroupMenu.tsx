@@ -5,8 +5,8 @@ import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {Group} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useCurrentUser, useUser} from '../../hooks/useUsers';
 import {reportOpened} from '../../store/report/slice';
@@ -29,7 +29,10 @@ export default function GroupMenu({group}: GroupMenuProps): React.JSX.Element {
   const owner = useUser(group.ownerId);
   const menu = useSheet();
   const nameSheet = useSheet('renameGroup');
-  const rename = useCommand(api.renameGroup, {scope: groupId, failureDisplay: 'inline'});
+  const rename = useSheetCommand(api.renameGroup, {
+    scope: groupId,
+    isVisible: nameSheet.props.isVisible,
+  });
   const ownerOptions: SheetOption[] = [
     {label: t('groups.rename'), icon: faPen, onSelect: nameSheet.open},
     {

@@ -40,7 +40,7 @@ export default function KeepGroup({plan}: KeepGroupProps): React.JSX.Element | n
     if (!groupId) return nameSheet.open();
     const openGroup = (): void => navigation.navigate('Group', {groupId});
     if (isAccepted) openGroup();
-    else join.run({groupId}, {onSuccess: openGroup});
+    else join.run({groupId}, {onSuccess: () => navigation.isFocused() && openGroup()});
   }
 
   return (

@@ -2,8 +2,8 @@ import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromB
 import type {Group} from '@nowish/contract';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {leaveGroup} from '../../store/groups/requests';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -22,7 +22,7 @@ export default function LeaveGroupSheet({
 }: LeaveGroupSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const role = useCurrentUser().id === group.ownerId ? 'owner' : 'member';
-  const leave = useCommand(leaveGroup, {scope: group.id, failureDisplay: 'inline'});
+  const leave = useSheetCommand(leaveGroup, {scope: group.id, isVisible: visibility.isVisible});
   const hasLeft = useRef(false);
 
   function handleSuccess(): void {
@@ -39,7 +39,7 @@ export default function LeaveGroupSheet({
       confirmLabel={t('groups.leave')}
       isDestructive
       isBusy={leave.isPending}
-      error={leave.failure?.message}
+      failure={leave.failure}
       onConfirm={() => leave.run({groupId: group.id}, {onSuccess: handleSuccess})}
       onDismissed={() => onDismissed(hasLeft.current)}
     />

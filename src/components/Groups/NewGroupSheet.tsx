@@ -2,9 +2,9 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCommand} from '../../hooks/useCommand';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {createGroup} from '../../store/groups/requests';
 import GroupNameSheet from './GroupNameSheet';
@@ -21,7 +21,10 @@ export default function NewGroupSheet({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const userId = useCurrentUser().id;
-  const creation = useCommand(createGroup, {scope: sourcePlanId, failureDisplay: 'inline'});
+  const creation = useSheetCommand(createGroup, {
+    scope: sourcePlanId,
+    isVisible: visibility.isVisible,
+  });
   // Lasts from the first submission until the sheet closes, so that a retry creates no second group.
   const [pendingClientId, setPendingClientId] = useScreenState<string | null>(
     'groupClientId',

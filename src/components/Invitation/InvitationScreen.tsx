@@ -40,9 +40,8 @@ export default function InvitationScreen({
   }, [groupId, isFetching, isScreenVisible, navigation, planId]);
 
   if (plan && !planId)
-    return <PlanInvitation key={token} token={token} plan={plan} onRejected={refetch} />;
-  if (group && !groupId)
-    return <GroupInvitation token={token} group={group} onRejected={refetch} />;
+    return <PlanInvitation key={token} token={token} plan={plan} onStale={refetch} />;
+  if (group && !groupId) return <GroupInvitation token={token} group={group} onStale={refetch} />;
 
   function renderStatus(): React.JSX.Element {
     if (!failure)

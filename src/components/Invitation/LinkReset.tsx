@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useCommand} from '../../hooks/useCommand';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import type {Request} from '../../store/requests/createRequest';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
@@ -24,9 +24,9 @@ export default function LinkReset<Args>({
 }: LinkResetProps<Args>): React.JSX.Element {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const reset = useCommand(request, {failureDisplay: 'inline'});
   const [step, setStep] = useState<'offer' | 'confirmation' | 'result'>('offer');
   const isConfirming = step === 'confirmation';
+  const reset = useSheetCommand(request, {isVisible: isConfirming});
   const message = t(`invite.resetStep.${step}`);
   useAnnouncement(step === 'offer' ? null : message);
 
@@ -37,6 +37,12 @@ export default function LinkReset<Args>({
         onReset();
       },
     });
+  }
+
+  function keepLink(): void {
+    setStep('offer');
+    // A reset whose response was lost has revoked the link on screen.
+    if (reset.failure) onReset();
   }
 
   return (
@@ -50,12 +56,7 @@ export default function LinkReset<Args>({
         </AppText>
         {isConfirming ? (
           <View style={styles.row}>
-            <Button
-              label={t('invite.keep')}
-              variant="outlined"
-              size="small"
-              onPress={() => setStep('offer')}
-            />
+            <Button label={t('invite.keep')} variant="outlined" size="small" onPress={keepLink} />
             <Button
               label={t('invite.reset')}
               variant="danger"

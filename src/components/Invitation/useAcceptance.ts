@@ -1,4 +1,8 @@
-import type {AcceptedInvitation, JoinRequestInput} from '@nowish/contract';
+import {
+  hasRemainingCapacity,
+  type AcceptedInvitation,
+  type JoinRequestInput,
+} from '@nowish/contract';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {api} from '../../store/requests/api';
@@ -7,8 +11,8 @@ import {isRetryableFailure} from '../../utils/retry';
 
 export interface InvitationProps {
   token: string;
-  /** Called when the server rejects the acceptance, so the invitation on screen is out of date. */
-  onRejected: () => void;
+  /** Called when the invitation on screen is out of date. */
+  onStale: () => void;
 }
 
 interface AcceptanceInput extends JoinRequestInput {
@@ -23,9 +27,10 @@ interface Acceptance {
 }
 
 /** Accepts an invitation, then replaces the screen with its plan or group. */
-export function useAcceptance({token, onRejected}: InvitationProps): Acceptance {
+export function useAcceptance({token, onStale}: InvitationProps): Acceptance {
   const navigation = useAppNavigation();
   const acceptance = useCommand(api.acceptInvitation, {scope: token, failureDisplay: 'inline'});
+  const lookup = useCommand(api.getInvitation, {scope: token});
   const capacityAlert = useCommand(api.createCapacityAlert, {scope: token});
 
   function showPlan(planId: string): void {
@@ -41,14 +46,27 @@ export function useAcceptance({token, onRejected}: InvitationProps): Acceptance 
     function handleFailure(failure: RequestFailure): void {
       if (planId && failure.code === 'PLAN_FULL')
         capacityAlert.run({planId}, {onSuccess: () => showPlan(planId)});
-      else if (!isRetryableFailure(failure)) onRejected();
+      else if (!isRetryableFailure(failure)) onStale();
     }
-    acceptance.run({token, ...input}, {onSuccess: showTarget, onFailure: handleFailure});
+    const callbacks = {onSuccess: showTarget, onFailure: handleFailure};
+    if (!planId) return acceptance.run({token, ...input}, callbacks);
+    // No event updates an invitation, and an acceptance would take a seat that has opened meanwhile.
+    lookup.run(
+      {token},
+      {
+        onSuccess({plan}) {
+          if (plan?.id === planId && !hasRemainingCapacity(plan))
+            acceptance.run({token}, callbacks);
+          else onStale();
+        },
+        onFailure: handleFailure,
+      },
+    );
   }
 
   return {
     sendAcceptance,
-    isPending: acceptance.isPending || capacityAlert.isPending,
+    isPending: lookup.isPending || acceptance.isPending || capacityAlert.isPending,
     failure: capacityAlert.isPending ? undefined : acceptance.failure,
   };
 }

@@ -5,8 +5,8 @@ import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserName} from '@nowish/contract';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppDispatch} from '../../hooks/useStore';
 import {resyncRequested} from '../../store/lifecycleActions';
 import {noticeShown} from '../../store/notices/slice';
@@ -29,7 +29,7 @@ export default function BlockSheet({
 }: BlockSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const block = useCommand(api.blockUser, {scope: user.id, failureDisplay: 'inline'});
+  const block = useSheetCommand(api.blockUser, {scope: user.id, isVisible: visibility.isVisible});
   const hasSucceeded = useRef(false);
 
   function handleSuccess(): void {
@@ -54,7 +54,7 @@ export default function BlockSheet({
       confirmLabel={t('block.action')}
       isDestructive
       isBusy={block.isPending}
-      error={block.failure?.message}
+      failure={block.failure}
       onConfirm={() => block.run({userId: user.id}, {onSuccess: handleSuccess})}
       onDismissed={handleDismissed}>
       <IconLine icon={faEyeSlash} text={t('block.effectHidden')} />

@@ -7,9 +7,9 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useCommand} from '../../hooks/useCommand';
 import {useFormDraft} from '../../hooks/useFormDraft';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ReportTarget} from '../../store/report/slice';
 import {api} from '../../store/requests/api';
@@ -36,7 +36,10 @@ export default function ReportFormSheet({
   const {t} = useTranslation();
   const {blockedIds} = useCurrentUser();
   const targetKey = targetId ?? invitationToken ?? '';
-  const report = useCommand(api.createReport, {scope: targetKey, failureDisplay: 'inline'});
+  const report = useSheetCommand(api.createReport, {
+    scope: targetKey,
+    isVisible: visibility.isVisible,
+  });
   const form = useForm({resolver, defaultValues: {reason: ''}});
   const [step, setStep] = useState<'editing' | 'sent' | 'blockRequested'>('editing');
   const blockSheet = useSheet();

@@ -6,8 +6,8 @@ import {
 } from '@nowish/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import ListGroup from '../shared/ListGroup';
@@ -32,9 +32,9 @@ export default function ResolutionSheet({
   ...visibility
 }: ResolutionSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const resolution = useCommand(resolveReport, {
+  const resolution = useSheetCommand(resolveReport, {
     scope: `${report.id}/${action}`,
-    failureDisplay: 'inline',
+    isVisible: visibility.isVisible,
   });
   const [retainedSourceTypes, setRetainedSourceTypes] = useState<EvidenceSourceType[]>([]);
   // A suspension hides the profile and does not remove it.
@@ -65,7 +65,7 @@ export default function ResolutionSheet({
       isDestructive={action !== 'dismiss'}
       isBusy={resolution.isPending}
       isConfirmDisabled={isRemovalEmpty || resolution.failure?.code === 'REPORT_RESOLVED'}
-      error={resolution.failure?.message}
+      failure={resolution.failure}
       onConfirm={() =>
         resolution.run(
           {reportId: report.id, action, retainedSourceTypes},

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import JoinFields, {EMPTY_JOIN_INPUT} from '../Attendance/JoinFields';
@@ -15,7 +15,7 @@ interface AskSheetProps extends SheetVisibility {
 
 export default function AskSheet({plan, isVisible, onClose}: AskSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const request = useCommand(api.createJoinRequest, {scope: plan.id, failureDisplay: 'inline'});
+  const request = useSheetCommand(api.createJoinRequest, {scope: plan.id, isVisible});
   const [input, setInput] = useScreenState('joinRequest', EMPTY_JOIN_INPUT);
 
   function sendRequest(): void {

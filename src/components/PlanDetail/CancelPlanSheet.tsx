@@ -1,8 +1,8 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -19,7 +19,7 @@ export default function CancelPlanSheet({
   onClose,
 }: CancelPlanSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const cancellation = useCommand(api.cancelPlan, {scope: plan.id, failureDisplay: 'inline'});
+  const cancellation = useSheetCommand(api.cancelPlan, {scope: plan.id, isVisible});
   const [isSeriesEnded, setIsSeriesEnded] = useState(false);
   const guestCount = Object.values(plan.guestCounts).reduce((total, count) => total + count, 0);
   const attendeeCount = plan.goingCount - 1 - guestCount;
@@ -37,7 +37,7 @@ export default function CancelPlanSheet({
       cancelLabel={t('planDetail.cancelDismiss')}
       isVisible={isVisible}
       isBusy={cancellation.isPending}
-      error={cancellation.failure?.message}
+      failure={cancellation.failure}
       onClose={onClose}
       onConfirm={() =>
         cancellation.run(

@@ -2,8 +2,8 @@ import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import {getGuestLimit} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
@@ -28,7 +28,10 @@ export default function GuestsTile({plan, style}: GuestsTileProps): React.JSX.El
   const styles = useThemedStyles(createStyles);
   const userId = useCurrentUser().id;
   const sheet = useSheet<number>('guests');
-  const update = useCommand(api.joinPlan, {scope: `guests/${plan.id}`, failureDisplay: 'inline'});
+  const update = useSheetCommand(api.joinPlan, {
+    scope: `guests/${plan.id}`,
+    isVisible: sheet.props.isVisible,
+  });
   // A lowered limit keeps existing guests.
   const guestLimit = Math.max(getGuestLimit(plan, userId), plan.guestCount);
   const guestCapacity = getGuestCapacity(plan.capacity, getOtherAttendeeCount(plan), guestLimit);

@@ -1,7 +1,7 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -12,7 +12,7 @@ interface LeaveSheetProps extends SheetVisibility {
 
 export default function LeaveSheet({plan, isVisible, onClose}: LeaveSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const leave = useCommand(api.leavePlan, {scope: plan.id, failureDisplay: 'inline'});
+  const leave = useSheetCommand(api.leavePlan, {scope: plan.id, isVisible});
   return (
     <ConfirmSheet
       isDestructive
@@ -25,7 +25,7 @@ export default function LeaveSheet({plan, isVisible, onClose}: LeaveSheetProps):
       cancelLabel={t('planDetail.leaveDismiss')}
       isVisible={isVisible}
       isBusy={leave.isPending}
-      error={leave.failure?.message}
+      failure={leave.failure}
       onClose={onClose}
       onConfirm={() => leave.run({planId: plan.id}, {onSuccess: onClose})}
     />

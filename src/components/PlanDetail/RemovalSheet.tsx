@@ -1,9 +1,11 @@
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserSummary} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
-import {useCommand} from '../../hooks/useCommand';
+import {usePlan} from '../../hooks/usePlan';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {removeParticipant, type ParticipantRelation} from '../../store/planDetail/requests';
+import AppText from '../shared/AppText';
 import ConfirmSheet from '../shared/ConfirmSheet';
 
 interface RemovalSheetProps extends SheetVisibility {
@@ -21,7 +23,8 @@ export default function RemovalSheet({
   onClose,
 }: RemovalSheetProps): React.JSX.Element | null {
   const {t} = useTranslation();
-  const removal = useCommand(removeParticipant, {scope: user?.id, failureDisplay: 'inline'});
+  const removal = useSheetCommand(removeParticipant, {scope: user?.id, isVisible});
+  const hasGroup = Boolean(usePlan(planId)?.groupId);
   if (!user) return null;
   return (
     <ConfirmSheet
@@ -32,9 +35,10 @@ export default function RemovalSheet({
       confirmLabel={t(relation === 'requester' ? 'joinRequest.decline' : 'attendees.remove')}
       isVisible={isVisible}
       isBusy={removal.isPending}
-      error={removal.failure?.message}
+      failure={removal.failure}
       onClose={onClose}
-      onConfirm={() => removal.run({relation, planId, userId: user.id}, {onSuccess: onClose})}
-    />
+      onConfirm={() => removal.run({relation, planId, userId: user.id}, {onSuccess: onClose})}>
+      {relation === 'invitee' && hasGroup && <AppText>{t('removal.groupHint')}</AppText>}
+    </ConfirmSheet>
   );
 }

@@ -1,8 +1,8 @@
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {api} from '../../store/requests/api';
 import Button from '../shared/Button';
 import ConfirmSheet from '../shared/ConfirmSheet';
@@ -17,7 +17,10 @@ export default function StopInvitationsButton({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useSheet();
-  const command = useCommand(api.stopPlanInvitations, {scope: planId, failureDisplay: 'inline'});
+  const command = useSheetCommand(api.stopPlanInvitations, {
+    scope: planId,
+    isVisible: sheet.props.isVisible,
+  });
 
   function closeScreen(): void {
     sheet.props.onClose();
@@ -40,7 +43,7 @@ export default function StopInvitationsButton({
         message={t('planDetail.stopInvitingMessage')}
         confirmLabel={t('planDetail.stopInviting')}
         isBusy={command.isPending}
-        error={command.failure?.message}
+        failure={command.failure}
         onConfirm={() => command.run({planId}, {onSuccess: closeScreen})}
       />
     </>

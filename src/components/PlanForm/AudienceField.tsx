@@ -6,6 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectOwnGroups} from '../../store/groups/selectors';
 import {api} from '../../store/requests/api';
 import {SIZES, SPACING} from '../../theme';
 import type {PlanFormValues} from '../../types/PlanFormValues';
@@ -43,8 +45,9 @@ export default memo(function AudienceField({
     api.listOwnGroups,
     needsGroups ? {limit: LIMITS.group.countPerUser} : null,
   );
-  const groups = query.result?.items ?? [];
-  const groupName = editedPlan?.groupName ?? groups.find(({id}) => id === groupId)?.name;
+  // A cached result can predate a group that the user has just created or joined.
+  const groups = useAppSelector(selectOwnGroups);
+  const groupName = editedPlan ? editedPlan.groupName : groups.find(({id}) => id === groupId)?.name;
   const hasLeftGroup =
     groupId !== null &&
     groupName === undefined &&
@@ -97,7 +100,7 @@ export default memo(function AudienceField({
         </ListGroup>
         <Hint icon={faEye} text={visibility} variant="caption" style={styles.visibility} />
         {query.failure && <QueryStatus query={query} />}
-        {groups.length > 0 && (
+        {!editedPlan && groups.length > 0 && (
           <>
             <SectionLabel label={t('audience.groups')} />
             <ListGroup role="radiogroup" aria-label={t('audience.groups')}>

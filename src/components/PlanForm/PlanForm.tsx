@@ -184,15 +184,17 @@ export default function PlanForm({source}: PlanFormProps): React.JSX.Element {
             editedPlan={editedPlan}
             onChange={changeValues}
           />
-          {sourcePlan && !isEdit && !sourcePlan.hasSuccessor && (
-            <SwitchRow
-              icon={faUserGroup}
-              title={t('planForm.inviteSamePeople')}
-              subtitle={t('planForm.inviteSamePeopleHint')}
-              isOn={values.previousPlanId !== null}
-              onChange={isOn => changeValues({previousPlanId: isOn ? sourcePlan.id : null})}
-            />
-          )}
+          {sourcePlan &&
+            !isEdit &&
+            (!sourcePlan.hasSuccessor || values.previousPlanId !== null) && (
+              <SwitchRow
+                icon={faUserGroup}
+                title={t('planForm.inviteSamePeople')}
+                subtitle={t('planForm.inviteSamePeopleHint')}
+                isOn={values.previousPlanId !== null}
+                onChange={isOn => changeValues({previousPlanId: isOn ? sourcePlan.id : null})}
+              />
+            )}
           <MoreOptionsField
             editor={editor}
             errorKeys={errorKeys}

@@ -19,7 +19,13 @@ interface PlanSubmission {
 }
 
 /** Posts or saves the form, then shows Plan detail unless the host has closed the form meanwhile. */
-export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor): PlanSubmission {
+export function usePlanSubmission({
+  draftKey,
+  draft,
+  sourcePlan,
+  editedPlan,
+  changeValues,
+}: PlanDraftEditor): PlanSubmission {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const {isSaved, markSaved} = useCloseOnSave();
@@ -38,12 +44,20 @@ export function usePlanSubmission({draftKey, draft, editedPlan}: PlanDraftEditor
     const submission = {draftKey, values, geocode};
     if (editedPlan) save.run({...submission, plan: editedPlan}, {onSuccess: markSaved});
     else if (draft) {
+      // The defaults of these fields change once the source plan has a successor.
+      if (sourcePlan)
+        changeValues({previousPlanId: values.previousPlanId, isWeekly: values.isWeekly});
       store.dispatch(
         draftSubmitted({draftKey, pitch: values.pitch, nowMs: selectNowMs(store.getState())}),
       );
       submittedPitches.current = [...submittedPitches.current, values.pitch];
       post.run(
-        {...submission, clientId: draft.clientId, earlierAttemptCount: draft.attemptCount, submittedPitches: submittedPitches.current},
+        {
+          ...submission,
+          clientId: draft.clientId,
+          earlierAttemptCount: draft.attemptCount,
+          submittedPitches: submittedPitches.current,
+        },
         {onSuccess: showPlan},
       );
     }

@@ -2,9 +2,9 @@ import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
 import type {UserName} from '@nowish/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useCommand} from '../../hooks/useCommand';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppDispatch} from '../../hooks/useStore';
 import {resyncRequested} from '../../store/lifecycleActions';
 import {userReportOpened} from '../../store/report/slice';
@@ -24,7 +24,10 @@ export default function BlockedPeopleScreen(): React.JSX.Element {
   const dispatch = useAppDispatch();
   const query = usePagedQuery(api.listBlockedUsers, {});
   const {target: selectedUser, ...sheet} = useSheet<UserName>();
-  const unblock = useCommand(api.unblockUser, {scope: selectedUser?.id, failureDisplay: 'inline'});
+  const unblock = useSheetCommand(api.unblockUser, {
+    scope: selectedUser?.id,
+    isVisible: sheet.props.isVisible,
+  });
 
   function handleUnblocked(): void {
     sheet.props.onClose();
@@ -74,7 +77,7 @@ export default function BlockedPeopleScreen(): React.JSX.Element {
           message={t('block.unblockMessage')}
           confirmLabel={t('block.unblock')}
           isBusy={unblock.isPending}
-          error={unblock.failure?.message}
+          failure={unblock.failure}
           onConfirm={() => unblock.run({userId: selectedUser.id}, {onSuccess: handleUnblocked})}
         />
       )}

@@ -8,8 +8,8 @@ import {DEFAULT_LANGUAGE} from '@nowish/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppDispatch} from '../../hooks/useStore';
 import {api} from '../../store/requests/api';
 import {noticeShown} from '../../store/notices/slice';
@@ -22,7 +22,7 @@ import TextField from '../shared/TextField';
 export default function DeleteAccountSheet(visibility: SheetVisibility): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const deletion = useCommand(api.deleteAccount, {failureDisplay: 'inline'});
+  const deletion = useSheetCommand(api.deleteAccount, {isVisible: visibility.isVisible});
   const [confirmation, setConfirmation] = useState('');
   const confirmationWord = t('deleteAccount.confirmationWord');
   const acceptedWords = [
@@ -41,7 +41,7 @@ export default function DeleteAccountSheet(visibility: SheetVisibility): React.J
       isDestructive
       isBusy={deletion.isPending}
       isConfirmDisabled={!acceptedWords.includes(confirmation.trim().toUpperCase())}
-      error={deletion.failure?.message}
+      failure={deletion.failure}
       onConfirm={() =>
         deletion.run(undefined, {
           onSuccess: () => dispatch(noticeShown({message: t('deleteAccount.done')})),

@@ -1,19 +1,20 @@
 import {useTranslation} from 'react-i18next';
+import type {RequestFailure} from '../../types/RequestFailure';
 import AppText from './AppText';
 import Button from './Button';
-import ErrorNotice from './ErrorNotice';
+import FailureNotice from './FailureNotice';
 import Sheet, {type SheetProps} from './Sheet';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'tone' | 'isPadded'> {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** Does not close the sheet, so that it can show `isBusy` and `error`. */
+  /** Does not close the sheet, so that it can show `isBusy` and `failure`. */
   onConfirm: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
-  error?: string | null;
+  failure?: RequestFailure;
 }
 
 export default function ConfirmSheet({
@@ -24,7 +25,7 @@ export default function ConfirmSheet({
   isDestructive = false,
   isBusy,
   isConfirmDisabled,
-  error,
+  failure,
   children,
   ...sheetProps
 }: ConfirmSheetProps): React.JSX.Element {
@@ -35,9 +36,7 @@ export default function ConfirmSheet({
       tone={isDestructive ? 'danger' : 'accent'}
       footer={
         <>
-          {error ? (
-            <ErrorNotice message={error} onRetry={isConfirmDisabled ? undefined : onConfirm} />
-          ) : null}
+          <FailureNotice failure={failure} onRetry={isConfirmDisabled ? undefined : onConfirm} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}

@@ -5,7 +5,7 @@ import ErrorNotice from './ErrorNotice';
 
 interface FailureNoticeProps {
   failure: RequestFailure | undefined;
-  onRetry: () => void;
+  onRetry: (() => void) | undefined;
 }
 
 /** Shows a command's failure, with Retry when repeating the command can succeed. */

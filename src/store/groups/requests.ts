@@ -1,4 +1,5 @@
 import {endpoints, type Group, type GroupCreation} from '@nowish/contract';
+import ApiError from '../../services/ApiError';
 import {api} from '../requests/api';
 import {createRequest} from '../requests/createRequest';
 
@@ -15,7 +16,20 @@ export const createGroup = createRequest(
 );
 
 export const joinGroup = {...api.joinGroup, invalidates: [api.getPlan]};
-export const leaveGroup = {...api.leaveGroup, invalidates: [api.getPlan, api.listSharedGroups]};
+
+/** NOT_FOUND counts as success: the user has left in a request whose response was lost, or was removed. */
+export const leaveGroup = createRequest(
+  'groups/leaveGroup',
+  async ({apiClient}, args: {groupId: string}): Promise<void> => {
+    try {
+      await apiClient.request(endpoints.leaveGroup, args);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.failure.code === 'NOT_FOUND')) throw error;
+    }
+  },
+  {invalidates: [api.getPlan, api.listSharedGroups]},
+);
+
 export const removeGroupMember = {
   ...api.removeGroupMember,
   invalidates: [api.getGroup, api.listGroupMembers],

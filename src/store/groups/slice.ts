@@ -3,7 +3,7 @@ import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {declareAccountSlice} from '../persistence/sliceDeclaration';
 import {api} from '../requests/api';
-import {createGroup} from './requests';
+import {createGroup, leaveGroup} from './requests';
 
 const stateSchema = z.object({byId: z.record(z.string(), groupSchema)});
 type GroupsState = z.infer<typeof stateSchema>;
@@ -29,7 +29,7 @@ const slice = createSlice({
       .addCase(api.acceptInvitation.succeeded, (state, {payload: {result}}) => {
         if (result.group) state.byId[result.group.id] = getNewerGroup(state, result.group);
       })
-      .addCase(api.leaveGroup.succeeded, (state, {payload: {args}}) => {
+      .addCase(leaveGroup.succeeded, (state, {payload: {args}}) => {
         delete state.byId[args.groupId];
       })
       .addCase(api.getGroup.failed, (state, {payload: {args, failure}}) => {
