@@ -24,7 +24,8 @@ const IMPORT_RESTRICTIONS = {
   nativeAdapters: {regex: '^\\..*/native(/|$)', message: 'Only index.js imports platform/native.'},
   nativeLibraries: {
     regex:
-      '^(react-native-(maps|geolocation-service|image-picker|keychain|config|localize|blob-util)|' +
+      '^(react-native-(maps|geolocation-service|image-picker|keychain|config|localize|blob-util|' +
+      'background-fetch|haptic-feedback|share)|' +
       '@(notifee|bugsnag|bam\\.tech|react-native-(community|async-storage|clipboard))/)',
     message: 'Reach the device through PlatformServices.',
   },

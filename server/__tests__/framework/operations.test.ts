@@ -151,7 +151,7 @@ it('rejects a WebSocket upgrade that completes during shutdown', async () => {
   );
   await once(connection, 'data');
 
-  const closure = instance.close();
+  const closePromise = instance.close();
   await waitUntil(() => !instance.app.server.listening);
   connection.write(
     'Host: localhost\r\nConnection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n' +
@@ -159,7 +159,7 @@ it('rejects a WebSocket upgrade that completes during shutdown', async () => {
   );
   const [response] = await once(connection, 'data');
   connection.destroy();
-  await closure;
+  await closePromise;
 
   expect(String(response)).toMatch(/^HTTP\/1.1 400/);
 });

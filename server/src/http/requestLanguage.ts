@@ -1,12 +1,7 @@
 import {resolveLanguage, type Language} from '@nowish/contract';
 import type {FastifyRequest} from 'fastify';
-import {getTranslator, type Translator} from '../i18n';
 
 /** `request` is an HTTP request or a socket's handshake. */
 export function getRequestLanguage(request: Pick<FastifyRequest, 'headers'>): Language {
   return resolveLanguage(request.headers['accept-language']?.split(',') ?? []);
-}
-
-export function getRequestTranslator(request: FastifyRequest): Translator {
-  return getTranslator(getRequestLanguage(request));
 }

@@ -17,7 +17,7 @@ export function selectWatchedPlanIds(state: RootState): string[] {
   return state.plans.watchedIds;
 }
 
-function compareStarts(first: StoredPlan, second: StoredPlan): number {
+export function comparePlansByStart(first: StoredPlan, second: StoredPlan): number {
   return getPlanStartMs(first) - getPlanStartMs(second);
 }
 
@@ -27,7 +27,7 @@ export const selectOwnLivePlans = createSelector(
   (plansById, nowMs) =>
     Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going' && isPlanLive(plan, nowMs))
-      .sort(compareStarts),
+      .sort(comparePlansByStart),
   STABLE_RESULT_OPTIONS,
 );
 
@@ -38,7 +38,7 @@ export const selectFollowedPlanIds = createSelector(
     Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going' || plan.hasJoinRequest || plan.hasCapacityAlert)
       .filter(plan => isPlanLive(plan, nowMs))
-      .sort(compareStarts)
+      .sort(comparePlansByStart)
       .map(({id}) => id),
   STABLE_RESULT_OPTIONS,
 );
