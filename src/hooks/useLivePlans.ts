@@ -1,8 +1,8 @@
-import {getPlanStartMs, isPlanLive} from '@nowish/contract';
+import {isPlanLive} from '@nowish/contract';
 import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
 import {selectCurrentMinuteMs} from '../store/device/selectors';
-import {selectPlansById} from '../store/plans/selectors';
+import {comparePlansByStart, selectPlansById} from '../store/plans/selectors';
 import {planUnwatched, planWatched} from '../store/plans/slice';
 import type {StoredPlan} from '../types/StoredPlan';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -14,7 +14,7 @@ export function useLivePlans(isMatch: (plan: StoredPlan) => boolean): StoredPlan
     state =>
       Object.values(selectPlansById(state))
         .filter(plan => isMatch(plan) && isPlanLive(plan, selectCurrentMinuteMs(state)))
-        .sort((first, second) => getPlanStartMs(first) - getPlanStartMs(second)),
+        .sort(comparePlansByStart),
     shallowEqual,
   );
   const joinedIds = plans.map(({id}) => id).join();
