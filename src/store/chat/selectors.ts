@@ -1,9 +1,9 @@
-import {getPlanStartMs, isPlanLive} from '@nowish/contract';
+import {isPlanLive} from '@nowish/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import {isCountedAsUnread, type StoredMessage} from '../../types/StoredMessage';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {selectCurrentMinuteMs} from '../device/selectors';
-import {selectPlansById} from '../plans/selectors';
+import {comparePlansByStart, selectPlansById} from '../plans/selectors';
 import type {RootState} from '../rootReducer';
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {selectCurrentUserId} from '../session/selectors';
@@ -126,7 +126,7 @@ export const selectChatPlans = createSelector(
   plansById =>
     Object.values(plansById)
       .filter(plan => plan.rsvpState === 'going')
-      .sort((first, second) => getPlanStartMs(first) - getPlanStartMs(second)),
+      .sort(comparePlansByStart),
   STABLE_RESULT_OPTIONS,
 );
 
