@@ -29,26 +29,27 @@ export default function CityResults({
   ...selection
 }: CityResultsProps): React.JSX.Element {
   const {t} = useTranslation();
-  const domestic = useQuery(
+  const domesticQuery = useQuery(
     api.searchCities,
     {q: query || undefined, countryCode, limit: DOMESTIC_RESULT_COUNT},
     {isSearch: true},
   );
-  const worldwide = useQuery(
+  const worldwideQuery = useQuery(
     api.searchCities,
     query && countryCode ? {q: query, limit: WORLDWIDE_RESULT_COUNT} : null,
     {isSearch: true},
   );
   // A corrected typo in this country does not come before the name as typed in another.
   const hasCloserForeignMatch =
-    (domestic.result?.correctionRank ?? 0) > (worldwide.result?.correctionRank ?? Infinity);
-  const domesticCities = hasCloserForeignMatch ? [] : (domestic.result?.items ?? []);
+    (domesticQuery.result?.correctionRank ?? 0) >
+    (worldwideQuery.result?.correctionRank ?? Infinity);
+  const domesticCities = hasCloserForeignMatch ? [] : (domesticQuery.result?.items ?? []);
   const foreignCities =
-    worldwide.result?.items.filter(city => city.countryCode !== countryCode) ?? [];
+    worldwideQuery.result?.items.filter(city => city.countryCode !== countryCode) ?? [];
 
   if (domesticCities.length + foreignCities.length === 0) {
-    const failure = domestic.failure ?? worldwide.failure;
-    if (domestic.isFetching || worldwide.isFetching) return <PlaceholderRows />;
+    const failure = domesticQuery.failure ?? worldwideQuery.failure;
+    if (domesticQuery.isFetching || worldwideQuery.isFetching) return <PlaceholderRows />;
     if (!failure)
       return (
         <EmptyState
@@ -60,7 +61,7 @@ export default function CityResults({
     return (
       <ErrorNotice
         message={failure.message}
-        onRetry={() => [domestic, worldwide].forEach(({refetch}) => refetch())}
+        onRetry={() => [domesticQuery, worldwideQuery].forEach(({refetch}) => refetch())}
         style={styles.error}
       />
     );

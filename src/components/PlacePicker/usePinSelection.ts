@@ -42,11 +42,11 @@ export function usePinSelection(initialPlace: PlaceChoice): PinSelection {
     hasTypedName: isNameTyped && Boolean(name) && name !== initialPlace.name,
     isPlacementRequired,
     selectPlace(place) {
-      const naming = place.name === null && isNameTyped ? {name} : {isNameTyped: false};
+      const nameFields = place.name === null && isNameTyped ? {name} : {isNameTyped: false};
       // A town's centre is still not the typed place.
       updatePin({
         ...place,
-        ...naming,
+        ...nameFields,
         isPlacementRequired: isPlacementRequired && place.isApproximate,
       });
     },
