@@ -18,8 +18,10 @@ it.each([
   ['week', '12T18:05', '17T05:00', false],
 ])('time filter %s at %s matches a start at %s: %s', (time, now, start, isExpected) => {
   const range = getStartRange(time, Date.parse(`2030-06-${now}-03:00`), 'America/Montevideo');
+  // The API returns every timestamp in UTC.
+  const startAt = new Date(`2030-06-${start}-03:00`).toISOString();
 
-  expect(isInStartRange({startAt: `2030-06-${start}-03:00`}, range)).toBe(isExpected);
+  expect(isInStartRange({startAt}, range)).toBe(isExpected);
 });
 
 it('ends today at 05:00 local time across a daylight-saving change', () => {
