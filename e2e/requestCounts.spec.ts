@@ -8,7 +8,6 @@ import {
 } from '@nowish/contract';
 import type {Page, Request} from '@playwright/test';
 import {createRequire} from 'node:module';
-import {EVENT_CHANNEL} from '../server/src/events/publishEvent';
 import {copyPlan} from './benchmarks/seed';
 import {
   expect,
@@ -212,8 +211,7 @@ test("the benchmarks' simulated user makes the same requests and emits the same 
   await host.sendMessages(ownPlan.id, 'First');
   await expectEqualTraffic('a message in a closed chat', 0);
 
-  await server.queryDatabase('select pg_notify($1, $2)', [
-    EVENT_CHANNEL,
+  await server.queryDatabase('select publish_event($1)', [
     {
       type: 'user_event',
       userIds: [member.id, twin.id],

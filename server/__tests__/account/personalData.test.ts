@@ -14,6 +14,7 @@ import {
   createTestPlan,
   createTestUser,
   createTestUsers,
+  expireEventLog,
   runJob,
   setUpTestServer,
   type TestServer,
@@ -130,7 +131,9 @@ async function createPopulatedAccount(server: TestServer) {
 }
 
 /** Returns those of `values` that occur in any table of any schema, or in a media path. */
-async function findStoredValues({context}: TestServer, values: string[]) {
+async function findStoredValues(server: TestServer, values: string[]) {
+  const {context} = server;
+  await expireEventLog(server);
   const {rows: tables} = await context.pool.query(`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname not in ('pg_catalog', 'information_schema')`);

@@ -1,11 +1,28 @@
-import {CATEGORIES, DAY_MS, endpoints, getDistanceKm, HOUR_MS, type Coordinates} from '@nowish/contract';
+import {
+  CATEGORIES,
+  DAY_MS,
+  endpoints,
+  getDistanceKm,
+  HOUR_MS,
+  type Coordinates,
+} from '@nowish/contract';
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import ngeohash from 'ngeohash';
 import {blockUser} from '../chat/chatFixture';
 import {listNotifications} from '../notifications/notificationRequests';
 import {connectRecorder} from '../realtime/SocketRecorder';
-import {createTestPlan, createTestUser, createTestUsers, MONTEVIDEO, runJob, setUpTestServer, waitUntil, type TestUser} from '../support';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  expireEventLog,
+  MONTEVIDEO,
+  runJob,
+  setUpTestServer,
+  type TestUser,
+  waitUntil,
+} from '../support';
 import {createAvailabilityInput, getCounts, setAvailability} from './availabilityRequests';
 
 const server = setUpTestServer();
@@ -43,7 +60,10 @@ it('stores and returns only the centre of the cell, and names nobody to others',
   await recorder.emitEvent('subscribe_availability', MONTEVIDEO);
   const position = {lat: -34.912345, lng: -56.154321};
 
-  const {availability} = await setAvailability(user, {...position, categories: ['sports', 'coffee', 'sports']});
+  const {availability} = await setAvailability(user, {
+    ...position,
+    categories: ['sports', 'coffee', 'sports'],
+  });
 
   expect(availability).toEqual({
     ...getCellCenter(position),
@@ -56,7 +76,9 @@ it('stores and returns only the centre of the cell, and names nobody to others',
   await recorder.waitForEvents('notification');
   await recorder.waitForEvents('availability_changed');
   const received = [recorder.events, await getCounts(neighbor), await listNotifications(neighbor)];
-  expect(JSON.stringify(received)).not.toMatch(new RegExp(`Zenobia|${user.id}|-34\\.912|-56\\.154`));
+  expect(JSON.stringify(received)).not.toMatch(
+    new RegExp(`Zenobia|${user.id}|-34\\.912|-56\\.154`),
+  );
 });
 
 it.each([0, 12 * HOUR_MS + 1])('returns 400 for an endsAt %i ms ahead', async durationMs => {
@@ -88,6 +110,7 @@ it.each<[string, (user: TestUser) => Promise<unknown>]>([
   await endAvailability(user);
 
   expect(await getAvailability(user)).toBeNull();
+  await expireEventLog(server);
   expect(await dumpTables()).not.toContain(String(availability!.lat));
 });
 
@@ -103,15 +126,25 @@ it('stays on when the user posts a plan that starts at its end', async () => {
 it('sends changed counts to the subscribers in range, without themselves and despite a block', async () => {
   const [user, subscriber, distantUser] = await createTestUsers(server, 3);
   await blockUser(user, subscriber);
-  const [recorder, distantRecorder] = [await connectRecorder(subscriber), await connectRecorder(distantUser)];
+  const [recorder, distantRecorder] = [
+    await connectRecorder(subscriber),
+    await connectRecorder(distantUser),
+  ];
   await setAvailability(subscriber);
   await distantRecorder.emitEvent('subscribe_availability', {lat: 60, lng: 25});
-  expect(await recorder.emitEvent('subscribe_availability', MONTEVIDEO)).toMatchObject({totalCount: 0});
+  expect(await recorder.emitEvent('subscribe_availability', MONTEVIDEO)).toMatchObject({
+    totalCount: 0,
+  });
 
   await setAvailability(user, {categories: ['coffee']});
 
-  const counts = await waitUntil(() => recorder.getPayloads('availability_changed').find(({totalCount}) => totalCount > 0));
-  expect(counts).toEqual({totalCount: 1, categoryCounts: {coffee: 1, nightlife: 0, sports: 0, other: 0}});
+  const counts = await waitUntil(() =>
+    recorder.getPayloads('availability_changed').find(({totalCount}) => totalCount > 0),
+  );
+  expect(counts).toEqual({
+    totalCount: 1,
+    categoryCounts: {coffee: 1, nightlife: 0, sports: 0, other: 0},
+  });
   await distantRecorder.flushEvents();
   expect(distantRecorder.getPayloads('availability_changed')).toEqual([]);
 });
@@ -136,10 +169,14 @@ it.each([MONTEVIDEO, {lat: -16.8, lng: 180}, {lat: 89.8, lng: 0}])(
     const model = new Map();
     let countSum = 0;
 
-    for (const {user, viewer, categories, userPosition, viewerPosition, isSwept} of fc.sample(step, {seed: 17, numRuns: 30})) {
+    for (const {user, viewer, categories, userPosition, viewerPosition, isSwept} of fc.sample(
+      step,
+      {seed: 17, numRuns: 30},
+    )) {
       model.delete(user);
       if (categories.length === 0) await user.fetchBody(endpoints.deleteAvailability);
-      else model.set(user, (await setAvailability(user, {categories, ...userPosition})).availability);
+      else
+        model.set(user, (await setAvailability(user, {categories, ...userPosition})).availability);
       server.clock.advance(HOUR_MS / 3);
       if (isSwept) await runJob(server, SWEEP_NAME);
 
@@ -151,7 +188,10 @@ it.each([MONTEVIDEO, {lat: -16.8, lng: 180}, {lat: 89.8, lng: 0}])(
       expect(await getCounts(viewer, viewerPosition)).toEqual({
         totalCount: others.length,
         categoryCounts: Object.fromEntries(
-          CATEGORIES.map(name => [name, others.filter(other => other.categories.includes(name)).length]),
+          CATEGORIES.map(name => [
+            name,
+            others.filter(other => other.categories.includes(name)).length,
+          ]),
         ),
       });
     }

@@ -4,6 +4,8 @@ import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import {endpoints} from '@nowish/contract';
 import {sql} from 'kysely';
 import pg from 'pg';
+import {runTransaction} from '../../src/db/transaction';
+import {publishUserEvent} from '../../src/events/publishEvent';
 import {LISTENER_APPLICATION_NAME} from '../../src/realtime/eventListener';
 import {
   createRange,
@@ -140,12 +142,13 @@ async function startListenerProxy() {
 }
 
 describe('the event listener', () => {
-  it('reconnects after termination, emits resync and applies a missed revocation', async () => {
+  it('emits resync and applies a missed revocation if a crash also emptied the log', async () => {
     const {attendee, plan, hostSocket} = await createTestChat(server);
     const revokedRecorder = await connectRecorder(attendee, plan);
     await revokedRecorder.sendText(plan, 'Before');
     await hostSocket.waitForEvents('message');
     await server.database.deleteFrom('sessions').where('userId', '=', attendee.id).execute();
+    await sql`truncate event_log`.execute(server.database);
 
     await sql`
       select pg_terminate_backend(pid) from pg_stat_activity
@@ -158,7 +161,7 @@ describe('the event listener', () => {
     expect(getTexts(await hostSocket.waitForEvents('message', 2))).toEqual(['Before', 'After']);
   });
 
-  it('replaces a connection that stops responding', async () => {
+  it('replaces a connection that stops responding, and replays each missed event once', async () => {
     const {attendee, plan, hostSocket} = await createTestChat(server);
     const proxy = await startListenerProxy();
     const instance = await startTestInstance(server, {
@@ -166,12 +169,24 @@ describe('the event listener', () => {
     });
     try {
       const recorder = await connectRecorder(attendee.createDevice(instance), plan);
+      const groupIds = [randomUUID(), randomUUID(), randomUUID()];
+      const publishGroupChange = (groupId: string) =>
+        runTransaction(server.database, transaction =>
+          publishUserEvent(transaction, [attendee.id], 'group_changed', {groupId}),
+        );
+      await publishGroupChange(groupIds[0]);
+      await recorder.waitForEvents('group_changed');
 
       proxy.stallListeners();
+      await publishGroupChange(groupIds[1]);
+      await hostSocket.sendText(plan, 'Missed');
 
-      await recorder.waitForEvents('resync');
-      await hostSocket.sendText(plan, 'After');
-      expect(getTexts(await recorder.waitForEvents('message'))).toEqual(['After']);
+      expect(getTexts(await recorder.waitForEvents('message'))).toEqual(['Missed']);
+      await publishGroupChange(groupIds[2]);
+      expect(await recorder.waitForEvents('group_changed', 3)).toEqual(
+        groupIds.map(groupId => ({groupId})),
+      );
+      expect(recorder.getPayloads('resync')).toEqual([]);
     } finally {
       await instance.close();
       proxy.close();

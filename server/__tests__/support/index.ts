@@ -8,3 +8,4 @@ export * from './utils';
 export * from './tcpProxy';
 export * from './metrics';
 export * from './serverProcess';
+export * from './expireEventLog';

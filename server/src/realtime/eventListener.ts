@@ -1,18 +1,19 @@
 import {SECOND_MS} from '@nowish/contract';
 import pg from 'pg';
 import type {ServerContext} from '../context';
-import {EVENT_CHANNEL} from '../events/publishEvent';
 import type {ServerEvent} from '../events/serverEvent';
+import {EventLogCursor} from './EventLogCursor';
 
 export const LISTENER_APPLICATION_NAME = 'nowish-events';
+const EVENT_CHANNEL = 'nowish_events';
 const RESPONSE_TIMEOUT_MS = 4 * SECOND_MS;
 const LIVENESS_INTERVAL_MS = 5 * SECOND_MS;
 const RECONNECT_DELAY_MS = 500;
 
 interface EventHandlers {
   onEvent: (event: ServerEvent) => void;
-  /** Runs after every LISTEN, before which events may have been missed. */
-  onListening: () => void;
+  /** Runs after a LISTEN before which events may have been missed that cannot be replayed. */
+  onEventsLost: () => void;
 }
 
 export interface EventListener {
@@ -24,14 +25,17 @@ export interface EventListener {
 /** Holds one LISTEN connection outside the pool, and replaces it when it fails or stops responding. */
 export function createEventListener(
   {config, logger}: ServerContext,
-  {onEvent, onListening}: EventHandlers,
+  {onEvent, onEventsLost}: EventHandlers,
 ): EventListener {
+  const cursor = new EventLogCursor();
   let activeClient: pg.Client | null = null;
   let timeout: NodeJS.Timeout | undefined;
 
-  function handleNotification({payload = ''}: pg.Notification): void {
+  function handlePayload(payload: string): void {
+    if (!cursor.recordReceipt(payload)) return;
     try {
-      onEvent(JSON.parse(payload) as ServerEvent);
+      const [, event] = JSON.parse(payload) as [transactionId: number, event: ServerEvent];
+      onEvent(event);
     } catch (error) {
       logger.error({err: error}, 'Event handling failed');
     }
@@ -55,11 +59,27 @@ export function createEventListener(
   function scheduleLivenessCheck(client: pg.Client): void {
     if (client !== activeClient) return;
     timeout = setTimeout(() => {
-      client.query('select').then(
+      cursor.addCheckpoint(client).then(
         () => scheduleLivenessCheck(client),
         (error: unknown) => handleFailure(client, error),
       );
     }, LIVENESS_INTERVAL_MS);
+  }
+
+  /** Handles the missed events before any new one. */
+  async function resumeEvents(client: pg.Client): Promise<void> {
+    let bufferedPayloads: string[] | null = [];
+    client.on('notification', ({payload = ''}) =>
+      bufferedPayloads ? bufferedPayloads.push(payload) : handlePayload(payload),
+    );
+    await client.query(`listen ${EVENT_CHANNEL}`);
+    const recentPayloads = await cursor.findRecentPayloads(client);
+    if (!recentPayloads) {
+      await cursor.addCheckpoint(client);
+      onEventsLost();
+    }
+    for (const payload of [...(recentPayloads ?? []), ...bufferedPayloads]) handlePayload(payload);
+    bufferedPayloads = null;
   }
 
   async function connectClient(): Promise<void> {
@@ -71,12 +91,10 @@ export function createEventListener(
     });
     activeClient = client;
     client.on('error', error => handleFailure(client, error));
-    client.on('notification', handleNotification);
     try {
       await client.connect();
-      await client.query(`listen ${EVENT_CHANNEL}`);
+      await resumeEvents(client);
       scheduleLivenessCheck(client);
-      onListening();
     } catch (error) {
       handleFailure(client, error);
     }

@@ -28,8 +28,8 @@ export function registerRealtime(app: FastifyInstance): void {
   ]);
   const listener = createEventListener(context, {
     onEvent: router.routeEvent,
-    onListening() {
-      // The missed events may include revocations.
+    onEventsLost() {
+      // The lost events may include revocations.
       sessions.verifySockets(getAllSockets(io));
       requestResync(getAllSockets(io), RESYNC_SCOPES);
     },

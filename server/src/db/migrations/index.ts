@@ -11,12 +11,13 @@ import * as planSearch from './009_plan_search';
 import * as historyAndCountries from './010_history_and_countries';
 import * as rsvpStateIndex from './011_rsvp_state_index';
 import * as dropRsvpUserIndex from './012_drop_rsvp_user_index';
-import * as chatChanges from './015_chat_changes';
 import * as sessions from './013_sessions';
 import * as planAccess from './014_plan_access';
-import * as placeSearch from './018_place_search';
+import * as chatChanges from './015_chat_changes';
 import * as notificationTypes from './016_notification_types';
 import * as reportEvidence from './017_report_evidence';
+import * as placeSearch from './018_place_search';
+import * as eventLog from './019_event_log';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -32,10 +33,11 @@ export const migrations: Record<string, Migration> = {
   '010_history_and_countries': historyAndCountries,
   '011_rsvp_state_index': rsvpStateIndex,
   '012_drop_rsvp_user_index': dropRsvpUserIndex,
-  '015_chat_changes': chatChanges,
   '013_sessions': sessions,
   '014_plan_access': planAccess,
-  '018_place_search': placeSearch,
+  '015_chat_changes': chatChanges,
   '016_notification_types': notificationTypes,
   '017_report_evidence': reportEvidence,
+  '018_place_search': placeSearch,
+  '019_event_log': eventLog,
 };
