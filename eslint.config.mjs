@@ -75,7 +75,8 @@ const STORE_LAYERS = [
 ];
 const SERVER_LAYERS = [
   ['db', 'i18n'],
-  ['access', 'events', 'jobs', 'mail', 'search'],
+  ['events'],
+  ['access', 'jobs', 'mail', 'search'],
   ['http'],
   ['pages'],
   ['modules'],
@@ -91,8 +92,8 @@ const MODULE_LAYERS = [
   ['messages'],
   ['availability'],
   ['plans'],
-  ['chat', 'people', 'groups'],
-  ['invitations'],
+  ['chat', 'groups'],
+  ['invitations', 'people'],
   ['moderation'],
   ['account'],
 ];

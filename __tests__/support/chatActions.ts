@@ -21,7 +21,9 @@ export function waitForEmptyQueue(app, timeoutMs?) {
 }
 
 export function getMessageTexts(app, planId) {
-  return app.select(selectChatHistory, planId).messages.flatMap(({messageType, text}) => (messageType === 'system' ? [] : text));
+  return app
+    .select(selectChatHistory, planId)
+    .messages.flatMap(({messageType, text}) => (messageType === 'system' ? [] : text));
 }
 
 export function createTexts(prefix, count) {

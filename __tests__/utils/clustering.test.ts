@@ -107,7 +107,10 @@ describe('getVisibleClusters', () => {
     const pins = createPins([179.99, -179.99, 179].map(lng => ({lat: -16.8, lng})));
     const region = getRegionAround({lat: -16.8, lng: 179.999}, 2);
 
-    expect(getIds(getVisibleClusters(pins, region, PHONE_SIZE, MARKER_SIZE))).toEqual([['pin-0'], ['pin-1']]);
+    expect(getIds(getVisibleClusters(pins, region, PHONE_SIZE, MARKER_SIZE))).toEqual([
+      ['pin-0'],
+      ['pin-1'],
+    ]);
   });
 
   it.each([PHONE_SIZE, {width: 430, height: 760}, {width: 1024, height: 1200}])(
@@ -124,7 +127,9 @@ describe('getVisibleClusters', () => {
 
       expect(clusters.length).toBeLessThanOrEqual(MAX_CLUSTER_COUNT);
       expect(clusters.flat()).toHaveLength(5000);
-      expect(getMinMarkerDistance(clusters, getMarkerSize(Math.log2((360 * 1e4) / 256)))).toBeGreaterThanOrEqual(1);
+      expect(
+        getMinMarkerDistance(clusters, getMarkerSize(Math.log2((360 * 1e4) / 256))),
+      ).toBeGreaterThanOrEqual(1);
     },
   );
 });

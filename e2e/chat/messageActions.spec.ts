@@ -1,10 +1,27 @@
 import {getChatDeepLink} from '@nowish/contract';
-import {expect, getButton, getComposer, getMessage, getVisibleText, openMessageOptions, pressSheetButton, sendMessage, test} from '../support';
+import {
+  expect,
+  getButton,
+  getComposer,
+  getMessage,
+  getVisibleText,
+  openMessageOptions,
+  pressSheetButton,
+  sendMessage,
+  test,
+} from '../support';
 
 const SECRET = 'At the hostel, red coat';
 
-test('a reply, a reaction and a pin reach the other phone, and a deletion clears all three', async ({createUser, createPlan, createDevice}) => {
-  const [host, user] = [await createUser({displayName: 'Sofi M'}), await createUser({displayName: 'Emma L'})];
+test('a reply, a reaction and a pin reach the other phone, and a deletion clears all three', async ({
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
+  const [host, user] = [
+    await createUser({displayName: 'Sofi M'}),
+    await createUser({displayName: 'Emma L'}),
+  ];
   const plan = await createPlan(host, {attendees: [user]});
   const deepLink = getChatDeepLink(plan.id);
   const {page: hostPage} = await createDevice({user: host, deepLink});
@@ -37,7 +54,11 @@ test('a reply, a reaction and a pin reach the other phone, and a deletion clears
   }
 });
 
-test('a swipe starts a reply, which is queued offline and sent with its quote', async ({createUser, createPlan, createDevice}) => {
+test('a swipe starts a reply, which is queued offline and sent with its quote', async ({
+  createUser,
+  createPlan,
+  createDevice,
+}) => {
   const [host, user] = [await createUser({displayName: 'Sofi M'}), await createUser()];
   const plan = await createPlan(host, {attendees: [user]});
   await host.sendMessages(plan.id, 'Who brings cups?');

@@ -10,7 +10,10 @@ test.beforeEach(async ({createUser, createPlan}) => {
 });
 
 function sendLines(count, prefix = 'Line') {
-  return host.sendMessages(params.planId, ...Array.from({length: count}, (_, index) => `${prefix} ${index + 1}`));
+  return host.sendMessages(
+    params.planId,
+    ...Array.from({length: count}, (_, index) => `${prefix} ${index + 1}`),
+  );
 }
 
 function markRead({sequenceNumber}) {
@@ -29,11 +32,15 @@ for (const unreadCount of [2, 30, 130]) {
     await expect(getMessage(page, 'Caught up')).toBeInViewport();
     await expect(getMessage(page, 'Line 160')).toBeInViewport();
     await pressButtons(page, 'Back');
-    await expect.poll(async () => (await user.call(endpoints.listChats)).items[0].unreadCount).toBe(0);
+    await expect
+      .poll(async () => (await user.call(endpoints.listChats)).items[0].unreadCount)
+      .toBe(0);
   });
 }
 
-test('a cached chat scrolls to the messages that arrived while it was closed', async ({createDevice}) => {
+test('a cached chat scrolls to the messages that arrived while it was closed', async ({
+  createDevice,
+}) => {
   await markRead((await sendLines(30)).at(-1));
   const {page} = await createDevice({user});
   await pressButtons(page, 'Chats', /Line 30/);
@@ -49,7 +56,10 @@ test('a cached chat scrolls to the messages that arrived while it was closed', a
 
 test('a quote and the pin scroll to a message that is not loaded', async ({createDevice}) => {
   const messages = await sendLines(160);
-  const [reply] = await host.sendMessages(params.planId, {text: 'As I said', replyToMessageId: messages[9].id});
+  const [reply] = await host.sendMessages(params.planId, {
+    text: 'As I said',
+    replyToMessageId: messages[9].id,
+  });
   await markRead(reply);
   await host.call(endpoints.pinMessage, {params, body: {messageId: messages[119].id}});
   const {page} = await createDevice({user, deepLink});
@@ -65,12 +75,17 @@ test('a quote and the pin scroll to a message that is not loaded', async ({creat
   await expect(getMessage(page, 'As I said')).toBeInViewport();
 });
 
-test('the chat follows a burst of messages, live and after a reconnection', async ({createDevice}) => {
+test('the chat follows a burst of messages, live and after a reconnection', async ({
+  createDevice,
+}) => {
   await markRead((await sendLines(30)).at(-1));
   const device = await createDevice({user, deepLink});
   await expect(getMessage(device.page, 'Line 30')).toBeInViewport();
 
-  for (const prefix of ['Burst', 'A burst of messages that each take more than one line of the screen']) {
+  for (const prefix of [
+    'Burst',
+    'A burst of messages that each take more than one line of the screen',
+  ]) {
     await sendLines(8, prefix);
     await expect(getMessage(device.page, `${prefix} 8`)).toBeInViewport();
   }

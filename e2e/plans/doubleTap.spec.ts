@@ -27,7 +27,10 @@ test('a double tap on Join does not open Leave', async ({host, member, createPla
   await expect(getExactText(page, 'Leave this plan?')).toBeVisible();
 });
 
-test('a double tap on Post does not open Cancel plan, and one on Cancel plan leaves its sheet open', async ({host, createDevice}) => {
+test('a double tap on Post does not open Cancel plan, and one on Cancel plan leaves its sheet open', async ({
+  host,
+  createDevice,
+}) => {
   const {page} = await createDevice({user: host});
   const sheetTitle = getExactText(page, 'Cancel this plan?');
   await startDraft(page);
@@ -47,7 +50,9 @@ test('a double tap leaves the capacity alert on', async ({host, member, createPl
   await tapTwice(getButton(page, 'Tell me if a spot opens'), getButton(page, 'Turn off the alert'));
 
   await expect(getButton(page, 'Turn off the alert')).toBeEnabled();
-  expect(await member.call(endpoints.getPlan, {params: {planId: plan.id}})).toMatchObject({hasCapacityAlert: true});
+  expect(await member.call(endpoints.getPlan, {params: {planId: plan.id}})).toMatchObject({
+    hasCapacityAlert: true,
+  });
 });
 
 test('a stepper counts both taps of a double tap', async ({host, createDevice}) => {

@@ -37,7 +37,11 @@ test('editing the pitch of a started plan sends only the pitch, and an attendee 
   await expect(getExactText(memberPage, 'We moved to the terrace')).toBeVisible();
 });
 
-test('closing Edit asks, and a later edit saves none of the discarded changes', async ({host, createPlan, openPlan}) => {
+test('closing Edit asks, and a later edit saves none of the discarded changes', async ({
+  host,
+  createPlan,
+  openPlan,
+}) => {
   const plan = await createPlan(host);
   const {page} = await openPlan(host, plan);
   await pressButtons(page, 'Edit', 'Close', 'Edit');
@@ -78,7 +82,13 @@ test('capacity cannot be set below goingCount', async ({
   await expect(getExactText(page, 'Full')).toBeVisible();
 });
 
-test('a removed attendee loses the open plan, and can report it', async ({host, member, server, createPlan, openPlan}) => {
+test('a removed attendee loses the open plan, and can report it', async ({
+  host,
+  member,
+  server,
+  createPlan,
+  openPlan,
+}) => {
   const plan = await createPlan(host, {attendees: [member]});
   const {page: memberPage} = await openPlan(member, plan);
   const {page} = await openPlan(host, plan);
@@ -96,7 +106,9 @@ test('a removed attendee loses the open plan, and can report it', async ({host, 
   await getRadio(memberPage, 'Spam or scam').click();
   await getButton(memberPage, 'Submit report').click();
   await expect
-    .poll(() => server.queryDatabase('select reporter_id from reports where target_id = $1', [plan.id]))
+    .poll(() =>
+      server.queryDatabase('select reporter_id from reports where target_id = $1', [plan.id]),
+    )
     .toEqual([{reporter_id: member.id}]);
 });
 

@@ -99,7 +99,10 @@ test('a draft that was saved despite a lost response does not overwrite its plan
   ]);
 });
 
-test('a new pitch that is posted from a reopened form after a lost response is a second plan', async ({host, createDevice}) => {
+test('a new pitch that is posted from a reopened form after a lost response is a second plan', async ({
+  host,
+  createDevice,
+}) => {
   const {page} = await createDevice({user: host});
   await startDraft(page);
   await postWithoutResponse(page, host, 'connectionReset');
@@ -108,7 +111,10 @@ test('a new pitch that is posted from a reopened form after a lost response is a
   await pressButtons(page, 'Close', 'Create plan', 'Post');
 
   await expectHostDetail(page);
-  expect((await listOwnPlans(host)).map(({pitch}) => pitch).sort()).toEqual(['A different plan', PITCH]);
+  expect((await listOwnPlans(host)).map(({pitch}) => pitch).sort()).toEqual([
+    'A different plan',
+    PITCH,
+  ]);
 });
 
 test('a retry posts a new plan if the saved one was cancelled meanwhile', async ({

@@ -1,7 +1,13 @@
 import {DAY_MS, endpoints} from '@nowish/contract';
 import {expect, getButton, getExactText, PITCH, postDraft, pressButtons, test} from '../support';
 
-test('the first launch after a plan offers its wrap-up, and the next does not', async ({host, member, server, createPlan, createDevice}) => {
+test('the first launch after a plan offers its wrap-up, and the next does not', async ({
+  host,
+  member,
+  server,
+  createPlan,
+  createDevice,
+}) => {
   await createPlan(host, {attendees: [member]});
   await server.advanceClock(DAY_MS);
   const device = await createDevice({user: member});
@@ -13,13 +19,23 @@ test('the first launch after a plan offers its wrap-up, and the next does not', 
   await expect(getButton(page, 'Keep this group')).toBeVisible();
   await pressButtons(page, 'Find other plans');
   await device.setBackground(true);
-  await Promise.all([page.waitForResponse(/\/me\/chats/), device.restart({state: {isForeground: true}})]);
+  await Promise.all([
+    page.waitForResponse(/\/me\/chats/),
+    device.restart({state: {isForeground: true}}),
+  ]);
 
   await expect(getExactText(page, 'No plans nearby yet')).toBeVisible();
   await expect(offer).toBeHidden();
 });
 
-test('Post again invites the same people, until the host or the invitee ends that', async ({host, member, server, createUser, createPlan, openPlan}) => {
+test('Post again invites the same people, until the host or the invitee ends that', async ({
+  host,
+  member,
+  server,
+  createUser,
+  createPlan,
+  openPlan,
+}) => {
   const otherMember = await createUser({displayName: 'Sofi M'});
   const pastPlan = await createPlan(host, {attendees: [member, otherMember]});
   await server.advanceClock(DAY_MS);

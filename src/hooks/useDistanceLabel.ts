@@ -16,7 +16,11 @@ export function useDistanceLabel(destination: Coordinates): string | null {
   const area = useAppSelector(selectSearchArea);
   const isMapMoved = useAppSelector(selectIsMapMoved);
 
-  if (area && isInSearchArea(destination, area) && !(position && getDistanceKm(position, area) <= MAX_DEVICE_DISTANCE_KM)) {
+  if (
+    area &&
+    isInSearchArea(destination, area) &&
+    !(position && getDistanceKm(position, area) <= MAX_DEVICE_DISTANCE_KM)
+  ) {
     return t(isMapMoved ? 'explore.distanceFromMapCenter' : 'explore.distanceFromCityCenter', {
       distance: formatter.formatDistance(getDistanceKm(area, destination)),
     });

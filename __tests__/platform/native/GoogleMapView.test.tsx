@@ -8,7 +8,7 @@ jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
   Circle: 'Circle',
-  MarkerAnimated: require('react-native').Animated.createAnimatedComponent('Marker'),
+  MarkerAnimated: jest.requireActual('react-native').Animated.createAnimatedComponent('Marker'),
   PROVIDER_GOOGLE: 'google',
 }));
 jest.useFakeTimers();

@@ -79,7 +79,9 @@ describe('custom start', () => {
     ['19:45', '2027-01-07T21:00'],
     ['23:10', '2027-01-08T00:00'],
   ])('at %s offers %s as tonight', (time, expectedLocalDateTime) => {
-    expect(getTonightStart('Europe/Lisbon', Date.parse(`2027-01-07T${time}Z`))).toEqual(createCustomStart(expectedLocalDateTime));
+    expect(getTonightStart('Europe/Lisbon', Date.parse(`2027-01-07T${time}Z`))).toEqual(
+      createCustomStart(expectedLocalDateTime),
+    );
   });
 
   it('initially is an allowed start that a stored draft accepts', () => {

@@ -16,13 +16,21 @@ export class CookieClient extends TestUser {
     const token = randomUUID();
     await database
       .insertInto('sessions')
-      .values({userId: this.id, cookieHash: hashToken(token), createdAt: clock.now(), expiresAt: clock.getTimestamp(DAY_MS)})
+      .values({
+        userId: this.id,
+        cookieHash: hashToken(token),
+        createdAt: clock.now(),
+        expiresAt: clock.getTimestamp(DAY_MS),
+      })
       .execute();
     return `__Host-session=${token}`;
   }
 
   override async sendRequest(...[method, url, options]: Parameters<TestUser['sendRequest']>) {
     const cookie = await (this.cookie ??= this.createCookie());
-    return super.sendRequest(method, url, {...options, headers: {...options?.headers, cookie, origin: this.server.url}});
+    return super.sendRequest(method, url, {
+      ...options,
+      headers: {...options?.headers, cookie, origin: this.server.url},
+    });
   }
 }

@@ -7,7 +7,9 @@ export function createAvailabilityInput(user: TestUser, overrides: Partial<Avail
 }
 
 export function setAvailability(user: TestUser, overrides?: Partial<Availability>) {
-  return user.fetchBody(endpoints.setAvailability, {body: createAvailabilityInput(user, overrides)});
+  return user.fetchBody(endpoints.setAvailability, {
+    body: createAvailabilityInput(user, overrides),
+  });
 }
 
 export function getCounts(user: TestUser, query = MONTEVIDEO) {

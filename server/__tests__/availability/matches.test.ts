@@ -1,7 +1,15 @@
 import {DAY_MS, endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
 import {blockUser} from '../chat/chatFixture';
 import {listActiveNotifications, listNotifications} from '../notifications/notificationRequests';
-import {createTestPlan, createTestUser, createTestUsers, MONTEVIDEO, runJob, setUpTestServer, type TestUser} from '../support';
+import {
+  createTestPlan,
+  createTestUser,
+  createTestUsers,
+  MONTEVIDEO,
+  runJob,
+  setUpTestServer,
+  type TestUser,
+} from '../support';
 import {setAvailability} from './availabilityRequests';
 
 const server = setUpTestServer();
@@ -57,7 +65,9 @@ describe('availability_match', () => {
 
     server.clock.advance(2 * HOUR_MS);
     await setAvailability(user);
-    expect(await listActiveNotifications(user)).toMatchObject([{id: expect.not.stringMatching(id)}]);
+    expect(await listActiveNotifications(user)).toMatchObject([
+      {id: expect.not.stringMatching(id)},
+    ]);
   });
 });
 
@@ -77,7 +87,8 @@ describe('nearby_plan for a free person', () => {
       {startAt: availability!.endsAt},
       {place: {...MONTEVIDEO, name: 'Far away', lat: MONTEVIDEO.lat + 0.15}},
     ] as const;
-    for (const [index, input] of otherInputs.entries()) await createTestPlan(otherHosts[index], input);
+    for (const [index, input] of otherInputs.entries())
+      await createTestPlan(otherHosts[index], input);
 
     const plan = await createTestPlan(host, {audience: 'approval'});
 

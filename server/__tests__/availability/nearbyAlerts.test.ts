@@ -114,7 +114,7 @@ it('writes at most 3 alerts per local day, also when jobs run concurrently', asy
 
 it('writes one alert per host and local day', async () => {
   const [subscriber, host] = [await createSubscriber(), await createTestUser(server)];
-  for (const _index of createRange(1, 3)) await createTestPlan(host);
+  for (let index = 0; index < 3; index += 1) await createTestPlan(host);
   await postPlanAndRunJob();
   expect(await listNotifications(subscriber)).toHaveLength(2);
 
@@ -131,7 +131,11 @@ it('matches a plan that is not public by its cell centre, and names only its are
   const centerDistanceKm = getDistanceKm(center, {lat: latitude, lng: longitude});
   const inside = await createSubscriber({radiusKm: centerDistanceKm + 0.01}, center);
   const outside = await createSubscriber({radiusKm: centerDistanceKm - 0.01}, center);
-  for (const [audience, latOffset] of [['approval', 0.002], ['approval', -0.002], ['invite', 0]] as const) {
+  for (const [audience, latOffset] of [
+    ['approval', 0.002],
+    ['approval', -0.002],
+    ['invite', 0],
+  ] as const) {
     const place = {name: 'Secret Garden', lat: latitude + latOffset, lng: longitude};
     await createTestPlan(await createTestUser(server), {audience, place});
   }

@@ -205,7 +205,10 @@ describe('unread chat', () => {
     const {sequenceNumber} = await hostSocket.sendText(plan, 'Hi');
     await flushChatNotifications(server);
 
-    await attendee.fetchBody(endpoints.updateChat, {params, body: {lastReadSequenceNumber: sequenceNumber}});
+    await attendee.fetchBody(endpoints.updateChat, {
+      params,
+      body: {lastReadSequenceNumber: sequenceNumber},
+    });
     await otherAttendee.fetchBody(endpoints.updateChat, {params, body: {isMuted: true}});
     await advanceAndSendMail();
 

@@ -15,8 +15,20 @@ function renderText(type, language, variant = null) {
     serializeNotification({
       ...{id, collapseId: id, userId: id, planId: id, groupId: id, type, variant, language},
       ...{status: 'active', isThrottled: false, isDeferred: false, isAcknowledged: false},
-      ...{createdAt: new Date(), planStartAt: new Date(), durationMin: 60, timeZone: 'UTC', hourCycle: 'h23'},
-      ...{pitch: 'PITCH', placeName: 'PLACE', actorName: 'NAME', groupName: 'GROUP', messageText: 'TEXT'},
+      ...{
+        createdAt: new Date(),
+        planStartAt: new Date(),
+        durationMin: 60,
+        timeZone: 'UTC',
+        hourCycle: 'h23',
+      },
+      ...{
+        pitch: 'PITCH',
+        placeName: 'PLACE',
+        actorName: 'NAME',
+        groupName: 'GROUP',
+        messageText: 'TEXT',
+      },
       ...{goingCount: 7, minimumCount: 10},
     }),
   );
@@ -35,6 +47,7 @@ it.each(LANGUAGES)('has a distinct, complete text for every type and reason in %
 it.each(['removed_from_plan', 'plan_removed', 'message_removed'])(
   'has no content of the plan in %s, which needs no access',
   type => {
-    for (const language of LANGUAGES) expect(renderText(type, language)).not.toMatch(/PITCH|PLACE|NAME|TEXT/);
+    for (const language of LANGUAGES)
+      expect(renderText(type, language)).not.toMatch(/PITCH|PLACE|NAME|TEXT/);
   },
 );

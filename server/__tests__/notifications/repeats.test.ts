@@ -51,7 +51,7 @@ it('alerts a host 6 times in a loop of 20 joins and leaves, and then to the last
   const params = {planId: (await createTestPlan(host)).id};
   const alerts = [];
 
-  for (const _index of createRange(1, 20)) {
+  for (let index = 0; index < 20; index += 1) {
     for (const endpoint of [endpoints.joinPlan, endpoints.leavePlan]) {
       await user.fetchBody(endpoint, {params});
       alerts.push(...(await takeAlerts(host)));
@@ -130,7 +130,7 @@ it('replaces a repeated request and a repeated pin, and mails each once per 15 m
   const message = await (await connectRecorder(host, plan)).sendText(plan, 'Bring shoes');
   const mailCounts = [];
 
-  for (const _index of createRange(1, 5)) {
+  for (let index = 0; index < 5; index += 1) {
     await requester.fetchBody(endpoints.withdrawJoinRequest, {params});
     await requester.fetchBody(endpoints.createJoinRequest, {params, body: {}});
     for (const messageId of [null, message.id])

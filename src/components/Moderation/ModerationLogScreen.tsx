@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {api} from '../../store/requests/api';
 import EmptyState from '../shared/EmptyState';
-import ListRow from '../shared/ListRow';
 import PagedList from '../shared/PagedList';
 import Screen from '../shared/Screen';
 import StackHeader from '../shared/StackHeader';

@@ -82,7 +82,14 @@ export default memo(function PlanDetail({
   }
 
   function renderSections(): React.JSX.Element {
-    const pinnedMessage = <PinnedMessageBar plan={plan} lineCount={4} onPress={() => navigation.navigate('Chat', {planId: plan.id})} style={styles.pinnedMessage} />;
+    const pinnedMessage = (
+      <PinnedMessageBar
+        plan={plan}
+        lineCount={4}
+        onPress={() => navigation.navigate('Chat', {planId: plan.id})}
+        style={styles.pinnedMessage}
+      />
+    );
     if (!isLive && hasWrapUp(plan))
       return (
         <>
@@ -96,7 +103,7 @@ export default memo(function PlanDetail({
           <PlanHeading plan={plan} hasThumbnail />
           <JoinRequests plan={plan} />
           <HostPrompt plan={plan} onShare={openInviteSheet} onCancelPlan={openCancelSheet} />
-{pinnedMessage}
+          {pinnedMessage}
           <AttendanceCard plan={plan} />
           <TimeAndPlaceCard plan={plan} />
         </>
@@ -107,7 +114,7 @@ export default memo(function PlanDetail({
         {plan.coverUrl !== null && <CoverPhoto uri={plan.coverUrl} />}
         <PlanHeading plan={plan} />
         {role !== 'host' && <HostRow hostId={plan.hostId} />}
-{pinnedMessage}
+        {pinnedMessage}
         <TimeAndPlaceCard plan={plan} />
         <AttendanceCard plan={plan} />
       </>

@@ -19,7 +19,7 @@ export function* readStorage<Value>(read: (options: ReadOptions) => Promise<Valu
   let options: ReadOptions = {};
   for (let retryCount = 0; ; retryCount += 1) {
     try {
-      return (yield* call(read, options)) as Value;
+      return yield* call(read, options);
     } catch (error) {
       crashReporter.reportError(error);
     }

@@ -56,7 +56,8 @@ export const postPlan = createRequest(
     // Each earlier attempt may have created a different plan, or one that has since closed. Its id is
     // a clientId that a retry derives again.
     for (let index = 0; index < submission.earlierAttemptCount; index++) {
-      if (isPlanLive(plan, context.nowMs) && isSamePlan(plan, fields, submission.submittedPitches)) break;
+      if (isPlanLive(plan, context.nowMs) && isSamePlan(plan, fields, submission.submittedPitches))
+        break;
       plan = await apiClient.request(endpoints.createPlan, {...fields, clientId: plan.id});
     }
     const edits = getEditsSinceCreation(plan, submission.values, context);

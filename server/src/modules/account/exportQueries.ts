@@ -18,7 +18,7 @@ async function* readInBatches<DB, Table extends keyof DB, Row>(
   do {
     const lastKey = rows.at(-1)?.[keyColumn];
     const nextQuery = lastKey === undefined ? batchQuery : batchQuery.where(key, '>', lastKey);
-    rows = (await nextQuery.execute()) as Row[];
+    rows = await nextQuery.execute();
     if (rows.length > 0) yield rows;
   } while (rows.length === BATCH_SIZE);
 }

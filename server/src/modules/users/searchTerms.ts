@@ -44,8 +44,12 @@ export async function rebuildUserSearchTerms(database: Database): Promise<void> 
       .select(['id', 'displayName'])
       .where('id', '>', lastId)
       .where('displayName', 'is not', null)
-      .where(({not, exists, selectFrom}) =>
-        not(exists(selectFrom('userSearchTerms').whereRef('userId', '=', 'users.id').offset(0))),
+      .where(builder =>
+        builder.not(
+          builder.exists(
+            builder.selectFrom('userSearchTerms').whereRef('userId', '=', 'users.id').offset(0),
+          ),
+        ),
       )
       .orderBy('id')
       .limit(REBUILD_BATCH_SIZE)
