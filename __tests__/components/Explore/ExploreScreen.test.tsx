@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import CategoryChips from '../../../src/components/Explore/CategoryChips';
 import ApiClient from '../../../src/services/ApiClient';
 import ApiError from '../../../src/services/ApiError';
 import HttpTransport from '../../../src/services/HttpTransport';
@@ -146,4 +147,16 @@ it('keeps the list of a spot current with no request', async () => {
   for (const text of ['2 plans here', 'Plan number 3', '3 going'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(requestNames).toEqual([]);
+});
+
+it('does not render the chips again when a plan opens over them', async () => {
+  const plan = createPlan(1);
+  await renderExplore('Feed', [plan]);
+  const {props} = screen.UNSAFE_getByType(CategoryChips);
+
+  fireEvent.press(screen.getByText(plan.pitch, {exact: false}));
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Back')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(CategoryChips).props).toBe(props);
 });
