@@ -20,7 +20,6 @@ import {
   joinPlan,
   listSystemEventTypes,
   requestJoin,
-  setBlocked,
   updatePlan,
 } from './planRequests';
 
