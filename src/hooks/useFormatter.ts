@@ -1,14 +1,10 @@
-import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {selectDeviceLocale} from '../store/device/selectors';
-import Formatter from '../utils/Formatter';
-import {useAppSelector} from './useStore';
+import {createContext, use} from 'react';
+import type Formatter from '../utils/Formatter';
+
+export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useFormatter(): Formatter {
-  const {t, i18n} = useTranslation();
-  const deviceLocale = useAppSelector(selectDeviceLocale);
-  return useMemo(
-    () => new Formatter(t, i18n.language, deviceLocale),
-    [t, i18n.language, deviceLocale],
-  );
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error('useFormatter requires a FormatterProvider ancestor');
+  return formatter;
 }

@@ -8,6 +8,7 @@ import ThemeProvider from '../../theme/ThemeProvider';
 import CelebrationHost from '../Celebration/CelebrationHost';
 import DoubleTapGuard from '../shared/DoubleTapGuard';
 import CrashScreen from './CrashScreen';
+import FormatterProvider from './FormatterProvider';
 import NoticeHost from './NoticeHost';
 
 export default function AppShell(): React.JSX.Element {
@@ -24,11 +25,13 @@ export default function AppShell(): React.JSX.Element {
   return (
     <ThemeProvider preference={theme}>
       <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
-        <DoubleTapGuard>
-          <RootNavigator />
-          <CelebrationHost />
-          <NoticeHost />
-        </DoubleTapGuard>
+        <FormatterProvider>
+          <DoubleTapGuard>
+            <RootNavigator />
+            <CelebrationHost />
+            <NoticeHost />
+          </DoubleTapGuard>
+        </FormatterProvider>
       </ErrorBoundary>
     </ThemeProvider>
   );
