@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {generatePlaceName} from '../store/planForm/placeRules';
 import {api} from '../store/requests/api';
 import type {PlaceChoice} from '../types/PlanFormValues';
-import {useQuery} from './useQuery';
+import {useQueryResult} from './useQuery';
 
 interface PlaceDescription {
   /** The host's name for the place, else a generated one. */
@@ -13,6 +13,6 @@ interface PlaceDescription {
 
 export function usePlaceDescription(place: PlaceChoice | null): PlaceDescription {
   const {t} = useTranslation();
-  const geocode = useQuery(api.reverseGeocode, place && {lat: place.lat, lng: place.lng}).result;
+  const geocode = useQueryResult(api.reverseGeocode, place && {lat: place.lat, lng: place.lng});
   return {placeName: place?.name ?? generatePlaceName(geocode?.nearestName ?? null, t), geocode};
 }

@@ -1,9 +1,9 @@
 import {useCallback, useEffect, useState} from 'react';
 import type {Request} from '../store/requests/createRequest';
-import {selectQueryGeneration} from '../store/requests/selectors';
+import {selectQueryGeneration, selectRequestEntry} from '../store/requests/selectors';
 import {queryRequested, type QueryInvocation} from '../store/requests/slice';
 import type {RequestFailure} from '../types/RequestFailure';
-import {useRequestEntry} from './useRequestEntry';
+import {useRequestEntry, useRequestRetention} from './useRequestEntry';
 import {useAppDispatch, useAppSelector} from './useStore';
 
 const SEARCH_DEBOUNCE_MS = 150;
@@ -23,20 +23,17 @@ export interface Query<Result> {
   refetch: () => void;
 }
 
-/** Fetches on mount, when `args` change by value, and after an invalidation or a resync. Null `args` disable it. */
-export function useQuery<Args, Result>(
+type FetchOptions<Args, Result> = QueryOptions & Pick<QueryInvocation<Args, Result>, 'mapRequest'>;
+
+function useQueryFetch<Args, Result>(
   request: Request<Args, Result>,
-  args: NoInfer<Args> | null,
-  {
-    isSearch = false,
-    mapRequest,
-  }: QueryOptions & Pick<QueryInvocation<Args, Result>, 'mapRequest'> = {},
-): Query<Result> {
+  args: Args | null,
+  {isSearch = false, mapRequest}: FetchOptions<Args, Result> = {},
+): Pick<Query<Result>, 'key' | 'refetch'> {
   const dispatch = useAppDispatch();
   const isEnabled = args !== null;
   const serializedArgs = JSON.stringify({args});
   const key = request.name + serializedArgs;
-  const entry = useRequestEntry(key);
   const generation = useAppSelector(state => selectQueryGeneration(state, request.name));
 
   const refetch = useCallback(() => {
@@ -57,7 +54,19 @@ export function useQuery<Args, Result>(
     return () => clearTimeout(timer);
   }, [refetch, isSearch, generation]);
 
-  const isFetching = isEnabled && (!entry || entry.pendingId !== undefined);
+  return {key, refetch};
+}
+
+/** Fetches on mount, when `args` change by value, and after an invalidation or a resync. Null `args` disable it. */
+export function useQuery<Args, Result>(
+  request: Request<Args, Result>,
+  args: NoInfer<Args> | null,
+  options: FetchOptions<Args, Result> = {},
+): Query<Result> {
+  const {isSearch} = options;
+  const {key, refetch} = useQueryFetch(request, args, options);
+  const entry = useRequestEntry(key);
+  const isFetching = args !== null && (!entry || entry.pendingId !== undefined);
   const [previousResult, setPreviousResult] = useState<Result>();
   const result =
     (entry?.result as Result | undefined) ?? (isSearch && isFetching ? previousResult : undefined);
@@ -71,4 +80,14 @@ export function useQuery<Args, Result>(
     failure: entry?.failure,
     refetch,
   };
+}
+
+/** Fetches as `useQuery` does, but renders the caller only when the result changes. */
+export function useQueryResult<Args, Result>(
+  request: Request<Args, Result>,
+  args: NoInfer<Args> | null,
+): Result | undefined {
+  const {key} = useQueryFetch(request, args);
+  useRequestRetention(key, args !== null);
+  return useAppSelector(state => selectRequestEntry(state, key)?.result as Result | undefined);
 }

@@ -2,7 +2,7 @@ import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useQuery} from '../../hooks/useQuery';
+import {useQueryResult} from '../../hooks/useQuery';
 import {useUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
@@ -21,7 +21,7 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const host = useUser(hostId);
-  const profile = useQuery(api.getProfile, hostId ? {userId: hostId} : null).result;
+  const profile = useQueryResult(api.getProfile, hostId ? {userId: hostId} : null);
 
   return (
     <Touchable

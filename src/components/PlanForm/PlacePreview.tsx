@@ -1,5 +1,5 @@
 import type {Category} from '@nowish/contract';
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlaceChoice} from '../../types/PlanFormValues';
 import PlaceMap from '../PlanDetail/PlaceMap';
@@ -22,13 +22,11 @@ export default memo(function PlacePreview({
   onPress,
 }: PlacePreviewProps): React.JSX.Element | null {
   const {t} = useTranslation();
-  // The map mounts after the form's first render, so that it does not delay typing.
-  const place = useDeferredValue(value, null);
-  if (!place) return null;
+  if (!value) return null;
   return (
     <Touchable aria-label={t('planDetail.mapLabel', {place: placeName})} onPress={onPress}>
       <Card isPadded={false}>
-        <PlaceMap place={{...place, name: placeName}} category={category} height={MAP_HEIGHT} />
+        <PlaceMap place={{...value, name: placeName}} category={category} height={MAP_HEIGHT} />
       </Card>
     </Touchable>
   );

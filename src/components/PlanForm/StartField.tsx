@@ -32,7 +32,8 @@ export default memo(function StartField({
   const formatter = useFormatter();
   const sheet = useSheet('customStart');
   const startAt = new Date(resolveStartMs(value, timeZone, nowMs)).toISOString();
-  const startLabel = formatter.formatPlanStart({startAt, timeZone}, nowMs);
+  const startLabel =
+    value.type === 'custom' ? formatter.formatPlanStart({startAt, timeZone}, nowMs) : '';
   const quickOptions = QUICK_START_OFFSETS_MIN.map(offsetMin => ({
     value: offsetMin,
     label:
