@@ -14,6 +14,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectOpenChat} from '../../store/chat/selectors';
 import type {StoredChatSummary} from '../../store/chat/slice';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
+import type {RootState} from '../../store/rootReducer';
 import {selectMessageDraft, selectPlanQueue} from '../../store/sendQueue/selectors';
 import {CATEGORY_EMOJI, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
@@ -45,19 +46,20 @@ export default memo(function ChatListRow({
   const {lastMessage, isMuted} = summary ?? {};
   const messagePreview =
     useMessageSummary(lastMessage) ?? t(summary ? 'chatList.noMessages' : 'chatList.openChat');
-  // The draft of the open chat is not selected, so that typing does not render this covered row.
+  // The draft and the queue of the open chat are not selected, so that they do not render this covered row.
+  const isOpen = (state: RootState): boolean => selectOpenChat(state)?.planId === plan.id;
   const draftText = useAppSelector(state => {
     const {text, photo} = selectMessageDraft(state, plan.id);
-    return (
-      (selectOpenChat(state)?.planId !== plan.id && (text.trim() || (photo && t('chat.photo')))) ||
-      null
-    );
+    return (!isOpen(state) && (text.trim() || (photo && t('chat.photo')))) || null;
   });
   const preview =
     draftText && unreadCount === 0
       ? t('chatList.draft', {text: isolateText(draftText)})
       : messagePreview;
-  const queue = useAppSelector(state => selectPlanQueue(state, plan.id), shallowEqual);
+  const queue = useAppSelector(
+    state => (isOpen(state) ? [] : selectPlanQueue(state, plan.id)),
+    shallowEqual,
+  );
   const rejectedCount = queue.filter(message => message.rejectionReason !== null).length;
   const queueLabel =
     rejectedCount > 0

@@ -1,9 +1,14 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
 import {useIsFocused} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import type {ScreenProps} from '../../navigation/routes';
-import {selectChatListItems, selectChatListStatus} from '../../store/chat/selectors';
+import {
+  selectChatListItems,
+  selectChatListStatus,
+  type ChatListItem,
+} from '../../store/chat/selectors';
 import {chatsRequested} from '../../store/chat/slice';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import Divider from '../shared/Divider';
@@ -15,16 +20,15 @@ import StackHeader from '../shared/StackHeader';
 import ChatListRow from './ChatListRow';
 import UnsentMessages from './UnsentMessages';
 
-export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): React.JSX.Element {
+interface ChatListProps {
+  items: ChatListItem[];
+}
+
+const ChatList = memo(function ChatList({items}: ChatListProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const {nextCursor, isFetching, failure} = useAppSelector(selectChatListStatus);
-  const isFocused = useIsFocused();
-  // A covered list retains its items, so the messages of the open chat do not render it.
-  const items = useAppSelector(
-    selectChatListItems,
-    (first, second) => !isFocused || first === second,
-  );
   const isOffline = useAppSelector(selectIsOffline);
   const hasItems = items.length > 0;
 
@@ -67,4 +71,14 @@ export default function ChatListScreen({navigation}: ScreenProps<'Chats'>): Reac
       />
     </Screen>
   );
+});
+
+export default function ChatListScreen(): React.JSX.Element {
+  const isFocused = useIsFocused();
+  // A covered list retains its items, so the messages of the open chat do not render it.
+  const items = useAppSelector(
+    selectChatListItems,
+    (first, second) => !isFocused || first === second,
+  );
+  return <ChatList items={items} />;
 }

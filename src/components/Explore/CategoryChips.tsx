@@ -1,5 +1,5 @@
-import {CATEGORIES} from '@nowish/contract';
-import {useState} from 'react';
+import {CATEGORIES, type Category} from '@nowish/contract';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
@@ -9,10 +9,31 @@ import {filtersChanged} from '../../store/explore/slice';
 import {CATEGORY_EMOJI, SIZES, SPACING} from '../../theme';
 import Chip from '../shared/Chip';
 
+interface CategoryChipProps {
+  category: Category | null;
+  label: string;
+  emoji: string | undefined;
+  isSelected: boolean;
+}
+
+const CategoryChip = memo(function CategoryChip({
+  category,
+  ...chipProps
+}: CategoryChipProps): React.JSX.Element {
+  const dispatch = useAppDispatch();
+  return (
+    <Chip
+      {...chipProps}
+      isStretched
+      isRepeatable
+      onPress={() => dispatch(filtersChanged({category}))}
+    />
+  );
+});
+
 /** A row that does not fit drops its emoji first and then wraps, so that no label is ever hidden. */
 export default function CategoryChips(): React.JSX.Element {
   const {t, i18n} = useTranslation();
-  const dispatch = useAppDispatch();
   const activeCategory = useAppSelector(selectActiveCategory);
   const isNarrowWindow = useIsNarrowWindow();
   const [wrappedLanguage, setWrappedLanguage] = useState<string>();
@@ -29,14 +50,12 @@ export default function CategoryChips(): React.JSX.Element {
       onLayout={handleLayout}
       style={styles.row}>
       {[null, ...CATEGORIES].map(category => (
-        <Chip
+        <CategoryChip
           key={category ?? 'all'}
+          category={category}
           label={t(category ? `category.${category}` : 'explore.allCategories')}
           emoji={category && hasEmoji ? CATEGORY_EMOJI[category] : undefined}
           isSelected={category === activeCategory}
-          isStretched
-          isRepeatable
-          onPress={() => dispatch(filtersChanged({category}))}
         />
       ))}
     </View>
