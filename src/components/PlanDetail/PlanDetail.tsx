@@ -1,6 +1,6 @@
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {isApprovalRequired} from '@nowish/contract';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -63,6 +63,9 @@ export default memo(function PlanDetail({
     invite: isGoing,
   };
   if (openSheet && !isSheetAllowed[openSheet]) setOpenSheet(null);
+  // A closed sheet still formats its texts and selects its command.
+  const [hasOpenedSheet, setHasOpenedSheet] = useState(false);
+  if (openSheet && !hasOpenedSheet) setHasOpenedSheet(true);
 
   useEffect(() => {
     if (hasSafetyTips) scrollRef.current?.scrollTo({y: 0, animated: false});
@@ -150,9 +153,13 @@ export default memo(function PlanDetail({
         <StopInvitationsButton planId={plan.id} />
       )}
       <AskSheet plan={plan} {...getSheetProps('ask')} />
-      <LeaveSheet plan={plan} {...getSheetProps('leave')} />
-      <CancelPlanSheet plan={plan} {...getSheetProps('cancel')} />
-      <PlanInviteSheet plan={plan} {...getSheetProps('invite')} />
+      {hasOpenedSheet && (
+        <>
+          <LeaveSheet plan={plan} {...getSheetProps('leave')} />
+          <CancelPlanSheet plan={plan} {...getSheetProps('cancel')} />
+          <PlanInviteSheet plan={plan} {...getSheetProps('invite')} />
+        </>
+      )}
     </Screen>
   );
 });
