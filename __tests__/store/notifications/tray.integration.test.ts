@@ -4,7 +4,7 @@ import {
   createTestChat,
   getMessageParams,
 } from '../../../server/__tests__/chat/chatFixture';
-import {setUpTestServer, waitUntil} from '../../../server/__tests__/support';
+import {setUpTestServer} from '../../../server/__tests__/support';
 import {
   selectListedNotifications,
   selectNotifications,

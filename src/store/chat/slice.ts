@@ -147,8 +147,11 @@ const slice = createSlice({
     chatRead(state, {payload}: PayloadAction<{planId: string; sequenceNumber: number}>) {
       getChat(state, payload.planId).readSequenceNumber = payload.sequenceNumber;
     },
-    chatsRequested(state, _action: PayloadAction<{cursor?: string}>) {
-      state.list.isFetching = true;
+    chatsRequested: {
+      prepare: (payload: {cursor?: string}) => ({payload}),
+      reducer(state) {
+        state.list.isFetching = true;
+      },
     },
     chatStatesReceived(state, {payload: chatStates}: PayloadAction<ChatState[]>) {
       for (const chatState of chatStates) mergeChatState(state, chatState);
