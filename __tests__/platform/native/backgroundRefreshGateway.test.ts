@@ -1,5 +1,5 @@
 import {setImmediate as flushPromises} from 'node:timers/promises';
-import {AppRegistry, DeviceEventEmitter, NativeModules} from 'react-native';
+import {AppRegistry, AppState, DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 
 // The library's real JavaScript layer runs above this native module.
 const nativeModule = {
@@ -16,6 +16,7 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').moc
 let task, completeTask;
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   nativeModule.finish.mockClear();
   nativeModule.configure.mockResolvedValue(2);
   task = jest.fn(() => new Promise(resolve => (completeTask = resolve)));
@@ -51,4 +52,18 @@ it('schedules the task for when there is a network, also after the app is closed
     startOnBoot: true,
     requiredNetworkType: 1,
   });
+});
+
+it('defers configure to the foreground only on Android, where it would cancel the running job', () => {
+  const remove = jest.fn();
+  AppState.addEventListener.mockClear().mockReturnValue({remove});
+  AppState.currentState = 'background';
+  nativeModule.configure.mockClear();
+
+  backgroundRefreshGateway.registerTask(task);
+  expect(nativeModule.configure).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+
+  for (const [, emitState] of AppState.addEventListener.mock.calls) emitState('active');
+  expect(nativeModule.configure).toHaveBeenCalledTimes(1);
+  expect(remove).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
