@@ -8,7 +8,7 @@ import {createServices} from '../services/createServices';
 import {backgroundRefreshSaga} from './backgroundRefresh';
 import StateStorage from './persistence/StateStorage';
 import {rootReducer, sliceDeclarations, type RootState} from './rootReducer';
-import {rootSaga} from './rootSaga';
+import {rootSaga, type RootSagaOptions} from './rootSaga';
 import {selectStorableState} from './storableState';
 
 export type AppStore = Store<RootState>;
@@ -17,7 +17,7 @@ export interface StoreRuntime {
   store: AppStore;
   i18n: I18n;
   /** Restores stored state and runs the sagas. Returns a function that stops them. */
-  startSagas: () => () => void;
+  startSagas: (options?: RootSagaOptions) => () => void;
 }
 
 interface RunningStore {
@@ -43,9 +43,9 @@ export function createStore(
   return {
     store: configureStore({reducer: rootReducer, middleware: () => new Tuple(sagaMiddleware)}),
     i18n,
-    startSagas() {
+    startSagas(options) {
       runningStores.get(platform)?.stop();
-      const tasks = new Set([sagaMiddleware.run(rootSaga)]);
+      const tasks = new Set([sagaMiddleware.run(rootSaga, options)]);
       const runningStore: RunningStore = {
         async refresh() {
           const task = sagaMiddleware.run(backgroundRefreshSaga);
@@ -65,6 +65,8 @@ export function createStore(
 
 /** Uses the mounted app's store or, with no component mounted, one of its own. */
 export async function runBackgroundRefresh(platform: PlatformServices): Promise<void> {
-  const stopOwnSagas = runningStores.has(platform) ? undefined : createStore(platform).startSagas();
+  const stopOwnSagas = runningStores.has(platform)
+    ? undefined
+    : createStore(platform).startSagas({isHeadless: true});
   await runningStores.get(platform)?.refresh().finally(stopOwnSagas);
 }

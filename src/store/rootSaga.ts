@@ -24,7 +24,6 @@ const APP_SAGAS = [
   deviceSaga,
   preferencesSaga,
   connectivitySaga,
-  navigationSaga,
   requestsSaga,
   sessionSaga,
   photosSaga,
@@ -59,10 +58,15 @@ function* superviseSagas(sagas: (() => Saga)[]): Saga {
   yield* all(sagas.map(saga => call(superviseSaga, saga)));
 }
 
-export function* rootSaga(): Saga {
+export interface RootSagaOptions {
+  /** No component is mounted, so links and notification presses stay buffered for the next store. */
+  isHeadless?: boolean;
+}
+
+export function* rootSaga({isHeadless = false}: RootSagaOptions = {}): Saga {
   yield* restoreState();
   yield* discardStaleRoutes();
-  yield* fork(superviseSagas, APP_SAGAS);
+  yield* fork(superviseSagas, isHeadless ? APP_SAGAS : [...APP_SAGAS, navigationSaga]);
   yield* fork(() =>
     watchSelector(
       state => selectSessionPhase(state) === 'member',

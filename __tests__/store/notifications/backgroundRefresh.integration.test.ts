@@ -82,6 +82,20 @@ describe('with no running store', () => {
     expect(app.store.getState().navigation).toMatchObject({backgroundedAtMs});
   });
 
+  it('leaves a notification press for the store of the app that it opens', async () => {
+    app.stop();
+    await host.fetchBody(endpoints.cancelPlan, {params});
+    const receive = jest.spyOn(app.platform.pushGateway, 'receive');
+
+    await runBackgroundRefresh(app.platform);
+
+    expect(receive).not.toHaveBeenCalled();
+    const [{id, url}] = app.platform.device.state.displayedNotifications;
+    app.platform.pushGateway.tapNotification(id);
+    await app.start();
+    expect(await app.waitForState(state => state.navigation.pendingUrl)).toBe(url);
+  });
+
   it('ends when the user opens the app, whose store keeps running', async () => {
     app.stop();
     app.setOnline(false);

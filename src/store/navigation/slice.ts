@@ -57,7 +57,7 @@ const slice = createSlice({
       state.screenValues = {};
     },
     backgroundTimeRecorded(state, {payload}: PayloadAction<number | null>) {
-      // A launch for a background refresh does not extend the time for which screens are restored.
+      // A launch in the background does not extend the time for which screens are restored.
       state.backgroundedAtMs = payload && (state.backgroundedAtMs ?? payload);
     },
   },
