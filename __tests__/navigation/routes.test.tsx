@@ -74,3 +74,9 @@ describe.each(Object.keys(SCREENS_BY_PHASE))('%s phase', phase => {
     },
   );
 });
+
+it('limits the back gesture of a chat to the edge, so that a swipe on a message replies', async () => {
+  await renderApp({name: 'Chat', params: {planId}});
+
+  expect(screen.UNSAFE_queryAllByProps({fullScreenSwipeEnabled: false})).not.toHaveLength(0);
+});

@@ -31,6 +31,9 @@ import WelcomeScreen from '../components/Welcome/WelcomeScreen';
 import type {SessionPhase} from '../store/session/selectors';
 import type {ScreenRegistry} from './routes';
 
+// From iOS 26, a rightward drag anywhere closes a screen, which would cancel the screen's own drag.
+const EDGE_GESTURE_OPTIONS = {fullScreenGestureEnabled: false};
+
 export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, ScreenRegistry> = {
   guest: {
     Welcome: {component: WelcomeScreen},
@@ -47,15 +50,18 @@ export const SCREENS_BY_PHASE: Record<Exclude<SessionPhase, 'restoring'>, Screen
     CityPicker: {component: CityPickerScreen, options: {animation: 'slide_from_bottom'}},
 
     PlanForm: {component: PlanFormScreen, options: {animation: 'fade_from_bottom'}},
-    PlacePicker: {component: PlacePickerScreen},
+    PlacePicker: {component: PlacePickerScreen, options: EDGE_GESTURE_OPTIONS},
     PlanDetail: {component: PlanDetailScreen},
     Attendees: {component: AttendeesScreen},
     Invitation: {component: InvitationScreen},
 
     Chats: {component: ChatListScreen},
-    Chat: {component: ChatScreen},
+    Chat: {component: ChatScreen, options: EDGE_GESTURE_OPTIONS},
     Notifications: {component: NotificationsScreen},
-    PhotoViewer: {component: PhotoViewerScreen, options: {animation: 'fade'}},
+    PhotoViewer: {
+      component: PhotoViewerScreen,
+      options: {...EDGE_GESTURE_OPTIONS, animation: 'fade'},
+    },
 
     People: {component: PeopleScreen},
     Profile: {component: ProfileScreen},
