@@ -1,7 +1,7 @@
 import type {Category} from '@nowish/contract';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectSearchArea} from '../store/explore/selectors';
+import {selectAvailabilityPoint} from '../store/availability/selectors';
 import {
   createApproximatePlace,
   createVenuePlace,
@@ -16,8 +16,9 @@ import {useAppSelector} from './useStore';
 export function useSuggestedValues(category: Category | undefined): Partial<PlanFormValues> {
   const {t} = useTranslation();
   const defaultPlace = useAppSelector(selectDefaultPlace);
-  const searchArea = useAppSelector(selectSearchArea);
-  const center = category ? (defaultPlace ?? searchArea) : null;
+  // The free people are around this point, whichever area Explore shows.
+  const availabilityPoint = useAppSelector(selectAvailabilityPoint);
+  const center = category ? (defaultPlace ?? availabilityPoint) : null;
   const {venues} = useNearbyVenues(center);
   const venue = category && findSuggestedVenue(venues, category);
   const place = useMemo(

@@ -97,3 +97,16 @@ it('opens a filled-in Create plan for a match that has no plan', async () => {
   expect(screen.getByRole('radio', {name: 'Sports'})).toBeChecked();
   expect(screen.getByLabelText('Pitch').props.value).not.toBe('');
 });
+
+it('suggests a place near the free people while Explore shows another city', async () => {
+  const searchPlaces = jest.fn(() => EMPTY_PAGE);
+  await renderApp(
+    {name: 'PlanForm', params: {suggestedCategory: 'sports'}},
+    {
+      user: {...FREE_USER, city: {...CITY, name: 'Porto', lat: 41.15, lng: -8.61}},
+      responses: {...EMPTY_AREA, searchPlaces},
+    },
+  );
+
+  expect(searchPlaces.mock.lastCall[0].lat).toBeCloseTo(CITY.lat, 1);
+});
