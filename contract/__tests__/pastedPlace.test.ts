@@ -45,6 +45,7 @@ it.each([
 it.each([
   GOOGLE_PLACE,
   `Vamos aqui? «${GOOGLE_PLACE}» às 18`,
+  `Menu: https://example.org/menu Map: ${GOOGLE_PLACE}`,
   'https://www.google.com/maps/dir/Belem/Caf%C3%A9+A+Brasileira/@38.7,-9.17,14z/data=!4m13!1m5!2m2!1d-9.2!2d38.69!1m5!2m2!1d-9.1421!2d38.7107',
   'geo:38.8,-9.2?q=38.7107,-9.1421(Caf%C3%A9+A+Brasileira)',
   'geo:38.7107,-9.1421?q=Caf%C3%A9%20A%20Brasileira',
@@ -64,6 +65,7 @@ it('decodes the geohash of a Waze link', () => {
 it.each([
   ['A Brasileira https://maps.app.goo.gl/abc123?g_st=ic', {status: 'shortLink'}],
   ['goo.gl/maps/abc', {status: 'shortLink'}],
+  ['https://example.org/menu https://maps.app.goo.gl/abc123', {status: 'shortLink'}],
   ['https://maps.apple/p/abc', {status: 'shortLink'}],
   ['https://osm.org/go/b5crH', {status: 'shortLink'}],
   ['https://www.openstreetmap.org/node/42', {status: 'unreadableLink'}],

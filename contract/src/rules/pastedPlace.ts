@@ -15,7 +15,7 @@ interface LinkContent {
 }
 
 const LINK_PATTERN =
-  /(?:https?:\/\/|\bgeo:|\b(?:[\w-]+\.)*(?:google|goo|apple|openstreetmap|osm|waze)\.[a-z.]+\/)[^\s<>«»“”]+/i;
+  /(?:https?:\/\/|\bgeo:|\b(?:[\w-]+\.)*(?:google|goo|apple|openstreetmap|osm|waze)\.[a-z.]+\/)[^\s<>«»“”]+/gi;
 const SHORT_LINK_PATTERN =
   /\b(goo\.gl|g\.co|g\.page|share\.google|maps\.apple(\.com)?\/p|(osm|openstreetmap)\.org\/go)\//i;
 const LINK_POINT_PATTERN =
@@ -122,8 +122,13 @@ function parseLink(link: string): PastedPlace {
 
 /** Reads a maps link or coordinates anywhere in `text`. Returns null for ordinary search text. */
 export function parsePastedPlace(text: string): PastedPlace | null {
-  const link = LINK_PATTERN.exec(text)?.[0].replace(/[.,;!?)\]"]+$/, '');
-  const linkedPlace = link ? parseLink(link) : null;
+  const linkedPlaces = (text.match(LINK_PATTERN) ?? []).map(link =>
+    parseLink(link.replace(/[.,;!?)\]"]+$/, '')),
+  );
+  const linkedPlace =
+    linkedPlaces.find(({status}) => status === 'located') ??
+    linkedPlaces.find(({status}) => status !== 'unreadableLink') ??
+    linkedPlaces[0];
   if (linkedPlace?.status === 'located') return linkedPlace;
   const point = findCoordinates(text.replace(LINK_PATTERN, ' '));
   if (point) return {status: 'located', name: null, ...point};
