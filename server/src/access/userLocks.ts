@@ -9,8 +9,9 @@ export function buildUserLock(userId: UserIdOperand): RawBuilder<unknown> {
   return sql`select pg_advisory_xact_lock(uuid_hash_extended(${userId}, 0))`;
 }
 
-const acquireUserLock = defineStatement<{userId: string}>('acquire_user_lock', bind =>
-  buildUserLock(bind('userId')),
+const selectActiveUser = defineStatement<{userId: string}, {id: string}>(
+  'select_active_user',
+  bind => sql`select id from users where id = ${bind('userId')} and ${isUserActive()}`,
 );
 
 /** Takes the users' advisory locks in id order. A transaction takes them before any row lock. */
@@ -18,17 +19,14 @@ export async function lockUsers(
   transaction: Transaction,
   userIds: readonly string[],
 ): Promise<void> {
-  for (const userId of userIds.toSorted()) await acquireUserLock(transaction, {userId});
+  // With a literal, the statement can share the round trip of BEGIN.
+  for (const userId of userIds.toSorted())
+    await buildUserLock(sql.lit(userId)).execute(transaction);
 }
 
 /** Locks the acting user, and rejects if a deletion or a suspension committed since authentication. */
 export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
   await lockUsers(transaction, [userId]);
-  const user = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where(isUserActive())
-    .executeTakeFirst();
+  const [user] = await selectActiveUser(transaction, {userId});
   if (!user) throw new ApiError('UNAUTHENTICATED');
 }

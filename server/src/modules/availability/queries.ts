@@ -2,6 +2,15 @@ import {KM_PER_LATITUDE_DEGREE, LIMITS, type Category, type Coordinates} from '@
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import {buildDistanceKm} from '../../db/geography';
 import {defineStatement} from '../../db/statement';
+import {buildPublication} from '../../events/publishEvent';
+import type {ServerEvent} from '../../events/serverEvent';
+
+const EXPIRY_BATCH_SIZE = 500;
+
+/** Publishes that the counts of the cell at the row's `lat` and `lng` changed. */
+const COUNT_CHANGE_PUBLICATION = buildPublication(sql<ServerEvent>`json_build_object(
+  'type', 'availability_changed', 'cell', json_build_object('lat', lat, 'lng', lng)
+)`);
 
 export interface AvailabilityRow extends Coordinates {
   userId: string;
@@ -55,11 +64,8 @@ export const selectAvailabilities = defineStatement<
     where user_id = any(array(select unnest(${bind('userIds')}::uuid[]))) and ends_at > ${bind('now')}`,
 );
 
-/** Starts a period, or extends the running one. Returns the cell of the replaced availability. */
-export const upsertAvailability = defineStatement<
-  AvailabilityRow & {endsAt: Date; now: Date},
-  Coordinates
->(
+/** Starts a period, or extends the running one. Publishes the new cell and the replaced one. */
+export const upsertAvailability = defineStatement<AvailabilityRow & {endsAt: Date; now: Date}>(
   'upsert_availability',
   bind => sql`
     with period as (
@@ -81,8 +87,13 @@ export const upsertAvailability = defineStatement<
       on conflict (user_id) do update set
         (categories, lat, lng, ends_at, is_matched)
           = (excluded.categories, excluded.lat, excluded.lng, excluded.ends_at, excluded.is_matched)
+      returning lat, lng
     )
-    select lat, lng from availabilities where user_id = ${bind('userId')}`,
+    select ${COUNT_CHANGE_PUBLICATION} from (
+      select lat, lng from availability
+      union
+      select lat, lng from availabilities where user_id = ${bind('userId')}
+    ) cell`,
 );
 
 /**
@@ -106,10 +117,24 @@ export const claimMatches = defineStatement<
 );
 
 /** With `endsAfter`, keeps an availability that ends by then. */
-export const deleteAvailability = defineStatement<{userId: string; endsAfter?: Date}, Coordinates>(
+export const deleteAvailability = defineStatement<{userId: string; endsAfter?: Date}, unknown>(
   'delete_availability',
   bind => sql`
     delete from availabilities
     where user_id = ${bind('userId')} and (ends_at > ${bind('endsAfter')}) is not false
-    returning lat, lng`,
+    returning ${COUNT_CHANGE_PUBLICATION}`,
+);
+
+/** Returns a row for each cell of the deleted availabilities. */
+export const deleteExpiredBatch = defineStatement<{now: Date}, unknown>(
+  'delete_expired_availabilities',
+  bind => sql`
+    with expired as (
+      delete from availabilities where user_id = any(array(
+        select user_id from availabilities where ends_at <= ${bind('now')}
+        order by ends_at limit ${sql.lit(EXPIRY_BATCH_SIZE)} for update skip locked
+      ))
+      returning lat, lng
+    )
+    select ${COUNT_CHANGE_PUBLICATION} from (select distinct lat, lng from expired) cell`,
 );

@@ -1,18 +1,10 @@
-import {
-  CATEGORIES,
-  HOUR_MS,
-  LIMITS,
-  type Availability,
-  type Coordinates,
-  type CurrentUser,
-} from '@nowish/contract';
+import {CATEGORIES, HOUR_MS, LIMITS, type Availability, type CurrentUser} from '@nowish/contract';
 import {sql} from 'kysely';
 import {lockActiveUser} from '../../access/userLocks';
 import type {OperationContext, RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {createFieldError} from '../../errors';
-import {publishEvent} from '../../events/publishEvent';
 import {deleteInBatches} from '../../jobs/processInBatches';
 import {createNotifications} from '../notifications/createNotifications';
 import {getCurrentUser} from '../users/service';
@@ -21,16 +13,11 @@ import {getAvailabilityCell, sumCounts} from './counts';
 import {
   claimMatches,
   deleteAvailability,
+  deleteExpiredBatch,
   selectCountsInRange,
   upsertAvailability,
   type AvailabilityRow,
 } from './queries';
-
-const EXPIRY_BATCH_SIZE = 500;
-
-function publishCountChange(transaction: Transaction, {lat, lng}: Coordinates): Promise<void> {
-  return publishEvent(transaction, {type: 'availability_changed', cell: {lat, lng}});
-}
 
 /** Runs after the commit of `availability`, so that the later of two concurrent users sees both. */
 async function notifyMatches(
@@ -78,10 +65,8 @@ export async function setAvailability(
   await runTransaction(database, async transaction => {
     await lockActiveUser(transaction, userId);
     await saveUserChange(transaction, userId);
-    await publishCountChange(transaction, availability);
     // This comes last, because it locks the cell's count until the commit.
-    const [previousCell] = await upsertAvailability(transaction, {...availability, endsAt, now});
-    if (previousCell) await publishCountChange(transaction, previousCell);
+    await upsertAvailability(transaction, {...availability, endsAt, now});
   });
   const [user] = await Promise.all([
     getCurrentUser(database, context),
@@ -96,10 +81,8 @@ export async function endAvailability(
   userId: string,
   endsAfter?: Date,
 ): Promise<void> {
-  const [cell] = await deleteAvailability(transaction, {userId, endsAfter});
-  if (!cell) return;
-  await saveUserChange(transaction, userId);
-  await publishCountChange(transaction, cell);
+  const deletedRows = await deleteAvailability(transaction, {userId, endsAfter});
+  if (deletedRows.length > 0) await saveUserChange(transaction, userId);
 }
 
 /** A plan that the user posts or joins ends their availability, if it starts before that ends. */
@@ -115,21 +98,11 @@ export async function deleteExpiredAvailabilities({
   database,
   now,
 }: OperationContext): Promise<void> {
-  let cellCount: number;
+  let cellRows: unknown[];
   do {
-    cellCount = await runTransaction(database, async transaction => {
-      const {rows: cells} = await sql<Coordinates>`
-        with expired as (
-          delete from availabilities where user_id = any(array(
-            select user_id from availabilities where ends_at <= ${now}
-            limit ${EXPIRY_BATCH_SIZE} for update skip locked
-          ))
-          returning lat, lng
-        )
-        select distinct lat, lng from expired`.execute(transaction);
-      for (const cell of cells) await publishCountChange(transaction, cell);
-      return cells.length;
-    });
-  } while (cellCount > 0);
+    cellRows = await runTransaction(database, transaction =>
+      deleteExpiredBatch(transaction, {now}),
+    );
+  } while (cellRows.length > 0);
   await deleteInBatches(database, 'availabilityPeriods', sql`ends_at <= ${now}`);
 }
