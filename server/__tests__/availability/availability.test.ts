@@ -4,6 +4,7 @@ import {
   endpoints,
   getDistanceKm,
   HOUR_MS,
+  MINUTE_MS,
   type Coordinates,
 } from '@nowish/contract';
 import fc from 'fast-check';
@@ -147,6 +148,32 @@ it('sends changed counts to the subscribers in range, without themselves and des
   });
   await distantRecorder.flushEvents();
   expect(distantRecorder.getPayloads('availability_changed')).toEqual([]);
+});
+
+it.each<[string, (user: TestUser) => Promise<unknown>]>([
+  ['turns it off', user => user.fetchBody(endpoints.deleteAvailability)],
+  ['moves it to a distant cell', user => setAvailability(user, {lat: 60, lng: 25})],
+  [
+    'lets it expire',
+    () => {
+      server.clock.advance(MINUTE_MS);
+      return runJob(server, SWEEP_NAME);
+    },
+  ],
+])('sends the lower count when a user %s', async (_name, removeAvailability) => {
+  const [user, subscriber] = await createTestUsers(server, 2);
+  const recorder = await connectRecorder(subscriber);
+  await recorder.emitEvent('subscribe_availability', MONTEVIDEO);
+  await setAvailability(user, {endsAt: server.clock.getTimestamp(MINUTE_MS)});
+  await recorder.waitForEvents('availability_changed');
+
+  await removeAvailability(user);
+
+  await waitUntil(() => recorder.getPayloads('availability_changed').length > 1);
+  expect(recorder.getPayloads('availability_changed')).toMatchObject([
+    {totalCount: 1},
+    {totalCount: 0},
+  ]);
 });
 
 it.each([MONTEVIDEO, {lat: -16.8, lng: 180}, {lat: 89.8, lng: 0}])(
