@@ -1,4 +1,4 @@
-import {HOUR_MS, LIMITS, type AvailabilityCounts, type Category} from '@nowish/contract';
+import {HOUR_MS, LIMITS, MINUTE_MS, type AvailabilityCounts, type Category} from '@nowish/contract';
 import {DateTime} from 'luxon';
 import {DAY_END_HOUR, getDayEnd} from '../../utils/dayEnd';
 
@@ -12,7 +12,8 @@ export interface PeriodEnds {
 export function getPeriodEnds(nowMs: number, timeZone: string): PeriodEnds {
   const now = DateTime.fromMillis(nowMs, {zone: timeZone});
   const nightEndMs = getDayEnd(now.hour < DAY_END_HOUR ? now.minus({days: 1}) : now).toMillis();
-  const maxEndMs = nowMs + LIMITS.availability.maxHours * HOUR_MS;
+  // The margin covers a clock that is a few seconds ahead of the server's.
+  const maxEndMs = nowMs + LIMITS.availability.maxHours * HOUR_MS - MINUTE_MS;
   return {
     defaultEndMs: nowMs + LIMITS.availability.defaultHours * HOUR_MS,
     longEndMs: Math.min(nightEndMs, maxEndMs),
