@@ -14,7 +14,12 @@ const STOP_TIMEOUT_MS = 10 * SECOND_MS;
 const TASK_BATCH_SIZE = 50;
 const TASK_POLLING_INTERVAL_SECONDS = 0.5;
 const SWEEP_POLLING_INTERVAL_SECONDS = 5;
-const TASK_QUEUE_OPTIONS = {retryLimit: 5, retryDelay: 2, retryBackoff: true, expireInSeconds: 120};
+const TASK_QUEUE_OPTIONS = {
+  retryLimit: 12,
+  retryDelay: 2,
+  retryBackoff: true,
+  expireInSeconds: 120,
+};
 // At most one run waits in the queue, and the next scheduled run is the retry.
 const SWEEP_QUEUE_OPTIONS = {policy: 'short', retryLimit: 0} as const;
 
