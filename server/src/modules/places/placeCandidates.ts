@@ -62,11 +62,13 @@ export function buildNearestPlaces(
   page: PlacePage,
   condition: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
+  // A cursor beyond the radius would read the whole index.
+  const isCursorInArea = (page.cursor?.[0] ?? 0) <= page.area.radius;
   return sql`
     select * from (
       select * from (
         select ${buildChordKm(page.area)} as rank, id, name, place_type, address, lat, lng
-        from places where ${condition}
+        from places where ${sql.lit(isCursorInArea)} and ${condition}
       ) place
       where ${isAfterCursor(page)}
       order by rank
