@@ -1,8 +1,8 @@
-import {Platform, type TextStyle} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 const SERIF_FONT_FAMILY = Platform.select({android: 'serif', default: 'Georgia'});
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   headline: {fontFamily: SERIF_FONT_FAMILY, fontSize: 32, lineHeight: 38, fontWeight: '700'},
   wordmark: {fontFamily: SERIF_FONT_FAMILY, fontSize: 28, lineHeight: 34, fontWeight: '700'},
   screenTitle: {fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6},
@@ -26,6 +26,6 @@ export const TYPOGRAPHY = {
     textTransform: 'uppercase',
   },
   pill: {fontSize: 11, lineHeight: 14, fontWeight: '700'},
-} as const satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

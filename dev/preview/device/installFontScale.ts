@@ -26,8 +26,11 @@ function annotateText(element: HTMLElement): void {
   const props = findTextProps(element);
   if (!props) return;
   const style = StyleSheet.flatten(props.style) ?? {};
-  const fontSize = parseFloat(element.style.fontSize) || style.fontSize;
-  const lineHeight = parseFloat(element.style.lineHeight) || style.lineHeight;
+  // `props` can be those of the previous render, so the sizes are read from the unscaled element.
+  delete element.dataset.scaledText;
+  const computedStyle = getComputedStyle(element);
+  const fontSize = style.fontSize && parseFloat(computedStyle.fontSize);
+  const lineHeight = style.lineHeight && parseFloat(computedStyle.lineHeight);
   const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
   // Nested text inherits each property that it does not set, as on a phone.
   if (fontSize) element.style.setProperty('--font-size', `${fontSize}px`);
@@ -82,7 +85,11 @@ export function installFontScale(device: FakeDevice): void {
     document.body.classList.toggle('scaled-text', fontScale !== 1);
     if (fontScale === 1) return observer.disconnect();
     annotateTree(document.body);
-    observer.observe(document.body, {subtree: true, childList: true, attributeFilter: ['style']});
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['style', 'class'],
+    });
   }
 
   overrideDimensions(device);

@@ -1,11 +1,12 @@
 import {useContext} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps} from 'react-native';
 import {
   MaxFontScaleContext,
   TYPOGRAPHY,
-  useTheme,
+  useThemedStyles,
   type ColorName,
   type TextVariant,
+  type Theme,
 } from '../../theme';
 
 interface AppTextProps extends TextProps {
@@ -31,14 +32,20 @@ export default function AppText({
   style,
   ...textProps
 }: AppTextProps): React.JSX.Element {
-  const {colors} = useTheme();
-  const typography = TYPOGRAPHY[variant];
+  const colorStyles = useThemedStyles(createColorStyles);
   const maxFontScale = useContext(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}
       {...textProps}
-      style={[typography, {color: colors[color]}, isCentered && {textAlign: 'center'}, style]}
+      style={[TYPOGRAPHY[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({centered: {textAlign: 'center'}});
+
+const createColorStyles = ({colors}: Theme) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])),
+  );
