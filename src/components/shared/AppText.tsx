@@ -32,7 +32,7 @@ export default function AppText({
   style,
   ...textProps
 }: AppTextProps): React.JSX.Element {
-  const colorStyles = useThemedStyles(createColorStyles);
+  const colorStyles = useThemedStyles(createStyles);
   const maxFontScale = useContext(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <Text
@@ -45,7 +45,7 @@ export default function AppText({
 
 const styles = StyleSheet.create({centered: {textAlign: 'center'}});
 
-const createColorStyles = ({colors}: Theme) =>
+const createStyles = ({colors}: Theme) =>
   StyleSheet.create(
     Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])),
   );
