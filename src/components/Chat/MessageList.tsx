@@ -137,7 +137,13 @@ export default function MessageList({
     if (!isLoaded || targetIndex < 0) return undefined;
     // `scrollToIndex` resolves 200 ms after the scroll, when `target` can already be a newer one.
     let isCurrent = true;
-    void list.current?.scrollToIndex({index: targetIndex, ...TARGET_POSITION}).then(() => {
+    const scrollToTarget = (): Promise<void> | undefined =>
+      list.current?.scrollToIndex({index: targetIndex, ...TARGET_POSITION});
+    void scrollToTarget()?.then(async () => {
+      // Rows that are measured during the scroll can move the target out of view.
+      const range = isCurrent ? list.current?.computeVisibleIndices() : undefined;
+      if (range && (targetIndex < range.startIndex || targetIndex > range.endIndex))
+        await scrollToTarget();
       if (isCurrent) completeScroll();
     });
     return () => {
