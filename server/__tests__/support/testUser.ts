@@ -11,6 +11,8 @@ export async function connectSocket({url, certificate}: TestServer, token?: stri
   const socket = openSocket(url, certificate.ca, {token});
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
+    // A transport that closes during authentication raises no `connect_error`.
+    socket.once('disconnect', reason => reject(new Error(reason)));
   });
   return socket;
 }
