@@ -32,14 +32,6 @@ async function captureScreen(device: Device, baseName: string, expectedElement: 
   await writeImage(baseName, screenshot, SCREEN_IMAGE_WIDTH);
 }
 
-async function selectNorthEasternPin(pins: Locator) {
-  await pins.first().waitFor();
-  const offsets = await pins.evaluateAll(elements =>
-    elements.map(element => element.getBoundingClientRect()).map(({x, y}) => x - y),
-  );
-  await pins.nth(offsets.indexOf(Math.max(...offsets))).click();
-}
-
 test('the welcome screen', async ({createDevice}) => {
   const device = await createDevice(DEVICE_OPTIONS);
   await captureScreen(device, 'welcome', getButton(device.page, 'Sign up'));
@@ -50,7 +42,9 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
   const {page} = device;
   const pitch = 'Five-a-side in the park, goalkeeper needed!';
 
-  await selectNorthEasternPin(getButton(page, /^Nightlife plan,/));
+  await getButton(page, 'Dismiss').click();
+  // The first pin is the plan that Ava hosts.
+  await getButton(page, /^Coffee plan,/).nth(1).click();
   await captureScreen(device, 'map', getButton(page, 'Join'));
   await device.setColorScheme('dark');
   await captureScreen(device, 'map-dark', getButton(page, 'Join'));
@@ -90,7 +84,7 @@ test.describe(() => {
     await page.goto('/preview/');
     await page.getByRole('button', {name: 'Ava T'}).click();
     const app = page.getByTitle('App on phone 1').contentFrame();
-    await app.getByRole('button', {name: 'Sports plan'}).first().waitFor();
+    await app.getByRole('button', {name: 'Coffee plan'}).first().waitFor();
     await app
       .locator('.leaflet-tile:not(.leaflet-tile-loaded)')
       .first()
