@@ -64,12 +64,14 @@ async function findByName(
   const terms: TermSource = condition =>
     sql`select * from city_search_terms where ${condition} and ${filter} order by term`;
   const {searchText, isBroad, matches} = await createNameMatcher(database, terms, query);
+  // COALESCE raises the planner's estimate of the matches, so that it reads the index in order.
   const scores =
     isBroad && searchText.length <= MAX_INITIAL_QUERY_LENGTH
       ? sql`
         select city_id as id, score from city_search_terms
         where ascii(term) = ascii(${searchText}) and min_query_length <= ${sql.lit(searchText.length)}
-          and strpos(term, ${searchText}) = 1 and strpos(search_name, ${searchText}) > 0 and ${filter}`
+          and coalesce(strpos(term, ${searchText}) = 1 and strpos(search_name, ${searchText}) > 0, false)
+          and ${filter}`
       : sql`
         select city_id as id, max(case
           when is_complete then complete_score

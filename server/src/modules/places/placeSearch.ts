@@ -14,10 +14,10 @@ import type {Database} from '../../db/database';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {findFirstMatches, splitQualifier, type QualifiedName} from '../../search/interpretations';
 import {createNameMatcher, type NameQuery} from '../../search/nameMatches';
-import {removeSpaces} from '../../search/spellings';
+import {removeSpaces, toSearchText} from '../../search/spellings';
 import {buildAreaName} from './areaName';
 import {buildChordKm} from './earthPoint';
-import {parseAddress} from './parseAddress';
+import {parseAddress, type AddressQuery} from './parseAddress';
 import {
   buildAddresses,
   buildNamedPlaces,
@@ -75,6 +75,37 @@ async function findQualifierPosition(
   return rows[0];
 }
 
+async function planPlaceQuery(
+  database: Database,
+  page: PlacePage,
+  query: NameQuery,
+): Promise<RawBuilder<unknown>> {
+  const terms = createAreaTermSource('placeSearchTerms', page.area);
+  const matcher = await createNameMatcher(database, terms, query);
+  const hasTerm = sql`strpos(search_terms, ${` ${removeSpaces(matcher.searchText)}`}) > 0`;
+  return matcher.isBroad ? buildNearestPlaces(page, hasTerm) : buildNamedPlaces(page, matcher);
+}
+
+async function planTownQuery(
+  database: Database,
+  page: PlacePage,
+  query: NameQuery,
+): Promise<RawBuilder<unknown>> {
+  const terms = createAreaTermSource('citySearchTerms', page.area);
+  return buildNamedTowns(page, await createNameMatcher(database, terms, query));
+}
+
+async function planAddressQuery(
+  database: Database,
+  page: PlacePage,
+  address: AddressQuery,
+  hasTypo: boolean,
+): Promise<RawBuilder<unknown>> {
+  const terms = createAreaTermSource('placeSearchTerms', page.area, sql`place_type = 'street'`);
+  const matcher = await createNameMatcher(database, terms, {name: address.streetName, hasTypo});
+  return buildAddresses(page, address, matcher);
+}
+
 /** A qualifier moves the centre from which results are ranked. */
 async function findByName(
   database: Database,
@@ -86,29 +117,13 @@ async function findByName(
   if (center === undefined) return [];
   const page = {...requestedPage, area: {...requestedPage.area, ...center}};
 
-  const placeTerms = createAreaTermSource('placeSearchTerms', page.area);
-  const matcher = await createNameMatcher(database, placeTerms, {name, hasTypo});
-  const hasTerm = sql`strpos(search_terms, ${` ${removeSpaces(matcher.searchText)}`}) > 0`;
   const candidateQueries = [
-    matcher.isBroad ? buildNearestPlaces(page, hasTerm) : buildNamedPlaces(page, matcher),
+    planPlaceQuery(database, page, {name, hasTypo}),
+    ...parseAddress(name).map(address => planAddressQuery(database, page, address, hasTypo)),
   ];
-  if (matcher.searchText.length >= MIN_TOWN_QUERY_LENGTH) {
-    const townTerms = createAreaTermSource('citySearchTerms', page.area);
-    const townMatcher = await createNameMatcher(database, townTerms, {name, hasTypo});
-    candidateQueries.push(buildNamedTowns(page, townMatcher));
-  }
-
-  const streetTerms = createAreaTermSource(
-    'placeSearchTerms',
-    page.area,
-    sql`place_type = 'street'`,
-  );
-  for (const address of parseAddress(name)) {
-    const streetQuery = {name: address.streetName, hasTypo};
-    const streetMatcher = await createNameMatcher(database, streetTerms, streetQuery);
-    candidateQueries.push(buildAddresses(page, address, streetMatcher));
-  }
-  return findPage(database, page, candidateQueries);
+  if (toSearchText(name).length >= MIN_TOWN_QUERY_LENGTH)
+    candidateQueries.push(planTownQuery(database, page, {name, hasTypo}));
+  return findPage(database, page, await Promise.all(candidateQueries));
 }
 
 export async function searchPlaces(
