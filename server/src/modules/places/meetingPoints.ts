@@ -14,6 +14,8 @@ const MIN_HOST_COUNT = 3;
 const SAME_PLACE_RADIUS_KM = 0.1;
 const SAME_PLACE_LATITUDE_DEGREES = 0.001;
 const RECENT_CHANGE_MS = HOUR_MS;
+// Bounds one run. A plan is eligible for the sample of 60 runs after each change.
+const MAX_CANDIDATE_COUNT = 100;
 const CANDIDATE_POSITION = {lat: sql<number>`candidate.lat`, lng: sql<number>`candidate.lng`};
 
 interface MeetingPointRow extends Coordinates {
@@ -94,9 +96,13 @@ async function indexMeetingPoints({database, now}: OperationContext): Promise<vo
   await reviseMeetingPoints(database);
   const {rows} = await buildMeetingPoints(sql`
     select * from (
-      select distinct to_place_key(place_name) as place_key, lat, lng from plans
-      where is_live and updated_at > ${new Date(now.getTime() - RECENT_CHANGE_MS)}
-        and ${IS_SOURCE_PLAN} and not place_name like any(${GENERATED_NAME_PATTERNS})
+      select distinct to_place_key(place_name) as place_key, lat, lng from (
+        select * from plans
+        where is_live and updated_at > ${new Date(now.getTime() - RECENT_CHANGE_MS)}
+          and not is_approximate and going_count > 1
+        order by random() limit ${MAX_CANDIDATE_COUNT}
+      ) plans
+      where ${IS_SOURCE_PLAN} and not place_name like any(${GENERATED_NAME_PATTERNS})
     ) candidate
     where not exists (
       select from places
