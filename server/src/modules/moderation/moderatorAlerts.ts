@@ -22,14 +22,12 @@ export async function publishQueueChange(
   transaction: Transaction,
   targetUserId: string | null,
 ): Promise<void> {
-  const moderators = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where(sql<boolean>`is_moderator`)
-    .where('id', 'is distinct from', targetUserId)
-    .orderBy('id')
-    .execute();
-  for (const {id} of moderators) await saveUserChange(transaction, id);
+  await saveUserChange(
+    transaction,
+    sql`
+      select id from users where is_moderator and id is distinct from ${targetUserId}
+      order by id for no key update`,
+  );
 }
 
 /** Marks the new reports as mailed and returns their ids, unless a mail went out within the hour. */

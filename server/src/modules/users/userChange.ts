@@ -1,20 +1,24 @@
-import {sql, type UpdateObject} from 'kysely';
+import {sql, type Expression, type UpdateObject} from 'kysely';
 import type {Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 
-/** Every change to the result of `GET /me` goes through here, so that it reaches open devices. */
+const USER_CHANGED_EVENT = sql<ServerEvent>`json_build_object('type', 'user_changed', 'userId', id)`;
+
+/**
+ * Every change to the result of `GET /me` goes through here, so that it reaches open devices.
+ * `target` is a user id, or a subquery that selects several.
+ */
 export async function saveUserChange(
   transaction: Transaction,
-  userId: string,
+  target: string | Expression<{id: string}>,
   columns: UpdateObject<Tables, 'users'> = {},
 ): Promise<void> {
-  const event: ServerEvent = {type: 'user_changed', userId};
   await transaction
     .updateTable('users')
     .set(eb => ({...columns, version: eb('version', '+', 1)}))
-    .where('id', '=', userId)
-    .returning(buildPublication(sql.val(event)).as('publication'))
+    .where(sql<boolean>`id in (${target})`)
+    .returning(buildPublication(USER_CHANGED_EVENT).as('publication'))
     .execute();
 }
