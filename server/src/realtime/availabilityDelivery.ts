@@ -12,6 +12,8 @@ import {getAllSockets, type ClientSocket} from './sockets';
 import {spreadSends} from './spreadSends';
 
 const COALESCING_INTERVAL_MS = 2 * SECOND_MS;
+// One user's change reaches a whole city, so its sends must stay a small part of the load.
+const MAX_SEND_DURATION_MS = 8 * SECOND_MS;
 
 interface Subscription {
   socket: ClientSocket;
@@ -53,14 +55,18 @@ export function createAvailabilityDelivery(context: DeliveryContext): Delivery {
       for (const subscription of group)
         updates.push([subscription, countsByUserId.get(subscription.socket.data.userId) ?? counts]);
     }
-    await spreadSends(updates, chunk => {
-      for (const [subscription, counts] of chunk) {
-        const {socket, sentCounts} = subscription;
-        subscription.sentCounts = JSON.stringify(counts);
-        if (subscriptions.get(socket) === subscription && subscription.sentCounts !== sentCounts)
-          socket.emit('availability_changed', counts);
-      }
-    });
+    await spreadSends(
+      updates,
+      chunk => {
+        for (const [subscription, counts] of chunk) {
+          const {socket, sentCounts} = subscription;
+          subscription.sentCounts = JSON.stringify(counts);
+          if (subscriptions.get(socket) === subscription && subscription.sentCounts !== sentCounts)
+            socket.emit('availability_changed', counts);
+        }
+      },
+      MAX_SEND_DURATION_MS,
+    );
   }
 
   const changedCells = createQueue<Coordinates>({
