@@ -18,6 +18,8 @@ export interface MailQuery {
   to?: string;
   /** Matches mail with a greater `id`. */
   afterId?: number;
+  /** Matches only mail with a code in its subject. */
+  hasCode?: true;
 }
 
 export interface MailInbox {
@@ -31,6 +33,7 @@ export interface MailInbox {
   close: () => Promise<void>;
 }
 
+const CODE_PATTERN = /\b\d{6}\b/;
 const MAX_MAIL_COUNT = 5000;
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -67,8 +70,13 @@ export async function startMailInbox(): Promise<MailInbox> {
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
-  function listMail({to, afterId = 0}: MailQuery = {}): ReceivedMail[] {
-    return mails.filter(mail => mail.id > afterId && (to === undefined || mail.to === to));
+  function listMail({to, afterId = 0, hasCode}: MailQuery = {}): ReceivedMail[] {
+    return mails.filter(
+      mail =>
+        mail.id > afterId &&
+        (to === undefined || mail.to === to) &&
+        (!hasCode || CODE_PATTERN.test(mail.subject)),
+    );
   }
 
   async function waitForMail(
@@ -95,7 +103,7 @@ export async function startMailInbox(): Promise<MailInbox> {
 }
 
 export function extractSignInCode(mail: ReceivedMail): string {
-  const code = /\b\d{6}\b/.exec(`${mail.subject}\n${mail.text}`)?.[0];
+  const code = CODE_PATTERN.exec(`${mail.subject}\n${mail.text}`)?.[0];
   if (!code) throw new Error(`Mail "${mail.subject}" to ${mail.to} contains no 6-digit code`);
   return code;
 }

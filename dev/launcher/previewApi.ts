@@ -51,7 +51,9 @@ export async function registerPreviewApi(
   app.get<{Querystring: MailQuery}>(
     `${PREVIEW_API_PATH}/sign-in-code`,
     {schema: {querystring: mailQuerySchema}},
-    async ({query}) => ({code: extractSignInCode(await inbox.waitForMail(query))}),
+    async ({query}) => ({
+      code: extractSignInCode(await inbox.waitForMail({...query, hasCode: true})),
+    }),
   );
 
   app.put<{Body: z.infer<typeof clockSchema>}>(
