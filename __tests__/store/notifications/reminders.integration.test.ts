@@ -130,7 +130,7 @@ describe('a due reminder', () => {
 
     await writeServerReminder();
 
-    await app.waitForState(state => state.notifications.items[0]?.isRead);
+    await app.waitForState(state => state.notifications.items?.[0]?.isRead);
     expect(app.select(selectNotifications)).toMatchObject([{type: 'plan_reminder'}]);
     expect(getDisplayed(app)).toEqual([]);
   });
