@@ -22,6 +22,7 @@ function createAppProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
     testMatch,
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.cjs'],
     testPathIgnorePatterns: ['\\.integration\\.test\\.ts$'],
     transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
   };

@@ -20,6 +20,7 @@ export default {
   transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   resolver: resolvePath('__tests__/support/resolver.cjs'),
+  setupFilesAfterEnv: [resolvePath('../jest.setup.cjs')],
   globalSetup: resolvePath('__tests__/support/globalSetup.ts'),
   globalTeardown: resolvePath('__tests__/support/globalTeardown.ts'),
 };
