@@ -44,7 +44,9 @@ test('the screens of a member, and the overview', async ({createDevice}) => {
 
   await getButton(page, 'Dismiss').click();
   // The first pin is the plan that Ava hosts.
-  await getButton(page, /^Coffee plan,/).nth(1).click();
+  await getButton(page, /^Coffee plan,/)
+    .nth(1)
+    .click();
   await captureScreen(device, 'map', getButton(page, 'Join'));
   await device.setColorScheme('dark');
   await captureScreen(device, 'map-dark', getButton(page, 'Join'));
