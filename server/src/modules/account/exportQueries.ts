@@ -3,7 +3,8 @@ import {isPlanVisible} from '../../access/planPolicy';
 import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 
-const BATCH_SIZE = 1000;
+// Other requests wait while a batch is parsed and encoded.
+const BATCH_SIZE = 200;
 
 export type RowBatches<Row = object> = AsyncIterable<Row[]>;
 
