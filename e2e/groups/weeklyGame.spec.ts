@@ -166,7 +166,9 @@ test('a group plays for two weeks, with a guest, a member in a browser and a str
 
     await memberDevice.restart();
     await pressButtons(memberPage, 'Your profile', new RegExp(`^${GROUP_NAME}`));
-    await getVisibleText(getCard(memberPage, GAME_PITCH), GAME_PITCH).click();
+    // The device's own clock is still in week 1, whose plan it lists until its first response.
+    const secondCard = getCard(memberPage, GAME_PITCH).filter({has: getButton(memberPage, 'Join')});
+    await getVisibleText(secondCard, GAME_PITCH).click();
     await pressButtons(memberPage, 'Increase', 'Join');
     await expect(getButton(memberPage, 'You +1 guest')).toBeVisible();
 

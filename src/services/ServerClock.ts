@@ -1,10 +1,12 @@
 import {SECOND_MS} from '@nowish/contract';
+import mitt from 'mitt';
 
 // The Date header has a resolution of one second and is delayed by the response's latency.
 const TOLERANCE_MS = 5 * SECOND_MS;
 
 /** The server's time, so that a wrong device clock affects neither countdowns nor start times. */
 export default class ServerClock {
+  readonly events = mitt<{corrected: {nowMs: number}}>();
   private offsetMs = 0;
 
   getNowMs(): number {
@@ -17,6 +19,9 @@ export default class ServerClock {
 
   synchronize(dateHeader: string): void {
     const measuredOffsetMs = Date.parse(dateHeader) - Date.now();
-    if (Math.abs(measuredOffsetMs - this.offsetMs) > TOLERANCE_MS) this.offsetMs = measuredOffsetMs;
+    if (Math.abs(measuredOffsetMs - this.offsetMs) > TOLERANCE_MS) {
+      this.offsetMs = measuredOffsetMs;
+      this.events.emit('corrected', {nowMs: this.getNowMs()});
+    }
   }
 }

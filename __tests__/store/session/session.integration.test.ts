@@ -227,6 +227,14 @@ it('applies a profile change made on another device', async () => {
   expect(await app.waitForState(state => selectCurrentUser(state).bio)).toBe('New in town');
 });
 
+it('has the corrected time when the response that corrects it is stored', async () => {
+  server.clock.advance(10 * MINUTE_MS);
+
+  await app.runRequest(api.listChats, {});
+
+  expect(Math.abs(app.select(selectNowMs) - server.clock.now().getTime())).toBeLessThan(MINUTE_MS);
+});
+
 it('follows the server clock when the device clock is years off', async () => {
   const serverNowMs = server.clock.now().getTime();
 

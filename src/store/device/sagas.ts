@@ -1,6 +1,6 @@
 import {SECOND_MS} from '@nowish/contract';
 import {all, delay, put} from 'typed-redux-saga';
-import {forwardActions, getServices, watchSelector, type Saga} from '../sagaEffects';
+import {forwardActions, forwardEvents, getServices, watchSelector, type Saga} from '../sagaEffects';
 import {selectIsForeground} from './selectors';
 import {clockTicked, foregroundChanged, localeRead} from './slice';
 
@@ -14,12 +14,15 @@ function* trackTimeAndLocale(isForeground: boolean): Saga {
 }
 
 export function* deviceSaga(): Saga {
-  const {appStateMonitor} = (yield* getServices()).platform;
+  const {clock, platform} = yield* getServices();
+  const {appStateMonitor} = platform;
   yield* put(foregroundChanged(appStateMonitor.isForeground()));
   yield* all([
     forwardActions(emit =>
       appStateMonitor.subscribe(isForeground => emit(foregroundChanged(isForeground))),
     ),
+    // Otherwise the response that corrects the clock is rendered with the time of the previous tick.
+    forwardEvents(clock.events, 'corrected', ({nowMs}) => clockTicked(nowMs)),
     watchSelector(selectIsForeground, trackTimeAndLocale),
   ]);
 }
