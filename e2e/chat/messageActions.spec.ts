@@ -41,7 +41,7 @@ test('a reply, a reaction and a pin reach the other phone, and a deletion clears
   await expect(getButton(page, `Pinned by Sofi M ${SECRET}`)).toBeVisible();
   await expect(getButton(page, `You ${SECRET}`)).toBeVisible();
 
-  await getMessage(page, SECRET).first().click({delay: 600});
+  await openMessageOptions(page, SECRET);
   await pressSheetButton(page, 'Delete');
   await expect(getVisibleText(page, 'For 14 days')).toBeVisible();
   await pressSheetButton(page, 'Delete for everyone');

@@ -1,5 +1,13 @@
 import {endpoints, getChatDeepLink} from '@nowish/contract';
-import {expect, getButton, getMessage, pressButtons, sendMessage, test} from '../support';
+import {
+  expect,
+  getButton,
+  getMessage,
+  openMessageOptions,
+  pressButtons,
+  sendMessage,
+  test,
+} from '../support';
 
 let host, user, params, deepLink;
 
@@ -20,6 +28,12 @@ function markRead({sequenceNumber}) {
   return user.call(endpoints.updateChat, {params, body: {lastReadSequenceNumber: sequenceNumber}});
 }
 
+function waitUntilRead() {
+  return expect
+    .poll(async () => (await user.call(endpoints.listChats)).items[0].unreadCount)
+    .toBe(0);
+}
+
 for (const unreadCount of [2, 30, 130]) {
   test(`a chat opens at the first of ${unreadCount} unread messages`, async ({createDevice}) => {
     await markRead((await sendLines(160)).at(-unreadCount - 1));
@@ -32,11 +46,29 @@ for (const unreadCount of [2, 30, 130]) {
     await expect(getMessage(page, 'Caught up')).toBeInViewport();
     await expect(getMessage(page, 'Line 160')).toBeInViewport();
     await pressButtons(page, 'Back');
-    await expect
-      .poll(async () => (await user.call(endpoints.listChats)).items[0].unreadCount)
-      .toBe(0);
+    await waitUntilRead();
   });
 }
+
+test('a chat that fits on the screen does not scroll up to its unread message', async ({
+  createDevice,
+}) => {
+  await sendLines(1);
+  const {page} = await createDevice({user});
+  await pressButtons(page, 'Chats, 1 unread');
+  const offsetsHandle = await page.evaluateHandle(() => {
+    const offsets = [];
+    addEventListener('scroll', ({target}) => offsets.push(target.scrollTop), {capture: true});
+    return offsets;
+  });
+
+  await pressButtons(page, /Line 1, 1 unread/);
+  // A long press outlasts the scroll to the unread message.
+  await openMessageOptions(page, 'Line 1');
+
+  const offsets = await offsetsHandle.jsonValue();
+  expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
+});
 
 test('a cached chat scrolls to the messages that arrived while it was closed', async ({
   createDevice,
@@ -81,6 +113,9 @@ test('the chat follows a burst of messages, live and after a reconnection', asyn
   await markRead((await sendLines(30)).at(-1));
   const device = await createDevice({user, deepLink});
   await expect(getMessage(device.page, 'Line 30')).toBeInViewport();
+  // Until the chat has settled, a new message counts as unread at its opening, and is not followed.
+  await sendLines(1, 'First');
+  await waitUntilRead();
 
   for (const prefix of [
     'Burst',

@@ -47,6 +47,11 @@ function getRowType(row: ChatRow): string {
   return row.attendanceEvents ? 'attendance' : 'message';
 }
 
+function areAllRowsInView(list: FlashListRef<ChatRow>): boolean {
+  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  return contentHeight <= list.getWindowSize().height;
+}
+
 /** Not memoised: in a `memo` component, React 19.2 never updates a `useEffectEvent` callback. */
 export default function MessageList({
   planId,
@@ -79,7 +84,7 @@ export default function MessageList({
   const messageIndex =
     typeof target === 'number' ? rows.findIndex(row => getSequenceNumber(row) >= target) : -1;
   const targetIndex = target === 'unread' ? unreadIndex : messageIndex;
-  const [initialRowId] = useState(rows[targetIndex]?.id);
+  const [initialRowId, setInitialRowId] = useState(rows[targetIndex]?.id);
   // FlashList repeats its initial scroll for 100 ms, during which a page or a target can arrive.
   const initialIndex =
     targetIndex < 0 ? rows.findIndex(({id}) => id === initialRowId) : targetIndex;
@@ -129,12 +134,15 @@ export default function MessageList({
     const endIndex = list.current?.computeVisibleIndices().endIndex;
     setIsAtEnd(target === 'end' || endIndex === rows.length - 1);
     setHighlightedId(rows[messageIndex]?.id);
+    setInitialRowId(undefined);
     setTarget(null);
   });
   // Also runs on load, because the initial offset uses estimates for the rows above the target.
   useEffect(() => {
     if (isLoaded && target === 'end') completeScroll();
     if (!isLoaded || targetIndex < 0) return undefined;
+    // A scroll would move a short chat by its bottom padding and back, which cancels a press.
+    if (list.current && areAllRowsInView(list.current)) return completeScroll();
     // `scrollToIndex` resolves 200 ms after the scroll, when `target` can already be a newer one.
     let isCurrent = true;
     const scrollToTarget = (): Promise<void> | undefined =>
