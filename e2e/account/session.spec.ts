@@ -99,6 +99,8 @@ for (const isRestarted of [false, true]) {
         x: 40,
         y: 0,
       });
+      // The pin moves when the map's inertia ends.
+      await expect(getButton(page, 'Meet here')).toBeEnabled();
       await getField(page, 'Place name').fill('Under the clock');
 
       await expireAndSignIn(server, device, host);

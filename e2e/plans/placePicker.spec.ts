@@ -236,6 +236,28 @@ test('the first join asks the host of an approximate pin for a meeting point, wh
   await expect(getButton(page, 'Set a meeting point')).toBeHidden();
 });
 
+test('a drag moves the pin although the offline banner resizes the map before it ends', async ({
+  host,
+  createDevice,
+}) => {
+  const device = await createDevice({user: host});
+  const {page} = device;
+  await startDraft(page);
+  await getButton(page, /Change$/).click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await getMap(page).hover();
+  const {x, y, height} = (await getMap(page).boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + height / 2, {steps: 8});
+
+  await device.setOffline(true);
+  await expect(getExactText(page, 'Offline')).toBeVisible();
+  await device.waitForPaint();
+  await page.mouse.up();
+
+  await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
 test('Back asks before discarding a typed place name', async ({host, createDevice}) => {
   const {page} = await createDevice({user: host});
   await startDraft(page);

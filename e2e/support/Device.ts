@@ -127,7 +127,7 @@ export class Device {
     return this.page.screenshot({path});
   }
 
-  private waitForPaint() {
+  waitForPaint() {
     return this.page.evaluate(
       () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
     );

@@ -24,6 +24,8 @@ export class MapController {
   /** The region to show once the container has a size. An inactive screen has none. */
   private pendingRegion: MapRegion | null;
   private isGesture = false;
+  /** True from the start of a drag until the end of its inertia. */
+  private isDragging = false;
   /** Fast Refresh reruns effects with the previous controller before it renders the next one. */
   private isDestroyed = false;
 
@@ -46,11 +48,12 @@ export class MapController {
     const markGesture = (): void => {
       this.isGesture = true;
     };
-    this.map.on('drag', markGesture);
+    this.map.on('drag', markGesture).on('dragstart', () => (this.isDragging = true));
     for (const eventName of ZOOM_GESTURE_EVENTS) {
       container.addEventListener(eventName, markGesture, {capture: true, passive: true});
     }
     this.map.on('moveend', () => {
+      this.isDragging = false;
       getProps().onRegionChange?.(this.getRegion(), {isGesture: this.isGesture});
     });
     this.map.on('click', event => {
@@ -131,10 +134,12 @@ export class MapController {
 
   private handleResize(): void {
     if (!this.hasSize()) return;
-    const {pendingRegion} = this;
+    const {pendingRegion, isDragging} = this;
     this.pendingRegion = null;
-    this.isGesture = false;
+    this.isGesture = isDragging;
+    // Fires `moveend`, although a drag continues.
     this.map.invalidateSize();
+    this.isDragging = isDragging;
     if (pendingRegion) this.moveToRegion(pendingRegion, 0);
   }
 }
