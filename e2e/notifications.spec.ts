@@ -17,10 +17,8 @@ test('a background refresh completes while timers are paused, as they are on And
   createDevice,
 }) => {
   const plan = await createPlan(host, {attendees: [member]});
-  const device = await createDevice({user: member});
+  const device = await createDevice({user: member, hasFakeClock: true});
   await expect.poll(async () => (await device.getState()).scheduledNotifications).toHaveLength(1);
-  await device.page.clock.install();
-  await device.restart();
   await expect(getButton(device.page, 'Chats')).toBeVisible();
   await device.page.clock.pauseAt(Date.now() + MINUTE_MS);
   await device.suspendApp();

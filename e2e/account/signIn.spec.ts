@@ -85,10 +85,7 @@ test('a wrong code is rejected and cleared, and Resend sends a code that works',
   createDevice,
 }) => {
   const email = generateEmail();
-  const device = await createDevice();
-  const {page} = device;
-  await page.clock.install();
-  await device.restart();
+  const {page} = await createDevice({hasFakeClock: true});
   await pressButtons(page, 'Sign up');
   await requestCode(page, email);
   await expect(getButton(page, /^Resend code/)).toBeDisabled();

@@ -157,7 +157,7 @@ test('an unscrolled feed shows a new first plan, and drops a plan that ends', as
       }),
     ),
   );
-  const {page} = await createDevice({user: await createUser()});
+  const {page} = await createDevice({user: await createUser(), hasFakeClock: true});
   await openTab(page, 'Feed');
   await expect(getCard(page, laterPlans[0]!.pitch)).toBeVisible();
 

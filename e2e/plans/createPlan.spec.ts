@@ -118,7 +118,7 @@ test('"Now" resolves at Post on the server clock, after a slow form on a device 
   createDevice,
 }) => {
   await server.advanceClock(DAY_MS);
-  const {page} = await createDevice({user: host});
+  const {page} = await createDevice({user: host, hasFakeClock: true});
   await startDraft(page);
   await getRadio(page, 'Now').click();
   await expect(getExactText(page, /^Near /)).toBeVisible();

@@ -18,7 +18,7 @@ async function tapTwice(control: Locator, replacement: Locator, widthFraction = 
 }
 
 test('a double tap on Join does not open Leave', async ({host, member, createPlan, openPlan}) => {
-  const {page} = await openPlan(member, await createPlan(host));
+  const {page} = await openPlan(member, await createPlan(host), {hasFakeClock: true});
 
   await tapTwice(getButton(page, 'Join'), getButton(page, 'Leave'), 0.25);
 
@@ -31,7 +31,7 @@ test('a double tap on Post does not open Cancel plan, and one on Cancel plan lea
   host,
   createDevice,
 }) => {
-  const {page} = await createDevice({user: host});
+  const {page} = await createDevice({user: host, hasFakeClock: true});
   const sheetTitle = getExactText(page, 'Cancel this plan?');
   await startDraft(page);
 
@@ -45,7 +45,7 @@ test('a double tap on Post does not open Cancel plan, and one on Cancel plan lea
 
 test('a double tap leaves the capacity alert on', async ({host, member, createPlan, openPlan}) => {
   const plan = await createPlan(host, {capacity: 2, guestCount: 1});
-  const {page} = await openPlan(member, plan);
+  const {page} = await openPlan(member, plan, {hasFakeClock: true});
 
   await tapTwice(getButton(page, 'Tell me if a spot opens'), getButton(page, 'Turn off the alert'));
 

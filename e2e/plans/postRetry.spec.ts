@@ -40,12 +40,7 @@ test('a third plan that times out after 15 s but was saved opens on Retry, with 
 }) => {
   await createPlan(host, {pitch: 'The first of three'});
   await createPlan(host, {pitch: 'The second of three'});
-  const device = await createDevice({user: host});
-  const {page} = device;
-  await getButton(page, 'Create plan').waitFor();
-  // Playwright requires its clock to be installed before the page first reads the time.
-  await page.clock.install();
-  await device.restart();
+  const {page} = await createDevice({user: host, hasFakeClock: true});
   await startDraft(page);
 
   await postWithoutResponse(page, host, 'timeout');

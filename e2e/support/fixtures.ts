@@ -55,6 +55,8 @@ interface DeviceOptions
   timeZone?: string;
   /** The link that launches the app. */
   deepLink?: string;
+  /** Required for `page.clock`, which can neither pause nor clear a timer that precedes it. */
+  hasFakeClock?: boolean;
 }
 
 interface TestFixtures {
@@ -68,7 +70,7 @@ interface TestFixtures {
   host: ApiUser;
   member: ApiUser;
   /** Launches a device of `user` on Plan detail. */
-  openPlan: (user: ApiUser, plan: {id: string}) => Promise<Device>;
+  openPlan: (user: ApiUser, plan: {id: string}, options?: DeviceOptions) => Promise<Device>;
 }
 
 interface WorkerFixtures {
@@ -127,7 +129,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   member: async ({createUser}, use) => use(await createUser({displayName: 'Nico B'})),
 
   openPlan: ({createDevice}, use) =>
-    use((user, plan) => createDevice({user, deepLink: getPlanDeepLink(plan.id)})),
+    use((user, plan, options) =>
+      createDevice({...options, user, deepLink: getPlanDeepLink(plan.id)}),
+    ),
 
   createPlan: ({server, city}, use) =>
     use(async (host, {attendees = [], ...overrides} = {}) => {
@@ -152,6 +156,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       const {
         user,
         deepLink,
+        hasFakeClock,
         position = {lat: city.lat, lng: city.lng},
         locale = 'en-UY',
         timeZone = getTimeZone(position ?? city),
@@ -171,6 +176,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         reducedMotion,
       });
       contexts.push(context);
+      if (hasFakeClock) await context.clock.install();
       await servePreviewBuild(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
