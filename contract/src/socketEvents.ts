@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {ErrorResponse} from './errors';
 import {
   chatClientEventSchemas,
@@ -17,14 +17,24 @@ export type * from './events/chat';
 export type * from './events/notifications';
 export type * from './events/plans';
 
+const MAX_RESUME_TOKEN_LENGTH = 16_384;
+
+export const RESYNC_SCOPES = ['account', 'plans', 'chats', 'notifications'] as const;
+export type ResyncScope = (typeof RESYNC_SCOPES)[number];
+
 /** The payload schema of every event that a client may emit. */
 export const clientEventSchemas = {
   ...chatClientEventSchemas,
   ...notificationClientEventSchemas,
   ...planClientEventSchemas,
+  /** Restores the area, plans and rooms of the connection that received `restarting`. */
+  resume: z.object({resumeToken: z.string().max(MAX_RESUME_TOKEN_LENGTH)}),
 };
 
-type ClientEventResults = ChatClientEventResults & NotificationClientEventResults;
+interface ClientEventResults extends ChatClientEventResults, NotificationClientEventResults {
+  /** What the client still has to refetch. The plan changes that it missed follow as events. */
+  resume: {scopes: readonly ResyncScope[]};
+}
 
 export type ClientEventName = keyof typeof clientEventSchemas;
 export type ClientEventPayload<Name extends ClientEventName> = z.output<
@@ -42,14 +52,13 @@ export type ClientToServerEvents = {
   ) => void;
 };
 
-export const RESYNC_SCOPES = ['account', 'plans', 'chats', 'notifications'] as const;
-export type ResyncScope = (typeof RESYNC_SCOPES)[number];
-
 export interface ServerToClientEvents
   extends ChatSocketEvents, NotificationSocketEvents, PlanSocketEvents {
   current_user_changed: (payload: {user: CurrentUser}) => void;
   /** The name, members or plans of a group changed, or the user's membership or mute state. */
   group_changed: (payload: {groupId: string}) => void;
+  /** The last event of a connection whose instance shuts down. The next one can emit `resume`. */
+  restarting: (payload: {resumeToken: string}) => void;
   /** The client refetches what it holds of `scopes`, after a random delay of up to `maxDelayMs`. */
   resync: (payload: {scopes: ResyncScope[]; maxDelayMs: number}) => void;
 }

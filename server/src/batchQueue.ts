@@ -11,6 +11,8 @@ interface BatchQueueOptions<Item> {
 
 export interface BatchQueue<Item> {
   push(this: void, item: Item): void;
+  /** Resolves when every item that was pushed before this call has been processed. */
+  flush(): Promise<void>;
   /** Discards the waiting items, and resolves when the batch in progress has finished. */
   close(): Promise<void>;
 }
@@ -19,6 +21,7 @@ export interface BatchQueue<Item> {
 export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQueue<Item> {
   const {processBatch, onError, maxBatchSize, intervalMs} = options;
   let isClosed = false;
+  let latestPush: Promise<void> = Promise.resolve();
 
   async function runBatch(items: Item[]): Promise<void> {
     const startMs = performance.now();
@@ -35,8 +38,9 @@ export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQ
 
   return {
     push(item) {
-      if (!isClosed) void queue.push(item);
+      if (!isClosed) latestPush = queue.push(item);
     },
+    flush: () => latestPush,
     async close() {
       isClosed = true;
       queue.kill();

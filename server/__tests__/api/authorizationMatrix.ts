@@ -68,6 +68,7 @@ EMIT leave_room                                    401   403       200       200
 EMIT notification_ack                              401   403       200       200      200  200     200     200     401       200       200
 EMIT subscribe_area                                401   403       200       200      200  200     200     200     401       200       200
 EMIT subscribe_plans                               401   403       200       200      200  200     200     200     401       200       200
+EMIT resume                                        401   403       200       200      200  200     200     200     401       200       200
 EMIT subscribe_availability                        401   403       200       200      200  200     200     200     401       200       200
 
 # People and safety                                guest noProfile nonMember attendee left removed blocker blocked suspended moderator host

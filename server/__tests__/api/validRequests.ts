@@ -150,6 +150,7 @@ export function buildValidPayload(eventName: ClientEventName, {plan: {id: planId
     leave_room: {planId},
     message: {planId, clientId: randomUUID(), text: 'On my way'},
     notification_ack: {notificationIds: [randomUUID()]},
+    resume: {resumeToken: 'unsigned'},
     subscribe_area: MONTEVIDEO,
     subscribe_availability: MONTEVIDEO,
     subscribe_plans: {planIds: [planId]},

@@ -1,12 +1,10 @@
 import type pg from 'pg';
+import {MAX_REPLAY_SECONDS, readEventLog, type LogPosition} from './eventLog';
 
-const MAX_REPLAY_SECONDS = 60;
 // An event can precede a checkpoint by the length of its transaction, and commit after it.
 export const EVENT_RETENTION_SECONDS = 2 * MAX_REPLAY_SECONDS;
 
-interface Checkpoint {
-  transactionId: string;
-  snapshot: string;
+interface Checkpoint extends LogPosition {
   startedAtMs: number;
 }
 
@@ -26,7 +24,7 @@ export class EventLogCursor {
   /** Also deletes the expired rows. `client` must be listening, and must have missed nothing. */
   async addCheckpoint(client: pg.Client): Promise<void> {
     const startedAtMs = performance.now();
-    const {rows} = await client.query<Omit<Checkpoint, 'startedAtMs'>>(
+    const {rows} = await client.query<LogPosition>(
       `with expired as (delete from event_log where published_at < now() - make_interval(secs => $1))
       insert into event_log default values
       returning transaction_id as "transactionId", pg_current_snapshot() as snapshot`,
@@ -39,23 +37,11 @@ export class EventLogCursor {
     }
   }
 
-  /**
-   * Returns every payload that may have been missed, in order of publication. Returns null if the
-   * checkpoint is too old, or if a crash or a failover of PostgreSQL emptied the log.
-   */
-  async findRecentPayloads(client: pg.Client): Promise<string[] | null> {
+  /** Reads every payload that may have been missed, or returns null if that is impossible. */
+  async readRecentPayloads(client: pg.Client | pg.Pool): ReturnType<typeof readEventLog> {
     const [checkpoint] = this.checkpoints;
-    if (!checkpoint) return null;
-    const {rows} = await client.query<{payloads: string[]}>(
-      `select array(
-        select payload from event_log
-        where payload is not null and not pg_visible_in_snapshot(transaction_id, $1)
-        order by published_at
-      ) as payloads
-      from event_log where transaction_id = $2 and published_at > now() - make_interval(secs => $3)`,
-      [checkpoint.snapshot, checkpoint.transactionId, MAX_REPLAY_SECONDS],
-    );
-    if (!rows[0]) this.checkpoints = [];
-    return rows[0]?.payloads ?? null;
+    const recent = checkpoint ? await readEventLog(client, checkpoint) : null;
+    if (!recent) this.checkpoints = [];
+    return recent;
   }
 }

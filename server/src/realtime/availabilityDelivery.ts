@@ -72,6 +72,7 @@ export function createAvailabilityDelivery(context: DeliveryContext): Delivery {
   const changedCells = createQueue<Coordinates>({
     scope: 'notifications',
     intervalMs: COALESCING_INTERVAL_MS,
+    isDiscardable: true,
     processBatch: deliverCounts,
   });
 

@@ -17,6 +17,8 @@ export interface DeliveryQueueOptions<Item> {
   maxBatchSize?: number;
   /** The minimum time between the starts of two batches. */
   intervalMs?: number;
+  /** Every connection reads this state again, so a shutdown does not wait for the queue. */
+  isDiscardable?: boolean;
 }
 
 /** Discards an item while no socket is connected. */
@@ -42,6 +44,8 @@ export type ClientEventHandlers = {
 export interface Delivery {
   /** Called in commit order. Several deliveries may handle one type. */
   onServerEvent: {[Type in ServerEvent['type']]?: (event: ServerEventOf<Type>) => void};
+  /** Called with the events that `sockets` missed between their previous connection and this one. */
+  onMissedEvents?: (events: ServerEvent[], sockets: ReadonlySet<ClientSocket>) => void;
   /** Called with a validated payload. The result is the acknowledgement. */
   onClientEvent?: ClientEventHandlers;
 }

@@ -2,6 +2,7 @@ import {SECOND_MS} from '@nowish/contract';
 import pg from 'pg';
 import type {ServerContext} from '../context';
 import type {ServerEvent} from '../events/serverEvent';
+import {parseEventPayload, type LogPosition} from './eventLog';
 import {EventLogCursor} from './EventLogCursor';
 
 export const LISTENER_APPLICATION_NAME = 'nowish-events';
@@ -19,12 +20,14 @@ interface EventHandlers {
 export interface EventListener {
   /** Resolves after the first connection attempt. A failed one is repeated in the background. */
   start(): Promise<void>;
+  /** Stops listening, and returns the position up to which `onEvent` has received every event. */
+  stop(): Promise<LogPosition | undefined>;
   close(): Promise<void>;
 }
 
 /** Holds one LISTEN connection outside the pool, and replaces it when it fails or stops responding. */
 export function createEventListener(
-  {config, logger}: ServerContext,
+  {config, logger, pool}: ServerContext,
   {onEvent, onEventsLost}: EventHandlers,
 ): EventListener {
   const cursor = new EventLogCursor();
@@ -34,8 +37,7 @@ export function createEventListener(
   function handlePayload(payload: string): void {
     if (!cursor.recordReceipt(payload)) return;
     try {
-      const [, event] = JSON.parse(payload) as [transactionId: number, event: ServerEvent];
-      onEvent(event);
+      onEvent(parseEventPayload(payload));
     } catch (error) {
       logger.error({err: error}, 'Event handling failed');
     }
@@ -73,12 +75,13 @@ export function createEventListener(
       bufferedPayloads ? bufferedPayloads.push(payload) : handlePayload(payload),
     );
     await client.query(`listen ${EVENT_CHANNEL}`);
-    const recentPayloads = await cursor.findRecentPayloads(client);
-    if (!recentPayloads) {
+    const recent = await cursor.readRecentPayloads(client);
+    if (!recent) {
       await cursor.addCheckpoint(client);
       onEventsLost();
     }
-    for (const payload of [...(recentPayloads ?? []), ...bufferedPayloads]) handlePayload(payload);
+    for (const payload of [...(recent?.payloads ?? []), ...bufferedPayloads])
+      handlePayload(payload);
     bufferedPayloads = null;
   }
 
@@ -100,5 +103,12 @@ export function createEventListener(
     }
   }
 
-  return {start: connectClient, close: closeClient};
+  async function stopListening(): Promise<LogPosition | undefined> {
+    await closeClient();
+    const recent = await cursor.readRecentPayloads(pool);
+    recent?.payloads.forEach(handlePayload);
+    return recent?.position;
+  }
+
+  return {start: connectClient, stop: stopListening, close: closeClient};
 }

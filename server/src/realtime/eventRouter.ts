@@ -16,7 +16,10 @@ const RETRY_DELAYS_MS = [100, 500, 2000];
 
 export interface EventRouter {
   routeEvent: (event: ServerEvent) => void;
+  routeMissedEvents: NonNullable<Delivery['onMissedEvents']>;
   clientEventHandlers: ClientEventHandlers;
+  /** Resolves when every routed event has been delivered. */
+  flush(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -27,6 +30,7 @@ export function createEventRouter(
   deliveryFactories: ((context: DeliveryContext) => Delivery)[],
 ): EventRouter {
   const queues: BatchQueue<never>[] = [];
+  const flushedQueues: BatchQueue<never>[] = [];
   const shutdown = new AbortController();
 
   function createQueue<Item>(options: DeliveryQueueOptions<Item>): DeliveryQueue<Item> {
@@ -50,6 +54,7 @@ export function createEventRouter(
       },
     });
     queues.push(queue);
+    if (!options.isDiscardable) flushedQueues.push(queue);
     return {
       push(item) {
         if (io.sockets.sockets.size > 0) queue.push(item);
@@ -66,10 +71,19 @@ export function createEventRouter(
       // TypeScript cannot correlate an event with the handler that its type selects.
       for (const {onServerEvent} of deliveries) onServerEvent[event.type]?.(event as never);
     },
+    routeMissedEvents(events, sockets) {
+      for (const {onMissedEvents} of deliveries) onMissedEvents?.(events, sockets);
+    },
     clientEventHandlers: deliveries.reduce<ClientEventHandlers>(
       (handlers, {onClientEvent}) => ({...handlers, ...onClientEvent}),
       {},
     ),
+    async flush() {
+      const flushQueues = (): Promise<unknown> =>
+        Promise.all(flushedQueues.map(queue => queue.flush()));
+      // A batch of one queue can push to another.
+      await flushQueues().then(flushQueues);
+    },
     async close() {
       shutdown.abort();
       await Promise.all(queues.map(queue => queue.close()));

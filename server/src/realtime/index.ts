@@ -9,6 +9,7 @@ import {createEventListener} from './eventListener';
 import {createEventRouter} from './eventRouter';
 import {createNotificationDelivery} from './notificationDelivery';
 import {createPlanDelivery} from './planDelivery';
+import {createResumption} from './resumption';
 import {requestResync} from './resync';
 import {getAllSockets} from './sockets';
 import {createSocketServer} from './socketServer';
@@ -34,21 +35,24 @@ export function registerRealtime(app: FastifyInstance): void {
       requestResync(getAllSockets(io), RESYNC_SCOPES);
     },
   });
+  const resumption = createResumption(context, io, router);
+  const handlers = {...router.clientEventHandlers, ...resumption.clientEventHandlers};
 
   io.on('connection', socket => {
     socket.onAny(
-      (...packet: unknown[]) =>
-        void dispatchClientEvent(context, router.clientEventHandlers, socket, packet),
+      (...packet: unknown[]) => void dispatchClientEvent(context, handlers, socket, packet),
     );
   });
 
   app.addHook('onReady', () => listener.start());
   // Closing the transports, unlike disconnecting the sockets, makes clients reconnect by themselves.
-  app.addHook('preClose', done => {
+  app.addHook('preClose', async () => {
+    await resumption.announceRestart(listener);
     io.engine.close();
-    done();
   });
   app.addHook('onClose', async () => {
-    await Promise.all([listener, router, sessions, messageWriter].map(part => part.close()));
+    await Promise.all(
+      [listener, resumption, router, sessions, messageWriter].map(part => part.close()),
+    );
   });
 }

@@ -124,6 +124,8 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
       user_changed: ({userId}) => recheckUsers([userId]),
       blocks_changed: ({userIds}) => recheckUsers(userIds),
     },
+    // An instance without sockets rechecks nothing.
+    onMissedEvents: (_events, sockets) => recheckUsers([...sockets].map(({data}) => data.userId)),
     onClientEvent: {
       notification_ack: ({data: {userId}}, {notificationIds}) =>
         writeAcknowledgement({userId, notificationIds}),

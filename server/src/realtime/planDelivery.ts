@@ -7,6 +7,7 @@ import {
   getSubscribedPlans,
   groupChangesByPlan,
   indexPlansByRoom,
+  isRecipient,
   subscribeToArea,
   subscribeToPlans,
   type ChangedPlan,
@@ -70,7 +71,7 @@ async function deliverPlanChanges(
     if (resyncedUserIds.has(userId)) return updates;
     for (const plan of getSubscribedPlans(socket, plansByRoom)) {
       const planId = plan.views.id;
-      if (userIdsByPlanId.get(planId)?.has(userId)) continue;
+      if (!isRecipient(socket, plan) || userIdsByPlanId.get(planId)?.has(userId)) continue;
       const view = plan.views.getView(userId);
       if (view || hadAccess(socket, plan))
         updates.push({planId, view, isWhole: subscribedPlans?.has(planId) ?? false});
@@ -143,6 +144,13 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
       blocks_changed({userIds}) {
         for (const userId of userIds) superseded?.resyncedUserIds.add(userId);
       },
+    },
+    onMissedEvents(events, recipients) {
+      for (const event of events) {
+        const {type} = event;
+        if (type === 'plan_changed' || type === 'plan_cancelled' || type === 'rsvp_changed')
+          planChanges.push({...event, recipients});
+      }
     },
     onClientEvent: {
       subscribe_area: subscribeToArea,

@@ -21,6 +21,8 @@ export interface PlanChange {
   previousAudience?: Audience;
   /** The user whose RSVP changed. */
   userId?: string;
+  /** Limits a replayed change to the sockets that missed it. */
+  recipients?: ReadonlySet<ClientSocket>;
 }
 
 /** One plan with all of its changes of a batch. */
@@ -30,6 +32,8 @@ export interface ChangedPlan {
   positions: Coordinates[];
   previousAudiences: Audience[];
   rsvpUserIds: Set<string>;
+  /** Null if a change is for every subscriber. */
+  recipientSets: Set<ReadonlySet<ClientSocket>> | null;
 }
 
 export type PlansByRoom = Map<Room, Set<ChangedPlan>>;
@@ -53,16 +57,25 @@ export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]
   const plansById = new Map<string, ChangedPlan>(
     planViews.map(views => [
       views.id,
-      {views, positions: [views.position], previousAudiences: [], rsvpUserIds: new Set()},
+      {
+        views,
+        positions: [views.position],
+        previousAudiences: [],
+        rsvpUserIds: new Set(),
+        recipientSets: new Set(),
+      },
     ]),
   );
-  for (const {planId, previousGeohash, previousAudience, userId} of changes) {
+  for (const {planId, previousGeohash, previousAudience, userId, recipients} of changes) {
     const plan = plansById.get(planId);
-    if (userId) plan?.rsvpUserIds.add(userId);
-    if (previousAudience) plan?.previousAudiences.push(previousAudience);
+    if (!plan) continue;
+    if (recipients) plan.recipientSets?.add(recipients);
+    else plan.recipientSets = null;
+    if (userId) plan.rsvpUserIds.add(userId);
+    if (previousAudience) plan.previousAudiences.push(previousAudience);
     if (!previousGeohash) continue;
     const {latitude, longitude} = ngeohash.decode(previousGeohash);
-    plan?.positions.push({lat: latitude, lng: longitude});
+    plan.positions.push({lat: latitude, lng: longitude});
   }
   return [...plansById.values()];
 }
@@ -100,4 +113,8 @@ export function getSubscribedPlans(
   for (const planId of data.subscribedPlans?.keys() ?? [])
     for (const plan of plansByRoom.get(getPlanRoom(planId)) ?? []) plans.add(plan);
   return plans;
+}
+
+export function isRecipient(socket: ClientSocket, {recipientSets}: ChangedPlan): boolean {
+  return !recipientSets || [...recipientSets].some(recipients => recipients.has(socket));
 }

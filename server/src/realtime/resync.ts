@@ -43,3 +43,7 @@ export function requestResync(sockets: ClientSocket[], scopes: readonly ResyncSc
     state.maxDelayMs = Math.max(state.maxDelayMs, sockets.length * DELAY_PER_SOCKET_MS);
   }
 }
+
+export function hasPendingResync(socket: ClientSocket): boolean {
+  return Boolean(statesBySocket.get(socket)?.pendingScopes.size);
+}

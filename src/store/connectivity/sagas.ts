@@ -1,8 +1,9 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import {all, call, delay, put, race, take} from 'typed-redux-saga';
+import {all, call, delay, put, race, select, take} from 'typed-redux-saga';
 import {getBackoffDelayMs} from '../../utils/retry';
 import {foregroundChanged} from '../device/slice';
 import {forwardActions, forwardEvents, getServices, type Saga} from '../sagaEffects';
+import {selectResumeToken} from '../socket/selectors';
 import {socketConnected, socketDisconnected} from '../socket/slice';
 import {probeFailed, probeRequested, transportFailed, serverResponded} from './slice';
 
@@ -22,7 +23,9 @@ function* probeServer(): Saga {
 /** The app is offline from a failed probe until the next response, whatever the system reports. */
 function* watchReachability(): Saga {
   while (true) {
-    yield* take(isAnyOf(probeRequested, transportFailed, socketDisconnected));
+    const action = yield* take(isAnyOf(probeRequested, transportFailed, socketDisconnected));
+    // An announced restart explains the disconnection, and a probe would double the TLS handshakes.
+    if (socketDisconnected.match(action) && (yield* select(selectResumeToken))) continue;
     let hasResponse = false;
     while (!hasResponse) {
       const {response} = yield* race({

@@ -5,7 +5,7 @@ import type {RequestOutcome} from '../requests/createRequest';
 import type {RootState} from '../rootReducer';
 import {getServices, toRequestFailure, watchSelector, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from './selectors';
-import {reconnectRequested} from './slice';
+import {reconnectRequested, resumeTokenDiscarded} from './slice';
 
 type EmitOutcome<Name extends ClientEventName> = Exclude<
   RequestOutcome<ClientEventResult<Name>>,
@@ -25,6 +25,7 @@ export function* emitSocketEvent<Name extends ClientEventName>(
     }));
   } catch (error) {
     const failure = yield* toRequestFailure(error);
+    yield* put(resumeTokenDiscarded());
     if (failure.code === 'TIMEOUT') yield* put(reconnectRequested());
     return {status: 'failed', failure};
   }

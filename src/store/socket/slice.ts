@@ -1,5 +1,7 @@
 import type {ServerEventName, ServerEventPayload} from '@nowish/contract';
-import {createAction, createSlice, type PayloadActionCreator} from '@reduxjs/toolkit';
+import {createAction, createSlice, isAnyOf, type PayloadActionCreator} from '@reduxjs/toolkit';
+import {transportFailed} from '../connectivity/slice';
+import {foregroundChanged} from '../device/slice';
 import {resyncRequested} from '../lifecycleActions';
 import {declareTransientSlice} from '../persistence/sliceDeclaration';
 
@@ -9,6 +11,9 @@ export const socketDisconnected = createAction<{isRejected: boolean}>('socket/di
 export const socketStopped = createAction('socket/stopped');
 /** Replaces a connection that appears open but no longer responds. */
 export const reconnectRequested = createAction('socket/reconnectRequested');
+export const resumeTokenReceived = createAction<string>('socket/resumeTokenReceived');
+/** The next connection has to resync everything. */
+export const resumeTokenDiscarded = createAction('socket/resumeTokenDiscarded');
 
 /** Returns the creator of the action that is dispatched for each server event called `name`. */
 export function getServerEventAction<Name extends ServerEventName>(
@@ -17,7 +22,14 @@ export function getServerEventAction<Name extends ServerEventName>(
   return createAction<ServerEventPayload<Name>>(`socket/received/${name}`);
 }
 
-const initialState = {isConnected: false, hasResynced: false};
+interface SocketState {
+  isConnected: boolean;
+  hasResynced: boolean;
+  /** Held from an announced restart, while nothing has happened that only a resync repairs. */
+  resumeToken: string | null;
+}
+
+const initialState: SocketState = {isConnected: false, hasResynced: false, resumeToken: null};
 
 const slice = createSlice({
   name: 'socket',
@@ -28,7 +40,14 @@ const slice = createSlice({
       .addCase(socketConnected, state => ({...state, isConnected: true}))
       .addCase(socketDisconnected, state => ({...state, isConnected: false}))
       .addCase(resyncRequested, state => ({...state, hasResynced: true}))
-      .addCase(socketStopped, () => initialState),
+      .addCase(resumeTokenReceived, (state, {payload}) => ({...state, resumeToken: payload}))
+      .addCase(socketStopped, () => initialState)
+      .addMatcher(
+        isAnyOf(resumeTokenDiscarded, resyncRequested, transportFailed, foregroundChanged),
+        state => {
+          state.resumeToken = null;
+        },
+      ),
 });
 
 export default declareTransientSlice(slice);

@@ -97,7 +97,6 @@ export function* connectionSaga(): Saga {
       forwardEvents(socketClient.events, 'connected', () => socketConnected()),
       forwardEvents(socketClient.events, 'disconnected', socketDisconnected),
       takeEvery(reconnectRequested.match, () => socketClient.reconnect()),
-      takeEvery(socketConnected.match, () => put(resyncRequested())),
       call(reconnectAfterRejection),
       call(reconnectInBackground),
       takeEvery(foregroundChanged.match, skipReconnectionBackoff),

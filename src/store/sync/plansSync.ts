@@ -12,6 +12,7 @@ import {delayWhileForeground, waitUntil, watchResync, type Saga} from '../sagaEf
 import {STABLE_RESULT_OPTIONS} from '../selectorOptions';
 import {emitWithRetry} from '../socket/sagas';
 import {selectIsSocketConnected} from '../socket/selectors';
+import {resumeTokenDiscarded} from '../socket/slice';
 import {takeEveryServerEvent} from './serverEvents';
 
 /** Scrolling changes the plans on screen many times a second. */
@@ -41,6 +42,7 @@ function* maintainPlanSubscription(): Saga {
     yield* delayWhileForeground(SUBSCRIPTION_INTERVAL_MS);
     yield* waitUntil(state => selectSubscribedPlanIds(state) !== planIds);
   }
+  yield* put(resumeTokenDiscarded());
 }
 
 function* dropPlans(planIds: string[]): Saga {

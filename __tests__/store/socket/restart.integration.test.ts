@@ -1,0 +1,70 @@
+import {
+  createTestPlan,
+  createTestUsers,
+  setUpTestServer,
+  startTestInstance,
+  waitUntil,
+} from '../../../server/__tests__/support';
+import {selectIsOffline} from '../../../src/store/connectivity/selectors';
+import {api} from '../../../src/store/requests/api';
+import {selectIsSocketConnected} from '../../../src/store/socket/selectors';
+import {getMessageTexts, openChat, sendMessages} from '../../support/chatActions';
+import {setUpTestApps} from '../../support/testApp';
+
+const server = setUpTestServer();
+const instance = {};
+const startTestApp = setUpTestApps(instance);
+let host, planId, app;
+
+/** Runs `duringOutage` between the shutdown and the start of a successor on the same port. */
+async function restartInstance(duringOutage?) {
+  await instance.close();
+  await app.waitForState(state => !selectIsSocketConnected(state));
+  const resyncCount = app.select(state => state.requests.resyncCount);
+  app.proxy.requestLog.length = 0;
+  await duringOutage?.();
+  const environment = {PORT: new URL(instance.url).port};
+  Object.assign(instance, await startTestInstance(server, {environment}));
+  await app.waitForState(state => state.requests.resyncCount > resyncCount);
+}
+
+function getRequestedPaths() {
+  return app.proxy.requestLog.map(line => line.split(/[ ?]/)[1]);
+}
+
+beforeEach(async () => {
+  Object.assign(instance, await startTestInstance(server));
+  let user;
+  [host, user] = await createTestUsers(server, 2);
+  planId = (await createTestPlan(host, {attendees: [user]})).id;
+  app = await startTestApp({user});
+  await openChat(app, planId);
+  await waitUntil(() => ['/me/chats', '/me/notifications'].every(path => getRequestedPaths().includes(path)));
+});
+
+afterEach(() => instance.close());
+
+it('continues after a restart with no request, and with its chat still live', async () => {
+  await restartInstance();
+
+  await sendMessages(host, planId, ['After']);
+
+  await waitUntil(() => getMessageTexts(app, planId).includes('After'));
+  expect(getRequestedPaths()).toEqual([]);
+  expect(app.select(selectIsOffline)).toBe(false);
+});
+
+it('fetches the message that was sent during a restart, but not the account or the pins', async () => {
+  await restartInstance(() => sendMessages(host, planId, ['Missed']));
+
+  await waitUntil(() => getMessageTexts(app, planId).includes('Missed'));
+  expect(getRequestedPaths()).not.toContain('/me');
+  expect(getRequestedPaths()).not.toContain('/plans/pins');
+});
+
+it('resyncs everything if a request failed during the restart', async () => {
+  await restartInstance(() => app.runRequest(api.getPlan, {planId}));
+
+  await waitUntil(() => getRequestedPaths().includes('/me'));
+  expect(await waitUntil(() => getRequestedPaths().includes('/me/chats'))).toBe(true);
+});
