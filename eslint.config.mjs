@@ -85,7 +85,7 @@ const SERVER_LAYERS = [
   ['app'],
 ];
 const MODULE_LAYERS = [
-  ['media', 'places'],
+  ['media', 'places', 'calendar'],
   ['users', 'legal'],
   ['auth'],
   ['notifications'],

@@ -1,7 +1,8 @@
 import {endpoints, HOUR_MS, MINUTE_MS} from '@nowish/contract';
 import {sendJoinConfirmationMail} from '../../src/modules/notifications/joinConfirmationMail';
 import {createTestChat} from '../chat/chatFixture';
-import {runJob, setUpTestServer} from '../support';
+import {getUserParams, requestJoin} from '../plans/planRequests';
+import {createTestPlan, runJob, setUpTestServer} from '../support';
 import {convertToBrowserSessions} from './notificationRequests';
 
 const server = setUpTestServer({hasWorkers: true});
@@ -40,6 +41,20 @@ it('mails one reminder an hour before the start, only to an account with no app 
     /Still going[^]+Corner Café/,
   );
   expect(server.inbox.listMail({to: chat.otherAttendee.email})).toEqual([]);
+});
+
+it('attaches the calendar file to the mail of an approval', async () => {
+  const plan = await createTestPlan(chat.host, {audience: 'approval'});
+  await requestJoin(chat.attendee, plan);
+  const sendMail = jest.spyOn(server.context.mailer, 'sendMail');
+
+  await chat.host.fetchBody(endpoints.approveJoinRequest, getUserParams(plan, chat.attendee));
+
+  await server.inbox.waitForMail({to: chat.attendee.email});
+  const [mail] = sendMail.mock.calls.find(([{to}]) => to === chat.attendee.email)!;
+  expect(mail.attachments).toMatchObject([
+    {filename: 'plan.ics', content: expect.stringContaining(`UID:${plan.id}`)},
+  ]);
 });
 
 describe('sendJoinConfirmationMail', () => {

@@ -3,7 +3,7 @@ import type {RequestContext} from '../../context';
 import {runTransaction} from '../../db/transaction';
 import type {Job} from '../../jobs/jobQueue';
 import {sendJoinConfirmationMail} from '../../modules/notifications/joinConfirmationMail';
-import {getPlanCalendar} from '../../modules/plans/calendar';
+import {getPlanCalendar} from '../../modules/calendar/service';
 import {findAccount} from '../../modules/users/queries';
 import {ignoreNotFound} from '../pageContext';
 

@@ -14,7 +14,7 @@ import {ApiError} from '../../errors';
 import {html, type Html} from '../../html';
 import {findChatStates} from '../../modules/chat/chatStates';
 import {getChatAccess, listMessages} from '../../modules/chat/service';
-import {getPlanCalendar} from '../../modules/plans/calendar';
+import {getPlanCalendar} from '../../modules/calendar/service';
 import {listJoinRequests} from '../../modules/plans/joinRequests';
 import {getVisiblePlan} from '../../modules/plans/planDetail';
 import {renderCardPage, type PublicPage} from '../components';

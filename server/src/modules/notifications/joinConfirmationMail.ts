@@ -2,7 +2,7 @@ import {getPlanShareUrl} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {getTranslator} from '../../i18n';
-import {RecipientRejectedError} from '../../mail/mailer';
+import {RecipientRejectedError, type Mail} from '../../mail/mailer';
 import {getPlanTextValues} from './notificationView';
 import type {PlanTextRow} from './queries';
 import {isToggleEnabled} from './rules';
@@ -12,6 +12,10 @@ interface JoinConfirmation {
   userId: string;
   planId: string;
   calendarFile: string;
+}
+
+export function getCalendarAttachments(calendarFile: string): Mail['attachments'] {
+  return [{filename: 'plan.ics', contentType: 'text/calendar', content: calendarFile}];
 }
 
 /** Mails an attendee once per plan. After a rejection, a later call sends the mail. */
@@ -47,7 +51,7 @@ export async function sendJoinConfirmationMail(
       },
       footnote: t('joinConfirmationMail.footnote'),
       unsubscribe: getUnsubscribeLink(config, t, userId),
-      attachments: [{filename: 'plan.ics', contentType: 'text/calendar', content: calendarFile}],
+      attachments: getCalendarAttachments(calendarFile),
     });
   } catch (error) {
     if (error instanceof RecipientRejectedError) return;

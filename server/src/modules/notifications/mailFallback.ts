@@ -1,8 +1,9 @@
-import type {Config} from '../../config';
 import type {ServerContext} from '../../context';
 import {getTranslator} from '../../i18n';
 import type {Job} from '../../jobs/jobQueue';
 import {RecipientRejectedError, type Mail} from '../../mail/mailer';
+import {getPlanCalendar} from '../calendar/service';
+import {getCalendarAttachments} from './joinConfirmationMail';
 import {
   cancelMail,
   findMailRows,
@@ -18,26 +19,31 @@ import {getUnsubscribeLink} from './unsubscribe';
 // Also the number of concurrent SMTP connections.
 const MAIL_BATCH_SIZE = 10;
 
-function createMail(config: Config, row: MailRow): Mail {
-  const t = getTranslator(row.language);
+async function createMail({config, database}: ServerContext, row: MailRow): Promise<Mail> {
+  const {type, planId, userId, language} = row;
+  const t = getTranslator(language);
+  const calendarFile =
+    type === 'join_approved' &&
+    planId &&
+    (await getPlanCalendar({config, database, language, userId}, planId));
   const {title, body} = serializeNotification(row);
   return {
     to: row.email,
-    language: row.language,
-    subject:
-      row.type === 'chat_message' ? t('notificationMail.chatSubject', {pitch: title}) : title,
+    language,
+    subject: type === 'chat_message' ? t('notificationMail.chatSubject', {pitch: title}) : title,
     heading: title,
-    paragraphs: [body],
+    paragraphs: calendarFile ? [body, t('joinConfirmationMail.calendar')] : [body],
     action: getMailAction(config, t, row),
     footnote: t(row.hasAppSession ? 'notificationMail.footnote' : 'notificationMail.noAppFootnote'),
-    unsubscribe: getUnsubscribeLink(config, t, row.userId),
+    unsubscribe: getUnsubscribeLink(config, t, userId),
+    ...(calendarFile && {attachments: getCalendarAttachments(calendarFile)}),
   };
 }
 
 async function sendNotificationMail(context: ServerContext, row: MailRow): Promise<void> {
-  const {config, clock, database, mailer} = context;
+  const {clock, database, mailer} = context;
   try {
-    await mailer.sendMail(createMail(config, row));
+    await mailer.sendMail(await createMail(context, row));
   } catch (error) {
     if (error instanceof RecipientRejectedError) return cancelMail(database, row.id);
     await scheduleMailRetry(database, row, clock.now());

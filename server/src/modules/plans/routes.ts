@@ -9,7 +9,7 @@ import {
   removeInvitee,
   setArrivalStatus,
 } from './attendance';
-import {getPlanCalendar, getPlanCalendarLink, getSignedPlanCalendar} from './calendar';
+import {getPlanCalendar, getPlanCalendarLink, getSignedPlanCalendar} from '../calendar/service';
 import {createCapacityAlert, deleteCapacityAlert} from './capacityAlerts';
 import {updatePlan} from './editing';
 import {cancelPlan, createPlan} from './hosting';

@@ -16,7 +16,6 @@ import type {PlansTable} from '../../db/tables/plans';
 import {ApiError} from '../../errors';
 import {getTranslator} from '../../i18n';
 import {createKeyedHash, isHashEqual} from '../../keyedHash';
-import {findPlan} from './queries';
 
 const LINK_VALIDITY_MS = 5 * MINUTE_MS;
 
@@ -32,15 +31,26 @@ async function getCalendarPlan(
   planId: string,
   userId: string,
 ): Promise<Selectable<PlansTable>> {
-  const isActive = sql`exists (select from users where id = ${userId} and ${isUserActive()})`;
-  const plan = await findPlan(database, planId, sql`${hasFullAccess(userId)} and ${isActive}`);
+  const isActive = sql<boolean>`exists (select from users where id = ${userId} and ${isUserActive()})`;
+  const plan = await database
+    .selectFrom('plans')
+    .selectAll()
+    .where('id', '=', planId)
+    .where(hasFullAccess(userId))
+    .where(isActive)
+    .executeTakeFirst();
   if (!plan) throw new ApiError('NOT_FOUND');
   return plan;
 }
 
 /** The UID is the plan id, so importing a later SEQUENCE updates the event that a calendar has. */
 export async function getPlanCalendar(
-  {config, database, language, userId}: PublicRequestContext & {userId: string},
+  {
+    config,
+    database,
+    language,
+    userId,
+  }: Pick<RequestContext, 'config' | 'database' | 'language' | 'userId'>,
   planId: string,
 ): Promise<string> {
   const plan = await getCalendarPlan(database, planId, userId);
