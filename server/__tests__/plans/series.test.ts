@@ -315,6 +315,50 @@ describe('an invitee', () => {
   });
 });
 
+describe('a removal from an ended week', () => {
+  function removePlayer(plan: Plan) {
+    return host.fetchBody(endpoints.removeAttendee, getUserParams(plan, player));
+  }
+
+  it.each([
+    ['are invited to', false],
+    ['have joined', true],
+  ])('bars the user from the public week that they %s, and from later ones', async (_, isGoing) => {
+    const plan = await createTestPlan(host, {isWeekly: true, attendees: [regular, player]});
+    const successor = await runSweep(plan);
+    if (isGoing) await joinPlan(player, successor);
+
+    await removePlayer(plan);
+
+    expect((await joinPlan(player, successor)).status).toBe(403);
+    expect((await getPlan(host, successor)).goingCount).toBe(1);
+    expect(await getAccessLevel(player, await runSweep(successor))).toBe('none');
+  });
+
+  it('outlasts the block that first caused it', async () => {
+    const plan = await createTestPlan(host, {isWeekly: true, attendees: [regular, player]});
+    await setBlocked(host, player);
+    const successor = await runSweep(plan);
+
+    await removePlayer(plan);
+    await setBlocked(host, player, false);
+
+    expect(await getAccessLevel(player, successor)).toBe('none');
+  });
+
+  it('leaves the ids of later weeks out of the export', async () => {
+    const plan = await createWeeklyPlan();
+    await removePlayer(plan);
+    const successor = await runSweep(plan);
+    await player.call(endpoints.stopPlanInvitations, getParams(plan));
+
+    const exportedData = await player.fetchBody(endpoints.exportAccount);
+
+    expect(exportedData.rsvps).toMatchObject([{planId: plan.id, state: 'removed'}]);
+    expect(JSON.stringify(exportedData)).not.toContain(successor.id);
+  });
+});
+
 describe('previousPlanId', () => {
   function postAgain(user: TestUser, previousPlanId: string) {
     return user.call(endpoints.createPlan, {body: buildPlanInput(server, {previousPlanId})});

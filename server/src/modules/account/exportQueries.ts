@@ -65,6 +65,15 @@ function buildPlanLabel(userId: string): RawBuilder<unknown> {
   )`;
 }
 
+/** False for the `own` rows of a later plan to which a removal was carried over. */
+function isPlanExported(userId: string): RawBuilder<boolean> {
+  return sql`not exists (
+    select from rsvps
+    where plan_id = own.plan_id and user_id = ${userId} and state = 'removed' and plan_version = 0
+    offset 0
+  )`;
+}
+
 /**
  * Returns each list of the export, which is read when it is iterated. Omitted on purpose: token
  * hashes, other people's blocks of and reports about the user, the cause of a removal, and the
@@ -80,7 +89,9 @@ export function readExportLists(database: Database, userId: string): Record<stri
     const query = database
       .selectFrom(sql<Record<string, unknown>>`${sql.table(tableName)}`.as('own'))
       .select(columns.map((column: string) => sql.ref(column).as(column)))
-      .$if(keyColumn === 'planId', builder => builder.select(buildPlanLabel(userId).as('plan')))
+      .$if(keyColumn === 'planId', builder =>
+        builder.select(buildPlanLabel(userId).as('plan')).where(isPlanExported(userId)),
+      )
       .where(sql.ref(userColumn), '=', userId);
     return readInBatches(query, keyColumn);
   }

@@ -17,19 +17,14 @@ import {ApiError, createFieldError} from '../../errors';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {createNotifications} from '../notifications/createNotifications';
 import {findListedAttendees, updateRsvp} from './attendanceQueries';
+import {removeByHost} from './hostRemoval';
 import {findInvitee} from './inviteeQueries';
 import {stopInvitations} from './invitees';
 import {resetLinkAfterRemoval} from './linkReset';
 import {assertPlanHost, assertPlanLive, runJoinAction, runPlanAction} from './planAction';
 import {publishPlanChange} from './queries';
 import {serializeAttendee} from './serialization';
-import {
-  getHostIds,
-  joinLockedPlan,
-  leaveLockedPlan,
-  notifyLateLeave,
-  removeFromLockedPlan,
-} from './transitions';
+import {getHostIds, joinLockedPlan, leaveLockedPlan, notifyLateLeave} from './transitions';
 
 const attendeeCursorSchema = z.int32();
 
@@ -80,19 +75,9 @@ export function removeAttendee(
   return runPlanAction(context, planId, async (transaction, {plan}) => {
     assertPlanHost(plan, userId);
     if (attendeeId === userId) throw new ApiError('HOST_CANNOT_LEAVE');
-    const {rsvpState} = await getPlanAccess(transaction, planId, attendeeId);
-    if (rsvpState === null) throw new ApiError('NOT_FOUND');
-    if (rsvpState === 'removed') {
-      await updateRsvp(transaction, planId, attendeeId, {isRemovedByBlock: false});
-    } else {
-      // A user who left just before the removal must not be able to rejoin.
-      await removeFromLockedPlan(
-        transaction,
-        plan,
-        {userId: attendeeId, previousState: rsvpState},
-        now,
-      );
-    }
+    const attendee = await getPlanAccess(transaction, planId, attendeeId);
+    if (attendee.rsvpState === null) throw new ApiError('NOT_FOUND');
+    await removeByHost(transaction, attendee, attendeeId, now);
   });
 }
 
@@ -107,10 +92,10 @@ export function removeInvitee(
     const invitee = await findInvitee(transaction, {planId, userId});
     if (!invitee) throw new ApiError('NOT_FOUND');
     await stopInvitations(transaction, {planId, userId}, now);
-    const {rsvpState, isInvited} = await getPlanAccess(transaction, planId, userId);
+    const access = await getPlanAccess(transaction, planId, userId);
     // A `left` RSVP would let the user rejoin with neither an invitation nor an approval.
-    if (rsvpState === 'left' && !isInvited && plan.audience !== 'public')
-      await removeFromLockedPlan(transaction, plan, {userId, previousState: rsvpState}, now);
+    if (access.rsvpState === 'left' && !access.isInvited && plan.audience !== 'public')
+      await removeByHost(transaction, access, userId, now);
     else if (!invitee.isStopped) await resetLinkAfterRemoval(transaction, plan, now);
   });
 }

@@ -37,6 +37,17 @@ export async function copyInvitees(
       and not ${isGroupMember(sql`users.id`, sql`plans.group_id`)}`.execute(transaction);
 }
 
+/** Writes the row that `copyInvitees` would have, had the removal preceded the plan. */
+export async function insertCarriedRemoval(
+  transaction: Transaction,
+  {planId, userId}: {planId: string; userId: string},
+  now: Date,
+): Promise<void> {
+  await sql`
+    insert into rsvps (plan_id, user_id, plan_version, state, has_joined, changed_at)
+    values (${planId}, ${userId}, 0, 'removed', false, ${now})`.execute(transaction);
+}
+
 /** Locks the matching plans in id order, and returns the ids of those that the user can see. */
 export async function lockVisiblePlans(
   transaction: Transaction,

@@ -8,8 +8,7 @@ import {endAvailabilityForPlan} from '../availability/service';
 import {insertSystemMessage} from '../messages/systemMessages';
 import {createNotifications} from '../notifications/createNotifications';
 import {findAttendeeIds} from './attendanceQueries';
-import {stopInvitations} from './invitees';
-import {lockLinkSuccessor, resetLinkAfterRemoval} from './linkReset';
+import {resetLinkAfterRemoval} from './linkReset';
 import {
   findWeeklyPlanIds,
   NEXT_CALENDAR_SEQUENCE,
@@ -89,10 +88,6 @@ export async function removeFromLockedPlan(
       now,
     });
   await resetLinkAfterRemoval(transaction, plan, now);
-  if (!plan.hasSuccessor) return;
-  await stopInvitations(transaction, {planId, userId}, now);
-  const successor = await lockLinkSuccessor(transaction, planId);
-  if (successor) await resetLinkAfterRemoval(transaction, successor, now);
 }
 
 /** Does nothing unless `plan` is live. */
