@@ -15,10 +15,17 @@ export function createChatDelivery(
   messageWriter: MessageWriter,
 ): Delivery {
   const {database, io, createQueue} = context;
+  /** The users of a block during the current batch, whose states may predate their `resync`. */
+  let resyncedUserIds: Set<string> | null = null;
   const chatChanges = createQueue<ChatChange>({
     scope: 'chats',
     intervalMs: SECOND_MS,
-    processBatch: changes => deliverChatStates(context, changes),
+    async processBatch(changes) {
+      resyncedUserIds = new Set();
+      await deliverChatStates(context, changes, resyncedUserIds).finally(
+        () => (resyncedUserIds = null),
+      );
+    },
   });
   const chatEvents = createQueue<ChatEvent>({
     scope: 'chats',
@@ -45,6 +52,9 @@ export function createChatDelivery(
       chat_history_changed: chatChanges.push,
       plan_cancelled: chatEvents.push,
       chat_state_changed: chatChanges.push,
+      blocks_changed({userIds}) {
+        for (const userId of userIds) resyncedUserIds?.add(userId);
+      },
       rsvp_changed(event) {
         if (isUserConnected(io, event.userId)) chatEvents.push(event);
       },

@@ -53,6 +53,7 @@ function getStateVariantKey({userId, lastMessage, ...state}: ChatStateRow): stri
 export async function deliverChatStates(
   context: DeliveryContext,
   changes: ChatChange[],
+  resyncedUserIds: ReadonlySet<string>,
 ): Promise<void> {
   const {config, io} = context;
   const statesByUserId = new Map<string, Set<ChatStateRow>>();
@@ -63,7 +64,10 @@ export async function deliverChatStates(
   await spreadSends([...statesByUserId.keys()], userIds =>
     emitByVariant(
       io,
-      getUserSockets(io, userIds),
+      getUserSockets(
+        io,
+        userIds.filter(userId => !resyncedUserIds.has(userId)),
+      ),
       userId => getStates(userId).map(getStateVariantKey).join(),
       (broadcast, userId) => {
         const chats = getStates(userId).map(state => serializeChatState(config, state));
