@@ -104,6 +104,25 @@ it.each([
   },
 );
 
+it.each(['recipient', 'sender'])(
+  'reverts to an earlier unread message when the %s of the newest blocks the other',
+  async blockerRole => {
+    const {attendee, otherAttendee, plan, hostSocket} = await createTestChat(server);
+    const recorder = await connectRecorder(attendee);
+    await hostSocket.sendText(plan, 'Gate B');
+    await (await connectRecorder(otherAttendee)).sendText(plan, 'Red coat');
+    await flushChatNotifications(server);
+
+    await (blockerRole === 'recipient'
+      ? blockUser(attendee, otherAttendee)
+      : blockUser(otherAttendee, attendee));
+
+    const notifications = await listActiveNotifications(attendee);
+    expect(notifications).toMatchObject([{body: 'Hana: Gate B'}]);
+    await waitUntil(() => getActiveIds(recorder).join() === notifications[0].id);
+  },
+);
+
 it("hides a removed attendee's earlier notifications, on their open devices too", async () => {
   const {host, attendee, plan, params} = await createTestChat(server);
   const recorder = await connectRecorder(attendee);

@@ -6,6 +6,7 @@ import {ApiError, createFieldError} from '../../errors';
 import {publishEvent} from '../../events/publishEvent';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {liftGroupBlockRemovals, separateBlockedMembers} from '../groups/userTransitions';
+import {revertBlockedChatNotifications} from '../notifications/chatNotifications';
 import {liftBlockRemovals, separateBlockedUsers, type Block} from '../plans/userTransitions';
 import {lockActiveUser, lockUsers} from '../../access/userLocks';
 import {saveUserChange} from '../users/userChange';
@@ -35,6 +36,7 @@ export function blockUser(context: RequestContext, blockedId: string): Promise<v
     if (!(await insertBlock(transaction, block, context.now))) return false;
     await separateBlockedMembers(transaction, block, context.now);
     await separateBlockedUsers(transaction, block, context.now);
+    await revertBlockedChatNotifications(transaction, {userIds: [block.blockerId, blockedId]});
     return true;
   });
 }

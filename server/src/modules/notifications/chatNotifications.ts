@@ -74,24 +74,19 @@ const upsertChatNotifications = defineNotificationUpsert<{
 );
 
 /**
- * Points each notification of a removed message at the newest other unread one since its recipient
+ * Points each notification that meets `condition` at the newest unread message since its recipient
  * joined. It stays acknowledged, and its mail stays due unless an earlier mail covered that message.
  */
-export const revertChatNotifications: (
-  transaction: Transaction,
-  removal: {planId: string; sequenceNumbers: number[]},
-) => Promise<unknown> = defineStatement(
-  'revert_chat_notifications',
-  bind => sql`
+function buildReversion(condition: Expression<boolean>): RawBuilder<unknown> {
+  return sql`
     with previous as (
       select notifications.id, message.* from notifications
       join rsvps using (plan_id, user_id)
       left join chat_states using (plan_id, user_id)
       cross join lateral ${buildNewestUnreadMessage(sql`sent_at >= rsvps.changed_at`)} message
-      where notifications.plan_id = ${bind('planId')} and notifications.type = 'chat_message'
-        and message_sequence_number = any(${bind('sequenceNumbers')}::integer[])
+      where ${condition} and notifications.type = 'chat_message'
         and read_at is null and rsvps.state = 'going'
-      order by user_id for update of notifications
+      order by notifications.plan_id, user_id for update of notifications
     ), changed as (
       -- Devices replace a displayed notification only when its id changes.
       update notifications set id = default, is_throttled = true, actor_id = previous.sender_id,
@@ -103,7 +98,24 @@ export const revertChatNotifications: (
       from previous where notifications.id = previous.id
       returning notifications.id, user_id
     )
-    ${buildChangedRowPublication('notification_statuses_changed')}`,
+    ${buildChangedRowPublication('notification_statuses_changed')}`;
+}
+
+export const revertChatNotifications: (
+  transaction: Transaction,
+  removal: {planId: string; sequenceNumbers: number[]},
+) => Promise<unknown> = defineStatement('revert_chat_notifications', bind =>
+  buildReversion(sql`notifications.plan_id = ${bind('planId')}
+    and message_sequence_number = any(${bind('sequenceNumbers')}::integer[])`),
+);
+
+/** Reverts the notifications that each user of a new block has of the other's messages. */
+export const revertBlockedChatNotifications: (
+  transaction: Transaction,
+  block: {userIds: string[]},
+) => Promise<unknown> = defineStatement('revert_blocked_chat_notifications', bind =>
+  buildReversion(sql`user_id = any(${bind('userIds')}::uuid[])
+    and actor_id = any(${bind('userIds')}::uuid[])`),
 );
 
 /** Writes what is due in the outbox. It never locks a plan against senders, so they do not wait for it. */
