@@ -118,6 +118,22 @@ it.each([
   expect(getRequestArgs(endpoints.cancelPlan)).toEqual({planId, isSeriesEnded});
 });
 
+it('stops a series from its cancelled week', async () => {
+  const cancelledWeek = {...AS_HOST, isWeekly: true, cancelledAt: PLAN.createdAt};
+  await renderDetail(cancelledWeek, {
+    cancelPlan: {...PLAN, ...cancelledWeek, isWeekly: false, version: 2},
+  });
+
+  await pressButton('Stop repeating');
+  await pressButton(
+    'Stop repeating',
+    within(screen.getAllByLabelText('Stop this weekly plan?')[0]),
+  );
+
+  expect(getRequestArgs(endpoints.cancelPlan)).toEqual({planId, isSeriesEnded: true});
+  expect(screen.queryByLabelText('Stop repeating')).toBeNull();
+});
+
 it('keeps the Host label beside an arrival status', async () => {
   await renderDetail({});
 

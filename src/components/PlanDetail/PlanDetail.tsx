@@ -30,6 +30,7 @@ import PlanHeading from './PlanHeading';
 import PlanInviteSheet from './PlanInviteSheet';
 import SafetyTips from './SafetyTips';
 import StopInvitationsButton from './StopInvitationsButton';
+import StopSeriesButton from './StopSeriesButton';
 import TimeAndPlaceCard from './TimeAndPlaceCard';
 import WrapUpCard from './WrapUpCard';
 import {usePlanSharing} from './usePlanSharing';
@@ -151,6 +152,9 @@ export default memo(function PlanDetail({
       )}
       {plan.isInvited && plan.groupId === null && role !== 'host' && (
         <StopInvitationsButton planId={plan.id} />
+      )}
+      {role === 'host' && plan.cancelledAt !== null && plan.isWeekly && !plan.hasSuccessor && (
+        <StopSeriesButton planId={plan.id} />
       )}
       <AskSheet plan={plan} {...getSheetProps('ask')} />
       {hasOpenedSheet && (
