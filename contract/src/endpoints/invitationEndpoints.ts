@@ -60,4 +60,12 @@ export const invitationEndpoints = {
     body: joinRequestInputSchema,
     response: acceptedInvitationSchema,
   },
+  createInvitationCapacityAlert: {
+    method: 'PUT',
+    path: '/invitations/:token/capacity-alert',
+    summary: 'Set a capacity alert on the plan of an invitation link, without taking a seat',
+    access: 'member',
+    status: 204,
+    params: invitationParamsSchema,
+  },
 } as const satisfies EndpointGroup;

@@ -49,6 +49,7 @@ PUT /plans/:planId/invitation                      401   403       403       200
 DELETE /plans/:planId/invitation                   401   403       403       403      403  404     404     404     401       403       204
 GET /invitations/:token                            200   200       200       200      200  404     404     404     401       200       200
 POST /invitations/:token/accept                    401   403       200       200      200  404     404     404     401       200       200
+PUT /invitations/:token/capacity-alert             401   403       204       204      204  404     404     404     401       204       204
 
 # Chat and photos                                  guest noProfile nonMember attendee left removed blocker blocked suspended moderator host
 GET /plans/:planId/messages                        401   403       403       200      403  404     404     404     401       403       200
@@ -160,6 +161,7 @@ POST /plans/:planId/join-requests/:userId/decline  401   403       403       404
 DELETE /plans/:planId/invitees/:userId             401   403       403       404      403     403        403         403  404     403      204
 DELETE /me/plan-invitations/:planId                401   204       204       404      204     204        204         204  404     204      204
 POST /invitations/:token/accept                    401   200       200       404      200     200        200         200  404     200      200
+PUT /invitations/:token/capacity-alert             401   204       204       404      204     204        204         204  404     204      204
 
 # Invite only [invite]                             guest nonMember requester declined invited linkHolder groupMember left blocked attendee host
 GET /plans                                         401   200       200       200      200     200        200         200  200     200      200
@@ -185,6 +187,7 @@ POST /plans/:planId/join                           401   404       404       403
 PUT /plans/:planId/capacity-alert                  401   404       404       404      204     204        204         204  404     204      204
 PUT /plans/:planId/invitation                      401   404       404       404      403     403        403         403  404     200      200
 POST /invitations/:token/accept                    401   200       200       404      200     200        200         200  404     200      200
+PUT /invitations/:token/capacity-alert             401   204       204       404      204     204        204         204  404     204      204
 POST /p/:id                                        401   404       404       404      303     303        303         303  404     303      303
 
 # Groups [invite]                                  guest nonMember requester declined invited linkHolder groupMember left blocked attendee host

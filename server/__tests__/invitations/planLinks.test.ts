@@ -100,6 +100,16 @@ it('keeps the note and the guests of a request when the link is accepted again w
   ).toMatchObject([body]);
 });
 
+it('sets a capacity alert by link without taking a free seat', async () => {
+  await friend.fetchBody(endpoints.createInvitationCapacityAlert, link);
+
+  expect(await friend.fetchBody(endpoints.getPlan, getParams(plan))).toMatchObject({
+    accessLevel: 'summary',
+    hasCapacityAlert: true,
+    goingCount: 1,
+  });
+});
+
 it('keeps summary access after a 409, until the link is reset', async () => {
   await friend.fetchBody(endpoints.acceptInvitation, link);
 

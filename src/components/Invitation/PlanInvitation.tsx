@@ -26,14 +26,15 @@ export default function PlanInvitation({
   const navigation = useAppNavigation();
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
-  const {sendAcceptance, isPending, failure} = useAcceptance(invitation);
+  const {sendAcceptance, setCapacityAlert, isPending, failure} = useAcceptance(invitation);
   const [input, setInput] = useScreenState('joinInput', EMPTY_JOIN_INPUT);
   const isRequest = isApprovalRequired(plan);
   const isFull = !isRequest && !hasRemainingCapacity(plan);
   const joinLabelKey = isFull ? 'capacityAlert.enable' : 'attendance.join';
 
   function submitInput(): void {
-    sendAcceptance({...input, alertPlanId: isFull ? plan.id : undefined});
+    if (isFull) setCapacityAlert(plan.id);
+    else sendAcceptance(input);
   }
 
   const footer = isLive ? (

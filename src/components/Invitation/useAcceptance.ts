@@ -1,8 +1,4 @@
-import {
-  hasRemainingCapacity,
-  type AcceptedInvitation,
-  type JoinRequestInput,
-} from '@nowish/contract';
+import type {AcceptedInvitation, JoinRequestInput} from '@nowish/contract';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {api} from '../../store/requests/api';
@@ -15,23 +11,18 @@ export interface InvitationProps {
   onStale: () => void;
 }
 
-interface AcceptanceInput extends JoinRequestInput {
-  /** Sets the capacity alert of this plan if it is full. The rejected acceptance gives access to it. */
-  alertPlanId?: string;
-}
-
 interface Acceptance {
-  sendAcceptance: (input?: AcceptanceInput) => void;
+  sendAcceptance: (input?: JoinRequestInput) => void;
+  setCapacityAlert: (planId: string) => void;
   isPending: boolean;
   failure: RequestFailure | undefined;
 }
 
-/** Accepts an invitation, then replaces the screen with its plan or group. */
+/** Accepts an invitation or sets its alert, then replaces the screen with its plan or group. */
 export function useAcceptance({token, onStale}: InvitationProps): Acceptance {
   const navigation = useAppNavigation();
   const acceptance = useCommand(api.acceptInvitation, {scope: token, failureDisplay: 'inline'});
-  const lookup = useCommand(api.getInvitation, {scope: token});
-  const capacityAlert = useCommand(api.createCapacityAlert, {scope: token});
+  const capacityAlert = useCommand(api.createInvitationCapacityAlert, {scope: token});
 
   function showPlan(planId: string): void {
     if (navigation.isFocused()) navigation.replace('PlanDetail', {planId});
@@ -42,31 +33,15 @@ export function useAcceptance({token, onStale}: InvitationProps): Acceptance {
     else if (group && navigation.isFocused()) navigation.replace('Group', {groupId: group.id});
   }
 
-  function sendAcceptance({alertPlanId: planId, ...input}: AcceptanceInput = {}): void {
-    function handleFailure(failure: RequestFailure): void {
-      if (planId && failure.code === 'PLAN_FULL')
-        capacityAlert.run({planId}, {onSuccess: () => showPlan(planId)});
-      else if (!isRetryableFailure(failure)) onStale();
-    }
-    const callbacks = {onSuccess: showTarget, onFailure: handleFailure};
-    if (!planId) return acceptance.run({token, ...input}, callbacks);
-    // No event updates an invitation, and an acceptance would take a seat that has opened meanwhile.
-    lookup.run(
-      {token},
-      {
-        onSuccess({plan}) {
-          if (plan?.id === planId && !hasRemainingCapacity(plan))
-            acceptance.run({token}, callbacks);
-          else onStale();
-        },
-        onFailure: handleFailure,
-      },
-    );
+  function onFailure(failure: RequestFailure): void {
+    if (!isRetryableFailure(failure)) onStale();
   }
 
   return {
-    sendAcceptance,
-    isPending: lookup.isPending || acceptance.isPending || capacityAlert.isPending,
+    sendAcceptance: input => acceptance.run({token, ...input}, {onSuccess: showTarget, onFailure}),
+    setCapacityAlert: planId =>
+      capacityAlert.run({token}, {onSuccess: () => showPlan(planId), onFailure}),
+    isPending: acceptance.isPending || capacityAlert.isPending,
     failure: capacityAlert.isPending ? undefined : acceptance.failure,
   };
 }

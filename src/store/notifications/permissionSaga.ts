@@ -21,7 +21,11 @@ const isPlanAction = isAnyOf(
 /** An alert is useless without permission, so it asks again for as long as the system allows. */
 function isAlertRequest(action: Action): boolean {
   return (
-    isAnyOf(api.createCapacityAlert.succeeded, api.setAvailability.succeeded)(action) ||
+    isAnyOf(
+      api.createCapacityAlert.succeeded,
+      api.createInvitationCapacityAlert.succeeded,
+      api.setAvailability.succeeded,
+    )(action) ||
     (api.updateCurrentUser.succeeded.match(action) && Boolean(action.payload.args.nearbyAlert))
   );
 }

@@ -2,7 +2,7 @@ import {endpoints} from '@nowish/contract';
 import type {FastifyInstance} from 'fastify';
 import {registerEndpoint} from '../../http/registerEndpoint';
 import {createGroupLink, createPlanLink, resetGroupLink, resetPlanLink} from './links';
-import {acceptInvitation, getInvitation} from './service';
+import {acceptInvitation, createCapacityAlertByLink, getInvitation} from './service';
 
 export function registerInvitationRoutes(app: FastifyInstance): void {
   registerEndpoint(app, endpoints.createPlanLink, ({context, params}) =>
@@ -29,5 +29,9 @@ export function registerInvitationRoutes(app: FastifyInstance): void {
 
   registerEndpoint(app, endpoints.acceptInvitation, ({context, params, body}) =>
     acceptInvitation(context, params.token, body),
+  );
+
+  registerEndpoint(app, endpoints.createInvitationCapacityAlert, ({context, params}) =>
+    createCapacityAlertByLink(context, params.token),
   );
 }
