@@ -107,8 +107,8 @@ export async function renderApp(
   });
   platform.tokenStore.tokens = user && {accessToken: 'access', refreshToken: 'refresh'};
   const signedInPhase = user?.displayName ? 'member' : 'profileSetup';
-  for (const [sliceName, data] of Object.entries(storedSlices)) storeSlice(sliceName, data);
   storeSlice('session', {user});
+  for (const [sliceName, data] of Object.entries(storedSlices)) storeSlice(sliceName, data);
   storeSlice('navigation', {
     pendingUrl: null,
     routesByPhase: {[user ? signedInPhase : 'guest']: [route]},

@@ -55,6 +55,7 @@ const errorDetailSchema = z.object({
   reason: errorReasonSchema.optional(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  email: z.string().optional().describe('With ACCOUNT_NOT_FOUND: the address in its stored form'),
 });
 export type ErrorDetail = z.infer<typeof errorDetailSchema>;
 

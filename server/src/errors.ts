@@ -17,6 +17,7 @@ interface ApiErrorDetails {
   issues?: readonly z.core.$ZodIssue[];
   retryAfterSeconds?: number;
   reason?: ErrorReason;
+  email?: string;
   /** Interpolated into the translated message. */
   messageValues?: Record<string, string>;
 }
@@ -69,11 +70,12 @@ function formatWait(waitSeconds: number | undefined, language: Language): string
 
 export function toErrorDetail({errorCode, details}: ApiError, language: Language): ErrorDetail {
   const t = getTranslator(language);
-  const {reason, messageValues, retryAfterSeconds} = details;
+  const {reason, email, messageValues, retryAfterSeconds} = details;
   const wait = errorCode === 'RATE_LIMITED' ? formatWait(retryAfterSeconds, language) : undefined;
   return {
     code: errorCode,
     ...(reason && {reason}),
+    ...(email && {email}),
     message: t(reason ? `errorReasons.${reason}` : `errors.${errorCode}`, {...messageValues, wait}),
     ...(details.issues && {
       fields: getFieldErrors(details.issues.slice(0, MAX_REPORTED_ISSUE_COUNT), t),

@@ -125,6 +125,16 @@ describe('POST /auth/verify', () => {
     expect((await verifyCode({...verification, intent: 'signUp'})).status).toBe(200);
   });
 
+  it('names the stored form of an address that has no account', async () => {
+    const email = 'missing@xn--bcher-kva.example';
+    const {body} = await startAuth('missing@bücher.example');
+    const {subject} = await server.inbox.waitForMail({to: 'missing@bücher.example'});
+
+    const {error} = await verifyCode({...body, code: subject.slice(0, 6)});
+
+    expect(error).toMatchObject({code: 'ACCOUNT_NOT_FOUND', email});
+  });
+
   it('accepts a code once under concurrent use', async () => {
     const verification = await requestCode(server);
 

@@ -43,7 +43,7 @@ export default function CodeEntryScreen({
   function handleFailure(nextFailure: RequestFailure): void {
     if (nextFailure.code === 'ACCOUNT_NOT_FOUND') {
       // The account of the expired session has been deleted since.
-      if (email === previousUser?.email) dispatch(signOutRequested());
+      if (previousUser && nextFailure.email === previousUser.email) dispatch(signOutRequested());
       return setIsAccountMissing(true);
     }
     setFailure(nextFailure);

@@ -34,7 +34,7 @@ export async function redeemSignInCode<Session>(
       await insertUserIfAbsent(transaction, {email, language, createdAt: now});
       user = await findUserByEmail(transaction, email);
     }
-    if (!user) throw new ApiError('ACCOUNT_NOT_FOUND');
+    if (!user) throw new ApiError('ACCOUNT_NOT_FOUND', {email});
     if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', getSuspensionDetails(config));
     return {
       session: await startSession(transaction, user.id),
