@@ -161,6 +161,20 @@ it("answers the server's resync after a random delay, for its scopes only", asyn
   expect(RESYNC_ENDPOINTS.filter(countRequests)).toEqual([endpoints.listChats]);
 });
 
+it('fetches the availability counts once per connection and per resync', async () => {
+  const emit = jest.spyOn(SocketClient.prototype, 'emit').mockReturnValue(new Promise(() => {}));
+  const countSubscriptions = () =>
+    emit.mock.calls.filter(([name]) => name === 'subscribe_availability').length;
+  await completeStart();
+  expect(countSubscriptions()).toBe(1);
+
+  await dispatchActions(DISCONNECTION, socketConnected());
+  expect(countSubscriptions()).toBe(2);
+
+  await dispatchActions(getServerEventAction('resync')({scopes: ['notifications'], maxDelayMs: 0}));
+  expect(countSubscriptions()).toBe(3);
+});
+
 it('repeats the requests that failed offline once, after the socket connects', async () => {
   request.mockRejectedValue(new ApiError({code: 'NETWORK_ERROR', message: 'No connection'}));
   await dispatchActions(sessionExpired(), sessionStarted(CURRENT_USER), probeFailed());

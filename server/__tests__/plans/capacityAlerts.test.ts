@@ -1,6 +1,7 @@
 import {endpoints, type Plan} from '@nowish/contract';
+import {connectRecorder} from '../realtime/SocketRecorder';
 import {createTestPlan, createTestUsers, setUpTestServer, type TestUser} from '../support';
-import {generatePlace, getParams, searchPlans} from './planRequests';
+import {generatePlace, getParams, getPlan, searchPlans} from './planRequests';
 
 const server = setUpTestServer();
 let host: TestUser;
@@ -92,4 +93,21 @@ it('rejects a subscription by a removed user or to a cancelled plan', async () =
   expect((await subscribers[0].call(endpoints.createCapacityAlert, getParams(plan))).status).toBe(
     410,
   );
+});
+
+it.each([
+  ['deleteCapacityAlert', 'createCapacityAlert'],
+  ['createCapacityAlert', 'deleteCapacityAlert'],
+] as const)('updates a device that was offline during %s', async (name, previousName) => {
+  const [user] = subscribers;
+  await user.fetchBody(endpoints[previousName], getParams(plan));
+  const {version, hasCapacityAlert} = await getPlan(user, plan);
+  await user.fetchBody(endpoints[name], getParams(plan));
+
+  const recorder = await connectRecorder(user.createDevice());
+  await recorder.emitEvent('subscribe_plans', {planIds: [plan.id], versions: {[plan.id]: version}});
+
+  const [{plans}] = await recorder.waitForEvents('plans_changed');
+  expect(plans).toMatchObject([{hasCapacityAlert: !hasCapacityAlert}]);
+  expect(plans[0].version).toBeGreaterThan(version);
 });

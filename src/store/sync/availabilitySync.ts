@@ -1,16 +1,25 @@
 import type {AvailabilityCounts} from '@nowish/contract';
-import {all, put, select, takeEvery} from 'typed-redux-saga';
+import {all, put, race, select, takeEvery} from 'typed-redux-saga';
 import {selectAvailabilitySubscription} from '../availability/selectors';
 import {availabilityCountsReceived} from '../availability/slice';
 import {api} from '../requests/api';
-import type {Saga} from '../sagaEffects';
+import {waitUntil, watchResync, type Saga} from '../sagaEffects';
 import {selectCurrentUser} from '../session/selectors';
 import {currentUserReceived} from '../session/slice';
 import {maintainSubscription} from '../socket/sagas';
+import {selectIsSocketConnected} from '../socket/selectors';
 import {takeEveryServerEvent} from './serverEvents';
 
 function* storeCounts(counts: AvailabilityCounts): Saga {
   yield* put(availabilityCountsReceived(counts));
+}
+
+/** Ends with the connection, because the next one causes a resync. */
+function* maintainCounts(): Saga {
+  yield* race([
+    maintainSubscription('subscribe_availability', selectAvailabilitySubscription, storeCounts),
+    waitUntil(state => !selectIsSocketConnected(state)),
+  ]);
 }
 
 function* clearAvailability(): Saga {
@@ -20,7 +29,7 @@ function* clearAvailability(): Saga {
 
 export function* availabilitySyncSaga(): Saga {
   yield* all([
-    maintainSubscription('subscribe_availability', selectAvailabilitySubscription, storeCounts),
+    watchResync(maintainCounts, {scope: 'notifications'}),
     takeEveryServerEvent('availability_changed', storeCounts),
     takeEvery(api.setAvailability.succeeded.match, ({payload}) =>
       put(currentUserReceived(payload.result)),

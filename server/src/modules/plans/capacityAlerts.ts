@@ -1,9 +1,21 @@
-import {assertPlanVisible, lockPlanAsUser} from '../../access/planAccess';
+import {lockPlanAsUser} from '../../access/planAccess';
 import type {RequestContext} from '../../context';
+import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {publishPlanViewerChange} from '../../events/publishEvent';
 import {assertPlanLive} from './planAction';
+import {savePlanChange} from './queries';
 import {deleteCapacityAlerts, insertCapacityAlert, isPlanUser} from './waitingQueries';
+
+/** The new version outdates the copy on an offline device. Nobody else needs an event. */
+async function publishAlertChange(
+  transaction: Transaction,
+  {planId, userId}: {planId: string; userId: string},
+  now: Date,
+): Promise<void> {
+  await savePlanChange(transaction, planId, {}, now);
+  await publishPlanViewerChange(transaction, planId, [userId]);
+}
 
 export function createCapacityAlert(
   {database, userId, now}: RequestContext,
@@ -14,17 +26,17 @@ export function createCapacityAlert(
     assertPlanLive(plan, now);
     if (rsvpState === 'going') return;
     await insertCapacityAlert(transaction, {planId, userId, createdAt: now});
-    await publishPlanViewerChange(transaction, planId, [userId]);
+    await publishAlertChange(transaction, {planId, userId}, now);
   });
 }
 
 export function deleteCapacityAlert(
-  {database, userId}: RequestContext,
+  {database, userId, now}: RequestContext,
   planId: string,
 ): Promise<void> {
   return runTransaction(database, async transaction => {
-    await assertPlanVisible(transaction, planId, userId);
+    await lockPlanAsUser(transaction, planId, userId);
     await deleteCapacityAlerts(transaction, isPlanUser({planId, userId}));
-    await publishPlanViewerChange(transaction, planId, [userId]);
+    await publishAlertChange(transaction, {planId, userId}, now);
   });
 }
