@@ -186,6 +186,43 @@ it('shows an arrival status once, in the row above the chat', async () => {
   expect(within(screen.getByLabelText('Messages')).queryByText(/Running late/)).toBeNull();
 });
 
+it.each([
+  ['is in another excerpt', 100],
+  ['is already loaded', 502],
+])('shows the second of two quoted messages that %s', async (_, secondNumber) => {
+  const createReply = (sequenceNumber, quotedNumber) => {
+    const {id, sender} = createMessage(quotedNumber);
+    const text = `Quote ${quotedNumber}`;
+    return createMessage(sequenceNumber, {
+      replyTo: {id, sequenceNumber: quotedNumber, sender, text, hasPhoto: false},
+    });
+  };
+  const createPage = items => ({
+    ...createMessagePage(items),
+    hasMore: true,
+    latestSequenceNumber: 503,
+    lastReadSequenceNumber: 503,
+  });
+  const latestMessages = [
+    createMessage(501),
+    createReply(502, 300),
+    createReply(503, secondNumber),
+  ];
+  const listMessages = ({afterSequenceNumber, beforeSequenceNumber}) => {
+    if (!afterSequenceNumber && !beforeSequenceNumber) return createPage(latestMessages);
+    if ([80, 280].includes(afterSequenceNumber))
+      return createPage([createMessage(afterSequenceNumber + 20)]);
+    throw new ApiError({code: 'NOT_FOUND', message: 'No adjacent page'});
+  };
+  await renderChat([], {responses: {listMessages}});
+
+  fireEvent.press(screen.getByText('Quote 300'));
+  fireEvent.press(screen.getByText(`Quote ${secondNumber}`));
+  await flushUpdates();
+
+  expect(screen.getByText(`Message ${secondNumber}`)).toBeOnTheScreen();
+});
+
 it('omits an erased place name from the header', async () => {
   const plan = {...PLAN, cancelledAt: PLAN.createdAt, place: {...PLAN.place, name: ''}};
 

@@ -50,23 +50,30 @@ export function useScrollTarget(
     ? sequenceNumber > excerpt.afterSequenceNumber &&
       sequenceNumber <= (excerpt.messages.at(-1)?.sequenceNumber ?? 0)
     : isInHistory;
-  const isMissing = target !== null && !isShown && !isFetched;
+  // The page of an earlier target replaces the shown messages when it arrives.
+  const isMissing = target !== null && (excerptPage.isPending || (!isShown && !isFetched));
 
   const loadTarget = useEffectEvent(() => {
     const replaceList = (): void =>
-      setRequest(request => ({...request, isFetched: true, listKey: request.listKey + 1}));
+      setRequest(request => ({
+        ...request,
+        isFetched: request.target === target,
+        listKey: request.listKey + 1,
+      }));
+    const dropTarget = (): void =>
+      setRequest(request => (request.target === target ? {...request, target: null} : request));
     if (isInHistory) {
       dispatch(excerptClosed(planId));
       replaceList();
     } else {
       excerptPage.run(
         {planId, afterSequenceNumber: Math.max(0, sequenceNumber - CONTEXT_MESSAGE_COUNT)},
-        {onSuccess: replaceList, onFailure: () => setTarget(null)},
+        {onSuccess: replaceList, onFailure: dropTarget},
       );
     }
   });
   // Until the marker is final, the newest page may still replace the history and drop an excerpt.
-  const isLoadable = isMissing && marker.isFinal;
+  const isLoadable = isMissing && marker.isFinal && !excerptPage.isPending;
   useEffect(() => {
     if (isLoadable) loadTarget();
   }, [isLoadable]);
