@@ -11,7 +11,7 @@ interface BatchQueueOptions<Item> {
 
 export interface BatchQueue<Item> {
   push(this: void, item: Item): void;
-  /** Resolves when every item that was pushed before this call has been processed. */
+  /** Stops applying `intervalMs`, and resolves when every item pushed so far has been processed. */
   flush(): Promise<void>;
   /** Discards the waiting items, and resolves when the batch in progress has finished. */
   close(): Promise<void>;
@@ -21,6 +21,7 @@ export interface BatchQueue<Item> {
 export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQueue<Item> {
   const {processBatch, onError, maxBatchSize, intervalMs} = options;
   let isClosed = false;
+  let isFlushing = false;
   let latestPush: Promise<void> = Promise.resolve();
 
   async function runBatch(items: Item[]): Promise<void> {
@@ -30,7 +31,7 @@ export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQ
     } catch (error) {
       onError(error, items);
     }
-    if (intervalMs === undefined) return;
+    if (intervalMs === undefined || isFlushing) return;
     queue.pause();
     setTimeout(() => queue.resume(), Math.max(0, startMs + intervalMs - performance.now())).unref();
   }
@@ -40,7 +41,11 @@ export function createBatchQueue<Item>(options: BatchQueueOptions<Item>): BatchQ
     push(item) {
       if (!isClosed) latestPush = queue.push(item);
     },
-    flush: () => latestPush,
+    flush() {
+      isFlushing = true;
+      queue.resume();
+      return latestPush;
+    },
     async close() {
       isClosed = true;
       queue.kill();

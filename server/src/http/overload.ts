@@ -1,16 +1,26 @@
+import {SECOND_MS} from '@nowish/contract';
 import type pg from 'pg';
 import {ApiError} from '../errors';
 
 /** Holds the connections of every client after a restart. Linux caps it at `net.core.somaxconn`. */
 export const LISTEN_BACKLOG = 16_384;
-export const MAX_WAITING_QUERY_COUNT = 600;
+/** The number of queries that may wait for a connection during a burst, and after it. */
+export const WAITING_QUERY_LIMITS = {burst: 600, sustained: 100};
+export const MAX_BURST_DURATION_MS = SECOND_MS;
 const RETRY_AFTER_SECONDS = 2;
+
+const burstStartTimesByPool = new WeakMap<pg.Pool, number>();
 
 /**
  * Rejects new work while too many queries wait for a connection. That queue grows whether the
  * database or the event loop is saturated, and drains as soon as the load ends.
  */
 export function assertNotOverloaded(pool: pg.Pool): void {
-  if (pool.waitingCount > MAX_WAITING_QUERY_COUNT)
+  if (pool.waitingCount === 0) return void burstStartTimesByPool.delete(pool);
+  const nowMs = performance.now();
+  const burstStartMs = burstStartTimesByPool.get(pool) ?? nowMs;
+  burstStartTimesByPool.set(pool, burstStartMs);
+  const isSustained = nowMs - burstStartMs > MAX_BURST_DURATION_MS;
+  if (pool.waitingCount > WAITING_QUERY_LIMITS[isSustained ? 'sustained' : 'burst'])
     throw new ApiError('SERVICE_UNAVAILABLE', {retryAfterSeconds: RETRY_AFTER_SECONDS});
 }

@@ -1,8 +1,9 @@
 import {SECOND_MS} from '@nowish/contract';
 import {addToMultimap} from '../collections';
 import {createOperationContext} from '../context';
-import {findPlanViews, type PlanViews} from '../modules/plans/planViews';
+import {findPlanViews, type PlanView, type PlanViews} from '../modules/plans/planViews';
 import type {Delivery, DeliveryContext} from './delivery';
+import {createPlanOutbox, type PlanOutbox} from './planOutbox';
 import {
   getSubscribedPlans,
   groupChangesByPlan,
@@ -17,6 +18,7 @@ import {emitPlanUpdates, type PlanUpdate} from './planUpdates';
 import {getRoomSockets, getUserSockets, type ClientSocket} from './sockets';
 import {spreadSends} from './spreadSends';
 
+const MATCHING_DURATION_MS = 500;
 const VIEW_REQUEST_INTERVAL_MS = 100;
 const VIEW_REQUEST_BATCH_SIZE = 2000;
 
@@ -29,7 +31,7 @@ interface ViewRequest {
   heldVersion?: number;
 }
 
-/** What changed while a batch was being sent, and so reaches its user in a newer event. */
+/** What changed while a batch was being read, and so reaches its user in a newer event. */
 interface SupersededViews {
   userIdsByPlanId: Map<string, Set<string>>;
   resyncedUserIds: Set<string>;
@@ -55,9 +57,17 @@ function hadAccess({data}: ClientSocket, plan: ChangedPlan): boolean {
   );
 }
 
-/** Emits at most one `plans_changed` per socket. The number of sockets adds no query. */
+/** False if other people's joins and leaves changed no more than who is going. */
+function isUrgent({isAttendanceOnly}: ChangedPlan, view: PlanView | null): boolean {
+  if (!isAttendanceOnly || !view) return true;
+  const {rsvpState, goingCount, capacity} = view.plan;
+  return rsvpState === 'going' || goingCount === capacity;
+}
+
+/** Adds each socket's view of the changed plans to `outbox`. The number of sockets adds no query. */
 async function deliverPlanChanges(
   context: DeliveryContext,
+  outbox: PlanOutbox,
   changes: PlanChange[],
   {userIdsByPlanId, resyncedUserIds}: SupersededViews,
 ): Promise<void> {
@@ -65,27 +75,19 @@ async function deliverPlanChanges(
   const planViews = await loadPlanViews(context, changes);
   const plansByRoom = indexPlansByRoom(groupChangesByPlan(changes, planViews));
 
-  function getUpdates(socket: ClientSocket): PlanUpdate[] {
-    const {userId, subscribedPlans} = socket.data;
-    const updates: PlanUpdate[] = [];
-    if (resyncedUserIds.has(userId)) return updates;
+  function addUpdates(socket: ClientSocket): void {
+    const {userId} = socket.data;
+    if (resyncedUserIds.has(userId)) return;
     for (const plan of getSubscribedPlans(socket, plansByRoom)) {
       const planId = plan.views.id;
       if (!isRecipient(socket, plan) || userIdsByPlanId.get(planId)?.has(userId)) continue;
       const view = plan.views.getView(userId);
-      if (view || hadAccess(socket, plan))
-        updates.push({planId, view, isWhole: subscribedPlans?.has(planId) ?? false});
+      if (view || hadAccess(socket, plan)) outbox.add(socket, planId, view, isUrgent(plan, view));
     }
-    return updates;
   }
 
   const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
-  await spreadSends([...candidates], sockets =>
-    emitPlanUpdates(
-      io,
-      sockets.map(socket => [socket, getUpdates(socket)]),
-    ),
-  );
+  await spreadSends([...candidates], sockets => sockets.forEach(addUpdates), MATCHING_DURATION_MS);
 }
 
 /** A missing plan and a hidden one get the same answer. */
@@ -109,13 +111,16 @@ async function deliverViews(context: DeliveryContext, requests: ViewRequest[]): 
 
 export function createPlanDelivery(context: DeliveryContext): Delivery {
   const {io, createQueue} = context;
+  const outbox = createPlanOutbox(context);
   let superseded: SupersededViews | null = null;
   const planChanges = createQueue<PlanChange>({
     scope: 'plans',
     intervalMs: SECOND_MS,
     async processBatch(changes) {
       superseded = {userIdsByPlanId: new Map(), resyncedUserIds: new Set()};
-      await deliverPlanChanges(context, changes, superseded).finally(() => (superseded = null));
+      await deliverPlanChanges(context, outbox, changes, superseded).finally(
+        () => (superseded = null),
+      );
     },
   });
   const viewRequests = createQueue<ViewRequest>({
@@ -128,6 +133,7 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
   function requestViews(planId: string, userIds: string[], isRsvpChange: boolean): void {
     for (const socket of getUserSockets(io, userIds)) {
       if (superseded) addToMultimap(superseded.userIdsByPlanId, planId, socket.data.userId);
+      outbox.discard(socket, planId);
       viewRequests.push({socket, planId, isRsvpChange});
     }
   }
@@ -143,6 +149,7 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
       plan_viewers_changed: ({planId, userIds}) => requestViews(planId, userIds, false),
       blocks_changed({userIds}) {
         for (const userId of userIds) superseded?.resyncedUserIds.add(userId);
+        for (const socket of getUserSockets(io, userIds)) outbox.discard(socket);
       },
     },
     onMissedEvents(events, recipients) {
@@ -153,7 +160,11 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
       }
     },
     onClientEvent: {
-      subscribe_area: subscribeToArea,
+      subscribe_area(socket, area) {
+        // No later change would correct an unsent pin outside the new area.
+        outbox.send([socket]);
+        subscribeToArea(socket, area);
+      },
       subscribe_plans(socket, {planIds, versions = {}}) {
         subscribeToPlans(socket, planIds);
         for (const planId of new Set(planIds)) {

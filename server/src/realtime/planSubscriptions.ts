@@ -32,6 +32,8 @@ export interface ChangedPlan {
   positions: Coordinates[];
   previousAudiences: Audience[];
   rsvpUserIds: Set<string>;
+  /** Every change is a join or a leave of someone other than the host, and none is replayed. */
+  isAttendanceOnly: boolean;
   /** Null if a change is for every subscriber. */
   recipientSets: Set<ReadonlySet<ClientSocket>> | null;
 }
@@ -62,6 +64,7 @@ export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]
         positions: [views.position],
         previousAudiences: [],
         rsvpUserIds: new Set(),
+        isAttendanceOnly: true,
         recipientSets: new Set(),
       },
     ]),
@@ -71,6 +74,7 @@ export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]
     if (!plan) continue;
     if (recipients) plan.recipientSets?.add(recipients);
     else plan.recipientSets = null;
+    if (!userId || userId === plan.views.hostId || recipients) plan.isAttendanceOnly = false;
     if (userId) plan.rsvpUserIds.add(userId);
     if (previousAudience) plan.previousAudiences.push(previousAudience);
     if (!previousGeohash) continue;

@@ -4,7 +4,7 @@ import {splitIntoChunks} from '../collections';
 const CHUNK_SIZE = 100;
 // Fewer chunks take a proportional part of the duration.
 const FULL_DURATION_CHUNK_COUNT = 50;
-// A change waits for at most two batches, and must reach an open map within 3 seconds.
+// A change waits for at most two batches, and must arrive within 3 seconds.
 const DEFAULT_DURATION_MS = 1250;
 
 /** Calls `sendChunk` for chunks of `recipients` within `maxDurationMs`, so that requests run between them. */

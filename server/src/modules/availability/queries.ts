@@ -1,5 +1,6 @@
 import {KM_PER_LATITUDE_DEGREE, LIMITS, type Category, type Coordinates} from '@nowish/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
+import {defineBatchedStatement} from '../../db/batchedStatement';
 import {buildDistanceKm} from '../../db/geography';
 import {defineStatement} from '../../db/statement';
 import {buildPublication} from '../../events/publishEvent';
@@ -36,8 +37,10 @@ export function isCellInRange(
 }
 
 /** Reads the stored counts, less the availabilities that expired since the last sweep. */
-export const selectCountsInRange = defineStatement<Coordinates & {now: Date}, CountRow>(
+export const selectCountsInRange = defineBatchedStatement<Coordinates & {now: Date}, CountRow>(
   'select_availability_counts',
+  // Every client subscribes again after a restart.
+  {parameterTypes: {lat: 'float8', lng: 'float8', now: 'timestamptz'}, maxBatchSize: 50},
   bind => {
     const isInRange = isCellInRange({lat: bind('lat'), lng: bind('lng')});
     return sql`

@@ -27,6 +27,7 @@ export interface PlanChanges {
 /** What every user sees of one plan. */
 export interface PlanViews {
   id: string;
+  hostId: string | null;
   /** The position that searches match. */
   position: Coordinates;
   /** Null without access. Users who see the same thing get the same object. */
@@ -107,6 +108,7 @@ function createPlanViews(
   const getRow = (userId: string): ViewerSetRow => rowsByUserId?.get(userId) ?? outsiderRow;
   return {
     id: outsiderRow.id,
+    hostId: outsiderRow.hostId,
     position: {lat: outsiderRow.searchLat, lng: outsiderRow.searchLng},
     getView(userId) {
       const row = getRow(userId);
