@@ -5,8 +5,10 @@ import {
   startTestInstance,
   waitUntil,
 } from '../../../server/__tests__/support';
+import SocketClient from '../../../src/services/SocketClient';
 import {selectIsOffline} from '../../../src/store/connectivity/selectors';
 import {api} from '../../../src/store/requests/api';
+import {selectUnsavedLocale} from '../../../src/store/session/selectors';
 import {selectIsSocketConnected} from '../../../src/store/socket/selectors';
 import {getMessageTexts, openChat, sendMessages} from '../../support/chatActions';
 import {setUpTestApps} from '../../support/testApp';
@@ -37,12 +39,24 @@ beforeEach(async () => {
   let user;
   [host, user] = await createTestUsers(server, 2);
   planId = (await createTestPlan(host, {attendees: [user]})).id;
+  const emit = jest.spyOn(SocketClient.prototype, 'emit');
   app = await startTestApp({user});
   await openChat(app, planId);
-  await waitUntil(() => ['/me/chats', '/me/notifications'].every(path => getRequestedPaths().includes(path)));
+  // A request or an event of the launch that overlapped the restart would discard the token.
+  await app.waitForState(
+    state => state.explore.loadedArea && !selectUnsavedLocale(state).hourCycle,
+  );
+  await waitUntil(() =>
+    ['/me', '/me/notifications'].every(path => getRequestedPaths().includes(path)),
+  );
+  await waitUntil(() => emit.mock.calls.some(([, payload]) => payload.planIds?.includes(planId)));
+  await Promise.allSettled(emit.mock.results.map(({value}) => value));
 });
 
-afterEach(() => instance.close());
+afterEach(() => {
+  jest.restoreAllMocks();
+  return instance.close();
+});
 
 it('continues after a restart with no request, and with its chat still live', async () => {
   await restartInstance();

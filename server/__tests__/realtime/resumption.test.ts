@@ -15,7 +15,10 @@ import {connectRecorder, type SocketRecorder} from './SocketRecorder';
 const server = setUpTestServer();
 
 /** Connects to another instance, runs `prepare`, and shuts that instance down. */
-async function connectUntilRestart(user: TestUser, prepare?: (recorder: SocketRecorder) => unknown) {
+async function connectUntilRestart(
+  user: TestUser,
+  prepare?: (recorder: SocketRecorder) => unknown,
+) {
   const instance = await startTestInstance(server);
   const recorder = await connectRecorder(user.createDevice(instance));
   await prepare?.(recorder);
@@ -49,9 +52,11 @@ it('restores the area, the plans and the room, with nothing to refetch', async (
   await hostSocket.sendText(plan, 'After');
   expect(getTexts(await recorder.waitForEvents('message'))).toEqual(['After']);
   const nearbyPlan = await createTestPlan(await createTestUser(server), {place});
-  await host.fetchBody(endpoints.updatePlan, {params, body: {pitch: 'Edited'}});
+  await host.fetchBody(endpoints.updatePlan, {params, body: {pitch: 'An edited pitch'}});
   await waitUntil(() => getChanges(recorder, 'planIds').includes(nearbyPlan.id));
-  await waitUntil(() => getChanges(recorder, 'plans').some(({pitch}) => pitch === 'Edited'));
+  await waitUntil(() =>
+    getChanges(recorder, 'plans').some(({pitch}) => pitch === 'An edited pitch'),
+  );
 });
 
 it('delivers the events that are still queued before it announces the restart', async () => {
@@ -64,7 +69,9 @@ it('delivers the events that are still queued before it announces the restart', 
   });
 
   expect(recorder.events.at(-1)?.name).toBe('restarting');
-  expect(recorder.getPayloads('chats_changed').at(-1)?.chats[0].lastMessage?.text).toBe('Coalesced');
+  expect(recorder.getPayloads('chats_changed').at(-1)?.chats[0].lastMessage?.text).toBe(
+    'Coalesced',
+  );
 });
 
 it('replays the missed plan changes that the user may see, to no other socket', async () => {
@@ -117,7 +124,11 @@ it.each<[string, string[], (chat: Chat) => Promise<unknown>]>([
     [...RESYNC_SCOPES],
     ({host, params}) => host.fetchBody(endpoints.cancelPlan, {params}),
   ],
-  ['a crash of PostgreSQL', [...RESYNC_SCOPES], () => sql`truncate event_log`.execute(server.database)],
+  [
+    'a crash of PostgreSQL',
+    [...RESYNC_SCOPES],
+    () => sql`truncate event_log`.execute(server.database),
+  ],
 ])('names what to refetch after %s', async (_name, expectedScopes, causeChange) => {
   const chat = await createTestChat(server);
   const {announcement} = await connectUntilRestart(chat.attendee);

@@ -5,9 +5,9 @@ import {findPlanViews, type PlanView, type PlanViews} from '../modules/plans/pla
 import type {Delivery, DeliveryContext} from './delivery';
 import {createPlanOutbox, type PlanOutbox} from './planOutbox';
 import {
+  getCandidateSockets,
   getSubscribedPlans,
-  groupChangesByPlan,
-  indexPlansByRoom,
+  indexChanges,
   isRecipient,
   subscribeToArea,
   subscribeToPlans,
@@ -15,7 +15,7 @@ import {
   type PlanChange,
 } from './planSubscriptions';
 import {emitPlanUpdates, type PlanUpdate} from './planUpdates';
-import {getRoomSockets, getUserSockets, type ClientSocket} from './sockets';
+import {getUserSockets, type ClientSocket} from './sockets';
 import {spreadSends} from './spreadSends';
 
 const MATCHING_DURATION_MS = 500;
@@ -71,14 +71,12 @@ async function deliverPlanChanges(
   changes: PlanChange[],
   {userIdsByPlanId, resyncedUserIds}: SupersededViews,
 ): Promise<void> {
-  const {io} = context;
-  const planViews = await loadPlanViews(context, changes);
-  const plansByRoom = indexPlansByRoom(groupChangesByPlan(changes, planViews));
+  const index = indexChanges(changes, await loadPlanViews(context, changes));
 
   function addUpdates(socket: ClientSocket): void {
     const {userId} = socket.data;
     if (resyncedUserIds.has(userId)) return;
-    for (const plan of getSubscribedPlans(socket, plansByRoom)) {
+    for (const plan of getSubscribedPlans(socket, index)) {
       const planId = plan.views.id;
       if (!isRecipient(socket, plan) || userIdsByPlanId.get(planId)?.has(userId)) continue;
       const view = plan.views.getView(userId);
@@ -86,8 +84,8 @@ async function deliverPlanChanges(
     }
   }
 
-  const candidates = new Set([...plansByRoom.keys()].flatMap(room => getRoomSockets(io, room)));
-  await spreadSends([...candidates], sockets => sockets.forEach(addUpdates), MATCHING_DURATION_MS);
+  const candidates = getCandidateSockets(context.io, index);
+  await spreadSends(candidates, sockets => sockets.forEach(addUpdates), MATCHING_DURATION_MS);
 }
 
 /** A missing plan and a hidden one get the same answer. */

@@ -9,7 +9,14 @@ import {
 import ngeohash from 'ngeohash';
 import {addToMultimap} from '../collections';
 import type {PlanViews} from '../modules/plans/planViews';
-import {getLatitudeRoom, getPlanRoom, type ClientSocket, type Room} from './sockets';
+import {
+  getLatitudeRoom,
+  getPlanRoom,
+  getRoomSockets,
+  type ClientSocket,
+  type Room,
+  type SocketServer,
+} from './sockets';
 
 const MAX_RADIUS_DEGREES = Math.ceil(LIMITS.radiusKm.max / KM_PER_LATITUDE_DEGREE);
 // A position that is decoded from a 9-character geohash is up to 4 m from the original.
@@ -38,7 +45,11 @@ export interface ChangedPlan {
   recipientSets: Set<ReadonlySet<ClientSocket>> | null;
 }
 
-export type PlansByRoom = Map<Room, Set<ChangedPlan>>;
+export interface ChangedPlanIndex {
+  plansById: Map<string, ChangedPlan>;
+  /** Has each plan under every band of latitude in which an area that contains it can be centred. */
+  plansByRoom: Map<Room, Set<ChangedPlan>>;
+}
 
 export function subscribeToArea(socket: ClientSocket, area: SearchArea): void {
   if (socket.data.area) void socket.leave(getLatitudeRoom(socket.data.area.lat));
@@ -55,7 +66,10 @@ export function subscribeToPlans(socket: ClientSocket, planIds: string[]): void 
   socket.data.subscribedPlans = plans;
 }
 
-export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]): ChangedPlan[] {
+function groupChangesByPlan(
+  changes: PlanChange[],
+  planViews: PlanViews[],
+): Map<string, ChangedPlan> {
   const plansById = new Map<string, ChangedPlan>(
     planViews.map(views => [
       views.id,
@@ -81,21 +95,30 @@ export function groupChangesByPlan(changes: PlanChange[], planViews: PlanViews[]
     const {latitude, longitude} = ngeohash.decode(previousGeohash);
     plan.positions.push({lat: latitude, lng: longitude});
   }
-  return [...plansById.values()];
+  return plansById;
 }
 
 /** Bands of latitude need no special case at the antimeridian or the poles. */
-export function indexPlansByRoom(plans: ChangedPlan[]): PlansByRoom {
-  const plansByRoom: PlansByRoom = new Map();
-  for (const plan of plans) {
-    addToMultimap(plansByRoom, getPlanRoom(plan.views.id), plan);
+export function indexChanges(changes: PlanChange[], planViews: PlanViews[]): ChangedPlanIndex {
+  const plansById = groupChangesByPlan(changes, planViews);
+  const plansByRoom = new Map<Room, Set<ChangedPlan>>();
+  for (const plan of plansById.values()) {
     for (const {lat} of plan.positions) {
       for (let offset = -MAX_RADIUS_DEGREES; offset <= MAX_RADIUS_DEGREES; offset++) {
         addToMultimap(plansByRoom, getLatitudeRoom(lat + offset), plan);
       }
     }
   }
-  return plansByRoom;
+  return {plansById, plansByRoom};
+}
+
+/** Returns every socket for which `getSubscribedPlans` can return a plan. */
+export function getCandidateSockets(
+  io: SocketServer,
+  {plansById, plansByRoom}: ChangedPlanIndex,
+): ClientSocket[] {
+  const rooms = [...plansByRoom.keys(), ...[...plansById.keys()].map(getPlanRoom)];
+  return [...new Set(rooms.flatMap(room => getRoomSockets(io, room)))];
 }
 
 function isPlanInArea({positions}: ChangedPlan, area: SearchArea): boolean {
@@ -107,15 +130,18 @@ function isPlanInArea({positions}: ChangedPlan, area: SearchArea): boolean {
 /** Returns the changed plans that are in the socket's area or among its subscribed plans. */
 export function getSubscribedPlans(
   {data}: ClientSocket,
-  plansByRoom: PlansByRoom,
-): Set<ChangedPlan> {
-  const plans = new Set<ChangedPlan>();
-  if (data.area) {
-    for (const plan of plansByRoom.get(getLatitudeRoom(data.area.lat)) ?? [])
-      if (isPlanInArea(plan, data.area)) plans.add(plan);
+  {plansById, plansByRoom}: ChangedPlanIndex,
+): ChangedPlan[] {
+  const {area, subscribedPlans} = data;
+  const plans: ChangedPlan[] = [];
+  if (area) {
+    for (const plan of plansByRoom.get(getLatitudeRoom(area.lat)) ?? [])
+      if (isPlanInArea(plan, area)) plans.push(plan);
   }
-  for (const planId of data.subscribedPlans?.keys() ?? [])
-    for (const plan of plansByRoom.get(getPlanRoom(planId)) ?? []) plans.add(plan);
+  for (const planId of subscribedPlans?.keys() ?? []) {
+    const plan = plansById.get(planId);
+    if (plan && !plans.includes(plan)) plans.push(plan);
+  }
   return plans;
 }
 

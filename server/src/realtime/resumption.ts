@@ -14,6 +14,7 @@ import {getAllSockets, type ClientSocket, type SocketServer} from './sockets';
 
 const BATCH_INTERVAL_MS = SECOND_MS / 2;
 const FLUSH_TIMEOUT_MS = 4 * SECOND_MS;
+const CLOSE_TIMEOUT_MS = SECOND_MS;
 
 interface ResumeRequest {
   socket: ClientSocket;
@@ -70,6 +71,12 @@ export function createResumption(
     }
   }
 
+  /** Closing a connection, unlike the engine, first writes its buffered packets. */
+  function closeWithToken(socket: ClientSocket, position: LogPosition): Promise<unknown> {
+    socket.emit('restarting', {resumeToken: createResumeToken(config, socket, position)});
+    return new Promise(resolve => socket.conn.once('close', resolve).close());
+  }
+
   return {
     clientEventHandlers: {
       async resume(socket, {resumeToken}) {
@@ -87,10 +94,11 @@ export function createResumption(
         flushEvents(listener),
         sleep(FLUSH_TIMEOUT_MS, undefined, {ref: false}),
       ]);
-      for (const socket of sockets) {
-        if (position && !hasPendingResync(socket))
-          socket.emit('restarting', {resumeToken: createResumeToken(config, socket, position)});
-      }
+      if (!position) return;
+      const closePromises = [...sockets]
+        .filter(socket => socket.connected && !hasPendingResync(socket))
+        .map(socket => closeWithToken(socket, position));
+      await Promise.race([Promise.all(closePromises), sleep(CLOSE_TIMEOUT_MS, null, {ref: false})]);
     },
     close: () => queue.close(),
   };
