@@ -92,6 +92,19 @@ it('sets the alert of an invitation with no request that could take a seat', asy
   expect(screen.getByText('Join')).toBeOnTheScreen();
 });
 
+it('withdraws the Retry of a join once its event arrives', async () => {
+  const {emitServerEvent} = await renderApp(
+    {name: 'PlanDetail', params: {planId}},
+    {plan: {...PLAN, ...OUTSIDER_FIELDS}, responses: {joinPlan: createResponseSequence('TIMEOUT')}},
+  );
+  await pressButton('Join');
+  expect(screen.getByText('Retry')).toBeOnTheScreen();
+
+  await emitServerEvent('rsvp_changed', {planId, plan: {...PLAN, version: PLAN.version + 1}});
+
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 it('leaves a group on Retry after a lost response', async () => {
   await renderApp(
     {name: 'Group', params: {groupId: GROUP.id}},

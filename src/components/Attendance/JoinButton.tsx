@@ -4,8 +4,9 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector, useAppStore} from '../../hooks/useStore';
 import {selectIsOffline} from '../../store/connectivity/selectors';
+import {selectPlan} from '../../store/plans/selectors';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import Button from '../shared/Button';
@@ -35,6 +36,8 @@ export default function JoinButton({
   const isLive = useIsPlanLive(plan);
   const isOffline = useAppSelector(selectIsOffline);
   const join = useCommand(api.joinPlan, {scope: plan.id});
+  const store = useAppStore();
+  const isGoing = (): boolean => selectPlan(store.getState(), plan.id)?.rsvpState === 'going';
   const isCompact = size === 'compact';
 
   if (!isLive) return null;
@@ -65,7 +68,7 @@ export default function JoinButton({
       size={size}
       isBusy={join.isPending}
       isDisabled={isOffline}
-      onPress={() => join.run({planId: plan.id, guestCount})}
+      onPress={() => join.run({planId: plan.id, guestCount}, {isApplied: isGoing})}
     />
   );
 }

@@ -5,7 +5,7 @@ import {getBackoffDelayMs, isRetryableFailure} from '../../utils/retry';
 import {selectIsOffline} from '../connectivity/selectors';
 import {accountCleared, resyncRequested} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
-import {noticeShown} from '../notices/slice';
+import {noticeDismissed, noticeShown} from '../notices/slice';
 import {getServices, toRequestFailure, waitUntil, type Saga} from '../sagaEffects';
 import {selectIsSocketConnected} from '../socket/selectors';
 import type {Request, RequestOutcome} from './createRequest';
@@ -136,9 +136,17 @@ function* runCommand<Args, Result>(command: CommandInvocation<Args, Result>): Sa
   // After UNAUTHENTICATED, the sign-in screen explains the expired session.
   if (command.failureDisplay === 'inline' || failure.code === 'UNAUTHENTICATED') return;
   const notice = {message: getFailureMessage(failure)};
-  if (!isRetryableFailure(failure)) yield* put(noticeShown(notice));
-  else if (yield* showActionNotice({...notice, actionLabel: i18n.t('common.retry')}))
-    yield* runCommand(command);
+  const {isApplied = () => false} = command;
+  if (!isRetryableFailure(failure)) {
+    yield* put(noticeShown(notice));
+  } else if (!isApplied()) {
+    const {isRetried, isObsolete} = yield* race({
+      isRetried: showActionNotice({...notice, actionLabel: i18n.t('common.retry')}),
+      isObsolete: waitUntil(isApplied),
+    });
+    if (isObsolete) yield* put(noticeDismissed());
+    if (isRetried) yield* runCommand(command);
+  }
 }
 
 export function* requestsSaga(): Saga {

@@ -46,6 +46,8 @@ export interface QueryInvocation<Args = unknown, Result = unknown> extends Reque
 export interface CommandCallbacks<Result> {
   onSuccess?(this: void, result: Result): void;
   onFailure?(this: void, failure: RequestFailure): void;
+  /** True once an event shows that the command was applied. A lost response then needs no Retry. */
+  isApplied?(this: void): boolean;
 }
 
 export interface CommandInvocation<Args = unknown, Result = unknown>
