@@ -36,7 +36,12 @@ export default function NearbyAlertsScreen({
   const formatter = useFormatter();
   const {nearbyAlert: savedAlert, city} = useCurrentUser();
   const {saveUpdate, isSaved, isPending, failure} = useSaveAndClose();
-  const [alert, setAlert] = useScreenState('alert', savedAlert);
+  // Until the first edit, the form follows changes from other devices.
+  const [editedAlert, setAlert] = useScreenState<NearbyAlert | null | undefined>(
+    'alert',
+    undefined,
+  );
+  const alert = editedAlert === undefined ? savedAlert : editedAlert;
   const locationRequest = useCommand(requestLocationPermission);
   const hasCenter = useAppSelector(selectHomeCenter) !== null;
   const hasChanges = JSON.stringify(alert) !== JSON.stringify(savedAlert);
