@@ -50,7 +50,11 @@ export default function GoingCount({
     return (
       <View style={[styles.shrinking, styles.inline, style]}>
         {count}
-        {spotsLeft !== null && <AppText variant="secondary">{spotsLeft}</AppText>}
+        {spotsLeft !== null && (
+          <AppText variant="secondary" style={styles.shrinking}>
+            {spotsLeft}
+          </AppText>
+        )}
       </View>
     );
   const {icon, text} = getSubtitle();

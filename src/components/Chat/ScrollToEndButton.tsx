@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectUnreadCount} from '../../store/chat/selectors';
-import {SPACING} from '../../theme';
+import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import Button from '../shared/Button';
 import IconButton from '../shared/IconButton';
 
@@ -21,12 +21,14 @@ export default function ScrollToEndButton({
   return (
     <View style={styles.button}>
       {count > 0 ? (
-        <Button
-          size="small"
-          icon={faArrowDown}
-          label={t('chat.newMessages', {count})}
-          onPress={onPress}
-        />
+        <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+          <Button
+            size="small"
+            icon={faArrowDown}
+            label={t('chat.newMessages', {count})}
+            onPress={onPress}
+          />
+        </MaxFontScaleContext>
       ) : (
         <IconButton
           variant="overlay"

@@ -1,6 +1,6 @@
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getToneBackground, RADII, SIZES, SPACING, useTheme} from '../../theme';
 import AppText from './AppText';
@@ -13,6 +13,9 @@ interface ErrorNoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With less room for the message, at the default text size, Retry moves below it. */
+const MIN_MESSAGE_WIDTH = 110;
+
 export default function ErrorNotice({
   message,
   onRetry,
@@ -20,18 +23,24 @@ export default function ErrorNotice({
 }: ErrorNoticeProps): React.JSX.Element {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   useAnnouncement(message);
   return (
     <View
       role="alert"
       style={[styles.notice, {backgroundColor: getToneBackground(colors, 'danger')}, style]}>
       <Icon icon={faCircleExclamation} color="error" />
-      <AppText variant="secondary" color="text" style={styles.message}>
-        {message}
-      </AppText>
-      {onRetry && (
-        <Button label={t('common.retry')} variant="outlined" size="small" onPress={onRetry} />
-      )}
+      <View style={styles.content}>
+        <AppText
+          variant="secondary"
+          color="text"
+          style={[styles.message, {flexBasis: MIN_MESSAGE_WIDTH * fontScale}]}>
+          {message}
+        </AppText>
+        {onRetry && (
+          <Button label={t('common.retry')} variant="outlined" size="small" onPress={onRetry} />
+        )}
+      </View>
     </View>
   );
 }
@@ -46,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.field,
   },
-  message: {flex: 1, paddingVertical: 6},
+  content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10},
+  message: {flexGrow: 1, flexShrink: 1, paddingVertical: 6},
 });
