@@ -33,7 +33,8 @@ export default class SocketClient {
       autoConnect: false,
       forceNew: true,
       ...RECONNECTION_OPTIONS,
-      auth: setCredentials => setCredentials(apiClient.getSocketCredentials()),
+      auth: setCredentials =>
+        setCredentials({...apiClient.getSocketCredentials(), acceptsMessageBatches: true}),
     });
     this.socket
       .on('connect', () => this.events.emit('connected'))

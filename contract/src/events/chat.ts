@@ -17,6 +17,8 @@ export type MessageAck = {clientId: string} & ({message: Message} | ErrorRespons
 
 export interface ChatSocketEvents {
   message: (message: Message) => void;
+  /** Replaces several `message` events of a large room, for a handshake with `acceptsMessageBatches`. */
+  messages: (messages: Message[]) => void;
   /** A deletion, a reaction or a moderator changed a stored message. A removal reaches attendees outside the room too. */
   message_updated: (message: Message) => void;
   message_ack: (ack: MessageAck) => void;

@@ -7,6 +7,7 @@ import {
 } from '../modules/messages/messageQueries';
 import {getMessageVariantKey, serializeMessage} from '../modules/messages/messageView';
 import {emitByVariant} from './chatBroadcast';
+import type {ChatOutbox} from './chatOutbox';
 import type {ChatChange} from './chatStateDelivery';
 import type {DeliveryContext} from './delivery';
 import {
@@ -23,17 +24,21 @@ export type ChatEvent = ServerEventOf<
   'messages_created' | 'messages_changed' | 'rsvp_changed' | 'plan_cancelled'
 >;
 
-function emitMessage(
+function omitBlockedUsers(row: DeliverableMessageRow, sockets: ClientSocket[]): ClientSocket[] {
+  return sockets.filter(({data}) => !row.blockedUserIds.includes(data.userId));
+}
+
+function emitMessageUpdate(
   {config, io}: DeliveryContext,
-  name: 'message' | 'message_updated',
   row: DeliverableMessageRow,
   sockets: ClientSocket[],
 ): void {
   emitByVariant(
     io,
-    sockets.filter(({data}) => !row.blockedUserIds.includes(data.userId)),
-    userId => getMessageVariantKey(row, userId),
-    (broadcast, userId) => broadcast.emit(name, serializeMessage(config, row, userId)),
+    omitBlockedUsers(row, sockets),
+    ({data}) => getMessageVariantKey(row, data.userId),
+    (broadcast, {data}) =>
+      broadcast.emit('message_updated', serializeMessage(config, row, data.userId)),
   );
 }
 
@@ -47,6 +52,7 @@ function isBetween(value: number, first: number, last: number): boolean {
  */
 export async function deliverChatEvents(
   context: DeliveryContext,
+  outbox: ChatOutbox,
   events: ChatEvent[],
   onChatChange: (change: ChatChange) => void,
 ): Promise<void> {
@@ -69,6 +75,8 @@ export async function deliverChatEvents(
     const readerIds = readerIdsByPlanId.get(planId) ?? new Set();
     const getReaderRoomSockets = (): ClientSocket[] =>
       getRoomSockets(io, getChatRoom(planId)).filter(({data}) => readerIds.has(data.userId));
+    const isJoin = event.type === 'rsvp_changed' && readerIds.has(event.userId);
+    if (event.type !== 'messages_created' && !isJoin) outbox.send(planId);
     switch (event.type) {
       case 'messages_created':
         for (const row of createdRows) {
@@ -76,7 +84,7 @@ export async function deliverChatEvents(
             row.planId === planId &&
             isBetween(row.sequenceNumber, event.firstSequenceNumber, event.lastSequenceNumber)
           )
-            emitMessage(context, 'message', row, getReaderRoomSockets());
+            outbox.add(row, omitBlockedUsers(row, getReaderRoomSockets()));
         }
         break;
       case 'messages_changed':
@@ -89,12 +97,12 @@ export async function deliverChatEvents(
           // A device outside the room may have the removed content in its cache.
           const sockets =
             row.messageType === 'removed' ? getUserSockets(io, readerIds) : getReaderRoomSockets();
-          emitMessage(context, 'message_updated', row, sockets);
+          emitMessageUpdate(context, row, sockets);
           if (row.messageType !== 'user') onChatChange({planId});
         }
         break;
       case 'rsvp_changed':
-        if (readerIds.has(event.userId)) {
+        if (isJoin) {
           onChatChange(event);
         } else {
           io.to(getUserRoom(event.userId)).socketsLeave(getChatRoom(planId));

@@ -2,6 +2,7 @@ import {SECOND_MS} from '@nowish/contract';
 import type {MessageWriter} from '../modules/chat/messageWriter';
 import {getChatAccess} from '../modules/chat/service';
 import {deliverChatEvents, type ChatEvent} from './chatDelivery';
+import {createChatOutbox} from './chatOutbox';
 import {deliverChatStates, type ChatChange} from './chatStateDelivery';
 import type {Delivery, DeliveryContext} from './delivery';
 import {getChatRoom, isUserConnected} from './sockets';
@@ -15,6 +16,7 @@ export function createChatDelivery(
   messageWriter: MessageWriter,
 ): Delivery {
   const {database, io, createQueue} = context;
+  const outbox = createChatOutbox(context);
   /** The users of a block during the current batch, whose states may predate their `resync`. */
   let resyncedUserIds: Set<string> | null = null;
   const chatChanges = createQueue<ChatChange>({
@@ -30,12 +32,12 @@ export function createChatDelivery(
   const chatEvents = createQueue<ChatEvent>({
     scope: 'chats',
     maxBatchSize: DELIVERY_BATCH_SIZE,
-    processBatch: events => deliverChatEvents(context, events, chatChanges.push),
+    processBatch: events => deliverChatEvents(context, outbox, events, chatChanges.push),
   });
   const reactionEvents = createQueue<ChatEvent>({
     scope: 'chats',
     intervalMs: REACTION_INTERVAL_MS,
-    processBatch: events => deliverChatEvents(context, events, chatChanges.push),
+    processBatch: events => deliverChatEvents(context, outbox, events, chatChanges.push),
   });
   const hasRoom = (planId: string): boolean => io.sockets.adapter.rooms.has(getChatRoom(planId));
 
@@ -49,10 +51,14 @@ export function createChatDelivery(
         if (!event.isReaction) chatEvents.push(event);
         else if (hasRoom(event.planId)) reactionEvents.push(event);
       },
-      chat_history_changed: chatChanges.push,
+      chat_history_changed(event) {
+        outbox.send(event.planId);
+        chatChanges.push(event);
+      },
       plan_cancelled: chatEvents.push,
       chat_state_changed: chatChanges.push,
       blocks_changed({userIds}) {
+        outbox.send();
         for (const userId of userIds) resyncedUserIds?.add(userId);
       },
       rsvp_changed(event) {

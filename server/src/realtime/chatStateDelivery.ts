@@ -68,9 +68,9 @@ export async function deliverChatStates(
         io,
         userIds.filter(userId => !resyncedUserIds.has(userId)),
       ),
-      userId => getStates(userId).map(getStateVariantKey).join(),
-      (broadcast, userId) => {
-        const chats = getStates(userId).map(state => serializeChatState(config, state));
+      ({data}) => getStates(data.userId).map(getStateVariantKey).join(),
+      (broadcast, {data}) => {
+        const chats = getStates(data.userId).map(state => serializeChatState(config, state));
         broadcast.emit('chats_changed', {planIds: chats.map(chat => chat.planId), chats});
       },
     ),

@@ -1,4 +1,4 @@
-import {LIMITS, type ChatState, type ChatSummary, type Page} from '@nowish/contract';
+import {LIMITS, type ChatState, type ChatSummary, type Message, type Page} from '@nowish/contract';
 import {all, delay, put, select, spawn, takeEvery, takeLatest} from 'typed-redux-saga';
 import type {RequestFailure} from '../../types/RequestFailure';
 import {toStoredMessage} from '../../types/StoredMessage';
@@ -50,9 +50,12 @@ function* fetchMissedMessages(planId: string): Saga<RequestFailure | undefined> 
 /** Joins the room before fetching, so that every message is in a fetched page or in a room event. */
 function* synchronizeChat(planId: string): Saga {
   let announcedVersion: string | undefined;
-  yield* takeEveryServerEvent('message', function* receiveMessage(message): Saga {
-    if (message.planId === planId) yield* put(messageReceived(message));
-  });
+  function* receiveMessages(messages: Message[]): Saga {
+    for (const message of messages)
+      if (message.planId === planId) yield* put(messageReceived(message));
+  }
+  yield* takeEveryServerEvent('message', message => receiveMessages([message]));
+  yield* takeEveryServerEvent('messages', receiveMessages);
   yield* takeEveryServerEvent('chats_changed', ({chats}) => {
     announcedVersion =
       chats.find(chat => chat.planId === planId)?.historyVersion ?? announcedVersion;
