@@ -58,12 +58,14 @@ afterEach(() => {
   return instance.close();
 });
 
-it('continues after a restart with no request, and with its chat still live', async () => {
+it('continues after a restart with no request, and with its chat and counts still live', async () => {
+  const emit = jest.mocked(SocketClient.prototype.emit).mockClear();
   await restartInstance();
 
   await sendMessages(host, planId, ['After']);
 
   await waitUntil(() => getMessageTexts(app, planId).includes('After'));
+  expect(emit).toHaveBeenCalledWith('subscribe_availability', expect.anything());
   expect(getRequestedPaths()).toEqual([]);
   expect(app.select(selectIsOffline)).toBe(false);
 });

@@ -208,3 +208,39 @@ describe('a socket that connects while the app is offline', () => {
     expect(reconnect).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('after an announced restart', () => {
+  const RESTART = [getServerEventAction('restarting')({resumeToken: 'token'}), DISCONNECTION];
+  let resumeResult;
+
+  beforeEach(async () => {
+    resumeResult = Promise.resolve({scopes: []});
+    jest
+      .spyOn(SocketClient.prototype, 'emit')
+      .mockImplementation(name => (name === 'resume' ? resumeResult : new Promise(() => {})));
+    await completeStart();
+  });
+
+  it('fetches nothing if the server names no scope', async () => {
+    await dispatchActions(...RESTART, socketConnected());
+
+    expectResyncCount(0);
+  });
+
+  it('fetches everything if a request failed meanwhile, even with a response', async () => {
+    request.mockRejectedValueOnce(new ApiError({code: 'SERVICE_UNAVAILABLE', message: ''}));
+    const query = queryRequested({request: api.getPlan, args: {planId: PLAN.id}, key: 'plan'});
+
+    await dispatchActions(...RESTART, query, socketConnected());
+
+    expectResyncCount(1);
+  });
+
+  it('fetches everything if a second restart interrupts the resumption', async () => {
+    resumeResult = new Promise(() => {});
+
+    await dispatchActions(...RESTART, socketConnected(), ...RESTART, socketConnected());
+
+    expectResyncCount(1);
+  });
+});

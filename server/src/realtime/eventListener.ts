@@ -75,12 +75,12 @@ export function createEventListener(
       bufferedPayloads ? bufferedPayloads.push(payload) : handlePayload(payload),
     );
     await client.query(`listen ${EVENT_CHANNEL}`);
-    const recent = await cursor.readRecentPayloads(client);
-    if (!recent) {
+    const recentLog = await cursor.readRecentPayloads(client);
+    if (!recentLog) {
       await cursor.addCheckpoint(client);
       onEventsLost();
     }
-    for (const payload of [...(recent?.payloads ?? []), ...bufferedPayloads])
+    for (const payload of [...(recentLog?.payloads ?? []), ...bufferedPayloads])
       handlePayload(payload);
     bufferedPayloads = null;
   }
@@ -105,9 +105,9 @@ export function createEventListener(
 
   async function stopListening(): Promise<LogPosition | undefined> {
     await closeClient();
-    const recent = await cursor.readRecentPayloads(pool);
-    recent?.payloads.forEach(handlePayload);
-    return recent?.position;
+    const recentLog = await cursor.readRecentPayloads(pool);
+    recentLog?.payloads.forEach(handlePayload);
+    return recentLog?.position;
   }
 
   return {start: connectClient, stop: stopListening, close: closeClient};

@@ -52,7 +52,7 @@ export function registerRealtime(app: FastifyInstance): void {
   });
   app.addHook('onClose', async () => {
     await Promise.all(
-      [listener, resumption, router, sessions, messageWriter].map(part => part.close()),
+      [listener, resumption, router, sessions, messageWriter].map(component => component.close()),
     );
   });
 }

@@ -58,8 +58,9 @@ function hadAccess({data}: ClientSocket, plan: ChangedPlan): boolean {
 }
 
 /** False if other people's joins and leaves changed no more than who is going. */
-function isUrgent({isAttendanceOnly}: ChangedPlan, view: PlanView | null): boolean {
-  if (!isAttendanceOnly || !view) return true;
+function isUrgent({isAttendanceOnly, recipientSets}: ChangedPlan, view: PlanView | null): boolean {
+  const isReplay = recipientSets !== null;
+  if (!isAttendanceOnly || isReplay || !view) return true;
   const {rsvpState, goingCount, capacity} = view.plan;
   return rsvpState === 'going' || goingCount === capacity;
 }

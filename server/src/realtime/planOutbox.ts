@@ -8,15 +8,15 @@ const BATCH_SIZE = 50;
 /** A posted, filled or cancelled plan must reach an open map within 3 seconds. */
 const URGENT_SOCKETS_PER_SECOND = 4000;
 /** Bounds the cost of a city's joins, each of which changes a count on every map. */
-const OTHER_SOCKETS_PER_SECOND = 1000;
+const NON_URGENT_SOCKETS_PER_SECOND = 1000;
 
-/** Holds each socket's unsent plan changes, and merges those that arrive before its turn. */
+/** Holds each socket's unsent plan changes, and merges those that arrive before it is dequeued. */
 export interface PlanOutbox {
   /** A null `view` means that the user has lost access. */
   add(socket: ClientSocket, planId: string, view: PlanView | null, isUrgent: boolean): void;
   /** Without `planId`, discards the changes of every plan. */
   discard(socket: ClientSocket, planId?: string): void;
-  /** Emits the changes of `sockets` before their turn. */
+  /** Emits the changes of `sockets` at once. */
   send(sockets: ClientSocket[]): void;
 }
 
@@ -58,13 +58,13 @@ export function createPlanOutbox({io, createQueue}: DeliveryContext): PlanOutbox
   }
 
   const urgentQueue = createSendQueue(URGENT_SOCKETS_PER_SECOND);
-  const otherQueue = createSendQueue(OTHER_SOCKETS_PER_SECOND);
+  const nonUrgentQueue = createSendQueue(NON_URGENT_SOCKETS_PER_SECOND);
 
   return {
     add(socket, planId, view, isUrgent) {
       const views = viewsBySocket.get(socket) ?? new Map<string, PlanView | null>();
       viewsBySocket.set(socket, views.set(planId, view));
-      (isUrgent ? urgentQueue : otherQueue).push(socket);
+      (isUrgent ? urgentQueue : nonUrgentQueue).push(socket);
     },
     discard(socket, planId) {
       if (planId) viewsBySocket.get(socket)?.delete(planId);

@@ -39,7 +39,7 @@ export interface ChangedPlan {
   positions: Coordinates[];
   previousAudiences: Audience[];
   rsvpUserIds: Set<string>;
-  /** Every change is a join or a leave of someone other than the host, and none is replayed. */
+  /** Every change is a join or a leave of someone other than the host. */
   isAttendanceOnly: boolean;
   /** Null if a change is for every subscriber. */
   recipientSets: Set<ReadonlySet<ClientSocket>> | null;
@@ -88,7 +88,7 @@ function groupChangesByPlan(
     if (!plan) continue;
     if (recipients) plan.recipientSets?.add(recipients);
     else plan.recipientSets = null;
-    if (!userId || userId === plan.views.hostId || recipients) plan.isAttendanceOnly = false;
+    if (!userId || userId === plan.views.hostId) plan.isAttendanceOnly = false;
     if (userId) plan.rsvpUserIds.add(userId);
     if (previousAudience) plan.previousAudiences.push(previousAudience);
     if (!previousGeohash) continue;

@@ -2,7 +2,7 @@ import type {PlanChanges} from '@nowish/contract';
 import type {PlanView} from '../modules/plans/planViews';
 import {createBroadcast, type ClientSocket, type SocketServer} from './sockets';
 
-/** What one socket is told of one plan. */
+/** What one socket receives about one plan. */
 export interface PlanUpdate {
   planId: string;
   /** Null when the user has lost access. */

@@ -35,6 +35,8 @@ export function createResumption(
   io: SocketServer,
   router: EventRouter,
 ): Resumption {
+  const resumedSockets = new WeakSet<ClientSocket>();
+
   async function resumeSockets(position: LogPosition, requests: ResumeRequest[]): Promise<void> {
     const events = (await readEventLog(pool, position))?.payloads.map(parseEventPayload);
     if (!events) return requests.forEach(({resolve}) => resolve(RESYNC_SCOPES));
@@ -80,15 +82,17 @@ export function createResumption(
   return {
     clientEventHandlers: {
       async resume(socket, {resumeToken}) {
-        const position = redeemResumeToken(config, socket, resumeToken);
+        const position =
+          !resumedSockets.has(socket) && redeemResumeToken(config, socket, resumeToken);
         if (!position) return {scopes: RESYNC_SCOPES};
+        resumedSockets.add(socket);
         return {scopes: await new Promise(resolve => queue.push({socket, position, resolve}))};
       },
     },
     async announceRestart(listener) {
       const sockets = new Set(getAllSockets(io));
       if (sockets.size === 0) return;
-      // The answer to a later client event can remain in a queue.
+      // The response to a later client event can remain in a queue.
       for (const socket of sockets) socket.onAny(() => sockets.delete(socket));
       const position = await Promise.race([
         flushEvents(listener),

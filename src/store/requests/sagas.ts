@@ -7,7 +7,8 @@ import {accountCleared, resyncRequested} from '../lifecycleActions';
 import {showActionNotice} from '../notices/sagas';
 import {noticeDismissed, noticeShown} from '../notices/slice';
 import {getServices, toRequestFailure, waitUntil, type Saga} from '../sagaEffects';
-import {selectIsSocketConnected} from '../socket/selectors';
+import {selectIsSocketConnected, selectResumeToken} from '../socket/selectors';
+import {resumeTokenDiscarded} from '../socket/slice';
 import type {Request, RequestOutcome} from './createRequest';
 import {entitiesReceived} from './entities';
 import {selectRequestEntry} from './selectors';
@@ -46,7 +47,11 @@ function* publishOutcome<Args, Result>(
   args: Args,
   outcome: RequestOutcome<Result>,
 ): Saga {
-  if (outcome.status === 'failed') yield* put(request.failed({args, failure: outcome.failure}));
+  if (outcome.status === 'failed') {
+    // Some failed requests are repeated only by a full resync.
+    if (yield* select(selectResumeToken)) yield* put(resumeTokenDiscarded());
+    yield* put(request.failed({args, failure: outcome.failure}));
+  }
   if (outcome.status !== 'succeeded') return;
   const {result} = outcome;
   yield* put(entitiesReceived(result));

@@ -51,7 +51,7 @@ export function* maintainSubscription<Name extends ClientEventName>(
 ): Saga {
   yield* watchSelector(
     state => (selectIsSocketConnected(state) ? selectPayload(state) : null),
-    function* subscribe(payload): Saga {
+    function* emitSubscription(payload): Saga {
       const outcome = payload && (yield* emitWithRetry(name, payload));
       if (outcome?.status === 'succeeded' && onResult) yield* onResult(outcome.result);
     },

@@ -29,7 +29,7 @@ function* clearAvailability(): Saga {
 
 export function* availabilitySyncSaga(): Saga {
   yield* all([
-    watchResync(maintainCounts, {scope: 'notifications'}),
+    watchResync(maintainCounts),
     takeEveryServerEvent('availability_changed', storeCounts),
     takeEvery(api.setAvailability.succeeded.match, ({payload}) =>
       put(currentUserReceived(payload.result)),

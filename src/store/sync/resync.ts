@@ -1,4 +1,5 @@
-import {all, delay, put, select, takeLatest} from 'typed-redux-saga';
+import {RESYNC_SCOPES, type ResyncScope} from '@nowish/contract';
+import {all, call, delay, put, select, takeLatest} from 'typed-redux-saga';
 import {RESUMPTION_TIMEOUT_MS} from '../../config/timeouts';
 import {selectIsForeground} from '../device/selectors';
 import {resyncRequested} from '../lifecycleActions';
@@ -19,22 +20,28 @@ function* holdResumeToken({payload}: ReturnType<typeof restartAnnounced>): Saga 
 }
 
 /** After an announced restart, the server names the scopes that changed meanwhile. */
-function* resyncAfterConnection(): Saga {
-  const resumeToken = yield* select(selectResumeToken);
-  if (!resumeToken) {
-    yield* put(resyncRequested());
-    return;
-  }
-  yield* put(resumeTokenDiscarded());
-  const outcome = yield* emitWithRetry('resume', {resumeToken});
-  yield* put(resyncRequested(outcome.status === 'succeeded' ? outcome.result.scopes : undefined));
+function* resyncOnConnection(): Saga {
+  // The token of a connection that never resumed covers neither its outage nor its subscriptions.
+  let isResuming = false;
+  yield* takeLatest(socketConnected.match, function* resumeOrResync(): Saga {
+    const resumeToken = isResuming ? null : yield* select(selectResumeToken);
+    let scopes: readonly ResyncScope[] = RESYNC_SCOPES;
+    if (resumeToken) {
+      isResuming = true;
+      yield* put(resumeTokenDiscarded());
+      const outcome = yield* emitWithRetry('resume', {resumeToken});
+      if (outcome.status === 'succeeded') scopes = outcome.result.scopes;
+    }
+    isResuming = false;
+    yield* put(resyncRequested(scopes));
+  });
 }
 
 export function* resyncSaga(): Saga {
   yield* all([
-    takeLatest(socketConnected.match, resyncAfterConnection),
+    call(resyncOnConnection),
     takeLatest(restartAnnounced.match, holdResumeToken),
-    takeEveryServerEvent('resync', function* answerResync({scopes, maxDelayMs}): Saga {
+    takeEveryServerEvent('resync', function* handleResync({scopes, maxDelayMs}): Saga {
       yield* delayWhileForeground(Math.random() * maxDelayMs);
       yield* put(resyncRequested(scopes));
     }),
