@@ -122,7 +122,7 @@ export class Device {
       () =>
         document.fonts.status === 'loaded' &&
         Array.from(document.images).every(image => image.complete) &&
-        !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
+        !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded), canvas[aria-busy=true]'),
     );
     return this.page.screenshot({path});
   }

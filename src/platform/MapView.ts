@@ -42,7 +42,7 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   circles?: readonly MapCircle[];
   colorScheme: ColorScheme;
-  /** A static map ignores gestures. */
+  /** A static map is a picture of `initialRegion` and its circles: it ignores gestures and has no markers. */
   isStatic?: boolean;
   /** The height in points that overlays cover at the bottom; the credit and the viewport stay above it. */
   bottomInset?: number;

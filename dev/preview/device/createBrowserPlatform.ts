@@ -2,7 +2,7 @@ import {SECOND_MS, type SessionTokens} from '@nowish/contract';
 import {createFakePlatform} from '../../fakes/createFakePlatform';
 import type {DeviceState} from '../../fakes/FakeDevice';
 import type {LaunchOptions} from '../launchOptions';
-import LeafletMapView from '../map/LeafletMapView';
+import BrowserMapView from '../map/BrowserMapView';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import {BrowserFileGateway} from './BrowserFileGateway';
 import {BrowserPhotoGateway} from './BrowserPhotoGateway';
@@ -63,7 +63,7 @@ export function createBrowserPlatform(
 
   return {
     ...fakePlatform,
-    MapView: LeafletMapView,
+    MapView: BrowserMapView,
     DateTimePicker: BrowserDateTimePicker,
     RefreshControl: BrowserRefreshControl,
     photoGateway: new BrowserPhotoGateway(),

@@ -1,18 +1,8 @@
 import {GridLayer, type Coords, type DoneCallback, type LeafletEventHandlerFn} from 'leaflet';
 import {MAX_ZOOM, TILE_SIZE_PX, type MapTile} from '../../map/tile';
-import {PREVIEW_API_PATH} from '../urls';
-import {drawTile, getLabelFont} from './drawTile';
+import {drawTile} from './drawTile';
+import {fetchTile} from './fetchTile';
 import type {MapPalette} from './palettes';
-
-async function fetchTile({z, x, y}: Coords): Promise<MapTile> {
-  const [response] = await Promise.all([
-    fetch(`${PREVIEW_API_PATH}/tiles/${z}/${x}/${y}`),
-    document.fonts.load(getLabelFont('street')),
-    document.fonts.load(getLabelFont('city')),
-  ]);
-  if (!response.ok) throw new Error(`Tile ${z}/${x}/${y} returned status ${response.status}`);
-  return (await response.json()) as MapTile;
-}
 
 /** Draws each tile at its displayed size, so that it is sharp at a fractional zoom too. */
 export class CanvasTileLayer extends GridLayer {

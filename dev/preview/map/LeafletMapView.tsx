@@ -8,10 +8,11 @@ import LeafletCircle from './LeafletCircle';
 import LeafletMarker from './LeafletMarker';
 import './map.css';
 import {MapController} from './MapController';
+import MapCredit from './MapCredit';
 import {MAP_PALETTES} from './palettes';
 
 export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
-  const {ref, accessibilityLabel, markers, colorScheme, isStatic, bottomInset = 0, style} = props;
+  const {ref, accessibilityLabel, markers, colorScheme, bottomInset = 0, style} = props;
   const palette = MAP_PALETTES[colorScheme];
   const containerRef = useRef<HTMLDivElement>(null);
   const controllerRef = useRef<MapController>(null);
@@ -49,14 +50,9 @@ export default function LeafletMapView(props: MapViewProps): React.JSX.Element {
         ref={containerRef}
         role="group"
         aria-label={accessibilityLabel}
-        data-static={isStatic}
         style={{position: 'absolute', inset: 0, zIndex: 0, background: palette.layers.land}}
       />
-      <div
-        className="map-credit"
-        style={{bottom: bottomInset, color: palette.labels.town, background: palette.halo}}>
-        © OpenStreetMap
-      </div>
+      <MapCredit palette={palette} bottom={bottomInset} />
       {controller &&
         props.circles?.map(circle => (
           <LeafletCircle key={circle.id} controller={controller} circle={circle} />

@@ -1,5 +1,9 @@
-.leaflet-container[data-static='true'],
-.leaflet-container[data-static='true'] *,
+.static-map {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+
 div.map-marker {
   pointer-events: none;
 }
