@@ -42,10 +42,14 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* A covered screen retains its layout, as on a phone. With no height, a FlashList mounts every row. */
-#app [aria-hidden='true'][style*='display: none'] {
+/*
+ * A covered screen and an inactive tab retain their layout and are not drawn, as on a phone. With no
+ * height, a FlashList mounts every row. Unlike `visibility`, this restyles no descendant.
+ */
+#app [aria-hidden='true'][style*='display: none'],
+#app [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* installFontScale.ts sets these properties. Without --line-height, the line height is inherited. */

@@ -11,7 +11,6 @@ import {sessionStarted} from '../../../src/store/lifecycleActions';
 import {installFonts} from '../fonts';
 import {cancelClickAfterDrag} from './cancelClickAfterDrag';
 import {installFontScale} from './installFontScale';
-import {skipInactiveTabOnTabKey} from './skipInactiveTabOnTabKey';
 import SystemBars from './SystemBars';
 
 /** Stores what the app itself stores after a sign-in. */
@@ -32,7 +31,6 @@ platform.backgroundRefreshGateway.registerTask(() => runBackgroundRefresh(platfo
 installFonts();
 installFontScale(platform.device);
 cancelClickAfterDrag();
-skipInactiveTabOnTabKey();
 // A closed shadow root keeps the clock's text out of queries for the app's text.
 const systemLayer = document.body.appendChild(document.createElement('div'));
 createRoot(systemLayer.attachShadow({mode: 'closed'})).render(
