@@ -5,7 +5,6 @@ const TRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@fortawesome/react-native-fontawesome',
   '@shopify/flash-list',
   '@notifee',
   '@bugsnag/react-native',
