@@ -1,5 +1,5 @@
 import {DAY_MS, getPlanEndMs, getPlanStartMs, MINUTE_MS, type PlanFacts} from '@nowish/contract';
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
 import {DateTime} from 'luxon';
 import type {DeviceLocale} from '../platform/LocaleProvider';
@@ -14,6 +14,7 @@ const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM'];
 export const KM_PER_MILE = 1.609344;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const CACHED_MINUTE_COUNT = 64;
 
 // Constructing a format, as each call of `toLocaleString` does, costs far more than using one.
 const getNumberFormat = weakMapMemoize(
@@ -22,6 +23,13 @@ const getNumberFormat = weakMapMemoize(
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     }),
+);
+
+// Luxon derives a zone's offset from `Intl.DateTimeFormat`, and the rows of a list share few minutes.
+const getMinuteDateTime = lruMemoize(
+  (minuteNumber: number, zone: string, locale: string) =>
+    DateTime.fromMillis(minuteNumber * MINUTE_MS, {zone, locale}),
+  {maxSize: CACHED_MINUTE_COUNT},
 );
 
 function getDayNumber({year, month, day}: DateTime): number {
@@ -166,6 +174,6 @@ export default class Formatter {
 
   private toDateTime(instantMs: number, timeZone: Zone = this.device.timeZone): DateTime {
     const zone = typeof timeZone === 'string' ? timeZone : getSupportedTimeZone(timeZone);
-    return DateTime.fromMillis(instantMs, {zone, locale: this.languageTag});
+    return getMinuteDateTime(Math.floor(instantMs / MINUTE_MS), zone, this.languageTag);
   }
 }
