@@ -31,8 +31,8 @@ interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
 /** Leaves the end of the previous message in view above a target. */
 const TARGET_POSITION = {viewOffset: -72};
 const POSITION_OPTIONS = {startRenderingFromBottom: true};
-/** At the end of the list, FlashList draws twice this distance upwards, which fills a screen. */
-const DRAW_DISTANCE = 300;
+/** At the end of the list, FlashList draws twice this distance above the screen. */
+const DRAW_DISTANCES = {following: 20, scrolling: 300};
 const HIGHLIGHT_DURATION_MS = 1500;
 
 function isIncoming(row: ChatRow): boolean {
@@ -67,7 +67,7 @@ export default function MessageList({
   const store = useAppStore();
   const list = useRef<FlashListRef<ChatRow>>(null);
   const scrollPosition = useRef<ScrollPosition>(null);
-  const committedRows = useRef(rows);
+  const committedRows = useRef<ChatRow[]>(null);
   const previousQueuedCount = useRef(queuedCount);
   const [isLoaded, setIsLoaded] = useState(false);
   const pages = useAdjacentPages(planId, rows);
@@ -97,8 +97,11 @@ export default function MessageList({
     if (isFollowing && isLoaded) list.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
   }
 
-  /** Shows a new row in the frame that adds it. */
+  /** Shows a new row in the frame that adds it, and a full screen of rows in the first frame. */
   function handleLayoutCommit(): void {
+    // Until its first paint FlashList draws no row above the initial one, except for `scrollToIndex`.
+    if (!committedRows.current && isFollowing)
+      void list.current?.scrollToIndex({index: rows.length - 1});
     if (rows !== committedRows.current) followEnd();
     committedRows.current = rows;
   }
@@ -203,7 +206,7 @@ export default function MessageList({
         renderItem={renderRow}
         initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
         initialScrollIndexParams={initialIndex < 0 ? undefined : TARGET_POSITION}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isFollowing ? DRAW_DISTANCES.following : DRAW_DISTANCES.scrolling}
         ListHeaderComponent={
           <View style={styles.header}>{header ?? (pages.isPending && <Spinner />)}</View>
         }
