@@ -1,7 +1,9 @@
-import {View} from 'react-native';
-import {SIZES, useTheme} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {SIZES, useThemedStyles, type Theme} from '../../theme';
 
 export default function Divider(): React.JSX.Element {
-  const {colors} = useTheme();
-  return <View style={{height: SIZES.hairline, backgroundColor: colors.border}} />;
+  return <View style={useThemedStyles(createStyles).line} />;
 }
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({line: {height: SIZES.hairline, backgroundColor: colors.border}});
