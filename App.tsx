@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import AppShell from './src/components/AppShell/AppShell';
+import TranslationProvider from './src/components/AppShell/TranslationProvider';
 import {PlatformContext} from './src/platform/PlatformContext';
 import type {PlatformServices} from './src/platform/PlatformServices';
 import {createStore} from './src/store/createStore';
@@ -19,13 +19,13 @@ export default function App({platform}: AppProps): React.JSX.Element {
   return (
     <PlatformContext value={platform}>
       <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppShell />
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </TranslationProvider>
       </StoreProvider>
     </PlatformContext>
   );

@@ -1,10 +1,10 @@
 import {getDistanceKm, type Coordinates} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {selectIsMapMoved, selectSearchArea} from '../store/explore/selectors';
 import {selectLastKnownPosition} from '../store/location/selectors';
 import {isInSearchArea} from '../utils/mapRegion';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
+import {useTranslation} from './useTranslation';
 
 const MAX_DEVICE_DISTANCE_KM = 100;
 

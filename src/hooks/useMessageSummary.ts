@@ -1,11 +1,11 @@
 import {isAttendanceEvent, isolateText} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {selectCurrentMinuteMs} from '../store/device/selectors';
 import {selectPlan} from '../store/plans/selectors';
 import {selectCurrentUserId} from '../store/session/selectors';
 import type {StoredMessage} from '../types/StoredMessage';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
+import {useTranslation} from './useTranslation';
 import {useUser} from './useUsers';
 
 /** Formats any message but a join or a leave as one sentence: for system lines, the Chats list and screen readers. */

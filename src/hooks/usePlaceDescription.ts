@@ -1,9 +1,9 @@
 import type {ReverseGeocodeResult} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {generatePlaceName} from '../store/planForm/placeRules';
 import {api} from '../store/requests/api';
 import type {PlaceChoice} from '../types/PlanFormValues';
 import {useQueryResult} from './useQuery';
+import {useTranslation} from './useTranslation';
 
 interface PlaceDescription {
   /** The host's name for the place, else a generated one. */

@@ -5,11 +5,11 @@ import {
   type PlanFacts,
   type PlanStatus,
 } from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {selectNowMs} from '../store/device/selectors';
 import type {TimeZoneSource} from '../utils/timeZone';
 import {useFormatter} from './useFormatter';
 import {useAppSelector} from './useStore';
+import {useTranslation} from './useTranslation';
 
 export function usePlanStatus(plan: PlanFacts): PlanStatus {
   return useAppSelector(state => getPlanStatus(plan, selectNowMs(state)));

@@ -1,6 +1,5 @@
 import type {Category} from '@nowish/contract';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {selectAvailabilityPoint} from '../store/availability/selectors';
 import {
   createApproximatePlace,
@@ -11,6 +10,7 @@ import {selectDefaultPlace} from '../store/planForm/selectors';
 import type {PlanFormValues} from '../types/PlanFormValues';
 import {useNearbyVenues} from './useNearbyVenues';
 import {useAppSelector} from './useStore';
+import {useTranslation} from './useTranslation';
 
 /** Returns a pitch and a nearby venue for `category`, so that the form can be posted unchanged. */
 export function useSuggestedValues(category: Category | undefined): Partial<PlanFormValues> {

@@ -1,8 +1,8 @@
 import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
+import {useTranslation} from '../hooks/useTranslation';
 import {usePlatform} from '../platform/PlatformContext';
 import {linkHandled} from '../store/navigation/slice';
 import {noticeShown} from '../store/notices/slice';

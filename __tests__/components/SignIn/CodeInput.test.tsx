@@ -1,14 +1,14 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
+import TranslationProvider from '../../../src/components/AppShell/TranslationProvider';
 import CodeInput from '../../../src/components/SignIn/CodeInput';
 import {createI18n} from '../../../src/i18n';
 
 it('accepts a pasted code, and sets no prop that removes Paste from the Android menu', async () => {
   const onChange = jest.fn();
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <TranslationProvider i18n={createI18n('en')}>
       <CodeInput code="" isInvalid={false} onChange={onChange} />
-    </I18nextProvider>,
+    </TranslationProvider>,
   );
   const input = screen.getByLabelText('Six-digit code');
 

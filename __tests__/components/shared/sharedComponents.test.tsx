@@ -2,9 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
 import {AccessibilityInfo, Image, Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import TranslationProvider from '../../../src/components/AppShell/TranslationProvider';
 import Avatar from '../../../src/components/shared/Avatar';
 import AvatarStack from '../../../src/components/shared/AvatarStack';
 import Button from '../../../src/components/shared/Button';
@@ -22,11 +22,11 @@ beforeEach(() => jest.useFakeTimers());
 
 function renderWithProviders(element) {
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <TranslationProvider i18n={createI18n('en')}>
       <SafeAreaInsetsContext value={{top: 47, bottom: 34, left: 0, right: 0}}>
         <NavigationContainer>{element}</NavigationContainer>
       </SafeAreaInsetsContext>
-    </I18nextProvider>,
+    </TranslationProvider>,
   );
 }
 

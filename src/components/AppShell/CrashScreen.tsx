@@ -1,6 +1,6 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {FallbackProps} from 'react-error-boundary';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import EmptyState from '../shared/EmptyState';
 import Screen from '../shared/Screen';
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FormatterContext} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectDeviceLocale} from '../../store/device/selectors';
 import Formatter from '../../utils/Formatter';
 
@@ -9,7 +9,7 @@ interface FormatterProviderProps {
   children: React.ReactNode;
 }
 
-/** Shares one formatter, so that each row does not subscribe to the language and the locale. */
+/** Shares one formatter, so that each row does not subscribe to the locale. */
 export default function FormatterProvider({children}: FormatterProviderProps): React.JSX.Element {
   const {t, i18n} = useTranslation();
   const deviceLocale = useAppSelector(selectDeviceLocale);

@@ -1,9 +1,9 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline, selectLastResponseAtMs} from '../../store/connectivity/selectors';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {SPACING, useTheme} from '../../theme';

@@ -1,6 +1,6 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {stateReadRequested} from '../../store/persistence/actions';
 import Button from '../shared/Button';
 import EmptyState from '../shared/EmptyState';

@@ -1,6 +1,6 @@
 import type {ArrivalStatus} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import AppText from '../shared/AppText';
 import {ARRIVAL_APPEARANCE} from './arrivalAppearance';
 

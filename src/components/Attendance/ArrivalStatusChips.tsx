@@ -1,11 +1,11 @@
 import {ARRIVAL_STATUSES, type ArrivalStatus} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useCommand} from '../../hooks/useCommand';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {api} from '../../store/requests/api';

@@ -1,8 +1,8 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';

@@ -1,8 +1,8 @@
 import {faDiamondTurnRight} from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import type {Coordinates} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {openExternalUrl} from '../../store/navigation/requests';
 import {findDirectionsLinks} from '../../store/planDetail/requests';
 import type {DirectionsLink} from '../../utils/directions';

@@ -1,8 +1,8 @@
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {hasRemainingCapacity} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';

@@ -1,10 +1,10 @@
 import {hasRemainingCapacity, isApprovalRequired, isAwaitingApproval} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectPlan} from '../../store/plans/selectors';
 import {api} from '../../store/requests/api';

@@ -1,6 +1,6 @@
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {joinNoteSchema, LIMITS, type ValidationMessageKey} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import TextField from '../shared/TextField';
 import GuestRow from './GuestRow';
 

@@ -1,5 +1,5 @@
 import {getMissingCount} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';
 

@@ -1,9 +1,9 @@
 import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlanStatusLabel} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectNextPlan} from '../../store/explore/timeSelectors';
 import {CATEGORY_EMOJI, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';

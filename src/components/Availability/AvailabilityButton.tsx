@@ -1,9 +1,9 @@
 import {faHand} from '@fortawesome/free-solid-svg-icons/faHand';
 import {memo, use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectAvailability, selectAvailabilityCounts} from '../../store/availability/selectors';
 import {RADII, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';

@@ -1,9 +1,9 @@
 import {HOUR_MS, LIMITS} from '@nowish/contract';
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {
   selectAvailability,

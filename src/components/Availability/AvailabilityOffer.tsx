@@ -1,9 +1,9 @@
 import {faHand} from '@fortawesome/free-solid-svg-icons/faHand';
 import {CATEGORIES} from '@nowish/contract';
 import {use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {findTopCategory} from '../../store/availability/rules';
 import {selectAvailability, selectAvailabilityCounts} from '../../store/availability/selectors';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';

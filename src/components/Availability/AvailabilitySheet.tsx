@@ -1,12 +1,12 @@
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {CATEGORIES, LIMITS, type Category} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {getPeriodEnds} from '../../store/availability/rules';
 import {

@@ -1,8 +1,8 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import type {Category} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   CATEGORY_EMOJI,
   getToneBackground,

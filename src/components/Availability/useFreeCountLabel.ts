@@ -1,6 +1,6 @@
 import {CATEGORIES, type Category} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {findTopCategory} from '../../store/availability/rules';
 import {selectAvailabilityCounts} from '../../store/availability/selectors';
 

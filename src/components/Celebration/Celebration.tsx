@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, Easing, StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {CelebrationType} from '../../store/planDetail/celebrations';
 import {celebrationEnded} from '../../store/planDetail/slice';

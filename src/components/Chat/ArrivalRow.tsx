@@ -1,10 +1,10 @@
 import type {ArrivalStatus} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUsers} from '../../hooks/useUsers';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import {SPACING} from '../../theme';

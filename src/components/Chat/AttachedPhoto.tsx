@@ -1,6 +1,6 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SPACING} from '../../theme';
 import type {StoredPhoto} from '../../types/QueuedMessage';
 import IconButton from '../shared/IconButton';

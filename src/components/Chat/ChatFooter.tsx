@@ -1,9 +1,9 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {getChatReadOnlyReason} from '@nowish/contract';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectNowMs} from '../../store/device/selectors';
 import {messageDraftSubmitted} from '../../store/sendQueue/slice';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';

@@ -1,9 +1,9 @@
 import {isolateText} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanStatusLabel} from '../../hooks/usePlanStatus';
+import {useTranslation} from '../../hooks/useTranslation';
 import {CATEGORY_EMOJI, MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import OfflineBanner from '../AppShell/OfflineBanner';

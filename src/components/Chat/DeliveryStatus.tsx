@@ -1,9 +1,9 @@
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectStallReason} from '../../store/sendQueue/selectors';
 import {SPACING} from '../../theme';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ChatEntry} from './chatRows';
 import {MessageActionsContext, type MessageActions} from './messageActions';

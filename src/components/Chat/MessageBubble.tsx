@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getTint, RADII, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import {isQueuedMessage, type ChatEntry} from './chatRows';

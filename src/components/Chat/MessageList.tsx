@@ -1,8 +1,8 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {useAppSelector, useAppStore} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectOpenChat, selectReadSequenceNumber} from '../../store/chat/selectors';
 import {chatRead} from '../../store/chat/slice';
 import {selectIsOffline} from '../../store/connectivity/selectors';

@@ -1,9 +1,9 @@
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSheet, type SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {findMessage, selectShownHistory} from '../../store/chat/selectors';
 import {messageChangeRequested} from '../../store/chat/slice';
 import {SPACING} from '../../theme';

@@ -1,9 +1,9 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {getPhotoVariantUrl} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectUploadFraction} from '../../store/sendQueue/selectors';
 import {RADII, useThemedStyles, type Theme} from '../../theme';
 import RemotePhoto from '../Photos/RemotePhoto';

@@ -1,8 +1,8 @@
 import {faThumbtack} from '@fortawesome/free-solid-svg-icons/faThumbtack';
 import {isolateText} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUser} from '../../hooks/useUsers';
 import {selectPendingChanges} from '../../store/chat/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';

@@ -1,6 +1,6 @@
 import {use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import Touchable from '../shared/Touchable';
 import {isQueuedMessage, type ChatEntry} from './chatRows';
 import {MessageActionsContext, useOptionProps} from './messageActions';

@@ -1,6 +1,6 @@
 import {REACTION_EMOJIS} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getOwnEmoji} from '../../store/chat/messageChanges';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredMessage} from '../../types/StoredMessage';

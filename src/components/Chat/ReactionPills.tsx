@@ -1,6 +1,6 @@
 import {use} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredMessage} from '../../types/StoredMessage';
 import AppText from '../shared/AppText';

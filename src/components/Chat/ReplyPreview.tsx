@@ -1,6 +1,6 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import IconButton from '../shared/IconButton';
 import QuoteBlock from './QuoteBlock';

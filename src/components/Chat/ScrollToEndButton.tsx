@@ -1,7 +1,7 @@
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectUnreadCount} from '../../store/chat/selectors';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SPACING} from '../../theme';
 import Button from '../shared/Button';

@@ -4,7 +4,7 @@ import type {ChatEntry} from './chatRows';
 
 export interface MessageActions {
   isWritable: boolean;
-  /** Translated once, because `useTranslation` copies the i18n instance on each mount. */
+  /** Translated once for all rows. */
   optionsLabel?: string;
   openOptions: (entry: ChatEntry) => void;
   revealMessage?: (sequenceNumber: number) => void;

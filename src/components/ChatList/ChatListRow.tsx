@@ -3,7 +3,6 @@ import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExc
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {isolateText} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -11,6 +10,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {useMessageSummary} from '../../hooks/useMessageSummary';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectOpenChat} from '../../store/chat/selectors';
 import type {StoredChatSummary} from '../../store/chat/slice';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';

@@ -1,9 +1,9 @@
 import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
 import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   selectChatListItems,
   selectChatListStatus,

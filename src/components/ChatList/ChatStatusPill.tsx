@@ -1,9 +1,9 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {getChatExpiryMs, MINUTE_MS} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanStatus} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectNowMs} from '../../store/device/selectors';
 import type {StoredPlan} from '../../types/StoredPlan';
 import CountdownPill from '../PlanCard/CountdownPill';

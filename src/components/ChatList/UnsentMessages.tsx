@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectPlan} from '../../store/plans/selectors';
 import {selectQueuedMessages} from '../../store/sendQueue/selectors';
 import MessageActionsProvider from '../Chat/MessageActionsProvider';

@@ -2,12 +2,12 @@ import {faEarthAmericas} from '@fortawesome/free-solid-svg-icons/faEarthAmericas
 import {LIMITS} from '@nowish/contract';
 import {usePreventRemove} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useQuery} from '../../hooks/useQuery';
 import {useScreenState} from '../../hooks/useScreenState';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {viewportReset} from '../../store/explore/slice';
 import {api} from '../../store/requests/api';

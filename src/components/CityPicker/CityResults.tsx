@@ -1,8 +1,8 @@
 import {faCity} from '@fortawesome/free-solid-svg-icons/faCity';
 import type {Country} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
 import EmptyState from '../shared/EmptyState';

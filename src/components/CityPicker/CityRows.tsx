@@ -1,9 +1,9 @@
 import {faCity} from '@fortawesome/free-solid-svg-icons/faCity';
 import type {City, Country} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectChosenCity} from '../../store/location/selectors';
 import Icon from '../shared/Icon';
 import ListGroup from '../shared/ListGroup';

@@ -2,9 +2,9 @@ import {faEarthAmericas} from '@fortawesome/free-solid-svg-icons/faEarthAmericas
 import {foldSearchText, type Country} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectDeviceLocale} from '../../store/device/selectors';
 import {SPACING} from '../../theme';
 import Divider from '../shared/Divider';

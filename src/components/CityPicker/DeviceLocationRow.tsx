@@ -1,10 +1,10 @@
 import {faLocationArrow} from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {PositionResult} from '../../platform/LocationGateway';
 import {usePlatform} from '../../platform/PlatformContext';
 import {fetchDevicePosition, requestLocationPermission} from '../../store/location/requests';

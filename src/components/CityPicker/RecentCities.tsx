@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectChosenCity, selectRecentCities} from '../../store/location/selectors';
 import {SPACING} from '../../theme';
 import Chip from '../shared/Chip';

@@ -1,9 +1,9 @@
 import {CATEGORIES, type Category} from '@nowish/contract';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectActiveCategory} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';
 import {CATEGORY_EMOJI, SIZES, SPACING} from '../../theme';

@@ -1,10 +1,10 @@
 import {faLocationArrow} from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectSuggestedCity} from '../../store/location/selectors';
 import {api} from '../../store/requests/api';

@@ -1,9 +1,9 @@
 import type {PlanPin, SearchArea} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectListedPins} from '../../store/explore/feedSelectors';
 import {selectMatchingPins} from '../../store/explore/resultSelectors';

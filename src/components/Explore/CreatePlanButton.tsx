@@ -1,8 +1,8 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import IconButton from '../shared/IconButton';
 

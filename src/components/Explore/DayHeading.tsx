@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {FeedHeading} from '../../store/explore/feedSelectors';
 import {selectSearchTimeZone} from '../../store/explore/selectors';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';

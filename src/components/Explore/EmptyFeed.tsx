@@ -1,8 +1,8 @@
 import {faMapLocationDot} from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectEmptyReason, selectSearchStatus} from '../../store/explore/resultSelectors';
 import {SPACING} from '../../theme';
 import AvailabilityOffer from '../Availability/AvailabilityOffer';

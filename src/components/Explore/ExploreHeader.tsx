@@ -1,9 +1,9 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsCityRequired, selectLastCity} from '../../store/location/selectors';
 import {PINNED_MAX_FONT_SCALE, SIZES, SPACING} from '../../theme';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectSearchStatus} from '../../store/explore/resultSelectors';
 import {SPACING} from '../../theme';
 import PlanCardPlaceholder from '../PlanCard/PlanCardPlaceholder';

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {DEFAULT_SHEET_FILTERS} from '../../store/explore/filters';
 import {selectEmptyReason} from '../../store/explore/resultSelectors';
 import {

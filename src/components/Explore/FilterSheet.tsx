@@ -1,10 +1,10 @@
 import {LIMITS} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {DEFAULT_SHEET_FILTERS, TIME_FILTERS, type Filters} from '../../store/explore/filters';
 import {selectResultCount} from '../../store/explore/resultSelectors';
 import {selectFilters, selectSearchArea} from '../../store/explore/selectors';

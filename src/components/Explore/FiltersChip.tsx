@@ -1,6 +1,6 @@
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';
 import Chip from '../shared/Chip';
 import FilterSheet from './FilterSheet';

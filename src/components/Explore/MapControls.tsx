@@ -1,8 +1,8 @@
 import {faLocationCrosshairs} from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import {memo, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet} from 'react-native';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {viewportReset} from '../../store/explore/slice';
 import {SIZES, SPACING} from '../../theme';
 import IconButton from '../shared/IconButton';

@@ -1,8 +1,8 @@
 import {faLocationArrow} from '@fortawesome/free-solid-svg-icons/faLocationArrow';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsCityRequired} from '../../store/location/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';

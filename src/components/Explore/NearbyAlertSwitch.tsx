@@ -1,7 +1,7 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {CATEGORIES, LIMITS, type NearbyAlert} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsMapMoved} from '../../store/explore/selectors';
 import AccountSwitchRow from '../Settings/AccountSwitchRow';

@@ -1,9 +1,9 @@
 import type {PlanPin, SearchArea} from '@nowish/contract';
 import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectDeviceLocale} from '../../store/device/selectors';
 import {selectEmptyReason, selectMatchingPins} from '../../store/explore/resultSelectors';

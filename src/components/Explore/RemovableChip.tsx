@@ -1,5 +1,5 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import Chip from '../shared/Chip';
 
 interface RemovableChipProps {

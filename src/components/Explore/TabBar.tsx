@@ -1,8 +1,8 @@
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faMapLocationDot} from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ExploreTabParamList} from '../../navigation/routes';
 import {getTint, SIZES, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';

@@ -1,7 +1,7 @@
 import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectWiderPins} from '../../store/explore/resultSelectors';
 import {selectSearchArea} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {DEFAULT_SHEET_FILTERS} from '../../store/explore/filters';
 import {selectChosenRadiusKm, selectFilters} from '../../store/explore/selectors';
 

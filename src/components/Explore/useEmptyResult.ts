@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectRevealingFilters} from '../../store/explore/resultSelectors';
 import {selectActiveCategory} from '../../store/explore/selectors';
 import {filtersChanged} from '../../store/explore/slice';

@@ -1,10 +1,10 @@
 import {CATEGORIES, getPlanStartMs, type Category, type PlanPin} from '@nowish/contract';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {MapMarker} from '../../platform/MapView';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectSearchTimeZone} from '../../store/explore/selectors';

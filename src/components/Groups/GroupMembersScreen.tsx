@@ -1,10 +1,10 @@
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import {removeGroupMember} from '../../store/groups/requests';

@@ -1,9 +1,9 @@
 import {faCalendarDay} from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLivePlans} from '../../hooks/useLivePlans';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

@@ -1,5 +1,5 @@
 import type {Group} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import ListRow, {type ListRowProps} from '../shared/ListRow';
 import GroupAvatar from './GroupAvatar';
 import {useGroupName} from './useGroupName';

@@ -1,11 +1,11 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {Group} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectGroup} from '../../store/groups/selectors';

@@ -1,7 +1,7 @@
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import type {Group} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import SavedSwitchRow from '../Settings/SavedSwitchRow';
 import ListGroup from '../shared/ListGroup';

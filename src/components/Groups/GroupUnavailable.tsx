@@ -1,6 +1,6 @@
 import {faUsersSlash} from '@fortawesome/free-solid-svg-icons/faUsersSlash';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import ReportButton from '../Moderation/ReportButton';
 import EmptyState from '../shared/EmptyState';
 

@@ -1,11 +1,11 @@
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {isGroupOfferPeriod} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectNowMs} from '../../store/device/selectors';
 import {joinGroup} from '../../store/groups/requests';

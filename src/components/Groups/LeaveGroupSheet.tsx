@@ -1,9 +1,9 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import type {Group} from '@nowish/contract';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {leaveGroup} from '../../store/groups/requests';
 import ConfirmSheet from '../shared/ConfirmSheet';

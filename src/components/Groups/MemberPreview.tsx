@@ -1,7 +1,7 @@
 import type {Group, UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';

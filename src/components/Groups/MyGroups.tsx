@@ -1,12 +1,12 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {LIMITS} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {selectOwnGroups} from '../../store/groups/selectors';
 import {api} from '../../store/requests/api';

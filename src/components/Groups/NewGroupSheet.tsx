@@ -1,10 +1,10 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {createGroup} from '../../store/groups/requests';
 import GroupNameSheet from './GroupNameSheet';

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** Returns the name to show. The stored one is empty after a moderator's removal. */
 export function useGroupName(name: string | null | undefined): string {

@@ -1,6 +1,6 @@
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {reportOpened, type ReportTarget} from '../../store/report/slice';
 import Button from '../shared/Button';
 import Screen from '../shared/Screen';

@@ -1,9 +1,9 @@
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useQuery} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {api} from '../../store/requests/api';
 import {RADII} from '../../theme';

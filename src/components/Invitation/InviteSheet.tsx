@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import Sheet from '../shared/Sheet';
 import InvitationLink, {type InvitationLinkProps} from './InvitationLink';
 

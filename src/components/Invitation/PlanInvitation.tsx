@@ -1,9 +1,9 @@
 import {hasRemainingCapacity, isApprovalRequired, type Plan} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {useScreenState} from '../../hooks/useScreenState';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {getGuestCapacity} from '../../utils/attendance';
 import JoinFields, {EMPTY_JOIN_INPUT} from '../Attendance/JoinFields';

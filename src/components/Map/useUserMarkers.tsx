@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {MapMarker} from '../../platform/MapView';
 import {selectDevicePosition} from '../../store/location/selectors';
 import UserDot from './UserDot';

@@ -1,7 +1,7 @@
 import {getPhotoVariantUrl, type EvidenceEntry} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SPACING, useThemedStyles, type Theme} from '../../theme';
 import RemotePhoto from '../Photos/RemotePhoto';
 import AppText from '../shared/AppText';

@@ -5,8 +5,8 @@ import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import {faUserShield} from '@fortawesome/free-solid-svg-icons/faUserShield';
 import {faUserSlash} from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import {EVIDENCE_SOURCE_TYPES, type ModerationLogEntry} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import ListRow from '../shared/ListRow';
 import {useInstantFormatter} from './useInstantFormatter';
 

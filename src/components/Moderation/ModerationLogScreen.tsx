@@ -1,6 +1,6 @@
 import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
-import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';

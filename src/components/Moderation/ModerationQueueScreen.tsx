@@ -1,8 +1,8 @@
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import type {Report, ReportAction} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import EmptyState from '../shared/EmptyState';
 import PagedList from '../shared/PagedList';

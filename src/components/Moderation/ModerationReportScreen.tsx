@@ -1,9 +1,9 @@
 import type {Report, ReportAction} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useQuery} from '../../hooks/useQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

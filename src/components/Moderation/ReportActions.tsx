@@ -1,5 +1,5 @@
 import type {Report, ReportAction} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import Button from '../shared/Button';
 import ButtonRow from '../shared/ButtonRow';
 

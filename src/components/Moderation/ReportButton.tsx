@@ -1,7 +1,7 @@
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import type {ReportTargetType} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {reportOpened} from '../../store/report/slice';
 import Button from '../shared/Button';
 

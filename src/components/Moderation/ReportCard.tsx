@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import Button from '../shared/Button';
 import Card from '../shared/Card';

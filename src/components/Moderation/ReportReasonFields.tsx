@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import Chip from '../shared/Chip';
 import FormTextField from '../shared/FormTextField';

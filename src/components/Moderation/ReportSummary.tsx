@@ -1,10 +1,10 @@
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import type {Report, UserName} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';

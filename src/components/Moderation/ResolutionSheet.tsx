@@ -5,9 +5,9 @@ import {
   type ReportAction,
 } from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import ConfirmSheet from '../shared/ConfirmSheet';
 import ListGroup from '../shared/ListGroup';

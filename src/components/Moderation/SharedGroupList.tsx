@@ -1,7 +1,7 @@
 import type {UserName} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

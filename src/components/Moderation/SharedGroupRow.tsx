@@ -1,6 +1,6 @@
 import type {Group} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {leaveGroup} from '../../store/groups/requests';
 import GroupRow from '../Groups/GroupRow';
 import Button from '../shared/Button';

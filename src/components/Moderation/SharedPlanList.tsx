@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';

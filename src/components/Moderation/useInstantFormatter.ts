@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** Returns a function that gives a timestamp's full date and time. */
 export function useInstantFormatter(): (timestamp: string) => string {

@@ -1,8 +1,8 @@
 import type {Notification} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {linkOpened} from '../../store/navigation/slice';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';

@@ -1,7 +1,7 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectUnreadNotificationCount} from '../../store/notifications/selectors';
 import IconButton from '../shared/IconButton';
 

@@ -1,8 +1,8 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {notificationsViewed} from '../../store/notifications/slice';
 import EmptyState from '../shared/EmptyState';

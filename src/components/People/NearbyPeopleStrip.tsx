@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';

@@ -1,10 +1,10 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {LIMITS, peopleSearchQuerySchema} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useScreenState} from '../../hooks/useScreenState';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectSearchArea} from '../../store/explore/selectors';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';

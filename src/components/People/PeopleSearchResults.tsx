@@ -1,6 +1,6 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import {useTranslation} from 'react-i18next';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import ListGroup from '../shared/ListGroup';
 import ListRow from '../shared/ListRow';

@@ -1,9 +1,9 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import type {SheetVisibility} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
 import {pickCompressedPhoto} from '../../store/photos/requests';
 import OptionsSheet, {type SheetOption} from '../shared/OptionsSheet';

@@ -1,8 +1,8 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACING, useTheme} from '../../theme';
 import Card from '../shared/Card';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useThemedStyles, type Theme} from '../../theme';
 
 interface UploadProgressProps {

@@ -1,8 +1,8 @@
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {getDistanceKm, normalizeText, type Coordinates, type PastedPlace} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useTranslation} from '../../hooks/useTranslation';
 import {truncatePlaceName} from '../../store/planForm/placeRules';
 import {SPACING} from '../../theme';
 import type {PlaceChoice} from '../../types/PlanFormValues';

@@ -1,10 +1,10 @@
 import {faLocationCrosshairs} from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import {getDistanceKm, type Coordinates, type Place} from '@nowish/contract';
 import {useImperativeHandle, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {MapMarker, MapRegion, MapViewHandle} from '../../platform/MapView';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectDevicePosition} from '../../store/location/selectors';

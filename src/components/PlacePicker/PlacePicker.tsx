@@ -6,11 +6,11 @@ import {
   type PlaceType,
 } from '@nowish/contract';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNearbyVenues} from '../../hooks/useNearbyVenues';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {useScreenState} from '../../hooks/useScreenState';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   createApproximatePlace,
   createVenuePlace,

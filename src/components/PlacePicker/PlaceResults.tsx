@@ -1,9 +1,9 @@
 import {faMapPin} from '@fortawesome/free-solid-svg-icons/faMapPin';
 import type {Coordinates, Place} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useQuery} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {truncatePlaceName} from '../../store/planForm/placeRules';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

@@ -1,10 +1,10 @@
 import {getPlanEndMs, getPlanStartMs} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDistanceLabel} from '../../hooks/useDistanceLabel';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanStatus} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {getNowEnd} from '../../store/explore/filters';
 import type {StoredPlan} from '../../types/StoredPlan';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import JoinFields, {EMPTY_JOIN_INPUT} from '../Attendance/JoinFields';

@@ -1,10 +1,10 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {isApprovalRequired} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUser, useUsers} from '../../hooks/useUsers';
 import {SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';

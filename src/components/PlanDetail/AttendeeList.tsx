@@ -1,11 +1,11 @@
 import {LIMITS, type Attendee, type UserSummary} from '@nowish/contract';
 import {FlashList} from '@shopify/flash-list';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useArrivalStatuses} from '../../hooks/useArrivalStatuses';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser, useUsers} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

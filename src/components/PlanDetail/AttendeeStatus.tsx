@@ -1,5 +1,5 @@
 import type {ArrivalStatus} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import ArrivalLabel from '../Attendance/ArrivalLabel';
 import AppText from '../shared/AppText';
 

@@ -1,7 +1,7 @@
 import type {UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {SPACING, useTheme} from '../../theme';
 import {ARRIVAL_APPEARANCE} from '../Attendance/arrivalAppearance';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type DimensionValue} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import MinimumLabel from '../Attendance/MinimumLabel';

@@ -1,7 +1,7 @@
 import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectUnreadCount} from '../../store/chat/selectors';
 import Button from '../shared/Button';
 

@@ -1,7 +1,7 @@
 import {getPhotoVariantUrl} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, useThemedStyles, type Theme} from '../../theme';
 import RemotePhoto from '../Photos/RemotePhoto';
 import UploadProgress from '../Photos/UploadProgress';

@@ -1,9 +1,9 @@
 import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import {getGuestLimit} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';

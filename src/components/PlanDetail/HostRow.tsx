@@ -1,8 +1,8 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useQueryResult} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

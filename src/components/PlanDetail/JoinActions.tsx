@@ -1,9 +1,9 @@
 import {hasRemainingCapacity, isApprovalRequired, isAwaitingApproval} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useScreenState} from '../../hooks/useScreenState';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';

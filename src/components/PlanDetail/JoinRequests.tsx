@@ -1,8 +1,8 @@
 import {isOverCapacity, type UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {api} from '../../store/requests/api';
 import type {StoredPlan} from '../../types/StoredPlan';
 import AppText from '../shared/AppText';

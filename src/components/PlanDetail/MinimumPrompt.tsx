@@ -1,8 +1,8 @@
 import {faPeopleGroup} from '@fortawesome/free-solid-svg-icons/faPeopleGroup';
 import {getMissingCount} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {minimumPromptDismissed} from '../../store/planDetail/slice';
 import {api} from '../../store/requests/api';

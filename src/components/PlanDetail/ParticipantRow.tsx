@@ -1,7 +1,7 @@
 import type {UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import Avatar from '../shared/Avatar';

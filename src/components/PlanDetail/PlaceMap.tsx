@@ -1,7 +1,7 @@
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import type {Category, Plan} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {getTint, MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SHADOWS, useTheme} from '../../theme';
 import {getRegionAround, HIDDEN_PLACE_RADIUS_M} from '../../utils/mapRegion';

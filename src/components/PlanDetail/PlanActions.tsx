@@ -1,10 +1,10 @@
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {getOtherAttendeeCount} from '../../utils/attendance';

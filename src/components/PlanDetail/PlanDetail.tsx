@@ -1,7 +1,6 @@
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {isApprovalRequired} from '@nowish/contract';
 import {memo, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
@@ -9,6 +8,7 @@ import {usePlanRole} from '../../hooks/usePlanRole';
 import {useScreenState} from '../../hooks/useScreenState';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectSafetyTipsPlanId} from '../../store/planDetail/selectors';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, RADII, SIZES, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';

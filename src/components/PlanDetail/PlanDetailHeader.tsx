@@ -2,12 +2,12 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useSheet} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUser} from '../../hooks/useUsers';
 import {reportOpened} from '../../store/report/slice';
 import type {StoredPlan} from '../../types/StoredPlan';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsPlanLive} from '../../hooks/useIsPlanLive';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import {CATEGORY_EMOJI, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';

@@ -1,10 +1,10 @@
 import {getPhotoVariantUrl} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanRole} from '../../hooks/usePlanRole';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {api} from '../../store/requests/api';
 import {CATEGORY_EMOJI, RADII} from '../../theme';

@@ -1,9 +1,9 @@
 import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useWatchedPlan} from '../../hooks/usePlan';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SPACING} from '../../theme';
 import type {StoredPlan} from '../../types/StoredPlan';
 import {isRetryableFailure} from '../../utils/retry';

@@ -1,9 +1,9 @@
 import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import type {UserSummary} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {usePlan} from '../../hooks/usePlan';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
+import {useTranslation} from '../../hooks/useTranslation';
 import {removeParticipant, type ParticipantRelation} from '../../store/planDetail/requests';
 import AppText from '../shared/AppText';
 import ConfirmSheet from '../shared/ConfirmSheet';

@@ -1,8 +1,8 @@
 import {faSeedling} from '@fortawesome/free-solid-svg-icons/faSeedling';
 import type {TrustSignals} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';

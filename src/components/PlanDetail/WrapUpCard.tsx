@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   CATEGORY_EMOJI,
   MaxFontScaleContext,

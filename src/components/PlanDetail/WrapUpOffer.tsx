@@ -1,11 +1,11 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {getPlanEndMs} from '@nowish/contract';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectWrapUpPlan} from '../../store/planDetail/selectors';
 import {wrapUpOffered, wrapUpPlanChanged} from '../../store/planDetail/slice';
 import {CATEGORY_EMOJI, MaxFontScaleContext, PINNED_MAX_FONT_SCALE} from '../../theme';

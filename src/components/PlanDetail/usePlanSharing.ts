@@ -1,8 +1,8 @@
 import {getPlanShareUrl, getPlanStartMs} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanRole} from '../../hooks/usePlanRole';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useUser} from '../../hooks/useUsers';
 import {usePlatform} from '../../platform/PlatformContext';
 import {shareText} from '../../store/planDetail/requests';

@@ -1,9 +1,9 @@
 import {faLocationArrow} from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import {faMap} from '@fortawesome/free-solid-svg-icons/faMap';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useQuery} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectViewport} from '../../store/explore/selectors';
 import {selectLastCity} from '../../store/location/selectors';
 import {api} from '../../store/requests/api';

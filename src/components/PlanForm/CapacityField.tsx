@@ -1,6 +1,6 @@
 import {LIMITS} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import NumberField from './NumberField';
 
 interface CapacityFieldProps {

@@ -1,8 +1,8 @@
 import {CATEGORIES, type Category} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
+import {useTranslation} from '../../hooks/useTranslation';
 import {CATEGORY_EMOJI} from '../../theme';
 import Chip from '../shared/Chip';
 

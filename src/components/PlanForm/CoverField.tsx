@@ -1,6 +1,6 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
-import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {LocalPhoto} from '../../platform/PhotoGateway';
 import PhotoSourceSheet from '../Photos/PhotoSourceSheet';
 import OptionButton from './OptionButton';

@@ -1,11 +1,11 @@
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faMoon} from '@fortawesome/free-solid-svg-icons/faMoon';
 import type {DateTime} from 'luxon';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectDeviceLocale} from '../../store/device/selectors';
 import type {TimeContext} from '../../store/planForm/draftRules';

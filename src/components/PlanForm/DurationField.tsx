@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useTranslation} from '../../hooks/useTranslation';
 import NumberField from './NumberField';
 
 interface DurationFieldProps {

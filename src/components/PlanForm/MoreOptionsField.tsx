@@ -1,6 +1,6 @@
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import Button from '../shared/Button';
 import FieldError from '../shared/FieldError';
 import ListRow from '../shared/ListRow';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useNearbyVenues} from '../../hooks/useNearbyVenues';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createVenuePlace, isSamePoint} from '../../store/planForm/placeRules';
 import {SIZES} from '../../theme';
 import type {PlaceChoice} from '../../types/PlanFormValues';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import Button from '../shared/Button';
 import Sheet from '../shared/Sheet';

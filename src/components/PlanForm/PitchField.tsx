@@ -1,8 +1,8 @@
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {CATEGORIES, LIMITS, type Category} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import Chip from '../shared/Chip';
 import TextField from '../shared/TextField';
 import ChipScroller from './ChipScroller';

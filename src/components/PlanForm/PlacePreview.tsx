@@ -1,6 +1,6 @@
 import type {Category} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {PlaceChoice} from '../../types/PlanFormValues';
 import PlaceMap from '../PlanDetail/PlaceMap';
 import Card from '../shared/Card';

@@ -1,7 +1,6 @@
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import {LIMITS} from '@nowish/contract';
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCommand} from '../../hooks/useCommand';
@@ -9,6 +8,7 @@ import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {usePlaceDescription} from '../../hooks/usePlaceDescription';
 import {useFieldSetter, usePlanDraft} from '../../hooks/usePlanDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs, selectDeviceLocale} from '../../store/device/selectors';
 import {pickCompressedPhoto} from '../../store/photos/requests';
 import {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {draftReset, type PlanDraft} from '../../store/planForm/slice';
 import {RADII, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import type {RequestFailure} from '../../types/RequestFailure';
 import AppText from '../shared/AppText';

@@ -1,5 +1,5 @@
 import type {Coordinates, Place} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {isSamePoint} from '../../store/planForm/placeRules';
 import {PLACE_TYPE_ICONS} from '../PlacePicker/placeTypeIcons';
 import Chip from '../shared/Chip';

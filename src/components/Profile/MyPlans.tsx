@@ -1,7 +1,6 @@
 import {faCalendarDay} from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {LIMITS} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLivePlans} from '../../hooks/useLivePlans';
@@ -9,6 +8,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useQuery} from '../../hooks/useQuery';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectOwnLivePlans} from '../../store/plans/selectors';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';

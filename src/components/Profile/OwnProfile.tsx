@@ -1,10 +1,10 @@
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import type {Profile} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Query} from '../../hooks/useQuery';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import {selectIsOffline} from '../../store/connectivity/selectors';
 import MyGroups from '../Groups/MyGroups';

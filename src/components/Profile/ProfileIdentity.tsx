@@ -1,7 +1,7 @@
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SPACING} from '../../theme';
 import AppText from '../shared/AppText';
 import type {AvatarUser} from '../shared/Avatar';

@@ -1,10 +1,10 @@
 import {getPlanStartMs, HOUR_MS} from '@nowish/contract';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlanStatus, usePlanStatusLabel} from '../../hooks/usePlanStatus';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import {selectCurrentUserId} from '../../store/session/selectors';
 import {CATEGORY_EMOJI} from '../../theme';

@@ -1,9 +1,9 @@
 import {faSeedling} from '@fortawesome/free-solid-svg-icons/faSeedling';
 import type {Profile} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {Query} from '../../hooks/useQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SIZES, SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import Card from '../shared/Card';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useSaveAndClose} from '../../hooks/useSaveAndClose';
+import {useTranslation} from '../../hooks/useTranslation';
 import Button from '../shared/Button';
 import DiscardGuard from '../shared/DiscardGuard';
 import FailureNotice from '../shared/FailureNotice';

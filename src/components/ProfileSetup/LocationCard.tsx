@@ -1,7 +1,7 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faLocationArrow} from '@fortawesome/free-solid-svg-icons/faLocationArrow';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {LocationPermission} from '../../platform/LocationGateway';
 import {SPACING, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {requestLocationPermission} from '../../store/location/requests';
 import {selectLocationPermission} from '../../store/location/selectors';
 import {api} from '../../store/requests/api';

@@ -2,9 +2,9 @@ import {faCircleHalfStroke} from '@fortawesome/free-solid-svg-icons/faCircleHalf
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {LANGUAGES, type Language} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectPreferences} from '../../store/preferences/selectors';
 import {preferencesChanged} from '../../store/preferences/slice';
 import {THEME_PREFERENCES} from '../../types/ColorScheme';

@@ -1,11 +1,11 @@
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
 import type {UserName} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useSheet} from '../../hooks/useSheet';
 import {useSheetCommand} from '../../hooks/useSheetCommand';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {resyncRequested} from '../../store/lifecycleActions';
 import {userReportOpened} from '../../store/report/slice';
 import {api} from '../../store/requests/api';

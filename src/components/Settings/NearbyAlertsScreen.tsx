@@ -1,13 +1,13 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faCity} from '@fortawesome/free-solid-svg-icons/faCity';
 import {CATEGORIES, HOUR_MS, LIMITS, type Category, type NearbyAlert} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCommand} from '../../hooks/useCommand';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useSaveAndClose} from '../../hooks/useSaveAndClose';
 import {useScreenState} from '../../hooks/useScreenState';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import {requestLocationPermission} from '../../store/location/requests';

@@ -1,6 +1,6 @@
 import type {RecentPerson} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useTranslation} from '../../hooks/useTranslation';
 import Avatar from '../shared/Avatar';
 import ListRow from '../shared/ListRow';
 

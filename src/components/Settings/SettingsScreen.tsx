@@ -2,9 +2,9 @@ import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotate
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useCurrentUser} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme';

@@ -1,8 +1,8 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SheetVisibility} from '../../hooks/useSheet';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {signOutRequested} from '../../store/session/slice';
 import ConfirmSheet from '../shared/ConfirmSheet';
 

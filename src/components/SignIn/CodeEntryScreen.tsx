@@ -1,11 +1,12 @@
 import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import {LIMITS} from '@nowish/contract';
 import {useState} from 'react';
-import {Trans, useTranslation} from 'react-i18next';
+import {Trans} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCommand} from '../../hooks/useCommand';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {ScreenProps} from '../../navigation/routes';
 import {api} from '../../store/requests/api';
 import {selectCurrentUser} from '../../store/session/selectors';

@@ -1,7 +1,7 @@
 import {LIMITS} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SIZES, SPACING, useTheme, useThemedStyles, type Theme} from '../../theme';
 import AppText from '../shared/AppText';
 import {extractCode} from './extractCode';

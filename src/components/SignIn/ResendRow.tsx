@@ -1,8 +1,8 @@
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {LIMITS, SECOND_MS, type AuthStart} from '@nowish/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectNowMs} from '../../store/device/selectors';
 import {noticeShown} from '../../store/notices/slice';
 import ListRow from '../shared/ListRow';

@@ -1,7 +1,7 @@
 import {CATEGORY_EMOJI, isolateText} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppSelector} from '../../hooks/useStore';
+import {useTranslation} from '../../hooks/useTranslation';
 import {selectCurrentMinuteMs} from '../../store/device/selectors';
 import type {InvitationPreview} from '../../store/navigation/requests';
 import AppText from '../shared/AppText';

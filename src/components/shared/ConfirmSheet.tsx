@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {RequestFailure} from '../../types/RequestFailure';
 import AppText from './AppText';
 import Button from './Button';

@@ -1,8 +1,8 @@
 import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSheet} from '../../hooks/useSheet';
+import {useTranslation} from '../../hooks/useTranslation';
 import ConfirmSheet from './ConfirmSheet';
 
 interface DiscardGuardProps {

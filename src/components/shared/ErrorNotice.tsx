@@ -1,7 +1,7 @@
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getToneBackground, RADII, SIZES, SPACING, useTheme} from '../../theme';
 import AppText from './AppText';
 import Button from './Button';

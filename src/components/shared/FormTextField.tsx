@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import TextField, {type TextFieldProps} from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<

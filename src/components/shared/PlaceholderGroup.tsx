@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, type StyleProp, type ViewStyle} from 'react-native';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {useTranslation} from '../../hooks/useTranslation';
 
 interface PlaceholderGroupProps {
   style?: StyleProp<ViewStyle>;

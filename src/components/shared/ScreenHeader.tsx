@@ -1,7 +1,7 @@
 import {faArrowLeft} from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {MaxFontScaleContext, PINNED_MAX_FONT_SCALE, SIZES, SPACING} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';

@@ -1,6 +1,6 @@
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import IconButton from './IconButton';
 import TextField, {type TextFieldProps} from './TextField';
 

@@ -1,6 +1,6 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SIZES, SPACING, useThemedStyles, type Theme, type Tone} from '../../theme';
 import AppText from './AppText';
 import type {IconDefinition} from './Icon';

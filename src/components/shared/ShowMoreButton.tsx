@@ -1,6 +1,6 @@
 import type {Page} from '@nowish/contract';
-import {useTranslation} from 'react-i18next';
 import type {PagedQuery} from '../../hooks/usePagedQuery';
+import {useTranslation} from '../../hooks/useTranslation';
 import Button from './Button';
 
 interface ShowMoreButtonProps {

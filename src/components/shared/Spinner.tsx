@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useTheme} from '../../theme';
 
 export default function Spinner(): React.JSX.Element {

@@ -1,7 +1,7 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import type {TextVariant} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';

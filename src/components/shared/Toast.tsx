@@ -1,7 +1,7 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RADII, SHADOWS, SPACING, useTheme} from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
