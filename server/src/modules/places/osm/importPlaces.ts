@@ -36,8 +36,7 @@ async function stageFile(
 ): Promise<void> {
   const requiredWayIds = createIdFilter();
   const requiredNodeIds = createIdFilter();
-  const totalCount = (await stat(filePath)).size * PASS_ELEMENT_TYPES.length;
-  let completedCount = 0;
+  const {size} = await stat(filePath);
 
   function stageElement(element: OsmElement): void {
     const feature = element.tags && parseFeature(element.tags);
@@ -68,12 +67,11 @@ async function stageFile(
     }
   }
 
-  for (const elementType of PASS_ELEMENT_TYPES) {
-    for await (const {elements, byteCount} of readOsmFile(filePath, elementType)) {
+  for (const [passIndex, elementType] of PASS_ELEMENT_TYPES.entries()) {
+    for await (const {elements, byteOffset} of readOsmFile(filePath, elementType)) {
       elements.forEach(stageElement);
       await staging.flushFullBatches();
-      completedCount += byteCount;
-      onProgress('reading', completedCount, totalCount);
+      onProgress('reading', passIndex * size + byteOffset, PASS_ELEMENT_TYPES.length * size);
     }
   }
 }

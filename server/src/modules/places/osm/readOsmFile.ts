@@ -2,15 +2,19 @@ import {open, type FileHandle} from 'node:fs/promises';
 import {inflateSync} from 'node:zlib';
 import {OSMTransform, parse} from 'osm-pbf-parser-node';
 import Pbf from 'pbf';
+import {splitIntoChunks} from '../../../collections';
 
 // A file starts with a 4-byte length and a BlobHeader whose first field is the type "OSMHeader".
 const LENGTH_BYTES = 4;
 const SIGNATURE = Buffer.from('\x0a\x09OSMHeader');
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
+// A block has 8,000 elements, and that many route relations decode to over 100 MB of objects.
+const ELEMENTS_PER_CHUNK = 250;
 const SUPPORTED_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 
 // Field numbers of fileformat.proto and osmformat.proto.
-const FIELDS = {blobSize: 3, rawData: 1, zlibData: 3, requiredFeature: 4};
+const FIELDS = {blobSize: 3, rawData: 1, zlibData: 3, requiredFeature: 4, primitiveGroup: 2};
+const ELEMENT_FIELDS = {node: [1, 2], way: [3], relation: [4]};
 const UNSUPPORTED_COMPRESSIONS: Record<number, string> = {
   4: 'LZMA',
   5: 'bzip2',
@@ -75,14 +79,43 @@ function assertSupportedFeatures(headerBlock: Buffer): void {
   });
 }
 
-/** Yields the elements of `elementType` in each block of the file. */
+/** Returns each field of a message in its encoded form, which includes its tag. */
+function splitFields(message: Uint8Array): {fieldNumber: number; bytes: Uint8Array}[] {
+  const fields = [];
+  for (const pbf = new Pbf(message); pbf.pos < pbf.length;) {
+    const startOffset = pbf.pos;
+    const tag = pbf.readVarint();
+    pbf.skip(tag);
+    fields.push({fieldNumber: tag >> 3, bytes: message.subarray(startOffset, pbf.pos)});
+  }
+  return fields;
+}
+
+/** Re-encodes a data block as smaller ones that hold only its elements of `elementType`. */
+function* splitBlock(block: Buffer, elementType: OsmElementType): Generator<Buffer> {
+  const sharedFields = splitFields(block)
+    .filter(({fieldNumber}) => fieldNumber !== FIELDS.primitiveGroup)
+    .map(({bytes}) => bytes);
+  const groups: Uint8Array[] = [];
+  readMessage(block, (fieldNumber, pbf) => {
+    if (fieldNumber === FIELDS.primitiveGroup) groups.push(pbf.readBytes());
+  });
+  const elementFields = groups
+    .flatMap(splitFields)
+    .filter(({fieldNumber}) => ELEMENT_FIELDS[elementType].includes(fieldNumber));
+  for (const chunk of splitIntoChunks(elementFields, ELEMENTS_PER_CHUNK)) {
+    const pbf = new Pbf();
+    for (const {bytes} of chunk) pbf.writeBytesField(FIELDS.primitiveGroup, bytes);
+    yield Buffer.concat([...sharedFields, pbf.finish()]);
+  }
+}
+
+/** Yields the elements of `elementType` in chunks, each with the count of bytes read so far. */
 export async function* readOsmFile(
   filePath: string,
   elementType: OsmElementType,
-): AsyncGenerator<{elements: OsmElement[]; byteCount: number}> {
-  const parserOptions = new OSMTransform({
-    withTags: {node: false, way: false, relation: false, [elementType]: true},
-  });
+): AsyncGenerator<{elements: OsmElement[]; byteOffset: number}> {
+  const parserOptions = new OSMTransform();
   const file = await open(filePath);
   let byteOffset = 0;
   try {
@@ -94,9 +127,10 @@ export async function* readOsmFile(
     while (byteOffset < size) {
       const {content, byteCount} = await readBlock(file);
       if (byteOffset === 0) assertSupportedFeatures(content);
-      const elements = byteOffset === 0 ? [] : (parse(content, parserOptions) as OsmElement[]);
+      for (const block of byteOffset === 0 ? [] : splitBlock(content, elementType))
+        yield {elements: parse(block, parserOptions) as OsmElement[], byteOffset};
       byteOffset += byteCount;
-      yield {elements: elements.filter(({type}) => type === elementType), byteCount};
+      yield {elements: [], byteOffset};
     }
   } catch (cause) {
     throw new Error(
