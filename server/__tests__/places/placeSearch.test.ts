@@ -234,3 +234,20 @@ it.each([{lat: 91}, {q: 'x'.repeat(101)}, {q: 'a\0'}, {cursor: 'abc'}])(
     expect(status).toBe(400);
   },
 );
+
+it('keeps one plan for each statement, whatever the query', async () => {
+  await replacePlacesByDistance({Solano: 1, 'Café Sol': 2});
+
+  const {rows} = await server.database.connection().execute(async database => {
+    for (let limit = 1; limit <= 10; limit++) {
+      for (const q of [undefined, 'sol', 'sloano', 'rambla 12 centro'])
+        await searchPlaces(database, {...MONTEVIDEO, q, limit});
+    }
+    return sql`
+      select generic_plans > 0 as has_generic_plan from pg_prepared_statements
+      where name in ('select_nearest_places', 'select_named_place_matches', 'count_place_terms')
+    `.execute(database);
+  });
+
+  expect(rows).toEqual(Array(3).fill({hasGenericPlan: true}));
+});

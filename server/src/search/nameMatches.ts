@@ -1,8 +1,8 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {Database} from '../db/database';
 import {listCorrections, MIN_CORRECTED_LENGTH} from './corrections';
-import {hasTermPrefix, hasWordPrefixes} from './searchConditions';
-import {getSpellings, removeSpaces} from './spellings';
+import {hasTermPrefix, hasWordPrefixes, toWordPatterns} from './searchConditions';
+import {getSpellings, removeSpaces, toSearchText} from './spellings';
 
 const MAX_COUNTED_PREFIX_COUNT = 6;
 const BROAD_TERM_COUNT = 1500;
@@ -17,12 +17,27 @@ export const MATCH_KINDS = {
   corrected: 4,
 };
 
-/** Selects the `NameTerm` rows that satisfy `condition`, in a way that an index on `term` serves. */
-export type TermSource = (condition: RawBuilder<boolean>) => RawBuilder<unknown>;
+/**
+ * Selects the `NameTerm` rows that satisfy `condition`, in a way that an index on `term` serves.
+ * Their terms start with `stem`, so a partitioned source can skip the partitions that lack it.
+ */
+export type TermSource = (
+  condition: RawBuilder<boolean>,
+  stem?: Expression<string | null>,
+) => RawBuilder<unknown>;
 
 export interface NameQuery {
   name: string;
   hasTypo: boolean;
+}
+
+/** The index ranges that a query reads. It is data, so that one prepared statement serves any query. */
+export interface TermLookup {
+  /** The query as typed. Without it, every match is a corrected one. */
+  searchText?: string;
+  searchPatterns?: string[];
+  /** With `wordPatterns`, the prefix is one word of the query, and a name must have all of them. */
+  scans: {prefixes: string[]; stem?: string; wordPatterns?: string[]}[];
 }
 
 export interface NameMatcher {
@@ -31,119 +46,134 @@ export interface NameMatcher {
   lookupWord: string;
   /** The query starts so many terms that a caller should read them in index order, and not sort. */
   isBroad: boolean;
-  /**
-   * Selects the matching terms, with `match_kind` and with `is_complete`, which is true
-   * when the query reaches the end of the name. An entity can have several rows.
-   */
-  matches: RawBuilder<unknown>;
+  lookup: TermLookup;
+}
+
+export interface TermCount {
+  prefix: string;
+  termCount: number;
 }
 
 /** Counts the terms that start with each of `prefixes`, up to `maxCount`. */
-async function countTerms(
-  database: Database,
+export type TermCounter = (prefixes: string[], maxCount: number) => Promise<TermCount[]>;
+
+/** The query of a `TermCounter`. */
+export function buildTermCounts(
   source: TermSource,
-  prefixes: string[],
-  maxCount: number,
-): Promise<Map<string, number>> {
-  const {rows} = await sql<{prefix: string; termCount: number}>`
+  prefixes: string[] | Expression<string[]>,
+  maxCount: number | Expression<number>,
+): RawBuilder<TermCount> {
+  return sql`
     select prefix, (
       select count(*)::integer from (${source(hasTermPrefix(sql`prefix`))} limit ${maxCount}) terms
     ) as term_count
-    from unnest(${prefixes}::text[]) prefix
-  `.execute(database);
-  return new Map(rows.map(({prefix, termCount}) => [prefix, termCount]));
+    from unnest(${prefixes}::text[]) prefix`;
 }
 
-function buildMatchKind(searchText: string): RawBuilder<number> {
-  return sql`case
-    when search_name = ${searchText} then ${sql.lit(MATCH_KINDS.exactName)}
-    when strpos(' ' || search_name || ' ', ${` ${searchText} `}) > 0 then ${sql.lit(MATCH_KINDS.wholeWords)}
-    when starts_with(search_name, ${searchText}) then ${sql.lit(MATCH_KINDS.namePrefix)}
-    when ${hasWordPrefixes(searchText)} then ${sql.lit(MATCH_KINDS.wordPrefixes)}
-    else ${sql.lit(MATCH_KINDS.corrected)}
-  end`;
+export function createTermCounter(database: Database, source: TermSource): TermCounter {
+  return async (prefixes, maxCount) =>
+    (await buildTermCounts(source, prefixes, maxCount).execute(database)).rows;
 }
 
-/** Matches each spelling as a prefix whatever its spaces, and by its words in any order. */
-async function createSpellingMatcher(
-  database: Database,
+/**
+ * Selects the terms that `lookup` matches, with `match_kind` and with `is_complete`, which is true
+ * when the query reaches the end of the name. An entity can have several rows.
+ */
+export function buildMatches(
   source: TermSource,
-  spellings: [string, ...string[]],
-): Promise<NameMatcher> {
-  const [searchText] = spellings;
-  const prefixes = [...new Set(spellings.map(removeSpaces))];
+  lookup: TermLookup | Expression<TermLookup>,
+): RawBuilder<unknown> {
+  const isInScan = sql<boolean>`${hasTermPrefix(sql`prefix`)} and (
+    "wordPatterns" is null
+    or ${hasWordPrefixes(sql`"wordPatterns"`, sql`search_name || ' ' || respelled_words`)}
+  )`;
+  // OFFSET 0 keeps the subqueries as one pass per stem and one index scan per prefix.
+  return sql`
+    select terms.*, term = prefix and "wordPatterns" is null as is_complete, case
+      when search_name = "searchText" then ${sql.lit(MATCH_KINDS.exactName)}
+      when strpos(' ' || search_name || ' ', ' ' || "searchText" || ' ') > 0
+        then ${sql.lit(MATCH_KINDS.wholeWords)}
+      when starts_with(search_name, "searchText") then ${sql.lit(MATCH_KINDS.namePrefix)}
+      when ${hasWordPrefixes(sql`"searchPatterns"`)} then ${sql.lit(MATCH_KINDS.wordPrefixes)}
+      else ${sql.lit(MATCH_KINDS.corrected)}
+    end as match_kind
+    from jsonb_to_record(${lookup}::jsonb) lookup ("searchText" text, "searchPatterns" text[], scans jsonb),
+      jsonb_to_recordset(scans) scan (prefixes text[], stem text, "wordPatterns" text[]),
+      lateral (
+        select * from unnest(prefixes) prefix, lateral (${source(isInScan, sql`stem`)} offset 0) terms
+        offset 0
+      ) terms`;
+}
+
+/** Counts the terms of `name` as a whole and of its longest words. */
+export function countNameTerms(countTerms: TermCounter, name: string): Promise<TermCount[]> {
+  const spellings = getSpellings(name);
   const words = spellings.flatMap(spelling => spelling.split(' '));
-  const countedPrefixes = new Set([
-    removeSpaces(searchText),
+  const prefixes = new Set([
+    removeSpaces(spellings[0]),
     ...words.sort((first, second) => second.length - first.length),
   ]);
-  const termCounts = await countTerms(
-    database,
-    source,
-    [...countedPrefixes].slice(0, MAX_COUNTED_PREFIX_COUNT),
-    BROAD_TERM_COUNT,
-  );
-  const getTermCount = (prefix: string): number => termCounts.get(prefix) ?? BROAD_TERM_COUNT;
+  return countTerms([...prefixes].slice(0, MAX_COUNTED_PREFIX_COUNT), BROAD_TERM_COUNT);
+}
+
+/**
+ * Matches each spelling as a prefix whatever its spaces, and by its words in any order. Among words
+ * that `termCounts` omits, the longest is looked up.
+ */
+export function createSpellingMatcher(name: string, termCounts: TermCount[]): NameMatcher {
+  const spellings = getSpellings(name);
+  const [searchText] = spellings;
+  const getTermCount = (text: string): number =>
+    termCounts.find(({prefix}) => prefix === text)?.termCount ?? BROAD_TERM_COUNT;
   const getLookupWord = (spelling: string): string =>
     spelling
       .split(' ')
       .reduce((best, word) =>
         (getTermCount(word) - getTermCount(best) || best.length - word.length) < 0 ? word : best,
       );
-  const allWords = sql<string>`search_name || ' ' || respelled_words`;
-  const conditions = [
-    ...prefixes.map(hasTermPrefix),
+  const scans = [
+    {prefixes: [...new Set(spellings.map(removeSpaces))]},
     ...spellings
       .filter(spelling => spelling.includes(' '))
-      .map(
-        spelling =>
-          sql<boolean>`${hasTermPrefix(getLookupWord(spelling))} and ${hasWordPrefixes(spelling, allWords)}`,
-      ),
+      .map(spelling => ({
+        prefixes: [getLookupWord(spelling)],
+        wordPatterns: toWordPatterns(spelling),
+      })),
   ];
-  const scans = conditions.map(condition => sql`(${source(condition)})`);
   return {
     searchText,
     lookupWord: getLookupWord(searchText),
     isBroad: getTermCount(removeSpaces(searchText)) === BROAD_TERM_COUNT,
-    matches: sql`
-      select *, ${buildMatchKind(searchText)} as match_kind, term = any(${prefixes}) as is_complete
-      from (${sql.join(scans, sql` union all `)}) terms`,
+    lookup: {
+      searchText,
+      searchPatterns: toWordPatterns(searchText),
+      scans: scans.filter(({prefixes}) => prefixes.some(prefix => getTermCount(prefix) > 0)),
+    },
   };
 }
 
 /** Looks up each text that is one edit from the query, so the cost is independent of the table. */
-async function createTypoMatcher(
-  database: Database,
-  source: TermSource,
-  searchText: string,
+export async function createTypoMatcher(
+  countTerms: TermCounter,
+  name: string,
 ): Promise<NameMatcher> {
+  const searchText = toSearchText(name);
   const characters = Array.from(removeSpaces(searchText));
-  let corrections: string[] = [];
+  let scans: TermLookup['scans'] = [];
   if (characters.length >= MIN_CORRECTED_LENGTH) {
     const prefixes = characters.map((_character, index) => characters.slice(0, index + 1).join(''));
-    const termCounts = await countTerms(database, source, prefixes, 1);
-    corrections = listCorrections(characters, [...termCounts.values()].filter(Boolean).length);
+    const termCounts = await countTerms(prefixes, 1);
+    scans = listCorrections(characters, termCounts.filter(row => row.termCount > 0).length);
   }
-  return {
-    searchText,
-    lookupWord: searchText,
-    isBroad: false,
-    // OFFSET 0 keeps the subquery as one index scan per correction.
-    matches: sql`
-      select terms.*, ${sql.lit(MATCH_KINDS.corrected)} as match_kind, term = prefix as is_complete
-      from unnest(${corrections}::text[]) prefix,
-        lateral (${source(hasTermPrefix(sql`prefix`))} offset 0) terms`,
-  };
+  return {searchText, lookupWord: searchText, isBroad: false, lookup: {scans}};
 }
 
-/** Plans a search from the number of terms that the query's prefixes have in `source`. */
-export function createNameMatcher(
-  database: Database,
-  source: TermSource,
+/** Plans a search from the number of terms that the query's prefixes have. */
+export async function createNameMatcher(
+  countTerms: TermCounter,
   {name, hasTypo}: NameQuery,
 ): Promise<NameMatcher> {
-  const spellings = getSpellings(name);
   return hasTypo
-    ? createTypoMatcher(database, source, spellings[0])
-    : createSpellingMatcher(database, source, spellings);
+    ? createTypoMatcher(countTerms, name)
+    : createSpellingMatcher(name, await countNameTerms(countTerms, name));
 }

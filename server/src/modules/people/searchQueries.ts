@@ -3,13 +3,15 @@ import {isUserDiscoverable} from '../../access/visibility';
 import type {Database} from '../../db/database';
 import {findFirstMatches} from '../../search/interpretations';
 import {
+  buildMatches,
   createNameMatcher,
+  createTermCounter,
   MATCH_KINDS,
   type NameMatcher,
   type NameQuery,
   type TermSource,
 } from '../../search/nameMatches';
-import {hasTermPrefix, hasWordPrefixes} from '../../search/searchConditions';
+import {hasTermPrefix, hasWordPrefixes, toWordPatterns} from '../../search/searchConditions';
 import {toSearchText} from '../../search/spellings';
 import type {UserSummaryRow} from '../users/userSummary';
 
@@ -37,7 +39,7 @@ function buildTier(prefix: string, condition: RawBuilder<unknown>): RawBuilder<u
 
 /** Returns disjoint queries, best match first. Each is one range of the index. */
 function buildTypedTiers({searchText, lookupWord}: NameMatcher): RawBuilder<unknown>[] {
-  const isOtherMatch = sql`${hasWordPrefixes(searchText)} and not starts_with(search_name, ${searchText})`;
+  const isOtherMatch = sql`${hasWordPrefixes(toWordPatterns(searchText))} and not starts_with(search_name, ${searchText})`;
   return [
     buildTier(searchText, sql`is_whole_name`),
     ...(lookupWord === searchText
@@ -47,9 +49,9 @@ function buildTypedTiers({searchText, lookupWord}: NameMatcher): RawBuilder<unkn
   ];
 }
 
-function buildCorrectedTier({matches}: NameMatcher): RawBuilder<unknown> {
+function buildCorrectedTier({lookup}: NameMatcher): RawBuilder<unknown> {
   return sql`
-    select min(term) as term, user_id from (${matches}) terms
+    select min(term) as term, user_id from (${buildMatches(buildTerms, lookup)}) terms
     where match_kind = ${sql.lit(MATCH_KINDS.corrected)}
     group by user_id`;
 }
@@ -60,7 +62,8 @@ async function findMatches(
   {viewerId, cursor, limit}: PeopleSearch,
   query: NameQuery,
 ): Promise<MatchRow[]> {
-  const matcher = await createNameMatcher(database, buildTerms, query);
+  const matcher = await createNameMatcher(createTermCounter(database, buildTerms), query);
+  if (matcher.lookup.scans.length === 0) return [];
   const tierQueries = [
     ...(query.hasTypo ? [] : buildTypedTiers(matcher)),
     buildCorrectedTier(matcher),

@@ -6,7 +6,9 @@ import type {Database} from '../../db/database';
 import {createPage, decodeCursor} from '../../http/pagination';
 import {findFirstMatches, splitQualifier, type QualifiedName} from '../../search/interpretations';
 import {
+  buildMatches,
   createNameMatcher,
+  createTermCounter,
   MATCH_KINDS,
   type NameQuery,
   type TermSource,
@@ -63,7 +65,11 @@ async function findByName(
   const filter = sql`${page.isInCountry} and ${divisionCodes ? isInDivision(divisionCodes) : sql`true`}`;
   const terms: TermSource = condition =>
     sql`select * from city_search_terms where ${condition} and ${filter} order by term`;
-  const {searchText, isBroad, matches} = await createNameMatcher(database, terms, query);
+  const {searchText, isBroad, lookup} = await createNameMatcher(
+    createTermCounter(database, terms),
+    query,
+  );
+  if (lookup.scans.length === 0) return [];
   // COALESCE raises the planner's estimate of the matches, so that it reads the index in order.
   const scores =
     isBroad && searchText.length <= MAX_INITIAL_QUERY_LENGTH
@@ -78,7 +84,7 @@ async function findByName(
           when match_kind = ${sql.lit(MATCH_KINDS.corrected)} then score * ${CORRECTED_SCORE_FACTOR}::float8
           else score
         end) as score
-        from (${matches}) terms group by city_id`;
+        from (${buildMatches(terms, lookup)}) terms group by city_id`;
   return findPage(database, page, scores);
 }
 

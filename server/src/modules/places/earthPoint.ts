@@ -10,7 +10,10 @@ export function buildChordKm({lat, lng}: Center): RawBuilder<number> {
   return sql`(to_earth_point(lat, lng) <-> to_earth_point(${lat}, ${lng}))`;
 }
 
-export function isWithinChord(center: Center, chordKm: number): RawBuilder<boolean> {
+export function isWithinChord(
+  center: Center,
+  chordKm: number | Expression<number>,
+): RawBuilder<boolean> {
   return sql`(
     to_earth_point(lat, lng) <@ cube_enlarge(to_earth_point(${center.lat}, ${center.lng}), ${chordKm}, 3)
     and ${buildChordKm(center)} <= ${chordKm}

@@ -1,4 +1,4 @@
-import type {Coordinates} from '@nowish/contract';
+import {MINUTE_MS, type Coordinates} from '@nowish/contract';
 import {find as findTimeZones, setCache} from 'geo-tz/all';
 import {LRUCache} from 'lru-cache';
 import {IANAZone} from 'luxon';
@@ -15,6 +15,15 @@ export function getTimeZone({lat, lng}: Coordinates): string {
   return timeZone;
 }
 
+// Luxon formats a date for each offset, which takes longer than the query for a page of cities.
+const latestOffsets = new Map<string, {epochMinute: number; offsetMin: number}>();
+
 export function getUtcOffsetMin(timeZone: string, time: Date): number {
-  return IANAZone.create(timeZone).offset(time.getTime());
+  // An offset changes only at the start of a minute.
+  const epochMinute = Math.floor(time.getTime() / MINUTE_MS);
+  const latest = latestOffsets.get(timeZone);
+  if (latest?.epochMinute === epochMinute) return latest.offsetMin;
+  const offsetMin = IANAZone.create(timeZone).offset(time.getTime());
+  latestOffsets.set(timeZone, {epochMinute, offsetMin});
+  return offsetMin;
 }
