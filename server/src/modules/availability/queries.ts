@@ -2,7 +2,7 @@ import {KM_PER_LATITUDE_DEGREE, LIMITS, type Category, type Coordinates} from '@
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import {defineBatchedStatement} from '../../db/batchedStatement';
 import {buildDistanceKm} from '../../db/geography';
-import {defineStatement} from '../../db/statement';
+import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
 
@@ -24,6 +24,9 @@ export interface CountRow {
   userCount: number;
 }
 
+type CountParameters = Coordinates & {now: Date};
+type MatchParameters = CountParameters & {categories: Category[]};
+
 /** True when the row's `lat` and `lng` are in range of `point`. The band holds five rows of cells. */
 export function isCellInRange(
   point: Record<keyof Coordinates, number | Expression<number>>,
@@ -37,24 +40,39 @@ export function isCellInRange(
 }
 
 /** Reads the stored counts, less the availabilities that expired since the last sweep. */
-export const selectCountsInRange = defineBatchedStatement<Coordinates & {now: Date}, CountRow>(
+function buildCountsInRange(bind: ParameterBinder<CountParameters>): RawBuilder<CountRow> {
+  const isInRange = isCellInRange({lat: bind('lat'), lng: bind('lng')});
+  return sql`
+    with counts as (select * from availability_counts where ${isInRange})
+    select categories, sum(user_count)::integer as user_count from (
+      select categories, user_count from counts
+      union all
+      select expired.categories, -1 from (select distinct lat, lng from counts) cell, lateral (
+        select categories from availabilities
+        where lat = cell.lat and lng = cell.lng and ends_at <= ${bind('now')} offset 0
+      ) expired
+    ) terms
+    group by categories`;
+}
+
+export const selectCountsInRange = defineBatchedStatement<CountParameters, CountRow>(
   'select_availability_counts',
   // Every client subscribes again after a restart.
   {parameterTypes: {lat: 'float8', lng: 'float8', now: 'timestamptz'}, maxBatchSize: 50},
-  bind => {
-    const isInRange = isCellInRange({lat: bind('lat'), lng: bind('lng')});
-    return sql`
-      with counts as (select * from availability_counts where ${isInRange})
-      select categories, sum(user_count)::integer as user_count from (
-        select categories, user_count from counts
-        union all
-        select expired.categories, -1 from (select distinct lat, lng from counts) cell, lateral (
-          select categories from availabilities
-          where lat = cell.lat and lng = cell.lng and ends_at <= ${bind('now')} offset 0
-        ) expired
-      ) terms
-      group by categories`;
-  },
+  buildCountsInRange,
+);
+
+/** Selects nothing while the user has a running period, so the counts never include the user. */
+export const selectCountsBeforePeriod = defineStatement<
+  CountParameters & {userId: string},
+  CountRow
+>(
+  'select_availability_counts_before_period',
+  bind => sql`
+    select * from (${buildCountsInRange(bind)}) counts
+    where not exists (
+      select from availability_periods where user_id = ${bind('userId')} and ends_at > ${bind('now')}
+    )`,
 );
 
 export const selectAvailabilities = defineStatement<
@@ -99,23 +117,28 @@ export const upsertAvailability = defineStatement<AvailabilityRow & {endsAt: Dat
     ) cell`,
 );
 
+function buildUnmatchedUserIds(bind: ParameterBinder<MatchParameters>): RawBuilder<unknown> {
+  return sql`
+    select user_id from availabilities
+    where not is_matched and ${isCellInRange({lat: bind('lat'), lng: bind('lng')})}
+      and categories && ${bind('categories')} and ends_at > ${bind('now')}`;
+}
+
+/** Selects the users whom `claimMatches` would return, without a lock. */
+export const selectUnmatchedUserIds = defineStatement<MatchParameters, {userId: string}>(
+  'select_unmatched_user_ids',
+  buildUnmatchedUserIds,
+);
+
 /**
  * Marks everyone who overlaps with `categories` around the point as matched, and returns those who
  * were not. Unmatched people do not overlap with each other, so a crowd holds only a few.
  */
-export const claimMatches = defineStatement<
-  Coordinates & {categories: Category[]; now: Date},
-  AvailabilityRow
->(
+export const claimMatches = defineStatement<MatchParameters, AvailabilityRow>(
   'claim_availability_matches',
   bind => sql`
     update availabilities set is_matched = true
-    where user_id = any(array(
-      select user_id from availabilities
-      where not is_matched and ${isCellInRange({lat: bind('lat'), lng: bind('lng')})}
-        and categories && ${bind('categories')} and ends_at > ${bind('now')}
-      order by user_id for no key update
-    ))
+    where user_id = any(array(${buildUnmatchedUserIds(bind)} order by user_id for no key update))
     returning user_id, categories, lat, lng`,
 );
 

@@ -6,47 +6,11 @@ import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
 import {createFieldError} from '../../errors';
 import {deleteInBatches} from '../../jobs/processInBatches';
-import {createNotifications} from '../notifications/createNotifications';
 import {getCurrentUser} from '../users/service';
 import {saveUserChange} from '../users/userChange';
-import {getAvailabilityCell, sumCounts} from './counts';
-import {
-  claimMatches,
-  deleteAvailability,
-  deleteExpiredBatch,
-  selectCountsInRange,
-  upsertAvailability,
-  type AvailabilityRow,
-} from './queries';
-
-/** Runs after the commit of `availability`, so that the later of two concurrent users sees both. */
-async function notifyMatches(
-  {database, now}: RequestContext,
-  availability: AvailabilityRow,
-): Promise<void> {
-  const countRows = await selectCountsInRange(database, {...availability, now});
-  const {categoryCounts} = sumCounts(countRows, availability, availability);
-  const categories = availability.categories
-    .filter(category => categoryCounts[category] > 0)
-    .sort((first, second) => categoryCounts[second] - categoryCounts[first]);
-  if (categories.length === 0) return;
-  await runTransaction(database, async transaction => {
-    const matches = await claimMatches(transaction, {...availability, categories, now});
-    for (const variant of categories) {
-      const recipientIds = matches
-        .filter(
-          match => categories.find(category => match.categories.includes(category)) === variant,
-        )
-        .map(match => match.userId);
-      await createNotifications(transaction, {
-        type: 'availability_match',
-        variant,
-        recipientIds,
-        now,
-      });
-    }
-  });
-}
+import {getAvailabilityCell} from './counts';
+import {notifyMatches, notifyOwnMatch} from './matches';
+import {deleteAvailability, deleteExpiredBatch, upsertAvailability} from './queries';
 
 export async function setAvailability(
   context: RequestContext,
@@ -65,6 +29,7 @@ export async function setAvailability(
   await runTransaction(database, async transaction => {
     await lockActiveUser(transaction, userId);
     await saveUserChange(transaction, userId);
+    await notifyOwnMatch(transaction, availability, now);
     // This comes last, because it locks the cell's count until the commit.
     await upsertAvailability(transaction, {...availability, endsAt, now});
   });
