@@ -33,6 +33,20 @@ it('writes one notification when a user joins a crowd of 2,000', async () => {
   ]);
 });
 
+it('stores a newcomer and their match in one transaction', async () => {
+  const user = await createTestUser(server);
+
+  await setAvailability(user);
+
+  const {rows} = await sql`
+    select is_matched, users.xmin = notifications.xmin as is_same_transaction
+    from users
+    join availabilities on availabilities.user_id = users.id
+    join notifications on notifications.user_id = users.id
+    where users.id = ${user.id}`.execute(server.database);
+  expect(rows).toEqual([{isMatched: true, isSameTransaction: true}]);
+});
+
 it('reads under 20 of their rows to store, count and match', async () => {
   const {id: userId} = await createTestUser(server);
   const now = server.clock.now();

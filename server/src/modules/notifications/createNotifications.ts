@@ -77,7 +77,7 @@ function getUpsert(type: NotificationType): Statement<UpsertParameters, never> {
       type,
       bind => sql`
         select recipient_id, ${bind('planId')}::uuid, ${bind('groupId')}::uuid,
-          ${bind('actorId')}::uuid, ${bind('messageSequenceNumber')}::integer,
+          (select ${bind('actorId')}::uuid), ${bind('messageSequenceNumber')}::integer,
           ${bind('variant')}::text, ${bind('isTimeCritical')}::boolean
         from unnest((select ${bind('recipientIds')}::uuid[])) recipient_id
         where ${type === 'plan_invitation' ? isUnderInvitationLimit(bind) : sql`true`}`,

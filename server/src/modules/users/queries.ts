@@ -1,7 +1,8 @@
 import type {Availability, City, NearbyAlert} from '@nowish/contract';
-import {sql, type Insertable, type NotNull, type Selectable} from 'kysely';
+import {sql, type Insertable, type Selectable} from 'kysely';
 import {buildWaitingReportCount} from '../../access/reportAccess';
 import type {Database} from '../../db/database';
+import {defineStatement} from '../../db/statement';
 import type {UsersTable} from '../../db/tables/accounts';
 
 type UserRow = Selectable<UsersTable>;
@@ -38,35 +39,41 @@ export function findUserByEmail(
     .executeTakeFirst();
 }
 
-/** Returns undefined for a deleted account. */
-export function findAccount(database: Database, userId: string): Promise<AccountRow | undefined> {
-  return database
-    .selectFrom('users')
-    .selectAll()
-    .select([
-      sql<City | null>`(
+// The columns are named, because a prepared `select *` fails once a migration adds one.
+const selectAccount = defineStatement<{userId: string}, AccountRow>(
+  'select_account',
+  bind => sql`
+    select id, email, display_name, photo_media_id, is_hidden_from_people, is_moderator,
+      suspended_at, deletion_requested_at, bio, language, hour_cycle, city_id,
+      last_lat, last_lng, last_location_at, notification_settings, version, created_at,
+      (
         select json_build_object(
           'id', cities.id::text, 'name', name, 'regionName', region_name,
           'countryCode', country_code, 'lat', lat, 'lng', lng, 'timeZone', time_zone
         )
         from cities where cities.id = users.city_id
-      )`.as('city'),
-      sql<NearbyAlert | null>`(
+      ) as city,
+      (
         select json_build_object('categories', categories, 'radiusKm', radius_km)
         from nearby_alerts where user_id = users.id
-      )`.as('nearbyAlert'),
-      sql<Availability | null>`(
+      ) as nearby_alert,
+      (
         select json_build_object('categories', categories, 'endsAt', ends_at, 'lat', lat, 'lng', lng)
         from availabilities where user_id = users.id
-      )`.as('availability'),
-      sql<string[]>`array(
+      ) as availability,
+      array(
         select blocked_id from user_blocks join users blocked on blocked.id = blocked_id
         where blocker_id = users.id and blocked.deletion_requested_at is null order by blocked_id
-      )`.as('blockedIds'),
-      buildWaitingReportCount().as('waitingReportCount'),
-    ])
-    .where('id', '=', userId)
-    .where('email', 'is not', null)
-    .$narrowType<{email: NotNull}>()
-    .executeTakeFirst();
+      ) as blocked_ids,
+      ${buildWaitingReportCount()} as waiting_report_count
+    from users where id = ${bind('userId')} and email is not null`,
+);
+
+/** Returns undefined for a deleted account. */
+export async function findAccount(
+  database: Database,
+  userId: string,
+): Promise<AccountRow | undefined> {
+  const [account] = await selectAccount(database, {userId});
+  return account;
 }
