@@ -1,7 +1,12 @@
 import {CATEGORIES, HOUR_MS} from '@nowish/contract';
 import {sql} from 'kysely';
-import {getAvailabilityCell, getAvailabilityCounts} from '../../src/modules/availability/counts';
-import {claimMatches, upsertAvailability} from '../../src/modules/availability/queries';
+import {getAvailabilityCell} from '../../src/modules/availability/counts';
+import {
+  claimMatches,
+  selectCountsBeforePeriod,
+  selectUnmatchedUserIds,
+  upsertAvailability,
+} from '../../src/modules/availability/queries';
 import {createTestUser, MONTEVIDEO, setUpTestServer} from '../support';
 import {countRowsRead} from '../support/countRowsRead';
 import {getCounts, setAvailability} from './availabilityRequests';
@@ -54,8 +59,9 @@ it('reads under 20 of their rows to store, count and match', async () => {
   const availability = {...CELL, userId, categories: [...CATEGORIES], endsAt, now};
 
   const rowCount = await countRowsRead(server, ['availabilities'], async database => {
+    expect(await selectCountsBeforePeriod(database, availability)).not.toEqual([]);
     await upsertAvailability(database, availability);
-    await getAvailabilityCounts({database, userId, now}, CELL);
+    await selectUnmatchedUserIds(database, availability);
     expect(await claimMatches(database, availability)).toMatchObject([{userId}]);
   });
 
