@@ -173,6 +173,11 @@ it('fetches the availability counts once per connection and per resync', async (
 
   await dispatchActions(getServerEventAction('resync')({scopes: ['notifications'], maxDelayMs: 0}));
   expect(countSubscriptions()).toBe(3);
+
+  emit.mockResolvedValue({scopes: []});
+  const restart = getServerEventAction('restarting')({resumeToken: 'token'});
+  await dispatchActions(restart, DISCONNECTION, socketConnected());
+  expect(countSubscriptions()).toBe(4);
 });
 
 it('repeats the requests that failed offline once, after the socket connects', async () => {
