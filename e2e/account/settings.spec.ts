@@ -7,6 +7,7 @@ import {
   pressButtons,
   submitEmailAndCode,
   test,
+  waitForHandoff,
 } from '../support';
 
 test('acceptance check 12: typing DELETE signs out, cancels open plans and removes the account', async ({
@@ -84,7 +85,7 @@ test('the system notification hint leads to system settings and disappears once 
   await openSettings(page);
 
   await pressButtons(page, /Tap to allow them/, /Open system settings/);
-  expect((await device.getState()).handoffs).toEqual([{type: 'settings'}]);
+  expect(await waitForHandoff(device)).toEqual({type: 'settings'});
   await device.setState({isForeground: false, notificationPermission: 'granted'});
   await device.setBackground(false);
 

@@ -9,6 +9,7 @@ import {
   pressButtons,
   sendMessage,
   test,
+  waitForHandoff,
 } from '../support';
 
 test('acceptance check 5: text with a 4000-px photo reaches another attendee and is stored at 1600 px', async ({
@@ -65,7 +66,7 @@ test('a cancelled picker, a denied camera and an unsupported or broken file atta
   await pressButtons(page, 'Add a photo', 'Take a photo');
   await expect(page.getByRole('alert')).toContainText('needs access to your camera');
   await pressButtons(page, 'Settings');
-  expect((await device.getState()).handoffs).toEqual([{type: 'settings'}]);
+  expect(await waitForHandoff(device)).toEqual({type: 'settings'});
 
   await attachPhoto(device, {
     name: 'clip.gif',

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {copyPlan} from '../benchmarks/seed';
-import {createPlace, expect, getButton, getCard, openTab, test} from '../support';
+import {createPlace, expect, getButton, getCard, openTab, test, waitForHandoff} from '../support';
 
 const LISBON_ID = '2267057';
 const PORTO = {lat: 41.1496, lng: -8.611};
@@ -122,7 +122,7 @@ test('a permanent denial links to system settings, after which "Use my location"
 
   await page.getByRole('radio', {name: 'Use my location'}).click();
   await getButton(page, 'Open system settings').click();
-  expect((await device.getState()).handoffs).toEqual([{type: 'settings'}]);
+  expect(await waitForHandoff(device)).toEqual({type: 'settings'});
   await device.setState({locationPermission: 'granted'});
   await page.getByRole('radio', {name: 'Use my location'}).click();
 
