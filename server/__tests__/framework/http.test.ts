@@ -87,6 +87,12 @@ describe('request parsing', () => {
   });
 });
 
+it("sends the time of the clock to the app's connectivity probe", async () => {
+  const {headers} = await server.guest.sendRequest('GET', '/health/live');
+
+  expect(headers.date).toBe(server.clock.now().toUTCString());
+});
+
 it('sends the time of the clock, and forbids caching and plain HTTP', async () => {
   const {headers} = await user.call(endpoints.getCurrentUser);
 

@@ -11,7 +11,11 @@ export function registerHealthRoutes(app: FastifyInstance): void {
   app.get(
     '/health/live',
     createRouteOptions('checkLiveness', 'Check that the process responds'),
-    () => ({status: 'ok'}),
+    (_request, reply) => {
+      // The app probes this route, which has no request hooks, and sets its clock by each response.
+      reply.header('date', app.serverContext.clock.now().toUTCString());
+      return {status: 'ok'};
+    },
   );
 
   app.get(
