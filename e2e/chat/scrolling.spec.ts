@@ -70,6 +70,32 @@ test('a chat that fits on the screen does not scroll up to its unread message', 
   expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
 });
 
+test('the first frame of a cached chat has a full screen of messages, and few beyond it', async ({
+  createDevice,
+}) => {
+  await markRead((await sendLines(40)).at(-1));
+  const {page} = await createDevice({user});
+  await pressButtons(page, 'Chats', /Line 40/);
+  await expect(getMessage(page, 'Line 40')).toBeInViewport();
+  await pressButtons(page, 'Back');
+  await expect(page.locator('[role=log]')).toHaveCount(0);
+  const firstFrame = await page.evaluateHandle(() => ({
+    lines: new Promise(resolve =>
+      requestAnimationFrame(function checkFrame() {
+        const lines = document.querySelector('[role=log]')?.textContent.match(/Line \d+/g);
+        if (lines) resolve(lines);
+        else requestAnimationFrame(checkFrame);
+      }),
+    ),
+  }));
+
+  await pressButtons(page, /Line 40/);
+
+  const lines = await firstFrame.evaluate(frame => frame.lines);
+  expect(lines).toEqual(expect.arrayContaining(['Line 30', 'Line 40']));
+  expect(lines).not.toContain('Line 20');
+});
+
 test('a cached chat scrolls to the messages that arrived while it was closed', async ({
   createDevice,
 }) => {
