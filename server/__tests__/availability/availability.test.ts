@@ -10,6 +10,7 @@ import {
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import ngeohash from 'ngeohash';
+import {beginAvailabilityChange} from '../../src/modules/availability/queries';
 import {blockUser} from '../chat/chatFixture';
 import {listNotifications} from '../notifications/notificationRequests';
 import {connectRecorder} from '../realtime/SocketRecorder';
@@ -225,3 +226,13 @@ it.each([MONTEVIDEO, {lat: -16.8, lng: 180}, {lat: 89.8, lng: 0}])(
     expect(countSum).toBeGreaterThan(10);
   },
 );
+
+it('begins no change for a user who was suspended since authentication', async () => {
+  const {id: userId} = await createTestUser(server);
+  const now = server.clock.now();
+  await sql`update users set suspended_at = ${now} where id = ${userId}`.execute(server.database);
+
+  const rows = await beginAvailabilityChange(server.database, {...MONTEVIDEO, userId, now});
+
+  expect(rows).toEqual([]);
+});

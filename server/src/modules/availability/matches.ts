@@ -6,10 +6,10 @@ import {createNotifications} from '../notifications/createNotifications';
 import {sumCounts} from './counts';
 import {
   claimMatches,
-  selectCountsBeforePeriod,
   selectCountsInRange,
   selectUnmatchedUserIds,
   type AvailabilityRow,
+  type CountRow,
 } from './queries';
 
 /** Returns those of `categories` that other people share, the most common first. */
@@ -23,15 +23,15 @@ function listSharedCategories(
 }
 
 /**
- * Notifies a user who starts a period among overlapping people. It runs before `upsertAvailability`,
- * which then stores them as matched, so that `notifyMatches` needs no second commit for them.
+ * Notifies a user who starts a period if the people of `countRows` overlap. It runs before
+ * `upsertAvailability`, which then stores them as matched, so they need no second commit.
  */
 export async function notifyOwnMatch(
   transaction: Transaction,
   availability: AvailabilityRow,
+  countRows: CountRow[],
   now: Date,
 ): Promise<void> {
-  const countRows = await selectCountsBeforePeriod(transaction, {...availability, now});
   const [variant] = listSharedCategories(
     availability.categories,
     sumCounts(countRows, availability, undefined),

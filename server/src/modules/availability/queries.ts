@@ -5,6 +5,7 @@ import {buildDistanceKm} from '../../db/geography';
 import {defineStatement, type ParameterBinder} from '../../db/statement';
 import {buildPublication} from '../../events/publishEvent';
 import type {ServerEvent} from '../../events/serverEvent';
+import {buildActiveUserChange} from '../users/userChange';
 
 const EXPIRY_BATCH_SIZE = 500;
 
@@ -62,17 +63,25 @@ export const selectCountsInRange = defineBatchedStatement<CountParameters, Count
   buildCountsInRange,
 );
 
-/** Selects nothing while the user has a running period, so the counts never include the user. */
-export const selectCountsBeforePeriod = defineStatement<
+/**
+ * Saves the user change, and returns no row unless the user is active. `countRows` is empty while
+ * the user has a running period, so it never includes them.
+ */
+export const beginAvailabilityChange = defineStatement<
   CountParameters & {userId: string},
-  CountRow
+  {countRows: CountRow[]}
 >(
-  'select_availability_counts_before_period',
+  'begin_availability_change',
   bind => sql`
-    select * from (${buildCountsInRange(bind)}) counts
-    where not exists (
-      select from availability_periods where user_id = ${bind('userId')} and ends_at > ${bind('now')}
-    )`,
+    with changed_user as (${buildActiveUserChange(bind('userId'))})
+    select (
+      select coalesce(json_agg(json_build_object('categories', categories, 'userCount', user_count)), '[]')
+      from (${buildCountsInRange(bind)}) counts
+      where not exists (
+        select from availability_periods where user_id = ${bind('userId')} and ends_at > ${bind('now')}
+      )
+    ) as count_rows
+    from changed_user`,
 );
 
 export const selectAvailabilities = defineStatement<

@@ -1,16 +1,21 @@
 import {CATEGORIES, HOUR_MS, LIMITS, type Availability, type CurrentUser} from '@nowish/contract';
 import {sql} from 'kysely';
-import {lockActiveUser} from '../../access/userLocks';
+import {lockUsers} from '../../access/userLocks';
 import type {OperationContext, RequestContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {runTransaction} from '../../db/transaction';
-import {createFieldError} from '../../errors';
+import {ApiError, createFieldError} from '../../errors';
 import {deleteInBatches} from '../../jobs/processInBatches';
 import {getCurrentUser} from '../users/service';
 import {saveUserChange} from '../users/userChange';
 import {getAvailabilityCell} from './counts';
 import {notifyMatches, notifyOwnMatch} from './matches';
-import {deleteAvailability, deleteExpiredBatch, upsertAvailability} from './queries';
+import {
+  beginAvailabilityChange,
+  deleteAvailability,
+  deleteExpiredBatch,
+  upsertAvailability,
+} from './queries';
 
 export async function setAvailability(
   context: RequestContext,
@@ -27,9 +32,10 @@ export async function setAvailability(
     categories: CATEGORIES.filter(category => input.categories.includes(category)),
   };
   await runTransaction(database, async transaction => {
-    await lockActiveUser(transaction, userId);
-    await saveUserChange(transaction, userId);
-    await notifyOwnMatch(transaction, availability, now);
+    await lockUsers(transaction, [userId]);
+    const [change] = await beginAvailabilityChange(transaction, {...availability, now});
+    if (!change) throw new ApiError('UNAUTHENTICATED');
+    await notifyOwnMatch(transaction, availability, change.countRows, now);
     // This comes last, because it locks the cell's count until the commit.
     await upsertAvailability(transaction, {...availability, endsAt, now});
   });

@@ -1,4 +1,5 @@
-import {sql, type Expression, type UpdateObject} from 'kysely';
+import {sql, type Expression, type RawBuilder, type UpdateObject} from 'kysely';
+import {isUserActive} from '../../access/visibility';
 import type {Transaction} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {buildPublication} from '../../events/publishEvent';
@@ -21,4 +22,11 @@ export async function saveUserChange(
     .where(sql<boolean>`id in (${target})`)
     .returning(buildPublication(USER_CHANGED_EVENT).as('publication'))
     .execute();
+}
+
+/** `saveUserChange` as part of another statement. It returns no row for a deleted or suspended user. */
+export function buildActiveUserChange(userId: Expression<string>): RawBuilder<unknown> {
+  return sql`
+    update users set version = version + 1 where id = ${userId} and ${isUserActive()}
+    returning ${buildPublication(USER_CHANGED_EVENT)}`;
 }
