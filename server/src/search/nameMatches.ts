@@ -87,7 +87,7 @@ export function buildMatches(
     "wordPatterns" is null
     or ${hasWordPrefixes(sql`"wordPatterns"`, sql`search_name || ' ' || respelled_words`)}
   )`;
-  // OFFSET 0 keeps the subqueries as one pass per stem and one index scan per prefix.
+  // OFFSET 0 keeps one index scan per prefix, one pass per stem and one `match_kind` per term.
   return sql`
     select terms.*, term = prefix and "wordPatterns" is null as is_complete, case
       when search_name = "searchText" then ${sql.lit(MATCH_KINDS.exactName)}
@@ -102,7 +102,8 @@ export function buildMatches(
       lateral (
         select * from unnest(prefixes) prefix, lateral (${source(isInScan, sql`stem`)} offset 0) terms
         offset 0
-      ) terms`;
+      ) terms
+    offset 0`;
 }
 
 /** Counts the terms of `name` as a whole and of its longest words. */
