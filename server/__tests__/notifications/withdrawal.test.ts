@@ -2,7 +2,14 @@ import {endpoints, MINUTE_MS, type Message} from '@nowish/contract';
 import fc from 'fast-check';
 import {blockUser, createTestChat, getMessageParams, removeAttendee} from '../chat/chatFixture';
 import {connectRecorder, type SocketRecorder} from '../realtime/SocketRecorder';
-import {createTestPlan, createTestUsers, runJob, setUpTestServer, waitUntil} from '../support';
+import {
+  createTestPlan,
+  createTestUsers,
+  runJob,
+  setUpTestServer,
+  waitUntil,
+  type TestUser,
+} from '../support';
 import {
   flushChatNotifications,
   listActiveNotifications,
@@ -104,24 +111,23 @@ it.each([
   },
 );
 
-it.each(['recipient', 'sender'])(
-  'reverts to an earlier unread message when the %s of the newest blocks the other',
-  async blockerRole => {
-    const {attendee, otherAttendee, plan, hostSocket} = await createTestChat(server);
-    const recorder = await connectRecorder(attendee);
-    await hostSocket.sendText(plan, 'Gate B');
-    await (await connectRecorder(otherAttendee)).sendText(plan, 'Red coat');
-    await flushChatNotifications(server);
+it.each<[string, (recipient: TestUser, sender: TestUser) => Promise<unknown>]>([
+  ['is blocked', (recipient, sender) => blockUser(recipient, sender)],
+  ['blocks the recipient', (recipient, sender) => blockUser(sender, recipient)],
+  ['deletes their account', (_recipient, sender) => sender.fetchBody(endpoints.deleteAccount)],
+])('reverts to an earlier unread message when the newest sender %s', async (_name, hideSender) => {
+  const {attendee, otherAttendee, plan, hostSocket} = await createTestChat(server);
+  const recorder = await connectRecorder(attendee);
+  await hostSocket.sendText(plan, 'Gate B');
+  await (await connectRecorder(otherAttendee)).sendText(plan, 'Red coat');
+  await flushChatNotifications(server);
 
-    await (blockerRole === 'recipient'
-      ? blockUser(attendee, otherAttendee)
-      : blockUser(otherAttendee, attendee));
+  await hideSender(attendee, otherAttendee);
 
-    const notifications = await listActiveNotifications(attendee);
-    expect(notifications).toMatchObject([{body: 'Hana: Gate B'}]);
-    await waitUntil(() => getActiveIds(recorder).join() === notifications[0].id);
-  },
-);
+  const notifications = await listActiveNotifications(attendee);
+  expect(notifications).toMatchObject([{body: 'Hana: Gate B'}]);
+  await waitUntil(() => getActiveIds(recorder).join() === notifications[0].id);
+});
 
 it("hides a removed attendee's earlier notifications, on their open devices too", async () => {
   const {host, attendee, plan, params} = await createTestChat(server);

@@ -9,6 +9,7 @@ import {invalidateSenderChatHistories} from '../messages/historyVersion';
 import {replaceUserSearchTerms} from '../users/searchTerms';
 import {endAvailability} from '../availability/service';
 import {leaveAllGroups} from '../groups/userTransitions';
+import {revertSenderChatNotifications} from '../notifications/chatNotifications';
 import {recheckNotifications} from '../notifications/recheckNotifications';
 import {deleteUserAttendance, withdrawFromLivePlans} from '../plans/userTransitions';
 import {lockUsers} from '../../access/userLocks';
@@ -39,6 +40,7 @@ async function deleteLockedAccount(
   await replaceUserSearchTerms(transaction, userId, null);
   await invalidateSenderChatHistories(transaction, userId);
   await anonymizeUser(transaction, userId, now);
+  await revertSenderChatNotifications(transaction, {userId});
   await recheckNotifications(transaction, {actorId: userId});
   // Their `blockedIds` no longer lists this account.
   for (const blockerId of await findBlockerIds(transaction, userId))

@@ -3,6 +3,7 @@ import {revokeSessions} from '../auth/sessions';
 import {endAvailability} from '../availability/service';
 import {leaveAllGroups} from '../groups/userTransitions';
 import {invalidateSenderChatHistories} from '../messages/historyVersion';
+import {revertSenderChatNotifications} from '../notifications/chatNotifications';
 import {recheckNotifications} from '../notifications/recheckNotifications';
 import {withdrawFromLivePlans} from '../plans/userTransitions';
 import {saveUserChange} from '../users/userChange';
@@ -19,6 +20,7 @@ export async function suspendUser(
   await revokeSessions(transaction, userId);
   await invalidateSenderChatHistories(transaction, userId);
   await saveUserChange(transaction, userId, {suspendedAt: now});
+  await revertSenderChatNotifications(transaction, {userId});
   await recheckNotifications(transaction, {actorId: userId});
 }
 

@@ -4,7 +4,7 @@ import type {OperationContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {defineStatement} from '../../db/statement';
 import {runTransaction} from '../../db/transaction';
-import {isMessageVisible} from '../../access/visibility';
+import {isMessageVisible, isUserActive} from '../../access/visibility';
 import {MAIL_REPEAT_INTERVAL} from './mailQueries';
 import {buildChangedRowPublication, defineNotificationUpsert} from './notificationUpsert';
 import {isChatTimeCritical} from './rules';
@@ -78,12 +78,14 @@ const upsertChatNotifications = defineNotificationUpsert<{
  * joined. It stays acknowledged, and its mail stays due unless an earlier mail covered that message.
  */
 function buildReversion(condition: Expression<boolean>): RawBuilder<unknown> {
+  const isEligible = sql<boolean>`sent_at >= rsvps.changed_at
+    and exists (select from users where users.id = messages.sender_id and ${isUserActive()})`;
   return sql`
     with previous as (
       select notifications.id, message.* from notifications
       join rsvps using (plan_id, user_id)
       left join chat_states using (plan_id, user_id)
-      cross join lateral ${buildNewestUnreadMessage(sql`sent_at >= rsvps.changed_at`)} message
+      cross join lateral ${buildNewestUnreadMessage(isEligible)} message
       where ${condition} and notifications.type = 'chat_message'
         and read_at is null and rsvps.state = 'going'
       order by notifications.plan_id, user_id for update of notifications
@@ -116,6 +118,14 @@ export const revertBlockedChatNotifications: (
 ) => Promise<unknown> = defineStatement('revert_blocked_chat_notifications', bind =>
   buildReversion(sql`user_id = any(${bind('userIds')}::uuid[])
     and actor_id = any(${bind('userIds')}::uuid[])`),
+);
+
+/** Reverts the notifications of the messages of a user who has been suspended or deleted. */
+export const revertSenderChatNotifications: (
+  transaction: Transaction,
+  sender: {userId: string},
+) => Promise<unknown> = defineStatement('revert_sender_chat_notifications', bind =>
+  buildReversion(sql`actor_id = ${bind('userId')}`),
 );
 
 /** Writes what is due in the outbox. It never locks a plan against senders, so they do not wait for it. */
