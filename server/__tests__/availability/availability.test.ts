@@ -227,6 +227,17 @@ it.each([MONTEVIDEO, {lat: -16.8, lng: 180}, {lat: 89.8, lng: 0}])(
   },
 );
 
+it('sends the user’s devices a newer version when it is turned on', async () => {
+  const user = await createTestUser(server);
+  const {version} = await user.fetchBody(endpoints.getCurrentUser);
+  const recorder = await connectRecorder(user);
+
+  const currentUser = await setAvailability(user);
+
+  expect(currentUser.version).toBe(version + 1);
+  expect(await recorder.waitForEvents('current_user_changed')).toEqual([{user: currentUser}]);
+});
+
 it('begins no change for a user who was suspended since authentication', async () => {
   const {id: userId} = await createTestUser(server);
   const now = server.clock.now();
