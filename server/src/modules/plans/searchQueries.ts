@@ -3,7 +3,7 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 import {NIL as NIL_UUID} from 'uuid';
 import {FIRST_LIVE_PLAN_ID} from '../../access/planHistory';
 import {buildAccessLevel, isHiddenByBlock, PLAN_RELATIONS} from '../../access/planPolicy';
-import {isGoing} from '../../access/visibility';
+import {buildBlockedUserIds, isGoing} from '../../access/visibility';
 import {defineBatchedStatement, type BatchOptions} from '../../db/batchedStatement';
 import type {Database} from '../../db/database';
 import {buildDistanceKm, getCellCover, type CellCover} from '../../db/geography';
@@ -136,6 +136,8 @@ function buildSearch(
   {sortKey, viewKey}: SearchDefinition,
 ): RawBuilder<SearchRow> {
   const userId = bind('userId');
+  // Evaluated once, where `isHiddenByBlock` starts a subplan for each row.
+  const hasNoBlocks = sql`cardinality(${buildBlockedUserIds(userId)}) = 0`;
   const order = sql`order by ${sortKey}, id`;
   const firstRows = sql`${order} limit ${bind('rowLimit')}`;
   const candidates = sql`
@@ -158,7 +160,7 @@ function buildSearch(
             and (${bind('includeFull')} or ${HAS_REMAINING_CAPACITY} or is_related and ${isGoing(userId)})
           ${order} offset 0
         ) plans
-        where access_level <> 'none' and not ${isHiddenByBlock(userId)}
+        where access_level <> 'none' and (${hasNoBlocks} or not ${isHiddenByBlock(userId)})
         ${firstRows}
       ) cell_result
       ${firstRows}
