@@ -2,6 +2,7 @@ import {DEEP_LINK_PREFIX, getChatDeepLink, getPlanDeepLink} from '@nowish/contra
 import type {Page} from '@playwright/test';
 import type {RouteName} from '../../src/navigation/routes';
 import {
+  expect,
   getButton,
   getCodeField,
   getRadio,
@@ -28,6 +29,13 @@ export interface ScreenCase<Context = BaseContext> {
   steps: (string | RegExp | ((context: Context) => Promise<unknown>))[];
   /** Is visible once the state has loaded. */
   expectedText?: string;
+}
+
+/** Waits for the celebration to end, because its label has too little contrast while it fades. */
+async function joinPlan({page}: BaseContext) {
+  await getButton(page, 'Join').click();
+  await expect(getButton(page, 'Leave')).toBeVisible();
+  await expect(page.getByText('You’re in!')).toHaveCount(0);
 }
 
 async function closeSheet({page}: BaseContext) {
@@ -136,7 +144,7 @@ export const MEMBER_CASES: Record<string, ScreenCase<BaseContext & MemberData>[]
       steps: [({device, otherPlan}) => device.openDeepLink(getPlanDeepLink(otherPlan.id))],
       expectedText: 'Join to chat',
     },
-    {route: 'PlanDetail', steps: ['Join'], expectedText: 'Open chat'},
+    {route: 'PlanDetail', steps: [joinPlan], expectedText: 'Open chat'},
     {route: 'PlanDetail', steps: ['Leave'], expectedText: 'Leave this plan?'},
     {
       route: 'PlanDetail',
