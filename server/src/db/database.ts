@@ -1,5 +1,4 @@
 import {
-  CamelCasePlugin,
   Kysely,
   PostgresDialect,
   type PostgresPoolClient,
@@ -7,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import {DependencyUnavailableError} from '../errors';
+import {RowMappingPlugin} from './RowMappingPlugin';
 import {getStatementName} from './statement';
 import type {Tables} from './tables';
 
@@ -17,6 +17,8 @@ export type Transaction = KyselyTransaction<Tables>;
 // Connection exception, insufficient resources, operator intervention (which includes the
 // statement timeout), a read-only standby and the idle transaction timeout.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25006|25P03)/;
+
+const rowMappingPlugin = new RowMappingPlugin();
 
 export function createDatabaseUnavailableError(cause: unknown): DependencyUnavailableError {
   return new DependencyUnavailableError('PostgreSQL', cause);
@@ -40,14 +42,13 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
       isBeginPending = true;
       return {};
     }
-    if (isBeginPending) {
-      isBeginPending = false;
-      // The result of several statements is an array.
-      if (values.length === 0) return [await client.query(`begin; ${text}`)].flat().at(-1) ?? {};
-      await client.query('begin');
-    }
-    const name = getStatementName(text);
-    return client.query(name ? {name, text} : text, values);
+    const isBeginShared = isBeginPending && values.length === 0;
+    if (isBeginPending && !isBeginShared) await client.query('begin');
+    isBeginPending = false;
+    const query = isBeginShared ? {text: `begin; ${text}`} : {name: getStatementName(text), text};
+    // The result of several statements is an array.
+    const result = [await client.query({rowMode: 'array', ...query}, values)].flat().at(-1);
+    return result ? rowMappingPlugin.mapResult(result) : {};
   }
 
   async function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
@@ -75,6 +76,6 @@ export function createDatabase(pool: pg.Pool): Database {
     dialect: new PostgresDialect({
       pool: {connect: () => acquireClient(pool), end: () => pool.end()},
     }),
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+    plugins: [rowMappingPlugin],
   });
 }

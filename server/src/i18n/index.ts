@@ -13,5 +13,5 @@ export const i18n = createInstance();
 void i18n.init(createI18nOptions({en, es, pt}));
 
 export function getTranslator(language: Language): Translator {
-  return (key, values) => i18n.t(key, {...values, lng: language});
+  return (key, values) => i18n.t(key, {lng: language, ...values});
 }

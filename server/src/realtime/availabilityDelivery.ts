@@ -23,7 +23,7 @@ interface Subscription {
 }
 
 export function createAvailabilityDelivery(context: DeliveryContext): Delivery {
-  const {clock, database, io, createQueue} = context;
+  const {clock, database, flushSignal, io, createQueue} = context;
   const subscriptions = new WeakMap<ClientSocket, Subscription>();
 
   /** Returns the subscriptions in range of `changedCells`, grouped by their own cell. */
@@ -65,14 +65,13 @@ export function createAvailabilityDelivery(context: DeliveryContext): Delivery {
             socket.emit('availability_changed', counts);
         }
       },
-      MAX_SEND_DURATION_MS,
+      {flushSignal, maxDurationMs: MAX_SEND_DURATION_MS},
     );
   }
 
   const changedCells = createQueue<Coordinates>({
     scope: 'notifications',
     intervalMs: COALESCING_INTERVAL_MS,
-    isDiscardable: true,
     processBatch: deliverCounts,
   });
 

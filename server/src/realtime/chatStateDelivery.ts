@@ -55,24 +55,27 @@ export async function deliverChatStates(
   changes: ChatChange[],
   resyncedUserIds: ReadonlySet<string>,
 ): Promise<void> {
-  const {config, io} = context;
+  const {config, flushSignal, io} = context;
   const statesByUserId = new Map<string, Set<ChatStateRow>>();
   for (const state of await findChangedStates(context, changes))
     addToMultimap(statesByUserId, state.userId, state);
   const getStates = (userId: string): ChatStateRow[] => [...(statesByUserId.get(userId) ?? [])];
 
-  await spreadSends([...statesByUserId.keys()], userIds =>
-    emitByVariant(
-      io,
-      getUserSockets(
+  await spreadSends(
+    [...statesByUserId.keys()],
+    userIds =>
+      emitByVariant(
         io,
-        userIds.filter(userId => !resyncedUserIds.has(userId)),
+        getUserSockets(
+          io,
+          userIds.filter(userId => !resyncedUserIds.has(userId)),
+        ),
+        ({data}) => getStates(data.userId).map(getStateVariantKey).join(),
+        (broadcast, {data}) => {
+          const chats = getStates(data.userId).map(state => serializeChatState(config, state));
+          broadcast.emit('chats_changed', {planIds: chats.map(chat => chat.planId), chats});
+        },
       ),
-      ({data}) => getStates(data.userId).map(getStateVariantKey).join(),
-      (broadcast, {data}) => {
-        const chats = getStates(data.userId).map(state => serializeChatState(config, state));
-        broadcast.emit('chats_changed', {planIds: chats.map(chat => chat.planId), chats});
-      },
-    ),
+    {flushSignal},
   );
 }

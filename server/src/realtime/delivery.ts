@@ -17,8 +17,6 @@ export interface DeliveryQueueOptions<Item> {
   maxBatchSize?: number;
   /** The minimum time between the starts of two batches. */
   intervalMs?: number;
-  /** Every connection reads this state again, so a shutdown does not wait for the queue. */
-  isDiscardable?: boolean;
 }
 
 /** Discards an item while no socket is connected. */
@@ -26,6 +24,8 @@ export type DeliveryQueue<Item> = Pick<BatchQueue<Item>, 'push'>;
 
 export interface DeliveryContext extends ServerContext {
   io: SocketServer;
+  /** Aborted at a shutdown, which then waits for every queue. */
+  flushSignal: AbortSignal;
   /** The queue is closed with the server. Separate queues keep one fan-out from delaying another. */
   createQueue<Item>(this: void, options: DeliveryQueueOptions<Item>): DeliveryQueue<Item>;
   requestResync(this: void, sockets: ClientSocket[], scopes: readonly ResyncScope[]): void;

@@ -30,7 +30,7 @@ export function createEventRouter(
   deliveryFactories: ((context: DeliveryContext) => Delivery)[],
 ): EventRouter {
   const queues: BatchQueue<never>[] = [];
-  const flushedQueues: BatchQueue<never>[] = [];
+  const flushController = new AbortController();
   const shutdown = new AbortController();
 
   function createQueue<Item>(options: DeliveryQueueOptions<Item>): DeliveryQueue<Item> {
@@ -54,7 +54,6 @@ export function createEventRouter(
       },
     });
     queues.push(queue);
-    if (!options.isDiscardable) flushedQueues.push(queue);
     return {
       push(item) {
         if (io.sockets.sockets.size > 0) queue.push(item);
@@ -63,7 +62,13 @@ export function createEventRouter(
   }
 
   const deliveries = deliveryFactories.map(createDelivery =>
-    createDelivery({...context, io, createQueue, requestResync}),
+    createDelivery({
+      ...context,
+      io,
+      createQueue,
+      requestResync,
+      flushSignal: flushController.signal,
+    }),
   );
 
   return {
@@ -79,12 +84,13 @@ export function createEventRouter(
       {},
     ),
     async flush() {
-      const flushQueues = (): Promise<unknown> =>
-        Promise.all(flushedQueues.map(queue => queue.flush()));
+      flushController.abort();
+      const flushQueues = (): Promise<unknown> => Promise.all(queues.map(queue => queue.flush()));
       // A batch of one queue can push to another.
       await flushQueues().then(flushQueues);
     },
     async close() {
+      flushController.abort();
       shutdown.abort();
       await Promise.all(queues.map(queue => queue.close()));
     },

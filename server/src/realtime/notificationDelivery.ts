@@ -43,8 +43,8 @@ async function deliverRowChanges(
     const unreadCount = unreadCounts.get(row.userId) ?? 0;
     if (row.status === 'active' && newIds.has(row.id)) {
       io.to(getUserRoom(row.userId)).emit('notification', {
-        ...serializeNotification(row),
         unreadCount,
+        ...serializeNotification(row),
       });
       continue;
     }

@@ -1,24 +1,18 @@
 import {SECOND_MS} from '@nowish/contract';
-import {addToMultimap} from '../collections';
 import {createOperationContext} from '../context';
-import {findPlanViews, type PlanView, type PlanViews} from '../modules/plans/planViews';
+import {findPlanViews, type PlanViews} from '../modules/plans/planViews';
 import type {Delivery, DeliveryContext} from './delivery';
-import {createPlanOutbox, type PlanOutbox} from './planOutbox';
+import {createPlanFanOut} from './planFanOut';
 import {
-  getCandidateSockets,
-  getSubscribedPlans,
-  indexChanges,
-  isRecipient,
+  groupChangesByPlan,
   subscribeToArea,
   subscribeToPlans,
-  type ChangedPlan,
   type PlanChange,
 } from './planSubscriptions';
 import {emitPlanUpdates, type PlanUpdate} from './planUpdates';
 import {getUserSockets, type ClientSocket} from './sockets';
-import {spreadSends} from './spreadSends';
+import {SupersededViews} from './SupersededViews';
 
-const MATCHING_DURATION_MS = 500;
 const VIEW_REQUEST_INTERVAL_MS = 100;
 const VIEW_REQUEST_BATCH_SIZE = 2000;
 
@@ -31,12 +25,6 @@ interface ViewRequest {
   heldVersion?: number;
 }
 
-/** What changed while a batch was being read, and so reaches its user in a newer event. */
-interface SupersededViews {
-  userIdsByPlanId: Map<string, Set<string>>;
-  resyncedUserIds: Set<string>;
-}
-
 function loadPlanViews(
   context: DeliveryContext,
   items: {planId: string}[],
@@ -44,49 +32,6 @@ function loadPlanViews(
 ): Promise<PlanViews[]> {
   const planIds = [...new Set(items.map(({planId}) => planId))];
   return findPlanViews(createOperationContext(context), planIds, userIds);
-}
-
-/** Naming a plan that the user could not see before either would reveal it. */
-function hadAccess({data}: ClientSocket, plan: ChangedPlan): boolean {
-  const {views, previousAudiences, rsvpUserIds} = plan;
-  return (
-    data.subscribedPlans?.get(views.id) === true ||
-    [undefined, ...previousAudiences].some(previousAudience =>
-      views.wasVisible(data.userId, {previousAudience, joinedUserIds: rsvpUserIds}),
-    )
-  );
-}
-
-/** False if other people's joins and leaves changed no more than who is going. */
-function isUrgent({isAttendanceOnly, recipientSets}: ChangedPlan, view: PlanView | null): boolean {
-  const isReplay = recipientSets !== null;
-  if (!isAttendanceOnly || isReplay || !view) return true;
-  const {rsvpState, goingCount, capacity} = view.plan;
-  return rsvpState === 'going' || goingCount === capacity;
-}
-
-/** Adds each socket's view of the changed plans to `outbox`. The number of sockets adds no query. */
-async function deliverPlanChanges(
-  context: DeliveryContext,
-  outbox: PlanOutbox,
-  changes: PlanChange[],
-  {userIdsByPlanId, resyncedUserIds}: SupersededViews,
-): Promise<void> {
-  const index = indexChanges(changes, await loadPlanViews(context, changes));
-
-  function addUpdates(socket: ClientSocket): void {
-    const {userId} = socket.data;
-    if (resyncedUserIds.has(userId)) return;
-    for (const plan of getSubscribedPlans(socket, index)) {
-      const planId = plan.views.id;
-      if (!isRecipient(socket, plan) || userIdsByPlanId.get(planId)?.has(userId)) continue;
-      const view = plan.views.getView(userId);
-      if (view || hadAccess(socket, plan)) outbox.add(socket, planId, view, isUrgent(plan, view));
-    }
-  }
-
-  const candidates = getCandidateSockets(context.io, index);
-  await spreadSends(candidates, sockets => sockets.forEach(addUpdates), MATCHING_DURATION_MS);
 }
 
 /** A missing plan and a hidden one get the same answer. */
@@ -110,15 +55,15 @@ async function deliverViews(context: DeliveryContext, requests: ViewRequest[]): 
 
 export function createPlanDelivery(context: DeliveryContext): Delivery {
   const {io, createQueue} = context;
-  const outbox = createPlanOutbox(context);
-  let superseded: SupersededViews | null = null;
+  const supersededViews = new SupersededViews();
+  const fanOutPlans = createPlanFanOut(context, supersededViews);
   const planChanges = createQueue<PlanChange>({
     scope: 'plans',
     intervalMs: SECOND_MS,
     async processBatch(changes) {
-      superseded = {userIdsByPlanId: new Map(), resyncedUserIds: new Set()};
-      await deliverPlanChanges(context, outbox, changes, superseded).finally(
-        () => (superseded = null),
+      const readAtMs = performance.now();
+      await fanOutPlans(
+        groupChangesByPlan(changes, await loadPlanViews(context, changes), readAtMs),
       );
     },
   });
@@ -130,11 +75,9 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
   });
 
   function requestViews(planId: string, userIds: string[], isRsvpChange: boolean): void {
-    for (const socket of getUserSockets(io, userIds)) {
-      if (superseded) addToMultimap(superseded.userIdsByPlanId, planId, socket.data.userId);
-      outbox.discard(socket, planId);
+    for (const userId of userIds) supersededViews.add(userId, planId);
+    for (const socket of getUserSockets(io, userIds))
       viewRequests.push({socket, planId, isRsvpChange});
-    }
   }
 
   return {
@@ -147,8 +90,7 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
       },
       plan_viewers_changed: ({planId, userIds}) => requestViews(planId, userIds, false),
       blocks_changed({userIds}) {
-        for (const userId of userIds) superseded?.resyncedUserIds.add(userId);
-        for (const socket of getUserSockets(io, userIds)) outbox.discard(socket);
+        for (const userId of userIds) supersededViews.add(userId);
       },
     },
     onMissedEvents(events, recipients) {
@@ -159,11 +101,7 @@ export function createPlanDelivery(context: DeliveryContext): Delivery {
       }
     },
     onClientEvent: {
-      subscribe_area(socket, area) {
-        // No later change would correct an unsent pin outside the new area.
-        outbox.send([socket]);
-        subscribeToArea(socket, area);
-      },
+      subscribe_area: subscribeToArea,
       subscribe_plans(socket, {planIds, versions = {}}) {
         subscribeToPlans(socket, planIds);
         for (const planId of new Set(planIds)) {

@@ -35,6 +35,8 @@ export interface PlanChange {
 /** One plan with all of its changes of a batch. */
 export interface ChangedPlan {
   views: PlanViews;
+  /** The `performance.now()` before `views` was read. */
+  readAtMs: number;
   /** The current position, and each one that the plan was moved from. */
   positions: Coordinates[];
   previousAudiences: Audience[];
@@ -66,15 +68,17 @@ export function subscribeToPlans(socket: ClientSocket, planIds: string[]): void 
   socket.data.subscribedPlans = plans;
 }
 
-function groupChangesByPlan(
+export function groupChangesByPlan(
   changes: PlanChange[],
   planViews: PlanViews[],
-): Map<string, ChangedPlan> {
+  readAtMs: number,
+): ChangedPlan[] {
   const plansById = new Map<string, ChangedPlan>(
     planViews.map(views => [
       views.id,
       {
         views,
+        readAtMs,
         positions: [views.position],
         previousAudiences: [],
         rsvpUserIds: new Set(),
@@ -95,14 +99,14 @@ function groupChangesByPlan(
     const {latitude, longitude} = ngeohash.decode(previousGeohash);
     plan.positions.push({lat: latitude, lng: longitude});
   }
-  return plansById;
+  return [...plansById.values()];
 }
 
 /** Bands of latitude need no special case at the antimeridian or the poles. */
-export function indexChanges(changes: PlanChange[], planViews: PlanViews[]): ChangedPlanIndex {
-  const plansById = groupChangesByPlan(changes, planViews);
+export function indexChangedPlans(plans: ChangedPlan[]): ChangedPlanIndex {
+  const plansById = new Map(plans.map(plan => [plan.views.id, plan]));
   const plansByRoom = new Map<Room, Set<ChangedPlan>>();
-  for (const plan of plansById.values()) {
+  for (const plan of plans) {
     for (const {lat} of plan.positions) {
       for (let offset = -MAX_RADIUS_DEGREES; offset <= MAX_RADIUS_DEGREES; offset++) {
         addToMultimap(plansByRoom, getLatitudeRoom(lat + offset), plan);
@@ -113,10 +117,8 @@ export function indexChanges(changes: PlanChange[], planViews: PlanViews[]): Cha
 }
 
 /** Returns every socket for which `getSubscribedPlans` can return a plan. */
-export function getCandidateSockets(
-  io: SocketServer,
-  {plansById, plansByRoom}: ChangedPlanIndex,
-): ClientSocket[] {
+export function getCandidateSockets(io: SocketServer, plans: ChangedPlan[]): ClientSocket[] {
+  const {plansById, plansByRoom} = indexChangedPlans(plans);
   const rooms = [...plansByRoom.keys(), ...[...plansById.keys()].map(getPlanRoom)];
   return [...new Set(rooms.flatMap(room => getRoomSockets(io, room)))];
 }

@@ -11,13 +11,17 @@ const DEFAULT_DURATION_MS = 1250;
 export async function spreadSends<Recipient>(
   recipients: readonly Recipient[],
   sendChunk: (chunk: Recipient[]) => void,
-  maxDurationMs: number = DEFAULT_DURATION_MS,
+  {
+    flushSignal,
+    maxDurationMs = DEFAULT_DURATION_MS,
+  }: {flushSignal: AbortSignal; maxDurationMs?: number},
 ): Promise<void> {
   const chunks = splitIntoChunks(recipients, CHUNK_SIZE);
   const intervalMs = maxDurationMs / Math.max(FULL_DURATION_CHUNK_COUNT, chunks.length);
   const startMs = performance.now();
   for (const [index, chunk] of chunks.entries()) {
-    if (index > 0) await sleep(Math.max(0, startMs + index * intervalMs - performance.now()));
+    if (index > 0 && !flushSignal.aborted)
+      await sleep(Math.max(0, startMs + index * intervalMs - performance.now()));
     sendChunk(chunk);
   }
 }

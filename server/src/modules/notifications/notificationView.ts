@@ -14,7 +14,7 @@ const DATE_OPTIONS = {
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function formatTime(
-  {language, hourCycle, timeZone}: PlanTextRow & {timeZone: string},
+  {language, hourCycle, timeZone}: Pick<PlanTextRow, 'language' | 'hourCycle'> & {timeZone: string},
   timeMs: number,
   format: keyof typeof DATE_OPTIONS,
 ): string {
@@ -37,7 +37,7 @@ export function getPlanTextValues(row: PlanTextRow): Record<string, string> {
   const {planStartAt: startAt, durationMin, timeZone} = row;
   if (startAt === null || durationMin === null || timeZone === null) return {};
   const t = getTranslator(row.language);
-  const options = {...row, timeZone};
+  const options = {language: row.language, hourCycle: row.hourCycle, timeZone};
   return {
     pitch: isolateText(row.pitch || t('notifications.untitledPlan')),
     place: isolateText(row.placeName || t('notifications.unnamedPlace')),
@@ -50,7 +50,6 @@ export function getPlanTextValues(row: PlanTextRow): Record<string, string> {
 export function serializeNotification(row: NotificationRow): Notification {
   const t = getTranslator(row.language);
   const values = {
-    ...getPlanTextValues(row),
     // i18next prefers the key with this suffix.
     context: row.variant ?? undefined,
     name: isolateText(row.actorName ?? t('notifications.unnamedPerson')),
@@ -58,6 +57,7 @@ export function serializeNotification(row: NotificationRow): Notification {
     text: isolateText(row.messageText ?? t('notifications.photo')),
     goingCount: row.goingCount,
     minimumCount: row.minimumCount,
+    ...getPlanTextValues(row),
   };
   return {
     id: row.id,

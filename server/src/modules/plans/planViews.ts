@@ -1,4 +1,5 @@
 import {
+  hasRemainingCapacity,
   isPlanLive,
   type Audience,
   type Coordinates,
@@ -28,6 +29,7 @@ export interface PlanChanges {
 export interface PlanViews {
   id: string;
   hostId: string | null;
+  isFull: boolean;
   /** The position that searches match. */
   position: Coordinates;
   /** Null without access. Users who see the same thing get the same object. */
@@ -109,6 +111,7 @@ function createPlanViews(
   return {
     id: outsiderRow.id,
     hostId: outsiderRow.hostId,
+    isFull: !hasRemainingCapacity(outsiderRow),
     position: {lat: outsiderRow.searchLat, lng: outsiderRow.searchLng},
     getView(userId) {
       const row = getRow(userId);
