@@ -46,7 +46,7 @@ async function deferJoin() {
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 0);
   await hostRecorder.emitEvent('subscribe_plans', {planIds: [plan.id]});
   sweepStart = new Promise(resolve => (startSweep = resolve));
-  await attendee.fetchBody(endpoints.joinPlan, {params: getParams(plan)});
+  await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
   await waitUntil(() => getGoingCounts(hostRecorder, plan).includes(2));
   await mapRecorder.flushEvents();
   return {host, attendee, plan, mapRecorder, attendeeRecorder};
@@ -66,7 +66,7 @@ it('sends the join that fills a plan without a sweep', async () => {
   const {plan, mapRecorder} = await deferJoin();
   const [user] = await createTestUsers(server, 1);
 
-  await user.fetchBody(endpoints.joinPlan, {params: getParams(plan)});
+  await user.fetchBody(endpoints.joinPlan, getParams(plan));
 
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 1);
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1, 3]);
@@ -74,7 +74,7 @@ it('sends the join that fills a plan without a sweep', async () => {
 
 it('does not restore the pin of a plan that was cancelled during the sweep', async () => {
   const {host, plan, mapRecorder} = await deferJoin();
-  await host.fetchBody(endpoints.cancelPlan, {params: getParams(plan)});
+  await host.fetchBody(endpoints.cancelPlan, getParams(plan));
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 1);
 
   startSweep();

@@ -15,7 +15,7 @@ export class RowMappingPlugin extends CamelCasePlugin {
     const names = fields.map(({name}) => this.camelCase(name));
     const mappedRows = rows.map(values => {
       const row: UnknownRow = {};
-      names.forEach((name, index) => (row[name] = values[index]));
+      for (const [index, name] of names.entries()) row[name] = values[index];
       return row;
     });
     return {command, rowCount, rows: mappedRows};

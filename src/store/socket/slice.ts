@@ -1,6 +1,5 @@
 import type {ServerEventName, ServerEventPayload} from '@nowish/contract';
 import {createAction, createSlice, isAnyOf, type PayloadActionCreator} from '@reduxjs/toolkit';
-import {transportFailed} from '../connectivity/slice';
 import {foregroundChanged} from '../device/slice';
 import {resyncRequested} from '../lifecycleActions';
 import {declareTransientSlice} from '../persistence/sliceDeclaration';
@@ -42,12 +41,9 @@ const slice = createSlice({
       .addCase(resyncRequested, state => ({...state, hasResynced: true}))
       .addCase(resumeTokenReceived, (state, {payload}) => ({...state, resumeToken: payload}))
       .addCase(socketStopped, () => initialState)
-      .addMatcher(
-        isAnyOf(resumeTokenDiscarded, resyncRequested, transportFailed, foregroundChanged),
-        state => {
-          state.resumeToken = null;
-        },
-      ),
+      .addMatcher(isAnyOf(resumeTokenDiscarded, resyncRequested, foregroundChanged), state => {
+        state.resumeToken = null;
+      }),
 });
 
 export default declareTransientSlice(slice);
