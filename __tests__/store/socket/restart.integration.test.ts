@@ -18,13 +18,13 @@ const instance = {};
 const startTestApp = setUpTestApps(instance);
 let host, planId, app;
 
-/** Runs `duringOutage` between the shutdown and the start of a successor on the same port. */
-async function restartInstance(duringOutage?) {
+/** Runs `runDuringOutage` between the shutdown and the start of a successor on the same port. */
+async function restartInstance(runDuringOutage?) {
   await instance.close();
   await app.waitForState(state => !selectIsSocketConnected(state));
   const resyncCount = app.select(state => state.requests.resyncCount);
   app.proxy.requestLog.length = 0;
-  await duringOutage?.();
+  await runDuringOutage?.();
   const environment = {PORT: new URL(instance.url).port};
   Object.assign(instance, await startTestInstance(server, {environment}));
   await app.waitForState(state => state.requests.resyncCount > resyncCount);

@@ -31,8 +31,8 @@ interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
 /** Leaves the end of the previous message in view above a target. */
 const TARGET_POSITION = {viewOffset: -72};
 const POSITION_OPTIONS = {startRenderingFromBottom: true};
-/** A list that is anchored to its end or to a target needs few rows beyond the screen. */
-const DRAW_DISTANCES = {anchored: 20, scrolling: 300};
+/** FlashList draws twice this distance in total, mostly in the direction of the scroll. */
+const DRAW_DISTANCE = 150;
 const HIGHLIGHT_DURATION_MS = 1500;
 
 function isIncoming(row: ChatRow): boolean {
@@ -206,9 +206,7 @@ export default function MessageList({
         renderItem={renderRow}
         initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
         initialScrollIndexParams={initialIndex < 0 ? undefined : TARGET_POSITION}
-        drawDistance={
-          isFollowing || targetIndex >= 0 ? DRAW_DISTANCES.anchored : DRAW_DISTANCES.scrolling
-        }
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           <View style={styles.header}>{header ?? (pages.isPending && <Spinner />)}</View>
         }

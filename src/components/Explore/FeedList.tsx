@@ -6,7 +6,7 @@ import {
   type ViewToken,
 } from '@shopify/flash-list';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectFeedItems, type FeedItem} from '../../store/explore/feedSelectors';
@@ -26,8 +26,8 @@ import {useVisiblePlans} from './useVisiblePlans';
 // inserted first appears in an unscrolled feed, and moves nothing in a scrolled one.
 const HEADER_KEY = 'header';
 const FLOATING_BUTTON_CLEARANCE = 96;
-/** A change of filter renders every mounted card, so a feed mounts few beyond the screen until it scrolls. */
-const DRAW_DISTANCES = {top: 10, scrolled: 120};
+/** A change of filter renders every mounted card, so only about two off-screen ones are mounted. */
+const DRAW_DISTANCE = 120;
 /** The subscribed rows advance in blocks, so that scrolling changes the subscription rarely. */
 const BLOCK_ROW_COUNT = 6;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
@@ -61,7 +61,6 @@ export default memo(function FeedList(): React.JSX.Element {
   );
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [blockIndex, setBlockIndex] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
 
   useScrollToTop(listRef);
   useLayoutEffect(() => listRef.current?.scrollToTop({animated: false}), [filters, viewport]);
@@ -74,12 +73,6 @@ export default memo(function FeedList(): React.JSX.Element {
   const handleViewableItemsChange = useCallback(
     ({viewableItems: [firstItem]}: {viewableItems: ViewToken<FeedItem>[]}) =>
       setBlockIndex(Math.floor((firstItem?.index ?? 0) / BLOCK_ROW_COUNT)),
-    [],
-  );
-
-  const handleScroll = useCallback(
-    ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setIsScrolled(nativeEvent.contentOffset.y > 0),
     [],
   );
 
@@ -104,8 +97,7 @@ export default memo(function FeedList(): React.JSX.Element {
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      drawDistance={isScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.top}
-      onScroll={handleScroll}
+      drawDistance={DRAW_DISTANCE}
       ListFooterComponent={feedItems.length > 0 ? FeedFooter : EmptyFeed}
       refreshControl={refreshControl}
       viewabilityConfig={VIEWABILITY_CONFIG}
