@@ -111,3 +111,16 @@ it.each([
   expect(plans).toMatchObject([{hasCapacityAlert: !hasCapacityAlert}]);
   expect(plans[0].version).toBeGreaterThan(version);
 });
+
+it.each(['createCapacityAlert', 'deleteCapacityAlert'] as const)(
+  'keeps the version when %s changes nothing',
+  async name => {
+    const [user] = subscribers;
+    await user.fetchBody(endpoints[name], getParams(plan));
+    const {version} = await getPlan(user, plan);
+
+    await user.fetchBody(endpoints[name], getParams(plan));
+
+    expect((await getPlan(user, plan)).version).toBe(version);
+  },
+);

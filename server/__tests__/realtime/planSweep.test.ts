@@ -49,7 +49,7 @@ async function deferJoin() {
   await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
   await waitUntil(() => getGoingCounts(hostRecorder, plan).includes(2));
   await mapRecorder.flushEvents();
-  return {host, attendee, plan, mapRecorder, attendeeRecorder};
+  return {host, attendee, plan, mapRecorder, attendeeRecorder, hostRecorder};
 }
 
 it('sends a join to the subscribers of its plan at once, and to a large area in a sweep', async () => {
@@ -81,6 +81,27 @@ it('does not restore the pin of a plan that was cancelled during the sweep', asy
 
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 2);
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1, null, null]);
+});
+
+it('sweeps the new area of a plan that was moved while it waited for a sweep', async () => {
+  const {host, attendee, plan, hostRecorder} = await deferJoin();
+  const waitForHostCount = (count: number) =>
+    waitUntil(() => getGoingCounts(hostRecorder, plan).at(-1) === count);
+  const [viewer] = await createTestUsers(server, 1);
+  const newPlace = {...place, lat: place.lat + 0.5};
+  const recorder = await connectRecorder(viewer);
+  await recorder.emitEvent('subscribe_area', {...area, lat: newPlace.lat});
+  await attendee.fetchBody(endpoints.leavePlan, getParams(plan));
+  await waitForHostCount(1);
+  await host.fetchBody(endpoints.updatePlan, {...getParams(plan), body: {place: newPlace}});
+  await recorder.waitForEvents('plans_changed');
+  await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
+  await waitForHostCount(2);
+
+  startSweep();
+
+  await recorder.waitForEvents('plans_changed', 2);
+  expect(getGoingCounts(recorder, plan)).toEqual([1, 2]);
 });
 
 it('sends no pin to an attendee who was removed during the sweep', async () => {

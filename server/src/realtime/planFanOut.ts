@@ -83,6 +83,8 @@ export function createPlanFanOut(
     for (const plan of [waitingPlans.get(views.id), sweptPlans.get(views.id)]) {
       if (!plan) continue;
       Object.assign(plan, {views, readAtMs});
+      // A move has reached the previous area without a sweep.
+      plan.positions = [views.position];
       for (const userId of rsvpUserIds) plan.rsvpUserIds.add(userId);
     }
   }

@@ -36,7 +36,7 @@ const MAX_AREA_NAME_WORD_COUNT = 4;
 // One letter starts some transliteration of most towns.
 const MIN_TOWN_QUERY_LENGTH = 2;
 
-type TermKind = keyof typeof TERM_COUNT_STATEMENTS;
+type CountedTermKind = keyof typeof TERM_COUNT_STATEMENTS;
 
 const cursorSchema = z.tuple([z.int(), z.number(), opaqueStringSchema]);
 
@@ -62,9 +62,9 @@ async function createMatcherFactory(
   database: Database,
   cells: string[],
   query: NameQuery,
-): Promise<(termKind: TermKind, name: string) => NameMatcher | Promise<NameMatcher>> {
+): Promise<(termKind: CountedTermKind, name: string) => NameMatcher | Promise<NameMatcher>> {
   const createCounter =
-    (termKind: TermKind): TermCounter =>
+    (termKind: CountedTermKind): TermCounter =>
     (prefixes, maxCount) =>
       TERM_COUNT_STATEMENTS[termKind](database, {cells, prefixes, maxCount});
   if (query.hasTypo) return (termKind, name) => createTypoMatcher(createCounter(termKind), name);

@@ -25,8 +25,8 @@ export function createCapacityAlert(
     const {plan, rsvpState} = await lockPlanAsUser(transaction, planId, userId);
     assertPlanLive(plan, now);
     if (rsvpState === 'going') return;
-    await insertCapacityAlert(transaction, {planId, userId, createdAt: now});
-    await publishAlertChange(transaction, {planId, userId}, now);
+    if (await insertCapacityAlert(transaction, {planId, userId, createdAt: now}))
+      await publishAlertChange(transaction, {planId, userId}, now);
   });
 }
 
@@ -36,7 +36,7 @@ export function deleteCapacityAlert(
 ): Promise<void> {
   return runTransaction(database, async transaction => {
     await lockPlanAsUser(transaction, planId, userId);
-    await deleteCapacityAlerts(transaction, isPlanUser({planId, userId}));
-    await publishAlertChange(transaction, {planId, userId}, now);
+    if (await deleteCapacityAlerts(transaction, isPlanUser({planId, userId})))
+      await publishAlertChange(transaction, {planId, userId}, now);
   });
 }

@@ -35,22 +35,29 @@ export const WAITING_USERS = sql`(
   union all select plan_id, user_id from join_requests where closed_at is null
 )`;
 
+/** Returns false if the alert exists. */
 export async function insertCapacityAlert(
   transaction: Transaction,
   alert: Tables['capacityAlerts'],
-): Promise<void> {
-  await transaction
+): Promise<boolean> {
+  const {numInsertedOrUpdatedRows} = await transaction
     .insertInto('capacityAlerts')
     .values(alert)
     .onConflict(conflict => conflict.doNothing())
-    .execute();
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
 }
 
+/** Returns false if no alert meets `condition`. */
 export async function deleteCapacityAlerts(
   database: Database,
   condition: Expression<boolean>,
-): Promise<void> {
-  await database.deleteFrom('capacityAlerts').where(condition).execute();
+): Promise<boolean> {
+  const result = await database
+    .deleteFrom('capacityAlerts')
+    .where(condition)
+    .executeTakeFirstOrThrow();
+  return result.numDeletedRows > 0;
 }
 
 /** Matches the rows of one plan and one user, in any table that has both columns. */
