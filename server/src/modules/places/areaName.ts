@@ -1,6 +1,7 @@
 import type {Coordinates} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../db/database';
+import {defineStatement} from '../../db/statement';
 import {buildChordKm} from './earthPoint';
 import {findNearestCity} from './nearestCity';
 
@@ -8,29 +9,31 @@ import {findNearestCity} from './nearestCity';
 export const NEARBY_RADIUS_KM = 2;
 export const IS_NEIGHBOURHOOD = sql`place_type = 'neighbourhood'`;
 
-export interface AreaNames {
-  /** The nearest neighbourhood, else the town. Never a venue. */
-  areaName: string | null;
-  townName: string | null;
+/** Defines the lookup of the name of the nearest place that meets `condition`. */
+export function defineNameLookup(
+  statementName: string,
+  condition: RawBuilder<unknown>,
+): (database: Database, point: Coordinates) => Promise<string | undefined> {
+  const selectName = defineStatement<Coordinates, {name: string}>(
+    statementName,
+    bind => sql`
+      select name from (
+        select name, ${buildChordKm({lat: bind('lat'), lng: bind('lng')})} as chord_km
+        from places where ${condition} order by chord_km limit 1
+      ) place
+      where chord_km <= ${sql.lit(NEARBY_RADIUS_KM)}`,
+  );
+  return async (database, point) => (await selectName(database, point))[0]?.name;
 }
 
-export async function findNearestName(
+const findNeighbourhoodName = defineNameLookup('select_neighbourhood_name', IS_NEIGHBOURHOOD);
+
+/** Returns the nearest neighbourhood, else the town. Never a venue. */
+export async function findNeighbourhoodOrTownName(
   database: Database,
   point: Coordinates,
-  condition: RawBuilder<unknown>,
 ): Promise<string | undefined> {
-  const {rows} = await sql<{name: string}>`
-    select name from (
-      select name, ${buildChordKm(point)} as chord_km from places where ${condition}
-      order by chord_km limit 1
-    ) place
-    where chord_km <= ${sql.lit(NEARBY_RADIUS_KM)}
-  `.execute(database);
-  return rows[0]?.name;
-}
-
-export async function findAreaNames(database: Database, point: Coordinates): Promise<AreaNames> {
-  const neighbourhoodName = await findNearestName(database, point, IS_NEIGHBOURHOOD);
-  const townName = (await findNearestCity(database, point))?.name ?? null;
-  return {areaName: neighbourhoodName ?? townName, townName};
+  return (
+    (await findNeighbourhoodName(database, point)) ?? (await findNearestCity(database, point))?.name
+  );
 }

@@ -1,6 +1,7 @@
 import {getDistanceKm, LIMITS, type Coordinates} from '@nowish/contract';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
+import {defineStatement} from '../../db/statement';
 import type {CityRow} from './cityView';
 import {buildChordKm} from './earthPoint';
 import {getTimeZone} from './timeZone';
@@ -8,6 +9,14 @@ import {getTimeZone} from './timeZone';
 // Models a city as a disc, so that its outer districts are not attributed to a neighbouring village.
 const INHABITANTS_PER_SQUARE_KM = 10_000;
 const CANDIDATE_COUNT = 100;
+
+const selectNearestCities = defineStatement<Coordinates, CityRow>(
+  'select_nearest_cities',
+  bind => sql`
+    select id, name, region_name, region_code, country_code, time_zone, population, lat, lng
+    from cities order by ${buildChordKm({lat: bind('lat'), lng: bind('lng')})}
+    limit ${sql.lit(CANDIDATE_COUNT)}`,
+);
 
 /** Keeps the cities within 100 km of `point`, ordered by the distance to their built-up area. */
 export function rankCities<City extends Coordinates & Pick<CityRow, 'id' | 'population'>>(
@@ -34,10 +43,7 @@ export async function findNearestCity(
   database: Database,
   point: Coordinates,
 ): Promise<CityRow | undefined> {
-  const {rows} = await sql<CityRow>`
-    select * from cities order by ${buildChordKm(point)} limit ${CANDIDATE_COUNT}
-  `.execute(database);
-  const cities = rankCities(rows, point);
+  const cities = rankCities(await selectNearestCities(database, point), point);
   const timeZone = getTimeZone(point);
   if (timeZone.startsWith('Etc/')) return cities[0];
   // A zone lies in one country, so any city inside its borders names that country.

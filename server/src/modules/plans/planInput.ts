@@ -14,7 +14,7 @@ import {encodeGeohash} from '../../db/geography';
 import type {PlanRow} from '../../db/planRow';
 import {createFieldError} from '../../errors';
 import {claimMedia} from '../media/claimMedia';
-import {findAreaNames} from '../places/areaName';
+import {findNeighbourhoodOrTownName} from '../places/areaName';
 import {getTimeZone} from '../places/timeZone';
 
 type PlaceColumns = Pick<
@@ -41,7 +41,7 @@ export async function findAreaName(
   plan: Pick<PlanRow, 'audience' | 'lat' | 'lng'>,
 ): Promise<string> {
   if (plan.audience === 'public') return '';
-  return (await findAreaNames(transaction, getHiddenPlacePosition(plan))).areaName ?? '';
+  return (await findNeighbourhoodOrTownName(transaction, getHiddenPlacePosition(plan))) ?? '';
 }
 
 /** Null if that time has passed: a host who has only just set the minimum or the start knows the count. */
