@@ -29,17 +29,17 @@ export default function StaticMapView({
   useEffect(() => {
     const canvas = canvasRef.current;
     if (!canvas) return;
-    let drawing = new AbortController();
+    let abortController = new AbortController();
     const observer = new ResizeObserver(([entry]) => {
       if (!entry?.contentRect.width || !entry.contentRect.height) return;
-      drawing.abort();
-      drawing = new AbortController();
-      void drawMap(canvas, entry.contentRect, drawing.signal);
+      abortController.abort();
+      abortController = new AbortController();
+      void drawMap(canvas, entry.contentRect, abortController.signal);
     });
     observer.observe(canvas);
     return () => {
       observer.disconnect();
-      drawing.abort();
+      abortController.abort();
     };
   }, [palette]);
 

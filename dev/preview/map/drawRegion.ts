@@ -62,8 +62,8 @@ async function loadTile(
     // Whole pixels that overlap leave no seam between adjacent tiles.
     const left = Math.floor((x * sizePx - origin.x) * devicePixelRatio);
     const top = Math.floor((y * sizePx - origin.y) * devicePixelRatio);
-    const edge = Math.ceil(sizePx * devicePixelRatio);
-    context.drawImage(canvas, left, top, edge, edge);
+    const deviceSizePx = Math.ceil(sizePx * devicePixelRatio);
+    context.drawImage(canvas, left, top, deviceSizePx, deviceSizePx);
   };
 }
 

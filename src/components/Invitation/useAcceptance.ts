@@ -33,14 +33,15 @@ export function useAcceptance({token, onStale}: InvitationProps): Acceptance {
     else if (group && navigation.isFocused()) navigation.replace('Group', {groupId: group.id});
   }
 
-  function onFailure(failure: RequestFailure): void {
+  function handleFailure(failure: RequestFailure): void {
     if (!isRetryableFailure(failure)) onStale();
   }
 
   return {
-    sendAcceptance: input => acceptance.run({token, ...input}, {onSuccess: showTarget, onFailure}),
+    sendAcceptance: input =>
+      acceptance.run({token, ...input}, {onSuccess: showTarget, onFailure: handleFailure}),
     setCapacityAlert: planId =>
-      capacityAlert.run({token}, {onSuccess: () => showPlan(planId), onFailure}),
+      capacityAlert.run({token}, {onSuccess: () => showPlan(planId), onFailure: handleFailure}),
     isPending: acceptance.isPending || capacityAlert.isPending,
     failure: capacityAlert.isPending ? undefined : acceptance.failure,
   };
