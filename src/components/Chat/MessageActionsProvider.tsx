@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useSheet} from '../../hooks/useSheet';
-import {useTranslation} from '../../hooks/useTranslation';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ChatEntry} from './chatRows';
 import {MessageActionsContext, type MessageActions} from './messageActions';
@@ -16,20 +15,18 @@ export default function MessageActionsProvider({
   revealMessage,
   children,
 }: MessageActionsProviderProps): React.JSX.Element {
-  const {t} = useTranslation();
   const {hapticsGateway} = usePlatform();
   const {open: openSheet, target, props: sheetProps} = useSheet<ChatEntry>();
   const actions = useMemo<MessageActions>(
     () => ({
       isWritable,
       revealMessage,
-      optionsLabel: t('chat.messageOptions'),
       openOptions(entry) {
         hapticsGateway.play('selection');
         openSheet(entry);
       },
     }),
-    [hapticsGateway, isWritable, openSheet, revealMessage, t],
+    [hapticsGateway, isWritable, openSheet, revealMessage],
   );
   return (
     <MessageActionsContext value={actions}>
