@@ -38,6 +38,10 @@ const IMPORT_RESTRICTIONS = {
     regex: '/(components|navigation|hooks)/(?!slice|sagas|selectors)',
     message: 'Imports point from components to the store.',
   },
+  jobList: {
+    regex: '^(\\.\\./)+jobs(/index)?$',
+    message: 'jobs/index.ts imports every module, so only the entry points import it.',
+  },
   store: {regex: '/store/', message: 'Imports point from the store to services.'},
   services: {
     regex: '/services/|^(axios|socket\\.io-client)$',
@@ -71,10 +75,13 @@ const STORE_LAYERS = [
   ['sendQueue'],
   ['notifications'],
   ['sync'],
-  ['rootReducer', 'rootSaga', 'storableState', 'backgroundRefresh', 'createStore'],
+  ['rootReducer', 'rootSaga', 'storableState', 'backgroundRefresh'],
+  ['createStore'],
 ];
 const SERVER_LAYERS = [
-  ['db', 'i18n'],
+  ['i18n'],
+  ['errors'],
+  ['db'],
   ['events'],
   ['access', 'jobs', 'mail', 'search'],
   ['http'],
@@ -83,6 +90,7 @@ const SERVER_LAYERS = [
   ['dependencies', 'migrateDatabase'],
   ['cli', 'landing', 'realtime'],
   ['app'],
+  ['main'],
 ];
 const MODULE_LAYERS = [
   ['media', 'places', 'calendar'],
@@ -98,7 +106,7 @@ const MODULE_LAYERS = [
   ['account'],
 ];
 
-/** Reports an import between two directories of `root` unless it points to a lower layer. */
+/** Reports an import between two entries of `root` unless it points to a lower layer. */
 const layersRule = {
   meta: {schema: false},
   create(context) {
@@ -107,8 +115,11 @@ const layersRule = {
       const target = path.resolve(path.dirname(context.filename), source.value);
       for (const {root, layers} of context.options) {
         const rootPath = path.join(import.meta.dirname, root);
-        const [from, to] = [context.filename, target].map(
-          file => path.relative(rootPath, file).split(path.sep)[0],
+        const [from, to] = [context.filename, target].map(file =>
+          path
+            .relative(rootPath, file)
+            .split(path.sep)[0]
+            .replace(/\.[jt]s$/, ''),
         );
         const isDirectory = name =>
           name !== '..' &&
@@ -116,7 +127,7 @@ const layersRule = {
         const [fromIndex, toIndex] = [from, to].map(name =>
           layers.findIndex(layer => layer.includes(name)),
         );
-        if (from === to || !isDirectory(from)) continue;
+        if (from === to || from === '..') continue;
         if (toIndex < 0 ? isDirectory(to) : toIndex >= fromIndex)
           context.report({node: source, message: `${root}/${to} is not in a layer below ${from}.`});
       }
@@ -189,7 +200,7 @@ export default defineConfig(
     ['tooling', 'server', 'components', 'store', 'services'],
   ),
   restrictImports(['contract/src/**'], ['tooling', 'server', 'app']),
-  restrictImports(['server/src/**'], ['tooling', 'app']),
+  restrictImports(['server/src/**'], ['tooling', 'app', 'jobList']),
   restrictImports(['index.js'], ['tooling', 'server']),
   {
     files: ['src/store/**', 'server/src/**'],
