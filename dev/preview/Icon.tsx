@@ -1,4 +1,4 @@
-import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import type {IconDefinition} from '@fortawesome/free-solid-svg-icons';
 import type React from 'react';
 
 export default function Icon({icon}: {icon: IconDefinition}): React.JSX.Element {

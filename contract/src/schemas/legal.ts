@@ -11,4 +11,3 @@ export const legalDocumentSchema = z.object({
 export type LegalDocument = z.infer<typeof legalDocumentSchema>;
 
 export const operatorSchema = z.object({name: z.string(), supportEmail: z.string()});
-export type Operator = z.infer<typeof operatorSchema>;

@@ -9,7 +9,7 @@ const TOKEN_LENGTH = 22;
 
 export type LinkTarget = {planId: string; groupId: null} | {planId: null; groupId: string};
 
-function generateToken(): string {
+function generateLinkToken(): string {
   return Array.from(
     {length: TOKEN_LENGTH},
     () => TOKEN_ALPHABET[randomInt(TOKEN_ALPHABET.length)],
@@ -52,7 +52,7 @@ export async function upsertLink(
 ): Promise<string> {
   const {token} = await transaction
     .insertInto('invitationLinks')
-    .values({...target, token: generateToken(), createdAt: now})
+    .values({...target, token: generateLinkToken(), createdAt: now})
     .onConflict(conflict =>
       conflict.column(target.planId ? 'planId' : 'groupId').doUpdateSet(target),
     )
