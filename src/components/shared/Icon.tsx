@@ -1,4 +1,4 @@
-import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import type {IconDefinition} from '@fortawesome/free-solid-svg-icons';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Path, Svg} from 'react-native-svg';
