@@ -2,7 +2,6 @@ import type {i18n as I18n} from 'i18next';
 import type {PlatformServices} from '../platform/PlatformServices';
 import ApiClient from './ApiClient';
 import HttpTransport from './HttpTransport';
-import MediaService from './MediaService';
 import ServerClock from './ServerClock';
 import SocketClient from './SocketClient';
 
@@ -13,7 +12,6 @@ export interface Services {
   httpTransport: HttpTransport;
   apiClient: ApiClient;
   socketClient: SocketClient;
-  mediaService: MediaService;
 }
 
 export function createServices(platform: PlatformServices, i18n: I18n): Services {
@@ -29,6 +27,5 @@ export function createServices(platform: PlatformServices, i18n: I18n): Services
     httpTransport,
     apiClient,
     socketClient,
-    mediaService: new MediaService(apiClient, platform.fileGateway),
   };
 }

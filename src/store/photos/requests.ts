@@ -1,4 +1,9 @@
-import {ACCEPTED_PHOTO_MIME_TYPES, encodeWithinByteLimit, LIMITS} from '@nowish/contract';
+import {
+  ACCEPTED_PHOTO_MIME_TYPES,
+  encodeWithinByteLimit,
+  endpoints,
+  LIMITS,
+} from '@nowish/contract';
 import type {LocalPhoto, PhotoSource} from '../../platform/PhotoGateway';
 import {createRequest} from '../requests/createRequest';
 
@@ -28,6 +33,14 @@ export const pickCompressedPhoto = createRequest(
 
 export const uploadPhoto = createRequest(
   'photos/upload',
-  ({mediaService}, {uri, onProgress}: {uri: string; onProgress: (fraction: number) => void}) =>
-    mediaService.uploadPhoto(uri, onProgress),
+  async (
+    {apiClient, platform},
+    {uri, onProgress}: {uri: string; onProgress: (fraction: number) => void},
+  ) => {
+    const data = await platform.fileGateway.createUploadForm('file', uri);
+    return apiClient.request(endpoints.uploadPhoto, undefined, {
+      data,
+      onUploadProgress: onProgress,
+    });
+  },
 );

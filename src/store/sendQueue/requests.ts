@@ -2,6 +2,7 @@ import {v4 as generateUuid} from 'uuid';
 import type {LocalPhoto} from '../../platform/PhotoGateway';
 import ApiError from '../../services/ApiError';
 import type {StoredPhoto} from '../../types/QueuedMessage';
+import {uploadPhoto} from '../photos/requests';
 import {createRequest} from '../requests/createRequest';
 
 /** Moves a photo out of the cache, which the system may clear before the message is sent. */
@@ -22,12 +23,13 @@ export const fetchStoredPhotoUri = createRequest(
 export const uploadStoredPhoto = createRequest(
   'sendQueue/uploadStoredPhoto',
   async (
-    {platform, mediaService, i18n},
+    services,
     {fileName, onProgress}: {fileName: string; onProgress: (fraction: number) => void},
   ) => {
+    const {platform, i18n} = services;
     const uri = await platform.fileGateway.getStoredFileUri(fileName);
     if (!uri)
       throw new ApiError({code: 'PHOTO_UNDECODABLE', message: i18n.t('validation.photoUrl')});
-    return mediaService.uploadPhoto(uri, onProgress);
+    return uploadPhoto.execute(services, {uri, onProgress});
   },
 );
