@@ -6,6 +6,7 @@ import {api} from '../requests/api';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
 import {delayWhileForeground, getServices, waitUntil, type Saga} from '../sagaEffects';
+import {selectCurrentUserId} from '../session/selectors';
 import {applyChange, isChangeApplied, type MessageChange} from './messageChanges';
 import {
   findMessage,
@@ -14,7 +15,14 @@ import {
   selectOpenChat,
   selectPendingChanges,
 } from './selectors';
-import {chatRead, messageChangeRequested, messageChangeSettled, messageUpdated} from './slice';
+import {
+  chatRead,
+  messageReceived,
+  messageReceivedWhileOpening,
+  messageChangeRequested,
+  messageChangeSettled,
+  messageUpdated,
+} from './slice';
 
 const FIRST_SAVE_DELAY_MS = SECOND_MS;
 /** Every reader of a busy chat saves at this interval. */
@@ -89,12 +97,23 @@ function* sendPendingChanges({planId, messageId}: MessageParams): Saga {
   }
 }
 
+/** Skips an own message, because a repeated acknowledgement can name one from before the opening. */
+function* detectMessageWhileOpening({payload: message}: ReturnType<typeof messageReceived>): Saga {
+  const openingSequenceNumber = (yield* select(selectOpenChat))?.openingSequenceNumber ?? Infinity;
+  if (
+    message.sequenceNumber <= openingSequenceNumber &&
+    message.senderId !== (yield* select(selectCurrentUserId))
+  )
+    yield* put(messageReceivedWhileOpening(message));
+}
+
 export function* chatSaga(): Saga {
   const runExclusively = createExclusiveRunner();
   yield* all([
     takeEvery(chatRead.match, ({payload: {planId}}) =>
       runExclusively(planId, () => throttleReadPosition(planId)),
     ),
+    takeEvery(messageReceived.match, detectMessageWhileOpening),
     takeEvery(messageChangeRequested.match, ({payload}) =>
       runExclusively(payload.messageId, () => sendPendingChanges(payload)),
     ),

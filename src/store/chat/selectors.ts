@@ -76,11 +76,13 @@ function getUnreadCount(
   chat: StoredChat | undefined,
   userId: string | null | undefined,
   plan: StoredPlan | undefined,
+  maxSequenceNumber = Infinity,
 ): number {
   if (!chat) return 0;
   const {history, summary, readSequenceNumber} = chat;
   const heldMessages = history.messages.filter(
-    message => message.sequenceNumber > readSequenceNumber,
+    message =>
+      message.sequenceNumber > readSequenceNumber && message.sequenceNumber <= maxSequenceNumber,
   );
   // A system message reports the host's own action.
   const heldCount = heldMessages.filter(
@@ -93,7 +95,7 @@ function getUnreadCount(
   );
   const maxMissingCount = Math.max(
     0,
-    lastSequenceNumber - readSequenceNumber - heldMessages.length,
+    Math.min(lastSequenceNumber, maxSequenceNumber) - readSequenceNumber - heldMessages.length,
   );
   return Math.max(heldCount, Math.min(summary?.unreadCount ?? 0, heldCount + maxMissingCount));
 }
@@ -103,6 +105,7 @@ export const selectUnreadCount = createSelector(
     (state: RootState, planId: string) => state.chat.byPlanId[planId],
     selectCurrentUserId,
     (state: RootState, planId: string) => selectPlansById(state)[planId],
+    (_state: RootState, _planId: string, maxSequenceNumber?: number) => maxSequenceNumber,
   ],
   getUnreadCount,
 );

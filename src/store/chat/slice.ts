@@ -43,6 +43,8 @@ export interface OpenChat {
   isAccessLost?: boolean;
   /** True once a fetch of missed messages has succeeded or failed. */
   isSettled?: boolean;
+  /** The chat's last message at its opening. Undefined until a page or a room event arrives. */
+  openingSequenceNumber?: number;
   /** Why the latest fetch of missed messages failed. */
   failure?: RequestFailure;
 }
@@ -95,6 +97,15 @@ function updateHistory(
 function mergeSavedPosition(chat: StoredChat, sequenceNumber: number): void {
   chat.savedSequenceNumber = Math.max(chat.savedSequenceNumber ?? 0, sequenceNumber);
   chat.readSequenceNumber = Math.max(chat.readSequenceNumber, sequenceNumber);
+}
+
+function limitOpeningSequenceNumber(
+  {openChat}: ChatSliceState,
+  planId: string,
+  sequenceNumber: number,
+): void {
+  if (openChat?.planId === planId && sequenceNumber < (openChat.openingSequenceNumber ?? Infinity))
+    openChat.openingSequenceNumber = sequenceNumber;
 }
 
 function mergeChatState(state: ChatSliceState, chatState: ChatState): void {
@@ -162,6 +173,9 @@ const slice = createSlice({
     messageReceived(state, {payload: message}: PayloadAction<Message>) {
       updateHistory(state, message.planId, history => applyMessage(history, message));
     },
+    messageReceivedWhileOpening(state, {payload: message}: PayloadAction<Message>) {
+      limitOpeningSequenceNumber(state, message.planId, message.sequenceNumber - 1);
+    },
     messageUpdated(state, {payload: message}: PayloadAction<StoredMessage>) {
       updateHistory(state, message.planId, history => applyUpdates(history, [message]));
       const {summary} = getChat(state, message.planId);
@@ -200,6 +214,7 @@ const slice = createSlice({
         if (result.latestSequenceNumber < (args.afterSequenceNumber ?? 0))
           chat.readSequenceNumber = chat.savedSequenceNumber = 0;
         mergeSavedPosition(chat, result.lastReadSequenceNumber);
+        limitOpeningSequenceNumber(state, args.planId, result.latestSequenceNumber);
       })
       .addCase(api.listChats.succeeded, (state, {payload: {result}}) => {
         state.list = {nextCursor: result.nextCursor, isFetching: false};
@@ -227,6 +242,7 @@ export const {
   chatStatesReceived,
   excerptClosed,
   messageReceived,
+  messageReceivedWhileOpening,
   messageUpdated,
   messageChangeRequested,
   messageChangeSettled,
