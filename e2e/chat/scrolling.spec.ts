@@ -50,6 +50,84 @@ for (const unreadCount of [2, 30, 130]) {
   });
 }
 
+for (const [messageCount, unreadCount] of [
+  [7, 4],
+  [12, 3],
+  [60, 44],
+  [60, 45],
+  [160, 48],
+]) {
+  test(`the marker of ${unreadCount} unread messages of ${messageCount} is near the top at 200% text`, async ({
+    createDevice,
+  }) => {
+    const texts = Array.from(
+      {length: messageCount},
+      (_, index) => `Line ${index + 1}${' and some more words'.repeat(index % 4)}`,
+    );
+    await markRead((await host.sendMessages(params.planId, ...texts)).at(-unreadCount - 1));
+
+    const {page} = await createDevice({user, deepLink, fontScale: 2});
+
+    // The read position is saved a second after the scroll, when an older page has also loaded.
+    await page.waitForRequest(request => request.postData()?.includes('lastReadSequenceNumber'));
+    const list = await page.getByRole('log').boundingBox();
+    const marker = await getMessage(page, `${unreadCount} new messages`).boundingBox();
+    expect(marker.y - list.y).toBeGreaterThan(40);
+    expect(marker.y - list.y).toBeLessThan(100);
+  });
+}
+
+/** Opens the chat from a link, and sends 20 messages before the chats list has loaded. */
+async function sendLinesWhileOpening(device, visibleText) {
+  const {page} = device;
+  let releaseRequests;
+  const isReleased = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(/\/chats(\?|$)/, route => isReleased.then(() => route.fallback()));
+  await device.restart({deepLink});
+  await expect(getMessage(page, visibleText)).toBeVisible();
+  await sendLines(20, 'Live');
+  releaseRequests();
+}
+
+test('a read chat follows the messages that arrive while it opens', async ({createDevice}) => {
+  await markRead((await sendLines(30)).at(-1));
+  const device = await createDevice({user});
+
+  await sendLinesWhileOpening(device, 'Line 30');
+
+  await waitUntilRead();
+  await expect(getMessage(device.page, 'Live 20')).toBeInViewport();
+  await expect(getMessage(device.page, /new message/)).toHaveCount(0);
+});
+
+test('an unread chat stays at its marker when messages arrive while it opens', async ({
+  createDevice,
+}) => {
+  await markRead((await sendLines(60)).at(-31));
+  const device = await createDevice({user});
+
+  await sendLinesWhileOpening(device, 'Line 31');
+
+  await expect(getButton(device.page, /^[34]\d new messages/)).toBeVisible();
+  await expect(getMessage(device.page, '30 new messages')).toBeInViewport();
+});
+
+test('a read chat follows the messages that are sent before its first page is read', async ({
+  createDevice,
+}) => {
+  await markRead((await sendLines(30)).at(-1));
+  const {page} = await createDevice({user});
+  await page.route(/\/messages\b/, route => sendLines(20, 'Live').then(() => route.fallback()), {
+    times: 1,
+  });
+
+  await pressButtons(page, 'Chats', /Line 30/);
+
+  await expect(getMessage(page, 'Live 20')).toBeInViewport();
+  await waitUntilRead();
+  await expect(getMessage(page, /new message/)).toHaveCount(0);
+});
+
 test('a chat that fits on the screen does not scroll up to its unread message', async ({
   createDevice,
 }) => {
@@ -136,9 +214,6 @@ test('the chat follows a burst of messages, live and after a reconnection', asyn
   await markRead((await sendLines(30)).at(-1));
   const device = await createDevice({user, deepLink});
   await expect(getMessage(device.page, 'Line 30')).toBeInViewport();
-  // Until the chat has settled, a new message counts as unread at its opening, and is not followed.
-  await sendLines(1, 'First');
-  await waitUntilRead();
 
   for (const prefix of [
     'Burst',

@@ -10,8 +10,9 @@ import {selectIsForeground} from '../../store/device/selectors';
 import {SIZES, SPACING} from '../../theme';
 import Spinner from '../shared/Spinner';
 import {getSequenceNumber, type ChatRow} from './chatRows';
+import {getOverflowHeight, isSameOffset, scrollToRow, TARGET_POSITION} from './listScrolling';
 import MessageRow from './MessageRow';
-import {isFollowingAfterScroll, type ScrollPosition} from './scrollPosition';
+import {END_THRESHOLD, isFollowingAfterScroll, type ScrollPosition} from './scrollPosition';
 import ScrollToEndButton from './ScrollToEndButton';
 import {useAdjacentPages} from './useAdjacentPages';
 import type {ScrollRequest} from './useScrollTarget';
@@ -28,8 +29,6 @@ interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
   queuedCount: number;
 }
 
-/** Leaves the end of the previous message in view above a target. */
-const TARGET_POSITION = {viewOffset: -72};
 const POSITION_OPTIONS = {startRenderingFromBottom: true};
 /** FlashList draws twice this distance in total, mostly in the direction of the scroll. */
 const DRAW_DISTANCE = 150;
@@ -45,11 +44,6 @@ function getRowId(row: ChatRow): string {
 
 function getRowType(row: ChatRow): string {
   return row.attendanceEvents ? 'attendance' : 'message';
-}
-
-function areAllRowsInView(list: FlashListRef<ChatRow>): boolean {
-  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
-  return contentHeight <= list.getWindowSize().height;
 }
 
 /** Not memoised: in a `memo` component, React 19.2 never updates a `useEffectEvent` callback. */
@@ -68,6 +62,8 @@ export default function MessageList({
   const list = useRef<FlashListRef<ChatRow>>(null);
   const scrollPosition = useRef<ScrollPosition>(null);
   const committedRows = useRef<ChatRow[]>(null);
+  /** The offset at which the scroll to the unread marker ended. */
+  const markerOffset = useRef<number>(null);
   const previousQueuedCount = useRef(queuedCount);
   const [isLoaded, setIsLoaded] = useState(false);
   const pages = useAdjacentPages(planId, rows);
@@ -134,8 +130,11 @@ export default function MessageList({
   }
 
   const completeScroll = useEffectEvent(() => {
-    const endIndex = list.current?.computeVisibleIndices().endIndex;
-    setIsAtEnd(target === 'end' || endIndex === rows.length - 1);
+    if (!list.current) return;
+    const offset = list.current.getAbsoluteLastScrollOffset();
+    // With a tall last row partly in view, following the end would move the target out of view.
+    setIsAtEnd(target === 'end' || getOverflowHeight(list.current) - offset <= END_THRESHOLD);
+    markerOffset.current = target === 'unread' ? offset : null;
     setHighlightedId(rows[messageIndex]?.id);
     setInitialRowId(undefined);
     setTarget(null);
@@ -143,24 +142,27 @@ export default function MessageList({
   // Also runs on load, because the initial offset uses estimates for the rows above the target.
   useEffect(() => {
     if (isLoaded && target === 'end') completeScroll();
-    if (!isLoaded || targetIndex < 0) return undefined;
+    if (!isLoaded || targetIndex < 0 || !list.current) return undefined;
     // A scroll would move a short chat by its bottom padding and back, which cancels a press.
-    if (list.current && areAllRowsInView(list.current)) return completeScroll();
+    if (getOverflowHeight(list.current) <= 0) return completeScroll();
     // `scrollToIndex` resolves 200 ms after the scroll, when `target` can already be a newer one.
     let isCurrent = true;
-    const scrollToTarget = (): Promise<void> | undefined =>
-      list.current?.scrollToIndex({index: targetIndex, ...TARGET_POSITION});
-    void scrollToTarget()?.then(async () => {
-      // Rows that are measured during the scroll can move the target out of view.
-      const range = isCurrent ? list.current?.computeVisibleIndices() : undefined;
-      if (range && (targetIndex < range.startIndex || targetIndex > range.endIndex))
-        await scrollToTarget();
+    void scrollToRow(list.current, targetIndex, () => isCurrent).then(() => {
       if (isCurrent) completeScroll();
     });
     return () => {
       isCurrent = false;
     };
   }, [target, targetIndex, isLoaded]);
+
+  // An older page is inserted with estimated heights, which moves a marker that the user is still at.
+  const restoreMarkerPosition = useEffectEvent(() => {
+    const offset = scrollPosition.current?.offset ?? 0;
+    if (target === null && isSameOffset(offset, markerOffset.current ?? Infinity))
+      setTarget('unread');
+  });
+  const firstRowId = rows[0]?.id;
+  useEffect(() => restoreMarkerPosition(), [firstRowId]);
 
   const handleRowsChange = useEffectEvent(() => {
     followEnd();

@@ -5,7 +5,7 @@ export interface ScrollPosition {
 }
 
 /** Within this distance from the end, the list follows new messages. */
-const END_THRESHOLD = 40;
+export const END_THRESHOLD = 40;
 
 /**
  * Returns whether the list follows new messages after a scroll event. Only scrolling up stops it: a
