@@ -1,6 +1,9 @@
 export const AVATAR_COLORS = ['#6d4fc2', '#1f6fc5', '#c2410c', '#0f766e', '#b8326f', '#8a6116'];
 
-/** Inlined in every page and allowed by its hash. The colours are those of the app's theme. */
+/**
+ * Inlined in every page and allowed by its hash. The colours are those of the app's theme. Headings
+ * have a limit in `vw`, so that a long word fits a line when the text is enlarged.
+ */
 export const BASE_STYLESHEET = `
 :root {
   color-scheme: light dark;
@@ -31,8 +34,8 @@ button { border: 0; background: none; font: inherit; cursor: pointer; }
 a:active, button:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--accent-text); outline-offset: 2px; }
 [tabindex='-1']:focus { outline: 0; }
-h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; text-wrap: balance; }
-h2 { font-size: 1.125rem; font-weight: 700; line-height: 1.3; }
+h1 { font-size: min(1.75rem, 9vw); font-weight: 800; line-height: 1.2; text-wrap: balance; }
+h2 { font-size: min(1.125rem, 8.5vw); font-weight: 700; line-height: 1.3; }
 header, main, footer { width: 100%; max-width: 30rem; margin-inline: auto; padding: 0 16px; }
 .layout-wide { font-size: 1rem; line-height: 1.55; }
 .layout-wide > * { max-width: 66rem; }
@@ -121,7 +124,7 @@ input:focus-visible, textarea:focus-visible { outline-offset: -1px; }
 .panel-title a, .reply a { display: grid; flex: none; place-items: center; width: 44px; height: 44px; color: var(--secondary); }
 .hero { display: grid; align-items: center; gap: 32px 64px; padding-block: clamp(8px, 4vw, 48px) 48px; }
 .hero-text { display: grid; gap: 20px; }
-.hero h1 { font-size: clamp(2rem, 6vw, 3.75rem); line-height: 1.1; }
+.hero h1 { font-size: clamp(min(2rem, 11vw), 6vw, 3.75rem); line-height: 1.1; }
 .hero-text p { font-size: 1.125rem; }
 .illustration { position: relative; overflow: hidden; border: 1px solid var(--border); border-radius: 24px; }
 .illustration svg { display: block; }

@@ -11,6 +11,7 @@ import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import StatusPill from '../shared/StatusPill';
 import Touchable from '../shared/Touchable';
+import WordFitText from '../shared/WordFitText';
 
 interface ReportSummaryProps {
   report: Report;
@@ -18,6 +19,9 @@ interface ReportSummaryProps {
 }
 
 /** Who was reported, by whom, and why. */
+/** The margins of the screen and the card, and the avatar. */
+const NAME_INSET = 118;
+
 export default function ReportSummary({
   report,
   reasonLineCount,
@@ -41,7 +45,11 @@ export default function ReportSummary({
           isMuted={isTargetUserSuspended}
         />
         <View style={styles.titles}>
-          <AppText variant="row">{targetUser?.displayName ?? t('common.deletedUser')}</AppText>
+          <WordFitText
+            variant="row"
+            text={targetUser?.displayName ?? t('common.deletedUser')}
+            inset={NAME_INSET}
+          />
           <View style={styles.details}>
             <StatusPill label={t(`moderation.targetType.${report.targetType}`)} icon={faFlag} />
             {isTargetUserSuspended && (

@@ -36,6 +36,7 @@ export default memo(function PersonRow({
           {suffix}
         </>
       }
+      titleText={person.displayName}
       subtitle={subtitle}
       subtitleLineCount={1}
       action={action}

@@ -6,16 +6,19 @@ import {useTranslation} from '../../hooks/useTranslation';
 import {useUser} from '../../hooks/useUsers';
 import {api} from '../../store/requests/api';
 import {SPACING} from '../../theme';
-import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import WordFitText from '../shared/WordFitText';
 import TrustLine from './TrustLine';
 
 interface HostRowProps {
   /** Null for a deleted account. */
   hostId: string | null;
 }
+
+/** The margins, the avatar and the chevron. */
+const NAME_INSET = 108;
 
 export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -30,9 +33,11 @@ export default function HostRow({hostId}: HostRowProps): React.JSX.Element {
       style={styles.row}>
       <Avatar user={host} />
       <View style={styles.text}>
-        <AppText variant="row">
-          {t('planDetail.hostedBy', {name: host?.displayName ?? t('common.deletedUser')})}
-        </AppText>
+        <WordFitText
+          variant="row"
+          text={t('planDetail.hostedBy', {name: host?.displayName ?? t('common.deletedUser')})}
+          inset={NAME_INSET}
+        />
         {profile && <TrustLine signals={profile} />}
       </View>
       {hostId !== null && <Icon icon={faChevronRight} size={12} color="secondary" />}

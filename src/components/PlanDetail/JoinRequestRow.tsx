@@ -11,6 +11,7 @@ import AppText from '../shared/AppText';
 import Avatar from '../shared/Avatar';
 import Button from '../shared/Button';
 import Touchable from '../shared/Touchable';
+import WordFitText from '../shared/WordFitText';
 import TrustLine from './TrustLine';
 
 interface JoinRequestRowProps {
@@ -24,6 +25,8 @@ interface JoinRequestRowProps {
 const AVATAR_SIZE = 36;
 const AVATAR_GAP = 10;
 const MIN_WIDTH_FOR_ONE_ROW = 360;
+/** The margins of the screen and the card, and the avatar. */
+const NAME_INSET = 108;
 
 export default function JoinRequestRow({
   planId,
@@ -66,12 +69,12 @@ export default function JoinRequestRow({
           style={styles.person}>
           <Avatar user={user} size={AVATAR_SIZE} />
           <View style={styles.text}>
-            <AppText variant="row">
+            <WordFitText variant="row" text={user.displayName} inset={NAME_INSET}>
               {user.displayName}
               {guestCount > 0 && (
                 <AppText variant="secondary">{` ${t('guests.count', {count: guestCount})}`}</AppText>
               )}
-            </AppText>
+            </WordFitText>
             <TrustLine signals={request} />
           </View>
         </Touchable>

@@ -7,6 +7,7 @@ import AppText from '../shared/AppText';
 import type {AvatarUser} from '../shared/Avatar';
 import StatusPill from '../shared/StatusPill';
 import Touchable from '../shared/Touchable';
+import WordFitText from '../shared/WordFitText';
 import RingedAvatar from './RingedAvatar';
 
 interface ProfileIdentityProps {
@@ -17,6 +18,8 @@ interface ProfileIdentityProps {
 }
 
 const MAX_BIO_LINE_COUNT = 8;
+/** The margins of the screen and of this component. */
+const NAME_INSET = 4 * SPACING.gutter;
 
 /** A bio of many short lines would push Block and Report far below the screen. */
 function formatBio(bio: string): string {
@@ -47,9 +50,13 @@ export default function ProfileIdentity({
       </View>
       <View style={styles.text}>
         {user && (
-          <AppText role="heading" variant="heading" isCentered>
-            {user.displayName}
-          </AppText>
+          <WordFitText
+            role="heading"
+            variant="heading"
+            text={user.displayName ?? ''}
+            inset={NAME_INSET}
+            isCentered
+          />
         )}
         {bio ? (
           <AppText color="secondary" isCentered>

@@ -9,7 +9,7 @@ import {
   type Theme,
 } from '../../theme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -17,7 +17,7 @@ interface AppTextProps extends TextProps {
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'sectionLabel'];
 /** Titles scale less than body text, as in the system type ramps, so that a word fits a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   headline: 1.3,
   wordmark: 1.3,
   screenTitle: 1.25,

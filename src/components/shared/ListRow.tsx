@@ -14,10 +14,13 @@ import AppText from './AppText';
 import Icon, {type IconDefinition} from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+import WordFitText from './WordFitText';
 
 export interface ListRowProps extends AccessibilityProps {
   /** A string, or nested text elements. */
   title: React.ReactNode;
+  /** The plain text of a `title` that has nested elements. */
+  titleText?: string;
   subtitle?: React.ReactNode;
   titleColor?: ColorName;
   titleLineCount?: number;
@@ -42,9 +45,13 @@ export interface ListRowProps extends AccessibilityProps {
 
 /** Above this scale the text takes the row's width: no icon, and the value and action below it. */
 const MAX_INLINE_FONT_SCALE = 1.3;
+/** The width beside the title: the margins and a chevron, and an avatar with its gap. */
+const TITLE_INSET = 56;
+const LEADING_INSET = 52;
 
 export default function ListRow({
   title,
+  titleText = typeof title === 'string' ? title : '',
   subtitle,
   titleLineCount,
   subtitleLineCount,
@@ -86,12 +93,14 @@ export default function ListRow({
       )}
       {leading}
       <View style={styles.titles}>
-        <AppText
+        <WordFitText
           variant="row"
+          text={titleText}
+          inset={TITLE_INSET + (leading ? LEADING_INSET : 0)}
           color={isDisabled ? 'secondary' : titleColor}
           numberOfLines={titleLineCount}>
           {title}
-        </AppText>
+        </WordFitText>
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={subtitleLineCount}>
             {subtitle}

@@ -6,6 +6,7 @@ import AppText from './AppText';
 import type {IconDefinition} from './Icon';
 import IconButton from './IconButton';
 import IconTile from './IconTile';
+import WordFitText from './WordFitText';
 
 export interface SheetHeaderProps {
   title: string;
@@ -15,6 +16,9 @@ export interface SheetHeaderProps {
   /** Requests closing: Close, the backdrop, Android's back button or the accessibility escape gesture. */
   onClose: () => void;
 }
+
+const ICON_SIZE = 36;
+const TITLE_INSET = SPACING.gutter + SIZES.touchTarget + SPACING.xs;
 
 export default function SheetHeader({
   title,
@@ -27,11 +31,15 @@ export default function SheetHeader({
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && <IconTile icon={icon} tone={tone} size={ICON_SIZE} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
+        <WordFitText
+          role="heading"
+          variant="sheetTitle"
+          text={title}
+          inset={TITLE_INSET + (icon ? ICON_SIZE + SPACING.md : 0)}
+          maxFontSizeMultiplier={1.5}
+        />
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
       <IconButton icon={faXmark} color="secondary" label={t('common.close')} onPress={onClose} />

@@ -9,7 +9,7 @@ export const PLAN_STYLESHEET = `
 .ticket { position: relative; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
 .ticket-summary { display: grid; grid-template-columns: 100%; justify-items: center; gap: 6px; padding: 0 12px 16px; text-align: center; }
 .ticket-summary > .avatar { margin-top: -28px; border: 3px solid var(--card); }
-.ticket h1 { font-size: 1.75rem; line-height: 1.15; }
+.ticket h1 { line-height: 1.15; }
 .eyebrow { color: var(--secondary); font-size: 0.8125rem; }
 .eyebrow b { color: var(--accent-text); }
 .facts { display: flex; flex-wrap: wrap; row-gap: 12px; overflow: hidden; width: 100%; margin-top: 8px; }
@@ -30,11 +30,12 @@ export const PLAN_STYLESHEET = `
 .pill { padding: 2px 8px; border-radius: 10px; background: var(--tint); color: var(--accent-text); font-size: 0.75rem; font-weight: 700; }
 .pill.warning { background: #fb923c14; color: var(--warning); }
 .pill.muted { background: var(--input); color: var(--secondary); }
-.banner { display: flex; align-items: center; gap: 12px; padding: 14px; background: var(--accent); color: var(--on-accent); }
+.banner { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; padding: 14px; background: var(--accent); color: var(--on-accent); }
 .banner.muted { background: var(--input); color: var(--text); }
 .banner > span { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 22px; background: #fff; font-size: 22px; }
-.banner-title { font-size: 1.5rem; line-height: 1.2; }
-.banner h1 { font-size: 0.9375rem; font-weight: 600; line-height: 1.35; text-wrap: wrap; }
+.banner > div, .group-title > :last-child { flex: 1 1 9rem; }
+.banner-title { font-size: min(1.5rem, 10vw); line-height: 1.2; }
+.banner h1 { font-size: min(0.9375rem, 8.5vw); font-weight: 600; line-height: 1.35; text-wrap: wrap; }
 .divided > * + * { border-top: 1px solid var(--border); }
 .divided > :first-child { border-radius: 15px 15px 0 0; }
 .card:not(.padded) > .footnote { padding: 8px 14px; }
@@ -93,11 +94,11 @@ export const PLAN_STYLESHEET = `
 .refresh svg { width: 13px; height: 13px; }
 .scripted .mark-read, .scripted .refresh, .toast { display: none; }
 .offline .toast { display: block; position: fixed; top: 12px; right: 12px; left: 12px; max-width: 28rem; margin: auto; padding: 12px 16px; border-radius: 12px; background: var(--text); color: var(--card); }
-.group-title { display: flex; align-items: center; gap: 14px; padding-top: 4px; }
-.group-title h1 { font-size: 1.375rem; font-weight: 700; }
+.group-title { display: flex; flex-wrap: wrap; align-items: center; gap: 14px; padding-top: 4px; }
+.group-title h1 { font-size: min(1.375rem, 10vw); font-weight: 700; }
 .section-label { margin: 8px 0 -4px; }
 .plan-link { display: grid; gap: 4px; padding: 12px 14px; color: inherit; font-weight: 400; text-decoration: none; }
-.plan-link h3 { font-size: 1rem; line-height: 1.3; }
+.plan-link h3 { font-size: min(1rem, 8.5vw); line-height: 1.3; }
 .plan-link b { color: var(--text); }
 .plan-link .button { margin-left: auto; }
 @media (min-width: 31rem) {
