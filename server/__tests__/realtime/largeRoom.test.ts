@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {endpoints, type Message} from '@nowish/contract';
 import {openSocket} from '../../../dev/api/openSocket';
-import {LARGE_ROOM_SOCKET_COUNT} from '../../src/realtime/chatOutbox';
+import {LARGE_ROOM_SOCKET_COUNT} from '../../src/realtime/chatEvents';
 import {
   blockUser,
   createRange,

@@ -1,3 +1,4 @@
+import {addToMultimap} from '../collections';
 import type {ServerEventOf} from '../events/serverEvent';
 import {findReaderIds} from '../modules/chat/chatQueries';
 import {
@@ -5,11 +6,9 @@ import {
   findMessagesInRanges,
   type DeliverableMessageRow,
 } from '../modules/messages/messageQueries';
-import {getMessageVariantKey, serializeMessage} from '../modules/messages/messageView';
-import {emitByVariant} from './chatBroadcast';
-import type {ChatOutbox} from './chatOutbox';
 import type {ChatChange} from './chatStateDelivery';
 import type {DeliveryContext} from './delivery';
+import {emitMessage, emitNewMessages} from './messageBroadcast';
 import {
   getChatRoom,
   getRoomSockets,
@@ -24,24 +23,6 @@ export type ChatEvent = ServerEventOf<
   'messages_created' | 'messages_changed' | 'rsvp_changed' | 'plan_cancelled'
 >;
 
-function omitBlockedUsers(row: DeliverableMessageRow, sockets: ClientSocket[]): ClientSocket[] {
-  return sockets.filter(({data}) => !row.blockedUserIds.includes(data.userId));
-}
-
-function emitMessageUpdate(
-  {config, io}: DeliveryContext,
-  row: DeliverableMessageRow,
-  sockets: ClientSocket[],
-): void {
-  emitByVariant(
-    io,
-    omitBlockedUsers(row, sockets),
-    ({data}) => getMessageVariantKey(row, data.userId),
-    (broadcast, {data}) =>
-      broadcast.emit('message_updated', serializeMessage(config, row, data.userId)),
-  );
-}
-
 function isBetween(value: number, first: number, last: number): boolean {
   return value >= first && value <= last;
 }
@@ -52,7 +33,6 @@ function isBetween(value: number, first: number, last: number): boolean {
  */
 export async function deliverChatEvents(
   context: DeliveryContext,
-  outbox: ChatOutbox,
   events: ChatEvent[],
   onChatChange: (change: ChatChange) => void,
 ): Promise<void> {
@@ -70,13 +50,24 @@ export async function deliverChatEvents(
     events.map(event => event.planId),
   );
 
+  const unsentRowsByPlanId = new Map<string, Set<DeliverableMessageRow>>();
+
+  function getReaderRoomSockets(planId: string): ClientSocket[] {
+    const readerIds = readerIdsByPlanId.get(planId);
+    return getRoomSockets(io, getChatRoom(planId)).filter(({data}) => readerIds?.has(data.userId));
+  }
+
+  function sendNewMessages(planId: string): void {
+    const rows = unsentRowsByPlanId.get(planId);
+    unsentRowsByPlanId.delete(planId);
+    if (rows) emitNewMessages(context, [...rows], getReaderRoomSockets(planId));
+  }
+
   for (const event of events) {
     const {planId} = event;
     const readerIds = readerIdsByPlanId.get(planId) ?? new Set();
-    const getReaderRoomSockets = (): ClientSocket[] =>
-      getRoomSockets(io, getChatRoom(planId)).filter(({data}) => readerIds.has(data.userId));
     const isJoin = event.type === 'rsvp_changed' && readerIds.has(event.userId);
-    if (event.type !== 'messages_created' && !isJoin) outbox.send(planId);
+    if (event.type !== 'messages_created' && !isJoin) sendNewMessages(planId);
     switch (event.type) {
       case 'messages_created':
         for (const row of createdRows) {
@@ -84,7 +75,7 @@ export async function deliverChatEvents(
             row.planId === planId &&
             isBetween(row.sequenceNumber, event.firstSequenceNumber, event.lastSequenceNumber)
           )
-            outbox.add(row, omitBlockedUsers(row, getReaderRoomSockets()));
+            addToMultimap(unsentRowsByPlanId, planId, row);
         }
         break;
       case 'messages_changed':
@@ -96,8 +87,10 @@ export async function deliverChatEvents(
             continue;
           // A device outside the room may have the removed content in its cache.
           const sockets =
-            row.messageType === 'removed' ? getUserSockets(io, readerIds) : getReaderRoomSockets();
-          emitMessageUpdate(context, row, sockets);
+            row.messageType === 'removed'
+              ? getUserSockets(io, readerIds)
+              : getReaderRoomSockets(planId);
+          emitMessage(context, 'message_updated', row, sockets);
           if (row.messageType !== 'user') onChatChange({planId});
         }
         break;
@@ -114,4 +107,5 @@ export async function deliverChatEvents(
         break;
     }
   }
+  for (const planId of unsentRowsByPlanId.keys()) sendNewMessages(planId);
 }

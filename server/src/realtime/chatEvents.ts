@@ -2,65 +2,69 @@ import {SECOND_MS} from '@nowish/contract';
 import type {MessageWriter} from '../modules/chat/messageWriter';
 import {getChatAccess} from '../modules/chat/service';
 import {deliverChatEvents, type ChatEvent} from './chatDelivery';
-import {createChatOutbox} from './chatOutbox';
-import {deliverChatStates, type ChatChange} from './chatStateDelivery';
+import {createChatStateDelivery} from './chatStateDelivery';
 import type {Delivery, DeliveryContext} from './delivery';
 import {getChatRoom, isUserConnected} from './sockets';
 
 const DELIVERY_BATCH_SIZE = 200;
 /** However many users react to a message, its room gets one update in this interval. */
 const REACTION_INTERVAL_MS = 200;
+/** A room with this many sockets gets its events once per interval, with shared queries and writes. */
+export const LARGE_ROOM_SOCKET_COUNT = 100;
+const LARGE_ROOM_INTERVAL_MS = SECOND_MS / 2;
 
 export function createChatDelivery(
   context: DeliveryContext,
   messageWriter: MessageWriter,
 ): Delivery {
   const {database, io, createQueue} = context;
-  const outbox = createChatOutbox(context);
-  /** The users of a block during the current batch, whose states may predate their `resync`. */
-  let resyncedUserIds: Set<string> | null = null;
-  const chatChanges = createQueue<ChatChange>({
-    scope: 'chats',
-    intervalMs: SECOND_MS,
-    async processBatch(changes) {
-      resyncedUserIds = new Set();
-      await deliverChatStates(context, changes, resyncedUserIds).finally(
-        () => (resyncedUserIds = null),
-      );
-    },
-  });
+  const chatStates = createChatStateDelivery(context);
   const chatEvents = createQueue<ChatEvent>({
     scope: 'chats',
     maxBatchSize: DELIVERY_BATCH_SIZE,
-    processBatch: events => deliverChatEvents(context, outbox, events, chatChanges.push),
+    processBatch: events => deliverChatEvents(context, events, chatStates.push),
   });
   const reactionEvents = createQueue<ChatEvent>({
     scope: 'chats',
     intervalMs: REACTION_INTERVAL_MS,
-    processBatch: events => deliverChatEvents(context, outbox, events, chatChanges.push),
+    processBatch: events => deliverChatEvents(context, events, chatStates.push),
   });
-  const hasRoom = (planId: string): boolean => io.sockets.adapter.rooms.has(getChatRoom(planId));
+  const heldEventsByPlanId = new Map<string, ChatEvent[]>();
+  const largeRooms = createQueue<null>({
+    scope: 'chats',
+    intervalMs: LARGE_ROOM_INTERVAL_MS,
+    processBatch() {
+      for (const events of heldEventsByPlanId.values()) events.forEach(chatEvents.push);
+      heldEventsByPlanId.clear();
+    },
+  });
+  const countRoomSockets = (planId: string): number =>
+    io.sockets.adapter.rooms.get(getChatRoom(planId))?.size ?? 0;
+
+  /** Keeps a plan's events in order when its room grows or shrinks past the threshold. */
+  function enqueueEvent(event: ChatEvent): void {
+    const heldEvents = heldEventsByPlanId.get(event.planId) ?? [];
+    if (heldEvents.length === 0 && countRoomSockets(event.planId) < LARGE_ROOM_SOCKET_COUNT)
+      return chatEvents.push(event);
+    heldEvents.push(event);
+    heldEventsByPlanId.set(event.planId, heldEvents);
+    largeRooms.push(null);
+  }
 
   return {
     onServerEvent: {
       messages_created(event) {
-        if (hasRoom(event.planId)) chatEvents.push(event);
-        if (!event.isAttendance) chatChanges.push(event);
+        if (countRoomSockets(event.planId) > 0) enqueueEvent(event);
+        if (!event.isAttendance) chatStates.push(event);
       },
       messages_changed(event) {
-        if (!event.isReaction) chatEvents.push(event);
-        else if (hasRoom(event.planId)) reactionEvents.push(event);
+        if (!event.isReaction) enqueueEvent(event);
+        else if (countRoomSockets(event.planId) > 0) reactionEvents.push(event);
       },
-      chat_history_changed(event) {
-        outbox.send(event.planId);
-        chatChanges.push(event);
-      },
-      plan_cancelled: chatEvents.push,
-      chat_state_changed: chatChanges.push,
-      blocks_changed({userIds}) {
-        outbox.send();
-        for (const userId of userIds) resyncedUserIds?.add(userId);
-      },
+      chat_history_changed: chatStates.push,
+      plan_cancelled: enqueueEvent,
+      chat_state_changed: chatStates.push,
+      blocks_changed: ({userIds}) => chatStates.discardReadStates(userIds),
       rsvp_changed(event) {
         if (isUserConnected(io, event.userId)) chatEvents.push(event);
       },

@@ -1,11 +1,17 @@
+import {SECOND_MS} from '@nowish/contract';
 import {addToMultimap} from '../collections';
 import {findReaderIds} from '../modules/chat/chatQueries';
 import {findChatStates, serializeChatState, type ChatStateRow} from '../modules/chat/chatStates';
 import {getMessageVariantKey} from '../modules/messages/messageView';
 import {emitByVariant} from './chatBroadcast';
-import type {DeliveryContext} from './delivery';
+import type {DeliveryContext, DeliveryQueue} from './delivery';
 import {getUserSockets, isUserConnected} from './sockets';
 import {spreadSends} from './spreadSends';
+
+/** Each message changes every attendee's chats list. More connected attendees than this get it in a sweep. */
+export const MAX_IMMEDIATE_READER_COUNT = 200;
+/** For 5,000 attendees, so 250 a second. */
+const SWEEP_DURATION_MS = 20 * SECOND_MS;
 
 /** A chat's entry in the chats list changed. */
 export interface ChatChange {
@@ -16,28 +22,41 @@ export interface ChatChange {
   firstSequenceNumber?: number;
 }
 
-async function findChangedStates(
-  {database, io}: DeliveryContext,
-  changes: ChatChange[],
-): Promise<ChatStateRow[]> {
-  const userIdsByPlanId = new Map<string, Set<string>>();
-  const firstNumbersByPlanId = new Map<string, number>();
-  const getFirstNumber = (planId: string): number => firstNumbersByPlanId.get(planId) ?? Infinity;
-  for (const {planId, userId, firstSequenceNumber = 0} of changes) {
-    if (userId) addToMultimap(userIdsByPlanId, planId, userId);
-    else firstNumbersByPlanId.set(planId, Math.min(firstSequenceNumber, getFirstNumber(planId)));
+interface ChatStateDelivery extends DeliveryQueue<ChatChange> {
+  /** Discards the users' states that have been read and not yet sent, which a block may outdate. */
+  discardReadStates(userIds: string[]): void;
+}
+
+function getChangeKey({planId, userId}: ChatChange): string {
+  return `${planId}:${userId}`;
+}
+
+/** Keeps the least limited change of each chat and user. */
+function mergeChanges(changes: ChatChange[]): Map<string, ChatChange> {
+  const changesByKey = new Map<string, ChatChange>();
+  for (const change of changes) {
+    const key = getChangeKey(change);
+    const keptChange = changesByKey.get(key);
+    if (!keptChange || (change.firstSequenceNumber ?? 0) < (keptChange.firstSequenceNumber ?? 0))
+      changesByKey.set(key, change);
   }
-  const readerIdsByPlanId = await findReaderIds(database, [...firstNumbersByPlanId.keys()]);
-  const audiences = [...new Map([...userIdsByPlanId, ...readerIdsByPlanId])]
-    .map(([planId, userIds]) => ({
-      planId,
-      userIds: [...userIds].filter(userId => isUserConnected(io, userId)),
-    }))
-    .filter(({userIds}) => userIds.length > 0);
+  return changesByKey;
+}
+
+/** Returns the states that `userChanges`, each of which has a `userId`, have changed. */
+async function findChangedStates(
+  {database}: DeliveryContext,
+  userChanges: ChatChange[],
+): Promise<ChatStateRow[]> {
+  const changesByKey = mergeChanges(userChanges);
+  const userIdsByPlanId = new Map<string, Set<string>>();
+  for (const {planId, userId} of userChanges)
+    if (userId) addToMultimap(userIdsByPlanId, planId, userId);
+  const audiences = [...userIdsByPlanId].map(([planId, [...userIds]]) => ({planId, userIds}));
   return (await findChatStates(database, audiences)).filter(
-    ({planId, userId, lastMessage}) =>
-      userIdsByPlanId.get(planId)?.has(userId) ||
-      (lastMessage?.sequenceNumber ?? 0) >= getFirstNumber(planId),
+    state =>
+      (state.lastMessage?.sequenceNumber ?? 0) >=
+      (changesByKey.get(getChangeKey(state))?.firstSequenceNumber ?? 0),
   );
 }
 
@@ -49,33 +68,71 @@ function getStateVariantKey({userId, lastMessage, ...state}: ChatStateRow): stri
   ].join();
 }
 
-/** Emits one `chats_changed` per user, with three queries whatever the number of messages and users. */
-export async function deliverChatStates(
-  context: DeliveryContext,
-  changes: ChatChange[],
-  resyncedUserIds: ReadonlySet<string>,
-): Promise<void> {
-  const {config, flushSignal, io} = context;
-  const statesByUserId = new Map<string, Set<ChatStateRow>>();
-  for (const state of await findChangedStates(context, changes))
-    addToMultimap(statesByUserId, state.userId, state);
-  const getStates = (userId: string): ChatStateRow[] => [...(statesByUserId.get(userId) ?? [])];
+/** Emits one `chats_changed` per user and batch, with three queries whatever its size. */
+export function createChatStateDelivery(context: DeliveryContext): ChatStateDelivery {
+  const {config, database, flushSignal, io, createQueue} = context;
+  let discardedUserIds: Set<string> | null = null;
 
-  await spreadSends(
-    [...statesByUserId.keys()],
-    userIds =>
-      emitByVariant(
-        io,
-        getUserSockets(
+  /** Returns a change for each connected user, apart from those that it leaves to a sweep. */
+  async function expandChanges(changes: ChatChange[]): Promise<ChatChange[]> {
+    const chatChanges = [...mergeChanges(changes.filter(({userId}) => !userId)).values()];
+    const readerIdsByPlanId = await findReaderIds(
+      database,
+      chatChanges.map(({planId}) => planId),
+    );
+    const userChanges = changes.filter(({userId}) => userId && isUserConnected(io, userId));
+    for (const {planId, firstSequenceNumber} of chatChanges) {
+      const readerChanges = [...(readerIdsByPlanId.get(planId) ?? [])]
+        .filter(userId => isUserConnected(io, userId))
+        .map(userId => ({planId, userId, firstSequenceNumber}));
+      if (readerChanges.length > MAX_IMMEDIATE_READER_COUNT) sweeps.push(readerChanges);
+      else userChanges.push(...readerChanges);
+    }
+    return userChanges;
+  }
+
+  async function deliverStates(changes: ChatChange[]): Promise<void> {
+    const statesByUserId = new Map<string, Set<ChatStateRow>>();
+    for (const state of await findChangedStates(context, await expandChanges(changes)))
+      addToMultimap(statesByUserId, state.userId, state);
+    const getStates = (userId: string): ChatStateRow[] => [...(statesByUserId.get(userId) ?? [])];
+
+    await spreadSends(
+      [...statesByUserId.keys()],
+      userIds =>
+        emitByVariant(
           io,
-          userIds.filter(userId => !resyncedUserIds.has(userId)),
+          getUserSockets(
+            io,
+            userIds.filter(userId => !discardedUserIds?.has(userId)),
+          ),
+          ({data}) => getStates(data.userId).map(getStateVariantKey).join(),
+          (broadcast, {data}) => {
+            const chats = getStates(data.userId).map(state => serializeChatState(config, state));
+            broadcast.emit('chats_changed', {planIds: chats.map(chat => chat.planId), chats});
+          },
         ),
-        ({data}) => getStates(data.userId).map(getStateVariantKey).join(),
-        (broadcast, {data}) => {
-          const chats = getStates(data.userId).map(state => serializeChatState(config, state));
-          broadcast.emit('chats_changed', {planIds: chats.map(chat => chat.planId), chats});
-        },
-      ),
-    {flushSignal},
-  );
+      {flushSignal},
+    );
+  }
+
+  const {push} = createQueue<ChatChange>({
+    scope: 'chats',
+    intervalMs: SECOND_MS,
+    processBatch(changes) {
+      discardedUserIds = new Set();
+      return deliverStates(changes).finally(() => (discardedUserIds = null));
+    },
+  });
+  // A sweep only paces the changes, so each state is read just before it is sent.
+  const sweeps = createQueue<ChatChange[]>({
+    scope: 'chats',
+    processBatch: changeLists =>
+      spreadSends([...mergeChanges(changeLists.flat()).values()], chunk => chunk.forEach(push), {
+        flushSignal,
+        maxDurationMs: SWEEP_DURATION_MS,
+      }),
+  });
+
+  return {push, discardReadStates: userIds => userIds.forEach(id => discardedUserIds?.add(id))};
 }

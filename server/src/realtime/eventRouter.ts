@@ -32,6 +32,7 @@ export function createEventRouter(
   const queues: BatchQueue<never>[] = [];
   const flushController = new AbortController();
   const shutdown = new AbortController();
+  let hasNewItems = false;
 
   function createQueue<Item>(options: DeliveryQueueOptions<Item>): DeliveryQueue<Item> {
     const queue = createBatchQueue<Item>({
@@ -56,7 +57,9 @@ export function createEventRouter(
     queues.push(queue);
     return {
       push(item) {
-        if (io.sockets.sockets.size > 0) queue.push(item);
+        if (io.sockets.sockets.size === 0) return;
+        hasNewItems = true;
+        queue.push(item);
       },
     };
   }
@@ -85,9 +88,11 @@ export function createEventRouter(
     ),
     async flush() {
       flushController.abort();
-      const flushQueues = (): Promise<unknown> => Promise.all(queues.map(queue => queue.flush()));
       // A batch of one queue can push to another.
-      await flushQueues().then(flushQueues);
+      do {
+        hasNewItems = false;
+        await Promise.all(queues.map(queue => queue.flush()));
+      } while (hasNewItems);
     },
     async close() {
       flushController.abort();

@@ -1,0 +1,53 @@
+import {endpoints} from '@nowish/contract';
+import {MAX_IMMEDIATE_READER_COUNT} from '../../src/realtime/chatStateDelivery';
+import {spreadSends} from '../../src/realtime/spreadSends';
+import {blockUser, createTestChat, removeAttendee} from '../chat/chatFixture';
+import {createTestPlan, createTestUsers, setUpTestServer, waitUntil} from '../support';
+import {connectRecorder, type SocketRecorder} from './SocketRecorder';
+
+jest.mock('../../src/realtime/spreadSends');
+
+const server = setUpTestServer();
+
+function getLastTexts(recorder: SocketRecorder) {
+  return recorder
+    .getPayloads('chats_changed')
+    .flatMap(({chats}) => chats)
+    .flatMap(({lastMessage}) => lastMessage?.text ?? []);
+}
+
+it('sends the state of a large chat in a sweep that delays no other chat, and reads access when it sends', async () => {
+  let startSweep = () => {};
+  const sweepStart = new Promise<void>(resolve => (startSweep = resolve));
+  jest.mocked(spreadSends).mockImplementation(async (recipients, sendChunk, {maxDurationMs}) => {
+    if (maxDurationMs && recipients.length > MAX_IMMEDIATE_READER_COUNT) await sweepStart;
+    sendChunk([...recipients]);
+  });
+  const {host, attendee, otherAttendee, plan, hostSocket, params} = await createTestChat(server);
+  const members = await createTestUsers(server, MAX_IMMEDIATE_READER_COUNT);
+  for (const member of members) await member.fetchBody(endpoints.joinPlan, {params});
+  const [senderRecorder, ...memberRecorders] = await Promise.all(
+    members.map(member => connectRecorder(member)),
+  );
+  const removedRecorder = await connectRecorder(attendee);
+  const blockerRecorder = await connectRecorder(otherAttendee);
+
+  await senderRecorder.sendText(plan, 'First');
+  await senderRecorder.sendText(plan, 'Second');
+  await hostSocket.sendText(await createTestPlan(host), 'Small chat');
+  await waitUntil(() => getLastTexts(hostSocket).length > 0);
+  expect(getLastTexts(hostSocket)).toEqual(['Small chat']);
+  await removeAttendee(host, plan, attendee);
+  await blockUser(otherAttendee, members[0]);
+  startSweep();
+
+  await waitUntil(() => memberRecorders.every(recorder => getLastTexts(recorder).length > 0));
+  for (const recorder of memberRecorders)
+    expect(recorder.getPayloads('chats_changed').at(-1)?.chats).toMatchObject([
+      {planId: plan.id, unreadCount: 2, lastMessage: {text: 'Second'}},
+    ]);
+  for (const recorder of [removedRecorder, blockerRecorder]) {
+    await recorder.flushEvents();
+    expect(getLastTexts(recorder)).toEqual([]);
+  }
+}, 120_000);
