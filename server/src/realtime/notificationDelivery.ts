@@ -10,9 +10,9 @@ import {createAcknowledgementWriter} from '../modules/notifications/service';
 import type {Delivery, DeliveryContext} from './delivery';
 import {getUserRoom, isUserConnected} from './sockets';
 
-// Requests run between the batches of a large fan-out.
-const DELIVERY_BATCH_SIZE = 100;
-const DELIVERY_INTERVAL_MS = 25;
+// Limits a large fan-out, and the acknowledgements that it causes, to 1,000 a second.
+const DELIVERY_BATCH_SIZE = 50;
+const DELIVERY_INTERVAL_MS = 50;
 const RECHECK_INTERVAL_MS = SECOND_MS / 2;
 
 interface RowChange {
