@@ -59,6 +59,25 @@ it('restores the area, the plans and the room, with nothing to refetch', async (
   );
 });
 
+it('accepts no connection while it delivers its queues', async () => {
+  const user = await createTestUser(server);
+  const instance = await startTestInstance(server);
+  const device = user.createDevice(instance);
+  const recorder = await connectRecorder(device);
+
+  const {closePromise} = await server.database.transaction().execute(async transaction => {
+    await sql`lock table event_log`.execute(transaction);
+    const closePromise = instance.close();
+    await waitUntil(() => !instance.app.server.listening);
+    await expect(connectRecorder(device)).rejects.toThrow();
+    expect(recorder.socket.connected).toBe(true);
+    return {closePromise};
+  });
+
+  await closePromise;
+  await recorder.waitForEvents('restarting');
+});
+
 it('delivers the events that are still queued before it announces the restart', async () => {
   const {attendee, plan, hostSocket} = await createTestChat(server);
 

@@ -45,12 +45,15 @@ export function registerRealtime(app: FastifyInstance): void {
   });
 
   app.addHook('onReady', () => listener.start());
-  // Closing the transports, unlike disconnecting the sockets, makes clients reconnect by themselves.
-  app.addHook('preClose', async () => {
-    await resumption.announceRestart(listener);
-    io.engine.close();
+  let restartAnnouncement: Promise<unknown> | undefined;
+  // Not awaited: the port must close first, or clients would reconnect to this instance.
+  app.addHook('preClose', done => {
+    // Closing the transports, unlike disconnecting the sockets, makes clients reconnect by themselves.
+    restartAnnouncement = resumption.announceRestart(listener).then(() => io.engine.close());
+    done();
   });
   app.addHook('onClose', async () => {
+    await restartAnnouncement;
     await Promise.all(
       [listener, resumption, router, sessions, messageWriter].map(component => component.close()),
     );
