@@ -18,10 +18,10 @@ interface ReportSummaryProps {
   reasonLineCount?: number;
 }
 
-/** Who was reported, by whom, and why. */
 /** The margins of the screen and the card, and the avatar. */
 const NAME_INSET = 118;
 
+/** Who was reported, by whom, and why. */
 export default function ReportSummary({
   report,
   reasonLineCount,
