@@ -1,7 +1,9 @@
-import {SECOND_MS, type MessageParams} from '@nowish/contract';
+import type {MessageParams} from '@nowish/contract';
 import {all, put, race, select, takeEvery} from 'typed-redux-saga';
 import {getFailureMessage} from '../../utils/failureMessage';
+import {getFirstSaveDelayMs, SAVE_INTERVAL_MS} from '../../utils/readPositionDelay';
 import {noticeShown} from '../notices/slice';
+import {selectPlan} from '../plans/selectors';
 import {api} from '../requests/api';
 import type {RequestOutcome} from '../requests/createRequest';
 import {runRequest, runRequestWithRetry} from '../requests/sagas';
@@ -23,10 +25,6 @@ import {
   messageChangeSettled,
   messageUpdated,
 } from './slice';
-
-const FIRST_SAVE_DELAY_MS = SECOND_MS;
-/** Every reader of a busy chat saves at this interval. */
-const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Returns a function that runs a saga unless it is already running one for the same key. */
 function createExclusiveRunner(): (key: string, saga: () => Saga) => Saga {
@@ -53,7 +51,7 @@ export function* saveReadPosition(planId: string): Saga<boolean> {
 
 /** Leaving the chat or the app saves at once: an unsaved position would cause mail about read messages. */
 function* throttleReadPosition(planId: string): Saga {
-  let delayMs = FIRST_SAVE_DELAY_MS;
+  let delayMs = getFirstSaveDelayMs((yield* select(selectPlan, planId))?.goingCount ?? 0);
   do {
     yield* race([
       delayWhileForeground(delayMs),
