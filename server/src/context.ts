@@ -1,3 +1,4 @@
+import type {EventEmitter} from 'node:events';
 import type {Language} from '@nowish/contract';
 import type pg from 'pg';
 import type {Logger} from 'pino';
@@ -15,6 +16,8 @@ export interface ServerDependencies {
   /** The pool under `database`, for libraries that take a node-postgres client. */
   pool: pg.Pool;
   database: Database;
+  /** Emits `publish` after each transaction of `database` that may have published an event. */
+  publications: EventEmitter<{publish: []}>;
   mailer: Mailer;
   mediaStore: MediaStore;
   clock: Clock;

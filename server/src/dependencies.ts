@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {systemClock} from './clock';
 import type {Config} from './config';
 import type {ServerDependencies} from './context';
@@ -10,10 +11,12 @@ import {createMediaStore} from './modules/media/mediaStore';
 /** Builds the production dependencies. None of them connects before its first use. */
 export function createDependencies(config: Config): ServerDependencies {
   const pool = createServerPool(config);
+  const publications = new EventEmitter<{publish: []}>();
   return {
     config,
     pool,
-    database: createDatabase(pool),
+    database: createDatabase(pool, () => publications.emit('publish')),
+    publications,
     mailer: createSmtpMailer(config),
     mediaStore: createMediaStore(config.mediaDirectory),
     clock: systemClock,

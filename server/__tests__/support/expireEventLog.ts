@@ -1,4 +1,4 @@
-import {EVENT_RETENTION_SECONDS} from '../../src/realtime/EventLogCursor';
+import {EVENT_RETENTION_SECONDS} from '../../src/realtime/eventLog';
 import type {TestServer} from './testServer';
 import {waitUntil} from './utils';
 

@@ -28,6 +28,15 @@ const selectPlanForUpdate = defineStatement<{planId: string}, PlanRow>(
   bind => sql`select ${PLAN_COLUMNS} from plans where id = ${bind('planId')} for no key update`,
 );
 
+// The uncorrelated subquery is evaluated before the scan, so the user is locked before the plan.
+const lockUserAndPlanRow = defineStatement<{planId: string; userId: string}>(
+  'lock_user_and_plan',
+  bind => sql`
+    select from plans where id = ${bind('planId')} and (${buildUserLock(bind('userId'))}) is not null
+    for no key update`,
+  {isPipelined: true},
+);
+
 const selectPlanAccess = defineStatement<
   {planId: string; userId: string},
   UserAccess & {plan: PlanJson}
@@ -80,12 +89,7 @@ export async function lockUserAndPlan(
   planId: string,
   userId: string,
 ): Promise<PlanAccess> {
-  // The uncorrelated subquery is evaluated before the scan, so the user is locked before the plan.
-  // With literals, the statement shares the round trip of BEGIN.
-  const {rows} = await sql`
-    select from plans where id = ${sql.lit(planId)} and (${buildUserLock(sql.lit(userId))}) is not null
-    for no key update`.execute(transaction);
-  if (rows.length === 0) throw new ApiError('NOT_FOUND');
+  await lockUserAndPlanRow(transaction, {planId, userId});
   return getPlanAccess(transaction, planId, userId);
 }
 

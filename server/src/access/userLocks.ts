@@ -9,6 +9,12 @@ export function buildUserLock(userId: UserIdOperand): RawBuilder<unknown> {
   return sql`select pg_advisory_xact_lock(uuid_hash_extended(${userId}, 0))`;
 }
 
+const lockUser = defineStatement<{userId: string}>(
+  'lock_user',
+  bind => buildUserLock(bind('userId')),
+  {isPipelined: true},
+);
+
 const selectActiveUser = defineStatement<{userId: string}, {id: string}>(
   'select_active_user',
   bind => sql`select id from users where id = ${bind('userId')} and ${isUserActive()}`,
@@ -19,9 +25,7 @@ export async function lockUsers(
   transaction: Transaction,
   userIds: readonly string[],
 ): Promise<void> {
-  // With a literal, the statement can share the round trip of BEGIN.
-  for (const userId of userIds.toSorted())
-    await buildUserLock(sql.lit(userId)).execute(transaction);
+  for (const userId of userIds.toSorted()) await lockUser(transaction, {userId});
 }
 
 /** Locks the acting user, and rejects if a deletion or a suspension committed since authentication. */

@@ -7,7 +7,7 @@ import {
 import pg from 'pg';
 import {DependencyUnavailableError} from '../errors';
 import {RowMappingPlugin} from './RowMappingPlugin';
-import {getStatementName} from './statement';
+import {findStatement} from './statement';
 import type {Tables} from './tables';
 
 /** A `Transaction` is also a `Database`, so a query function that takes this type accepts both. */
@@ -17,6 +17,8 @@ export type Transaction = KyselyTransaction<Tables>;
 // Connection exception, insufficient resources, operator intervention (which includes the
 // statement timeout), a read-only standby and the idle transaction timeout.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25006|25P03)/;
+export const PUBLISH_FUNCTION_NAME = 'publish_event';
+const TRANSACTION_COMMANDS = ['begin', 'commit', 'rollback'];
 
 const rowMappingPlugin = new RowMappingPlugin();
 
@@ -28,32 +30,49 @@ function isStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
 }
 
-/** Checks out a client that names prepared statements and reports outages as such. */
-async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+/** Checks out a client that names and pipelines prepared statements, and reports outages as such. */
+async function acquireClient(
+  pool: pg.Pool,
+  onPublication?: () => void,
+): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error: unknown) => {
     throw createDatabaseUnavailableError(error);
   });
   let connectionError: DependencyUnavailableError | undefined;
-  let isBeginPending = false;
+  let isInTransaction = false;
+  let hasPublished = false;
+  const pipelinedQueries: Promise<unknown>[] = [];
 
-  /** Defers BEGIN, which shares the round trip of a first statement that has no parameters. */
+  /** Sends the queries of the current tick in one write. */
+  function corkConnection(): void {
+    const {stream} = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+
   async function sendQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
-    if (text === 'begin') {
-      isBeginPending = true;
+    const {name, isPipelined = text === 'begin'} = findStatement(text) ?? {};
+    if (TRANSACTION_COMMANDS.includes(text)) isInTransaction = text === 'begin';
+    const isAwaitedLater = isPipelined && isInTransaction && client.pipeline;
+    if (isAwaitedLater) corkConnection();
+    const query = client.query({name, text, rowMode: 'array'}, values);
+    // Only the first rejection is thrown, because it causes the others.
+    query.catch(() => {});
+    if (isAwaitedLater) {
+      pipelinedQueries.push(query);
       return {};
     }
-    const isBeginShared = isBeginPending && values.length === 0;
-    if (isBeginPending && !isBeginShared) await client.query('begin');
-    isBeginPending = false;
-    const query = isBeginShared ? {text: `begin; ${text}`} : {name: getStatementName(text), text};
+    for (const earlierQuery of pipelinedQueries.splice(0))
+      if (text !== 'rollback') await earlierQuery;
     // The result of several statements is an array.
-    const result = [await client.query({rowMode: 'array', ...query}, values)].flat().at(-1);
+    const result = [await query].flat().at(-1);
     return result ? rowMappingPlugin.mapResult(result) : {};
   }
 
   async function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
     // A ROLLBACK on a silent connection would wait for a second timeout. Closing it rolls back.
     if (connectionError) throw connectionError;
+    hasPublished ||= text.includes(PUBLISH_FUNCTION_NAME);
     try {
       return await sendQuery(text, values);
     } catch (error) {
@@ -66,15 +85,18 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   return {
     // The cursor overload is unused, because the dialect is configured without a cursor class.
     query: executeQuery as unknown as PostgresPoolClient['query'],
-    release: shouldDestroy => client.release(connectionError ?? shouldDestroy),
+    release(shouldDestroy) {
+      client.release(connectionError ?? shouldDestroy);
+      if (hasPublished) onPublication?.();
+    },
   };
 }
 
-/** The caller owns `pool` and ends it. */
-export function createDatabase(pool: pg.Pool): Database {
+/** The caller owns `pool` and ends it. `onPublication` follows a transaction that may have published an event. */
+export function createDatabase(pool: pg.Pool, onPublication?: () => void): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: {connect: () => acquireClient(pool), end: () => pool.end()},
+      pool: {connect: () => acquireClient(pool, onPublication), end: () => pool.end()},
     }),
     plugins: [rowMappingPlugin],
   });

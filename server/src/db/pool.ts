@@ -50,6 +50,7 @@ export function createServerPool(
 ): pg.Pool {
   return createPool(config.databaseUrl, {
     max: config.databasePoolSize,
+    pipeline: true,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     // The client-side timeout covers a server that cannot report its own.
     query_timeout: STATEMENT_TIMEOUT_MS + SECOND_MS / 2,

@@ -11,10 +11,18 @@ export type Statement<Parameters, Row> = (
   parameters: Parameters,
 ) => Promise<Row[]>;
 
-const statementNamesBySql = new Map<string, string>();
+interface StatementOptions {
+  /**
+   * In a transaction, the call resolves at once with no rows and shares the round trip of the next
+   * statement or of COMMIT, which rejects with its error. PostgreSQL still runs them in order.
+   */
+  isPipelined?: boolean;
+}
 
-export function getStatementName(sqlText: string): string | undefined {
-  return statementNamesBySql.get(sqlText);
+const statementsBySql = new Map<string, StatementOptions & {name: string}>();
+
+export function findStatement(sqlText: string): (StatementOptions & {name: string}) | undefined {
+  return statementsBySql.get(sqlText);
 }
 
 /**
@@ -27,6 +35,7 @@ export function getStatementName(sqlText: string): string | undefined {
 export function defineStatement<Parameters, Row = never>(
   statementName: string,
   buildSql: (bind: ParameterBinder<Parameters>) => RawBuilder<unknown>,
+  options?: StatementOptions,
 ): Statement<Parameters, Row> {
   const parameterNames: (keyof Parameters)[] = [];
   let compiledQuery: CompiledQuery | undefined;
@@ -39,14 +48,16 @@ export function defineStatement<Parameters, Row = never>(
     if (query.parameters.length > 0) {
       throw new Error(`Statement ${statementName} interpolates a value; use bind() or sql.lit()`);
     }
-    statementNamesBySql.set(query.sql, statementName);
+    statementsBySql.set(query.sql, {name: statementName, ...options});
     return query;
   }
 
   return async (database, parameters) => {
     compiledQuery ??= compileQuery(database);
     const {rows} = await database.executeQuery<Row>({
-      ...compiledQuery,
+      sql: compiledQuery.sql,
+      query: compiledQuery.query,
+      queryId: compiledQuery.queryId,
       parameters: parameterNames.map(name => parameters[name]),
     });
     return rows;

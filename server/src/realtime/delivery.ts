@@ -42,7 +42,7 @@ export type ClientEventHandlers = {
 
 /** One feature's part of the socket. */
 export interface Delivery {
-  /** Called in commit order. Several deliveries may handle one type. */
+  /** Called in order of publication. Several deliveries may handle one type. */
   onServerEvent: {[Type in ServerEvent['type']]?: (event: ServerEventOf<Type>) => void};
   /** Called with the events that `sockets` missed between their previous connection and this one. */
   onMissedEvents?: (events: ServerEvent[], sockets: ReadonlySet<ClientSocket>) => void;

@@ -5,7 +5,7 @@ import {addToMultimap} from '../collections';
 import type {ServerContext} from '../context';
 import type {ClientEventHandlers} from './delivery';
 import type {EventListener} from './eventListener';
-import {parseEventPayload, readEventLog, type LogPosition} from './eventLog';
+import {readEventLog, type LogPosition} from './eventLog';
 import type {EventRouter} from './eventRouter';
 import {findMissedScopes} from './missedScopes';
 import {createResumeToken, redeemResumeToken} from './resumeToken';
@@ -38,7 +38,7 @@ export function createResumption(
   const resumedSockets = new WeakSet<ClientSocket>();
 
   async function resumeSockets(position: LogPosition, requests: ResumeRequest[]): Promise<void> {
-    const events = (await readEventLog(pool, position))?.payloads.map(parseEventPayload);
+    const events = (await readEventLog(pool, position))?.events;
     if (!events) return requests.forEach(({resolve}) => resolve(RESYNC_SCOPES));
     const scopesByUserId = await findMissedScopes(database, events);
     if (events.length > 0)

@@ -18,6 +18,7 @@ import * as notificationTypes from './016_notification_types';
 import * as reportEvidence from './017_report_evidence';
 import * as placeSearch from './018_place_search';
 import * as eventLog from './019_event_log';
+import * as eventLogReads from './020_event_log_reads';
 
 /** Applied in name order. Static imports keep them inside a bundled build. */
 export const migrations: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const migrations: Record<string, Migration> = {
   '017_report_evidence': reportEvidence,
   '018_place_search': placeSearch,
   '019_event_log': eventLog,
+  '020_event_log_reads': eventLogReads,
 };

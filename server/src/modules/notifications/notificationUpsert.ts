@@ -17,8 +17,6 @@ import {
 const ACKNOWLEDGEMENT_TIMEOUT = sql`interval '2 minutes'`;
 const THROTTLE_INTERVAL = sql`interval '1 minute'`;
 const UNTHROTTLED_REPEAT_COUNT = 3;
-// Two ids per notification take 80 bytes of JSON, and a NOTIFY payload is under 8,000 bytes.
-const NOTIFICATIONS_PER_EVENT = 90;
 
 /** A query that publishes the `id` and `user_id` of each row of the `changed` table expression. */
 export function buildChangedRowPublication(
@@ -27,10 +25,7 @@ export function buildChangedRowPublication(
   const event = sql<ServerEvent>`json_build_object(
     'type', ${sql.lit(eventType)}, 'notificationIds', json_agg(id), 'userIds', json_agg(user_id)
   )`;
-  return sql`
-    select ${buildPublication(event)}
-    from (select id, user_id, row_number() over () from changed) numbered
-    group by row_number / ${sql.lit(NOTIFICATIONS_PER_EVENT)}`;
+  return sql`select ${buildPublication(event)} from changed having count(*) > 0`;
 }
 
 /**
@@ -46,14 +41,16 @@ export function defineNotificationUpsert<Parameters extends {now: Date}>(
   buildCandidateQuery: (bind: ParameterBinder<Parameters>) => RawBuilder<unknown>,
 ): Statement<Parameters, never> {
   const {toggle, visibility, collapseType = type, isPerActor} = NOTIFICATION_TYPES[type];
-  return defineStatement<Parameters>(`upsert_${type}_notifications`, bind => {
-    const now = sql<Date>`${bind('now')}::timestamptz`;
-    const isThrottled = sql`(
+  return defineStatement<Parameters>(
+    `upsert_${type}_notifications`,
+    bind => {
+      const now = sql<Date>`${bind('now')}::timestamptz`;
+      const isThrottled = sql`(
       stored.repeat_count >= ${sql.lit(UNTHROTTLED_REPEAT_COUNT)}
       and stored.alerted_at > ${now} - ${THROTTLE_INTERVAL}
     )`;
-    const mailEvent: ServerEvent = {type: 'notification_mail_due'};
-    return sql`
+      const mailEvent: ServerEvent = {type: 'notification_mail_due'};
+      return sql`
       with changed as (
         insert into notifications as stored (
           type, user_id, plan_id, group_id, actor_id, message_sequence_number, variant,
@@ -109,7 +106,9 @@ export function defineNotificationUpsert<Parameters extends {now: Date}>(
       union all
       select ${buildPublication(sql`${sql.lit(JSON.stringify(mailEvent))}`)}
       where exists (select from changed where mail_due_at <= ${now})`;
-  });
+    },
+    {isPipelined: true},
+  );
 }
 
 /** Publishes the last state of each throttled notification whose previous alert is a minute old. */

@@ -165,6 +165,7 @@ export const setNotificationsAcknowledged = defineStatement<{
       where acknowledged_at is null
       order by plan_id, user_id for no key update of notifications
     ))`,
+  {isPipelined: true},
 );
 
 /** Without `notificationIds`, applies to all of the user's listed notifications. */
