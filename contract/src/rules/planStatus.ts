@@ -13,8 +13,8 @@ export interface PlanFacts {
 
 export type ChatReadOnlyReason = 'cancelled' | 'expired';
 
-export function getPlanStartMs(plan: Pick<PlanFacts, 'startAt'>): number {
-  return new Date(plan.startAt).getTime();
+export function getPlanStartMs({startAt}: Pick<PlanFacts, 'startAt'>): number {
+  return typeof startAt === 'string' ? Date.parse(startAt) : startAt.getTime();
 }
 
 export function getPlanEndMs(plan: Pick<PlanFacts, 'startAt' | 'durationMin'>): number {

@@ -52,10 +52,13 @@ async function acquireClient(
 
   async function sendQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
     const {name, isPipelined = text === 'begin'} = findStatement(text) ?? {};
-    if (TRANSACTION_COMMANDS.includes(text)) isInTransaction = text === 'begin';
+    const isCommand = TRANSACTION_COMMANDS.includes(text);
+    if (isCommand) isInTransaction = text === 'begin';
     const isAwaitedLater = isPipelined && isInTransaction && client.pipeline;
     if (isAwaitedLater) corkConnection();
-    const query = client.query({name, text, rowMode: 'array'}, values);
+    const query = isCommand
+      ? client.query(text)
+      : client.query({name, text, rowMode: 'array'}, values);
     // Only the first rejection is thrown, because it causes the others.
     query.catch(() => {});
     if (isAwaitedLater) {

@@ -1,9 +1,10 @@
-import {MINUTE_MS, type Coordinates} from '@nowish/contract';
+import {DAY_MS, type Coordinates} from '@nowish/contract';
 import {find as findTimeZones, setCache} from 'geo-tz/all';
 import {LRUCache} from 'lru-cache';
 import {IANAZone} from 'luxon';
 
 const MAX_CACHED_TILE_COUNT = 500;
+const MAX_CACHED_OFFSET_COUNT = 10_000;
 
 // The default cache retains the borders of every tile that was ever read.
 setCache({store: new LRUCache<string, object>({max: MAX_CACHED_TILE_COUNT})});
@@ -16,14 +17,20 @@ export function getTimeZone({lat, lng}: Coordinates): string {
 }
 
 // Luxon formats a date for each offset, which takes longer than the query for a page of cities.
-const latestOffsets = new Map<string, {epochMinute: number; offsetMin: number}>();
+const midnightOffsets = new LRUCache<string, number>({max: MAX_CACHED_OFFSET_COUNT});
+
+function getMidnightOffsetMin(timeZone: string, epochDay: number): number {
+  const key = `${timeZone}:${epochDay}`;
+  const offsetMin = midnightOffsets.get(key) ?? IANAZone.create(timeZone).offset(epochDay * DAY_MS);
+  midnightOffsets.set(key, offsetMin);
+  return offsetMin;
+}
 
 export function getUtcOffsetMin(timeZone: string, time: Date): number {
-  // An offset changes only at the start of a minute.
-  const epochMinute = Math.floor(time.getTime() / MINUTE_MS);
-  const latest = latestOffsets.get(timeZone);
-  if (latest?.epochMinute === epochMinute) return latest.offsetMin;
-  const offsetMin = IANAZone.create(timeZone).offset(time.getTime());
-  latestOffsets.set(timeZone, {epochMinute, offsetMin});
-  return offsetMin;
+  const epochDay = Math.floor(time.getTime() / DAY_MS);
+  const offsetMin = getMidnightOffsetMin(timeZone, epochDay);
+  // No zone changes its offset twice in a day.
+  return offsetMin === getMidnightOffsetMin(timeZone, epochDay + 1)
+    ? offsetMin
+    : IANAZone.create(timeZone).offset(time.getTime());
 }
