@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {lockUsers} from '../../src/access/userLocks';
 import type {Transaction} from '../../src/db/database';
+import {createPipelinedQuery} from '../../src/db/pipeline';
 import {defineStatement} from '../../src/db/statement';
 import {runTransaction} from '../../src/db/transaction';
 import {setUpTestServer, waitUntil} from '../support';
@@ -90,4 +91,20 @@ it('repeats a transaction whose pipelined statement deadlocks', async () => {
   );
 
   expect(attemptCount).toBe(3);
+});
+
+it('runs the queries of one tick on one connection, and rejects only the one that fails', async () => {
+  const runQuery = createPipelinedQuery(server.context.pool);
+  const text = 'insert into numbers values ($1) returning pg_backend_pid() as pid';
+
+  const outcomes = await Promise.allSettled(
+    [1, 1, 2].map(value => runQuery({text, values: [value]})),
+  );
+
+  const [{value: firstResult}] = outcomes;
+  expect(outcomes.slice(1)).toMatchObject([
+    {reason: UNIQUE_VIOLATION},
+    {value: {rows: firstResult.rows}},
+  ]);
+  expect(await findNumbers()).toEqual([1, 2]);
 });

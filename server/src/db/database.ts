@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import {DependencyUnavailableError} from '../errors';
+import {corkConnection} from './pipeline';
 import {RowMappingPlugin} from './RowMappingPlugin';
 import {findStatement} from './statement';
 import type {Tables} from './tables';
@@ -43,19 +44,12 @@ async function acquireClient(
   let hasPublished = false;
   const pipelinedQueries: Promise<unknown>[] = [];
 
-  /** Sends the queries of the current tick in one write. */
-  function corkConnection(): void {
-    const {stream} = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-  }
-
   async function sendQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
     const {name, isPipelined = text === 'begin'} = findStatement(text) ?? {};
     const isCommand = TRANSACTION_COMMANDS.includes(text);
     if (isCommand) isInTransaction = text === 'begin';
     const isAwaitedLater = isPipelined && isInTransaction && client.pipeline;
-    if (isAwaitedLater) corkConnection();
+    if (isAwaitedLater) corkConnection(client);
     const query = isCommand
       ? client.query(text)
       : client.query({name, text, rowMode: 'array'}, values);
@@ -67,9 +61,9 @@ async function acquireClient(
     }
     for (const earlierQuery of pipelinedQueries.splice(0))
       if (text !== 'rollback') await earlierQuery;
-    // The result of several statements is an array.
-    const result = [await query].flat().at(-1);
-    return result ? rowMappingPlugin.mapResult(result) : {};
+    const result = await query;
+    // The result of several statements, as in a migration, is an array.
+    return Array.isArray(result) ? {} : rowMappingPlugin.mapResult(result);
   }
 
   async function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {

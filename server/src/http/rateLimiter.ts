@@ -2,6 +2,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@nowish/contract';
 import type pg from 'pg';
 import {RateLimiterMemory, RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {createDatabaseUnavailableError, type Database} from '../db/database';
+import {createPipelinedQuery} from '../db/pipeline';
 import {ApiError} from '../errors';
 
 interface RateLimit {
@@ -45,14 +46,14 @@ export interface RateLimiter {
 
 type Limiter = RateLimiterMemory | RateLimiterPostgres;
 
-function createLimiter(pool: pg.Pool, name: RateLimitName): Limiter {
+function createLimiter(storeClient: object, name: RateLimitName): Limiter {
   const {points, windowMs, store} = RATE_LIMITS[name];
   const options = {keyPrefix: name, points, duration: windowMs / SECOND_MS};
   if (store === 'memory') return new RateLimiterMemory(options);
   return new RateLimiterPostgres({
     ...options,
-    storeClient: pool,
-    storeType: 'pool',
+    storeClient,
+    storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
@@ -66,9 +67,10 @@ function throwLimiterError(rejection: unknown): never {
 }
 
 export function createRateLimiter(pool: pg.Pool): RateLimiter {
+  const storeClient = {query: createPipelinedQuery(pool)};
   const limiters: Partial<Record<RateLimitName, Limiter>> = {};
   const getLimiter = (name: RateLimitName): Limiter =>
-    (limiters[name] ??= createLimiter(pool, name));
+    (limiters[name] ??= createLimiter(storeClient, name));
   return {
     async consume(name, key) {
       await getLimiter(name).consume(key).catch(throwLimiterError);

@@ -1,0 +1,43 @@
+import type pg from 'pg';
+
+/** Sends the client's queries of the current tick in one write. */
+export function corkConnection(client: pg.PoolClient): void {
+  const {stream} = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+interface QueryBatch {
+  queries: pg.QueryConfig[];
+  results: Promise<Promise<pg.QueryResult>[]>;
+}
+
+/**
+ * Returns a `pool.query` for short statements, whose calls of one tick share a connection and a round
+ * trip. Each is its own transaction, so its error fails no other. `pool` must have `pipeline` set.
+ */
+export function createPipelinedQuery(
+  pool: pg.Pool,
+): (query: pg.QueryConfig) => Promise<pg.QueryResult> {
+  let openBatch: QueryBatch | undefined;
+
+  async function sendQueries(queries: pg.QueryConfig[]): QueryBatch['results'] {
+    await new Promise(resolve => process.nextTick(resolve));
+    openBatch = undefined;
+    const client = await pool.connect();
+    corkConnection(client);
+    const results = queries.map(query => client.query(query));
+    // A failed query may have left the connection unusable.
+    void Promise.allSettled(results).then(outcomes =>
+      client.release(outcomes.some(({status}) => status === 'rejected')),
+    );
+    return results;
+  }
+
+  return async query => {
+    const queries = openBatch?.queries ?? [];
+    const index = queries.push(query) - 1;
+    openBatch ??= {queries, results: sendQueries(queries)};
+    return (await openBatch.results)[index] as Promise<pg.QueryResult>;
+  };
+}
