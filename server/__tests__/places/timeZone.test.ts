@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import {IANAZone} from 'luxon';
 import {getUtcOffsetMin} from '../../src/modules/places/timeZone';
 
 it('changes the offset at the millisecond of a transition, in either direction', () => {
@@ -8,4 +10,21 @@ it('changes the offset at the millisecond of a transition, in either direction',
   );
 
   expect(offsets).toEqual([0, 60, 0]);
+});
+
+it("equals Luxon's offset for any zone and time", () => {
+  const zone = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+  const time = fc.date({
+    min: new Date('2026-01-01'),
+    max: new Date('2030-01-01'),
+    noInvalidDate: true,
+  });
+  fc.assert(
+    fc.property(zone, time, (timeZone, date) => {
+      expect(getUtcOffsetMin(timeZone, date)).toBe(
+        IANAZone.create(timeZone).offset(date.getTime()),
+      );
+    }),
+    {seed: 1, numRuns: 2000},
+  );
 });
