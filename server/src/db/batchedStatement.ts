@@ -1,4 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {SECOND_MS} from '@nowish/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from './database';
@@ -18,6 +17,8 @@ interface Batch<Row> {
   calls: object[];
   /** Zero once the batch has a connection, or has failed to get one. */
   openUntilMs: number;
+  /** Requests a connection before the end of this turn of the event loop. */
+  start(): void;
   rows: Promise<(Row & {callIndex: number})[]>;
 }
 
@@ -58,14 +59,15 @@ export function defineBatchedStatement<Parameters, Row>(
 
   function openBatch(database: Database): Batch<Row> {
     const closeBatch = (): void => void (batch.openUntilMs = 0);
-    const rows = yieldToEventLoop().then(() =>
+    let start = (): void => {};
+    const rows = new Promise<void>(resolve => setImmediate((start = resolve))).then(() =>
       database.connection().execute(connection => {
         closeBatch();
         return selectBatch(connection, {callsJson: JSON.stringify(batch.calls)});
       }),
     );
     const openUntilMs = performance.now() + MAX_OPEN_DURATION_MS;
-    const batch: Batch<Row> = {calls: [], openUntilMs, rows: rows.finally(closeBatch)};
+    const batch: Batch<Row> = {calls: [], openUntilMs, start, rows: rows.finally(closeBatch)};
     latestBatches.set(database, batch);
     return batch;
   }
@@ -75,9 +77,10 @@ export function defineBatchedStatement<Parameters, Row>(
     if (!batch || performance.now() >= batch.openUntilMs || batch.calls.length === maxBatchSize)
       batch = openBatch(database);
     const callIndex = batch.calls.length;
-    batch.calls.push(
-      Object.fromEntries(parameterNames.map(name => [name, encodeParameter(parameters[name])])),
-    );
+    const call: Record<string, unknown> = {};
+    for (const name of parameterNames) call[name] = encodeParameter(parameters[name]);
+    batch.calls.push(call);
+    if (batch.calls.length === maxBatchSize) batch.start();
     return (await batch.rows).filter(row => row.callIndex === callIndex);
   };
 }

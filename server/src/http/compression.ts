@@ -12,7 +12,8 @@ export const compressResponse: onSendHookHandler = (request, reply, body, done) 
   const isBuffered = typeof body === 'string' || Buffer.isBuffer(body);
   if (!isBuffered || body.length < MIN_BODY_LENGTH) return done();
   if (!TEXT_TYPE_PATTERN.test(String(reply.getHeader('content-type')))) return done();
-  reply.header('vary', [reply.getHeader('vary') ?? [], 'accept-encoding'].flat().join(', '));
+  const vary = reply.getHeader('vary');
+  reply.header('vary', vary ? `${String(vary)}, accept-encoding` : 'accept-encoding');
   if (!GZIP_ACCEPTED_PATTERN.test(String(request.headers['accept-encoding']))) return done();
   gzip(body, GZIP_OPTIONS, (error, compressedBody) => {
     if (error) return done(error);

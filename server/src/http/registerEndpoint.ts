@@ -124,7 +124,7 @@ export function registerEndpoint<E extends Endpoint>(
       const result = await handler(input as unknown as EndpointInput<E>);
       if (Buffer.isBuffer(result) || result instanceof Readable)
         reply.type('application/json; charset=utf-8');
-      return reply.send(result);
+      return result ?? reply.send(result);
     },
   });
 }

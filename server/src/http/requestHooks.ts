@@ -9,7 +9,13 @@ import {assertNotOverloaded} from './overload';
 export function registerRequestHooks(app: FastifyInstance): void {
   const {config, clock, metrics, pool} = app.serverContext;
   // A browser applies HSTS to every port of a host, which would break other servers on localhost.
-  const setSecurityHeaders = helmet({strictTransportSecurity: !isLoopbackUrl(config.publicUrl)});
+  const setSecurityHeaders = helmet({
+    strictTransportSecurity: !isLoopbackUrl(config.publicUrl),
+    // Only Internet Explorer, Flash and the removed XSS auditors read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
 
   app.addHook('onSend', compressResponse);
 

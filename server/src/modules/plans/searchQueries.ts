@@ -124,6 +124,10 @@ const PARAMETER_TYPES: BatchOptions<SearchParameters>['parameterTypes'] = {
   rowLimit: 'integer',
 };
 
+/** What the access policy and the results read. Each step copies every column, even an unused one. */
+const CANDIDATE_COLUMNS = sql`
+  id, version, start_at, distance_km, audience, host_id, group_id, previous_plan_id, going_count, capacity`;
+
 /**
  * Selects the first `rowLimit` results of a search as one row, for the feed and the map alike.
  *
@@ -141,7 +145,7 @@ function buildSearch(
   const order = sql`order by ${sortKey}, id`;
   const firstRows = sql`${order} limit ${bind('rowLimit')}`;
   const candidates = sql`
-    select *, ${buildRelationColumns(userId)} from (${buildCellPlans(bind)}) plans
+    select ${CANDIDATE_COLUMNS}, ${buildRelationColumns(userId)} from (${buildCellPlans(bind)}) plans
     where start_at >= coalesce(${bind('startsFrom')}, '-infinity')
       and start_at < coalesce(${bind('startsBefore')}, 'infinity')
       and (start_at, id) > (
@@ -190,7 +194,7 @@ function defineSearch(
 export const findResultsByStart = defineSearch('select_results_by_start', {
   sortKey: sql`start_at`,
   viewKey: sql`case when is_related then null when is_member then 'member' else 'outsider' end`,
-  maxBatchSize: 8,
+  maxBatchSize: 6,
 });
 
 export const findResultsByDistance = defineSearch('select_results_by_distance', {
