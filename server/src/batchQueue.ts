@@ -10,6 +10,7 @@ interface BatchQueueOptions<Item> {
 }
 
 export interface BatchQueue<Item> {
+  /** `item` must not be an array, which the underlying queue would spread. */
   push(this: void, item: Item): void;
   /** Stops applying `intervalMs`, and resolves when every item pushed so far has been processed. */
   flush(): Promise<void>;

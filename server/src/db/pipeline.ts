@@ -7,6 +7,9 @@ export function corkConnection(client: pg.PoolClient): void {
   process.nextTick(() => stream.uncork());
 }
 
+/** Further queries form another batch, on another connection. */
+const MAX_BATCH_SIZE = 32;
+
 interface QueryBatch {
   queries: pg.QueryConfig[];
   results: Promise<Promise<pg.QueryResult>[]>;
@@ -14,7 +17,7 @@ interface QueryBatch {
 
 /**
  * Returns a `pool.query` for short statements, whose calls of one tick share a connection and a round
- * trip. Each is its own transaction, so its error fails no other. `pool` must have `pipeline` set.
+ * trip. Each is its own transaction, so only a timeout fails the others. `pool` must have `pipeline` set.
  */
 export function createPipelinedQuery(
   pool: pg.Pool,
@@ -35,6 +38,7 @@ export function createPipelinedQuery(
   }
 
   return async query => {
+    if (openBatch?.queries.length === MAX_BATCH_SIZE) openBatch = undefined;
     const queries = openBatch?.queries ?? [];
     const index = queries.push(query) - 1;
     openBatch ??= {queries, results: sendQueries(queries)};

@@ -18,7 +18,7 @@ import {
   type ClientSocket,
 } from './sockets';
 
-/** The events that reach a plan's attendees in commit order. */
+/** The events that reach a plan's attendees. */
 export type ChatEvent = ServerEventOf<
   'messages_created' | 'messages_changed' | 'rsvp_changed' | 'plan_cancelled'
 >;

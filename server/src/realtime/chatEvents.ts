@@ -30,7 +30,7 @@ export function createChatDelivery(
     processBatch: events => deliverChatEvents(context, events, chatStates.push),
   });
   const heldEventsByPlanId = new Map<string, ChatEvent[]>();
-  const largeRooms = createQueue<null>({
+  const heldEventReleases = createQueue<null>({
     scope: 'chats',
     intervalMs: LARGE_ROOM_INTERVAL_MS,
     processBatch() {
@@ -41,14 +41,14 @@ export function createChatDelivery(
   const countRoomSockets = (planId: string): number =>
     io.sockets.adapter.rooms.get(getChatRoom(planId))?.size ?? 0;
 
-  /** Keeps a plan's events in order when its room grows or shrinks past the threshold. */
+  /** Keeps the order of its events when their room grows or shrinks past the threshold. */
   function enqueueEvent(event: ChatEvent): void {
     const heldEvents = heldEventsByPlanId.get(event.planId) ?? [];
     if (heldEvents.length === 0 && countRoomSockets(event.planId) < LARGE_ROOM_SOCKET_COUNT)
       return chatEvents.push(event);
     heldEvents.push(event);
     heldEventsByPlanId.set(event.planId, heldEvents);
-    largeRooms.push(null);
+    heldEventReleases.push(null);
   }
 
   return {
@@ -64,7 +64,7 @@ export function createChatDelivery(
       chat_history_changed: chatStates.push,
       plan_cancelled: enqueueEvent,
       chat_state_changed: chatStates.push,
-      blocks_changed: ({userIds}) => chatStates.discardReadStates(userIds),
+      blocks_changed: ({userIds}) => chatStates.discardUnsentStates(userIds),
       rsvp_changed(event) {
         if (isUserConnected(io, event.userId)) chatEvents.push(event);
       },

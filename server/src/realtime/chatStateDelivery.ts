@@ -24,7 +24,7 @@ export interface ChatChange {
 
 interface ChatStateDelivery extends DeliveryQueue<ChatChange> {
   /** Discards the users' states that have been read and not yet sent, which a block may outdate. */
-  discardReadStates(userIds: string[]): void;
+  discardUnsentStates(userIds: string[]): void;
 }
 
 function getChangeKey({planId, userId}: ChatChange): string {
@@ -85,7 +85,7 @@ export function createChatStateDelivery(context: DeliveryContext): ChatStateDeli
       const readerChanges = [...(readerIdsByPlanId.get(planId) ?? [])]
         .filter(userId => isUserConnected(io, userId))
         .map(userId => ({planId, userId, firstSequenceNumber}));
-      if (readerChanges.length > MAX_IMMEDIATE_READER_COUNT) sweeps.push(readerChanges);
+      if (readerChanges.length > MAX_IMMEDIATE_READER_COUNT) readerChanges.forEach(sweeps.push);
       else userChanges.push(...readerChanges);
     }
     return userChanges;
@@ -125,14 +125,14 @@ export function createChatStateDelivery(context: DeliveryContext): ChatStateDeli
     },
   });
   // A sweep only paces the changes, so each state is read just before it is sent.
-  const sweeps = createQueue<ChatChange[]>({
+  const sweeps = createQueue<ChatChange>({
     scope: 'chats',
-    processBatch: changeLists =>
-      spreadSends([...mergeChanges(changeLists.flat()).values()], chunk => chunk.forEach(push), {
+    processBatch: changes =>
+      spreadSends([...mergeChanges(changes).values()], chunk => chunk.forEach(push), {
         flushSignal,
         maxDurationMs: SWEEP_DURATION_MS,
       }),
   });
 
-  return {push, discardReadStates: userIds => userIds.forEach(id => discardedUserIds?.add(id))};
+  return {push, discardUnsentStates: userIds => userIds.forEach(id => discardedUserIds?.add(id))};
 }

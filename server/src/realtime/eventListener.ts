@@ -38,6 +38,7 @@ export function createEventListener(
   let client: pg.Client | undefined;
   let position: LogPosition | undefined;
   let checkpointAtMs = 0;
+  let hasLoggedFailure = false;
   let pollInterval: NodeJS.Timeout | undefined;
 
   function handleEvent(event: ServerEvent): void {
@@ -79,6 +80,7 @@ export function createEventListener(
     const page =
       position &&
       (await readEventLog(activeClient, position, shouldNotify ? notification : undefined));
+    hasLoggedFailure = false;
     position = page?.position;
     page?.events.forEach(handleEvent);
     if (position && performance.now() < checkpointAtMs + CHECKPOINT_INTERVAL_MS) return;
@@ -91,14 +93,17 @@ export function createEventListener(
   const reads = createBatchQueue<ReadCause>({
     processBatch: readEvents,
     onError(error) {
-      if (client) logger.error({err: error}, 'Event listener connection failed');
+      if (!hasLoggedFailure) logger.error({err: error}, 'Event listener connection failed');
+      hasLoggedFailure = true;
       void closeClient();
     },
   });
 
   async function closeListener(): Promise<void> {
     clearInterval(pollInterval);
-    await Promise.all([reads.close(), closeClient()]);
+    // Ending a client that is still connecting can leave `connect` pending.
+    await reads.close();
+    await closeClient();
   }
 
   return {

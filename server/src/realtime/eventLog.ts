@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type {ServerEvent} from '../events/serverEvent';
 
 const MAX_REPLAY_SECONDS = 60;
-// An event can precede a checkpoint by the length of its transaction, and commit after it.
+// Counts from the publication, so a transaction must commit within a minute of publishing.
 export const EVENT_RETENTION_SECONDS = 2 * MAX_REPLAY_SECONDS;
 
 /** Separates the events that have been handled from the others. */

@@ -9,10 +9,15 @@ import {publishStatusChanges} from '../modules/notifications/recheckNotification
 import {createAcknowledgementWriter} from '../modules/notifications/service';
 import type {Delivery, DeliveryContext} from './delivery';
 import {getUserRoom, isUserConnected} from './sockets';
+import {spreadSends} from './spreadSends';
 
-// Limits a large fan-out, and the acknowledgements that it causes, to 1,000 a second.
+// Requests run between the batches.
 const DELIVERY_BATCH_SIZE = 50;
-const DELIVERY_INTERVAL_MS = 50;
+const DELIVERY_INTERVAL_MS = 25;
+/** A larger fan-out is paced with the acknowledgements that it causes, and delays no smaller one. */
+const MAX_IMMEDIATE_ROW_COUNT = 200;
+/** For 5,000 rows, so 1,000 a second. */
+const SWEEP_DURATION_MS = 5 * SECOND_MS;
 const RECHECK_INTERVAL_MS = SECOND_MS / 2;
 
 interface RowChange {
@@ -63,13 +68,21 @@ async function deliverRowChanges(
 }
 
 export function createNotificationDelivery(context: DeliveryContext): Delivery {
-  const {clock, database, io, jobQueue, logger, createQueue} = context;
+  const {clock, database, flushSignal, io, jobQueue, logger, createQueue} = context;
   const writeAcknowledgement = createAcknowledgementWriter(context);
   const rowChanges = createQueue<RowChange>({
     scope: 'notifications',
     maxBatchSize: DELIVERY_BATCH_SIZE,
     intervalMs: DELIVERY_INTERVAL_MS,
     processBatch: changes => deliverRowChanges(context, changes),
+  });
+  const sweeps = createQueue<RowChange>({
+    scope: 'notifications',
+    processBatch: changes =>
+      spreadSends(changes, chunk => chunk.forEach(rowChanges.push), {
+        flushSignal,
+        maxDurationMs: SWEEP_DURATION_MS,
+      }),
   });
   const rechecks = createQueue<NotificationScope>({
     scope: 'notifications',
@@ -81,10 +94,10 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
     event: ServerEventOf<'notifications_created' | 'notification_statuses_changed'>,
   ): void {
     const isNew = event.type === 'notifications_created';
-    event.notificationIds.forEach((notificationId, index) => {
-      const userId = event.userIds[index];
-      if (userId && isUserConnected(io, userId)) rowChanges.push({notificationId, isNew});
-    });
+    const changes = event.notificationIds
+      .filter((_notificationId, index) => isUserConnected(io, event.userIds[index] ?? ''))
+      .map(notificationId => ({notificationId, isNew}));
+    changes.forEach(changes.length > MAX_IMMEDIATE_ROW_COUNT ? sweeps.push : rowChanges.push);
   }
 
   function recheckUsers(userIds: string[], planId?: string): void {

@@ -17,20 +17,21 @@ export function getTimeZone({lat, lng}: Coordinates): string {
 }
 
 // Luxon formats a date for each offset, which takes longer than the query for a page of cities.
-const midnightOffsets = new LRUCache<string, number>({max: MAX_CACHED_OFFSET_COUNT});
+const utcDayStartOffsets = new LRUCache<string, number>({max: MAX_CACHED_OFFSET_COUNT});
 
-function getMidnightOffsetMin(timeZone: string, epochDay: number): number {
+function getUtcDayStartOffsetMin(timeZone: string, epochDay: number): number {
   const key = `${timeZone}:${epochDay}`;
-  const offsetMin = midnightOffsets.get(key) ?? IANAZone.create(timeZone).offset(epochDay * DAY_MS);
-  midnightOffsets.set(key, offsetMin);
+  const offsetMin =
+    utcDayStartOffsets.get(key) ?? IANAZone.create(timeZone).offset(epochDay * DAY_MS);
+  utcDayStartOffsets.set(key, offsetMin);
   return offsetMin;
 }
 
 export function getUtcOffsetMin(timeZone: string, time: Date): number {
   const epochDay = Math.floor(time.getTime() / DAY_MS);
-  const offsetMin = getMidnightOffsetMin(timeZone, epochDay);
+  const offsetMin = getUtcDayStartOffsetMin(timeZone, epochDay);
   // No zone changes its offset twice in a day.
-  return offsetMin === getMidnightOffsetMin(timeZone, epochDay + 1)
+  return offsetMin === getUtcDayStartOffsetMin(timeZone, epochDay + 1)
     ? offsetMin
     : IANAZone.create(timeZone).offset(time.getTime());
 }
