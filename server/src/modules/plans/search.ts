@@ -12,7 +12,7 @@ import type {RequestContext} from '../../context';
 import {getCellCover} from '../../db/geography';
 import {createPage, decodeCursor, timestampCursorSchema} from '../../http/pagination';
 import {findPlansByIds} from './planDetail';
-import {createResultReader, encodeLatin1Json, type EncodedResult} from './searchCache';
+import {createResultReader, type EncodedResult} from './searchCache';
 import {
   findResultsByDistance,
   findResultsByStart,
@@ -25,8 +25,12 @@ import {serializePin, type ViewerContext} from './serialization';
 
 const MAX_PLAN_CACHE_BYTES = 32 * 2 ** 20;
 const MAX_PIN_CACHE_BYTES = 16 * 2 ** 20;
+const COMMA = Buffer.from(',');
 
-/** `latin1Json` omits `status` and `distanceKm`, which depend on the request, and the opening brace. */
+// Unlike `Buffer.from`, it does not use a pool, all of which a cache entry would retain.
+const encoder = new TextEncoder();
+
+/** `json` omits `status` and `distanceKm`, which depend on the request, and the opening brace. */
 interface EncodedPlan extends EncodedResult, PlanFacts, Coordinates {}
 
 export interface PlanSearch {
@@ -48,7 +52,7 @@ function encodePlan({status, distanceKm, ...plan}: Plan): EncodedPlan {
     id,
     version,
     viewKey: getViewKey(plan),
-    latin1Json: encodeLatin1Json(plan).slice(1),
+    json: encoder.encode(JSON.stringify(plan).slice(1)),
     startAt: new Date(plan.startAt),
     durationMin,
     capacity,
@@ -72,14 +76,23 @@ async function findEncodedPins(
     id: row.id,
     version: row.version,
     viewKey: row.accessLevel,
-    latin1Json: encodeLatin1Json(serializePin(row)),
+    json: encoder.encode(JSON.stringify(serializePin(row))),
   }));
 }
 
-/** A single join copies the items once. `otherFields` is ASCII JSON with a leading comma. */
-function encodeList(latin1Items: string[], otherFields = ''): Buffer {
-  const parts = latin1Items.map((item, index) => (index === 0 ? item : `,${item}`));
-  return Buffer.from(['{"items":[', ...parts, `]${otherFields}}`].join(''), 'latin1');
+/** `otherFields` is JSON with a leading comma. */
+function encodeList<Item extends EncodedResult>(
+  items: Item[],
+  {getPrefix, otherFields = ''}: {getPrefix?: (item: Item) => string; otherFields?: string} = {},
+): Buffer {
+  const parts: Uint8Array[] = [Buffer.from('{"items":[')];
+  for (const item of items) {
+    if (parts.length > 1) parts.push(COMMA);
+    if (getPrefix) parts.push(Buffer.from(getPrefix(item), 'ascii'));
+    parts.push(item.json);
+  }
+  parts.push(Buffer.from(`]${otherFields}}`));
+  return Buffer.concat(parts);
 }
 
 function parseTimestamp(timestamp: string | undefined): Date | undefined {
@@ -119,18 +132,18 @@ export function createPlanSearch(): PlanSearch {
         ({id}) => [cursorStartAt, id],
         result => result,
       );
-      const items = (await readPlans(context, page.items)).map(plan => {
-        const status = getPlanStatus(plan, context.now.getTime());
-        return `{"status":"${status}","distanceKm":${getDistanceKm(query, plan)},${plan.latin1Json}`;
+      const nowMs = context.now.getTime();
+      return encodeList(await readPlans(context, page.items), {
+        getPrefix: plan =>
+          `{"status":"${getPlanStatus(plan, nowMs)}","distanceKm":${JSON.stringify(getDistanceKm(query, plan))},`,
+        otherFields: `,"nextCursor":${JSON.stringify(page.nextCursor)}`,
       });
-      return encodeList(items, `,"nextCursor":${JSON.stringify(page.nextCursor)}`);
     },
 
     async listPlanPins(context, query) {
       const parameters = getSearchParameters(context, query, LIMITS.pinCount);
       const {results} = await findResultsByDistance(context.database, parameters);
-      const pins = await readPins(context, results);
-      return encodeList(pins.map(pin => pin.latin1Json));
+      return encodeList(await readPins(context, results));
     },
   };
 }

@@ -6,18 +6,14 @@ const ENTRY_OVERHEAD_BYTES = 400;
 
 /** Its version and key come from the statement that read its content, not from the search. */
 export interface EncodedResult extends SearchResult {
-  /** UTF-8 JSON with one byte per character, which is copied into a response without conversion. */
-  latin1Json: string;
+  /** UTF-8, which is copied into a response without conversion. */
+  json: Uint8Array;
 }
 
 export type ResultReader<Result> = (
   context: ViewerContext,
   results: readonly SearchResult[],
 ) => Promise<Result[]>;
-
-export function encodeLatin1Json(value: object): string {
-  return Buffer.from(JSON.stringify(value)).toString('latin1');
-}
 
 /**
  * Creates a reader of search results with one bounded cache per view key. A block hides a plan whole
@@ -41,7 +37,7 @@ export function createResultReader<Result extends EncodedResult>(
       caches.get(entry.viewKey) ??
       new LRUCache<string, Result>({
         maxSize: maxBytesPerCache,
-        sizeCalculation: ({latin1Json}) => latin1Json.length + ENTRY_OVERHEAD_BYTES,
+        sizeCalculation: ({json}) => json.length + ENTRY_OVERHEAD_BYTES,
       });
     caches.set(entry.viewKey, cache.set(entry.id, entry));
   }
