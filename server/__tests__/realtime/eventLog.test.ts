@@ -32,13 +32,16 @@ it('returns each committed event once, in any interleaving of transactions and r
     let position = await insertCheckpoint(reader);
     const uncommittedNumbers: number[][] = writers.map(() => []);
     const unreadNumbers: number[] = [];
+    const actualPages = [];
+    const expectedPages = [];
     const finalSteps = [...writers.map((_writer, index) => ['commit', index]), ['read', 0]];
 
     for (const [number, [action, index]] of [...steps, ...finalSteps].entries()) {
       if (action === 'read') {
         const page = await readEventLog(reader, position);
         const expectedNumbers = unreadNumbers.splice(0).sort((first, second) => first - second);
-        expect(page.events).toEqual(expectedNumbers.map(expected => ({number: expected})));
+        expectedPages.push(expectedNumbers.map(expected => ({number: expected})));
+        actualPages.push(page.events);
         position = page.position;
       } else if (action === 'publish') {
         if (uncommittedNumbers[index].push(number) === 1) await writers[index].query('begin');
@@ -49,6 +52,7 @@ it('returns each committed event once, in any interleaving of transactions and r
         if (action === 'commit') unreadNumbers.push(...numbers);
       }
     }
+    expect(actualPages).toEqual(expectedPages);
   });
 
   await fc.assert(property, {seed: 1, numRuns: 30});

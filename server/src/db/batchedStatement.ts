@@ -6,6 +6,9 @@ import {defineStatement, type ParameterBinder, type Statement} from './statement
 /** A stalled connection attempt delays only the calls that arrive within this time. */
 export const MAX_OPEN_DURATION_MS = 100;
 
+/** The first batches of a burst are smaller, so that the main thread has their results sooner. */
+const SIZE_STEP_COUNT = 5;
+
 export interface BatchOptions<Parameters> {
   /** The PostgreSQL type of each parameter. */
   parameterTypes: Record<keyof Parameters, string>;
@@ -15,6 +18,7 @@ export interface BatchOptions<Parameters> {
 
 interface Batch<Row> {
   calls: object[];
+  maxSize: number;
   /** Zero once the batch has a connection, or has failed to get one. */
   openUntilMs: number;
   /** Requests a connection before the end of this turn of the event loop. */
@@ -56,6 +60,7 @@ export function defineBatchedStatement<Parameters, Row>(
       lateral (${buildSql(bindColumn)} offset 0) result`,
   );
   const latestBatches = new WeakMap<Database, Batch<Row>>();
+  let activeBatchCount = 0;
 
   function openBatch(database: Database): Batch<Row> {
     const closeBatch = (): void => void (batch.openUntilMs = 0);
@@ -67,20 +72,25 @@ export function defineBatchedStatement<Parameters, Row>(
       }),
     );
     const openUntilMs = performance.now() + MAX_OPEN_DURATION_MS;
-    const batch: Batch<Row> = {calls: [], openUntilMs, start, rows: rows.finally(closeBatch)};
+    const maxSize = Math.ceil(maxBatchSize * Math.min(1, ++activeBatchCount / SIZE_STEP_COUNT));
+    const settledRows = rows.finally(() => {
+      closeBatch();
+      activeBatchCount--;
+    });
+    const batch: Batch<Row> = {calls: [], maxSize, openUntilMs, start, rows: settledRows};
     latestBatches.set(database, batch);
     return batch;
   }
 
   return async (database, parameters) => {
     let batch = latestBatches.get(database);
-    if (!batch || performance.now() >= batch.openUntilMs || batch.calls.length === maxBatchSize)
+    if (!batch || performance.now() >= batch.openUntilMs || batch.calls.length === batch.maxSize)
       batch = openBatch(database);
     const callIndex = batch.calls.length;
     const call: Record<string, unknown> = {};
     for (const name of parameterNames) call[name] = encodeParameter(parameters[name]);
     batch.calls.push(call);
-    if (batch.calls.length === maxBatchSize) batch.start();
+    if (batch.calls.length === batch.maxSize) batch.start();
     return (await batch.rows).filter(row => row.callIndex === callIndex);
   };
 }

@@ -53,7 +53,7 @@ function encodePlan({status, distanceKm, ...plan}: Plan): EncodedPlan {
     version,
     viewKey: getViewKey(plan),
     json: encoder.encode(JSON.stringify(plan).slice(1)),
-    startAt: new Date(plan.startAt),
+    startAt: Date.parse(plan.startAt),
     durationMin,
     capacity,
     goingCount,

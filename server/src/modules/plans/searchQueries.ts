@@ -194,13 +194,13 @@ function defineSearch(
 export const findResultsByStart = defineSearch('select_results_by_start', {
   sortKey: sql`start_at`,
   viewKey: sql`case when is_related then null when is_member then 'member' else 'outsider' end`,
-  maxBatchSize: 6,
+  maxBatchSize: 10,
 });
 
 export const findResultsByDistance = defineSearch('select_results_by_distance', {
   sortKey: sql`distance_km`,
   viewKey: sql`access_level`,
-  maxBatchSize: 4,
+  maxBatchSize: 6,
 });
 
 export const selectPinsByIds = defineStatement<
