@@ -42,7 +42,11 @@ export default function Conversation({plan}: ConversationProps): React.JSX.Eleme
   const history = useAppSelector(state => selectShownHistory(state, plan.id));
   const queue = useAppSelector(state => selectPlanQueue(state, plan.id));
   const marker = useUnreadMarker(plan.id);
-  const {target, setTarget, isLoadingUnread, listKey} = useScrollTarget(plan.id, history, marker);
+  const {target, setTarget, isLoadingTarget, isLoadingUnread, listKey} = useScrollTarget(
+    plan.id,
+    history,
+    marker,
+  );
   const {messages, excerpt, hasOlderMessages} = history;
   const isLoaded = history.historyVersion !== null && !isLoadingUnread;
 
@@ -90,6 +94,7 @@ export default function Conversation({plan}: ConversationProps): React.JSX.Eleme
             queuedCount={queue.length}
             target={target}
             setTarget={setTarget}
+            isLoadingTarget={isLoadingTarget}
           />
         ) : (
           <ScrollView contentContainerStyle={styles.status}>

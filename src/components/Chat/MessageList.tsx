@@ -18,7 +18,7 @@ import {useAdjacentPages} from './useAdjacentPages';
 import type {ScrollRequest} from './useScrollTarget';
 import type {UnreadMarkerState} from './useUnreadMarker';
 
-interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget'> {
+interface MessageListProps extends Pick<ScrollRequest, 'target' | 'setTarget' | 'isLoadingTarget'> {
   planId: string;
   rows: ChatRow[];
   /** Shown above the chat's first message. Null while there are older messages. */
@@ -56,6 +56,7 @@ export default function MessageList({
   queuedCount,
   target,
   setTarget,
+  isLoadingTarget,
 }: MessageListProps): React.JSX.Element {
   const {t} = useTranslation();
   const store = useAppStore();
@@ -158,7 +159,11 @@ export default function MessageList({
   // An older page is inserted with estimated heights, which moves a marker that the user is still at.
   const restoreMarkerPosition = useEffectEvent(() => {
     const offset = scrollPosition.current?.offset ?? 0;
-    if (target === null && isSameOffset(offset, markerOffset.current ?? Infinity))
+    if (
+      target === null &&
+      !isLoadingTarget &&
+      isSameOffset(offset, markerOffset.current ?? Infinity)
+    )
       setTarget('unread');
   });
   const firstRowId = rows[0]?.id;

@@ -13,6 +13,7 @@ export type ScrollTarget = number | 'unread' | 'end';
 export interface ScrollRequest {
   /** Null while its messages load, and once the list has reached it. */
   target: ScrollTarget | null;
+  isLoadingTarget: boolean;
   isLoadingUnread: boolean;
   /** Changes when the shown messages are replaced by others that are not adjacent to them. */
   listKey: number;
@@ -80,6 +81,7 @@ export function useScrollTarget(
 
   return {
     target: isMissing ? null : target,
+    isLoadingTarget: isMissing,
     isLoadingUnread: isMissing && target === 'unread',
     listKey,
     setTarget,

@@ -9,7 +9,7 @@ import {
   selectUnreadCount,
 } from '../../store/chat/selectors';
 import {selectIsOffline} from '../../store/connectivity/selectors';
-import {selectNowMs} from '../../store/device/selectors';
+import {selectIsForeground, selectNowMs} from '../../store/device/selectors';
 import type {RootState} from '../../store/rootReducer';
 
 export interface UnreadMarkerState {
@@ -22,7 +22,9 @@ export interface UnreadMarkerState {
 /** Returns the server's time if the loaded chats list shows the chat as read, otherwise Infinity. */
 function selectKnownReadAtMs(state: RootState, planId: string): number {
   const isListLoaded = selectChatListStatus(state).nextCursor !== undefined;
-  return isListLoaded && selectUnreadCount(state, planId) === 0 ? selectNowMs(state) : Infinity;
+  // In the background, the store's time does not advance.
+  const isCurrent = isListLoaded && selectIsForeground(state);
+  return isCurrent && selectUnreadCount(state, planId) === 0 ? selectNowMs(state) : Infinity;
 }
 
 /**
