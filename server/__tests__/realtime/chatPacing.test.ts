@@ -36,11 +36,11 @@ function getLastTexts(recorder: SocketRecorder) {
     .flatMap(({lastMessage}) => lastMessage?.text ?? []);
 }
 
-it('sends the state of a large chat in a sweep that delays no other chat, and reads access when it sends', async () => {
-  let startSweep = () => {};
-  const sweepStart = new Promise<void>(resolve => (startSweep = resolve));
+it('sends the state of a large chat in a paced fan-out that delays no other chat, and reads access when it sends', async () => {
+  let startFanOut = () => {};
+  const fanOutStart = new Promise<void>(resolve => (startFanOut = resolve));
   jest.mocked(spreadSends).mockImplementation(async (recipients, sendChunk, {maxDurationMs}) => {
-    if (maxDurationMs && recipients.length > MAX_IMMEDIATE_READER_COUNT) await sweepStart;
+    if (maxDurationMs && recipients.length > MAX_IMMEDIATE_READER_COUNT) await fanOutStart;
     sendChunk([...recipients]);
   });
   const {host, attendee, otherAttendee, plan, hostSocket} = await createLargeChat();
@@ -57,7 +57,7 @@ it('sends the state of a large chat in a sweep that delays no other chat, and re
   expect(getLastTexts(hostSocket)).toEqual(['Small chat']);
   await removeAttendee(host, plan, attendee);
   await blockUser(otherAttendee, members[0]);
-  startSweep();
+  startFanOut();
 
   await waitUntil(() => memberRecorders.every(recorder => getLastTexts(recorder).length > 0));
   for (const recorder of memberRecorders)
@@ -70,7 +70,7 @@ it('sends the state of a large chat in a sweep that delays no other chat, and re
   }
 }, 120_000);
 
-it('finishes the sweeps of states and notifications before it announces a restart', async () => {
+it('finishes the paced fan-outs of states and notifications before it announces a restart', async () => {
   jest.mocked(spreadSends).mockImplementation(async (recipients, sendChunk, {maxDurationMs}) => {
     if (maxDurationMs) await sleep(500);
     sendChunk([...recipients]);

@@ -11,12 +11,12 @@ jest.mock('../../src/realtime/spreadSends');
 const server = setUpTestServer();
 const place = generatePlace();
 const area = {lat: place.lat, lng: place.lng, radius: 10};
-let sweepStart: Promise<void> | undefined;
-let startSweep = () => {};
+let fanOutStart: Promise<void> | undefined;
+let startFanOut = () => {};
 
 beforeAll(async () => {
   jest.mocked(spreadSends).mockImplementation(async (recipients, sendChunk, {maxDurationMs}) => {
-    if (maxDurationMs) await sweepStart;
+    if (maxDurationMs) await fanOutStart;
     sendChunk([...recipients]);
   });
   for (const user of await createTestUsers(server, 4)) {
@@ -25,7 +25,7 @@ beforeAll(async () => {
   }
 }, 120_000);
 
-afterEach(() => startSweep());
+afterEach(() => startFanOut());
 
 function getGoingCounts(recorder: SocketRecorder, plan: {id: string}) {
   return recorder
@@ -34,7 +34,7 @@ function getGoingCounts(recorder: SocketRecorder, plan: {id: string}) {
     .map(({pins}) => pins.find(({id}) => id === plan.id)?.goingCount ?? null);
 }
 
-/** Posts a plan and joins it, while no sweep can send. */
+/** Posts a plan and joins it, while no paced fan-out can send. */
 async function deferJoin() {
   const [host, attendee, viewer] = await createTestUsers(server, 3);
   const [mapRecorder, attendeeRecorder, hostRecorder] = await Promise.all(
@@ -45,24 +45,24 @@ async function deferJoin() {
   const plan = await createTestPlan(host, {place, capacity: 3});
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 0);
   await hostRecorder.emitEvent('subscribe_plans', {planIds: [plan.id]});
-  sweepStart = new Promise(resolve => (startSweep = resolve));
+  fanOutStart = new Promise(resolve => (startFanOut = resolve));
   await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
   await waitUntil(() => getGoingCounts(hostRecorder, plan).includes(2));
   await mapRecorder.flushEvents();
   return {host, attendee, plan, mapRecorder, attendeeRecorder, hostRecorder};
 }
 
-it('sends a join to the subscribers of its plan at once, and to a large area in a sweep', async () => {
+it('sends a join to the subscribers of its plan at once, and to a large area in a paced fan-out', async () => {
   const {plan, mapRecorder} = await deferJoin();
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1]);
 
-  startSweep();
+  startFanOut();
 
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 1);
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1, 2]);
 });
 
-it('sends the join that fills a plan without a sweep', async () => {
+it('sends the join that fills a plan without a paced fan-out', async () => {
   const {plan, mapRecorder} = await deferJoin();
   const [user] = await createTestUsers(server, 1);
 
@@ -72,18 +72,18 @@ it('sends the join that fills a plan without a sweep', async () => {
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1, 3]);
 });
 
-it('does not restore the pin of a plan that was cancelled during the sweep', async () => {
+it('does not restore the pin of a plan that was cancelled during the paced fan-out', async () => {
   const {host, plan, mapRecorder} = await deferJoin();
   await host.fetchBody(endpoints.cancelPlan, getParams(plan));
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 1);
 
-  startSweep();
+  startFanOut();
 
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 2);
   expect(getGoingCounts(mapRecorder, plan)).toEqual([1, null, null]);
 });
 
-it('sweeps the new area of a plan that was moved while it waited for a sweep', async () => {
+it('sends to the new area of a plan that was moved while it waited for a paced fan-out', async () => {
   const {host, attendee, plan, hostRecorder} = await deferJoin();
   const waitForHostCount = (count: number) =>
     waitUntil(() => getGoingCounts(hostRecorder, plan).at(-1) === count);
@@ -98,18 +98,18 @@ it('sweeps the new area of a plan that was moved while it waited for a sweep', a
   await attendee.fetchBody(endpoints.joinPlan, getParams(plan));
   await waitForHostCount(2);
 
-  startSweep();
+  startFanOut();
 
   await recorder.waitForEvents('plans_changed', 2);
   expect(getGoingCounts(recorder, plan)).toEqual([1, 2]);
 });
 
-it('sends no pin to an attendee who was removed during the sweep', async () => {
+it('sends no pin to an attendee who was removed during the paced fan-out', async () => {
   const {host, attendee, plan, mapRecorder, attendeeRecorder} = await deferJoin();
   await removeAttendee(host, plan, attendee);
   await waitUntil(() => attendeeRecorder.getPayloads('rsvp_changed').at(-1)?.plan === null);
 
-  startSweep();
+  startFanOut();
 
   await waitUntil(() => getGoingCounts(mapRecorder, plan).length > 1);
   await attendeeRecorder.flushEvents();

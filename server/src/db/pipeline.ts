@@ -17,7 +17,7 @@ interface QueryBatch {
 
 /**
  * Returns a `pool.query` for short statements, whose calls of one tick share a connection and a round
- * trip. Each is its own transaction, so only a timeout fails the others. `pool` must have `pipeline` set.
+ * trip. Each is its own transaction, so only a timeout or a connection error fails the others. `pool` must have `pipeline` set.
  */
 export function createPipelinedQuery(
   pool: pg.Pool,

@@ -8,10 +8,10 @@ import type {DeliveryContext, DeliveryQueue} from './delivery';
 import {getUserSockets, isUserConnected} from './sockets';
 import {spreadSends} from './spreadSends';
 
-/** Each message changes every attendee's chats list. More connected attendees than this get it in a sweep. */
+/** Each message changes every attendee's chats list. More connected attendees than this get it in a paced fan-out. */
 export const MAX_IMMEDIATE_READER_COUNT = 200;
 /** For 5,000 attendees, so 250 a second. */
-const SWEEP_DURATION_MS = 20 * SECOND_MS;
+const PACING_DURATION_MS = 20 * SECOND_MS;
 
 /** A chat's entry in the chats list changed. */
 export interface ChatChange {
@@ -73,7 +73,7 @@ export function createChatStateDelivery(context: DeliveryContext): ChatStateDeli
   const {config, database, flushSignal, io, createQueue} = context;
   let discardedUserIds: Set<string> | null = null;
 
-  /** Returns a change for each connected user, apart from those that it leaves to a sweep. */
+  /** Returns a change for each connected user, apart from those that it leaves to a paced fan-out. */
   async function expandChanges(changes: ChatChange[]): Promise<ChatChange[]> {
     const chatChanges = [...mergeChanges(changes.filter(({userId}) => !userId)).values()];
     const readerIdsByPlanId = await findReaderIds(
@@ -85,7 +85,8 @@ export function createChatStateDelivery(context: DeliveryContext): ChatStateDeli
       const readerChanges = [...(readerIdsByPlanId.get(planId) ?? [])]
         .filter(userId => isUserConnected(io, userId))
         .map(userId => ({planId, userId, firstSequenceNumber}));
-      if (readerChanges.length > MAX_IMMEDIATE_READER_COUNT) readerChanges.forEach(sweeps.push);
+      if (readerChanges.length > MAX_IMMEDIATE_READER_COUNT)
+        readerChanges.forEach(pacedFanOuts.push);
       else userChanges.push(...readerChanges);
     }
     return userChanges;
@@ -124,13 +125,13 @@ export function createChatStateDelivery(context: DeliveryContext): ChatStateDeli
       return deliverStates(changes).finally(() => (discardedUserIds = null));
     },
   });
-  // A sweep only paces the changes, so each state is read just before it is sent.
-  const sweeps = createQueue<ChatChange>({
+  // It paces only the changes, so each state is read just before it is sent.
+  const pacedFanOuts = createQueue<ChatChange>({
     scope: 'chats',
     processBatch: changes =>
       spreadSends([...mergeChanges(changes).values()], chunk => chunk.forEach(push), {
         flushSignal,
-        maxDurationMs: SWEEP_DURATION_MS,
+        maxDurationMs: PACING_DURATION_MS,
       }),
   });
 

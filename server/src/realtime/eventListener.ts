@@ -80,12 +80,12 @@ export function createEventListener(
     const page =
       position &&
       (await readEventLog(activeClient, position, shouldNotify ? notification : undefined));
-    hasLoggedFailure = false;
     position = page?.position;
     page?.events.forEach(handleEvent);
     if (position && performance.now() < checkpointAtMs + CHECKPOINT_INTERVAL_MS) return;
     const checkpoint = await insertCheckpoint(activeClient);
     checkpointAtMs = performance.now();
+    hasLoggedFailure = false;
     if (!position) onEventsLost();
     position = {...checkpoint, snapshot: (position ?? checkpoint).snapshot};
   }

@@ -14,10 +14,10 @@ import {spreadSends} from './spreadSends';
 // Requests run between the batches.
 const DELIVERY_BATCH_SIZE = 50;
 const DELIVERY_INTERVAL_MS = 25;
-/** A larger fan-out is paced with the acknowledgements that it causes, and delays no smaller one. */
+/** The rows of a larger event are paced, which also paces the acknowledgements that they cause. */
 const MAX_IMMEDIATE_ROW_COUNT = 200;
 /** For 5,000 rows, so 1,000 a second. */
-const SWEEP_DURATION_MS = 5 * SECOND_MS;
+const PACING_DURATION_MS = 5 * SECOND_MS;
 const RECHECK_INTERVAL_MS = SECOND_MS / 2;
 
 interface RowChange {
@@ -76,12 +76,12 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
     intervalMs: DELIVERY_INTERVAL_MS,
     processBatch: changes => deliverRowChanges(context, changes),
   });
-  const sweeps = createQueue<RowChange>({
+  const pacedFanOuts = createQueue<RowChange>({
     scope: 'notifications',
     processBatch: changes =>
       spreadSends(changes, chunk => chunk.forEach(rowChanges.push), {
         flushSignal,
-        maxDurationMs: SWEEP_DURATION_MS,
+        maxDurationMs: PACING_DURATION_MS,
       }),
   });
   const rechecks = createQueue<NotificationScope>({
@@ -97,7 +97,7 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
     const changes = event.notificationIds
       .filter((_notificationId, index) => isUserConnected(io, event.userIds[index] ?? ''))
       .map(notificationId => ({notificationId, isNew}));
-    changes.forEach(changes.length > MAX_IMMEDIATE_ROW_COUNT ? sweeps.push : rowChanges.push);
+    changes.forEach(changes.length > MAX_IMMEDIATE_ROW_COUNT ? pacedFanOuts.push : rowChanges.push);
   }
 
   function recheckUsers(userIds: string[], planId?: string): void {
@@ -109,7 +109,7 @@ export function createNotificationDelivery(context: DeliveryContext): Delivery {
       notifications_created: enqueueRowChanges,
       notification_statuses_changed: enqueueRowChanges,
       notification_mail_due() {
-        // After a failure, the sweep sends the mail.
+        // After a failure, the periodic job sends the mail.
         runTransaction(database, transaction =>
           jobQueue.enqueue(transaction, immediateMailJob, {}),
         ).catch((error: unknown) =>

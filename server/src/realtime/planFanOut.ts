@@ -12,9 +12,9 @@ import {getPlanRoom, getRoomSockets, type ClientSocket} from './sockets';
 import {spreadSends} from './spreadSends';
 import type {SupersededViews} from './SupersededViews';
 
-/** Each join changes a count on every map of its city. More sockets than this get those in a slow sweep. */
+/** Each join changes a count on every map of its city. More sockets than this get those in a paced fan-out. */
 export const MAX_IMMEDIATE_SOCKET_COUNT = 200;
-const SWEEP_DURATION_MS = 8 * SECOND_MS;
+const PACING_DURATION_MS = 8 * SECOND_MS;
 
 /** Naming a plan that the user could not see before either would reveal it. */
 function hadAccess({data}: ClientSocket, plan: ChangedPlan): boolean {
@@ -38,7 +38,7 @@ export function createPlanFanOut(
   supersededViews: SupersededViews,
 ): (plans: ChangedPlan[]) => Promise<void> {
   let waitingPlans = new Map<string, ChangedPlan>();
-  let sweptPlans = new Map<string, ChangedPlan>();
+  let pacedPlans = new Map<string, ChangedPlan>();
 
   /** Emits at most one `plans_changed` per socket. */
   function sendPlans(
@@ -68,32 +68,32 @@ export function createPlanFanOut(
     });
   }
 
-  const sweeps = createQueue<null>({
+  const pacedFanOuts = createQueue<null>({
     scope: 'plans',
     async processBatch() {
-      [sweptPlans, waitingPlans] = [waitingPlans, new Map<string, ChangedPlan>()];
-      const plans = [...sweptPlans.values()];
-      await sendPlans(plans, getCandidateSockets(io, plans), SWEEP_DURATION_MS);
-      sweptPlans.clear();
+      [pacedPlans, waitingPlans] = [waitingPlans, new Map<string, ChangedPlan>()];
+      const plans = [...pacedPlans.values()];
+      await sendPlans(plans, getCandidateSockets(io, plans), PACING_DURATION_MS);
+      pacedPlans.clear();
     },
   });
 
-  /** Keeps a sweep from sending a state older than one that its socket already has. */
+  /** Keeps a paced fan-out from sending a state older than one that its socket already has. */
   function refreshDeferredPlan({views, readAtMs, rsvpUserIds}: ChangedPlan): void {
-    for (const plan of [waitingPlans.get(views.id), sweptPlans.get(views.id)]) {
+    for (const plan of [waitingPlans.get(views.id), pacedPlans.get(views.id)]) {
       if (!plan) continue;
       Object.assign(plan, {views, readAtMs});
-      // A move has reached the previous area without a sweep.
+      // A move has reached the previous area without a paced fan-out.
       plan.positions = [views.position];
       for (const userId of rsvpUserIds) plan.rsvpUserIds.add(userId);
     }
   }
 
-  /** Adds `plan` to the next sweep, and returns the subscribers who do not wait for it. */
+  /** Adds `plan` to the next paced fan-out, and returns the subscribers who do not wait for it. */
   function deferPlan(plan: ChangedPlan): ClientSocket[] {
     const {views} = plan;
     if (!waitingPlans.has(views.id)) waitingPlans.set(views.id, plan);
-    sweeps.push(null);
+    pacedFanOuts.push(null);
     const sockets = getRoomSockets(io, getPlanRoom(views.id));
     if (sockets.length <= MAX_IMMEDIATE_SOCKET_COUNT) return sockets;
     return sockets.filter(({data}) => views.getView(data.userId)?.plan.rsvpState === 'going');
